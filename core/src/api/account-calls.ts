@@ -1,0 +1,41 @@
+import { z } from 'zod';
+import { listOf, type Calls } from './call';
+import { account, bank, beneficiary, limits, notification, transfer, user } from './entities';
+import { instant, sequence, wait } from './values';
+
+const overview = z.object({
+  user,
+  bank,
+  accounts: z.array(account),
+  limits,
+  transfers: z.array(transfer).describe("Each account's last ten, and every one still pending, newest first."),
+  beneficiaries: z.array(beneficiary),
+  openRequests: z.int().describe('Received requests that await an answer.'),
+  unread: z.int(),
+  sequence: sequence.describe('The latest notification that this overview reflects.'),
+  serverTime: instant,
+});
+export type Overview = z.infer<typeof overview>;
+
+const sequenceInQuery = z.coerce.number().pipe(sequence);
+
+export const accountCalls = {
+  getOverview: { summary: 'All that Home shows, in one round trip and from one snapshot.', output: overview },
+  listAccounts: { summary: 'The accounts, the default one first.', output: listOf(account) },
+
+  listNotifications: {
+    summary: 'Notifications, newest first, 30 a page.',
+    input: z.object({ before: sequenceInQuery.optional() }),
+    output: listOf(notification).extend({ unread: z.int(), more: z.boolean() }),
+  },
+  awaitNotifications: {
+    summary: 'Up to 30 notifications after a sequence number, oldest first. Waits while there is none.',
+    input: z.object({ after: sequenceInQuery, wait: wait.optional() }),
+    output: listOf(notification).extend({ unread: z.int() }),
+  },
+  markNotificationsRead: {
+    summary: 'Mark a range of sequence numbers as read, both ends included.',
+    input: z.object({ from: sequence, to: sequence }),
+    output: z.object({ unread: z.int() }),
+  },
+} satisfies Calls;

@@ -1,0 +1,241 @@
+import { z } from 'zod';
+import { TRANSFER_ERRORS } from '../errors';
+import { country, day, errorCode, francs, id, instant, language, repeat, sequence } from './values';
+
+export const bank = z
+  .object({ name: z.string(), supportPhone: z.string(), supportEmail: z.string() })
+  .meta({ id: 'Bank' });
+
+export const user = z
+  .object({
+    id,
+    customerNo: z.string().describe('Masked: only its last characters show.'),
+    name: z.string(),
+    country,
+    phone: z.string(),
+    email: z.string().nullable(),
+    language,
+    biometricsEnabled: z.boolean().describe('On the device that asks.'),
+    createdAt: instant,
+  })
+  .meta({ id: 'User' });
+
+export const device = z
+  .object({
+    id,
+    userId: id,
+    platform: z.enum(['ios', 'android']),
+    model: z.string(),
+    lastSeenAt: instant,
+    revoked: z.boolean(),
+    current: z.boolean(),
+  })
+  .meta({ id: 'Device' });
+
+export const account = z
+  .object({
+    id,
+    userId: id,
+    label: z.string().describe('Empty when the bank gave none: the app then names it by its type.'),
+    iban: z.string(),
+    type: z.enum(['current', 'savings', 'wallet']),
+    currency: z.literal('XOF'),
+    balance: francs,
+    availableBalance: francs.describe('The balance less what pending transfers hold.'),
+    updatedAt: instant.describe('When either balance last changed.'),
+    version: z.int().describe('Grows with each change of a balance, so that a late reply can be told from a new one.'),
+    isDefault: z.boolean(),
+    country,
+    paymentAddress: z.string().nullable().describe('Null until the network has given one.'),
+  })
+  .meta({ id: 'Account' });
+
+export const limits = z
+  .object({
+    minimum: francs,
+    perTransfer: francs,
+    daily: francs,
+    day: day.describe("The customer's calendar day that `usedToday` counts."),
+    usedToday: francs,
+    recoveryLeft: francs.nullable(),
+    recoveryEndsAt: instant.nullable(),
+  })
+  .meta({ id: 'Limits' });
+
+export const alias = z
+  .object({
+    id,
+    userId: id,
+    accountId: id,
+    type: z.enum(['phone', 'email', 'custom']),
+    value: z.string(),
+    status: z.enum(['pending', 'active', 'removed']),
+    registering: z.boolean().describe('Pending with its code verified: the network has yet to answer.'),
+    createdAt: instant,
+  })
+  .meta({ id: 'Alias' });
+
+export const beneficiary = z
+  .object({ id, userId: id, name: z.string(), aliasOrIban: z.string(), institution: z.string(), lastUsedAt: instant })
+  .meta({ id: 'Beneficiary' });
+
+export const transfer = z
+  .object({
+    id,
+    fromAccountId: id.describe("The customer's own account, in either direction."),
+    direction: z.enum(['out', 'in']),
+    kind: z.enum(['payment', 'return']),
+    counterpartyName: z.string(),
+    counterpartyId: z.string().describe('The alias or IBAN that the customer gave, else a masked account number.'),
+    institution: z.string(),
+    amount: francs,
+    fee: francs,
+    reason: z.string().nullable(),
+    method: z.enum(['alias', 'iban', 'qr', 'request', 'scheduled']),
+    status: z.enum(['initiated', 'pending', 'settled', 'rejected', 'failed']),
+    reference: z.string(),
+    networkRef: z.string().nullable().describe('The reference, when the transfer went over the network.'),
+    errorCode: z.enum(TRANSFER_ERRORS).nullable(),
+    createdAt: instant,
+    settledAt: instant.nullable(),
+  })
+  .meta({ id: 'Transfer' });
+
+export const payee = z.object({ name: z.string(), institution: z.string(), country }).meta({ id: 'Payee' });
+
+export const lookup = z
+  .object({
+    id,
+    payee,
+    method: transfer.shape.method,
+    lockedAmount: francs.nullable().describe('The amount that a code or a request fixes.'),
+    schedulable: z.boolean(),
+    formerHolder: z
+      .string()
+      .nullable()
+      .describe("The beneficiary's saved name, when someone else now holds the alias."),
+  })
+  .meta({ id: 'Lookup' });
+
+export const timing = z.object({ date: day, repeat });
+
+export const quote = z
+  .object({
+    id,
+    lookupId: id,
+    fromAccountId: id,
+    payee,
+    amount: francs,
+    fee: francs,
+    reason: z.string().nullable(),
+    balanceAfter: francs.describe('The available balance less amount and fee.'),
+    schedule: timing.nullable(),
+    warnings: z.array(z.enum(['first_payment', 'possible_duplicate', 'unusual_amount', 'insufficient_funds'])),
+    expiresAt: instant,
+  })
+  .meta({ id: 'Quote' });
+
+export const paymentRequest = z
+  .object({
+    id,
+    direction: z.enum(['sent', 'received']),
+    requesterId: id.nullable().describe('Given to the requester only, like `toAccountId`.'),
+    toAccountId: id.nullable(),
+    payerUserId: id.nullable().describe('Given to the payer only.'),
+    payerAlias: z.string(),
+    counterpartyName: z.string().nullable().describe('Null when the network does not know the payer.'),
+    institution: z.string().nullable(),
+    amount: francs,
+    reason: z.string().nullable(),
+    status: z.enum(['pending', 'accepted', 'declined', 'cancelled', 'expired']),
+    beingPaid: z.boolean().describe('A transfer for it is in flight: it cannot be answered, cancelled or expire.'),
+    shareUrl: z.string().nullable().describe('Set while it is pending, if the network cannot take it to the payer.'),
+    expiresAt: instant,
+    transferId: id.nullable(),
+    createdAt: instant,
+  })
+  .meta({ id: 'PaymentRequest' });
+
+export const scheduledPayment = z
+  .object({
+    id,
+    fromAccountId: id,
+    beneficiaryId: id,
+    payee,
+    amount: francs,
+    fee: francs.describe('The fee that was confirmed. No run costs more.'),
+    reason: z.string().nullable(),
+    nextRunAt: day.describe('For a failed or completed schedule, the date of its last run.'),
+    resumesOn: day.nullable().describe('The date that Resume would give. Null if only a new date can restart it.'),
+    repeat,
+    status: z.enum(['active', 'paused', 'completed', 'failed']),
+    errorCode: errorCode.nullable(),
+    lastTransferId: id.nullable(),
+  })
+  .meta({ id: 'ScheduledPayment' });
+
+export const notification = z
+  .object({
+    id: z.string(),
+    sequence: sequence.describe("Counts the customer's notifications from 1, with no gap."),
+    userId: id,
+    type: z.enum([
+      'transfer_in',
+      'transfer_out',
+      'request_received',
+      'request_accepted',
+      'request_declined',
+      'scheduled_run',
+      'security',
+    ]),
+    payloadId: id.describe('The transfer, request or schedule; for `security`, the device, alias or transfer.'),
+    event: z
+      .enum([
+        'settled',
+        'rejected',
+        'failed',
+        'returned',
+        'corrected',
+        'new_device',
+        'device_revoked',
+        'pin_changed',
+        'pin_reset',
+        'alias_added',
+        'alias_refused',
+        'alias_removed',
+        'unusual_sign_in',
+        'unusual_transfer',
+      ])
+      .nullable()
+      .describe('How a transfer or a run ended, or the security event. Null for requests.'),
+    name: z.string().nullable().describe('The counterparty, device model or alias.'),
+    amount: francs.nullable(),
+    accountId: id.nullable(),
+    read: z.boolean(),
+    createdAt: instant,
+  })
+  .meta({ id: 'Notification' });
+
+export const challenge = z
+  .object({ id, sentTo: z.string().describe('The contact, masked unless the user typed it.'), resendAfter: z.int() })
+  .meta({ id: 'Challenge' });
+
+export type Bank = z.infer<typeof bank>;
+export type User = z.infer<typeof user>;
+export type Device = z.infer<typeof device>;
+export type Account = z.infer<typeof account>;
+export type Limits = z.infer<typeof limits>;
+export type Alias = z.infer<typeof alias>;
+export type Beneficiary = z.infer<typeof beneficiary>;
+export type Transfer = z.infer<typeof transfer>;
+export type Payee = z.infer<typeof payee>;
+export type Lookup = z.infer<typeof lookup>;
+export type Timing = z.infer<typeof timing>;
+export type Quote = z.infer<typeof quote>;
+export type PaymentRequest = z.infer<typeof paymentRequest>;
+export type ScheduledPayment = z.infer<typeof scheduledPayment>;
+export type Notification = z.infer<typeof notification>;
+export type Challenge = z.infer<typeof challenge>;
+
+/** All that a push carries. The app reads the rest from the API. */
+export type PushMessage = Pick<Notification, 'type' | 'payloadId'>;

@@ -1,0 +1,128 @@
+import { z } from 'zod';
+import { REQUEST_EXPIRY_DAYS } from '../limits';
+import { done, listOf, pageOf, type Calls } from './call';
+import { account, limits, lookup, paymentRequest, quote, scheduledPayment, timing, transfer } from './entities';
+import {
+  authorisation,
+  bytes32,
+  country,
+  cursor,
+  day,
+  francs,
+  id,
+  position,
+  proof,
+  refusal,
+  text,
+  wait,
+} from './values';
+
+const byAlias = z.object({ by: z.literal('alias'), alias: text(300), country: country.optional() });
+const byContact = z.object({ by: z.literal('contact'), hash: bytes32 });
+const reason = text(1000).optional();
+
+/** A transfer with the balances and limits as they stood when it was read. */
+const transferState = z.object({ transfer, account, limits });
+export type TransferState = z.infer<typeof transferState>;
+
+export const paymentCalls = {
+  lookUp: {
+    summary: 'Find a payee. A lookup serves one transfer.',
+    input: z.discriminatedUnion('by', [
+      byAlias,
+      byContact,
+      z.object({ by: z.literal('iban'), iban: text(100) }),
+      z.object({ by: z.literal('qr'), raw: text(2000) }),
+      z.object({ by: z.literal('beneficiary'), id }),
+    ]),
+    output: lookup,
+  },
+  removeBeneficiary: { summary: 'Remove a beneficiary.', output: done },
+  createQuote: {
+    summary: 'Fix account, payee, amount and fee for five minutes.',
+    input: z.object({ lookupId: id, fromAccountId: id, amount: francs, reason, schedule: timing.optional() }),
+    output: quote,
+  },
+  submitTransfer: {
+    summary: 'Pay a quote. Answers once the transfer, or its refusal, is committed.',
+    input: z.object({ quoteId: id, proof, position: position.optional() }),
+    output: transferState,
+  },
+  findOutcome: {
+    summary: 'Say what became of a submit. A key never seen is closed, so that `not_sent` is final.',
+    output: z.discriminatedUnion('outcome', [
+      transferState.extend({ outcome: z.literal('sent') }),
+      z.object({ outcome: z.literal('refused'), refusal }),
+      z.object({ outcome: z.literal('not_sent') }),
+    ]),
+  },
+  getTransfer: {
+    summary: 'Read a transfer, waiting for its outcome if asked to.',
+    input: z.object({ wait: wait.optional() }),
+    output: transferState,
+  },
+  listTransfers: {
+    summary: "An account's transfers, newest first, 30 a page. `from` and `to` are local days, both included.",
+    input: z.object({
+      cursor: cursor.optional(),
+      direction: transfer.shape.direction.optional(),
+      status: z
+        .enum(['pending', 'settled', 'rejected', 'failed'])
+        .optional()
+        .describe('`pending` includes `initiated`.'),
+      from: day.optional(),
+      to: day.optional(),
+      search: text(100).optional(),
+    }),
+    output: pageOf(transfer),
+  },
+
+  createRequest: {
+    summary: 'Ask someone for money.',
+    input: z.object({
+      payer: z.discriminatedUnion('by', [byAlias, byContact]),
+      toAccountId: id,
+      amount: francs,
+      reason,
+      expiresInDays: z.int().min(REQUEST_EXPIRY_DAYS.minimum).max(REQUEST_EXPIRY_DAYS.maximum).optional(),
+    }),
+    output: paymentRequest,
+  },
+  listRequests: {
+    summary: 'Sent or received requests, newest first, 30 a page.',
+    input: z.object({ direction: paymentRequest.shape.direction, cursor: cursor.optional() }),
+    output: pageOf(paymentRequest),
+  },
+  getRequest: { summary: 'Read a request.', output: paymentRequest },
+  acceptRequest: {
+    summary: 'Look the requester up and quote the payment. Submitting that quote pays the request.',
+    input: z.object({ fromAccountId: id }),
+    output: quote,
+  },
+  declineRequest: { summary: 'Decline a received request.', output: paymentRequest },
+  cancelRequest: { summary: 'Cancel a sent request.', output: paymentRequest },
+
+  createSchedule: {
+    summary: 'Schedule a quote that was made with a date.',
+    input: z.object({ quoteId: id, proof }),
+    output: scheduledPayment,
+  },
+  listSchedules: { summary: 'Scheduled payments, the next to run first.', output: listOf(scheduledPayment) },
+  getScheduleFee: {
+    summary: 'The fee that a schedule would have with another amount.',
+    input: z.object({ amount: z.coerce.number().int() }),
+    output: z.object({ fee: francs }),
+  },
+  editSchedule: {
+    summary: 'Change amount and date. A failed schedule becomes active, and a paused one stays paused.',
+    input: z.object({ amount: francs, fee: francs, date: day, authorisation }),
+    output: scheduledPayment,
+  },
+  pauseSchedule: { summary: 'Pause a schedule.', output: scheduledPayment },
+  resumeSchedule: {
+    summary: 'Resume a paused or failed schedule from its next date.',
+    input: z.object({ authorisation }),
+    output: scheduledPayment,
+  },
+  deleteSchedule: { summary: 'Delete a schedule.', output: done },
+} satisfies Calls;

@@ -1,0 +1,119 @@
+/** Causes for which typed or scanned input is refused. The app shows them under the field. */
+export const INPUT_ERRORS = [
+  'AMOUNT_REQUIRED',
+  'AMOUNT_INVALID',
+  'AMOUNT_NOT_WHOLE',
+  'IBAN_REQUIRED',
+  'IBAN_CHARACTERS',
+  'IBAN_COUNTRY',
+  'IBAN_LENGTH',
+  'IBAN_CHECK_DIGITS',
+  'ALIAS_REQUIRED',
+  'ALIAS_LENGTH',
+  'ALIAS_CHARACTERS',
+  'ALIAS_NEEDS_LETTER',
+  'CONTACT_INVALID',
+  'EMAIL_INVALID',
+  'PHONE_INVALID',
+  'PHONE_NEEDS_COUNTRY',
+  'PHONE_OUTSIDE_ZONE',
+  'PHONE_OLD_BENIN',
+  'PHONE_OLD_IVORIAN',
+  'REASON_TOO_LONG',
+  'DATE_INVALID',
+  'DATE_SHORT_YEAR',
+  'DATE_TOO_EARLY',
+  'DATE_TOO_LATE',
+  'PIN_FORMAT',
+  'PIN_REPEATED',
+  'PIN_RUN',
+  'PIN_BIRTH_DATE',
+  'QR_UNSUPPORTED',
+] as const;
+
+/** Why a transfer ended as `rejected` or `failed`. In each case the hold is released and no money left. */
+export const TRANSFER_ERRORS = [
+  'PAYEE_NOT_FOUND',
+  'PAYEE_BLOCKED',
+  'PAYEE_LIMIT',
+  'INSTITUTION_UNAVAILABLE',
+  'NETWORK_UNAVAILABLE',
+  'TRANSFER_DECLINED',
+] as const;
+
+export const ERROR_CODES = [
+  ...INPUT_ERRORS,
+  ...TRANSFER_ERRORS,
+
+  // Any call
+  'INVALID_REQUEST',
+  'BODY_TOO_LARGE',
+  'NOT_FOUND',
+  'RATE_LIMITED',
+  'SERVICE_UNAVAILABLE',
+  'INTERNAL_ERROR',
+
+  // Sign-in and sessions. The first three are the only ones sent as a 401.
+  'SESSION_REVOKED',
+  'PIN_TRIES_EXHAUSTED',
+  'CUSTOMER_BLOCKED',
+  'SESSION_EXPIRED',
+  'SIGN_IN_EXPIRED',
+  'CODE_WRONG',
+  'CODE_EXPIRED',
+  'CODE_NOT_SENT',
+  'MATCH_FAILED',
+  'PIN_WRONG',
+  'PIN_DELAYED',
+  'PIN_REQUIRED',
+  'PROOF_USED',
+  'RECOVERY_RESTRICTED',
+
+  // Payments
+  'AMOUNT_BELOW_MINIMUM',
+  'AMOUNT_ABOVE_LIMIT',
+  'DAILY_LIMIT_EXCEEDED',
+  'RECOVERY_LIMIT_EXCEEDED',
+  'INSUFFICIENT_FUNDS',
+  'AMOUNT_LOCKED',
+  'SAME_ACCOUNT',
+  'ALIAS_NOT_FOUND',
+  'CONTACT_NOT_FOUND',
+  'LOOKUP_EXPIRED',
+  'QUOTE_EXPIRED',
+  'QUOTE_USED',
+  'QR_ALREADY_PAID',
+  'KEY_REQUIRED',
+  'KEY_REUSED',
+  'KEY_CLOSED',
+
+  // Requests, schedules and aliases
+  'REQUEST_TO_SELF',
+  'REQUEST_CLOSED',
+  'REQUEST_BEING_PAID',
+  'NOT_SCHEDULABLE',
+  'SCHEDULE_ENDED',
+  'SCHEDULE_MISSED',
+  'HOLDER_CHANGED',
+  'FEE_CHANGED',
+  'ALIAS_TAKEN',
+  'ALIAS_RESERVED',
+  'ALIAS_LIMIT',
+] as const;
+
+export type ErrorCode = (typeof ERROR_CODES)[number];
+export type TransferError = (typeof TRANSFER_ERRORS)[number];
+
+/** The body of every answer that is not a success. */
+export interface Refusal {
+  errorCode: ErrorCode;
+  /** The part of a malformed request that is at fault. */
+  field?: string;
+  /** In francs: the bound that was passed, or what is left of an allowance or a balance. */
+  limit?: number;
+  triesLeft?: number;
+  /** In seconds. */
+  retryAfter?: number;
+  /** The payment that stands in the way. */
+  transferId?: string;
+}

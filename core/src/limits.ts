@@ -1,0 +1,35 @@
+import type { Refusal } from './errors';
+
+export interface Bounds {
+  minimum: number;
+  perTransfer: number;
+}
+
+export interface Allowance extends Bounds {
+  daily: number;
+  usedToday: number;
+  /** What can still be sent in the 24 hours after a PIN reset; null at any other time. */
+  recoveryLeft: number | null;
+}
+
+export const REQUEST_EXPIRY_DAYS = { minimum: 1, maximum: 7, usual: 2 } as const;
+export const PAGE_SIZE = 30;
+
+export function checkBounds(amount: number, { minimum, perTransfer }: Bounds): Refusal | null {
+  if (amount < minimum) return { errorCode: 'AMOUNT_BELOW_MINIMUM', limit: minimum };
+  return amount > perTransfer ? { errorCode: 'AMOUNT_ABOVE_LIMIT', limit: perTransfer } : null;
+}
+
+export const leftToday = ({ daily, usedToday, recoveryLeft }: Allowance): number =>
+  Math.max(0, Math.min(daily - usedToday, recoveryLeft ?? Infinity));
+
+/** Fees do not count against limits. */
+export function checkLimits(amount: number, allowance: Allowance): Refusal | null {
+  const outOfBounds = checkBounds(amount, allowance);
+  const limit = leftToday(allowance);
+  if (outOfBounds || amount <= limit) return outOfBounds;
+  return { errorCode: limit === allowance.recoveryLeft ? 'RECOVERY_LIMIT_EXCEEDED' : 'DAILY_LIMIT_EXCEEDED', limit };
+}
+
+export const checkFunds = (total: number, availableBalance: number): Refusal | null =>
+  total > availableBalance ? { errorCode: 'INSUFFICIENT_FUNDS', limit: availableBalance } : null;
