@@ -5,7 +5,6 @@ export const REASON_MAX_LENGTH = 140;
 
 const DIRECTION_MARKS = /[\u00ad\u061c\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
 const JOINERS = /\u200c|\u200d/g;
-// eslint-disable-next-line no-control-regex
 const BLANKS = /[\s\u0000-\u001f\u007f-\u009f]+/g;
 const SEPARATORS = /[ .()[\]\u2010-\u2015\u2212-]/g;
 
