@@ -1,0 +1,26 @@
+import { tidy } from '@kinkeli/core';
+import { z } from 'zod';
+import { END_TO_END_ID, MEMBER_CODE, NETWORK_MESSAGE_ID } from './identifiers';
+
+/** ISO 20022's longest name, address line or reason. */
+const MAX_TEXT_LENGTH = 140;
+
+/** Other institutions' customers write this text, and it is stored and shown: one line, whole characters, bounded. */
+const clean = (written: string): string =>
+  tidy(written)
+    .slice(0, MAX_TEXT_LENGTH)
+    .replace(/\p{Surrogate}/gu, '');
+
+export const text = z.string().overwrite(clean).min(1);
+
+/** A field that a message can do without. Null, empty or unreadable, it counts as absent. */
+export const optional = <Schema extends z.ZodType>(schema: Schema) => schema.optional().catch(undefined);
+
+export const endToEndId = z.string().regex(END_TO_END_ID);
+export const messageId = z.string().regex(NETWORK_MESSAGE_ID);
+export const memberCode = z.string().regex(MEMBER_CODE);
+
+export const francs = z
+  .union([z.string().regex(/^\d+(\.0+)?$/), z.number()])
+  .transform(Number)
+  .pipe(z.int().positive());

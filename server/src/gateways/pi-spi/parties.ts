@@ -1,0 +1,107 @@
+import { COUNTRIES } from '@kinkeli/core';
+import { z } from 'zod';
+import type { ForeignParty } from '../network';
+import { memberCode, optional, text } from './fields';
+import { NETWORK_IBAN } from './identifiers';
+
+/** A transfer or request describes both its parties with the same field names, each ending in one of these. */
+export type Side = 'Payeur' | 'Paye';
+type Body = Record<string, unknown>;
+
+/** A party under those names, without the ending. Each kind of callback spells them its own way. */
+const party = z.object({
+  codeMembreParticipant: memberCode,
+  nomClient: text,
+  paysClient: z.enum(COUNTRIES),
+  typeClient: z.enum(['P', 'B', 'G', 'C']),
+  typeCompteClient: z.enum(['CACC', 'SVGS', 'TRAN', 'LLSV', 'TRAL', 'VACC', 'TAXE']),
+  ibanClient: optional(z.string().regex(NETWORK_IBAN)),
+  otherClient: optional(text),
+  aliasClient: optional(text),
+  villeClient: optional(text),
+  adresseClient: optional(text),
+  systemeIdentificationClient: optional(z.enum(['TXID', 'CCPT', 'NIDN'])),
+  numeroIdentificationClient: optional(text),
+  dateNaissanceClient: optional(z.iso.date()),
+  villeNaissanceClient: optional(text),
+  paysNaissanceClient: optional(z.string().regex(/^[A-Z]{2}$/)),
+  numeroRCCMClient: optional(text),
+  identificationFiscaleCommercant: optional(text),
+});
+
+function toParty(fields: Partial<Record<keyof typeof party.shape, unknown>>): ForeignParty | null {
+  const { data } = party.safeParse(fields);
+  const account = data?.ibanClient ?? data?.otherClient;
+  if (!data || !account) return null;
+
+  const { codeMembreParticipant, nomClient, paysClient, aliasClient, numeroIdentificationClient, ...rest } = data;
+  const details: ForeignParty['details'] = {};
+  for (const [stem, value] of Object.entries(rest)) if (value !== undefined) details[stem] = value;
+  return {
+    name: nomClient,
+    participant: codeMembreParticipant,
+    country: paysClient,
+    account,
+    alias: aliasClient,
+    idNumber: numeroIdentificationClient,
+    details,
+  };
+}
+
+export const partyOnSide = (body: Body, side: Side): ForeignParty | null =>
+  toParty(Object.fromEntries(Object.keys(party.shape).map((stem) => [stem, body[stem + side]])));
+
+const sharedByLookups = (body: Body) => ({
+  paysClient: body.paysResidence,
+  typeCompteClient: body.typeCompte,
+  dateNaissanceClient: body.dateNaissance,
+  villeNaissanceClient: body.villeNaissance,
+  paysNaissanceClient: body.paysNaissance,
+});
+
+export const partyOfIbanCheck = (body: Body, participant: unknown): ForeignParty | null =>
+  toParty({
+    ...sharedByLookups(body),
+    codeMembreParticipant: participant,
+    nomClient: body.nomClient,
+    typeClient: body.typeClient,
+    ibanClient: body.ibanClient,
+    otherClient: body.otherClient,
+    villeClient: body.villeClient,
+    adresseClient: body.adresseComplete,
+    systemeIdentificationClient: body.systemeIdentification,
+    numeroIdentificationClient: body.numeroIdentification,
+    numeroRCCMClient: body.numeroRCCMClient,
+    identificationFiscaleCommercant: body.identificationFiscaleCommercant,
+  });
+
+const identifiedBy = (system: string, number: unknown) =>
+  number ? { systemeIdentificationClient: system, numeroIdentificationClient: number } : null;
+
+/** The directory may hold several identifiers, and a transfer takes the one that fits the kind of holder. */
+function identityInDirectory(body: Body) {
+  if (body.categorie === 'B' || body.categorie === 'G') {
+    return {
+      nomClient: body.denominationSociale || body.nom,
+      ...(identifiedBy('TXID', body.identificationFiscale) ?? { numeroRCCMClient: body.identificationRccm }),
+    };
+  }
+  return {
+    nomClient: body.nom,
+    ...(identifiedBy('NIDN', body.identificationNationale) ?? identifiedBy('CCPT', body.numeroPasseport)),
+    numeroRCCMClient: body.identificationRccm,
+  };
+}
+
+export const partyOfSearch = (body: Body): ForeignParty | null =>
+  toParty({
+    ...sharedByLookups(body),
+    ...identityInDirectory(body),
+    codeMembreParticipant: body.participant,
+    typeClient: body.categorie,
+    ibanClient: body.iban,
+    otherClient: body.other,
+    aliasClient: body.valeurAlias ?? body.alias,
+    villeClient: body.ville,
+    adresseClient: body.adresse,
+  });
