@@ -36,7 +36,7 @@ export type ContactPick = { outcome: 'picked'; name: string; numbers: string[] }
 export interface ScreenGuard {
   /** Blocks screenshots and recording until the returned function is called. Blocks may overlap. */
   blockCapture(): () => void;
-  /** Keeps the app's content out of the system's app switcher, until the returned function is called. */
+  /** Keeps content out of the app switcher until the returned function is called. On Android this blocks capture too. */
   hideFromSwitcher(): () => void;
 }
 
@@ -45,7 +45,7 @@ export interface Documents {
   sharePng(name: string, base64: string, title: string): Promise<void>;
   savePng(name: string, base64: string): Promise<'saved' | 'denied'>;
   sharePdf(name: string, html: string, title: string): Promise<void>;
-  /** Removes whatever an interrupted call left behind. */
+  /** Removes whatever a picker, a share or an interrupted call left behind. Call it at launch and at sign-out. */
   clear(): Promise<void>;
 }
 

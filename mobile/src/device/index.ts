@@ -1,0 +1,36 @@
+import { modelName } from 'expo-device';
+import { Linking, Platform } from 'react-native';
+import type { Device } from '../services/device';
+import { biometrics } from './biometrics';
+import { camera } from './camera';
+import { onConnectivity } from './connectivity';
+import { pickContact } from './contacts';
+import { crypto } from './crypto';
+import { DatePicker } from './DatePicker';
+import { documents } from './documents';
+import { location } from './location';
+import { screen } from './screen';
+import { secrets } from './secrets';
+import { storage } from './storage';
+import { system } from './system';
+
+const isIos = Platform.OS === 'ios';
+
+/** The phone itself. Several of these modules throw when a browser loads them. */
+export const device: Device = {
+  ...system,
+  platform: isIos ? 'ios' : 'android',
+  model: modelName || (isIos ? 'iPhone' : 'Android'),
+  secrets,
+  storage,
+  crypto,
+  biometrics,
+  screen,
+  documents,
+  camera,
+  location,
+  DatePicker,
+  pickContact,
+  onConnectivity,
+  openSettings: () => void Linking.openSettings(),
+};
