@@ -1,0 +1,199 @@
+// A phone under the real device adapters. Import it before them. Its answers and error messages
+// follow the Kotlin and Swift sources of Expo's modules.
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Directory, File, Paths } from 'expo-file-system';
+import { DeviceEventEmitter, NativeModules, Platform } from 'react-native';
+
+type Permission = 'camera' | 'contacts' | 'gallery' | 'location';
+
+const newPhone = () => ({
+  /** What the user will say to each permission question. */
+  answers: { camera: 'granted', contacts: 'granted', gallery: 'granted', location: 'granted' },
+  asked: [] as Permission[],
+  keychain: new Map(),
+  keychainBroken: false,
+  enrolled: 'strong',
+  sensors: ['fingerprint'],
+  /** What happens at the next biometric prompts. */
+  finger: 'recognised',
+  prompts: [],
+  hasWindow: true,
+  captureBlocked: false,
+  blurredInSwitcher: false,
+  /** Undefined cancels the picker. */
+  contact: undefined,
+  /** The codes in the picture that is picked. Undefined cancels the picker, and an error is an unreadable file. */
+  picture: undefined,
+  coords: null,
+  connected: true,
+  shared: [],
+  gallery: [],
+});
+
+const mockPhone = newPhone();
+export { mockPhone as phone };
+
+export const isIos = Platform.OS === 'ios';
+
+export function enrolAnotherFinger() {
+  for (const [name, { guarded }] of mockPhone.keychain) if (guarded) mockPhone.keychain.delete(name);
+}
+
+const networkState = () => ({ type: 'cellular', isConnected: mockPhone.connected, details: null });
+
+export function setConnected(connected) {
+  mockPhone.connected = connected;
+  DeviceEventEmitter.emit('netInfo.networkStatusDidChange', networkState());
+}
+
+export const cachedFiles = (folder = Paths.cache) =>
+  folder.list().flatMap((entry) => (entry instanceof Directory ? cachedFiles(entry) : entry.name));
+
+beforeEach(async () => {
+  Object.assign(mockPhone, newPhone());
+  Paths.cache.list().forEach((entry) => entry.delete());
+  await AsyncStorage.clear();
+});
+
+const PROMPT_ERRORS = Platform.select({
+  ios: {
+    cancelled: 'Calling the function has failed\n→ Caused by: User canceled the operation.',
+    unknown: 'Calling the function has failed\n→ Caused by: Authentication failed.',
+    interrupted: 'Calling the function has failed\n→ Caused by: User canceled the operation.',
+  },
+  android: {
+    cancelled: 'Could not Authenticate the user: User canceled the authentication. Annuler',
+    unknown: 'Could not Authenticate the user: Lockout. Trop de tentatives.',
+    interrupted: 'Could not Authenticate the user: Unknown error (code: 5). Opération annulée.',
+  },
+});
+
+function mockPrompt({ authenticationPrompt }) {
+  mockPhone.prompts.push(authenticationPrompt);
+  if (mockPhone.finger !== 'recognised') throw new Error(PROMPT_ERRORS[mockPhone.finger]);
+}
+
+function mockItemName(name, options) {
+  if (mockPhone.keychainBroken) throw new Error('No keychain is available.');
+  return `${options.keychainService ?? 'app'}:${name}`;
+}
+
+function mockStoreItem(value, name, options) {
+  if (options.requireAuthentication && !isIos) mockPrompt(options);
+  mockPhone.keychain.set(mockItemName(name, options), { value, guarded: options.requireAuthentication });
+}
+
+function mockPermission(name: Permission) {
+  const status = mockPhone.asked.includes(name) ? mockPhone.answers[name] : 'undetermined';
+  return { status, granted: status === 'granted' };
+}
+
+function mockAsk(name: Permission) {
+  mockPhone.asked.push(name);
+  return mockPermission(name);
+}
+
+function mockCacheFile(folder, name, content) {
+  const file = new File(Paths.cache, folder, name);
+  file.create({ intermediates: true, overwrite: true });
+  file.write(content);
+  return { uri: file.uri };
+}
+
+function mockOpen(uri) {
+  const file = new File(uri);
+  return { name: file.name, content: file.textSync() };
+}
+
+NativeModules.RNCNetInfo.getCurrentState.mockImplementation(async () => networkState());
+
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
+}));
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+
+// Expo's own mocks give zeros and empty digests. Its web modules do real cryptography on Node.
+jest.mock('expo-crypto/build/ExpoCrypto', () => jest.requireActual('expo-crypto/build/ExpoCrypto.web'));
+jest.mock('expo-crypto/build/aes/ExpoCryptoAES', () => jest.requireActual('expo-crypto/build/aes/ExpoCryptoAES.web'));
+
+jest.mock('expo-secure-store/build/ExpoSecureStore', () => ({
+  async getValueWithKeyAsync(name, options) {
+    const item = mockPhone.keychain.get(mockItemName(name, options));
+    if (item?.guarded) mockPrompt(options);
+    return item?.value ?? null;
+  },
+  setValueWithKeyAsync: async (value, name, options) => mockStoreItem(value, name, options),
+  deleteValueWithKeyAsync: async (name, options) => mockPhone.keychain.delete(mockItemName(name, options)),
+}));
+
+jest.mock('expo-local-authentication/build/ExpoLocalAuthentication', () => ({
+  getEnrolledLevelAsync: async () => ['nothing', 'passcode', 'weak', 'strong'].indexOf(mockPhone.enrolled),
+  supportedAuthenticationTypesAsync: async () => mockPhone.sensors.map((sensor) => (sensor === 'fingerprint' ? 1 : 2)),
+}));
+
+jest.mock('expo-screen-capture/build/ExpoScreenCapture', () => ({
+  async preventScreenCapture() {
+    if (!mockPhone.hasWindow) throw new Error('The app has no window yet.');
+    mockPhone.captureBlocked = true;
+  },
+  allowScreenCapture: async () => (mockPhone.captureBlocked = false),
+  ...(process.env.EXPO_OS === 'ios' && {
+    enableAppSwitcherProtection: async () => (mockPhone.blurredInSwitcher = true),
+    disableAppSwitcherProtection: async () => (mockPhone.blurredInSwitcher = false),
+  }),
+}));
+
+jest.mock('expo-contacts/legacy', () => ({
+  requestPermissionsAsync: async () => mockAsk('contacts'),
+  async presentContactPickerAsync() {
+    if (process.env.EXPO_OS === 'android' && !mockPermission('contacts').granted) throw new Error('Permission Denial');
+    if (process.env.EXPO_OS === 'ios' && mockPhone.contact) mockCacheFile('Contacts', 'thumbnail.png', 'a face');
+    return mockPhone.contact;
+  },
+}));
+
+jest.mock('expo-camera', () => ({
+  CameraView: 'CameraView',
+  Camera: {
+    getCameraPermissionsAsync: async () => mockPermission('camera'),
+    requestCameraPermissionsAsync: async () => mockAsk('camera'),
+  },
+  async scanFromURLAsync() {
+    if (mockPhone.picture instanceof Error) throw mockPhone.picture;
+    return mockPhone.picture;
+  },
+}));
+
+jest.mock('expo-image-picker', () => ({
+  launchImageLibraryAsync: async () =>
+    mockPhone.picture
+      ? { canceled: false, assets: [mockCacheFile('ImagePicker', 'copy.jpg', 'a picture')] }
+      : { canceled: true, assets: null },
+}));
+
+jest.mock('expo-location', () => ({
+  PermissionStatus: jest.requireActual('expo').PermissionStatus,
+  getForegroundPermissionsAsync: async () => mockPermission('location'),
+  requestForegroundPermissionsAsync: async () => mockAsk('location'),
+  async getLastKnownPositionAsync() {
+    if (!mockPermission('location').granted) throw new Error('Not authorized to use location services');
+    const coords = await mockPhone.coords;
+    return coords && { coords };
+  },
+}));
+
+jest.mock('expo-media-library', () => ({
+  requestPermissionsAsync: async () => mockAsk('gallery'),
+  Asset: { create: jest.fn(async (uri) => mockPhone.gallery.push(mockOpen(uri))) },
+}));
+
+jest.mock('expo-print', () => ({ printToFileAsync: async ({ html }) => mockCacheFile('Print', 'print.pdf', html) }));
+
+jest.mock('expo-sharing', () => ({
+  shareAsync: jest.fn(async (uri, options) => mockPhone.shared.push({ ...mockOpen(uri), ...options })),
+}));
