@@ -1,5 +1,6 @@
-import { isValidPhoneNumber } from 'libphonenumber-js/mobile';
+import { isValidPhoneNumber } from 'libphonenumber-js/core';
 import { CALLING_CODES, COUNTRIES, type Country } from './countries';
+import { NUMBERING_PLANS } from './numbering-plans';
 import { invalid, valid, type Parsed } from './result';
 import { compact } from './text';
 
@@ -13,9 +14,9 @@ function nationalNumber(country: Country, digits: string): Parsed<string> {
   if (digits.length === 8 && country === 'CI') return invalid('PHONE_OLD_IVORIAN');
   if (digits.length === 8 && country === 'BJ') {
     const suggestion = `+22901${digits}`;
-    if (isValidPhoneNumber(suggestion)) return { ok: false, error: 'PHONE_OLD_BENIN', suggestion };
+    if (isValidPhoneNumber(suggestion, NUMBERING_PLANS)) return { ok: false, error: 'PHONE_OLD_BENIN', suggestion };
   }
-  return isValidPhoneNumber(number) ? valid(number) : invalid('PHONE_INVALID');
+  return isValidPhoneNumber(number, NUMBERING_PLANS) ? valid(number) : invalid('PHONE_INVALID');
 }
 
 /** A mobile number of the zone, in E.164. `country` says how to read one typed without its calling code. */
