@@ -74,8 +74,10 @@ export function createCourier(store: Store, mishandle: Mishandling = () => [0]) 
       outbox.set(id, { path, body });
       return deliver(id, { path, body });
     },
-    async idle() {
+    async idle(): Promise<boolean> {
+      const waited = underway.size > 0;
       while (underway.size > 0) await Promise.all(underway);
+      return waited;
     },
     async stop() {
       stopped = true;

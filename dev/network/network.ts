@@ -66,7 +66,7 @@ export async function startNetwork(options: NetworkOptions = {}) {
     deliverTo: courier.deliverTo,
     /** Sends any callback, such as one that contradicts the books. */
     post: courier.post,
-    /** Resolves when no callback is on its way. */
+    /** Resolves when no callback is on its way, and says whether any was. */
     idle: courier.idle,
     mode: clearing.mode,
     setMode: clearing.setMode,
