@@ -12,13 +12,14 @@ export interface WireMessage {
 /** The delay of each copy of a callback that is delivered, in milliseconds: none loses it, and two repeat it. */
 export type Mishandling = (callback: WireMessage) => number[];
 
+const INTACT: Mishandling = () => [0];
 const FIRST_RETRY = 25;
 const LONGEST_RETRY = SECOND;
 /** The bank could not read it, so sending it again is of no use. */
 const UNREADABLE = [400, 404];
 
 /** Delivers the network's callbacks at least once, to each of the bank's addresses in turn. */
-export function createCourier(store: Store, mishandle: Mishandling = () => [0]) {
+export function createCourier(store: Store, mishandle = INTACT) {
   const agent = new Agent({ connections: 64, headersTimeout: 10 * SECOND });
   const outbox = store.table<WireMessage>('outbox');
   const underway = new Set<Promise<void>>();
@@ -52,8 +53,8 @@ export function createCourier(store: Store, mishandle: Mishandling = () => [0]) 
     }
   }
 
-  function deliver(id: string, callback: WireMessage): Promise<void> {
-    const delivery = Promise.all(mishandle(callback).map((delay) => deliverCopy(callback, delay))).then(() => {
+  function deliver(id: string, callback: WireMessage, handling: Mishandling): Promise<void> {
+    const delivery = Promise.all(handling(callback).map((delay) => deliverCopy(callback, delay))).then(() => {
       underway.delete(delivery);
       if (!stopped) outbox.delete(id);
     });
@@ -61,19 +62,22 @@ export function createCourier(store: Store, mishandle: Mishandling = () => [0]) 
     return delivery;
   }
 
-  for (const [id, callback] of outbox) void deliver(id, callback);
+  for (const [id, callback] of outbox) void deliver(id, callback, INTACT);
+
+  /** What it returns resolves once the bank has acknowledged the callback, and never rejects. */
+  const poster = (handling: Mishandling) => (path: string, body: WireMessage['body']) => {
+    const id = randomUUID();
+    outbox.set(id, { path, body });
+    return deliver(id, { path, body }, handling);
+  };
 
   return {
     unreadable,
     deliverTo(bankAddresses: string[]) {
       addresses = bankAddresses;
     },
-    /** Resolves once the bank has acknowledged it, and never rejects. */
-    post(path: string, body: WireMessage['body']): Promise<void> {
-      const id = randomUUID();
-      outbox.set(id, { path, body });
-      return deliver(id, { path, body });
-    },
+    post: poster(mishandle),
+    postIntact: poster(INTACT),
     async idle(): Promise<boolean> {
       const waited = underway.size > 0;
       while (underway.size > 0) await Promise.all(underway);

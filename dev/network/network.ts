@@ -64,8 +64,8 @@ export async function startNetwork(options: NetworkOptions = {}) {
     /** Callbacks that the bank answered with 400 or 404. */
     unreadable: courier.unreadable,
     deliverTo: courier.deliverTo,
-    /** Sends any callback, such as one that contradicts the books. */
-    post: courier.post,
+    /** Sends any callback, such as one that contradicts the books. It is never mishandled. */
+    postIntact: courier.postIntact,
     /** Resolves when no callback is on its way, and says whether any was. */
     idle: courier.idle,
     mode: clearing.mode,

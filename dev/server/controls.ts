@@ -1,0 +1,106 @@
+import { randomUUID } from 'node:crypto';
+import { DAY, REASON_MAX_LENGTH, REQUEST_EXPIRY_DAYS } from '@kinkeli/core';
+import { entities } from '@kinkeli/core/api';
+import { devices, users } from '@kinkeli/server/identity/tables';
+import { and, eq, isNull } from 'drizzle-orm';
+import { z } from 'zod';
+import { MODES } from '../network/books';
+import { PAYEES } from '../network/directory';
+import { CUSTOMERS, type CustomerKey } from './customers';
+import type { Stack } from './stack';
+
+const keyOf = <Key extends string>(table: Record<Key, unknown>) => z.literal(Object.keys(table) as Key[]);
+
+const fromOutside = z.object({
+  to: keyOf(CUSTOMERS),
+  /** An index into the customer's accounts. */
+  account: z.int().default(0),
+  from: keyOf(PAYEES).default('cheikh'),
+  amount: z.int().positive().max(1_000_000_000),
+  reason: z.string().max(REASON_MAX_LENGTH).optional(),
+});
+
+function ibanOfCustomer(key: CustomerKey, index: number): string {
+  const account = CUSTOMERS[key].accounts[index];
+  if (!account) throw new Error(`${CUSTOMERS[key].name} has no such account.`);
+  return account.iban;
+}
+
+const control =
+  <Schema extends z.ZodType, Result>(schema: Schema, act: (input: z.output<Schema>) => Promise<Result>) =>
+  async (input: z.input<Schema>) =>
+    act(schema.parse(input));
+
+/**
+ * What can be done to the world from outside. Each is also `POST /dev/<name>`, with its argument as the JSON body,
+ * and resolves once the server has taken in its effect.
+ */
+export const createControls = (stack: () => Promise<Stack>) => ({
+  setMode: control(z.object({ mode: z.enum(MODES) }), async ({ mode }) => (await stack()).network.setMode(mode)),
+
+  /** By so many milliseconds, or to an instant. It never goes back, short of a reset. */
+  advanceClock: control(
+    z.union([z.object({ by: z.int().max(3660 * DAY) }), z.object({ to: z.coerce.date<Date | string>() })]),
+    async (move) => {
+      const { clock, store, catchUp } = await stack();
+      const distance = 'by' in move ? move.by : move.to.getTime() - clock.now().getTime();
+      if (distance < 0) throw new Error('The clock only goes forward. A reset brings it back.');
+      clock.advance(distance);
+      await store.save();
+      await catchUp();
+    },
+  ),
+
+  moneyIn: control(
+    fromOutside.extend({ method: z.enum(['alias', 'iban', 'qr']).optional(), reference: z.string().optional() }),
+    async ({ to, account, ...payment }) =>
+      (await stack()).network.moneyIn({ ...payment, iban: ibanOfCustomer(to, account) }),
+  ),
+
+  requestIn: control(
+    fromOutside.extend({ expiresInDays: z.int().positive().max(REQUEST_EXPIRY_DAYS.maximum).optional() }),
+    async ({ to, account, ...request }) =>
+      (await stack()).network.requestIn({ ...request, iban: ibanOfCustomer(to, account) }),
+  ),
+
+  /** `reference` is the one in the network's books. */
+  answerRequest: control(
+    z.object({ reference: z.string(), answer: z.enum(['pay', 'decline']) }),
+    async ({ reference, answer }) => (await stack()).network.answerRequest(reference, answer),
+  ),
+
+  /** A transfer's end-to-end id is the reference that the app shows. */
+  returnMoney: control(z.object({ endToEndId: z.string() }), async ({ endToEndId }) =>
+    (await stack()).network.returnMoney(endToEndId),
+  ),
+
+  /** One payee's phone number passes to another. */
+  changeHolder: control(z.object({ of: keyOf(PAYEES), to: keyOf(PAYEES) }), async ({ of, to }) => {
+    (await stack()).network.books.newHolders.set(PAYEES[of].phone, to);
+  }),
+
+  /** Pushes to each of the customer's devices that has registered, and says how many those are. */
+  triggerPush: control(
+    z.object({
+      to: keyOf(CUSTOMERS),
+      type: entities.notification.shape.type.default('transfer_in'),
+      payloadId: z.guid().default(() => randomUUID()),
+    }),
+    async ({ to, ...message }) => {
+      const { db, push } = (await stack()).server.context;
+      const signedIn = await db
+        .select({ token: devices.pushToken })
+        .from(devices)
+        .innerJoin(users, eq(users.id, devices.userId))
+        .where(and(eq(users.customerNo, CUSTOMERS[to].customerNo), isNull(devices.revoked)));
+      const tokens = signedIn.flatMap(({ token }) => token ?? []);
+      for (const token of tokens) await push?.send(token, message);
+      return { devices: tokens.length };
+    },
+  ),
+});
+
+export type Controls = ReturnType<typeof createControls> & {
+  /** Back to the test customers as they started, with the true time, a network that settles, and empty inboxes. */
+  reset(): Promise<void>;
+};

@@ -1,0 +1,19 @@
+import type { Inbox } from './inbox';
+import type { Stack } from './stack';
+
+const SHOWN = 30;
+
+const latest = <Entry extends { at: number }>(book: Map<string, Entry>): Entry[] =>
+  [...book.values()].sort((one, other) => other.at - one.at).slice(0, SHOWN);
+
+/** What the console shows. The transfers and requests are from the network's books. Each list is newest first. */
+export const stateOf = ({ clock, network }: Stack, inbox: Inbox) => ({
+  now: clock.now().toISOString(),
+  clockLead: clock.lead(),
+  mode: network.mode(),
+  messages: inbox.messages().slice(0, SHOWN),
+  transfers: latest(network.books.transfers),
+  requests: latest(network.books.requests),
+});
+
+export type WorldState = ReturnType<typeof stateOf>;
