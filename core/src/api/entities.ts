@@ -207,7 +207,9 @@ export const notification = z
         'unusual_transfer',
       ])
       .nullable()
-      .describe('How a transfer or a run ended, or the security event. Null for requests.'),
+      .describe(
+        'How a transfer or a run ended, or the security event. On `request_declined`, `failed` means that the network could not take the request to the payer: it is still pending, and has a share link.',
+      ),
     name: z.string().nullable().describe('The counterparty, device model or alias.'),
     amount: francs.nullable(),
     accountId: id.nullable(),

@@ -31,12 +31,10 @@ export const wait = z.coerce.number().int().min(0).max(MAX_WAIT_SECONDS).describ
 
 export const position = z.object({ latitude: z.number().min(-90).max(90), longitude: z.number().min(-180).max(180) });
 
-export const proof = z
-  .object({ method: z.enum(['pin', 'biometric']), mac: bytes32 })
-  .meta({
-    id: 'Proof',
-    description: "An HMAC over the quote and the idempotency key, under one of the device's keys.",
-  });
+export const proof = z.object({ method: z.enum(['pin', 'biometric']), mac: bytes32 }).meta({
+  id: 'Proof',
+  description: "An HMAC over the quote and the idempotency key, under one of the device's keys.",
+});
 
 export const authorisation = proof
   .extend({ nonce: id })

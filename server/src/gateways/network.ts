@@ -127,6 +127,8 @@ export type InboundMessage =
   /** Well formed, but it changes nothing: a status of "in progress", or the refusal of a status question. */
   | { type: 'noNews' };
 
+export type Inbound<Type extends InboundMessage['type']> = Extract<InboundMessage, { type: Type }>;
+
 /**
  * - `taken`: the network acknowledged it.
  * - `unsendable`: the network's format cannot carry it, so it was not sent.
@@ -141,3 +143,6 @@ export interface PaymentNetwork {
   /** What a callback says, or null if its path or body is not one of the network's. */
   read(path: string, body: unknown): InboundMessage | null;
 }
+
+/** In milliseconds. */
+export const SEND_TIMEOUT = 10_000;

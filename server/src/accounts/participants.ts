@@ -1,0 +1,37 @@
+import type { Country } from '@kinkeli/core';
+import { randomInt } from 'node:crypto';
+import type { Settings } from '../settings';
+
+const issued = (iban: string) => (code: string) => code.slice(0, 2) + code.slice(3) === iban.slice(4, 9);
+
+/** This bank's member code for one of its IBANs. Undefined for another institution's. */
+export const ownCodeOfIban = (settings: Settings, iban: string): string | undefined =>
+  Object.values(settings.memberCodes).find(issued(iban));
+
+export const participantOfIban = (settings: Settings, iban: string): string | undefined =>
+  [...settings.participants.keys()].find(issued(iban));
+
+export const isOwnCode = (settings: Settings, code: string): boolean =>
+  Object.values(settings.memberCodes).includes(code);
+
+/** The bank's member code in that country or, where it is not a member, its first one. */
+export function memberCode(settings: Settings, country?: Country): string {
+  const code = (country && settings.memberCodes[country]) ?? Object.values(settings.memberCodes)[0];
+  if (!code) throw new Error('The settings give no member code');
+  return code;
+}
+
+/** The member code under which to answer a message about an IBAN that may not be this bank's. */
+export const answeringCode = (settings: Settings, iban: string | null): string =>
+  ownCodeOfIban(settings, iban ?? '') ?? memberCode(settings);
+
+export const institutionName = (settings: Settings, code: string): string => settings.participants.get(code) ?? code;
+
+/** Customers read references out to support, so letters that look like digits are left out. */
+const REFERENCE_ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
+
+export const randomReference = (length: number): string =>
+  Array.from({ length }, () => REFERENCE_ALPHABET[randomInt(REFERENCE_ALPHABET.length)]).join('');
+
+export const newEndToEndId = (code: string, now: Date): string =>
+  `E${code}${now.toISOString().replace(/\D/g, '').slice(0, 14)}${randomReference(14)}`;

@@ -1,0 +1,24 @@
+import type { Country } from '@kinkeli/core';
+import type { Account } from '@kinkeli/core/api';
+import type { AccountRow } from './tables';
+
+/** Where an account is held, from a valid IBAN or member code: both start with the country. */
+export const countryOf = (ibanOrCode: string): Country => ibanOrCode.slice(0, 2) as Country;
+
+export const available = (account: AccountRow): number => account.balance - account.held;
+
+export const presentAccount = (account: AccountRow): Account => ({
+  id: account.id,
+  userId: account.userId,
+  label: account.label,
+  iban: account.iban,
+  type: account.type,
+  currency: 'XOF',
+  balance: account.balance,
+  availableBalance: available(account),
+  updatedAt: account.updatedAt.toISOString(),
+  version: account.version,
+  isDefault: account.isDefault,
+  country: countryOf(account.iban),
+  paymentAddress: account.paymentAddress,
+});

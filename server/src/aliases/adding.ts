@@ -1,0 +1,126 @@
+import { contactHashInput } from '@kinkeli/core';
+import type { Challenge } from '@kinkeli/core/api';
+import { and, eq, isNull, sql } from 'drizzle-orm';
+import { randomUUID } from 'node:crypto';
+import { findOwnAccount } from '../accounts/holders';
+import type { Context } from '../context';
+import type { Connection, Handlers } from '../http/handlers';
+import { maskContact, redeemCode, sendCode } from '../identity/codes';
+import { customerOf } from '../identity/customers';
+import { authorised } from '../identity/proofs';
+import { transact } from '../ledger/ledger';
+import { sha256 } from '../support/crypto';
+import { isRefused, refuse, type Outcome } from '../support/refusal';
+import { recoveryRestriction } from '../transfers/allowance';
+import { announceAlias, tellNetworkOfAliases } from './registration';
+import { ALIAS_READERS, currentAliases, isReserved, isTaken, MOST_ALIASES, presentAlias } from './rules';
+import { aliases, type AliasRow } from './tables';
+
+/** A phone or e-mail alias proves itself. A custom one is confirmed from the phone on record. */
+async function sendAliasCode(context: Context, alias: AliasRow, connection: Connection): Promise<Outcome<Challenge>> {
+  const { phone, language } = await customerOf(context.db, alias.userId);
+  const to = alias.type === 'custom' ? phone : alias.value;
+  const sent = await sendCode(context, {
+    purpose: 'alias',
+    subject: alias.id,
+    to,
+    language,
+    clientAddress: connection.address(),
+  });
+  return isRefused(sent) || alias.type !== 'custom' ? sent : { ...sent, sentTo: maskContact(to) };
+}
+
+export const addAlias: Handlers['addAlias'] = async (context, call, connection) => {
+  const { userId } = call.caller;
+  const { accountId, type } = call.input;
+  const holder = await findOwnAccount(context.db, userId, accountId);
+  if (!holder) return refuse('NOT_FOUND');
+  const parsed = ALIAS_READERS[type](call.input.value, holder.user.country);
+  if (!parsed.ok) return refuse(parsed.error);
+  const { value } = parsed;
+  if (type === 'custom' && isReserved(value, context.settings.bank.name)) return refuse('ALIAS_RESERVED');
+
+  const alias = await authorised(
+    context,
+    call,
+    { type: 'addAlias', accountId, value: call.input.value },
+    async (books, tx) => {
+      const restricted = recoveryRestriction(books.users.get(userId), books.now);
+      if (restricted) return restricted;
+      if (await isTaken(tx, { userId, value }, books.now)) return refuse('ALIAS_TAKEN');
+      await tx
+        .delete(aliases)
+        .where(and(eq(aliases.userId, userId), eq(aliases.value, value), isNull(aliases.verifiedAt)));
+      if ((await currentAliases(tx, books.now, userId)).length >= MOST_ALIASES) return refuse('ALIAS_LIMIT');
+
+      const row: AliasRow = {
+        id: randomUUID(),
+        userId,
+        accountId,
+        type,
+        value,
+        contactHash: type === 'phone' ? sha256(contactHashInput(value)) : null,
+        status: 'pending',
+        verifiedAt: null,
+        removedAt: null,
+        networkStep: null,
+        dueAt: null,
+        createdAt: books.now,
+      };
+      await tx.insert(aliases).values(row);
+      return row;
+    },
+  );
+  if (isRefused(alias)) return alias;
+
+  const challenge = await sendAliasCode(context, alias, connection);
+  return isRefused(challenge) ? challenge : { alias: presentAlias(alias), challenge };
+};
+
+export const resendAliasCode: Handlers['resendAliasCode'] = async (context, { caller, id }, connection) => {
+  const [alias] = await currentAliases(context.db, context.clock.now(), caller.userId, id);
+  return alias && !alias.verifiedAt ? sendAliasCode(context, alias, connection) : refuse('NOT_FOUND');
+};
+
+const claim = (context: Context, { id, userId, value }: AliasRow) =>
+  transact(context, { users: [userId] }, async (books, tx) => {
+    // Two customers may verify the same alias at once, and neither holds the other's lock.
+    await tx.execute(sql`select pg_advisory_xact_lock(hashtextextended(${value}, 0))`);
+    const [alias] = await currentAliases(tx, books.now, userId, id);
+    if (!alias) return refuse('NOT_FOUND');
+    if (alias.verifiedAt) return null;
+    const restricted = recoveryRestriction(books.users.get(userId), books.now);
+    if (restricted) return restricted;
+
+    const change = (values: Partial<AliasRow>) => tx.update(aliases).set(values).where(eq(aliases.id, id));
+    if (await isTaken(tx, alias, books.now)) await change({ status: 'removed' });
+    else if (alias.type === 'phone') await change({ verifiedAt: books.now, networkStep: 'create', dueAt: books.now });
+    else {
+      await change({ verifiedAt: books.now, status: 'active' });
+      announceAlias(books, alias, 'alias_added');
+    }
+    return null;
+  });
+
+export const verifyAlias: Handlers['verifyAlias'] = async (context, { caller: { userId }, id, input }, { events }) => {
+  const read = async () => (await currentAliases(context.db, context.clock.now(), userId, id))[0];
+  const pending = await read();
+  if (!pending) return refuse('NOT_FOUND');
+
+  if (!pending.verifiedAt) {
+    const redeemed = await redeemCode(context, { purpose: 'alias', subject: id }, input.code);
+    const refused = isRefused(redeemed) ? redeemed : await claim(context, pending);
+    if (refused) return refused;
+    context.tasks.run('tellNetworkOfAliases', tellNetworkOfAliases(context));
+  }
+
+  const timeout = context.settings.lookupTimeout;
+  const alias = await context.signals.watch({
+    topic: userId,
+    timeout,
+    caller: events,
+    read,
+    until: (row) => row?.status !== 'pending',
+  });
+  return alias ? presentAlias(alias) : refuse('ALIAS_TAKEN');
+};

@@ -1,0 +1,40 @@
+import { eq } from 'drizzle-orm';
+import type { Routes } from '../http/handlers';
+import { authorised } from '../identity/proofs';
+import { refuse } from '../support/refusal';
+import { recoveryRestriction } from '../transfers/allowance';
+import { addAlias, resendAliasCode, verifyAlias } from './adding';
+import { announceAlias } from './registration';
+import { currentAliases, presentAlias } from './rules';
+import { aliases } from './tables';
+
+export const aliasRoutes = {
+  addAlias,
+  resendAliasCode,
+  verifyAlias,
+
+  listAliases: async ({ db, clock }, { caller }) => ({
+    items: (await currentAliases(db, clock.now(), caller.userId)).map(presentAlias),
+  }),
+
+  removeAlias: (context, call) =>
+    authorised(context, call, { type: 'removeAlias', id: call.id }, async (books, tx) => {
+      const [alias] = await currentAliases(tx, books.now, call.caller.userId, call.id);
+      if (!alias) return refuse('NOT_FOUND');
+      const restricted = recoveryRestriction(books.users.get(alias.userId), books.now);
+      if (restricted) return restricted;
+
+      // One that is still being registered may be someone else's, so its removal waits for the network's answer.
+      const registered = alias.type === 'phone' && alias.status === 'active';
+      await tx
+        .update(aliases)
+        .set({
+          status: 'removed',
+          removedAt: books.now,
+          ...(registered && { networkStep: 'remove', dueAt: books.now }),
+        })
+        .where(eq(aliases.id, alias.id));
+      if (alias.status === 'active') announceAlias(books, alias, 'alias_removed');
+      return {};
+    }),
+} satisfies Routes;

@@ -1,0 +1,21 @@
+import { DAY } from '@kinkeli/core';
+import { and, isNull, lte } from 'drizzle-orm';
+import { PENDING_ALIAS_LIFETIME } from './aliases/rules';
+import { aliases } from './aliases/tables';
+import type { Context } from './context';
+import { CODE_LIFETIME } from './identity/codes';
+import { codes, quotaUse, signIns } from './identity/tables';
+import { lookupAnswers, lookups } from './recipients/tables';
+import { before } from './support/time';
+import { quotes } from './transfers/tables';
+
+export async function cleanUp({ db, clock }: Context): Promise<void> {
+  const now = clock.now();
+  await db.delete(codes).where(lte(codes.createdAt, before(now, CODE_LIFETIME)));
+  await db
+    .delete(aliases)
+    .where(and(isNull(aliases.verifiedAt), lte(aliases.createdAt, before(now, PENDING_ALIAS_LIFETIME))));
+  for (const table of [signIns, quotaUse, lookupAnswers]) await db.delete(table).where(lte(table.expiresAt, now));
+  // These stay a day longer, so that a customer who comes back to one is told that it expired.
+  for (const table of [lookups, quotes]) await db.delete(table).where(lte(table.expiresAt, before(now, DAY)));
+}

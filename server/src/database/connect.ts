@@ -1,0 +1,49 @@
+import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
+import type { PgDatabase, PgTransactionConfig } from 'drizzle-orm/pg-core';
+import { userInfo } from 'node:os';
+import pg from 'pg';
+import { oncePer } from '../support/once-per';
+
+export type Database = PgDatabase<NodePgQueryResultHKT>;
+
+// As in psql, an address with no user means the system's. pg only knows the USER variable, which may be unset.
+pg.defaults.user ||= userInfo().username;
+
+export function openPool(url: string, max = 10): pg.Pool {
+  const pool = new pg.Pool({
+    connectionString: url,
+    max,
+    connectionTimeoutMillis: 5000,
+    keepAlive: true,
+    // Statements issued together travel together, and still run one after the other.
+    pipeline: true,
+    // A process that freezes inside a transaction must not keep customers locked.
+    idle_in_transaction_session_timeout: 30_000,
+  });
+  // A lost connection fails its own queries and leaves the pool. Unheard, the event would end the process.
+  pool.on('error', () => {});
+  pool.on('connect', (client) => client.on('error', () => {}));
+  return pool;
+}
+
+export const openDatabase = oncePer((client: pg.Pool | pg.PoolClient): Database =>
+  drizzle({ client, casing: 'snake_case' }),
+);
+
+/** `work` gets its connection's own Database, so that statements prepared on it run inside the transaction. */
+export async function inTransaction<T>(
+  pool: pg.Pool,
+  work: (tx: Database) => Promise<T>,
+  config?: PgTransactionConfig,
+): Promise<T> {
+  const client = await pool.connect();
+  const connection = openDatabase(client);
+  try {
+    return await connection.transaction(() => work(connection), config);
+  } finally {
+    client.release();
+  }
+}
+
+export const inSnapshot = <T>(pool: pg.Pool, read: (tx: Database) => Promise<T>): Promise<T> =>
+  inTransaction(pool, read, { isolationLevel: 'repeatable read', accessMode: 'read only' });

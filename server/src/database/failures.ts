@@ -1,0 +1,27 @@
+import { DrizzleQueryError } from 'drizzle-orm';
+import pg from 'pg';
+
+/** Lost connections, deadlocks, exhausted resources and shutdowns. */
+const PASSING_STATES = /^(08|25P03|40|53|55000|57)/;
+/** What the driver and its pool say when they have no SQLSTATE. */
+const NO_CONNECTION = /connection (terminated|error)|timeout exceeded when trying to connect|not queryable/i;
+
+const causeOf = (error: unknown): unknown => (error instanceof DrizzleQueryError ? error.cause : error);
+
+/** Whether the database could not serve, as against refusing a statement. */
+export function isOutage(error: unknown): boolean {
+  const cause = causeOf(error);
+  if (cause instanceof pg.DatabaseError) return PASSING_STATES.test(cause.code ?? '');
+  if (cause instanceof AggregateError) return cause.errors.some(isOutage);
+  return cause instanceof Error && ('syscall' in cause || NO_CONNECTION.test(cause.message));
+}
+
+/** What may be logged of an error. Drizzle's and PostgreSQL's messages quote customers' data. */
+export function describeFailure(error: unknown): Record<string, string | undefined> {
+  const cause = causeOf(error);
+  if (cause instanceof pg.DatabaseError) {
+    const query = error instanceof DrizzleQueryError ? error.query.slice(0, 200) : undefined;
+    return { sqlState: cause.code, table: cause.table, constraint: cause.constraint, query };
+  }
+  return { stack: cause instanceof Error ? cause.stack : typeof cause };
+}

@@ -1,0 +1,98 @@
+import { sql } from 'drizzle-orm';
+import { EventEmitter, once } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
+import type { Pool } from 'pg';
+import type { Database } from './connect';
+
+const CHANNEL = 'kinkeli';
+/** A NOTIFY payload holds 8,000 bytes, and a topic is a UUID or an end-to-end id. */
+const TOPICS_PER_NOTIFY = 200;
+const RECONNECT_DELAY = 250;
+
+/** Wakes whoever waits on these topics, in any process, once the transaction commits. */
+export function signal(db: Database, topics: string[]): Promise<unknown> {
+  const sent = [];
+  for (let start = 0; start < topics.length; start += TOPICS_PER_NOTIFY) {
+    sent.push(db.execute(sql`select pg_notify(${CHANNEL}, ${topics.slice(start, start + TOPICS_PER_NOTIFY).join()})`));
+  }
+  return Promise.all(sent);
+}
+
+interface Watch<T> {
+  topic: string;
+  /** In milliseconds. */
+  timeout: number;
+  read: () => Promise<T>;
+  until: (value: T) => boolean;
+  /** Emits `close` when nobody wants the answer any more. */
+  caller?: EventEmitter;
+}
+
+export interface Signals {
+  /** Reads now and at each signal, until the value is the awaited one or time is up. Returns the last value read. */
+  watch<T>(watch: Watch<T>): Promise<T>;
+  /** Ends every wait, and makes later ones return at once. */
+  close(): Promise<void>;
+}
+
+export async function listenForSignals(pool: Pool): Promise<Signals> {
+  const topics = new EventEmitter().setMaxListeners(0);
+  const closing = new AbortController();
+  const wakeEveryone = () => topics.eventNames().forEach((topic) => topics.emit(topic));
+
+  async function listenUntilLost(): Promise<void> {
+    const client = await pool.connect();
+    try {
+      client.on('notification', ({ payload }) => payload?.split(',').forEach((topic) => topics.emit(topic)));
+      await client.query(`listen ${CHANNEL}`);
+      // Signals sent while nobody listened are gone.
+      wakeEveryone();
+      await once(client, 'end', { signal: closing.signal });
+    } finally {
+      client.release(true);
+    }
+  }
+
+  const listening = (async () => {
+    while (!closing.signal.aborted) {
+      await listenUntilLost().catch(() => sleep(closing.signal.aborted ? 0 : RECONNECT_DELAY));
+    }
+  })();
+
+  return {
+    async watch({ topic, timeout, read, until, caller }) {
+      let over = timeout <= 0;
+      let signalled = false;
+      let resume = () => {};
+      const wake = () => {
+        signalled = true;
+        resume();
+      };
+      const giveUp = () => {
+        over = true;
+        resume();
+      };
+      const timer = setTimeout(giveUp, timeout);
+      topics.on(topic, wake);
+      caller?.on('close', giveUp);
+      try {
+        for (;;) {
+          signalled = false;
+          const value = await read();
+          if (until(value) || over || closing.signal.aborted) return value;
+          if (!signalled) await new Promise<void>((resolve) => (resume = resolve));
+          if (!signalled) return value;
+        }
+      } finally {
+        clearTimeout(timer);
+        topics.off(topic, wake);
+        caller?.off('close', giveUp);
+      }
+    },
+    async close() {
+      closing.abort();
+      wakeEveryone();
+      await listening;
+    },
+  };
+}

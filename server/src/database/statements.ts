@@ -1,0 +1,95 @@
+import { getTableColumns, getTableName, sql, type SQL } from 'drizzle-orm';
+import type { PgColumn, PgTable, PgUpdateSetSource } from 'drizzle-orm/pg-core';
+import { batched, batchedRead } from '../support/batched';
+import { oncePer } from '../support/once-per';
+import type { Database } from './connect';
+import { isOutage } from './failures';
+
+/** A statement that is built and planned once for each Database that runs it. */
+export const prepared = <Statement>(build: (db: Database) => Statement) => oncePer(build);
+
+/** Unlike `inArray`, it is one statement for any number of values, so it can be prepared. */
+export const isAnyOf = (column: PgColumn, placeholder: string): SQL =>
+  sql`${column} = any(${sql.placeholder(placeholder)})`;
+
+/** The placeholder `rows`, a JSON array of objects, as a relation named `given`. */
+export function givenRows(columns: Record<string, PgColumn>): SQL {
+  const shape = Object.entries(columns).map(
+    ([key, column]) => sql`${sql.identifier(key)} ${sql.raw(column.getSQLType())}`,
+  );
+  return sql`json_to_recordset(${sql.placeholder('rows')}) as given(${sql.join(shape, sql`, `)})`;
+}
+
+export const selectGiven = (table: PgTable): SQL => sql`select * from ${givenRows(getTableColumns(table))}`;
+
+export type BulkWrite<Row> = (db: Database, rows: Row[]) => Promise<unknown> | undefined;
+
+export function bulkWrite<Row>(
+  build: (db: Database) => { execute(values: { rows: string }): Promise<unknown> },
+): BulkWrite<Row> {
+  const statement = prepared(build);
+  return (db, rows) => (rows.length > 0 ? statement(db).execute({ rows: JSON.stringify(rows) }) : undefined);
+}
+
+/** Inserts any number of rows in one statement. A missing field is null: columns' defaults do not apply. */
+export const bulkInsert = <Table extends PgTable>(table: Table) =>
+  bulkWrite<Table['$inferSelect']>((db) =>
+    db
+      .insert(table)
+      .select(selectGiven(table))
+      .prepare(`insert_${getTableName(table)}`),
+  );
+
+/** Writes these columns of any number of rows, found by `id`, in one statement. */
+export function bulkUpdate<Table extends PgTable & { id: PgColumn }, Key extends keyof Table['$inferSelect'] & string>(
+  table: Table,
+  keys: readonly Key[],
+) {
+  const wanted = new Set<string>(['id', ...keys]);
+  const columns = Object.fromEntries(
+    Object.entries<PgColumn>(getTableColumns(table)).filter(([key]) => wanted.has(key)),
+  );
+  const values: PgUpdateSetSource<PgTable> = Object.fromEntries(
+    keys.map((key) => [key, sql`given.${sql.identifier(key)}`]),
+  );
+  return bulkWrite<{ id: string } & Pick<Table['$inferSelect'], Key>>((db) =>
+    db
+      .update<PgTable>(table)
+      .set(values)
+      .from(givenRows(columns))
+      .where(sql`${table.id} = given.id`)
+      .prepare(`update_${getTableName(table)}_${keys[0]}`),
+  );
+}
+
+/** Inserts one row, in one statement and one commit with the others that are waiting. */
+export function batchedInsert<Table extends PgTable>(table: Table) {
+  type Row = Table['$inferSelect'];
+  const insert = bulkInsert(table);
+  const writer = prepared((db) =>
+    batched(
+      async (rows: Row[]) => {
+        await insert(db, rows);
+        return rows;
+      },
+      { blamesItem: (error) => !isOutage(error) },
+    ),
+  );
+  return (db: Database, row: Row) => writer(db)(row);
+}
+
+/** Reads one row, in one statement with the others that are waiting. */
+export function batchedReadById<Table extends PgTable & { id: PgColumn }>(table: Table) {
+  const reader = prepared((db) => {
+    const statement = db
+      .select()
+      .from<PgTable>(table)
+      .where(isAnyOf(table.id, 'ids'))
+      .prepare(`read_${getTableName(table)}`);
+    return batchedRead(
+      (ids) => statement.execute({ ids }),
+      ({ id }) => String(id),
+    );
+  });
+  return (db: Database, id: string): Promise<Table['$inferSelect'] | undefined> => reader(db)(id);
+}

@@ -1,0 +1,52 @@
+import type { ErrorRequestHandler, RequestHandler, Response } from 'express';
+import { randomUUID } from 'node:crypto';
+import type { Logger } from 'pino';
+import { describeFailure, isOutage } from '../database/failures';
+import { refuse, type Refused } from '../support/refusal';
+import { HTTP_STATUS } from './statuses';
+
+const REQUEST_ID = 'Request-Id';
+
+export const UNAVAILABLE = refuse('SERVICE_UNAVAILABLE', { retryAfter: 1 });
+
+export function sendRefusal(response: Response, { body }: Refused): void {
+  response.locals.errorCode = body.errorCode;
+  if (body.retryAfter !== undefined) response.set('Retry-After', String(body.retryAfter));
+  response.status(HTTP_STATUS[body.errorCode]).json(body);
+}
+
+/** One line a request. It names the route and not the address, whose ids and query are the customer's. */
+export const logRequests =
+  (log: Logger): RequestHandler =>
+  (request, response, next) => {
+    const started = performance.now();
+    const requestId = randomUUID();
+    response.setHeader(REQUEST_ID, requestId);
+    response.on('close', () =>
+      log.info(
+        {
+          requestId,
+          method: request.method,
+          route: request.route?.path,
+          status: response.writableEnded ? response.statusCode : null,
+          errorCode: response.locals.errorCode,
+          ms: Math.round(performance.now() - started),
+        },
+        'request',
+      ),
+    );
+    next();
+  };
+
+/** Express and its body parser mark what is the client's fault with a 4xx `status`. */
+const statusOf = (error: unknown): number => (error instanceof Error && 'status' in error ? Number(error.status) : 500);
+
+export const answerErrors =
+  (log: Logger): ErrorRequestHandler =>
+  (error: unknown, _request, response, next) => {
+    if (response.headersSent) return next(error);
+    const status = statusOf(error);
+    if (status < 500) return sendRefusal(response, refuse(status === 413 ? 'BODY_TOO_LARGE' : 'INVALID_REQUEST'));
+    log.error({ requestId: response.getHeader(REQUEST_ID), failure: describeFailure(error) }, 'request failed');
+    sendRefusal(response, isOutage(error) ? UNAVAILABLE : refuse('INTERNAL_ERROR'));
+  };

@@ -1,0 +1,38 @@
+import type { Handlers } from '../http/handlers';
+import { transact } from '../ledger/ledger';
+import { sealKey } from '../support/crypto';
+import { refuse } from '../support/refusal';
+import { changeDevice, revokeDevices } from './devices';
+import { setPin } from './pins';
+import { authorised } from './proofs';
+
+export const changePin: Handlers['changePin'] = async (context, call) => {
+  const { pin, pinKey, authorisation } = call.input;
+  const { userId, deviceId } = call.caller;
+  if (authorisation.method !== 'pin') return refuse('PIN_REQUIRED');
+
+  return authorised(context, call, { type: 'changePin', pin, pinKey }, async (books, tx) => {
+    const weak = await setPin(books, tx, userId, pin);
+    if (weak) return weak;
+    await revokeDevices(books, tx, userId, 'SESSION_REVOKED', deviceId);
+    books.notify(userId, { type: 'security', event: 'pin_changed', payloadId: deviceId });
+    return changeDevice(tx, call.caller, { pinKey: sealKey(books.settings.secrets, deviceId, pinKey) });
+  });
+};
+
+export const enableBiometrics: Handlers['enableBiometrics'] = async (context, call) => {
+  const { biometricKey, authorisation } = call.input;
+  if (authorisation.method !== 'pin') return refuse('PIN_REQUIRED');
+
+  return authorised(context, call, { type: 'enableBiometrics', biometricKey }, (books, tx) =>
+    changeDevice(tx, call.caller, {
+      biometricKey: sealKey(books.settings.secrets, call.caller.deviceId, biometricKey),
+    }),
+  );
+};
+
+export const disableBiometrics: Handlers['disableBiometrics'] = (context, { caller }) =>
+  transact(context, { users: [caller.userId] }, (books, tx) => {
+    books.audit({ userId: caller.userId, deviceId: caller.deviceId, action: 'disableBiometrics' });
+    return changeDevice(tx, caller, { biometricKey: null });
+  });

@@ -1,0 +1,12 @@
+import type { Database } from '../database/connect';
+import { batchedReadById } from '../database/statements';
+import { users, type UserRow } from './tables';
+
+const readUser = batchedReadById(users);
+
+/** For an id that a session or a foreign key vouches for. */
+export async function customerOf(db: Database, userId: string): Promise<UserRow> {
+  const user = await readUser(db, userId);
+  if (!user) throw new Error('A customer that a row refers to is missing');
+  return user;
+}

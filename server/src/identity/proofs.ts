@@ -1,0 +1,57 @@
+import { proofMessage, type Action } from '@kinkeli/core';
+import type { Authorisation, Proof } from '@kinkeli/core/api';
+import { createHmac } from 'node:crypto';
+import type { Context } from '../context';
+import type { Database } from '../database/connect';
+import type { Books } from '../ledger/books';
+import { spendKey } from '../ledger/keys';
+import { transact } from '../ledger/ledger';
+import type { Needs } from '../ledger/load';
+import { equalDigests, openKey } from '../support/crypto';
+import { isRefused, refuse, type Outcome, type Refused } from '../support/refusal';
+import { clearWrongPins, countWrongPin, pinDelay } from './pins';
+import type { Caller } from './sessions';
+
+/** Checks a proof and counts a wrong PIN, in one step under the customer's lock. The books must hold the device. */
+export function checkProof(books: Books, caller: Caller, action: Action, once: string, proof: Proof): Refused | null {
+  const revoked = books.revokedDevices.find(caller.deviceId)?.revoked;
+  if (revoked) return refuse(revoked);
+
+  const isMadeWith = (sealedKey: string) => {
+    const key = openKey(books.settings.secrets, caller.deviceId, sealedKey);
+    return equalDigests(createHmac('sha256', key).update(proofMessage(action, once)).digest('hex'), proof.mac);
+  };
+  // A biometric key cannot be guessed, so a wrong one is a stale one and costs no try.
+  if (proof.method === 'biometric')
+    return caller.biometricKey && isMadeWith(caller.biometricKey) ? null : refuse('PIN_REQUIRED');
+
+  const user = books.users.get(caller.userId);
+  const delayed = pinDelay(books, user);
+  if (delayed) return delayed;
+  if (!isMadeWith(caller.pinKey)) return countWrongPin(books, user, caller.deviceId);
+  clearWrongPins(books, user);
+  return null;
+}
+
+/** Does `work` under the customer's lock, if the call carries a proof of this action that has not been used. */
+export function authorised<Result>(
+  context: Context,
+  { caller, input: { authorisation } }: { caller: Caller; input: { authorisation: Authorisation } },
+  action: Action,
+  work: (books: Books, tx: Database) => Outcome<Result> | Promise<Outcome<Result>>,
+  needs?: Omit<Needs, 'users' | 'devices' | 'keys'>,
+): Promise<Outcome<Result>> {
+  const { userId, deviceId } = caller;
+  const { nonce, method } = authorisation;
+  return transact(context, { ...needs, users: [userId], devices: [deviceId], keys: [nonce] }, async (books, tx) => {
+    if (books.usedKey(userId, nonce)) return refuse('PROOF_USED');
+    const denied = checkProof(books, caller, action, nonce, authorisation);
+    if (denied) return denied;
+
+    spendKey(books, { userId, key: nonce, content: action.type }, null);
+    const outcome = await work(books, tx);
+    const note = isRefused(outcome) ? `${method} ${outcome.body.errorCode}` : method;
+    books.audit({ userId, deviceId, action: action.type, subjectId: 'id' in action ? action.id : null, note });
+    return outcome;
+  });
+}

@@ -1,0 +1,39 @@
+import { SECOND } from '@kinkeli/core';
+import { sql } from 'drizzle-orm';
+import type { Context } from '../context';
+import { prepared } from '../database/statements';
+import type { Settings } from '../settings';
+import { keyedHash } from '../support/crypto';
+import { refuseUntil, type Refused } from '../support/refusal';
+import { after } from '../support/time';
+import { quotaUse } from './tables';
+
+const lapsed = sql`${quotaUse.expiresAt} <= ${sql.placeholder('now')}`;
+
+const countUse = prepared((db) =>
+  db
+    .insert(quotaUse)
+    .values({ key: sql.placeholder('key'), used: 1, expiresAt: sql.placeholder('expiresAt') })
+    .onConflictDoUpdate({
+      target: quotaUse.key,
+      set: {
+        used: sql`case when ${lapsed} then 1 else ${quotaUse.used} + 1 end`,
+        expiresAt: sql`case when ${lapsed} then excluded.expires_at else ${quotaUse.expiresAt} end`,
+      },
+    })
+    .returning()
+    .prepare('count_quota_use'),
+);
+
+/** Counts one use in a window that starts with the first, and refuses it if the quota is spent. */
+export async function spendQuota(
+  { db, clock, settings }: Context,
+  name: keyof Settings['quotas'],
+  subject: string,
+): Promise<Refused | null> {
+  const { count, seconds } = settings.quotas[name];
+  const now = clock.now();
+  const key = keyedHash(settings.secrets, `${name}:${subject}`);
+  const [use] = await countUse(db).execute({ key, now, expiresAt: after(now, seconds * SECOND) });
+  return use && use.used > count ? refuseUntil('RATE_LIMITED', use.expiresAt, now) : null;
+}

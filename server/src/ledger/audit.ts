@@ -1,0 +1,90 @@
+import { sql, type SQL } from 'drizzle-orm';
+import type { Pool } from 'pg';
+import { inSnapshot } from '../database/connect';
+
+const live = sql`status in ('initiated', 'pending', 'settled')`;
+
+/** Each query lists the ids that break its rule. */
+const INVARIANTS: Record<string, SQL> = {
+  'the entries of a movement sum to zero': sql`select movement_id from entries group by 1 having sum(amount) <> 0`,
+
+  'a balance equals its entries': sql`
+    select id from accounts
+    left join (select account_id as id, sum(amount) as total from entries group by 1) booked using (id)
+    where balance <> coalesce(total, 0)`,
+
+  'a balance equals its opening balance and its history': sql`
+    select id from (
+      select id, -balance as amount from accounts
+      union all select movement_id, -amount from entries where book = 'opening'
+      union all select account_id, case direction when 'in' then amount else -amount - fee end
+        from transfers where status = 'settled'
+      union all select transfers.account_id, -entries.amount
+        from entries join transfers on transfers.id = movement_id where book = 'receivable'
+    ) lines group by 1 having sum(amount) <> 0`,
+
+  'a hold equals its pending transfers': sql`
+    select id from accounts
+    left join (
+      select account_id as id, sum(amount + fee) as total from transfers where status in ('initiated', 'pending') group by 1
+    ) pending using (id)
+    where held <> coalesce(total, 0)`,
+
+  'no account is overdrawn': sql`select id from accounts where balance < held or held < 0`,
+
+  'no daily limit is passed': sql`
+    select user_id from transfers where limit_day is not null and ${live}
+    group by user_id, limit_day having sum(amount) > max(daily_limit)`,
+
+  "a day's used allowance equals its transfers": sql`
+    select id from users
+    left join (select user_id as id, limit_day, sum(amount) as total from transfers where ${live} group by 1, 2) sent
+      using (id, limit_day)
+    where limit_used <> coalesce(total, 0)`,
+
+  'a submitted transfer has exactly one key': sql`
+    select id from transfers left join used_keys on result_id = id
+    where direction = 'out' and method <> 'scheduled' group by 1 having count(key) <> 1`,
+
+  'a transfer inside the bank has two equal sides': sql`
+    select end_to_end_id from transfers where not over_network
+    group by 1 having count(*) <> 2 or min(amount) <> max(amount)`,
+
+  'an incoming transfer is credited when it has settled, and only then': sql`
+    select offers.id from offers
+    left join transfers on end_to_end_id = offers.id and direction = 'in' and transfers.status = 'settled'
+    where (offers.status = 'settled') <> (transfers.id is not null)`,
+
+  'a request is paid at most once': sql`
+    select request_id from transfers where request_id is not null and limit_day is not null and ${live}
+    group by 1 having count(*) > 1`,
+
+  'notifications are numbered without a gap': sql`
+    select id from users
+    left join (
+      select user_id as id, count(*) as total, count(*) filter (where not read) as fresh from notifications group by 1
+    ) sent using (id)
+    where sequence <> coalesce(total, 0) or unread <> coalesce(fresh, 0)`,
+};
+
+const EXAMPLES = 5;
+
+export interface Finding {
+  rule: string;
+  /** Zero when the rule holds. */
+  violations: number;
+  examples: string[];
+}
+
+/** Checks every invariant against one snapshot, so it may run while the bank is at work. One finding for each rule. */
+export const auditLedger = (pool: Pool): Promise<Finding[]> =>
+  inSnapshot(pool, async (tx) => {
+    const findings: Finding[] = [];
+    for (const [rule, offenders] of Object.entries(INVARIANTS)) {
+      const { rows } = await tx.execute<{ id: string; total: string }>(
+        sql`select id::text, count(*) over () as total from (${offenders}) offenders(id) limit ${EXAMPLES}`,
+      );
+      findings.push({ rule, violations: Number(rows[0]?.total ?? 0), examples: rows.map(({ id }) => id) });
+    }
+    return findings;
+  });

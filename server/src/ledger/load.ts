@@ -1,0 +1,101 @@
+import { and, isNotNull, sql } from 'drizzle-orm';
+import { accounts } from '../accounts/tables';
+import type { Database } from '../database/connect';
+import { isAnyOf, prepared } from '../database/statements';
+import { devices, users } from '../identity/tables';
+import { requests } from '../requests/tables';
+import { schedules } from '../schedules/tables';
+import { offers, transfers } from '../transfers/tables';
+import type { Loaded } from './books';
+import { usedKeys } from './tables';
+
+export const standingColumns = {
+  id: users.id,
+  name: users.name,
+  country: users.country,
+  wrongPins: users.wrongPins,
+  pinRetryAt: users.pinRetryAt,
+  blockedAt: users.blockedAt,
+  recovery: users.recovery,
+  limitDay: users.limitDay,
+  limitUsed: users.limitUsed,
+  lastPosition: users.lastPosition,
+  sequence: users.sequence,
+  unread: users.unread,
+};
+
+// FOR UPDATE would deadlock with the foreign keys that point at these rows.
+const reads = prepared((db) => ({
+  users: db
+    .select(standingColumns)
+    .from(users)
+    .where(isAnyOf(users.id, 'ids'))
+    .orderBy(users.id)
+    .for('no key update')
+    .prepare('lock_users'),
+  accounts: db
+    .select()
+    .from(accounts)
+    .where(isAnyOf(accounts.id, 'ids'))
+    .orderBy(accounts.id)
+    .for('no key update')
+    .prepare('lock_accounts'),
+  devices: db
+    .select({ id: devices.id, revoked: devices.revoked })
+    .from(devices)
+    .where(and(isAnyOf(devices.id, 'ids'), isNotNull(devices.revoked)))
+    .prepare('load_devices'),
+  keys: db.select().from(usedKeys).where(isAnyOf(usedKeys.key, 'ids')).prepare('load_keys'),
+  endToEndIds: db.select().from(transfers).where(isAnyOf(transfers.endToEndId, 'ids')).prepare('load_transfers'),
+  sales: db.select().from(transfers).where(isAnyOf(transfers.saleKey, 'ids')).prepare('load_sales'),
+  offers: db.select().from(offers).where(isAnyOf(offers.id, 'ids')).prepare('load_offers'),
+  requests: db.select().from(requests).where(isAnyOf(requests.id, 'ids')).prepare('load_requests'),
+  openRequestsTo: db
+    .select()
+    .from(requests)
+    .where(and(isAnyOf(requests.toAccountId, 'ids'), sql`${requests.status} = 'pending'`))
+    .prepare('load_open_requests'),
+  schedules: db.select().from(schedules).where(isAnyOf(schedules.id, 'ids')).prepare('load_schedules'),
+}));
+
+type Kind = keyof ReturnType<typeof reads>;
+
+/** The rows that a piece of work reads or changes. It must list the customer who owns each of them. */
+export type Needs = Partial<Record<Kind, (string | null | undefined)[]>>;
+
+/**
+ * Locks the customers and then the accounts, each in sorted order, so that no two transactions deadlock.
+ * The statements run in the order written, so the later ones see all that the locks' last holders committed.
+ */
+export async function lockAndLoad(tx: Database, needs: Needs[]): Promise<Loaded> {
+  const statements = reads(tx);
+  function read<Row>(kind: Kind, statement: { execute(values: { ids: string[] }): Promise<Row[]> }) {
+    const ids = new Set<string>();
+    for (const need of needs) need[kind]?.forEach((id) => id && ids.add(id));
+    return ids.size > 0 ? statement.execute({ ids: [...ids] }) : [];
+  }
+
+  const [users, accounts, revokedDevices, keys, transfers, sales, offers, requests, openRequests, schedules] =
+    await Promise.all([
+      read('users', statements.users),
+      read('accounts', statements.accounts),
+      read('devices', statements.devices),
+      read('keys', statements.keys),
+      read('endToEndIds', statements.endToEndIds),
+      read('sales', statements.sales),
+      read('offers', statements.offers),
+      read('requests', statements.requests),
+      read('openRequestsTo', statements.openRequestsTo),
+      read('schedules', statements.schedules),
+    ]);
+  return {
+    users,
+    accounts,
+    revokedDevices,
+    keys,
+    transfers: [...transfers, ...sales],
+    offers,
+    requests: [...requests, ...openRequests],
+    schedules,
+  };
+}

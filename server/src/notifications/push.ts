@@ -1,0 +1,31 @@
+import { and, inArray, isNull } from 'drizzle-orm';
+import type { Context } from '../context';
+import type { PushSender } from '../gateways/messaging';
+import { devices } from '../identity/tables';
+import type { NotificationRow } from './tables';
+
+async function pushTo({ db, tasks }: Context, push: PushSender, rows: NotificationRow[]): Promise<void> {
+  const listening = await db
+    .select({ userId: devices.userId, pushToken: devices.pushToken })
+    .from(devices)
+    .where(
+      and(
+        inArray(
+          devices.userId,
+          rows.map(({ userId }) => userId),
+        ),
+        isNull(devices.revoked),
+      ),
+    );
+  for (const { userId, pushToken } of listening) {
+    if (!pushToken) continue;
+    for (const { type, payloadId } of rows.filter((row) => row.userId === userId)) {
+      tasks.run('push', push.send(pushToken, { type, payloadId }));
+    }
+  }
+}
+
+/** A push only tells the app to read again, so one that is lost loses nothing. */
+export function pushNotifications(context: Context, committed: NotificationRow[]): void {
+  if (context.push && committed.length > 0) context.tasks.run('push', pushTo(context, context.push, committed));
+}

@@ -1,0 +1,87 @@
+import type { Beneficiary } from '@kinkeli/core/api';
+import { and, desc, eq, isNotNull, sql } from 'drizzle-orm';
+import { randomUUID } from 'node:crypto';
+import type { Database } from '../database/connect';
+import { prepared } from '../database/statements';
+import type { Handlers } from '../http/handlers';
+import type { Books } from '../ledger/books';
+import { transact } from '../ledger/ledger';
+import { refuse } from '../support/refusal';
+import type { KnownPayee } from './recipient';
+import { beneficiaries, type BeneficiaryRow } from './tables';
+
+const MOST_LISTED = 50;
+
+const listed = prepared((db) =>
+  db
+    .select()
+    .from(beneficiaries)
+    .where(and(eq(beneficiaries.userId, sql.placeholder('userId')), isNotNull(beneficiaries.lastUsedAt)))
+    .orderBy(desc(beneficiaries.lastUsedAt))
+    .limit(MOST_LISTED)
+    .prepare('list_beneficiaries'),
+);
+
+/** The most recent first. An account that was paid under several handles is listed once, under the latest. */
+export async function listBeneficiaries(db: Database, userId: string): Promise<Beneficiary[]> {
+  const byAccount = new Map<string, Beneficiary>();
+  for (const { id, known, lastUsedAt } of await listed(db).execute({ userId })) {
+    if (!lastUsedAt || byAccount.has(known.accountKey)) continue;
+    const { name, institution } = known.payee;
+    byAccount.set(known.accountKey, {
+      id,
+      userId,
+      name,
+      institution,
+      aliasOrIban: known.shownAs,
+      lastUsedAt: lastUsedAt.toISOString(),
+    });
+  }
+  return [...byAccount.values()];
+}
+
+export async function findBeneficiary(db: Database, userId: string, id: string): Promise<BeneficiaryRow | undefined> {
+  const [row] = await db
+    .select()
+    .from(beneficiaries)
+    .where(and(eq(beneficiaries.id, id), eq(beneficiaries.userId, userId)));
+  return row;
+}
+
+const rowFor = (userId: string, known: KnownPayee) => ({
+  id: randomUUID(),
+  userId,
+  aliasOrIban: known.handle.value,
+  known,
+});
+
+export function rememberPayee(books: Books, userId: string, known: KnownPayee): void {
+  books.beneficiaries.set(userId + known.handle.value, { ...rowFor(userId, known), lastUsedAt: books.now });
+}
+
+/** The id of the payee's beneficiary. One made here is not listed until a transfer to it settles. */
+export async function beneficiaryIdFor(tx: Database, userId: string, known: KnownPayee): Promise<string> {
+  const row = rowFor(userId, known);
+  const [stored = row] = await tx
+    .insert(beneficiaries)
+    .values(row)
+    .onConflictDoUpdate({ target: [beneficiaries.userId, beneficiaries.aliasOrIban], set: { userId } })
+    .returning();
+  return stored.id;
+}
+
+export const removeBeneficiary: Handlers['removeBeneficiary'] = (context, { caller: { userId }, id }) =>
+  transact(context, { users: [userId] }, async (_books, tx) => {
+    const beneficiary = await findBeneficiary(tx, userId, id);
+    if (!beneficiary) return refuse('NOT_FOUND');
+    await tx
+      .update(beneficiaries)
+      .set({ lastUsedAt: null })
+      .where(
+        and(
+          eq(beneficiaries.userId, userId),
+          sql`${beneficiaries.known} ->> 'accountKey' = ${beneficiary.known.accountKey}`,
+        ),
+      );
+    return {};
+  });

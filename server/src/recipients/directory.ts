@@ -1,0 +1,160 @@
+import { MINUTE, nameKey, type Country } from '@kinkeli/core';
+import { and, eq, sql } from 'drizzle-orm';
+import { findHolderOfIban, holderOf, memberCodeOf, type Holder } from '../accounts/holders';
+import {
+  institutionName,
+  isOwnCode,
+  memberCode,
+  newEndToEndId,
+  ownCodeOfIban,
+  participantOfIban,
+} from '../accounts/participants';
+import { countryOf } from '../accounts/present';
+import { accounts } from '../accounts/tables';
+import { aliases } from '../aliases/tables';
+import type { Context } from '../context';
+import { inTransaction, type Database } from '../database/connect';
+import { signal } from '../database/signals';
+import { isAnyOf, prepared } from '../database/statements';
+import type { ForeignParty, Inbound, OutboundMessage } from '../gateways/network';
+import { batched, batchedRead } from '../support/batched';
+import { fingerprint } from '../support/crypto';
+import { oncePer } from '../support/once-per';
+import { isRefused, refuse, type Outcome } from '../support/refusal';
+import { after } from '../support/time';
+import type { Handle, Recipient } from './recipient';
+import { lookupAnswers } from './tables';
+
+export const accountKeyOf = ({ participant, account }: Pick<ForeignParty, 'participant' | 'account'>): string =>
+  fingerprint(participant, account);
+
+const holderKeyOf = ({ name, idNumber }: Pick<ForeignParty, 'name' | 'idNumber'>): string =>
+  fingerprint(nameKey(name), idNumber);
+
+const notFound = ({ type }: Handle) => refuse(type === 'iban' ? 'PAYEE_NOT_FOUND' : 'ALIAS_NOT_FOUND');
+
+const readers = prepared((db) => {
+  const byAlias = db
+    .select({ key: aliases.value, accountId: aliases.accountId })
+    .from(aliases)
+    .where(and(isAnyOf(aliases.value, 'keys'), eq(aliases.status, 'active')))
+    .prepare('accounts_by_alias');
+  const byAddress = db
+    .select({ key: sql<string>`${accounts.paymentAddress}`, accountId: accounts.id })
+    .from(accounts)
+    .where(isAnyOf(accounts.paymentAddress, 'keys'))
+    .prepare('accounts_by_address');
+  const answers = db
+    .select()
+    .from(lookupAnswers)
+    .where(isAnyOf(lookupAnswers.endToEndId, 'keys'))
+    .prepare('lookup_answers');
+  return {
+    alias: batchedRead(
+      (keys) => byAlias.execute({ keys }),
+      ({ key }) => key,
+    ),
+    address: batchedRead(
+      (keys) => byAddress.execute({ keys }),
+      ({ key }) => key,
+    ),
+    answer: batchedRead(
+      (keys) => answers.execute({ keys }),
+      ({ endToEndId }) => endToEndId,
+    ),
+  };
+});
+
+export async function findInBank(db: Database, { type, value }: Handle): Promise<Holder | undefined> {
+  if (type === 'iban') return findHolderOfIban(db, value);
+  const found = await readers(db)[type === 'address' ? 'address' : 'alias'](value);
+  return found && holderOf(db, found.accountId);
+}
+
+/** Null for what the network cannot know: it has only phone numbers, payment addresses and other banks' IBANs. */
+function questionFor(
+  { settings }: Context,
+  { type, value }: Handle,
+  from: string,
+  endToEndId: string,
+): OutboundMessage | null {
+  if (type === 'phone' || type === 'address') return { type: 'findAlias', endToEndId, alias: value };
+  const participant = type === 'iban' && !ownCodeOfIban(settings, value) && participantOfIban(settings, value);
+  return participant ? { type: 'checkIban', from, endToEndId, iban: value, participant } : null;
+}
+
+async function askNetwork(
+  context: Context,
+  handle: Handle,
+  from: string,
+  endToEndId: string,
+): Promise<Outcome<ForeignParty>> {
+  const question = questionFor(context, handle, from, endToEndId);
+  if (!question) return notFound(handle);
+
+  const deadline = performance.now() + context.settings.lookupTimeout;
+  const delivery = await context.network.send(question, context.settings.lookupTimeout);
+  if (delivery === 'unsendable') return notFound(handle);
+  if (delivery === 'unreachable') return refuse('NETWORK_UNAVAILABLE');
+
+  const answered = await context.signals.watch({
+    topic: endToEndId,
+    timeout: deadline - performance.now(),
+    read: () => readers(context.db).answer(endToEndId),
+    until: Boolean,
+  });
+  const answer = answered?.message.answer ?? 'unavailable';
+  if (answer === 'unavailable') return refuse('INSTITUTION_UNAVAILABLE');
+  if (answer === 'not_found') return notFound(handle);
+  return handle.type === 'iban' ? answer : { alias: handle.value, ...answer };
+}
+
+/** Asks this bank's records, and then the network, who is behind a handle. `country` is the asking customer's. */
+export async function findRecipient(
+  context: Context,
+  country: Country,
+  handle: Handle,
+  shownAs = handle.value,
+): Promise<Outcome<Recipient>> {
+  const { db, settings, clock } = context;
+  const from = memberCode(settings, country);
+  const endToEndId = newEndToEndId(from, clock.now());
+
+  const holder = await findInBank(db, handle);
+  if (!holder) {
+    const party = await askNetwork(context, handle, from, endToEndId);
+    if (isRefused(party)) return party;
+    // For this bank's own aliases, its records are ahead of the network's.
+    if (isOwnCode(settings, party.participant)) return notFound(handle);
+    const payee = {
+      name: party.name,
+      institution: institutionName(settings, party.participant),
+      country: countryOf(party.participant),
+    };
+    const known = { handle, shownAs, payee, accountKey: accountKeyOf(party), holderKey: holderKeyOf(party) };
+    return { endToEndId, known, route: { via: 'network', party } };
+  }
+
+  const { user, account } = holder;
+  const payee = { name: user.name, institution: settings.bank.name, country: countryOf(account.iban) };
+  const accountKey = accountKeyOf({ participant: memberCodeOf(settings, holder), account: account.iban });
+  const known = { handle, shownAs, payee, accountKey, holderKey: holderKeyOf(user) };
+  return { endToEndId, known, route: { via: 'bank', userId: user.id, accountId: account.id } };
+}
+
+const answerWriter = oncePer(({ pool, clock }: Context) =>
+  batched((messages: Inbound<'lookupAnswered'>[]) =>
+    inTransaction(pool, async (tx) => {
+      const expiresAt = after(clock.now(), MINUTE);
+      const ids = messages.map(({ endToEndId }) => endToEndId);
+      await tx
+        .insert(lookupAnswers)
+        .values(messages.map((message) => ({ endToEndId: message.endToEndId, message, expiresAt })))
+        .onConflictDoNothing();
+      await signal(tx, ids);
+      return ids;
+    }),
+  ),
+);
+
+export const lookupAnswered = (context: Context, message: Inbound<'lookupAnswered'>) => answerWriter(context)(message);

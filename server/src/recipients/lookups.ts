@@ -1,0 +1,61 @@
+import { MINUTE } from '@kinkeli/core';
+import { v7 as timeOrderedId } from 'uuid';
+import type { Context } from '../context';
+import type { Database } from '../database/connect';
+import { batchedInsert, batchedReadById } from '../database/statements';
+import type { Handlers } from '../http/handlers';
+import { customerOf } from '../identity/customers';
+import { spendQuota } from '../identity/quotas';
+import { isRefused } from '../support/refusal';
+import { after } from '../support/time';
+import { findRecipient } from './directory';
+import type { Recipient, Terms } from './recipient';
+import { lookups, type LookupRow } from './tables';
+import { readTarget } from './targets';
+
+const LOOKUP_LIFETIME = 15 * MINUTE;
+
+const insertLookup = batchedInsert(lookups);
+const readLookup = batchedReadById(lookups);
+
+export const isSchedulable = ({ saleKey, requestId }: Terms): boolean => !saleKey && !requestId;
+
+export async function storeLookup(
+  { db, clock }: Context,
+  userId: string,
+  recipient: Recipient,
+  terms: Terms,
+): Promise<LookupRow> {
+  const lookup = { id: timeOrderedId(), userId, recipient, terms, expiresAt: after(clock.now(), LOOKUP_LIFETIME) };
+  await insertLookup(db, lookup);
+  return lookup;
+}
+
+export async function findLookup(db: Database, userId: string, id: string): Promise<LookupRow | undefined> {
+  const lookup = await readLookup(db, id);
+  return lookup?.userId === userId ? lookup : undefined;
+}
+
+export const lookUp: Handlers['lookUp'] = async (context, { caller: { userId }, input }) => {
+  const [spent, user] = await Promise.all([
+    spendQuota(context, 'lookupsPerUser', userId),
+    customerOf(context.db, userId),
+  ]);
+  if (spent) return spent;
+  const target = await readTarget(context, user, input);
+  if (isRefused(target)) return target;
+
+  const { handle, terms, saved } = target;
+  const recipient = await findRecipient(context, user.country, handle, saved?.shownAs);
+  if (isRefused(recipient)) return recipient;
+
+  const { id } = await storeLookup(context, userId, recipient, terms);
+  return {
+    id,
+    payee: recipient.known.payee,
+    method: terms.method,
+    lockedAmount: terms.lockedAmount ?? null,
+    schedulable: isSchedulable(terms),
+    formerHolder: saved && saved.holderKey !== recipient.known.holderKey ? saved.payee.name : null,
+  };
+};

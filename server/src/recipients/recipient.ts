@@ -1,0 +1,35 @@
+import type { ParsedAlias } from '@kinkeli/core';
+import type { Payee, Transfer } from '@kinkeli/core/api';
+import type { Channel, ForeignParty } from '../gateways/network';
+
+/** What a payee is looked up by. */
+export type Handle = ParsedAlias | { type: 'iban'; value: string };
+
+/** What is kept of a payee beyond one payment. The bank may keep no copy of the network's directory. */
+export interface KnownPayee {
+  handle: Handle;
+  /** The handle as the customer may see it: masked, unless they gave it themselves. */
+  shownAs: string;
+  payee: Payee;
+  /** Fingerprints of the account and of the person who holds it. */
+  accountKey: string;
+  holderKey: string;
+}
+
+/** The answer to one lookup, good for one transfer. */
+export interface Recipient {
+  endToEndId: string;
+  known: KnownPayee;
+  route: { via: 'bank'; userId: string; accountId: string } | { via: 'network'; party: ForeignParty };
+}
+
+/** What the way of choosing a payee adds to the payment. */
+export interface Terms {
+  method: Transfer['method'];
+  channel: Channel;
+  lockedAmount?: number;
+  reference?: string;
+  requestId?: string;
+  /** The same for each attempt of one customer to pay one single-use code. */
+  saleKey?: string;
+}

@@ -1,0 +1,5 @@
+import type { Routes } from '../http/handlers';
+import { removeBeneficiary } from './beneficiaries';
+import { lookUp } from './lookups';
+
+export const recipientRoutes = { lookUp, removeBeneficiary } satisfies Routes;

@@ -1,0 +1,68 @@
+import { checkBounds, decodeQr, isSingleUse, parseAlias, parseIban } from '@kinkeli/core';
+import type { Input } from '@kinkeli/core/api';
+import { and, eq } from 'drizzle-orm';
+import { aliases } from '../aliases/tables';
+import type { Context } from '../context';
+import type { UserRow } from '../identity/tables';
+import { fingerprint } from '../support/crypto';
+import { refuse, Refused, type Outcome } from '../support/refusal';
+import { transfers } from '../transfers/tables';
+import { findBeneficiary } from './beneficiaries';
+import type { Handle, KnownPayee, Terms } from './recipient';
+
+/** What the customer typed, picked or scanned, ready to be looked up. */
+interface Target {
+  handle: Handle;
+  terms: Terms;
+  /** Who was behind the handle when it was last paid. */
+  saved?: KnownPayee;
+}
+
+const plain = (handle: Handle): Target => ({
+  handle,
+  terms: { method: handle.type === 'iban' ? 'iban' : 'alias', channel: '633' },
+});
+
+async function scanned({ db, settings }: Context, userId: string, raw: string): Promise<Outcome<Target>> {
+  const code = decodeQr(raw);
+  const address = parseAlias(code.ok ? code.value.address : '');
+  if (!code.ok || !address.ok) return refuse('QR_UNSUPPORTED');
+
+  const { channel, amount, reference } = code.value;
+  const outOfBounds = amount !== undefined && checkBounds(amount, settings.limits);
+  if (outOfBounds) return new Refused(outOfBounds);
+
+  const terms: Terms = { method: 'qr', channel, lockedAmount: amount, reference };
+  if (isSingleUse(channel)) {
+    terms.saleKey = fingerprint(userId, address.value.value, reference ?? amount);
+    const [paid] = await db.select({ id: transfers.id }).from(transfers).where(eq(transfers.saleKey, terms.saleKey));
+    if (paid) return refuse('QR_ALREADY_PAID', { transferId: paid.id });
+  }
+  return { handle: address.value, terms };
+}
+
+export async function readTarget(context: Context, user: UserRow, input: Input<'lookUp'>): Promise<Outcome<Target>> {
+  switch (input.by) {
+    case 'alias': {
+      const alias = parseAlias(input.alias, input.country ?? user.country);
+      return alias.ok ? plain(alias.value) : refuse(alias.error);
+    }
+    case 'iban': {
+      const iban = parseIban(input.iban);
+      return iban.ok ? plain({ type: 'iban', value: iban.value }) : refuse(iban.error);
+    }
+    case 'contact': {
+      const [alias] = await context.db
+        .select()
+        .from(aliases)
+        .where(and(eq(aliases.contactHash, input.hash), eq(aliases.status, 'active')));
+      return alias ? plain({ type: 'phone', value: alias.value }) : refuse('CONTACT_NOT_FOUND');
+    }
+    case 'beneficiary': {
+      const beneficiary = await findBeneficiary(context.db, user.id, input.id);
+      return beneficiary ? { ...plain(beneficiary.known.handle), saved: beneficiary.known } : refuse('NOT_FOUND');
+    }
+    case 'qr':
+      return scanned(context, user.id, input.raw);
+  }
+}

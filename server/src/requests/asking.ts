@@ -1,0 +1,127 @@
+import { checkBounds, DAY, parseReason, REQUEST_EXPIRY_DAYS } from '@kinkeli/core';
+import type { Input } from '@kinkeli/core/api';
+import { and, eq, isNull } from 'drizzle-orm';
+import { v7 as timeOrderedId } from 'uuid';
+import { asParty, findOwnAccount, type Holder } from '../accounts/holders';
+import { randomReference } from '../accounts/participants';
+import type { Context } from '../context';
+import type { ForeignParty } from '../gateways/network';
+import type { Handlers } from '../http/handlers';
+import { spendQuota } from '../identity/quotas';
+import type { Books } from '../ledger/books';
+import { replay, spendKey } from '../ledger/keys';
+import { enter } from '../ledger/ledger';
+import { findRecipient } from '../recipients/directory';
+import type { Recipient } from '../recipients/recipient';
+import { readTarget } from '../recipients/targets';
+import { fingerprint, randomToken } from '../support/crypto';
+import { isRefused, refuse, Refused, type Outcome } from '../support/refusal';
+import { after } from '../support/time';
+import { getRequest } from './reading';
+import { openRequest } from './rules';
+import { requests, type RequestRow } from './tables';
+
+const REFERENCE_LENGTH = 20;
+
+interface Draft {
+  holder: Holder;
+  payerAlias: string;
+  /** Null when the network does not know the payer, or does not answer. The share link then has to reach them. */
+  payer: Recipient | null;
+  payerUserId: string | null;
+  reason: string | null;
+}
+
+async function draft(context: Context, userId: string, input: Input<'createRequest'>): Promise<Outcome<Draft>> {
+  const holder = await findOwnAccount(context.db, userId, input.toAccountId);
+  if (!holder) return refuse('NOT_FOUND');
+  const outOfBounds = checkBounds(input.amount, context.settings.limits);
+  if (outOfBounds) return new Refused(outOfBounds);
+  const reason = parseReason(input.reason ?? '');
+  if (!reason.ok) return refuse(reason.error);
+
+  const target =
+    (await spendQuota(context, 'requestsPerUser', userId)) ?? (await readTarget(context, holder.user, input.payer));
+  if (isRefused(target)) return target;
+  const { type, value: payerAlias } = target.handle;
+  const found = await findRecipient(context, holder.user.country, target.handle);
+  // A custom alias exists in this bank or nowhere, so one that is not found is mistyped.
+  if (isRefused(found) && type === 'custom') return found;
+
+  const payer = isRefused(found) ? null : found;
+  const payerUserId = payer?.route.via === 'bank' ? payer.route.userId : null;
+  const isOwnContact = !payer && [holder.user.phone, holder.user.email].includes(payerAlias);
+  if (payerUserId === userId || isOwnContact) return refuse('REQUEST_TO_SELF');
+  return { holder, payerAlias, payer, payerUserId, reason: reason.value };
+}
+
+function open(
+  books: Books,
+  { holder: { user, account }, payerAlias, payer, payerUserId, reason }: Draft,
+  input: Input<'createRequest'>,
+): RequestRow {
+  const inBank = payerUserId !== null;
+  return openRequest(books, {
+    id: timeOrderedId(),
+    endToEndId: payer?.endToEndId ?? null,
+    reference: randomReference(REFERENCE_LENGTH),
+    amount: input.amount,
+    reason,
+    institution: payer && !inBank ? payer.known.payee.institution : null,
+    requesterId: user.id,
+    requesterName: user.name,
+    requesterHandle: { type: 'iban', value: account.iban },
+    toAccountId: account.id,
+    payerUserId,
+    payerName: payer?.known.payee.name ?? null,
+    payerAlias,
+    payerKey: payer?.known.accountKey ?? null,
+    delivered: inBank || null,
+    shareToken: inBank ? null : randomToken(),
+    messageId: null,
+    expiresAt: after(books.now, (input.expiresInDays ?? REQUEST_EXPIRY_DAYS.usual) * DAY),
+  });
+}
+
+/** It is sent once. Unless the network is known to have taken it, the requester is offered the link. */
+async function sendToNetwork(
+  { db, network, settings }: Context,
+  request: RequestRow,
+  holder: Holder,
+  endToEndId: string,
+  payer: ForeignParty,
+): Promise<void> {
+  const { id, reference, amount, reason, expiresAt } = request;
+  const message = { endToEndId, reference, amount, reason, expiresAt, requester: asParty(settings, holder), payer };
+  const delivery = await network.send({ type: 'requestPayment', ...message }, settings.lookupTimeout);
+  if (delivery === 'taken')
+    await db
+      .update(requests)
+      .set({ delivered: true })
+      .where(and(eq(requests.id, id), isNull(requests.delivered)));
+}
+
+export const createRequest: Handlers['createRequest'] = async (context, { caller, key, input }) => {
+  const { userId } = caller;
+  const content = `request ${fingerprint(input)}`;
+  const answer = (id: Outcome<string>) => (isRefused(id) ? id : getRequest(context, { caller, id }));
+
+  const earlier = await enter(context, { keys: [key] }, (books) => books.usedKey(userId, key));
+  if (earlier) return answer(replay(earlier, content));
+
+  const drafted = await draft(context, userId, input);
+  const payerUserId = isRefused(drafted) ? null : drafted.payerUserId;
+  const made = await enter(context, { users: [userId, payerUserId], keys: [key] }, (books) => {
+    const raced = books.usedKey(userId, key);
+    if (raced) return replay(raced, content);
+    const request = isRefused(drafted) ? drafted : open(books, drafted, input);
+    spendKey(books, { userId, key, content }, request);
+    return request;
+  });
+  if (isRefused(made) || typeof made === 'string') return answer(made);
+
+  if (!isRefused(drafted) && drafted.payer?.route.via === 'network') {
+    await sendToNetwork(context, made, drafted.holder, drafted.payer.endToEndId, drafted.payer.route.party);
+  }
+  return answer(made.id);
+};

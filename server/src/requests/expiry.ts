@@ -1,0 +1,27 @@
+import { and, eq, lte } from 'drizzle-orm';
+import type { Context } from '../context';
+import { enter } from '../ledger/ledger';
+import { hasLapsed, needsOfRequest } from './rules';
+import { requests, type RequestRow } from './tables';
+
+const EXPIRED_PER_ROUND = 2000;
+
+/** The request as it is now. Expiry is committed before anyone is told of it, so that no payment can still win. */
+export async function expireIfLapsed(context: Context, request: RequestRow): Promise<RequestRow> {
+  if (!hasLapsed(request, context.clock.now())) return request;
+  return enter(context, needsOfRequest(request), (books) => {
+    const locked = books.requests.get(request.id);
+    return hasLapsed(locked, books.now) ? books.requests.change(locked, { status: 'expired' }) : locked;
+  });
+}
+
+export async function expireRequests(context: Context): Promise<void> {
+  const lapsed = await context.db
+    .select()
+    .from(requests)
+    .where(
+      and(eq(requests.status, 'pending'), eq(requests.beingPaid, false), lte(requests.expiresAt, context.clock.now())),
+    )
+    .limit(EXPIRED_PER_ROUND);
+  await Promise.all(lapsed.map((request) => expireIfLapsed(context, request)));
+}

@@ -1,0 +1,91 @@
+import { checkBounds, checkRunDate, dayOfMonth, localDay } from '@kinkeli/core';
+import { eq } from 'drizzle-orm';
+import type { Call, Handlers } from '../http/handlers';
+import { authorised } from '../identity/proofs';
+import type { Books } from '../ledger/books';
+import { transact } from '../ledger/ledger';
+import { isRefused, refuse, Refused, type Outcome } from '../support/refusal';
+import { recoveryRestriction } from '../transfers/allowance';
+import { feeFor } from '../transfers/fees';
+import { activate, presentSchedule, resumesOn } from './rules';
+import { schedules, type ScheduleRow } from './tables';
+
+type ScheduleCall = Call<'pauseSchedule'>;
+
+function ownSchedule(books: Books, { caller, id }: ScheduleCall): Outcome<ScheduleRow> {
+  const schedule = books.schedules.find(id);
+  return schedule?.userId === caller.userId ? schedule : refuse('NOT_FOUND');
+}
+
+function editableSchedule(books: Books, call: ScheduleCall): Outcome<ScheduleRow> {
+  const schedule = ownSchedule(books, call);
+  if (isRefused(schedule)) return schedule;
+  if (schedule.status === 'completed') return refuse('SCHEDULE_ENDED');
+  return recoveryRestriction(books.users.get(schedule.userId), books.now) ?? schedule;
+}
+
+export const editSchedule: Handlers['editSchedule'] = (context, call) => {
+  const {
+    id,
+    input: { amount, fee, date },
+  } = call;
+  function edit(books: Books) {
+    const schedule = editableSchedule(books, call);
+    if (isRefused(schedule)) return schedule;
+    const outOfBounds = checkBounds(amount, books.settings.limits);
+    if (outOfBounds) return new Refused(outOfBounds);
+    if (fee !== feeFor(books.settings.tariff, schedule.corridor, amount)) return refuse('FEE_CHANGED');
+
+    // Keeping the date keeps the series: a run on 28 February still returns to the 31st.
+    if (date !== (schedule.status === 'active' ? schedule.nextRunOn : resumesOn(schedule, books.now))) {
+      const fault = checkRunDate(date, localDay(books.now, schedule.country));
+      if (fault) return refuse(fault);
+      books.schedules.change(schedule, { anchorDay: dayOfMonth(date) });
+    }
+    books.schedules.change(schedule, { amount, fee, nextRunOn: date });
+    if (schedule.status !== 'paused') activate(books, schedule, date);
+    return presentSchedule(schedule, books.now);
+  }
+  return authorised(context, call, { type: 'editSchedule', id, amount, fee, date }, edit, { schedules: [id] });
+};
+
+export const resumeSchedule: Handlers['resumeSchedule'] = (context, call) => {
+  function resume(books: Books) {
+    const schedule = editableSchedule(books, call);
+    if (isRefused(schedule)) return schedule;
+    if (schedule.status === 'active') return presentSchedule(schedule, books.now);
+    const date = resumesOn(schedule, books.now);
+    return date ? presentSchedule(activate(books, schedule, date), books.now) : refuse('SCHEDULE_ENDED');
+  }
+  return authorised(context, call, { type: 'resumeSchedule', id: call.id }, resume, { schedules: [call.id] });
+};
+
+// Pausing and deleting only keep money from leaving, so they take no proof.
+
+export const pauseSchedule: Handlers['pauseSchedule'] = (context, call) =>
+  transact(context, { users: [call.caller.userId], schedules: [call.id] }, (books) => {
+    const schedule = ownSchedule(books, call);
+    if (isRefused(schedule)) return schedule;
+    if (schedule.status === 'completed' || schedule.status === 'failed') return refuse('SCHEDULE_ENDED');
+    books.audit({
+      userId: schedule.userId,
+      deviceId: call.caller.deviceId,
+      action: 'pauseSchedule',
+      subjectId: schedule.id,
+    });
+    return presentSchedule(books.schedules.change(schedule, { status: 'paused', dueAt: null }), books.now);
+  });
+
+export const deleteSchedule: Handlers['deleteSchedule'] = (context, call) =>
+  transact(context, { users: [call.caller.userId], schedules: [call.id] }, async (books, tx) => {
+    const schedule = ownSchedule(books, call);
+    if (isRefused(schedule)) return schedule;
+    books.audit({
+      userId: schedule.userId,
+      deviceId: call.caller.deviceId,
+      action: 'deleteSchedule',
+      subjectId: schedule.id,
+    });
+    await tx.delete(schedules).where(eq(schedules.id, schedule.id));
+    return {};
+  });

@@ -1,0 +1,39 @@
+import { nextRunDate, runInstant, type ErrorCode } from '@kinkeli/core';
+import type { ScheduledPayment } from '@kinkeli/core/api';
+import type { Books } from '../ledger/books';
+import type { ScheduleRow } from './tables';
+
+export const markFailed = (books: Books, schedule: ScheduleRow, errorCode: ErrorCode): ScheduleRow =>
+  books.schedules.change(schedule, { status: 'failed', errorCode, dueAt: null });
+
+export const activate = (books: Books, schedule: ScheduleRow, nextRunOn: string): ScheduleRow =>
+  books.schedules.change(schedule, {
+    status: 'active',
+    errorCode: null,
+    nextRunOn,
+    dueAt: runInstant(nextRunOn, schedule.country),
+  });
+
+/** The first date of the series that is still ahead. Runs that fell in a pause, or after a failure, are not made up. */
+export function resumesOn({ status, nextRunOn, repeat, anchorDay, country }: ScheduleRow, now: Date): string | null {
+  if (status !== 'paused' && status !== 'failed') return null;
+  let date: string | null = nextRunOn;
+  while (date && runInstant(date, country) <= now) date = nextRunDate(date, repeat, anchorDay);
+  return date;
+}
+
+export const presentSchedule = (row: ScheduleRow, now: Date): ScheduledPayment => ({
+  id: row.id,
+  fromAccountId: row.accountId,
+  beneficiaryId: row.beneficiaryId,
+  payee: row.known.payee,
+  amount: row.amount,
+  fee: row.fee,
+  reason: row.reason,
+  nextRunAt: ((row.status === 'failed' || row.status === 'completed') && row.lastRunOn) || row.nextRunOn,
+  resumesOn: resumesOn(row, now),
+  repeat: row.repeat,
+  status: row.status,
+  errorCode: row.errorCode,
+  lastTransferId: row.lastTransferId,
+});

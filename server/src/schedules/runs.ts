@@ -1,0 +1,84 @@
+import { localDay, MINUTE, nextRunDate } from '@kinkeli/core';
+import type { Context } from '../context';
+import { someDue, workThrough } from '../database/claims';
+import type { Books } from '../ledger/books';
+import { enter } from '../ledger/ledger';
+import { findRecipient } from '../recipients/directory';
+import type { Recipient } from '../recipients/recipient';
+import { isRefused, refuse, type Outcome } from '../support/refusal';
+import { after } from '../support/time';
+import { corridorOf, feeFor } from '../transfers/fees';
+import { needsOf, pay } from '../transfers/pay';
+import { sendSoon } from '../transfers/sending';
+import type { Order, TransferRow } from '../transfers/tables';
+import { activate, markFailed } from './rules';
+import { schedules, type ScheduleRow } from './tables';
+
+const CLAIM_LIFETIME = MINUTE;
+
+const orderOf = ({ userId, accountId, amount, fee, reason }: ScheduleRow, recipient: Recipient): Order => ({
+  userId,
+  accountId,
+  recipient,
+  terms: { method: 'scheduled', channel: '633' },
+  amount,
+  fee,
+  reason,
+});
+
+function attempt(books: Books, schedule: ScheduleRow, recipient: Outcome<Recipient>): Outcome<TransferRow> {
+  if (localDay(books.now, schedule.country) > schedule.nextRunOn) return refuse('SCHEDULE_MISSED');
+  if (isRefused(recipient)) return recipient;
+  if (recipient.known.holderKey !== schedule.known.holderKey) return refuse('HOLDER_CHANGED');
+
+  const corridor = corridorOf(books.accounts.get(schedule.accountId), recipient);
+  const fee = Math.min(schedule.fee, feeFor(books.settings.tariff, corridor, schedule.amount));
+  return pay(books, { ...orderOf(schedule, recipient), fee }, schedule.id);
+}
+
+/** One commit checks the schedule again, makes the transfer and advances the date, so that a date is run once. */
+function run(books: Books, claimed: ScheduleRow, recipient: Outcome<Recipient>): TransferRow | null {
+  const schedule = books.schedules.find(claimed.id);
+  if (schedule?.status !== 'active' || schedule.nextRunOn !== claimed.nextRunOn) return null;
+
+  const { id, userId, accountId, amount, known, nextRunOn, repeat, anchorDay } = schedule;
+  const transfer = attempt(books, schedule, recipient);
+  books.schedules.change(schedule, { lastRunOn: nextRunOn });
+  if (isRefused(transfer)) {
+    markFailed(books, schedule, transfer.body.errorCode);
+    books.notify(userId, {
+      type: 'scheduled_run',
+      event: 'failed',
+      payloadId: id,
+      name: known.payee.name,
+      amount,
+      accountId,
+    });
+    return null;
+  }
+
+  const next = nextRunDate(nextRunOn, repeat, anchorDay);
+  books.schedules.change(schedule, { lastTransferId: transfer.id });
+  if (next) activate(books, schedule, next);
+  else books.schedules.change(schedule, { status: 'completed', dueAt: null });
+  return transfer;
+}
+
+export function runSchedules(context: Context): Promise<void> {
+  const { db, clock } = context;
+  return workThrough(
+    () =>
+      db
+        .update(schedules)
+        .set({ dueAt: after(clock.now(), CLAIM_LIFETIME) })
+        .where(someDue(schedules.id, schedules.dueAt, clock.now()))
+        .returning(),
+    async (schedule) => {
+      const { id, userId, country, known } = schedule;
+      const recipient = await findRecipient(context, country, known.handle, known.shownAs);
+      const needs = isRefused(recipient) ? { users: [userId] } : needsOf(orderOf(schedule, recipient));
+      const transfer = await enter(context, { ...needs, schedules: [id] }, (books) => run(books, schedule, recipient));
+      if (transfer) sendSoon(context, transfer);
+    },
+  );
+}

@@ -1,0 +1,69 @@
+interface Waiting<Item, Result> {
+  item: Item;
+  resolve: (result: Result) => void;
+  reject: (error: unknown) => void;
+}
+
+interface Options {
+  inFlight?: number;
+  /** Whether an error may be the fault of one item. The batch is then run again in halves, to fail that item alone. */
+  blamesItem?: (error: unknown) => boolean;
+}
+
+const MAX_BATCH = 500;
+
+/**
+ * Turns a function over many items, which returns a result for each in order, into a function over one.
+ * A batch is whatever is waiting when there is room for it. No timer holds an item back.
+ */
+export function batched<Item, Result>(
+  run: (items: Item[]) => Promise<Result[]>,
+  { inFlight = 2, blamesItem }: Options = {},
+): (item: Item) => Promise<Result> {
+  const queue: Waiting<Item, Result>[] = [];
+  let running = 0;
+  let starting = false;
+
+  async function settle(batch: Waiting<Item, Result>[]): Promise<void> {
+    try {
+      const results = await run(batch.map(({ item }) => item));
+      batch.forEach(({ resolve }, index) => resolve(results[index] as Result));
+    } catch (error) {
+      if (batch.length === 1 || !blamesItem?.(error)) return batch.forEach(({ reject }) => reject(error));
+      await settle(batch.slice(0, batch.length >> 1));
+      await settle(batch.slice(batch.length >> 1));
+    }
+  }
+
+  function startNext(): void {
+    if (starting || running === inFlight || queue.length === 0) return;
+    starting = true;
+    // Calls that arrived in the same turn of the event loop share the batch.
+    setImmediate(async () => {
+      const batch = queue.splice(0, MAX_BATCH);
+      starting = false;
+      running += 1;
+      startNext();
+      await settle(batch);
+      running -= 1;
+      startNext();
+    });
+  }
+
+  return (item) =>
+    new Promise((resolve, reject) => {
+      queue.push({ item, resolve, reject });
+      startNext();
+    });
+}
+
+/** Reads one row by its key, sharing the query with whoever else is reading. */
+export function batchedRead<Row>(
+  read: (keys: string[]) => Promise<Row[]>,
+  keyOf: (row: Row) => string,
+): (key: string) => Promise<Row | undefined> {
+  return batched(async (keys: string[]) => {
+    const rows = new Map((await read(keys)).map((row) => [keyOf(row), row]));
+    return keys.map((key) => rows.get(key));
+  });
+}

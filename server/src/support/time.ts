@@ -1,0 +1,3 @@
+export const after = (time: Date, milliseconds: number): Date => new Date(time.getTime() + milliseconds);
+
+export const before = (time: Date, milliseconds: number): Date => after(time, -milliseconds);

@@ -1,0 +1,50 @@
+import { DAY, localDay } from '@kinkeli/core';
+import type { Limits } from '@kinkeli/core/api';
+import type { Books, Standing } from '../ledger/books';
+import type { Settings } from '../settings';
+import { refuseUntil, type Refused } from '../support/refusal';
+import type { TransferRow } from './tables';
+
+const runningRecovery = ({ recovery }: Standing, now: Date) =>
+  recovery && recovery.until > now.getTime() ? recovery : null;
+
+export function limitsOf({ limits }: Settings, user: Standing, now: Date): Limits {
+  // Around midnight, a process whose clock is behind must not reopen the day that another has closed.
+  const today = localDay(now, user.country);
+  const day = user.limitDay && user.limitDay > today ? user.limitDay : today;
+  const recovery = runningRecovery(user, now);
+  return {
+    minimum: limits.minimum,
+    perTransfer: limits.perTransfer,
+    daily: limits.daily,
+    day,
+    usedToday: user.limitDay === day ? user.limitUsed : 0,
+    recoveryLeft: recovery && Math.max(0, limits.afterRecovery - recovery.used),
+    recoveryEndsAt: recovery && new Date(recovery.until).toISOString(),
+  };
+}
+
+/** Counts a transfer against its payer's limits or, with `-1`, gives that back to the period that it came from. */
+export function countAgainstLimits(books: Books, transfer: TransferRow, sign: 1 | -1): void {
+  const user = books.users.get(transfer.userId);
+  const amount = sign * transfer.amount;
+  if (user.limitDay === transfer.limitDay) books.users.change(user, { limitUsed: user.limitUsed + amount });
+  else if (sign > 0) books.users.change(user, { limitDay: transfer.limitDay, limitUsed: amount });
+
+  const recovery = runningRecovery(user, transfer.createdAt);
+  if (recovery && transfer.method !== 'scheduled' && (sign > 0 || recovery.from <= transfer.createdAt.getTime())) {
+    books.users.change(user, { recovery: { ...recovery, used: Math.max(0, recovery.used + amount) } });
+  }
+}
+
+/** Another reset within the 24 hours prolongs them, and does not renew the allowance. */
+export function restrictAfterRecovery(books: Books, user: Standing): void {
+  const now = books.now.getTime();
+  books.users.change(user, { recovery: { from: now, used: 0, ...runningRecovery(user, books.now), until: now + DAY } });
+}
+
+/** Schedules and aliases cannot be added or edited in the 24 hours after a PIN reset. */
+export function recoveryRestriction(user: Standing, now: Date): Refused | null {
+  const recovery = runningRecovery(user, now);
+  return recovery && refuseUntil('RECOVERY_RESTRICTED', new Date(recovery.until), now);
+}

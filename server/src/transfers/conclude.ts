@@ -1,0 +1,46 @@
+import type { TransferError } from '@kinkeli/core';
+import type { Books } from '../ledger/books';
+import type { Needs } from '../ledger/load';
+import { rememberPayee } from '../recipients/beneficiaries';
+import { markAccepted } from '../requests/rules';
+import { markFailed } from '../schedules/rules';
+import { countAgainstLimits } from './allowance';
+import { announce } from './lines';
+import type { TransferRow } from './tables';
+
+export const needsOfTransfer = (transfer: TransferRow): Needs => ({
+  users: [transfer.userId],
+  accounts: [transfer.accountId],
+  endToEndIds: [transfer.endToEndId],
+  requests: [transfer.requestId],
+  schedules: [transfer.scheduleId],
+});
+
+/** Posts what an outgoing transfer held. */
+export function settle(books: Books, transfer: TransferRow): void {
+  const { id, userId, accountId, amount, fee, routing, requestId } = transfer;
+  const account = books.accounts.get(accountId);
+  books.hold(account, -amount - fee);
+  books.post(id, [account, -amount - fee], ['settlement', amount], ['fees', fee]);
+  books.transfers.change(transfer, { status: 'settled', settledAt: books.now, routing: null, dueAt: null });
+  announce(books, transfer, 'settled');
+  if (routing) rememberPayee(books, userId, routing.known);
+  if (requestId) markAccepted(books, books.requests.get(requestId), { debit: transfer });
+}
+
+/** Gives back all that an outgoing transfer held: the money, the allowance, and its request or single-use code. */
+export function release(
+  books: Books,
+  transfer: TransferRow,
+  status: 'rejected' | 'failed',
+  errorCode: TransferError,
+): void {
+  const { id, accountId, amount, fee, requestId, scheduleId } = transfer;
+  books.hold(books.accounts.get(accountId), -amount - fee);
+  countAgainstLimits(books, transfer, -1);
+  books.transfers.change(transfer, { status, errorCode, saleKey: null, routing: null, dueAt: null });
+  announce(books, transfer, status);
+  if (requestId) books.requests.change(books.requests.get(requestId), { beingPaid: false, debitId: null });
+  const schedule = books.schedules.find(scheduleId);
+  if (schedule?.lastTransferId === id) markFailed(books, schedule, errorCode);
+}

@@ -1,0 +1,50 @@
+import type { Proof } from '@kinkeli/core/api';
+import type { Context } from '../context';
+import { checkProof } from '../identity/proofs';
+import type { Caller } from '../identity/sessions';
+import type { Books } from '../ledger/books';
+import { replay, spendKey } from '../ledger/keys';
+import type { Needs } from '../ledger/load';
+import { refuse, type Outcome } from '../support/refusal';
+import { needsOf } from './pay';
+import { findQuote } from './quotes';
+import type { QuoteRow } from './tables';
+
+interface Confirmation {
+  quote: QuoteRow | undefined;
+  needs: Needs;
+  /**
+   * Looks the key up first, then checks the proof, then acts on the quote and stores the outcome under the key.
+   * A key used before gives the id of what it made. A proof that fails does not use the key up.
+   */
+  decide<Made extends { id: string }>(books: Books, act: (quote: QuoteRow) => Outcome<Made>): Outcome<Made | string>;
+}
+
+/** What a submitted transfer and a new schedule have in common. */
+export async function readConfirmation(
+  { db }: Context,
+  { caller, key, input: { quoteId, proof } }: { caller: Caller; key: string; input: { quoteId: string; proof: Proof } },
+  purpose: 'transfer' | 'schedule',
+): Promise<Confirmation> {
+  const { userId, deviceId } = caller;
+  const quote = await findQuote(db, userId, quoteId);
+  const content = `${purpose} ${quoteId}`;
+  return {
+    quote,
+    needs: { ...(quote ? needsOf(quote.order) : { users: [userId] }), devices: [deviceId], keys: [key] },
+    decide(books, act) {
+      const earlier = books.usedKey(userId, key);
+      if (earlier) return replay(earlier, content);
+      if (!quote) return refuse('NOT_FOUND');
+
+      const { amount, fee, recipient } = quote.order;
+      const confirmed = { id: quote.id, amount, fee, payee: recipient.known.payee, schedule: quote.schedule };
+      const denied = checkProof(books, caller, { type: 'pay', quote: confirmed }, key, proof);
+      if (denied) return denied;
+
+      const outcome = quote.expiresAt > books.now ? act(quote) : refuse('QUOTE_EXPIRED');
+      spendKey(books, { userId, key, content }, outcome);
+      return outcome;
+    },
+  };
+}

@@ -1,0 +1,15 @@
+import { countryOf } from '../accounts/present';
+import type { AccountRow } from '../accounts/tables';
+import type { Recipient } from '../recipients/recipient';
+import type { Corridor, Settings } from '../settings';
+
+export function corridorOf(from: AccountRow, { route, known }: Recipient): Corridor {
+  if (route.via === 'bank') return 'inBank';
+  return known.payee.country === countryOf(from.iban) ? 'domestic' : 'crossBorder';
+}
+
+export function feeFor(tariff: Settings['tariff'], corridor: Corridor, amount: number): number {
+  const rate = tariff[corridor];
+  if (!rate || amount <= rate.freeUpTo) return 0;
+  return Math.min(Math.floor((amount * rate.basisPoints) / 10_000), rate.cap);
+}

@@ -1,0 +1,102 @@
+import { checkBounds, checkFunds, checkRunDate, localDay, MINUTE, parseReason } from '@kinkeli/core';
+import type { Input, Quote, Timing } from '@kinkeli/core/api';
+import { v7 as timeOrderedId } from 'uuid';
+import { findOwnAccount, type Holder } from '../accounts/holders';
+import { available } from '../accounts/present';
+import type { Context } from '../context';
+import type { Database } from '../database/connect';
+import { batchedInsert, batchedReadById } from '../database/statements';
+import type { Handlers } from '../http/handlers';
+import { findLookup, isSchedulable } from '../recipients/lookups';
+import type { LookupRow } from '../recipients/tables';
+import { refuse, Refused, type Outcome } from '../support/refusal';
+import { after } from '../support/time';
+import { limitsOf, recoveryRestriction } from './allowance';
+import { corridorOf, feeFor } from './fees';
+import { checkAffordable, isToSameAccount } from './pay';
+import { quotes, type Order, type QuoteRow } from './tables';
+import { warningsFor } from './warnings';
+
+const QUOTE_LIFETIME = 5 * MINUTE;
+
+const insertQuote = batchedInsert(quotes);
+const readQuote = batchedReadById(quotes);
+
+export async function findQuote(db: Database, userId: string, id: string): Promise<QuoteRow | undefined> {
+  const quote = await readQuote(db, id);
+  return quote?.order.userId === userId ? quote : undefined;
+}
+
+/** What would stop the payment as things stand. For a schedule, funds and the day's limit are a matter for each run. */
+function checkOrder(
+  { settings }: Context,
+  order: Order,
+  schedule: Timing | null,
+  { user, account }: Holder,
+  now: Date,
+): Refused | null {
+  const { terms, amount } = order;
+  if (isToSameAccount(order)) return refuse('SAME_ACCOUNT');
+  if (amount !== (terms.lockedAmount ?? amount)) return refuse('AMOUNT_LOCKED');
+
+  const refusal = schedule
+    ? checkBounds(amount, settings.limits)
+    : checkAffordable(order, limitsOf(settings, user, now), account);
+  if (refusal) return new Refused(refusal);
+  if (!schedule) return null;
+  const fault = isSchedulable(terms) ? checkRunDate(schedule.date, localDay(now, user.country)) : 'NOT_SCHEDULABLE';
+  return fault ? refuse(fault) : recoveryRestriction(user, now);
+}
+
+export async function quote(
+  context: Context,
+  lookup: LookupRow,
+  input: Omit<Input<'createQuote'>, 'lookupId'>,
+): Promise<Outcome<Quote>> {
+  const { db, clock, settings } = context;
+  const { userId, recipient, terms } = lookup;
+  const { fromAccountId, amount, schedule = null } = input;
+  const holder = await findOwnAccount(db, userId, fromAccountId);
+  if (!holder) return refuse('NOT_FOUND');
+  const reason = parseReason(input.reason ?? '');
+  if (!reason.ok) return refuse(reason.error);
+
+  const now = clock.now();
+  const fee = feeFor(settings.tariff, corridorOf(holder.account, recipient), amount);
+  const order: Order = { userId, accountId: fromAccountId, recipient, terms, amount, fee, reason: reason.value };
+  const refused = checkOrder(context, order, schedule, holder, now);
+  if (refused) return refused;
+
+  const funds = available(holder.account);
+  const warnings = (await warningsFor(db, order, now)).filter(
+    (warning) => !schedule || warning !== 'possible_duplicate',
+  );
+  if (checkFunds(amount + fee, funds)) warnings.push('insufficient_funds');
+
+  const { id, expiresAt } = await insertQuote(db, {
+    id: timeOrderedId(),
+    order,
+    schedule,
+    warnings,
+    expiresAt: after(now, QUOTE_LIFETIME),
+  });
+  return {
+    id,
+    lookupId: lookup.id,
+    fromAccountId,
+    payee: recipient.known.payee,
+    amount,
+    fee,
+    reason: order.reason,
+    balanceAfter: funds - amount - fee,
+    schedule,
+    warnings,
+    expiresAt: expiresAt.toISOString(),
+  };
+}
+
+export const createQuote: Handlers['createQuote'] = async (context, { caller, input }) => {
+  const lookup = await findLookup(context.db, caller.userId, input.lookupId);
+  if (!lookup) return refuse('NOT_FOUND');
+  return lookup.expiresAt > context.clock.now() ? quote(context, lookup, input) : refuse('LOOKUP_EXPIRED');
+};

@@ -1,0 +1,122 @@
+import { SECOND } from '@kinkeli/core';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
+import { asParty, holderOf, memberCodeOf } from '../accounts/holders';
+import { answeringCode } from '../accounts/participants';
+import type { Context } from '../context';
+import { someDue, workThrough } from '../database/claims';
+import type { Database } from '../database/connect';
+import { isAnyOf } from '../database/statements';
+import { SEND_TIMEOUT } from '../gateways/network';
+import { enter } from '../ledger/ledger';
+import { batchedRead } from '../support/batched';
+import { oncePer } from '../support/once-per';
+import { after } from '../support/time';
+import { needsOfTransfer, release } from './conclude';
+import { offers, transfers, type TransferRow } from './tables';
+
+/** A send is over within `SEND_TIMEOUT` of its claim, so a question this much later cannot overtake it. */
+export const FIRST_QUESTION_AFTER = 60 * SECOND;
+
+const unclaimed = sql`${transfers.status} = 'initiated'`;
+
+/** A transfer leaves `initiated` once, and only the process that sees that commit may send it. */
+const claim = (db: Database, which: SQL) =>
+  db
+    .update(transfers)
+    .set({ status: 'pending', dueAt: sql`${sql.placeholder('dueAt')}` })
+    .where(which)
+    .returning();
+
+async function sendClaimed(context: Context, transfer: TransferRow): Promise<void> {
+  const { db, clock, settings, network } = context;
+  const { endToEndId, amount, reason, routing, dueAt } = transfer;
+  if (!routing || !dueAt) throw new Error('A claimed transfer has no routing');
+  const payer = asParty(settings, await holderOf(db, transfer.accountId));
+
+  const { party: payee, channel, reference = null } = routing;
+  const scheduled = transfer.method === 'scheduled';
+  const timeLeft = dueAt.getTime() - FIRST_QUESTION_AFTER + SEND_TIMEOUT - clock.now().getTime();
+  const message = {
+    endToEndId,
+    amount,
+    payer,
+    payee,
+    channel,
+    reference,
+    reason,
+    scheduled,
+    acceptedAt: transfer.createdAt,
+  };
+  const delivery = timeLeft > 0 ? await network.send({ type: 'transfer', ...message }, timeLeft) : 'unreachable';
+  if (delivery === 'taken' || delivery === 'unknown') return;
+
+  await enter(context, needsOfTransfer(transfer), (books) => {
+    const unsent = books.transfer('out', endToEndId);
+    if (unsent?.status === 'pending')
+      release(books, unsent, 'failed', delivery === 'unsendable' ? 'PAYEE_NOT_FOUND' : 'NETWORK_UNAVAILABLE');
+  });
+}
+
+const claimer = oncePer(({ db, clock }: Context) => {
+  const named = sql`select id from ${transfers} where ${and(isAnyOf(transfers.id, 'ids'), unclaimed)} for no key update skip locked`;
+  const statement = claim(db, sql`${transfers.id} = any(array(${named}))`).prepare('claim_transfers');
+  return batchedRead(
+    (ids) => statement.execute({ ids, dueAt: after(clock.now(), FIRST_QUESTION_AFTER) }),
+    ({ id }) => id,
+  );
+});
+
+/** Sends a transfer that this process has just committed, without waiting for the worker. Call it once. */
+export function sendSoon(context: Context, { id, status }: Pick<TransferRow, 'id' | 'status'>): void {
+  if (status !== 'initiated') return;
+  context.tasks.run(
+    'send',
+    claimer(context)(id).then((claimed) => claimed && sendClaimed(context, claimed)),
+  );
+}
+
+export const sendUnclaimed = (context: Context): Promise<void> =>
+  workThrough(
+    () => {
+      const now = context.clock.now();
+      return claim(context.db, someDue(transfers.id, transfers.dueAt, now, unclaimed)).execute({
+        dueAt: after(now, FIRST_QUESTION_AFTER),
+      });
+    },
+    (transfer) => sendClaimed(context, transfer),
+  );
+
+/** The wait between questions is a quarter of the transfer's age, from 15 seconds up to 10 minutes. */
+const nextQuestion = (createdAt: PgColumn, now: Date): SQL =>
+  sql`${now}::timestamptz + least(greatest((${now}::timestamptz - ${createdAt}) / 4, '15 seconds'), '10 minutes')`;
+
+export const askAboutTransfers = ({ db, clock, settings, network }: Context): Promise<void> =>
+  workThrough(
+    () =>
+      db
+        .update(transfers)
+        .set({ dueAt: nextQuestion(transfers.createdAt, clock.now()) })
+        .where(someDue(transfers.id, transfers.dueAt, clock.now(), eq(transfers.status, 'pending')))
+        .returning(),
+    async ({ endToEndId, accountId }) =>
+      network.send(
+        { type: 'askStatus', endToEndId, from: memberCodeOf(settings, await holderOf(db, accountId)) },
+        SEND_TIMEOUT,
+      ),
+  );
+
+export const askAboutOffers = ({ db, clock, settings, network }: Context): Promise<void> =>
+  workThrough(
+    () =>
+      db
+        .update(offers)
+        .set({ dueAt: nextQuestion(offers.createdAt, clock.now()) })
+        .where(someDue(offers.id, offers.dueAt, clock.now()))
+        .returning(),
+    ({ id, message }) =>
+      network.send(
+        { type: 'askStatus', endToEndId: id, from: answeringCode(settings, message.payeeIban) },
+        SEND_TIMEOUT,
+      ),
+  );

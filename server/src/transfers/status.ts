@@ -1,0 +1,44 @@
+import type { TransferState } from '@kinkeli/core/api';
+import { eq } from 'drizzle-orm';
+import { accounts } from '../accounts/tables';
+import type { Context } from '../context';
+import { isAnyOf, prepared } from '../database/statements';
+import type { Handlers } from '../http/handlers';
+import { awaitNews } from '../identity/sessions';
+import { users } from '../identity/tables';
+import { standingColumns } from '../ledger/load';
+import { batchedRead } from '../support/batched';
+import { refuse, type Outcome } from '../support/refusal';
+import { isInFlight, presentState } from './present';
+import { transfers } from './tables';
+
+const stateReader = prepared((db) => {
+  const statement = db
+    .select({ transfer: transfers, account: accounts, user: standingColumns })
+    .from(transfers)
+    .innerJoin(accounts, eq(accounts.id, transfers.accountId))
+    .innerJoin(users, eq(users.id, transfers.userId))
+    .where(isAnyOf(transfers.id, 'ids'))
+    .prepare('transfer_states');
+  return batchedRead(
+    (ids) => statement.execute({ ids }),
+    ({ transfer }) => transfer.id,
+  );
+});
+
+export async function readState(
+  { db, settings, clock }: Context,
+  userId: string,
+  id: string,
+): Promise<Outcome<TransferState>> {
+  const state = await stateReader(db)(id);
+  return state?.user.id === userId ? presentState(settings, clock.now(), state) : refuse('NOT_FOUND');
+}
+
+export const getTransfer: Handlers['getTransfer'] = (context, { caller, id, input }, { events }) =>
+  awaitNews(context, caller, {
+    seconds: input.wait,
+    events,
+    read: () => readState(context, caller.userId, id),
+    until: ({ transfer }) => !isInFlight(transfer),
+  });
