@@ -110,6 +110,20 @@ export function useBank(overrides = {}) {
       bank.network.directory.set(alias, party).set(party.account, party);
       return Object.defineProperty({ by: 'alias', alias }, 'party', { value: party });
     },
+    /** Another institution offers a transfer to the customer's first account. */
+    async offer({ accounts }, fields) {
+      const defaults = { messageId: 'M', endToEndId: `IN${++serial}`, method: 'alias', reference: null, reason: null };
+      const offer = {
+        type: 'transferOffered',
+        ...defaults,
+        payer: bank.outsider().party,
+        payeeIban: accounts[0].iban,
+        ...fields,
+      };
+      await bank.hear(offer);
+      await bank.idle();
+      return offer;
+    },
     async register(fields = {}) {
       const record = newRecord(fields);
       await registerCustomers(bank.context, [record]);
@@ -138,6 +152,12 @@ export function useBank(overrides = {}) {
       if (challenge)
         await bank.call('verifyRecovery', { ticket, challengeId: challenge.id, code: bank.codeFor(record.email) });
       return bank.finishSignIn(record, ticket, pin);
+    },
+    async addAlias(phone, type, value) {
+      const added = await phone.authorised('addAlias', { input: { accountId: phone.accounts[0].id, type, value } });
+      if (added.errorCode) return added;
+      const code = bank.codeFor(type === 'custom' ? phone.record.phone : added.alias.value);
+      return phone.call('verifyAlias', { id: added.alias.id, input: { code } });
     },
     customer: async (fields?) => bank.signIn(await bank.register(fields)),
   };

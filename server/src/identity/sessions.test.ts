@@ -1,0 +1,104 @@
+import { BACKGROUND_HEADER, MINUTE, SECOND } from '@kinkeli/core';
+import { expect, test } from 'vitest';
+import { useBank } from '../../test/bank';
+import { randomKey } from '../../test/phone';
+
+const bank = useBank();
+const wrongPin = { key: randomKey() };
+
+test('a session ends after 15 idle minutes, polling does not prolong it, and Unlock starts another', async () => {
+  const phone = await bank.customer();
+  bank.advance(14 * MINUTE);
+  await phone.overview();
+  await bank.idle();
+  bank.advance(14 * MINUTE);
+  expect((await phone.call('getOverview', { headers: { [BACKGROUND_HEADER]: '1' } })).http).toBe(200);
+  await phone.call('awaitNotifications', { input: { after: 0 } });
+  await bank.idle();
+
+  bank.advance(MINUTE);
+  expect(await phone.overview()).toMatchObject({ http: 403, errorCode: 'SESSION_EXPIRED' });
+  const old = phone.sessionToken;
+  await phone.unlock();
+  expect((await phone.overview()).http).toBe(200);
+  for (const bearer of [old, phone.deviceToken])
+    expect(await phone.call('getOverview', { bearer })).toEqual({ errorCode: 'SESSION_EXPIRED' });
+});
+
+test('wrong PINs share one count, a right one clears it, the fifth revokes, and later ones wait longer and longer', async () => {
+  const [phone, payee] = [await bank.customer(), await bank.register()];
+  await phone.unlock(wrongPin);
+  await phone.unlock();
+
+  expect((await phone.unlock(wrongPin)).triesLeft).toBe(4);
+  expect((await phone.confirm(await phone.quote(payee, 500), { signer: wrongPin })).triesLeft).toBe(3);
+  expect(
+    (await phone.authorised('changePin', { input: { pin: '739154', pinKey: randomKey() } }, wrongPin)).triesLeft,
+  ).toBe(2);
+  expect((await bank.signIn(phone.record, '739154')).triesLeft).toBe(1);
+  expect(await phone.unlock(wrongPin)).toMatchObject({ http: 401, errorCode: 'PIN_TRIES_EXHAUSTED' });
+  expect(await phone.unlock()).toMatchObject({ http: 401, errorCode: 'PIN_TRIES_EXHAUSTED' });
+
+  expect(await bank.signIn(phone.record)).toEqual({ errorCode: 'PIN_DELAYED', retryAfter: 30 });
+  bank.advance(30 * SECOND);
+  await bank.signIn(phone.record, '739154');
+  expect(await bank.signIn(phone.record)).toEqual({ errorCode: 'PIN_DELAYED', retryAfter: 120 });
+  bank.advance(120 * SECOND);
+  expect((await bank.signIn(phone.record)).userId).toBe(phone.userId);
+});
+
+test('a proof authorises one action, once', async () => {
+  const phone = await bank.customer();
+  const input = { authorisation: phone.authorise({ type: 'unlock' }) };
+  expect(await phone.call('revokeDevice', { id: phone.deviceId, input })).toMatchObject({ errorCode: 'PIN_WRONG' });
+  expect((await phone.call('unlock', { input })).http).toBe(200);
+  expect(await phone.call('unlock', { input })).toEqual({ errorCode: 'PROOF_USED' });
+});
+
+test('biometrics are turned on with the PIN, pay like it, and cannot change it', async () => {
+  const [phone, payee] = [await bank.customer(), await bank.register()];
+  const finger = { key: randomKey(), method: 'biometric' };
+  expect(await phone.unlock(finger)).toEqual({ errorCode: 'PIN_REQUIRED' });
+  await phone.authorised('enableBiometrics', { input: { biometricKey: finger.key } });
+
+  expect((await phone.confirm(await phone.quote(payee, 500), { signer: finger })).http).toBe(200);
+  expect(await phone.authorised('changePin', { input: { pin: '739154', pinKey: randomKey() } }, finger)).toEqual({
+    errorCode: 'PIN_REQUIRED',
+  });
+  const stored = JSON.stringify(await bank.query('select * from devices'));
+  for (const secret of [finger.key, phone.pinKey, phone.deviceToken]) expect(stored).not.toContain(secret);
+
+  await phone.call('disableBiometrics');
+  expect(await phone.unlock(finger)).toEqual({ errorCode: 'PIN_REQUIRED' });
+});
+
+test('changing the PIN signs the other devices out', async () => {
+  const phone = await bank.customer();
+  const other = await bank.signIn(phone.record);
+  const pinKey = randomKey();
+  expect(await phone.authorised('changePin', { input: { pin: '345678', pinKey } })).toEqual({ errorCode: 'PIN_RUN' });
+  await phone.authorised('changePin', { input: { pin: '739154', pinKey } });
+
+  expect((await other.overview()).http).toBe(401);
+  expect((await phone.unlock()).errorCode).toBe('PIN_WRONG');
+  expect((await phone.unlock({ key: pinKey })).http).toBe(200);
+  expect((await bank.signIn(phone.record, '739154')).userId).toBe(phone.userId);
+});
+
+test("a revoked device's waiting reads end, and its next call gets a 401", async () => {
+  const lost = await bank.customer();
+  const phone = await bank.signIn(lost.record);
+  const { transfer } = await lost.send(bank.outsider(), 500);
+  const waiting = [
+    lost.call('awaitNotifications', { input: { after: 1, wait: 30 } }),
+    lost.call('getTransfer', { id: transfer.id, input: { wait: 30 } }),
+  ];
+  expect((await phone.call('listDevices')).items).toHaveLength(2);
+  await phone.authorised('revokeDevice', { id: lost.deviceId });
+
+  for (const answer of [...waiting, lost.overview()])
+    expect(await answer).toMatchObject({ http: 401, errorCode: 'SESSION_REVOKED' });
+  expect((await phone.call('listDevices')).items).toMatchObject([{ id: phone.deviceId, current: true }]);
+  await phone.call('signOut');
+  expect((await phone.unlock()).http).toBe(401);
+});

@@ -1,0 +1,43 @@
+import { expect, test, vi } from 'vitest';
+import { useBank } from '../../test/bank';
+
+const bank = useBank();
+const next = (phone, after) => phone.call('awaitNotifications', { input: { after, wait: 30 } });
+
+test('a waiting read returns with the next notification, also if the database connection for signals was lost', async () => {
+  const [payer, payee] = await Promise.all([bank.customer(), bank.customer()]);
+  const waiting = next(payee, 0);
+  const quote = await payer.quote(payee, 500);
+  const cut = await bank.query(
+    "select pg_terminate_backend(pid) from pg_stat_activity where datname = current_database() and query like 'listen%'",
+  );
+  expect(cut).toHaveLength(1);
+  await payer.confirm(quote);
+  expect(await waiting).toMatchObject({ unread: 1, items: [{ sequence: 1, type: 'transfer_in', amount: 500 }] });
+});
+
+test('payments at once are numbered without a gap, paged, and marked read by range', async () => {
+  const [payee, ...payers] = await Promise.all(Array.from({ length: 5 }, () => bank.customer()));
+  await Promise.all(Array.from({ length: 32 }, (_, index) => payers[index % 4].send(payee, 100)));
+
+  expect((await next(payee, 0)).items.map(({ sequence }) => sequence)).toEqual(
+    Array.from({ length: 30 }, (_, index) => index + 1),
+  );
+  expect(await payee.call('markNotificationsRead', { input: { from: 2, to: 32 } })).toEqual({ unread: 1 });
+  expect(await payee.call('markNotificationsRead', { input: { from: 30, to: 99 } })).toEqual({ unread: 1 });
+  expect((await payee.call('listNotifications')).more).toBe(true);
+  expect(await payee.call('listNotifications', { input: { before: 3 } })).toMatchObject({
+    more: false,
+    items: [{ read: true }, { read: false }],
+  });
+});
+
+test("a push goes to the device's token, with a type and an id and nothing else", async () => {
+  bank.context.push = { send: vi.fn(async () => {}) };
+  const [payer, payee] = await Promise.all([bank.customer(), bank.customer()]);
+  await payee.call('setPushToken', { input: { pushToken: 'token-1' } });
+  await payer.send(payee, 500);
+  await bank.idle();
+  const [{ payloadId }] = await payee.notifications();
+  expect(bank.context.push.send.mock.calls).toEqual([['token-1', { type: 'transfer_in', payloadId }]]);
+});

@@ -1,0 +1,232 @@
+import { DAY, MINUTE } from '@kinkeli/core';
+import { randomUUID } from 'node:crypto';
+import { describe, expect, test } from 'vitest';
+import { useBank } from '../../test/bank';
+
+const bank = useBank();
+const ask = (phone, { alias }, rest?, key = randomUUID()) =>
+  phone.call('createRequest', {
+    key,
+    input: { payer: { by: 'alias', alias }, toAccountId: phone.accounts[0].id, amount: 3000, ...rest },
+  });
+const accept = (phone, { id }) => phone.call('acceptRequest', { id, input: { fromAccountId: phone.accounts[0].id } });
+const statusOf = async (phone, { id }) => (await phone.call('getRequest', { id })).status;
+const listed = async (phone, direction) => (await phone.call('listRequests', { input: { direction } })).items;
+const settleIn = async (payee, fields) => {
+  const { endToEndId } = await bank.offer(payee, { amount: 3000, ...fields });
+  await bank.hear({ type: 'transferEnded', endToEndId, errorCode: null });
+};
+
+async function twoCustomers() {
+  const [requester, payer] = await Promise.all([
+    bank.customer({ balances: [0] }),
+    bank.customer({ name: 'Modou Fall' }),
+  ]);
+  payer.alias = (await bank.addAlias(payer, 'phone', payer.record.phone)).value;
+  return [requester, payer];
+}
+
+describe('between customers', () => {
+  test('pending → accepted when its transfer settles, and it cannot be paid twice', async () => {
+    const [requester, payer] = await twoCustomers();
+    const request = await ask(requester, payer);
+    expect(request).toMatchObject({
+      counterpartyName: 'Modou Fall',
+      shareUrl: null,
+      expiresAt: '2027-01-14T10:00:00.000Z',
+    });
+    expect((await payer.overview()).openRequests).toBe(1);
+
+    const [first, second] = [await accept(payer, request), await accept(payer, request)];
+    const { transfer } = await payer.confirm(first);
+    expect(await payer.confirm(second)).toEqual({ errorCode: 'REQUEST_CLOSED' });
+    expect(await listed(payer, 'received')).toMatchObject([
+      { status: 'accepted', transferId: transfer.id, requesterId: null },
+    ]);
+    expect((await requester.notifications())[0]).toMatchObject({ type: 'request_accepted', payloadId: request.id });
+    expect(await requester.balances()).toEqual([[3000, 3000]]);
+    expect(JSON.stringify(await payer.overview())).not.toContain(requester.accounts[0].iban);
+  });
+
+  test('only the payer declines and only the requester cancels', async () => {
+    const [requester, payer] = await twoCustomers();
+    const [one, other] = [await ask(requester, payer), await ask(requester, payer)];
+    for (const refused of [
+      requester.call('declineRequest', one),
+      payer.call('cancelRequest', one),
+      accept(requester, one),
+    ]) {
+      expect(await refused).toEqual({ errorCode: 'NOT_FOUND' });
+    }
+    expect((await payer.call('declineRequest', one)).status).toBe('declined');
+    expect(await requester.call('cancelRequest', one)).toEqual({ errorCode: 'REQUEST_CLOSED' });
+    expect((await requester.call('cancelRequest', other)).status).toBe('cancelled');
+    expect(await requester.notifications()).toMatchObject([{ type: 'request_declined', event: null }]);
+  });
+
+  test("pending → expired by the server's clock, before any worker has run", async () => {
+    const [requester, payer] = await twoCustomers();
+    const request = await ask(requester, payer, { expiresInDays: 1 });
+    bank.advance(DAY);
+    await payer.unlock();
+    expect(await listed(payer, 'received')).toMatchObject([{ status: 'expired' }]);
+    expect(await accept(payer, request)).toEqual({ errorCode: 'REQUEST_CLOSED' });
+  });
+
+  test('a plain transfer of the exact amount from the payer closes the oldest one', async () => {
+    const [requester, payer] = await twoCustomers();
+    await ask(requester, payer);
+    bank.advance(MINUTE);
+    await ask(requester, payer);
+    await payer.send(requester, 2999);
+    await payer.send(requester, 3000);
+    expect(await listed(requester, 'sent')).toMatchObject([{ status: 'pending' }, { status: 'accepted' }]);
+  });
+
+  test('has bounds, a quota and one result for each key, and goes to no one but another', async () => {
+    const [requester, payer] = await twoCustomers();
+    expect(await ask(payer, payer)).toEqual({ errorCode: 'REQUEST_TO_SELF' });
+    expect(await ask(payer, { alias: 'no.such.shop' })).toEqual({ errorCode: 'ALIAS_NOT_FOUND' });
+    expect(await ask(requester, payer, { amount: 99 })).toMatchObject({ errorCode: 'AMOUNT_BELOW_MINIMUM' });
+
+    bank.settings.quotas = { ...bank.settings.quotas, requestsPerUser: { count: 1, seconds: 60 } };
+    const key = randomUUID();
+    expect(await ask(requester, payer, {}, key)).toEqual(await ask(requester, payer, {}, key));
+    expect(await ask(requester, payer, { amount: 4000 }, key)).toEqual({ errorCode: 'KEY_REUSED' });
+    expect(await ask(requester, payer)).toMatchObject({ errorCode: 'RATE_LIMITED' });
+  });
+});
+
+describe('to another institution', () => {
+  async function askedOutside(rest?) {
+    const [requester, payer] = [await bank.customer({ balances: [0] }), bank.outsider()];
+    const request = await ask(requester, payer, rest);
+    return { requester, payer, request, message: bank.network.sentOf('requestPayment').at(-1) };
+  }
+
+  test('a transfer that names it locks it, and settles it', async () => {
+    const {
+      requester,
+      request,
+      message: { reference },
+    } = await askedOutside();
+    expect(request.shareUrl).toBeNull();
+    const { endToEndId } = await bank.offer(requester, { amount: 3000, reference });
+    expect(await requester.call('cancelRequest', request)).toEqual({ errorCode: 'REQUEST_BEING_PAID' });
+    await bank.hear({ type: 'transferEnded', endToEndId, errorCode: null });
+    expect(await statusOf(requester, request)).toBe('accepted');
+  });
+
+  test('a transfer that names a cancelled one is refused', async () => {
+    const {
+      requester,
+      request,
+      message: { reference },
+    } = await askedOutside();
+    await requester.call('cancelRequest', request);
+    const { endToEndId } = await bank.offer(requester, { amount: 3000, reference });
+    expect(bank.network.sentOf('answerTransfer', endToEndId)).toMatchObject([{ refusal: 'request_closed' }]);
+  });
+
+  test('the payer can decline', async () => {
+    const { requester, request, message } = await askedOutside();
+    await bank.hear({ type: 'requestRefused', endToEndId: message.endToEndId, cause: 'declined' });
+    expect(await statusOf(requester, request)).toBe('declined');
+  });
+
+  test("one that cannot be delivered gets a page that keeps text as text, and ends when the payer's money comes", async () => {
+    const { requester, payer, request, message } = await askedOutside({ reason: '<b>50% & "more"</b>' });
+    for (let twice = 0; twice < 2; twice++)
+      await bank.hear({ type: 'requestRefused', endToEndId: message.endToEndId, cause: 'undeliverable' });
+    expect(await requester.notifications()).toMatchObject([{ type: 'request_declined', event: 'failed' }]);
+    const { shareUrl } = await requester.call('getRequest', request);
+    const open = () =>
+      fetch(shareUrl.replace(bank.settings.publicUrl, bank.url), { headers: { 'Accept-Language': 'pt-PT' } });
+
+    const page = await (await open()).text();
+    for (const shown of [
+      'Aïssatou B.',
+      '3\u00a0000\u00a0XOF',
+      '&lt;b&gt;50% &amp; &quot;more&quot;&lt;/b&gt;',
+      '<svg',
+      'Válido até 14 de janeiro',
+    ]) {
+      expect(page).toContain(shown);
+    }
+    expect(page).not.toMatch(/Bâ|<form|<script|SN\d\d/);
+
+    await settleIn(requester, {});
+    expect(await statusOf(requester, request)).toBe('pending');
+    await settleIn(requester, { payer: payer.party });
+    expect(await statusOf(requester, request)).toBe('accepted');
+    expect((await open()).status).toBe(404);
+  });
+
+  test('a number that the network does not know gets the link at once', async () => {
+    expect(await ask(await bank.customer(), { alias: '76 000 00 00' })).toMatchObject({
+      counterpartyName: null,
+      shareUrl: expect.stringMatching(/\/r\/[\w-]{32}$/),
+    });
+  });
+});
+
+describe('from another institution', () => {
+  async function askedFromOutside(amount = 3000) {
+    const [payer, { party }, alias] = [await bank.customer(), bank.outsider(), randomUUID()];
+    bank.network.directory.set(alias, party);
+    const message = {
+      type: 'paymentRequested',
+      messageId: 'M1',
+      endToEndId: randomUUID(),
+      reference: 'THEIRS-1',
+      amount,
+      reason: null,
+      expiresAt: null,
+      requester: { ...party, alias },
+      payerIban: null,
+      payerAlias: payer.accounts[0].paymentAddress,
+    };
+    await Promise.all([bank.hear(message), bank.hear(message)]);
+    return { payer, message, received: await listed(payer, 'received') };
+  }
+
+  test('is listed once, is locked while it is being paid, even past its expiry, and a rejection unlocks it', async () => {
+    const { payer, received } = await askedFromOutside();
+    expect(received).toMatchObject([{ counterpartyName: 'Koffi Yao', institution: 'Banque de la Côte' }]);
+    const [request] = received;
+    await bank.end(await payer.confirm(await accept(payer, request)), 'INSTITUTION_UNAVAILABLE');
+
+    const sent = await payer.confirm(await accept(payer, request));
+    expect(await payer.call('declineRequest', request)).toEqual({ errorCode: 'REQUEST_BEING_PAID' });
+    await bank.idle();
+    expect(bank.network.sentOf('transfer', sent.transfer.reference)).toMatchObject([
+      { channel: '631', reference: 'THEIRS-1' },
+    ]);
+
+    bank.advance(3 * DAY);
+    await bank.runDue();
+    await bank.end(sent);
+    await payer.unlock();
+    expect(await statusOf(payer, request)).toBe('accepted');
+  });
+
+  test('a decline is sent until the network has taken it', async () => {
+    const { payer, message, received } = await askedFromOutside();
+    await payer.call('declineRequest', received[0]);
+    for (const delivery of ['unreachable', 'taken', 'taken']) {
+      bank.network.delivery.refuseRequest = delivery;
+      await bank.runDue();
+      bank.advance(MINUTE);
+    }
+    expect(bank.network.sentOf('refuseRequest', message.endToEndId)).toMatchObject([
+      { cause: 'declined' },
+      { cause: 'declined' },
+    ]);
+  });
+
+  test('one that no transfer could pay is refused at once', async () => {
+    const { message, received } = await askedFromOutside(2_000_001);
+    expect(received).toEqual([]);
+    expect(bank.network.sentOf('refuseRequest', message.endToEndId)[0].cause).toBe('undeliverable');
+  });
+});

@@ -1,0 +1,138 @@
+import { randomUUID } from 'node:crypto';
+import { expect, test } from 'vitest';
+import { useBank } from '../../test/bank';
+
+const bank = useBank();
+const listed = async (phone) => (await phone.call('listSchedules')).items;
+
+async function scheduled(date, repeat, { amount = 10_000, payee, ...fields } = {}) {
+  const payer = await bank.customer(fields);
+  const { id } = await payer.send(payee ?? (await bank.register()), amount, { schedule: { date, repeat } });
+  async function at(time) {
+    bank.setTime(time);
+    await Promise.all([bank.runDue(), bank.runDue()]);
+    await payer.unlock();
+    return (await listed(payer))[0];
+  }
+  return { payer, id, at, balance: async () => (await payer.balances())[0][1] };
+}
+
+test('runs once at 08:00 local time, which in Benin is 07:00 UTC', async () => {
+  const { payer, id, at, balance } = await scheduled('2027-01-13', 'none', { country: 'BJ' });
+  expect((await at('2027-01-13T06:59:59Z')).status).toBe('active');
+  expect((await at('2027-01-13T07:00:00Z')).status).toBe('completed');
+  await at('2027-01-13T09:00:00Z');
+  expect(await balance()).toBe(40_000);
+  expect(await payer.overview()).toMatchObject({ transfers: [{ method: 'scheduled' }], limits: { usedToday: 10_000 } });
+  expect(await payer.notifications()).toMatchObject([{ type: 'scheduled_run', event: 'settled', payloadId: id }]);
+});
+
+test('a monthly series keeps the day first chosen, also when its amount is edited in a short month', async () => {
+  const { payer, id, at, balance } = await scheduled('2027-01-31', 'monthly');
+  expect((await at('2027-01-31T08:00:00Z')).nextRunAt).toBe('2027-02-28');
+  await payer.authorised('editSchedule', { id, input: { amount: 500, fee: 0, date: '2027-02-28' } });
+  expect((await at('2027-02-28T23:59:00Z')).nextRunAt).toBe('2027-03-31');
+  expect(await balance()).toBe(39_500);
+});
+
+test('too little money is a warning at first and a failure at the run, which stops the series until it is resumed', async () => {
+  const { payer, id, at } = await scheduled('2027-01-19', 'weekly', { amount: 60_000 });
+  const quote = await payer.quote(await bank.register(), 60_000, { schedule: { date: '2027-01-19', repeat: 'none' } });
+  expect(quote.warnings).toContain('insufficient_funds');
+
+  expect(await at('2027-01-19T08:00:00Z')).toMatchObject({
+    status: 'failed',
+    errorCode: 'INSUFFICIENT_FUNDS',
+    nextRunAt: '2027-01-19',
+    resumesOn: '2027-01-26',
+  });
+  await at('2027-01-26T08:00:00Z');
+  expect(await payer.notifications()).toMatchObject([{ type: 'scheduled_run', event: 'failed' }]);
+  expect(await payer.authorised('resumeSchedule', { id })).toMatchObject({
+    status: 'active',
+    errorCode: null,
+    nextRunAt: '2027-02-02',
+  });
+});
+
+test('a run that was missed for its whole day fails', async () => {
+  const { payer, id, at, balance } = await scheduled('2027-01-13', 'none');
+  expect(await at('2027-01-14T00:00:00Z')).toMatchObject({
+    status: 'failed',
+    errorCode: 'SCHEDULE_MISSED',
+    resumesOn: null,
+  });
+  expect(await balance()).toBe(50_000);
+  expect(await payer.authorised('editSchedule', { id, input: { amount: 500, fee: 0, date: '2027-01-14' } })).toEqual({
+    errorCode: 'DATE_TOO_EARLY',
+  });
+  expect(
+    (await payer.authorised('editSchedule', { id, input: { amount: 500, fee: 0, date: '2027-01-15' } })).status,
+  ).toBe('active');
+});
+
+test('a paused or deleted schedule does not run', async () => {
+  const { payer, id, at, balance } = await scheduled('2027-01-13', 'weekly');
+  await payer.call('pauseSchedule', { id });
+  expect(await at('2027-01-13T08:00:00Z')).toMatchObject({ status: 'paused', resumesOn: '2027-01-20' });
+  await payer.authorised('resumeSchedule', { id });
+  await payer.call('deleteSchedule', { id });
+  expect(await at('2027-01-20T08:00:00Z')).toBeUndefined();
+  expect(await balance()).toBe(50_000);
+});
+
+test("a run over the network costs no more than was confirmed, and the network's rejection fails the series", async () => {
+  const { payer, id, at, balance } = await scheduled('2027-01-13', 'weekly', { payee: bank.outsider() });
+  bank.settings.tariff = { domestic: { freeUpTo: 0, basisPoints: 300, cap: 5000 } };
+  expect(await payer.call('getScheduleFee', { id, input: { amount: 20_000 } })).toEqual({ fee: 600 });
+  expect(
+    await payer.authorised('editSchedule', { id, input: { amount: 20_000, fee: 100, date: '2027-01-13' } }),
+  ).toEqual({ errorCode: 'FEE_CHANGED' });
+
+  const { lastTransferId } = await at('2027-01-13T08:00:00Z');
+  const state = await payer.call('getTransfer', { id: lastTransferId });
+  expect(state.transfer.fee).toBe(50);
+  expect(bank.network.sentOf('transfer', state.transfer.reference)).toMatchObject([{ scheduled: true }]);
+
+  await bank.end(state, 'PAYEE_BLOCKED');
+  expect(await listed(payer)).toMatchObject([
+    { status: 'failed', errorCode: 'PAYEE_BLOCKED', nextRunAt: '2027-01-13', resumesOn: '2027-01-20' },
+  ]);
+  expect(await balance()).toBe(50_000);
+});
+
+test('a run fails if someone else now holds the alias', async () => {
+  const payee = bank.outsider();
+  const { at } = await scheduled('2027-01-13', 'monthly', { payee });
+  bank.network.directory.set(payee.alias, bank.outsider('Binta Camara').party);
+  expect(await at('2027-01-13T08:00:00Z')).toMatchObject({
+    status: 'failed',
+    errorCode: 'HOLDER_CHANGED',
+    lastTransferId: null,
+  });
+});
+
+test('a schedule made before a PIN reset runs outside the allowance that follows it', async () => {
+  const { payer } = await scheduled('2027-01-13', 'none', { amount: 300_000, balances: [400_000] });
+  const phone = await bank.resetPin(payer.record, '739154');
+  bank.setTime('2027-01-13T08:00:00Z');
+  await bank.runDue();
+  await phone.unlock();
+  expect(await phone.overview()).toMatchObject({ accounts: [{ balance: 100_000 }], limits: { recoveryLeft: 100_000 } });
+});
+
+test('a quote with a date starts tomorrow at the earliest, makes one schedule, and is never paid at once', async () => {
+  const [payer, payee, key] = [await bank.customer(), await bank.register(), randomUUID()];
+  expect(await payer.quote(payee, 500, { schedule: { date: '2027-01-12', repeat: 'none' } })).toEqual({
+    errorCode: 'DATE_TOO_EARLY',
+  });
+  const quote = await payer.quote(payee, 500, { schedule: { date: '2027-01-13', repeat: 'none' } });
+
+  const other = randomUUID();
+  const input = { quoteId: quote.id, proof: payer.prove({ type: 'pay', quote }, other) };
+  expect(await payer.call('submitTransfer', { key: other, input })).toEqual({ errorCode: 'NOT_FOUND' });
+  expect(await payer.confirm(quote, { key })).toEqual(await payer.confirm(quote, { key }));
+  expect(await payer.confirm(quote)).toEqual({ errorCode: 'QUOTE_USED' });
+  expect(await listed(payer)).toHaveLength(1);
+  expect((await payer.overview()).beneficiaries).toEqual([]);
+});

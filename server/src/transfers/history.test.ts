@@ -1,0 +1,47 @@
+import { expect, test } from 'vitest';
+import { useBank } from '../../test/bank';
+
+const bank = useBank();
+const list = (phone, input = {}) => phone.call('listTransfers', { id: phone.accounts[0].id, input });
+const amounts = async (phone, input) => (await list(phone, input)).items.map(({ amount }) => amount);
+
+test('pages hold 30, a new payment shifts nothing, and Home keeps an old pending transfer beside the last ten', async () => {
+  const [payer, payee] = [await bank.customer(), await bank.register()];
+  await payer.send(bank.outsider(), 100);
+  for (let amount = 101; amount <= 131; amount++) await payer.send(payee, amount);
+
+  const first = await list(payer);
+  await payer.send(payee, 132);
+  const second = await list(payer, { cursor: first.nextCursor });
+  expect(first.items.map(({ amount }) => amount)).toEqual(Array.from({ length: 30 }, (_, index) => 131 - index));
+  expect(second).toMatchObject({ items: [{ amount: 101 }, { amount: 100 }], nextCursor: null });
+  expect((await payer.overview()).transfers.map(({ amount }) => amount)).toEqual([
+    132, 131, 130, 129, 128, 127, 126, 125, 124, 123, 100,
+  ]);
+});
+
+test('filters by direction, status and local day', async () => {
+  bank.setTime('2027-01-12T22:58:00Z');
+  const [owner, other] = await Promise.all([bank.customer({ country: 'BJ' }), bank.customer()]);
+  await other.send(owner, 100);
+  await bank.end(await owner.send(bank.outsider(), 200), 'PAYEE_LIMIT');
+  bank.setTime('2027-01-12T23:00:00Z');
+  await owner.send(bank.outsider(), 300);
+
+  expect(await amounts(owner, { direction: 'out' })).toEqual([300, 200]);
+  expect(await amounts(owner, { status: 'pending' })).toEqual([300]);
+  expect(await amounts(owner, { status: 'rejected' })).toEqual([200]);
+  expect(await amounts(owner, { status: 'settled', direction: 'in' })).toEqual([100]);
+  expect(await amounts(owner, { to: '2027-01-12' })).toEqual([200, 100]);
+  expect(await amounts(owner, { from: '2027-01-13', to: '2027-01-13' })).toEqual([300]);
+});
+
+test('search is blind to case, accents and word order, and has no wildcards', async () => {
+  const payer = await bank.customer();
+  await payer.send(await bank.register({ name: 'Sènami Hounkpé' }), 100);
+  await payer.send(await bank.register({ name: '100% Coton' }), 200);
+
+  for (const search of ['SENA', 'hounkpe', ' kpé  sèn ', 'k']) expect(await amounts(payer, { search })).toEqual([100]);
+  expect(await amounts(payer, { search: '%' })).toEqual([200]);
+  for (const search of ['s%i', 's_n', '\\', "' or 1=1 --"]) expect(await amounts(payer, { search })).toEqual([]);
+});
