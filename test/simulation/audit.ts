@@ -1,0 +1,187 @@
+import { localDay } from '@kinkeli/core';
+import { PAYEES } from '@kinkeli/dev/network/directory';
+import { auditLedger, type Finding } from '@kinkeli/server/ledger/audit';
+import { SETTINGS } from './population';
+import type { Stage } from './stage';
+
+const EXAMPLES = 5;
+
+const rowsOf = async ({ store }: Stage, query: string, values = []) => (await store.pool.query(query, values)).rows;
+
+/** The keys whose items add up to more than the bound. */
+function above<Item>(bound: number, items: Item[], keyOf: (item: Item) => string, sizeOf = (_: Item) => 1) {
+  const totals = new Map<string, number>();
+  for (const item of items) totals.set(keyOf(item), (totals.get(keyOf(item)) ?? 0) + sizeOf(item));
+  return [...totals].filter(([, total]) => total > bound).map(([key, total]) => `${key}: ${total}`);
+}
+
+/** What the bank or the network has yet to finish. */
+export async function unfinished(stage: Stage): Promise<string[]> {
+  const atBank = await rowsOf(
+    stage,
+    `select 'transfer ' || end_to_end_id as work from transfers where status in ('initiated', 'pending')
+     union all select 'incoming transfer ' || id from offers where status = 'pending'
+     union all select 'request ' || id from requests
+       where being_paid or refusal_due_at is not null or (status = 'pending' and expires_at < $1)
+     union all select 'schedule ' || id from schedules where due_at < $1
+     union all select 'alias ' || value from aliases where network_step is not null`,
+    [stage.clock.now()],
+  );
+  const atNetwork = [...stage.network.books.transfers.values()].filter(({ status }) => status === 'pending');
+  return [...atBank.map(({ work }) => work), ...atNetwork.map(({ endToEndId }) => `network ${endToEndId}`)];
+}
+
+async function readBank(stage: Stage) {
+  const [transfers, requests, aliases, contradictions, [{ position }]] = await Promise.all(
+    [
+      `select t.*, amount::int, fee::int, iban, country
+       from transfers t join accounts a on a.id = account_id join users u on u.id = a.user_id`,
+      'select * from requests',
+      `select value, iban from aliases join accounts a on a.id = account_id where aliases.type = 'phone' and status = 'active'`,
+      'select distinct end_to_end_id from contradictions',
+      `select coalesce(sum(amount), 0)::float8 as position from entries where book = 'settlement'`,
+    ].map((query) => rowsOf(stage, query)),
+  );
+  return { transfers, requests, aliases, contradictions, position };
+}
+
+type Bank = Awaited<ReturnType<typeof readBank>>;
+
+/** Each side describes the same things in the same words. Lists what only one of them says. */
+function differences(sides: Record<string, string[]>): string[] {
+  const sets = Object.values(sides).map((lines) => new Set(lines));
+  return Object.entries(sides).flatMap(([side, lines]) =>
+    lines.filter((line) => !sets.every((set) => set.has(line))).map((line) => `only ${side}: ${line}`),
+  );
+}
+
+function againstNetwork(bank: Bank, { network, customers, contradicted }: Stage) {
+  const booked = [...network.books.transfers.values()];
+  const settled = booked.filter(({ status }) => status === 'settled');
+  const settledAtBank = bank.transfers.filter((it) => it.over_network && it.status === 'settled');
+  const sent = settled.filter(({ direction }) => direction === 'out');
+  const owed = settled.reduce(
+    (sum, it) => sum + (it.returned ? 0 : it.direction === 'out' ? it.amount : -it.amount),
+    0,
+  );
+  const ownerOf = (iban) => customers.find(({ accounts }) => accounts.some((account) => account.iban === iban)).name;
+  const bookingOf = (transfer) => network.books.transfers.get(transfer.end_to_end_id);
+
+  return {
+    'bank and network settled the same transfers': differences({
+      'the bank': settledAtBank
+        .filter(({ kind }) => kind === 'payment')
+        .map((it) => `${it.end_to_end_id} ${it.direction} ${it.amount} ${it.iban} ${it.counterparty_name}`),
+      'the network': settled.map(
+        (it) => `${it.endToEndId} ${it.direction} ${it.amount} ${it.iban} ${PAYEES[it.outsider].name}`,
+      ),
+    }),
+    'returned money is credited': differences({
+      'the bank': settledAtBank
+        .filter(({ kind }) => kind === 'return')
+        .map((it) => `${it.end_to_end_id} ${it.amount} ${it.iban}`),
+      'the network': sent.filter(({ returned }) => returned).map((it) => `${it.endToEndId} ${it.amount} ${it.iban}`),
+    }),
+    "the settlement book equals the network's position":
+      bank.position === owed ? [] : [`${bank.position} against ${owed}`],
+    'the network refused each rejected transfer': bank.transfers
+      .filter((it) => it.status === 'rejected' && bookingOf(it)?.status !== 'rejected')
+      .map((it) => it.end_to_end_id),
+    'no failed transfer reached the network': bank.transfers
+      .filter((it) => it.status === 'failed' && bookingOf(it)?.arrivals)
+      .map((it) => it.end_to_end_id),
+    'nothing is sent twice': booked.filter(({ arrivals }) => arrivals > 1).map((it) => it.endToEndId),
+    'no status question overtakes its transfer': booked
+      .filter((it) => it.arrivals && !it.iban)
+      .map((it) => it.endToEndId),
+    'each transfer repeats its lookup': booked.filter((it) => it.reasonCode === 'BE01').map((it) => it.endToEndId),
+    'a request paid over the network is accepted': bank.requests
+      .filter((it) => it.status !== 'accepted' && network.books.requests.get(it.reference)?.status === 'paid')
+      .map((it) => `${it.reference} is ${it.status}`),
+    'a request or a single sale is paid once': above(
+      1,
+      sent.filter(({ channel, returned }) => channel === '631' || (channel === '400' && !returned)),
+      (it) => `${it.reference} by ${ownerOf(it.iban)}`,
+    ),
+    'bank and network list the same phone aliases': differences({
+      'the bank': bank.aliases.map(({ value, iban }) => `${value} ${iban}`),
+      'the network': [...network.books.aliases]
+        .filter(([alias]) => alias.startsWith('+'))
+        .map(([alias, { iban }]) => `${alias} ${iban}`),
+    }),
+    'each contradiction is recorded, and nothing else as one': differences({
+      'the bank': bank.contradictions.map((it) => it.end_to_end_id),
+      'the network': contradicted,
+    }),
+    'the bank reads every callback': network.unreadable.map(({ path }) => path),
+  };
+}
+
+function againstClients(bank: Bank, { witness }: Stage) {
+  const outgoing = bank.transfers.filter(({ direction }) => direction === 'out');
+  const settledAmounts = new Map(
+    bank.transfers.filter((it) => it.status === 'settled').map((it) => [it.id, it.amount]),
+  );
+  const dayOf = (transfer) => localDay(transfer.created_at, transfer.country);
+  const contradicted = (told: Map<string, Set<string>>, rows) => {
+    const statuses = new Map(rows.map(({ id, status }) => [id, status]));
+    return [...told]
+      .filter(([id, answers]) => answers.size > 1 || !answers.has(statuses.get(id)))
+      .map(([id, answers]) => `${id} was called ${[...answers].join(' and ')}, and is ${statuses.get(id)}`);
+  };
+
+  return {
+    'a key has one answer': [...witness.keys]
+      .filter(([, answers]) => answers.size > 1)
+      .map(([key, answers]) => `${key}: ${[...answers]}`),
+    'each confirmed payment learns its outcome': [...witness.payments.keys()].filter((key) => !witness.keys.has(key)),
+    'the transfers made are those that clients confirmed and were told of': differences({
+      'the bank': outgoing
+        .filter(({ method }) => method !== 'scheduled')
+        .map((it) => `${it.id} ${it.amount}+${it.fee} from ${it.account_id} to ${it.counterparty_name}`),
+      'a client': [...witness.payments].flatMap(([key, { amount, fee, fromAccountId, payee }]) =>
+        [...(witness.keys.get(key) ?? [])]
+          .filter((answer) => !/^[A-Z_]+$/.test(answer))
+          .map((id) => `${id} ${amount}+${fee} from ${fromAccountId} to ${payee.name}`),
+      ),
+    }),
+    'no final status of a transfer is contradicted': contradicted(witness.transfers, bank.transfers),
+    'no final status of a request is contradicted': contradicted(witness.requests, bank.requests),
+    'an accepted request was paid in full': bank.requests
+      .filter((it) => it.status === 'accepted' && settledAmounts.get(it.credit_id ?? it.debit_id) !== Number(it.amount))
+      .map(({ id }) => id),
+    "nobody sends more than the limit in a day of their country's": above(
+      SETTINGS.limits.daily,
+      outgoing.filter(({ status }) => status === 'settled'),
+      (it) => `${it.user_id} on ${dayOf(it)}`,
+      ({ amount }) => amount,
+    ),
+    'each amount is within the bounds': outgoing
+      .filter(({ amount }) => amount < SETTINGS.limits.minimum || amount > SETTINGS.limits.perTransfer)
+      .map(({ id }) => id),
+    'a schedule runs once a date': above(
+      1,
+      outgoing.filter(({ method }) => method === 'scheduled'),
+      (it) => `${it.reason} on ${dayOf(it)}`,
+    ),
+    'the server has no internal error': witness.internalErrors,
+  };
+}
+
+/** One finding for each rule: the ledger's own, then those that need the network's books or the clients' word. */
+export async function audit(stage: Stage): Promise<Finding[]> {
+  const bank = await readBank(stage);
+  const offenders = {
+    ...againstNetwork(bank, stage),
+    ...againstClients(bank, stage),
+    'nothing is left pending': await unfinished(stage),
+  };
+  return [
+    ...(await auditLedger(stage.store.pool)),
+    ...Object.entries(offenders).map(([rule, found]) => ({
+      rule,
+      violations: found.length,
+      examples: found.slice(0, EXAMPLES),
+    })),
+  ];
+}

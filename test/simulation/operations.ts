@@ -1,0 +1,212 @@
+import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { addDays, encodeQr, localDay, REPEATS } from '@kinkeli/core';
+import type { Quote, Timing } from '@kinkeli/core/api';
+import { ibanAt, ownInstitution, PAYEES, UNKNOWN } from '@kinkeli/dev/network/directory';
+import { PAYEE_KEYS, paymentAddressOf } from '@kinkeli/dev/network/holders';
+import { personalCode, SAMPLE_CODES } from '@kinkeli/dev/network/sample-codes';
+import { Refused, type Phone } from '@kinkeli/dev/server/client';
+import type { Dice } from './dice';
+import { Lost } from './faults';
+import type { Customer } from './population';
+
+import type { Stage } from './stage';
+
+/** One customer's turn. `call` goes over a link that loses and repeats things. */
+export interface Turn extends Stage {
+  dice: Dice;
+  customer: Customer;
+  call: Phone['call'];
+  /** A reason that no other operation gives. */
+  reason: string;
+}
+
+const OUTSIDERS = PAYEE_KEYS.filter((key) => !PAYEES[key].institution.down);
+/** Few enough that customers compete for them. One is someone's at another bank. */
+const SPARE_ALIASES = ['+221769000001', '+221769000002', '+221769000003', PAYEES.cheikh.phone, 'tontine', 'boutique'];
+const TRIES = 200;
+
+const anAccount = ({ dice, customer }: Turn) => dice.pick(customer.accounts);
+const aDate = ({ dice, clock, customer }: Turn) => addDays(localDay(clock.now(), customer.country), dice.between(1, 2));
+const anAmount = ({ dice }: Turn) => dice.between(95, dice.pick([9000, 9000, 60_000, 60_000, 2_100_000]));
+
+const anAlias = ({ dice, customers }: Turn) =>
+  dice.chance(0.1)
+    ? dice.pick([...SPARE_ALIASES, UNKNOWN.phone])
+    : dice.pick([dice.pick(customers), PAYEES[dice.pick(OUTSIDERS)]]).phone;
+
+const anIban = ({ dice, customers }: Turn) =>
+  dice.pick([dice.pick(dice.pick(customers).accounts), PAYEES[dice.pick(OUTSIDERS)]]).iban ?? UNKNOWN.iban;
+
+function aCode(turn: Turn) {
+  const { dice, customers } = turn;
+  const amount = dice.chance(0.5) ? anAmount(turn) : undefined;
+  const { iban, country } = dice.pick(dice.pick(customers).accounts);
+  return dice.pick([
+    encodeQr({ address: paymentAddressOf(iban), country, amount }),
+    personalCode(PAYEES[dice.pick(OUTSIDERS)], amount),
+    dice.pick([SAMPLE_CODES.shop, SAMPLE_CODES.sale]).raw,
+  ]);
+}
+
+async function quoteFor(turn: Turn, payee, schedule?: Timing) {
+  const { call, reason } = turn;
+  const { id: lookupId, lockedAmount } = await untilAnswered(() => call('lookUp', { input: payee }));
+  const amount = lockedAmount ?? anAmount(turn);
+  const input = { lookupId, fromAccountId: anAccount(turn).id, amount, reason, schedule };
+  return untilAnswered(() => call('createQuote', { input }));
+}
+
+const leavesDoubt = (error: unknown) => error instanceof Lost || (error instanceof Refused && error.status >= 500);
+
+/** Makes the first call, and the second for as long as the outcome is in doubt. */
+async function untilAnswered<Answer>(first: () => Promise<Answer>, again = first): Promise<Answer> {
+  for (let tries = 0; ; tries++) {
+    try {
+      return await (tries === 0 ? first() : again());
+    } catch (error) {
+      if (!leavesDoubt(error) || tries === TRIES) throw error;
+      await sleep(tries);
+    }
+  }
+}
+
+async function submit({ call, customer, dice, witness }: Turn, quote: Quote) {
+  const confirmed = customer.confirm(quote);
+  witness.payments.set(confirmed.key, quote);
+  const send = () => call('submitTransfer', confirmed);
+  const ask = () => call('findOutcome', { key: confirmed.key });
+  const { transfer } = await untilAnswered(send, dice.pick([send, ask, ask]));
+  if (transfer?.networkRef && dice.chance(0.3)) await call('getTransfer', { id: transfer.id, input: {} });
+}
+
+/** Now and then the quote is confirmed twice, under two keys. */
+async function pay(turn: Turn, quote: Quote) {
+  const attempts = Array.from({ length: turn.dice.chance(0.05) ? 2 : 1 }, () => submit(turn, quote));
+  await Promise.allSettled(attempts);
+  await Promise.all(attempts);
+}
+
+async function anOpenRequest({ call, dice }: Turn, direction: 'sent' | 'received') {
+  const { items } = await call('listRequests', { input: { direction } });
+  return dice.pick(items.filter(({ status }) => status === 'pending'));
+}
+
+const fromOutside = (turn: Turn) => ({
+  from: turn.dice.pick(OUTSIDERS),
+  iban: anAccount(turn).iban,
+  amount: anAmount(turn),
+  reason: turn.reason,
+});
+
+const addOrRemoveAlias = async (turn: Turn) => {
+  const { call, customer, dice, inbox } = turn;
+  const { items } = await call('listAliases', {});
+  const id = items.find((alias) => SPARE_ALIASES.includes(alias.value))?.id;
+  if (id) return call('removeAlias', { id, input: { authorisation: customer.authorise({ type: 'removeAlias', id }) } });
+
+  const wanted = { accountId: anAccount(turn).id, value: dice.pick(SPARE_ALIASES) };
+  const type = wanted.value.startsWith('+') ? 'phone' : 'custom';
+  const authorisation = customer.authorise({ type: 'addAlias', ...wanted });
+  const { alias } = await call('addAlias', { input: { ...wanted, type, authorisation } });
+  // When two customers want one number at once, one of them reads the other's code and is refused.
+  const { code } = inbox
+    .messages()
+    .find((sms) => sms.code && sms.to === (type === 'phone' ? wanted.value : customer.phone));
+  return call('verifyAlias', { id: alias.id, input: { code } });
+};
+
+async function changeSchedule(turn: Turn) {
+  const { call, customer, dice } = turn;
+  const schedule = dice.pick((await call('listSchedules', {})).items);
+  if (!schedule) return;
+  const { id, status } = schedule;
+  if (dice.chance(0.3)) return call('deleteSchedule', { id });
+  if (dice.chance(0.5)) {
+    const amount = anAmount(turn);
+    const edit = { amount, date: aDate(turn), ...(await call('getScheduleFee', { id, input: { amount } })) };
+    const authorisation = customer.authorise({ type: 'editSchedule', id, ...edit });
+    return call('editSchedule', { id, input: { ...edit, authorisation } });
+  }
+  if (status === 'active') return call('pauseSchedule', { id });
+  return call('resumeSchedule', { id, input: { authorisation: customer.authorise({ type: 'resumeSchedule', id }) } });
+}
+
+/** Each kind of operation, with how often it comes up and, if only a few customers do it, how many. */
+export const OPERATIONS: Record<string, [weight: number, run: (turn: Turn) => Promise<unknown>, customers?: number]> = {
+  'pay an alias': [18, async (turn) => pay(turn, await quoteFor(turn, { by: 'alias', alias: anAlias(turn) }))],
+  'pay an IBAN': [10, async (turn) => pay(turn, await quoteFor(turn, { by: 'iban', iban: anIban(turn) }))],
+  'pay a QR code': [10, async (turn) => pay(turn, await quoteFor(turn, { by: 'qr', raw: aCode(turn) }))],
+  'pay a beneficiary': [
+    3,
+    async (turn) => {
+      const id = turn.dice.pick((await turn.call('getOverview', {})).beneficiaries)?.id;
+      if (id) await pay(turn, await quoteFor(turn, { by: 'beneficiary', id }));
+    },
+  ],
+  'read the history': [11, (turn) => turn.call('listTransfers', { id: anAccount(turn).id, input: {} })],
+
+  'request money': [
+    9,
+    (turn) => {
+      const { call, dice, reason } = turn;
+      const asked = { toAccountId: anAccount(turn).id, amount: anAmount(turn), expiresInDays: dice.between(1, 7) };
+      const request = { key: randomUUID(), input: { ...asked, reason, payer: { by: 'alias', alias: anAlias(turn) } } };
+      return untilAnswered(() => call('createRequest', request));
+    },
+  ],
+  'accept a request': [
+    6,
+    async (turn) => {
+      const id = (await anOpenRequest(turn, 'received'))?.id;
+      if (id) await pay(turn, await turn.call('acceptRequest', { id, input: { fromAccountId: anAccount(turn).id } }));
+    },
+  ],
+  'decline or cancel a request': [
+    4,
+    async (turn) => {
+      const direction = turn.dice.pick(['sent', 'received']);
+      const id = (await anOpenRequest(turn, direction))?.id;
+      if (id) await turn.call(direction === 'sent' ? 'cancelRequest' : 'declineRequest', { id });
+    },
+  ],
+
+  'schedule a payment': [
+    4,
+    async (turn) => {
+      const timing = { date: aDate(turn), repeat: turn.dice.pick(REPEATS) };
+      const confirmed = turn.customer.confirm(await quoteFor(turn, { by: 'alias', alias: anAlias(turn) }, timing));
+      return untilAnswered(() => turn.call('createSchedule', confirmed));
+    },
+  ],
+  'change a schedule': [3, changeSchedule],
+  'add or remove an alias': [4, addOrRemoveAlias, 3],
+
+  'network: money in': [
+    9,
+    async (turn) => {
+      const { dice, network } = turn;
+      const payment = { ...fromOutside(turn), method: dice.pick(['alias', 'iban', 'qr']) };
+      void network.moneyIn(dice.chance(0.05) ? { ...payment, iban: ibanAt(ownInstitution('SN'), 999_999) } : payment);
+    },
+  ],
+  'network: request in': [4, (turn) => turn.network.requestIn(fromOutside(turn))],
+  'network: answer a request': [
+    3,
+    async ({ dice, network }) => {
+      const open = [...network.books.requests.values()].filter(
+        (it) => it.direction === 'out' && it.status === 'pending',
+      );
+      const reference = dice.pick(open.slice(-5))?.reference;
+      if (reference) void network.answerRequest(reference, dice.pick(['pay', 'pay', 'decline']));
+    },
+  ],
+  'network: return money': [
+    2,
+    async ({ dice, network }) => {
+      const recent = [...network.books.transfers.values()].slice(-20);
+      const paid = dice.pick(recent.filter((it) => it.direction === 'out' && it.status === 'settled' && !it.returned));
+      if (paid) await network.returnMoney(paid.endToEndId);
+    },
+  ],
+};

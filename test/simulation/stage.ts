@@ -1,0 +1,85 @@
+import type { WireMessage } from '@kinkeli/dev/network/courier';
+import { startNetwork } from '@kinkeli/dev/network/network';
+import { linkTo, Refused, type Link } from '@kinkeli/dev/server/client';
+import { createClock } from '@kinkeli/dev/server/clock';
+import { createInbox } from '@kinkeli/dev/server/inbox';
+import { createPiSpi } from '@kinkeli/server/gateways/pi-spi/adapter';
+import { Faults, Lost } from './faults';
+import { startMortalServer, type MortalServer } from './mortal-server';
+import { createBankDatabase, enrol, SETTINGS, type Customer } from './population';
+import { Witness } from './witness';
+
+const SERVERS = 2;
+const CUSTOMERS = 24;
+const COUNTRIES = ['SN', 'BJ', 'CI'];
+/** Some run out of money, and some into the daily limit. */
+const BALANCES = [[40_000], [300_000, 0], [9_000_000], [60_000_000, 25_000_000]];
+/** Close to a month's end, and to midnight in Benin. */
+const START = Date.parse('2028-01-27T22:40:00Z');
+
+/** Two servers on a new database, the stand-in network, and signed-in customers. A killed server is replaced. */
+export async function buildStage(seed: number, onMessage?: (message: WireMessage) => void) {
+  const database = await createBankDatabase();
+  const clock = createClock();
+  clock.advance(START - Date.now());
+  const faults = new Faults(seed, clock);
+  const witness = new Witness();
+  const inbox = createInbox();
+  const network = await startNetwork({ clock, onMessage, mishandle: (callback) => faults.onCallback(callback) });
+  const adapter = createPiSpi({ url: network.url });
+  const outside = {
+    settings: { ...SETTINGS, lookupTimeout: 1000 },
+    clock,
+    network: faults.onWire(adapter),
+    sms: inbox.sms,
+    mail: inbox.mail,
+  };
+
+  const servers: MortalServer[] = [];
+  const births: Promise<MortalServer>[] = [];
+  async function launch(place: number) {
+    const birth = startMortalServer(outside, database.url, {
+      aroundCommit: (...args) => faults.aroundCommit(...args),
+      onError: (line) => witness.internalErrors.push(line.trim()),
+      onDeath: () => void launch(place),
+    });
+    births.push(birth);
+    servers[place] = await birth;
+    network.deliverTo(servers.map(({ callbackUrl }) => callbackUrl));
+  }
+  for (let place = 0; place < SERVERS; place++) await launch(place);
+
+  let calls = 0;
+  const link: Link = witness.overhear((call) =>
+    linkTo(servers[calls++ % SERVERS].apiUrl)(call).catch((error) => {
+      throw error instanceof Refused ? error : new Lost(error.message);
+    }),
+  );
+
+  const store = { pool: database.pool, clock, settings: SETTINGS };
+  const customers: Customer[] = await Promise.all(
+    Array.from({ length: CUSTOMERS }, (_, index) =>
+      enrol({ store, link, inbox }, index + 1, BALANCES[index % BALANCES.length], COUNTRIES[index % COUNTRIES.length]),
+    ),
+  );
+  for (const customer of customers) await customer.addAlias('phone', customer.phone);
+
+  return {
+    ...{ store, clock, faults, witness, inbox, network, link, customers },
+    /** The transfers about which the network has said the opposite of its books. */
+    contradicted: [] as string[],
+    /** What the servers' workers do each second. */
+    runDue: () => Promise.all(servers.map((server) => server.runDue())),
+    async idle() {
+      do await Promise.all(births.map(async (birth) => (await birth).idle()));
+      while (await network.idle());
+    },
+    async close() {
+      await network.stop();
+      await Promise.all([adapter.close(), ...births.map(async (birth) => (await birth).stop())]);
+      await database.drop();
+    },
+  };
+}
+
+export type Stage = Awaited<ReturnType<typeof buildStage>>;
