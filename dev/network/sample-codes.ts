@@ -1,5 +1,5 @@
 // Plain data, like the directory. The merchants' codes are written out, since the app only ever writes personal ones.
-import { encodeQr } from '@kinkeli/core';
+import { encodeQr, formatXof } from '@kinkeli/core';
 import { PAYEES, UNKNOWN, type OutsidePayee } from './directory';
 
 export interface SampleCode {
@@ -16,7 +16,7 @@ export const personalCode = ({ address, institution }: OutsidePayee, amount?: nu
 export const SAMPLE_CODES = {
   person: { title: 'A person', note: 'You type the amount', payable: true, raw: personalCode(PAYEES.kouassi) },
   fixedAmount: {
-    title: 'A person, 5 000 XOF',
+    title: `A person, ${formatXof(5000)}`,
     note: 'The amount is locked',
     payable: true,
     raw: personalCode(PAYEES.mariama, 5000),
@@ -28,13 +28,13 @@ export const SAMPLE_CODES = {
     raw: '00020136560012int.bceao.pi013662ad9e45-b830-4d5f-8e17-c93f05b6ac125204000053039525802SN5901X6001X62190508CAISSE-211030006304A10F',
   },
   sale: {
-    title: 'One sale, 12 750 XOF',
+    title: `One sale, ${formatXof(12_750)}`,
     note: 'It can be paid once',
     payable: true,
     raw: '00020136560012int.bceao.pi0136f94c27b8-1d65-40ea-b7a3-48e6d0c5fd135204000053039525405127505802SN5901X6001X62240513TICKET-00481711034006304E0CD',
   },
   aboveLimit: {
-    title: '2 500 000 XOF',
+    title: formatXof(2_500_000),
     note: 'Above the limit',
     payable: false,
     raw: personalCode(PAYEES.cheikh, 2_500_000),

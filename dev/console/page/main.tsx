@@ -1,0 +1,5 @@
+import { createRoot } from 'react-dom/client';
+import { Console } from './Console';
+
+const container = document.getElementById('console');
+if (container) createRoot(container).render(<Console />);
