@@ -1,0 +1,42 @@
+import { View } from 'react-native';
+import { brand, radius, themed, usePalette, wash, type Tone } from '../theme';
+import { Text } from './Text';
+
+export function Badge({ label, tone }: { label: string; tone: Tone }) {
+  const colors = usePalette();
+  return (
+    <View style={[useStyles().badge, { backgroundColor: wash(colors[tone]) }]}>
+      <Text variant="small" tone={tone}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+/** Sits on the corner of its parent, whose label must say the count. */
+export function CountBadge({ count }: { count: number }) {
+  const styles = useStyles();
+  if (count === 0) return null;
+  return (
+    <View aria-hidden style={styles.count}>
+      <Text variant="small" tone="onFill" maxFontSizeMultiplier={1}>
+        {count > 99 ? '99+' : count}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = themed(() => ({
+  badge: { alignSelf: 'flex-start', borderRadius: radius.badge, paddingHorizontal: 8, paddingVertical: 2 },
+  count: {
+    position: 'absolute',
+    top: -4,
+    right: -4,
+    minWidth: 20,
+    paddingHorizontal: 4,
+    paddingVertical: 2,
+    alignItems: 'center',
+    borderRadius: radius.round,
+    backgroundColor: brand.alert,
+  },
+}));

@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { describeProblem } from '../i18n/describe';
+import type { Problem } from '../problem';
+import { radius, tint, TOUCH, usePalette } from '../theme';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const ICONS = {
+  primary: 'information-circle-outline',
+  warning: 'warning-outline',
+  error: 'alert-circle-outline',
+} as const;
+
+export interface Action {
+  label: string;
+  onPress: () => void;
+}
+
+interface Props {
+  text: string;
+  tone?: keyof typeof ICONS;
+  icon?: IconName;
+  action?: Action;
+}
+
+export function Notice({ text, tone = 'primary', icon, action }: Props) {
+  const colors = usePalette();
+  return (
+    <View
+      role={tone === 'primary' ? undefined : 'alert'}
+      aria-live="polite"
+      style={[styles.notice, { backgroundColor: tint(colors[tone]) }]}
+    >
+      <Icon name={icon ?? ICONS[tone]} tone={tone} size={18} />
+      <View style={styles.words}>
+        <Text variant="caption">{text}</Text>
+        {action && (
+          <Touchable onPress={action.onPress} style={styles.action}>
+            <Text variant="strong" tone="primary">
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </View>
+    </View>
+  );
+}
+
+export function ProblemNotice({ problem, action }: { problem: Problem | null | undefined; action?: Action }) {
+  const { t } = useTranslation();
+  return problem ? <Notice tone="error" text={describeProblem(t, problem)} action={action} /> : null;
+}
+
+const styles = StyleSheet.create({
+  notice: { flexDirection: 'row', gap: 8, padding: 12, borderRadius: radius.notice },
+  words: { flex: 1 },
+  action: { minHeight: TOUCH, justifyContent: 'center', marginTop: -4, marginBottom: -12 },
+});

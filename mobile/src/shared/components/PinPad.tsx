@@ -1,0 +1,117 @@
+import { PIN_LENGTH } from '@kinkeli/core';
+import { memo, useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withSequence, withTiming } from 'react-native-reanimated';
+import type { Problem } from '../problem';
+import { fonts, radius, themed, tint, useCramped } from '../theme';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+/** Shakes at each new problem. */
+export function PinDots({ filled, problem }: { filled: number; problem: Problem | null }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const shift = useSharedValue(0);
+  const shaking = useAnimatedStyle(() => ({ transform: [{ translateX: shift.get() }] }));
+
+  useEffect(() => {
+    if (problem) shift.set(withSequence(...[-10, 10, -7, 7, 0].map((to) => withTiming(to, { duration: 55 }))));
+  }, [problem, shift]);
+
+  return (
+    <Animated.View
+      accessible
+      role="img"
+      aria-label={t('pin.progress', { filled, total: PIN_LENGTH })}
+      aria-live="polite"
+      style={[styles.dots, shaking]}
+    >
+      {Array.from({ length: PIN_LENGTH }, (_, index) => (
+        <View
+          key={index}
+          style={[styles.dot, problem && filled === 0 && styles.wrong, index < filled && styles.filled]}
+        />
+      ))}
+    </Animated.View>
+  );
+}
+
+interface KeyProps {
+  label: string;
+  size: number;
+  onPress: () => void;
+  children?: ReactNode;
+}
+
+function Key({ label, size, onPress, children }: KeyProps) {
+  const styles = useStyles();
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      onPress={() => onPress()}
+      style={({ pressed }) => [
+        styles.key,
+        { width: size, height: size },
+        !children && styles.digit,
+        pressed && styles.pressed,
+      ]}
+    >
+      {children ?? (
+        <Text variant="amount" style={styles.figure}>
+          {label}
+        </Text>
+      )}
+    </Pressable>
+  );
+}
+
+interface KeypadProps {
+  /** A digit, or null to erase one. */
+  onKey: (digit: string | null) => void;
+  corner?: { icon: IconName; label: string; onPress: () => void };
+}
+
+export const Keypad = memo(function Keypad({ onKey, corner }: KeypadProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { short } = useCramped();
+  const size = short ? 56 : 76;
+  const digitKey = (digit: string) => <Key key={digit} label={digit} size={size} onPress={() => onKey(digit)} />;
+
+  return (
+    <View style={{ gap: short ? 6 : 12 }}>
+      {['123', '456', '789'].map((digits) => (
+        <View key={digits} style={styles.keys}>
+          {Array.from(digits, digitKey)}
+        </View>
+      ))}
+      <View style={styles.keys}>
+        {corner ? (
+          <Key label={corner.label} size={size} onPress={corner.onPress}>
+            <Icon name={corner.icon} size={30} />
+          </Key>
+        ) : (
+          <View style={{ width: size }} />
+        )}
+        {digitKey('0')}
+        <Key label={t('pin.erase')} size={size} onPress={() => onKey(null)}>
+          <Icon name="backspace-outline" tone="text" size={28} />
+        </Key>
+      </View>
+    </View>
+  );
+});
+
+const useStyles = themed((colors) => ({
+  dots: { flexDirection: 'row', justifyContent: 'center', gap: 16 },
+  dot: { width: 16, height: 16, borderRadius: radius.round, borderWidth: 1.5, borderColor: colors.muted },
+  wrong: { borderColor: colors.error },
+  filled: { backgroundColor: colors.primary, borderColor: colors.primary },
+  keys: { flexDirection: 'row', justifyContent: 'center', gap: 24 },
+  key: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.round },
+  digit: { borderWidth: 1, borderColor: colors.border, backgroundColor: colors.card },
+  pressed: { backgroundColor: tint(colors.primary), borderColor: colors.primary },
+  figure: { fontFamily: fonts.strong, fontSize: 26 },
+}));

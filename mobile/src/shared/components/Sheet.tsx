@@ -1,0 +1,130 @@
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { brand, GUTTER, radius, themed } from '../theme';
+import { Button, IconButton } from './Button';
+import { Group } from './Card';
+import { useCovered } from './Layers';
+import { RadioRow } from './Row';
+import { Text } from './Text';
+
+interface Props {
+  title: string;
+  onClose: () => void;
+  children?: ReactNode;
+}
+
+/** Open for as long as it is mounted. */
+export function Sheet({ title, onClose, children }: Props) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+
+  const drop = useSharedValue(64);
+  useEffect(() => drop.set(withTiming(0, { duration: 180 })), [drop]);
+  const rising = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }));
+
+  return (
+    <Modal
+      aria-label={title}
+      visible={!useCovered()}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: top + GUTTER }]}>
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Animated.View style={[styles.sheet, rising]}>
+          <View style={styles.head}>
+            <Text role="heading" variant="heading" style={styles.title}>
+              {title}
+            </Text>
+            <IconButton icon="close" tone="muted" label={t('common.close')} onPress={onClose} />
+          </View>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, { paddingBottom: bottom + GUTTER }]}
+          >
+            {children}
+          </ScrollView>
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+interface QuestionProps extends Props {
+  text?: string;
+  confirm: string;
+  cancel?: string;
+  danger?: boolean;
+  onConfirm: () => void;
+}
+
+export function Question({ text, confirm, cancel, danger, onConfirm, children, ...sheet }: QuestionProps) {
+  const { t } = useTranslation();
+  function answerYes() {
+    sheet.onClose();
+    onConfirm();
+  }
+  return (
+    <Sheet {...sheet}>
+      {!!text && <Text tone="muted">{text}</Text>}
+      {children}
+      <Button kind={danger ? 'danger' : 'primary'} label={confirm} onPress={answerYes} />
+      <Button kind="link" label={cancel ?? t('common.cancel')} onPress={sheet.onClose} />
+    </Sheet>
+  );
+}
+
+export interface Choice<Value> {
+  value: Value;
+  title: string;
+  subtitle?: string;
+  leading?: ReactNode;
+}
+
+interface ChoicesProps<Value> {
+  title: string;
+  choices: Choice<Value>[];
+  value?: Value;
+  onChoose: (value: Value) => void;
+}
+
+export function Choices<Value>({ title, choices, value: chosen, onChoose }: ChoicesProps<Value>) {
+  return (
+    <Group role="radiogroup" aria-label={title}>
+      {choices.map(({ value, ...content }) => (
+        <RadioRow key={String(value)} {...content} checked={value === chosen} onPress={() => onChoose(value)} />
+      ))}
+    </Group>
+  );
+}
+
+export function ChoiceSheet<Value>({ onClose, onChoose, ...choices }: ChoicesProps<Value> & Pick<Props, 'onClose'>) {
+  function choose(value: Value) {
+    onClose();
+    onChoose(value);
+  }
+  return (
+    <Sheet title={choices.title} onClose={onClose}>
+      <Choices {...choices} onChoose={choose} />
+    </Sheet>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: brand.scrim },
+  sheet: {
+    flexShrink: 1,
+    backgroundColor: colors.card,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+  },
+  head: { flexDirection: 'row', alignItems: 'center', paddingTop: 12, paddingLeft: GUTTER, paddingRight: 8 },
+  title: { flex: 1 },
+  content: { gap: 12, paddingHorizontal: GUTTER, paddingTop: 4 },
+}));

@@ -1,0 +1,19 @@
+import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+
+interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
+  style?: StyleProp<ViewStyle>;
+  onPress: () => void;
+}
+
+export function Touchable({ style, onPress, ...props }: Props) {
+  return (
+    <Pressable
+      role="button"
+      {...props}
+      onPress={() => onPress()}
+      style={({ pressed }) => [style, pressed && styles.pressed, props.disabled && styles.disabled]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ pressed: { opacity: 0.6 }, disabled: { opacity: 0.45 } });

@@ -1,0 +1,34 @@
+import 'intl-pluralrules';
+import { LANGUAGES, type Language } from '@kinkeli/core';
+import { createInstance, type i18n } from 'i18next';
+import { en } from './en';
+import { fr } from './fr';
+import { pt } from './pt';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof fr };
+  }
+}
+
+const FALLBACK: Language = 'fr';
+
+export const LANGUAGE_NAMES: Record<Language, string> = { fr: 'Français', en: 'English', pt: 'Português' };
+
+export const isLanguage = (code: unknown): code is Language => LANGUAGES.some((language) => language === code);
+
+export const languageOf = ({ language }: Pick<i18n, 'language'>): Language =>
+  isLanguage(language) ? language : FALLBACK;
+
+export function createI18n(deviceLanguages: string[]): i18n {
+  const instance = createInstance({
+    lng: deviceLanguages.find(isLanguage) ?? FALLBACK,
+    fallbackLng: FALLBACK,
+    resources: { fr: { translation: fr }, en: { translation: en }, pt: { translation: pt } },
+    // React draws strings as text, and the receipt escapes its own.
+    interpolation: { escapeValue: false },
+    initAsync: false,
+  });
+  void instance.init();
+  return instance;
+}

@@ -1,0 +1,26 @@
+import { formatXof } from '@kinkeli/core';
+import type { TFunction } from 'i18next';
+import type { Problem } from '../problem';
+
+function waitText(t: TFunction, seconds: number): string {
+  if (seconds < 60) return t('wait.seconds', { count: Math.max(1, seconds) });
+  if (seconds < 3600) return t('wait.minutes', { count: Math.ceil(seconds / 60) });
+  return t('wait.hours', { count: Math.ceil(seconds / 3600) });
+}
+
+const FIGURES: Partial<Record<Problem['errorCode'], 'minimum' | 'maximum' | 'available'>> = {
+  AMOUNT_BELOW_MINIMUM: 'minimum',
+  AMOUNT_ABOVE_LIMIT: 'maximum',
+  INSUFFICIENT_FUNDS: 'available',
+};
+
+/** The cause, then whatever figures came with it. */
+export const describeProblem = (t: TFunction, { errorCode, limit, triesLeft, retryAfter }: Problem): string =>
+  [
+    t(`errors.${errorCode}`),
+    limit !== undefined && t(`figures.${FIGURES[errorCode] ?? 'left'}`, { amount: formatXof(limit) }),
+    triesLeft && t('figures.tries', { count: triesLeft }),
+    retryAfter && waitText(t, retryAfter),
+  ]
+    .filter(Boolean)
+    .join(' ');
