@@ -1,0 +1,102 @@
+import type { Account, Bank, Beneficiary, Limits, Overview, Transfer, TransferState, User } from '@kinkeli/core/api';
+import { createSlice, current, type PayloadAction } from '@reduxjs/toolkit';
+import { reads } from '../store/reads';
+import { mergeTransfers, trimTransfers, withoutGaps } from './transfers';
+
+interface Accounts {
+  user: User | null;
+  bank: Bank | null;
+  limits: Limits | null;
+  items: Account[];
+  transfers: Transfer[];
+  beneficiaries: Beneficiary[];
+  openRequests: number;
+  unread: number;
+  /** When the server last vouched for the balances, by its clock. */
+  checkedAt: string | null;
+  /** The server's clock less the phone's, in milliseconds. */
+  clockOffset: number;
+  selectedId: string | null;
+  balancesHidden: boolean;
+}
+
+const initialState: Accounts = {
+  user: null,
+  bank: null,
+  limits: null,
+  items: [],
+  transfers: [],
+  beneficiaries: [],
+  openRequests: 0,
+  unread: 0,
+  checkedAt: null,
+  clockOffset: 0,
+  selectedId: null,
+  balancesHidden: false,
+};
+
+const newerThan = (state: Accounts, read: Account) =>
+  state.items.find(({ id, version }) => id === read.id && version > read.version);
+
+function takeAccounts(state: Accounts, accounts: Account[]) {
+  state.items = accounts.map((account) => newerThan(state, account) ?? account);
+}
+
+function takeTransfers(state: Accounts, transfers: Transfer[], held = current(state).transfers) {
+  state.transfers = trimTransfers(mergeTransfers(held, transfers));
+}
+
+function takeTransferState(state: Accounts, { payload }: PayloadAction<TransferState>) {
+  const { transfer, account, limits } = payload;
+  takeTransfers(state, [transfer]);
+  if (newerThan(state, account)) return;
+  state.items = state.items.map((held) => (held.id === account.id ? account : held));
+  state.limits = limits;
+}
+
+export const accountsSlice = createSlice({
+  name: 'accounts',
+  initialState,
+  reducers: {
+    overviewRead(state, { payload }: PayloadAction<Overview & { receivedAt: number }>) {
+      const { user, bank, beneficiaries, openRequests, unread, accounts, transfers, serverTime } = payload;
+      if (!accounts.some((account) => newerThan(state, account))) state.limits = payload.limits;
+      takeTransfers(state, transfers, withoutGaps(current(state).transfers, transfers));
+      takeAccounts(state, accounts);
+      Object.assign(state, { user, bank, beneficiaries, openRequests, unread });
+      state.checkedAt = serverTime;
+      state.clockOffset = Date.parse(serverTime) - payload.receivedAt;
+    },
+    accountsRead: (state, { payload }: PayloadAction<Account[]>) => takeAccounts(state, payload),
+    historyRead: (state, { payload }: PayloadAction<Transfer[]>) => takeTransfers(state, payload),
+    transferRead: takeTransferState,
+    unreadCounted(state, { payload }: PayloadAction<number>) {
+      state.unread = payload;
+    },
+    beneficiaryRemoved(state, { payload }: PayloadAction<string>) {
+      state.beneficiaries = state.beneficiaries.filter(({ id }) => id !== payload);
+    },
+    languageTold(state, { payload }: PayloadAction<User['language']>) {
+      if (state.user) state.user.language = payload;
+    },
+    accountSelected(state, { payload }: PayloadAction<string>) {
+      state.selectedId = payload;
+    },
+    balancesToggled(state) {
+      state.balancesHidden = !state.balancesHidden;
+    },
+  },
+  extraReducers: (builder) => builder.addMatcher(reads.endpoints.transfer.matchFulfilled, takeTransferState),
+});
+
+export const {
+  overviewRead,
+  accountsRead,
+  historyRead,
+  transferRead,
+  unreadCounted,
+  beneficiaryRemoved,
+  languageTold,
+  accountSelected,
+  balancesToggled,
+} = accountsSlice.actions;

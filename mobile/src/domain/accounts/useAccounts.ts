@@ -1,0 +1,39 @@
+import type { Account } from '@kinkeli/core/api';
+import { useTranslation } from 'react-i18next';
+import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { refreshOverview } from './refresh';
+import { selectAccount, selectCountry, selectLimits } from './selectors';
+import { accountSelected } from './slice';
+
+export const useUser = () => useAppSelector((state) => state.accounts.user);
+export const useCountry = () => useAppSelector(selectCountry);
+export const useLimits = () => useAppSelector(selectLimits);
+
+export function useOverviewStatus() {
+  const dispatch = useAppDispatch();
+  return {
+    problem: useAppSelector((state) => state.connection.syncProblem),
+    refresh: () => dispatch(refreshOverview()),
+  };
+}
+
+export function useAccounts() {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const accounts = useAppSelector((state) => state.accounts.items);
+  const find = (id: string | undefined) => accounts.find((account) => account.id === id);
+  const nameOf = ({ label, type }: Account) => label || t(`account.types.${type}`);
+
+  return {
+    accounts,
+    selected: useAppSelector(selectAccount),
+    select: (id: string) => void dispatch(accountSelected(id)),
+    find,
+    nameOf,
+    /** Its name and last digits, since two accounts may have one name. */
+    labelOf(id: string | undefined) {
+      const account = find(id);
+      return account ? `${nameOf(account)} ••\u00a0${account.iban.slice(-4)}` : '';
+    },
+  };
+}

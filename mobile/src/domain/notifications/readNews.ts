@@ -1,0 +1,40 @@
+import type { Notification } from '@kinkeli/core/api';
+import { refreshOverview } from '../accounts/refresh';
+import { unreadCounted } from '../accounts/slice';
+import type { Payment } from '../payments/slice';
+import { readAgain } from '../store/reads';
+import type { State, Thunk } from '../store/reducer';
+import { newsArrived } from './slice';
+
+/** The payment that the user is watching or has seen end, if that is all that a notification reports. */
+function watchedPayment({ payments }: State, news: Notification): Payment | undefined {
+  if (news.type !== 'transfer_out' || news.event === 'corrected') return undefined;
+  return Object.values(payments.byKey).find(({ state, unattended, transferId, fromAccountId, amount }) => {
+    // The notification can overtake the reply that names the transfer.
+    const awaited = state === 'submitting' || state === 'checking';
+    const same = awaited ? fromAccountId === news.accountId && amount === news.amount : transferId === news.payloadId;
+    return same && !unattended;
+  });
+}
+
+/** Reads the next notifications, waiting up to `wait` seconds for one, and then whatever they may have changed. */
+export const readNews =
+  (wait: number, signal?: AbortSignal): Thunk =>
+  async (dispatch, getState, { api }) => {
+    const after = getState().news.cursor;
+    if (after === null) return;
+    const { items, unread } = await api.notifications.after(after, wait, signal);
+    dispatch(unreadCounted(unread));
+
+    // A push and the waiting read may both bring the same ones.
+    const state = getState();
+    const fresh = items.filter(({ sequence }) => sequence > (state.news.cursor ?? after)).reverse();
+    if (!fresh[0]) return;
+    dispatch(newsArrived({ cursor: fresh[0].sequence, items: fresh.filter((news) => !watchedPayment(state, news)) }));
+
+    // Until a payment turns slow, its own waiting read brings the outcome and the balance.
+    const isCovered = (payment?: Payment) => payment !== undefined && !payment.slow;
+    if (fresh.every((news) => isCovered(watchedPayment(state, news)))) return;
+    dispatch(readAgain('requests', 'schedules', 'notifications', 'aliases', 'devices'));
+    await dispatch(refreshOverview(signal));
+  };

@@ -1,0 +1,42 @@
+import { MAX_WAIT_SECONDS, MINUTE, SECOND } from '@kinkeli/core';
+import { ignore } from '../../shared/problem';
+import { selectTransfer } from '../accounts/selectors';
+import { transferRead } from '../accounts/slice';
+import { isFinal } from '../accounts/transfers';
+import type { Thunk } from '../store/reducer';
+import { pause } from '../store/retry';
+import { paymentChanged } from './slice';
+
+const SLOW_AFTER = 30 * SECOND;
+const POLL_EVERY = 10 * SECOND;
+const POLL_FOR = 5 * MINUTE;
+
+/** Waits for a transfer's outcome, then polls for it, then leaves it to notifications. It only ever reads. */
+export const followTransfer =
+  (key: string, id: string): Thunk =>
+  async (dispatch, getState, { api }) => {
+    const isPending = () => {
+      const transfer = selectTransfer(getState(), id);
+      return transfer !== undefined && !isFinal(transfer);
+    };
+    const read = (wait: number, signal?: AbortSignal) =>
+      api.transfers.read(id, wait, signal).then((state) => dispatch(transferRead(state)), ignore);
+
+    const patience = new AbortController();
+    const timer = setTimeout(() => {
+      patience.abort();
+      dispatch(paymentChanged({ key, slow: true }));
+    }, SLOW_AFTER);
+    const isWaiting = () => isPending() && !patience.signal.aborted;
+    while (isWaiting()) {
+      await read(MAX_WAIT_SECONDS, patience.signal);
+      if (isWaiting()) await pause(SECOND);
+    }
+    clearTimeout(timer);
+
+    const until = Date.now() + POLL_FOR;
+    while (isPending() && Date.now() < until) {
+      await pause(POLL_EVERY);
+      if (isPending()) await read(0);
+    }
+  };

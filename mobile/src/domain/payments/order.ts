@@ -1,0 +1,45 @@
+import { sameName } from '@kinkeli/core';
+import type { Input, Lookup, Quote } from '@kinkeli/core/api';
+import type { Api } from '../../services/createServices';
+import { hasCode, ProblemError } from '../../shared/problem';
+
+/** A payee who was found, and how to find them again. */
+export interface Recipient {
+  query: Input<'lookUp'>;
+  lookup: Lookup;
+}
+
+/** All that it takes to quote a payment, again if need be. */
+export type Order =
+  ({ recipient: Recipient } & Omit<Input<'createQuote'>, 'lookupId'>) | { requestId: string; fromAccountId: string };
+
+export interface QuotedOrder {
+  order: Order;
+  quote: Quote;
+}
+
+/** The server forgets quotes and lookups a day after they expire, and then does not find them. */
+export const hasLapsed = (error: unknown): boolean => hasCode(error, 'QUOTE_EXPIRED', 'LOOKUP_EXPIRED', 'NOT_FOUND');
+
+export const findRecipient = async (api: Api, query: Recipient['query']): Promise<Recipient> => ({
+  query,
+  lookup: await api.transfers.lookUp(query),
+});
+
+export async function quoteOrder(api: Api, order: Order): Promise<QuotedOrder> {
+  if ('requestId' in order) return { order, quote: await api.requests.accept(order.requestId, order.fromAccountId) };
+
+  const { recipient, ...terms } = order;
+  const quoteFor = async (found: Recipient) => ({
+    order: { ...terms, recipient: found },
+    quote: await api.transfers.quote({ ...terms, lookupId: found.lookup.id }),
+  });
+  try {
+    return await quoteFor(recipient);
+  } catch (error) {
+    if (!hasLapsed(error)) throw error;
+    const again = await findRecipient(api, recipient.query);
+    if (sameName(again.lookup.payee.name, recipient.lookup.payee.name)) return quoteFor(again);
+    throw new ProblemError({ errorCode: 'HOLDER_CHANGED' });
+  }
+}

@@ -1,0 +1,79 @@
+import type { Quote, TransferState } from '@kinkeli/core/api';
+import type { Signer } from '../../services/signer';
+import { asksForPin, ignore, isRefusal, problemOf } from '../../shared/problem';
+import { transferRead } from '../accounts/slice';
+import type { Thunk } from '../store/reducer';
+import { backOff } from '../store/retry';
+import { followTransfer } from './follow';
+import { restorePayments, savePayments } from './journal';
+import { hasLapsed } from './order';
+import { paymentAdded, paymentChanged, paymentWithdrawn, type Payment } from './slice';
+
+const record =
+  (key: string, change: Partial<Payment>): Thunk<void> =>
+  (dispatch) => {
+    dispatch(paymentChanged({ ...change, key }));
+    // If this write fails, the next launch asks about the key once more, which does no harm.
+    dispatch(savePayments()).catch(ignore);
+  };
+
+export const setAttended = (key: string, attended: boolean) => record(key, { unattended: !attended });
+
+const recordSent =
+  (key: string, { transfer, account, limits }: TransferState): Thunk<void> =>
+  (dispatch) => {
+    dispatch(transferRead({ transfer, account, limits }));
+    dispatch(record(key, { state: 'sent', transferId: transfer.id }));
+    void dispatch(followTransfer(key, transfer.id));
+  };
+
+/** Asks what became of a key until the server says. Nothing else may end the doubt. */
+const findOutcome =
+  (key: string): Thunk =>
+  async (dispatch, getState, { api }) => {
+    for (let failures = 0; getState().payments.byKey[key]?.state === 'checking'; failures++) {
+      try {
+        const found = await api.transfers.findOutcome(key);
+        if (found.outcome === 'sent') dispatch(recordSent(key, found));
+        else if (found.outcome === 'refused') dispatch(record(key, { state: 'refused', refusal: found.refusal }));
+        else dispatch(record(key, { state: 'not_sent' }));
+      } catch {
+        await backOff(failures);
+      }
+    }
+  };
+
+/** Takes up the payments that were in doubt when the app last ran. */
+export const resumePayments = (): Thunk => async (dispatch) => {
+  for (const { key } of await dispatch(restorePayments())) void dispatch(findOutcome(key));
+};
+
+/**
+ * Submits a quote once, and gives the key under which the store follows it.
+ * It rejects only if nothing was sent and Confirm can try again.
+ */
+export const pay =
+  (quote: Quote, signer: Signer): Thunk<Promise<string>> =>
+  async (dispatch, _, { api, device }) => {
+    const key = device.crypto.uuid();
+    const { fromAccountId, payee, amount } = quote;
+    const withdraw = (error: unknown): never => {
+      dispatch(paymentWithdrawn(key));
+      dispatch(savePayments()).catch(ignore);
+      throw error;
+    };
+
+    dispatch(paymentAdded({ key, fromAccountId, payee, amount, state: 'submitting' }));
+    const [position] = await Promise.all([device.location.coarsePosition(), dispatch(savePayments())]).catch(withdraw);
+
+    try {
+      dispatch(recordSent(key, await api.transfers.submit(key, quote, signer, position ?? undefined)));
+    } catch (error) {
+      if (!isRefusal(error)) {
+        dispatch(record(key, { state: 'checking' }));
+        void dispatch(findOutcome(key));
+      } else if (asksForPin(error) || hasLapsed(error)) withdraw(error);
+      else dispatch(record(key, { state: 'refused', refusal: problemOf(error) }));
+    }
+    return key;
+  };

@@ -1,0 +1,51 @@
+import { formatXof } from '@kinkeli/core';
+import type { ScheduledPayment } from '@kinkeli/core/api';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Signer } from '../../services/signer';
+import { accountSelected } from '../accounts/slice';
+import { useAuthoriser } from '../session/useAuthoriser';
+import { useAppDispatch, useServices } from '../store/hooks';
+import { useKeyedCall } from '../store/useKeyedCall';
+import { hasLapsed, quoteOrder, type QuotedOrder } from './order';
+import { pay } from './pay';
+
+export type Confirmation = { paymentKey: string } | { schedule: ScheduledPayment };
+
+export function useConfirm(first: QuotedOrder, onConfirmed: (confirmation: Confirmation) => void) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { api } = useServices();
+  const { authorise, run, busy, problem, prompt } = useAuthoriser();
+  const callOnce = useKeyedCall();
+  const [{ order, quote }, setQuoted] = useState(first);
+  const [renewed, setRenewed] = useState(false);
+
+  /** Null when the quote had lapsed: the new one may have another fee, so the user confirms again. */
+  async function submit(signer: Signer): Promise<Confirmation | null> {
+    try {
+      if (!quote.schedule) return { paymentKey: await dispatch(pay(quote, signer)) };
+      return { schedule: await callOnce(quote.id, (key) => api.schedules.create(key, quote, signer)) };
+    } catch (error) {
+      if (!hasLapsed(error)) throw error;
+      setQuoted(await quoteOrder(api, order));
+      setRenewed(true);
+      return null;
+    }
+  }
+
+  function confirm() {
+    const terms = { amount: formatXof(quote.amount), name: quote.payee.name };
+    const text = t(quote.schedule ? 'confirm.schedulePrompt' : 'confirm.payPrompt', terms);
+    authorise({ text }, submit, (confirmation) => {
+      if (!confirmation) return;
+      dispatch(accountSelected(quote.fromAccountId));
+      onConfirmed(confirmation);
+    });
+  }
+
+  const changeAccount = (fromAccountId: string) => run(() => quoteOrder(api, { ...order, fromAccountId }), setQuoted);
+
+  // A request has no Amount step, so its account is chosen here.
+  return { quote, renewed, busy, problem, prompt, confirm, changeAccount: 'requestId' in order ? changeAccount : null };
+}

@@ -1,0 +1,54 @@
+import { encodeQr, SECOND, type QrPayload } from '@kinkeli/core';
+import { useEffect, useState } from 'react';
+import { ignore } from '../../shared/problem';
+import { refreshOverview } from '../accounts/refresh';
+import { useAccounts, useUser } from '../accounts/useAccounts';
+import { useOffline } from '../connection/useOffline';
+import { useAppDispatch, useAppSelector, useServices } from '../store/hooks';
+
+const ASK_AGAIN_AFTER = 3 * SECOND;
+
+/** The payments that settled on any account since the screen opened, the latest first. */
+function useArrivals() {
+  const { device } = useServices();
+  const news = useAppSelector((state) => state.news.items);
+  const [since] = useState(news[0]?.sequence ?? 0);
+  const arrivals = news.filter(
+    ({ sequence, type, event }) => sequence > since && type === 'transfer_in' && event === 'settled',
+  );
+
+  const latest = arrivals[0]?.sequence;
+  useEffect(() => {
+    if (latest) device.vibrate('success');
+  }, [device, latest]);
+  return arrivals;
+}
+
+export function useMyQr() {
+  const dispatch = useAppDispatch();
+  const user = useUser();
+  const offline = useOffline();
+  const unlocked = useAppSelector(({ session }) => session.status === 'unlocked');
+  const { selected: account } = useAccounts();
+  const [amount, setAmount] = useState<number>();
+  const address = account?.paymentAddress;
+
+  useEffect(() => {
+    if (address || offline || !unlocked) return;
+    const timer = setInterval(() => void dispatch(refreshOverview()).catch(ignore), ASK_AGAIN_AFTER);
+    return () => clearInterval(timer);
+  }, [dispatch, address, offline, unlocked]);
+
+  const code: QrPayload | null =
+    user && account && address
+      ? {
+          accountId: account.id,
+          iban: account.iban,
+          name: user.name,
+          amount,
+          raw: encodeQr({ address, country: account.country, amount }),
+        }
+      : null;
+
+  return { code, address, setAmount, offline, arrivals: useArrivals() };
+}

@@ -1,0 +1,79 @@
+import type { PaymentRequest } from '@kinkeli/core/api';
+import { useEffect, useState } from 'react';
+import { Share } from 'react-native';
+import { ignore } from '../../shared/problem';
+import { refreshOverview } from '../accounts/refresh';
+import { serverNow } from '../accounts/selectors';
+import { useAccounts } from '../accounts/useAccounts';
+import { quoteOrder, type QuotedOrder } from '../payments/order';
+import { useAppDispatch, useAppSelector, useServices } from '../store/hooks';
+import { pagedListingOf, statusOf } from '../store/listing';
+import { readAgain, reads } from '../store/reads';
+import type { Thunk } from '../store/reducer';
+import { useTask } from '../store/useTask';
+
+const catchUp = (): Thunk<void> => (dispatch, getState) => {
+  dispatch(readAgain('requests'));
+  if (getState().accounts.openRequests > 0) dispatch(refreshOverview()).catch(ignore);
+};
+
+export const useOpenRequestCount = () => useAppSelector((state) => state.accounts.openRequests);
+
+export function useRequests(direction: PaymentRequest['direction'], inFront: boolean) {
+  const dispatch = useAppDispatch();
+  const saved = useAppSelector((state) => state.savedLists[direction]);
+
+  // No notification reports a request that expired or was cancelled.
+  useEffect(() => {
+    if (inFront) dispatch(catchUp());
+  }, [dispatch, inFront]);
+
+  return pagedListingOf(reads.useRequestsInfiniteQuery(direction), saved);
+}
+
+export function useRequest(id: string) {
+  const read = reads.useRequestQuery(id);
+  return { ...statusOf(read), request: read.currentData };
+}
+
+type Answer = 'accept' | 'decline' | 'cancel';
+
+export function useRequestAnswer(listed: PaymentRequest, onQuoted: (quoted: QuotedOrder) => void) {
+  const dispatch = useAppDispatch();
+  const { api, device } = useServices();
+  const { accounts, selected } = useAccounts();
+  const { run, busy, problem } = useTask();
+  const [answer, setAnswer] = useState<Answer>();
+  const [closed, setClosed] = useState<PaymentRequest>();
+  const { id, amount, status, beingPaid, expiresAt } = closed ?? listed;
+  const overdue = useAppSelector((state) => serverNow(state).toISOString() >= expiresAt);
+
+  function give<Result>(given: Answer, call: () => Promise<Result>, then: (result: Result) => void) {
+    run(() => {
+      setAnswer(given);
+      return call();
+    }, then);
+  }
+
+  async function quote() {
+    const from = [selected, ...accounts].find((account) => account && account.availableBalance >= amount) ?? selected;
+    try {
+      return await quoteOrder(api, { requestId: id, fromAccountId: from?.id ?? '' });
+    } catch (error) {
+      dispatch(catchUp());
+      throw error;
+    }
+  }
+
+  return {
+    status: status === 'pending' && overdue && !beingPaid ? 'expired' : status,
+    answering: busy ? answer : undefined,
+    problem,
+    accept: () => give('accept', quote, onQuoted),
+    close: (how: 'decline' | 'cancel') =>
+      give(how, () => api.requests[how](id).finally(() => dispatch(catchUp())), setClosed),
+    /** Where there is no share sheet, the message is copied. */
+    share: (message: string, onCopied: () => void) =>
+      run(() => Share.share({ message }).catch(() => device.copyText(message).then(onCopied))),
+  };
+}

@@ -1,0 +1,70 @@
+import { PIN_TRIES } from '@kinkeli/core';
+import { createSigner, type Signer } from '../../services/signer';
+import { asksForPin, ignore, problemOf, type Problem } from '../../shared/problem';
+import type { Thunk } from '../store/reducer';
+import { askBiometrics, setBiometrics } from './biometrics';
+import { enter, lock, signOut } from './lifecycle';
+import { locked, wrongPin } from './slice';
+
+export const unlockWithBiometrics =
+  (): Thunk =>
+  async (dispatch, getState, { session, i18n }) => {
+    const signer = await dispatch(askBiometrics(i18n.t('unlock.prompt')));
+    if (!signer || getState().session.status !== 'locked') return;
+    session.unlockWith(signer);
+    dispatch(enter(null));
+  };
+
+export const unlockWithPin =
+  (pin: string): Thunk =>
+  async (dispatch, getState, { session, vault, device }) => {
+    const pinKey = vault.pinKey(pin);
+    const signer = createSigner(device.crypto, 'pin', pinKey);
+    const letIn = () => {
+      dispatch(enter(getState().session.biometrics === 'suspended' ? signer : null));
+      return vault.acceptPin(pinKey);
+    };
+
+    if (vault.recognises(pinKey)) {
+      session.unlockWith(signer);
+      return letIn();
+    }
+
+    // Counted before anything is shown, so that killing the app wins no try.
+    const wrongPins = vault.read().wrongPins + 1;
+    await vault.update({ wrongPins });
+    let problem = wrongPin(wrongPins);
+
+    // The server has the last word: after a change of PIN whose reply was lost, only it knows the new one.
+    if (getState().connection.connected) {
+      try {
+        await session.renew(signer);
+        return letIn();
+      } catch (error) {
+        const { triesLeft = 0 } = problemOf(error);
+        if (asksForPin(error) && triesLeft < PIN_TRIES - wrongPins) problem = problemOf(error);
+      }
+    }
+
+    if (getState().session.status === 'signedOut') return;
+    if (wrongPins >= PIN_TRIES) return dispatch(signOut({ errorCode: 'PIN_TRIES_EXHAUSTED' }));
+    dispatch(locked(problem));
+  };
+
+/** Has the server check and count a PIN now, by starting a session with it, before the user is asked for more. */
+export const checkPin =
+  (pin: string): Thunk<Promise<Signer>> =>
+  async (_, __, { session, vault, device }) => {
+    const signer = createSigner(device.crypto, 'pin', vault.pinKey(pin));
+    await session.renew(signer);
+    return signer;
+  };
+
+/** The server refused the key that opened the app, so the phone stops trusting it too. */
+export const undoUnlock =
+  (problem: Problem, { method }: Signer): Thunk<void> =>
+  (dispatch, _, { vault }) => {
+    dispatch(lock(problem));
+    if (problem.errorCode === 'PIN_DELAYED') return;
+    (method === 'pin' ? vault.update({ verifier: null }) : dispatch(setBiometrics('suspended'))).catch(ignore);
+  };

@@ -1,0 +1,60 @@
+import { MINUTE, SECOND } from '@kinkeli/core';
+import { useCallback, useEffect } from 'react';
+import { AppState } from 'react-native';
+import { ignore } from '../../shared/problem';
+import { accountsRead } from '../accounts/slice';
+import { foregroundChanged } from '../connection/slice';
+import { useAppDispatch, useAppSelector, useServices } from '../store/hooks';
+import type { Thunk } from '../store/reducer';
+import { findSensor } from './biometrics';
+import { lock } from './lifecycle';
+
+const CHECK_EVERY = 5 * SECOND;
+
+const lockIfDue =
+  (): Thunk<void> =>
+  (dispatch, _, { presence }) => {
+    if (presence.mustLock()) dispatch(lock());
+  };
+
+const noteActivity =
+  (): Thunk<void> =>
+  (dispatch, getState, { api, presence, session }) => {
+    dispatch(lockIfDue());
+    presence.acted();
+    // The server sees only calls, and would end the session of someone who is busy reading.
+    const online = getState().session.status === 'unlocked' && getState().connection.connected;
+    if (online && session.quietFor() > MINUTE) {
+      api.accounts.list().then(({ items }) => dispatch(accountsRead(items)), ignore);
+    }
+  };
+
+/** Locks the app when the user has been idle or away. Returns the function that reports activity. */
+export function useAutoLock(): () => void {
+  const dispatch = useAppDispatch();
+  const { presence, device } = useServices();
+
+  const opened = useAppSelector(({ session }) => session.opened);
+  useEffect(() => (opened ? device.screen.hideFromSwitcher() : undefined), [device, opened]);
+
+  useEffect(() => {
+    const timer = setInterval(() => dispatch(lockIfDue()), CHECK_EVERY);
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'background') {
+        presence.left();
+        dispatch(foregroundChanged(false));
+      } else if (state === 'active') {
+        dispatch(lockIfDue());
+        presence.returned();
+        dispatch(foregroundChanged(true));
+        void dispatch(findSensor());
+      }
+    });
+    return () => {
+      clearInterval(timer);
+      subscription.remove();
+    };
+  }, [dispatch, presence]);
+
+  return useCallback(() => dispatch(noteActivity()), [dispatch]);
+}

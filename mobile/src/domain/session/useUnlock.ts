@@ -1,0 +1,32 @@
+import { useCallback, useEffect, useRef } from 'react';
+import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { useTask } from '../store/useTask';
+import { recoveryStarted, selectActiveSensor } from './slice';
+import { unlockWithBiometrics, unlockWithPin } from './unlock';
+
+export function useUnlock() {
+  const dispatch = useAppDispatch();
+  const { problem, biometrics } = useAppSelector((state) => state.session);
+  const sensor = useAppSelector(selectActiveSensor);
+  const foreground = useAppSelector((state) => state.connection.foreground);
+  const { run, busy, problem: failure } = useTask();
+  const tryBiometrics = useCallback(() => run(() => dispatch(unlockWithBiometrics())), [dispatch, run]);
+
+  // Once only, as the prompt itself takes the app out of the foreground and back, and never over a refusal.
+  const prompted = useRef(problem?.errorCode === 'PIN_DELAYED');
+  useEffect(() => {
+    if (prompted.current || !foreground || !sensor) return;
+    prompted.current = true;
+    tryBiometrics();
+  }, [foreground, sensor, tryBiometrics]);
+
+  return {
+    sensor,
+    busy,
+    problem: busy ? null : (failure ?? problem),
+    biometricsSuspended: biometrics === 'suspended',
+    tryBiometrics,
+    tryPin: (pin: string) => run(() => dispatch(unlockWithPin(pin))),
+    forgotPin: () => dispatch(recoveryStarted()),
+  };
+}

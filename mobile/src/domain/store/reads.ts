@@ -1,0 +1,79 @@
+import type { Input, Output, PaymentRequest } from '@kinkeli/core/api';
+import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
+import type { Api, Services } from '../../services/createServices';
+import { problemOf, type Problem } from '../../shared/problem';
+
+export type HistoryFilter = Omit<Input<'listTransfers'>, 'cursor'>;
+
+export const LISTS = ['history', 'requests', 'schedules', 'notifications', 'aliases', 'devices'] as const;
+
+const baseQuery: BaseQueryFn<(api: Api) => Promise<unknown>, unknown, Problem> = (read, { extra }) =>
+  read((extra as Services).api).then(
+    (data) => ({ data }),
+    (error: unknown) => ({ error: problemOf(error) }),
+  );
+
+const byCursor = {
+  initialPageParam: '',
+  getNextPageParam: (page: { nextCursor: string | null }) => page.nextCursor,
+};
+
+/** Everything that a screen reads for itself. What Home shows comes with the overview. */
+export const reads = createApi({
+  reducerPath: 'reads',
+  baseQuery,
+  tagTypes: LISTS,
+  refetchOnMountOrArgChange: true,
+  endpoints: (build) => ({
+    history: build.infiniteQuery<Output<'listTransfers'>, { accountId: string; filter: HistoryFilter | null }, string>({
+      query:
+        ({ queryArg: { accountId, filter }, pageParam }) =>
+        (api) =>
+          api.transfers.list(accountId, { ...filter, cursor: pageParam || undefined }),
+      infiniteQueryOptions: { ...byCursor, refetchCachedPages: false },
+      providesTags: ['history'],
+    }),
+    requests: build.infiniteQuery<Output<'listRequests'>, PaymentRequest['direction'], string>({
+      query:
+        ({ queryArg: direction, pageParam }) =>
+        (api) =>
+          api.requests.list({ direction, cursor: pageParam || undefined }),
+      infiniteQueryOptions: byCursor,
+      providesTags: ['requests'],
+    }),
+    notifications: build.infiniteQuery<Output<'listNotifications'>, void, number>({
+      query:
+        ({ pageParam }) =>
+        (api) =>
+          api.notifications.list(pageParam || undefined),
+      infiniteQueryOptions: {
+        initialPageParam: 0,
+        getNextPageParam: ({ items, more }) => (more ? items.at(-1)?.sequence : null),
+      },
+      providesTags: ['notifications'],
+    }),
+    transfer: build.query<Output<'getTransfer'>, string>({
+      query: (id) => (api) => api.transfers.read(id),
+      providesTags: ['history'],
+    }),
+    request: build.query<PaymentRequest, string>({
+      query: (id) => (api) => api.requests.read(id),
+      providesTags: ['requests'],
+    }),
+    schedules: build.query<Output<'listSchedules'>, void>({
+      query: () => (api) => api.schedules.list(),
+      providesTags: ['schedules'],
+    }),
+    aliases: build.query<Output<'listAliases'>, void>({
+      query: () => (api) => api.aliases.list(),
+      providesTags: ['aliases'],
+    }),
+    devices: build.query<Output<'listDevices'>, void>({
+      query: () => (api) => api.identity.devices(),
+      providesTags: ['devices'],
+    }),
+    bank: build.query<Output<'getBank'>, void>({ query: () => (api) => api.identity.bank() }),
+  }),
+});
+
+export const readAgain = (...lists: (typeof LISTS)[number][]) => reads.util.invalidateTags(lists);

@@ -1,0 +1,11 @@
+import type { Input } from '@kinkeli/core/api';
+import type { Call } from '../http';
+
+export const requestsApi = (call: Call) => ({
+  create: (key: string, input: Input<'createRequest'>) => call('createRequest', { key, input }),
+  list: (input: Input<'listRequests'>) => call('listRequests', { input }),
+  read: (id: string) => call('getRequest', { id }),
+  accept: (id: string, fromAccountId: string) => call('acceptRequest', { id, input: { fromAccountId } }),
+  decline: (id: string) => call('declineRequest', { id }),
+  cancel: (id: string) => call('cancelRequest', { id }),
+});

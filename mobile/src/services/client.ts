@@ -1,0 +1,122 @@
+import { endpoints, SECOND, type Endpoint } from '@kinkeli/core';
+import { asksForPin, hasCode, ignore, ProblemError, problemOf, type Problem } from '../shared/problem';
+import { createHttp, type Call, type SendOptions } from './http';
+import type { Presence } from './presence';
+import type { Signer } from './signer';
+import type { Vault } from './vault';
+
+export interface ClientEvents {
+  reachable(reachable: boolean): void;
+  revoked(problem: Problem): void;
+  expired(): void;
+  /** The phone accepted the PIN or the biometrics, and the server then did not. */
+  unlockRefused(problem: Problem, signer: Signer): void;
+}
+
+const UNLOCK_TIMEOUT = 10 * SECOND;
+const dropped = () => new ProblemError({ errorCode: 'DROPPED' });
+
+/** Calls the API within a session: a call made while the app is locked waits for the next one. */
+export function createClient(apiUrl: string, vault: Vault, presence: Presence, events: ClientEvents) {
+  const http = createHttp(apiUrl);
+  /** Grows at each sign-out, so that an answer to the last customer never reaches the next. */
+  let customer = 0;
+  let sessionToken: string | null = null;
+  /** Kept from Unlock until the server gives a session, which offline may be much later. */
+  let unlocker: Signer | null = null;
+  let opening: Promise<void> | null = null;
+  let renewal: Promise<unknown> = Promise.resolve();
+  let lastActiveCall = 0;
+  const waiting: (() => void)[] = [];
+
+  const send: Call<SendOptions> = async (name, parts, options) => {
+    const askedFor = customer;
+    try {
+      const output = await http(name, parts, options);
+      if (askedFor === customer) {
+        events.reachable(true);
+        return output;
+      }
+    } catch (error) {
+      if (askedFor === customer && !hasCode(error, 'DROPPED')) {
+        events.reachable(!hasCode(error, 'UNREACHABLE'));
+        if (hasCode(error, 'SESSION_REVOKED', 'PIN_TRIES_EXHAUSTED', 'CUSTOMER_BLOCKED'))
+          events.revoked(problemOf(error));
+        throw error;
+      }
+    }
+    throw dropped();
+  };
+
+  function setSession(token: string | null, signer: Signer | null = null) {
+    sessionToken = token;
+    unlocker = signer;
+    lastActiveCall = Date.now();
+    for (const wake of waiting.splice(0)) wake();
+  }
+
+  async function requestSession(signer: Signer): Promise<string> {
+    const input = { authorisation: signer.authorise({ type: 'unlock' }) };
+    return (await call('unlock', { input }, { timeout: UNLOCK_TIMEOUT })).sessionToken;
+  }
+
+  async function open(signer: Signer) {
+    try {
+      const token = await requestSession(signer);
+      if (unlocker === signer) setSession(token);
+    } catch (error) {
+      if (unlocker !== signer) return;
+      if (!asksForPin(error)) throw error;
+      setSession(null);
+      events.unlockRefused(problemOf(error), signer);
+    } finally {
+      opening = null;
+    }
+  }
+
+  async function session(): Promise<string> {
+    const askedFor = customer;
+    while (askedFor === customer) {
+      if (sessionToken) return sessionToken;
+      await (unlocker ? (opening ??= open(unlocker)) : new Promise<void>((wake) => waiting.push(wake)));
+    }
+    throw dropped();
+  }
+
+  const call: Call = async (name, parts, options) => {
+    const endpoint: Endpoint = endpoints[name];
+    if (endpoint.token === 'none') return send(name, parts, options);
+    if (endpoint.token === 'device') return send(name, parts, { ...options, token: vault.read().deviceToken });
+
+    const token = await session();
+    const background = endpoint.waits ?? (endpoint.method === 'get' && !presence.justActed());
+    if (!background) lastActiveCall = Date.now();
+    try {
+      return await send(name, parts, { ...options, token, background });
+    } catch (error) {
+      if (!hasCode(error, 'SESSION_EXPIRED')) throw error;
+      await renewal.catch(ignore);
+      if (token === sessionToken) {
+        setSession(null);
+        events.expired();
+      }
+      return call(name, parts, options);
+    }
+  };
+
+  return {
+    call,
+    startSession: (token: string) => setSession(token),
+    /** The next call gets a session with this signer. */
+    unlockWith: (signer: Signer) => setSession(null, signer),
+    /** Asks the server at once. The session that it gives ends the one before, which is no reason to lock. */
+    renew: (signer: Signer) => (renewal = requestSession(signer).then((token) => setSession(token))),
+    lock: () => setSession(null),
+    /** How long the server has seen no activity, in milliseconds. */
+    quietFor: () => Date.now() - lastActiveCall,
+    dropEverything() {
+      customer++;
+      setSession(null);
+    },
+  };
+}

@@ -1,0 +1,83 @@
+import { ProblemError } from '../shared/problem';
+import type { Device } from './device';
+import { createQueue } from './queue';
+import { mac, randomKey } from './signer';
+
+/** `suspended`: the phone's enrolment changed, and only the PIN can turn biometrics on again. */
+export type BiometricsSetting = 'off' | 'on' | 'suspended';
+
+interface Credentials {
+  deviceToken: string;
+  /** Never leaves the device. The PIN's key is derived from it. */
+  secret: string;
+  salt: string;
+  /** Null once the server has refused the PIN that it stood for. */
+  verifier: string | null;
+  wrongPins: number;
+  biometrics: BiometricsSetting;
+  cacheKey: string;
+}
+
+const CREDENTIALS = 'kinkeli.credentials';
+/** In plain storage, which a reinstall empties: credentials found without it are left over. */
+const SIGNED_IN = 'kinkeli.signed-in';
+
+/** The device's secrets. They are in secure storage or nowhere. */
+export function createVault({ secrets, storage, crypto, biometrics }: Device) {
+  const inTurn = createQueue();
+  let credentials: Credentials | null = null;
+
+  function read(): Credentials {
+    if (!credentials) throw new ProblemError({ errorCode: 'DROPPED' });
+    return credentials;
+  }
+
+  async function update(change: Partial<Credentials>) {
+    credentials = { ...read(), ...change };
+    const text = JSON.stringify(credentials);
+    await inTurn(() => secrets.setItem(CREDENTIALS, text));
+  }
+
+  async function wipe() {
+    credentials = null;
+    await inTurn(() =>
+      Promise.allSettled([storage.removeItem(SIGNED_IN), secrets.removeItem(CREDENTIALS), biometrics.removeKey()]),
+    );
+  }
+
+  return {
+    read,
+    update,
+    wipe,
+    cacheKey: () => credentials?.cacheKey,
+    pinKey: (pin: string) => mac(read().secret, pin),
+    recognises: (pinKey: string) => mac(read().salt, pinKey) === read().verifier,
+    acceptPin: (pinKey: string) => update({ verifier: mac(read().salt, pinKey), wrongPins: 0 }),
+
+    async load(): Promise<Credentials | null> {
+      const text = (await storage.getItem(SIGNED_IN)) && (await secrets.getItem(CREDENTIALS));
+      credentials = text ? (JSON.parse(text) as Credentials) : null;
+      return credentials;
+    },
+
+    async create(deviceToken: string, secret: string, pinKey: string) {
+      const salt = randomKey(crypto);
+      const created: Credentials = {
+        deviceToken,
+        secret,
+        salt,
+        verifier: mac(salt, pinKey),
+        wrongPins: 0,
+        biometrics: 'off',
+        cacheKey: randomKey(crypto),
+      };
+      await inTurn(async () => {
+        await secrets.setItem(CREDENTIALS, JSON.stringify(created));
+        await storage.setItem(SIGNED_IN, '1');
+      });
+      credentials = created;
+    },
+  };
+}
+
+export type Vault = ReturnType<typeof createVault>;
