@@ -1,0 +1,37 @@
+import { View } from 'react-native';
+import { useSync } from '../domain/connection/useSync';
+import { useAutoLock } from '../domain/session/useAutoLock';
+import { useAppSelector } from '../domain/store/hooks';
+import { BiometricsOfferScreen } from '../modules/unlock/screens/BiometricsOfferScreen';
+import { UnlockScreen } from '../modules/unlock/screens/UnlockScreen';
+import { Layers } from '../shared/components/Layers';
+import { themed } from '../shared/theme';
+import { MainNavigator } from './navigation/MainNavigator';
+import { SignInNavigator } from './navigation/SignInNavigator';
+
+/** Decides what the session allows on screen. Unlock covers the app and is no route, so no navigation can pass it. */
+export function Gate() {
+  const styles = useStyles();
+  const { status, opened, endings, offeringBiometrics } = useAppSelector((state) => state.session);
+  const noteActivity = useAutoLock();
+  useSync();
+
+  function onTouch() {
+    noteActivity();
+    return false;
+  }
+
+  return (
+    <View style={styles.root} onStartShouldSetResponderCapture={onTouch}>
+      {status === 'signedOut' || status === 'recovering' ? (
+        <SignInNavigator key={endings} recovering={status === 'recovering'} />
+      ) : (
+        <Layers cover={status === 'locked' ? <UnlockScreen /> : offeringBiometrics && <BiometricsOfferScreen />}>
+          {opened && <MainNavigator onActivity={noteActivity} />}
+        </Layers>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themed((colors) => ({ root: { flex: 1, backgroundColor: colors.background } }));

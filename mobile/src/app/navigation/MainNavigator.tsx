@@ -1,0 +1,75 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { memo } from 'react';
+import { selectUnreported } from '../../domain/payments/slice';
+import { useAppSelector } from '../../domain/store/hooks';
+import { AliasCodeScreen } from '../../modules/aliases/screens/AliasCodeScreen';
+import { AliasesScreen } from '../../modules/aliases/screens/AliasesScreen';
+import { NewAliasScreen } from '../../modules/aliases/screens/NewAliasScreen';
+import { TransactionScreen } from '../../modules/history/screens/TransactionScreen';
+import { NewsToasts } from '../../modules/notifications/components/NewsToasts';
+import { NotificationsScreen } from '../../modules/notifications/screens/NotificationsScreen';
+import { MyQrScreen } from '../../modules/qr/screens/MyQrScreen';
+import { ScanScreen } from '../../modules/qr/screens/ScanScreen';
+import { NewRequestScreen } from '../../modules/requests/screens/NewRequestScreen';
+import { RequestScreen } from '../../modules/requests/screens/RequestScreen';
+import { ScheduledScreen } from '../../modules/schedules/screens/ScheduledScreen';
+import { ScheduleScreen } from '../../modules/schedules/screens/ScheduleScreen';
+import { SchedulesScreen } from '../../modules/schedules/screens/SchedulesScreen';
+import { AmountScreen } from '../../modules/send/screens/AmountScreen';
+import { BeneficiariesScreen } from '../../modules/send/screens/BeneficiariesScreen';
+import { ConfirmScreen } from '../../modules/send/screens/ConfirmScreen';
+import { RecipientScreen } from '../../modules/send/screens/RecipientScreen';
+import { ResultScreen } from '../../modules/send/screens/ResultScreen';
+import { DevicesScreen } from '../../modules/settings/screens/DevicesScreen';
+import { LimitsScreen } from '../../modules/settings/screens/LimitsScreen';
+import { BiometricsScreen, ChangePinScreen } from '../../modules/settings/screens/PinScreens';
+import { PrivacyScreen } from '../../modules/settings/screens/PrivacyScreen';
+import { SupportScreen } from '../../modules/settings/screens/SupportScreen';
+import { NO_HEADER, Stack, useNavigationTheme } from './stack';
+import { Tabs } from './Tabs';
+
+/** A screen reader sends no touches, so moving between screens counts as activity too. */
+export const MainNavigator = memo(function MainNavigator({ onActivity }: { onActivity: () => void }) {
+  // A payment that was in doubt when the app was killed comes first, before the user can think of making it again.
+  const paymentKey = useAppSelector((state) => selectUnreported(state)[0]?.key);
+  const initialState = paymentKey
+    ? { routes: [{ name: 'Tabs' }, { name: 'Result', params: { paymentKey } }] }
+    : undefined;
+
+  return (
+    <NavigationContainer
+      theme={useNavigationTheme()}
+      documentTitle={{ enabled: false }}
+      initialState={initialState}
+      onStateChange={onActivity}
+    >
+      <Stack.Navigator screenOptions={NO_HEADER}>
+        <Stack.Screen name="Tabs" component={Tabs} />
+        <Stack.Screen name="Recipient" component={RecipientScreen} />
+        <Stack.Screen name="Beneficiaries" component={BeneficiariesScreen} />
+        <Stack.Screen name="Scan" component={ScanScreen} />
+        <Stack.Screen name="Amount" component={AmountScreen} getId={({ params }) => params.lookup.id} />
+        <Stack.Screen name="Confirm" component={ConfirmScreen} getId={({ params }) => params.quote.id} />
+        <Stack.Screen name="Result" component={ResultScreen} />
+        <Stack.Screen name="Scheduled" component={ScheduledScreen} />
+        <Stack.Screen name="Transaction" component={TransactionScreen} />
+        <Stack.Screen name="MyQr" component={MyQrScreen} />
+        <Stack.Screen name="NewRequest" component={NewRequestScreen} />
+        <Stack.Screen name="Request" component={RequestScreen} />
+        <Stack.Screen name="Schedules" component={SchedulesScreen} />
+        <Stack.Screen name="Schedule" component={ScheduleScreen} />
+        <Stack.Screen name="Notifications" component={NotificationsScreen} />
+        <Stack.Screen name="Aliases" component={AliasesScreen} />
+        <Stack.Screen name="NewAlias" component={NewAliasScreen} />
+        <Stack.Screen name="AliasCode" component={AliasCodeScreen} />
+        <Stack.Screen name="Biometrics" component={BiometricsScreen} />
+        <Stack.Screen name="ChangePin" component={ChangePinScreen} />
+        <Stack.Screen name="Devices" component={DevicesScreen} />
+        <Stack.Screen name="Limits" component={LimitsScreen} />
+        <Stack.Screen name="Support" component={SupportScreen} />
+        <Stack.Screen name="Privacy" component={PrivacyScreen} />
+      </Stack.Navigator>
+      <NewsToasts />
+    </NavigationContainer>
+  );
+});

@@ -1,0 +1,45 @@
+import { formatXof, maskIban } from '@kinkeli/core';
+import { useState } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useAccounts } from '../../../domain/accounts/useAccounts';
+import type { Bound } from '../../../shared/components/FormField';
+import { Section } from '../../../shared/components/Card';
+import { IconCircle } from '../../../shared/components/Icon';
+import { Choices, ChoiceSheet, type Choice } from '../../../shared/components/Sheet';
+
+export const ACCOUNT_ICONS = { current: 'card-outline', savings: 'leaf-outline', wallet: 'wallet-outline' } as const;
+
+function useAccountChoices(withBalance: boolean): Choice<string>[] {
+  const { accounts, nameOf } = useAccounts();
+  return accounts.map((account) => ({
+    value: account.id,
+    title: nameOf(account),
+    subtitle: withBalance
+      ? `•••• ${account.iban.slice(-4)} · ${formatXof(account.availableBalance)}`
+      : maskIban(account.iban),
+    leading: <IconCircle name={ACCOUNT_ICONS[account.type]} />,
+  }));
+}
+
+export function AccountField<Values extends FieldValues>({ title, ...bound }: Bound<Values> & { title: string }) {
+  const { value, onChange } = useController(bound).field;
+  return (
+    <Section title={title}>
+      <Choices title={title} choices={useAccountChoices(true)} value={value} onChoose={onChange} />
+    </Section>
+  );
+}
+
+/** `open` is undefined for a customer with one account. */
+export function useAccountSheet(value: string | undefined, onChoose: (id: string) => void, withBalance = false) {
+  const { t } = useTranslation();
+  const choices = useAccountChoices(withBalance);
+  const [shown, setShown] = useState(false);
+  return {
+    open: choices.length > 1 ? () => setShown(true) : undefined,
+    sheet: shown && (
+      <ChoiceSheet title={t('account.choose')} {...{ choices, value, onChoose }} onClose={() => setShown(false)} />
+    ),
+  };
+}

@@ -1,0 +1,17 @@
+import { useTranslation } from 'react-i18next';
+import type { PinRequest } from '../../../domain/session/useAuthoriser';
+import { useBackButton } from '../../../shared/components/useBackButton';
+import { Header } from './Header';
+import { PinEntry } from './PinEntry';
+import { Page } from './Screen';
+
+/** The `cover` of a screen whose action waits for the PIN. */
+export function PinPrompt({ cancel, ...entry }: PinRequest) {
+  const { t } = useTranslation();
+  useBackButton(cancel);
+  return (
+    <Page header={<Header title={t('pin.authorisation')} onBack={cancel} />}>
+      <PinEntry {...entry} title={t('pin.enter')} />
+    </Page>
+  );
+}

@@ -1,0 +1,83 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, View, type ScrollViewProps } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Layers } from '../../../shared/components/Layers';
+import { GUTTER, themed } from '../../../shared/theme';
+import { useAppNavigation } from '../../routes';
+import { Header } from './Header';
+import { OfflineBanner } from './Offline';
+
+interface PageProps {
+  header: ReactNode;
+  /** Stays in view, above the keyboard. */
+  footer?: ReactNode;
+  /** Shown in place of the page, which keeps its state. */
+  cover?: ReactNode;
+  /** The children scroll by themselves. */
+  list?: boolean;
+  /** The tab bar keeps it clear of the phone's bottom edge. */
+  inTabs?: boolean;
+  refreshControl?: ScrollViewProps['refreshControl'];
+  children: ReactNode;
+}
+
+export function Page({ header, footer, cover, list, inTabs, refreshControl, children }: PageProps) {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  const edge = inTabs ? 0 : bottom;
+  return (
+    <Layers cover={cover}>
+      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-edge} style={styles.page}>
+        {header}
+        {list ? (
+          children
+        ) : (
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            refreshControl={refreshControl}
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </ScrollView>
+        )}
+        {footer && <View style={styles.footer}>{footer}</View>}
+        <View style={{ height: edge }} />
+      </KeyboardAvoidingView>
+    </Layers>
+  );
+}
+
+interface ScreenProps extends Omit<PageProps, 'header' | 'inTabs'> {
+  title: string;
+  /** Leaves out the offline banner, where the screen has truer words of its own. */
+  noBanner?: boolean;
+  onBack?: () => void;
+}
+
+export function Screen({ title, noBanner, onBack, ...page }: ScreenProps) {
+  const navigation = useAppNavigation();
+  const header = (
+    <>
+      <Header title={title} onBack={onBack ?? navigation.goBack} />
+      {!noBanner && <OfflineBanner />}
+    </>
+  );
+  return <Page {...page} header={header} />;
+}
+
+export function TabScreen({ header, ...page }: Omit<PageProps, 'inTabs'>) {
+  const withBanner = (
+    <>
+      {header}
+      <OfflineBanner />
+    </>
+  );
+  return <Page {...page} inTabs header={withBanner} />;
+}
+
+const useStyles = themed((colors) => ({
+  page: { flex: 1, backgroundColor: colors.background },
+  content: { flexGrow: 1, gap: 12, padding: GUTTER },
+  footer: { gap: 8, paddingHorizontal: GUTTER, paddingTop: 8, paddingBottom: 12 },
+}));

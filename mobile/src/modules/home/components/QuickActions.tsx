@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useOffline } from '../../../domain/connection/useOffline';
+import { Card } from '../../../shared/components/Card';
+import { IconCircle } from '../../../shared/components/Icon';
+import { Text } from '../../../shared/components/Text';
+import { Touchable } from '../../../shared/components/Touchable';
+import { useCramped } from '../../../shared/theme';
+import { useAppNavigation } from '../../routes';
+
+const ACTIONS = [
+  { name: 'send', icon: 'paper-plane-outline', route: 'Recipient', writes: true },
+  { name: 'request', icon: 'download-outline', route: 'NewRequest', writes: true },
+  { name: 'myQr', icon: 'qr-code-outline', route: 'MyQr', writes: false },
+  { name: 'scheduled', icon: 'calendar-outline', route: 'Schedules', writes: false },
+] as const;
+
+export function QuickActions() {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const offline = useOffline();
+  const { short } = useCramped();
+
+  return (
+    <Card style={styles.row}>
+      {ACTIONS.map(({ name, icon, route, writes }) => (
+        <Touchable
+          key={name}
+          disabled={writes && offline}
+          onPress={() => navigation.navigate(route)}
+          style={[styles.action, short && styles.tight]}
+        >
+          <IconCircle name={icon} size={short ? 36 : 48} />
+          <Text variant="small" centered>
+            {t(`home.actions.${name}`)}
+          </Text>
+        </Touchable>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: 4 },
+  action: { flexGrow: 1, minWidth: '22%', alignItems: 'center', gap: 6, paddingVertical: 12 },
+  tight: { gap: 2, paddingVertical: 8 },
+});

@@ -1,0 +1,118 @@
+import { formatXof } from '@kinkeli/core';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useAccounts } from '../../../domain/accounts/useAccounts';
+import { useHome } from '../../../domain/accounts/useHome';
+import { useOffline } from '../../../domain/connection/useOffline';
+import { CountBadge } from '../../../shared/components/Badge';
+import { Button, IconButton } from '../../../shared/components/Button';
+import { Group } from '../../../shared/components/Card';
+import { Hero } from '../../../shared/components/Hero';
+import { Notice, ProblemNotice } from '../../../shared/components/Notice';
+import { Placeholder } from '../../../shared/components/Placeholder';
+import { Text } from '../../../shared/components/Text';
+import { usePullToRefresh } from '../../../shared/components/usePullToRefresh';
+import { firstName } from '../../../shared/names';
+import { BrandHeader } from '../../common/components/Header';
+import { TabScreen } from '../../common/components/Screen';
+import { TransferRow } from '../../history/components/TransferRow';
+import { useAppNavigation } from '../../routes';
+import { AccountCard } from '../components/AccountCard';
+import { Carousel } from '../components/Carousel';
+import { QuickActions } from '../components/QuickActions';
+
+export function HomeScreen() {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const offline = useOffline();
+  const { accounts, selected, select } = useAccounts();
+  const { user, unread, transfers, unreported, problem, refresh, ...home } = useHome();
+  const refreshControl = usePullToRefresh(refresh);
+
+  const header = (
+    <BrandHeader above={t(`home.greeting.${home.timeOfDay}`)} title={user ? firstName(user.name) : 'Kinkeli'}>
+      <IconButton
+        tinted
+        icon="scan-outline"
+        tone="onFill"
+        label={t('scan.title')}
+        disabled={offline || !selected}
+        onPress={() => navigation.navigate('Scan')}
+      />
+      <IconButton
+        tinted
+        icon="notifications-outline"
+        tone="onFill"
+        label={unread > 0 ? t('notifications.unread', { count: unread }) : t('notifications.title')}
+        onPress={() => navigation.navigate('Notifications')}
+      >
+        <CountBadge count={unread} />
+      </IconButton>
+    </BrandHeader>
+  );
+
+  if (!selected) {
+    return (
+      <TabScreen {...{ header, refreshControl }}>
+        <Placeholder {...{ problem, refresh }} />
+      </TabScreen>
+    );
+  }
+
+  return (
+    <TabScreen {...{ header, refreshControl }}>
+      {!offline && <ProblemNotice problem={problem} />}
+      {unreported.map(({ key, state, amount, payee }) => (
+        <Notice
+          key={key}
+          tone="warning"
+          text={t(state === 'checking' ? 'home.checking' : 'home.notSent', {
+            amount: formatXof(amount),
+            name: payee.name,
+          })}
+          action={{ label: t('common.details'), onPress: () => navigation.navigate('Result', { paymentKey: key }) }}
+        />
+      ))}
+      <Carousel
+        index={accounts.indexOf(selected)}
+        onIndex={(index) => select((accounts[index] ?? selected).id)}
+        cards={accounts.map((account) => (
+          <AccountCard
+            key={account.id}
+            account={account}
+            checkedAt={home.checkedAt}
+            hidden={home.balancesHidden}
+            onToggle={account === selected ? home.toggleBalances : undefined}
+          />
+        ))}
+      />
+      <QuickActions />
+      {transfers.length === 0 ? (
+        <Hero alone icon="receipt-outline" title={t('history.empty.title')} text={t('history.empty.text')} />
+      ) : (
+        <>
+          <View style={styles.heading}>
+            <Text role="heading" variant="heading" style={styles.title}>
+              {t('home.recent')}
+            </Text>
+            <Button
+              kind="link"
+              label={t('common.seeAll')}
+              onPress={() => navigation.navigate('Tabs', { screen: 'History' })}
+            />
+          </View>
+          <Group>
+            {transfers.map((transfer) => (
+              <TransferRow key={transfer.id} transfer={transfer} withDay />
+            ))}
+          </Group>
+        </>
+      )}
+    </TabScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', alignItems: 'center', marginTop: -4, marginBottom: -12, marginLeft: 4 },
+  title: { flex: 1 },
+});

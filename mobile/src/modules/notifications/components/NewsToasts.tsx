@@ -1,0 +1,29 @@
+import type { Notification } from '@kinkeli/core/api';
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useUnannounced } from '../../../domain/notifications/useNotifications';
+import { showToast, Toasts } from '../../../shared/components/Toasts';
+import { useAppNavigation } from '../../routes';
+import { present } from '../present';
+
+/** Shows toasts, and makes one of each notification that the screen in front does not show by itself. */
+export function NewsToasts() {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { news, markAnnounced } = useUnannounced();
+
+  const announce = useEffectEvent((notification: Notification) => {
+    markAnnounced();
+    const front = navigation.getState().routes.at(-1)?.name;
+    if (front === 'MyQr' && notification.type === 'transfer_in' && notification.event === 'settled') return;
+    const toast = present(notification, t, navigation);
+    // A tap must not pull the user away from a payment that is being confirmed.
+    showToast(front === 'Confirm' ? { ...toast, onPress: undefined } : toast);
+  });
+
+  useEffect(() => {
+    if (news) announce(news);
+  }, [news]);
+
+  return <Toasts />;
+}

@@ -1,0 +1,120 @@
+import { formatPhone, formatXof } from '@kinkeli/core';
+import type { PaymentRequest } from '@kinkeli/core/api';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useDates } from '../../../domain/accounts/useDates';
+import { useOffline } from '../../../domain/connection/useOffline';
+import { useRequestAnswer } from '../../../domain/requests/useRequests';
+import { Button, ButtonRow } from '../../../shared/components/Button';
+import { Card } from '../../../shared/components/Card';
+import { Notice, ProblemNotice } from '../../../shared/components/Notice';
+import { Question } from '../../../shared/components/Sheet';
+import { Text } from '../../../shared/components/Text';
+import { showToast } from '../../../shared/components/Toasts';
+import { MoneyRow } from '../../common/components/MoneyRow';
+import { useAppNavigation } from '../../routes';
+
+const LOOKS = {
+  pending: { icon: 'hourglass-outline', tone: 'warning' },
+  accepted: { icon: 'checkmark', tone: 'success' },
+  declined: { icon: 'close', tone: 'error' },
+  cancelled: { icon: 'ban-outline', tone: 'muted' },
+  expired: { icon: 'time-outline', tone: 'muted' },
+} as const;
+
+export function RequestCard({ request }: { request: PaymentRequest }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const dates = useDates();
+  const offline = useOffline();
+  const { status, answering, problem, accept, close, share } = useRequestAnswer(request, (quoted) =>
+    navigation.navigate('Confirm', quoted),
+  );
+  const [closing, setClosing] = useState(false);
+
+  const { reason, beingPaid, shareUrl, transferId } = request;
+  const terms = {
+    amount: formatXof(request.amount),
+    name: request.counterpartyName ?? formatPhone(request.payerAlias),
+  };
+  const received = request.direction === 'received';
+  const closure = received ? 'decline' : 'cancel';
+  const pending = status === 'pending';
+  const about = pending ? request.institution : (reason ?? request.institution);
+
+  const answers = (
+    <>
+      {received && <Text variant="strong">{t('requests.youWillPay', terms)}</Text>}
+      <Text variant="caption" tone="muted">
+        {t('requests.expires', { moment: dates.moment(request.expiresAt) })}
+      </Text>
+      {!!shareUrl && <Notice text={t('requests.unreachable')} />}
+      <ButtonRow>
+        <Button
+          grow
+          small
+          kind="danger"
+          label={t(`requests.${closure}.action`)}
+          busy={answering === closure}
+          disabled={offline}
+          onPress={() => setClosing(true)}
+        />
+        {received && (
+          <Button
+            grow
+            small
+            label={t('requests.accept')}
+            busy={answering === 'accept'}
+            disabled={offline}
+            onPress={accept}
+          />
+        )}
+        {!!shareUrl && (
+          <Button
+            grow
+            small
+            label={t('requests.shareLink')}
+            onPress={() =>
+              share(t('requests.shareText', { amount: terms.amount, url: shareUrl }), () =>
+                showToast({ title: t('requests.linkCopied') }),
+              )
+            }
+          />
+        )}
+      </ButtonRow>
+    </>
+  );
+
+  return (
+    <Card>
+      <MoneyRow
+        {...LOOKS[status]}
+        {...terms}
+        detail={[dates.time(request.createdAt), about].filter(Boolean).join(' · ')}
+        badge={{ label: t(`requests.status.${status}`), tone: LOOKS[status].tone }}
+        onPress={transferId ? () => navigation.navigate('Transaction', { id: transferId }) : undefined}
+      />
+      {pending && (
+        <View style={styles.body}>
+          {!!reason && <Text>{t('requests.reason', { reason })}</Text>}
+          {beingPaid ? <Notice icon="hourglass-outline" text={t('requests.beingPaid')} /> : answers}
+          <ProblemNotice problem={problem} />
+        </View>
+      )}
+      {closing && (
+        <Question
+          danger
+          title={t(`requests.${closure}.title`)}
+          text={t(`requests.${closure}.text`, terms)}
+          confirm={t(`requests.${closure}.confirm`)}
+          cancel={t('requests.keep')}
+          onConfirm={() => close(closure)}
+          onClose={() => setClosing(false)}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ body: { gap: 8, paddingHorizontal: 14, paddingBottom: 14 } });

@@ -1,0 +1,142 @@
+import { formatXof } from '@kinkeli/core';
+import type { ScheduledPayment } from '@kinkeli/core/api';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAccounts } from '../../../domain/accounts/useAccounts';
+import { useDates } from '../../../domain/accounts/useDates';
+import { useOffline } from '../../../domain/connection/useOffline';
+import { useScheduleForm } from '../../../domain/schedules/useSchedules';
+import { Button, ButtonRow } from '../../../shared/components/Button';
+import { Notice, ProblemNotice } from '../../../shared/components/Notice';
+import { Question } from '../../../shared/components/Sheet';
+import { Summary } from '../../../shared/components/Summary';
+import { showToast } from '../../../shared/components/Toasts';
+import { RunDateField } from '../../common/components/DateField';
+import { LeaveGuard } from '../../common/components/LeaveGuard';
+import { AmountField } from '../../common/components/MoneyFields';
+import { SubmitButton } from '../../common/components/Offline';
+import { PayeeRow } from '../../common/components/PayeeRow';
+import { PinPrompt } from '../../common/components/PinPrompt';
+import { Screen } from '../../common/components/Screen';
+import { useAppNavigation } from '../../routes';
+
+export function ScheduleEditor({ schedule }: { schedule: ScheduledPayment }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const dates = useDates();
+  const { labelOf } = useAccounts();
+  const [deleting, setDeleting] = useState(false);
+  const { control, edited, busy, problem, prompt, change, ...editor } = useScheduleForm(schedule, (event) => {
+    showToast({ title: t(`schedule.done.${event}`) });
+    navigation.popTo('Schedules');
+  });
+  const disabled = useOffline() || busy;
+
+  const { status, errorCode, resumesOn, nextRunAt, lastTransferId } = schedule;
+  const completed = status === 'completed';
+  const stopped = status === 'paused' || status === 'failed';
+  const failure = [
+    t('schedule.failed', { date: dates.long(nextRunAt) }),
+    errorCode && t(`errors.${errorCode}`),
+    t('schedule.stopped'),
+  ];
+
+  const footer = (
+    <>
+      <ProblemNotice problem={problem} />
+      {stopped && resumesOn !== null && !edited ? (
+        <SubmitButton
+          icon="play"
+          label={t('schedule.resumeOn', { date: dates.short(resumesOn) })}
+          busy={busy}
+          onPress={editor.resume}
+        />
+      ) : (
+        !completed && <SubmitButton label={t('common.save')} busy={busy} disabled={!edited} onPress={editor.review} />
+      )}
+    </>
+  );
+
+  return (
+    <Screen title={t('schedule.title')} footer={footer} cover={prompt && <PinPrompt {...prompt} />}>
+      {status === 'failed' && <Notice tone="error" text={failure.filter(Boolean).join(' ')} />}
+      {stopped && resumesOn === null && <Notice text={t('schedule.needsDate')} />}
+      <Summary
+        facts={[
+          [t('facts.status'), t(`schedule.status.${status}`)],
+          [t('facts.amount'), completed && formatXof(schedule.amount)],
+          [t('schedule.date'), completed && dates.long(nextRunAt)],
+          [t('schedule.repeat'), t(`schedule.repeats.${schedule.repeat}`)],
+          [t('facts.fee'), formatXof(schedule.fee)],
+          [t('facts.from'), labelOf(schedule.fromAccountId)],
+          [t('facts.reason'), schedule.reason],
+        ]}
+      >
+        <PayeeRow {...schedule.payee} />
+      </Summary>
+      {!completed && (
+        <>
+          <AmountField control={control} name="amount" check={editor.checkAmount} />
+          <RunDateField control={control} name="date" />
+        </>
+      )}
+      <ButtonRow>
+        {status === 'active' && (
+          <Button
+            grow
+            small
+            kind="secondary"
+            icon="pause"
+            label={t('schedule.pause')}
+            disabled={disabled}
+            onPress={editor.pause}
+          />
+        )}
+        <Button
+          grow
+          small
+          kind="danger"
+          icon="trash-outline"
+          label={t('common.delete')}
+          disabled={disabled}
+          onPress={() => setDeleting(true)}
+        />
+      </ButtonRow>
+      {!!lastTransferId && (
+        <Button
+          kind="link"
+          label={t('schedule.lastTransfer')}
+          onPress={() => navigation.navigate('Transaction', { id: lastTransferId })}
+        />
+      )}
+
+      {change && (
+        <Question
+          title={t('schedule.review')}
+          confirm={t('common.confirm')}
+          onConfirm={() => editor.save(change)}
+          onClose={editor.closeReview}
+        >
+          <Summary
+            facts={[
+              [t('facts.amount'), formatXof(change.amount)],
+              [t('facts.fee'), formatXof(change.fee)],
+              [t('schedule.date'), dates.long(change.date)],
+            ]}
+          />
+        </Question>
+      )}
+      {deleting && (
+        <Question
+          danger
+          title={t('schedule.deleteTitle')}
+          text={t('schedule.deleteText')}
+          confirm={t('common.delete')}
+          onConfirm={editor.remove}
+          onClose={() => setDeleting(false)}
+        />
+      )}
+      <LeaveGuard edited={edited} />
+    </Screen>
+  );
+}

@@ -1,0 +1,55 @@
+import { formatXof } from '@kinkeli/core';
+import { useTranslation } from 'react-i18next';
+import { useDates } from '../../../domain/accounts/useDates';
+import { useSchedules } from '../../../domain/schedules/useSchedules';
+import { Card } from '../../../shared/components/Card';
+import { Hero } from '../../../shared/components/Hero';
+import { DayList } from '../../common/components/DayList';
+import { MoneyRow } from '../../common/components/MoneyRow';
+import { SubmitButton } from '../../common/components/Offline';
+import { Screen } from '../../common/components/Screen';
+import type { ScreenProps } from '../../routes';
+
+const LOOKS = {
+  active: { icon: 'calendar-outline', tone: 'primary' },
+  paused: { icon: 'pause', tone: 'warning' },
+  completed: { icon: 'flag-outline', tone: 'muted' },
+  failed: { icon: 'alert', tone: 'error' },
+} as const;
+
+export function SchedulesScreen({ navigation }: ScreenProps<'Schedules'>) {
+  const { t } = useTranslation();
+  const dates = useDates();
+
+  return (
+    <Screen list title={t('schedule.listTitle')}>
+      <DayList
+        listing={useSchedules()}
+        renderItem={({ id, payee, amount, status, repeat, nextRunAt }) => (
+          <Card>
+            <MoneyRow
+              {...LOOKS[status]}
+              name={payee.name}
+              detail={[status !== 'paused' && dates.relative(nextRunAt), t(`schedule.repeats.${repeat}`)]
+                .filter(Boolean)
+                .join(' · ')}
+              amount={formatXof(amount)}
+              badge={{ label: t(`schedule.status.${status}`), tone: LOOKS[status].tone }}
+              onPress={() => navigation.navigate('Schedule', { id })}
+            />
+          </Card>
+        )}
+        empty={
+          <Hero alone icon="calendar-outline" title={t('schedule.empty.title')} text={t('schedule.empty.text')}>
+            <SubmitButton
+              small
+              kind="secondary"
+              label={t('recipient.title')}
+              onPress={() => navigation.navigate('Recipient')}
+            />
+          </Hero>
+        }
+      />
+    </Screen>
+  );
+}

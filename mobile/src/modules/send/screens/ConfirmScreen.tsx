@@ -1,0 +1,77 @@
+import { formatXof } from '@kinkeli/core';
+import { CommonActions } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useAccounts } from '../../../domain/accounts/useAccounts';
+import { useDates } from '../../../domain/accounts/useDates';
+import { useConfirm, type Confirmation } from '../../../domain/payments/useConfirm';
+import { useCaptureBlock } from '../../../domain/session/useCaptureBlock';
+import { Button } from '../../../shared/components/Button';
+import { Notice } from '../../../shared/components/Notice';
+import { AmountBox, Summary } from '../../../shared/components/Summary';
+import { Text } from '../../../shared/components/Text';
+import { useAccountSheet } from '../../common/components/AccountPickers';
+import { useHoldBack } from '../../common/components/LeaveGuard';
+import { SubmitButton } from '../../common/components/Offline';
+import { PayeeRow } from '../../common/components/PayeeRow';
+import { PinPrompt } from '../../common/components/PinPrompt';
+import { Screen } from '../../common/components/Screen';
+import type { ScreenProps } from '../../routes';
+
+export function ConfirmScreen({ navigation, route }: ScreenProps<'Confirm'>) {
+  const { t } = useTranslation();
+  const dates = useDates();
+  const { labelOf } = useAccounts();
+
+  // Only the tabs stay beneath the result, so that Back cannot reach this screen again.
+  function showResult(params: Confirmation) {
+    const result = { key: `${route.key}-result`, name: 'schedule' in params ? 'Scheduled' : 'Result', params };
+    navigation.dispatch((state) =>
+      CommonActions.reset({ ...state, index: 1, routes: [...state.routes.slice(0, 1), result] }),
+    );
+  }
+
+  const { quote, renewed, busy, problem, prompt, confirm, changeAccount } = useConfirm(route.params, showResult);
+  const { amount, fee, schedule } = quote;
+  const accountSheet = useAccountSheet(quote.fromAccountId, (id) => changeAccount?.(id), true);
+  useCaptureBlock();
+  useHoldBack(busy);
+
+  const footer = (
+    <SubmitButton
+      icon="lock-closed-outline"
+      label={t(schedule ? 'confirm.schedule' : 'confirm.pay')}
+      {...{ busy, problem }}
+      onPress={confirm}
+    />
+  );
+
+  return (
+    <Screen title={t('confirm.title')} noBanner={busy} footer={footer} cover={prompt && <PinPrompt {...prompt} />}>
+      {renewed && <Notice tone="warning" icon="refresh" text={t('confirm.renewed')} />}
+      {quote.warnings.map((warning) => (
+        <Notice key={warning} tone="warning" text={t(`confirm.warnings.${warning}`)} />
+      ))}
+      <AmountBox label={t('confirm.amount')} amount={formatXof(amount)} />
+      <Summary
+        facts={[
+          [t('schedule.date'), schedule && dates.long(schedule.date)],
+          [t('schedule.repeat'), schedule && t(`schedule.repeats.${schedule.repeat}`)],
+          [t('facts.fee'), fee > 0 ? formatXof(fee) : t('facts.free')],
+          [t('facts.total'), fee > 0 && formatXof(amount + fee)],
+          [t('facts.from'), labelOf(quote.fromAccountId)],
+          [t('facts.balanceAfter'), !schedule && formatXof(quote.balanceAfter)],
+          [t('facts.reason'), quote.reason],
+        ]}
+      >
+        <PayeeRow {...quote.payee} />
+      </Summary>
+      {changeAccount && accountSheet.open && (
+        <Button small kind="secondary" icon="swap-horizontal" label={t('account.switch')} onPress={accountSheet.open} />
+      )}
+      <Text variant="caption" tone="muted" centered>
+        {t(schedule ? 'schedule.runsAt' : 'confirm.final')}
+      </Text>
+      {accountSheet.sheet}
+    </Screen>
+  );
+}

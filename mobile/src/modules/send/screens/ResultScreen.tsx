@@ -1,0 +1,88 @@
+import { formatXof } from '@kinkeli/core';
+import { useTranslation } from 'react-i18next';
+import { useAccounts } from '../../../domain/accounts/useAccounts';
+import { useDates } from '../../../domain/accounts/useDates';
+import { useReceipt } from '../../../domain/history/useTransaction';
+import { useResult } from '../../../domain/payments/useResult';
+import { Button } from '../../../shared/components/Button';
+import { Hero } from '../../../shared/components/Hero';
+import { Notice, ProblemNotice } from '../../../shared/components/Notice';
+import { AmountBox, Summary } from '../../../shared/components/Summary';
+import { describeProblem } from '../../../shared/i18n/describe';
+import { PayeeRow } from '../../common/components/PayeeRow';
+import { Screen } from '../../common/components/Screen';
+import { STATUS_LOOKS } from '../../history/transferLook';
+import type { ScreenProps } from '../../routes';
+
+const LOOKS = {
+  ...STATUS_LOOKS,
+  checking: { icon: 'spinner', tone: 'primary' },
+  sending: { icon: 'spinner', tone: 'primary' },
+  refused: STATUS_LOOKS.rejected,
+  not_sent: STATUS_LOOKS.failed,
+} as const;
+
+export function ResultScreen({ navigation, route }: ScreenProps<'Result'>) {
+  const { t } = useTranslation();
+  const dates = useDates();
+  const { labelOf } = useAccounts();
+  const { payment, transfer, outcome, known, cause } = useResult(route.params.paymentKey);
+  const receipt = useReceipt(transfer);
+  if (!payment) return null;
+
+  const unpaid = known && outcome !== 'settled';
+  const earlierId = payment.refusal?.transferId;
+
+  const footer = (
+    <>
+      <ProblemNotice problem={receipt.problem} />
+      <Button
+        kind={known ? 'primary' : 'secondary'}
+        label={t('result.home')}
+        onPress={() => navigation.popTo('Tabs', { screen: 'Home' })}
+      />
+    </>
+  );
+
+  return (
+    <Screen noBanner title={t('result.header')} footer={footer}>
+      <Hero
+        {...LOOKS[outcome]}
+        title={t(`result.${outcome}.title`)}
+        text={cause ? describeProblem(t, cause) : t(`result.${outcome}.text`)}
+      />
+      {unpaid && (
+        <Notice
+          icon="shield-checkmark-outline"
+          text={t(earlierId ? 'result.notPaidTwice' : 'result.nothingLeft')}
+          action={
+            earlierId
+              ? { label: t('scan.seePayment'), onPress: () => navigation.navigate('Transaction', { id: earlierId }) }
+              : undefined
+          }
+        />
+      )}
+      <AmountBox label={t('facts.amount')} amount={formatXof(payment.amount)} tone={unpaid ? 'muted' : 'primary'} />
+      <Summary
+        facts={[
+          [t('facts.fee'), transfer && !unpaid && formatXof(transfer.fee)],
+          [t('facts.from'), !unpaid && labelOf(payment.fromAccountId)],
+          [t('facts.date'), transfer && dates.moment(transfer.settledAt ?? transfer.createdAt)],
+          [t('facts.reference'), transfer?.reference],
+        ]}
+      >
+        <PayeeRow {...payment.payee} />
+      </Summary>
+      {receipt.share && (
+        <Button
+          kind="secondary"
+          icon="share-outline"
+          label={t('receipt.share')}
+          busy={receipt.busy}
+          onPress={receipt.share}
+        />
+      )}
+      {unpaid && <Button kind="link" label={t('support.contact')} onPress={() => navigation.navigate('Support')} />}
+    </Screen>
+  );
+}

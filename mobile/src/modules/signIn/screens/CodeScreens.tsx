@@ -1,0 +1,17 @@
+import { useRecoveryCode, useSignInCode } from '../../../domain/identity/useCode';
+import { CodeStep } from '../../common/components/CodeStep';
+import type { ScreenProps } from '../../routes';
+
+export function SignInCodeScreen({ navigation, route }: ScreenProps<'SignInCode'>) {
+  const { contact, challenge, recovery } = route.params;
+  const entry = useSignInCode(contact, challenge, ({ ticket, next }) => {
+    if (next === 'pin' && !recovery) navigation.replace('SignInPin', { ticket });
+    else navigation.replace('Identity', { ticket, recovery: next === 'pin' });
+  });
+  return <CodeStep {...entry} />;
+}
+
+export function RecoveryCodeScreen({ navigation, route }: ScreenProps<'RecoveryCode'>) {
+  const { identity, challenge } = route.params;
+  return <CodeStep {...useRecoveryCode(identity, challenge, () => navigation.replace('NewPin', { identity }))} />;
+}
