@@ -11,4 +11,6 @@ export interface Context extends Outside {
   db: Database;
   signals: Signals;
   tasks: Tasks;
+  /** Aborted when the process begins to shut down. */
+  stopping: AbortSignal;
 }

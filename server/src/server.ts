@@ -14,33 +14,32 @@ export interface Server {
   context: Context;
   runDue(): Promise<void>;
   startWorker(): void;
-  /**
-   * Stops the worker, answers the waiting reads and finishes the background tasks.
-   * Calls are still served, so an entry point calls it before closing its listeners and once more after.
-   */
+  /** Stops the worker and answers the waiting reads. Calls in flight go on, so the listeners can then close. */
+  drain(): void;
+  /** Drains, finishes the background tasks and gives the pool its connection back. */
   stop(): Promise<void>;
 }
 
 export async function startServer(outside: Outside): Promise<Server> {
+  const shutdown = new AbortController();
   const context: Context = {
     ...outside,
     db: openDatabase(outside.pool),
-    signals: await listenForSignals(outside.pool),
+    signals: await listenForSignals(outside.pool, shutdown.signal),
     tasks: createTasks(outside.log),
+    stopping: shutdown.signal,
   };
-  let stopWorker: (() => void) | undefined;
   return {
     api: createApi(context),
     callbacks: createCallbacks(context),
     context,
     runDue: () => runDue(context),
-    startWorker() {
-      stopWorker ??= startWorker(context);
-    },
+    startWorker: () => startWorker(context),
+    drain: () => shutdown.abort(),
     async stop() {
-      stopWorker?.();
-      await context.signals.close();
+      shutdown.abort();
       await context.tasks.finished();
+      await context.signals.close();
     },
   };
 }

@@ -29,8 +29,8 @@ export async function runDue(context: Context): Promise<void> {
   for (const result of results) if (result.status === 'rejected') throw result.reason;
 }
 
-/** Starts each job every second, unless it is still running. A slow job holds up no other. Returns what stops it. */
-export function startWorker(context: Context): () => void {
+/** Starts each job every second, unless it is still running. A slow job holds up no other. */
+export function startWorker(context: Context): void {
   const busy = new Set<string>();
   const timer = setInterval(() => {
     for (const [name, job] of Object.entries(JOBS)) {
@@ -42,5 +42,5 @@ export function startWorker(context: Context): () => void {
       );
     }
   }, SECOND);
-  return () => clearInterval(timer);
+  context.stopping.addEventListener('abort', () => clearInterval(timer));
 }

@@ -24,21 +24,21 @@ interface Watch<T> {
   timeout: number;
   read: () => Promise<T>;
   until: (value: T) => boolean;
-  /** Emits `close` when nobody wants the answer any more. */
+  /** The client that waits, and can ask again. It emits `close` when it has gone, and is answered at once at shutdown. */
   caller?: EventEmitter;
 }
 
 export interface Signals {
   /** Reads now and at each signal, until the value is the awaited one or time is up. Returns the last value read. */
   watch<T>(watch: Watch<T>): Promise<T>;
-  /** Ends every wait, and makes later ones return at once. */
   close(): Promise<void>;
 }
 
-export async function listenForSignals(pool: Pool): Promise<Signals> {
+export async function listenForSignals(pool: Pool, stopping: AbortSignal): Promise<Signals> {
   const topics = new EventEmitter().setMaxListeners(0);
   const closing = new AbortController();
   const wakeEveryone = () => topics.eventNames().forEach((topic) => topics.emit(topic));
+  stopping.addEventListener('abort', wakeEveryone);
 
   async function listenUntilLost(): Promise<void> {
     const client = await pool.connect();
@@ -79,9 +79,10 @@ export async function listenForSignals(pool: Pool): Promise<Signals> {
         for (;;) {
           signalled = false;
           const value = await read();
-          if (until(value) || over || closing.signal.aborted) return value;
+          if (until(value) || over || (caller && stopping.aborted)) return value;
           if (!signalled) await new Promise<void>((resolve) => (resume = resolve));
-          if (!signalled) return value;
+          // With nobody to ask again, one last read covers a signal that was lost.
+          if (!signalled && caller) return value;
         }
       } finally {
         clearTimeout(timer);
@@ -91,7 +92,6 @@ export async function listenForSignals(pool: Pool): Promise<Signals> {
     },
     async close() {
       closing.abort();
-      wakeEveryone();
       await listening;
     },
   };
