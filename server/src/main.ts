@@ -1,0 +1,66 @@
+import { SECOND } from '@kinkeli/core';
+import { destination, pino, stdTimeFunctions, type Logger } from 'pino';
+import { describeFailure } from './database/failures';
+import { systemClock } from './gateways/clock';
+import { createPiSpi } from './gateways/pi-spi/adapter';
+import { createHttpSms } from './gateways/sms';
+import { createSmtpMail } from './gateways/smtp';
+import { demandMigrated, openServerPool } from './production/database';
+import { readDeployment, type Deployment } from './production/deployment';
+import { launch } from './production/launch';
+import { createApiListener, createCallbackListener, drain, listen, mutualTls } from './production/listeners';
+import { startServer, type Server } from './server';
+
+/** Whatever is cut short after this long is a row that another process, or the next one, takes up. */
+const STOP_WITHIN = 25 * SECOND;
+
+function openLog(level: string): Logger {
+  const options = { level, timestamp: stdTimeFunctions.isoTime, formatters: { level: (level: string) => ({ level }) } };
+  const log = pino(options, destination({ sync: false }));
+  // Node's own report would print the error's message, which may quote a customer's data.
+  process.on('uncaughtException', (error) => {
+    log.fatal({ failure: describeFailure(error) }, 'crashed');
+    process.exit(1);
+  });
+  return log;
+}
+
+async function serveUntilSignal(server: Server, deployment: Deployment, log: Logger): Promise<void> {
+  const signalled = new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
+  const api = createApiListener(server.api, deployment.api);
+  const callbacks = createCallbackListener(server.callbacks, deployment.network, log);
+  try {
+    const callbackPort = await listen(callbacks, deployment.network.callbackAddress, 'CALLBACK');
+    const apiPort = await listen(api, deployment.api.address, 'API');
+    server.startWorker();
+    log.info({ apiPort, callbackPort }, 'listening');
+    log.info({ signal: await signalled }, 'stopping');
+  } finally {
+    setTimeout(() => {
+      log.fatal('stopped with work in flight');
+      process.exit(1);
+    }, STOP_WITHIN).unref();
+    // Calls and tasks in flight may await the network's answers, so its listener is the last to close.
+    await Promise.all([drain(api), server.stop()]);
+    await server.stop();
+    await drain(callbacks);
+    await server.stop();
+  }
+}
+
+await launch(async () => {
+  const deployment = readDeployment(process.env);
+  const log = openLog(deployment.logLevel);
+  const pool = openServerPool(deployment.database);
+  const network = createPiSpi({ url: deployment.network.url, tls: mutualTls(deployment.network) });
+  const mail = createSmtpMail(deployment.mail);
+  const sms = createHttpSms(deployment.sms);
+  try {
+    await demandMigrated(pool);
+    const outside = { settings: deployment.settings, pool, clock: systemClock, log, network, mail, sms };
+    await serveUntilSignal(await startServer(outside), deployment, log);
+    log.info('stopped');
+  } finally {
+    await Promise.all([network.close(), pool.end()]);
+  }
+});

@@ -1,0 +1,32 @@
+import { readMigrationFiles } from 'drizzle-orm/migrator';
+import pg from 'pg';
+import { openPool } from '../database/connect';
+import { migrationsFolder } from '../database/migrate';
+import { Complaint, reasonOf } from './complaint';
+import type { Deployment } from './deployment';
+
+const NO_SUCH_TABLE = '42P01';
+
+export const databaseComplaint = (error: unknown): Complaint =>
+  new Complaint(`The database at DATABASE_URL failed: ${reasonOf(error)}`);
+
+/** Without a timeout, a connection to a database that has vanished would hold its queries until TCP gives up. */
+export function openServerPool({ url, poolSize, timeout }: Deployment['database']): pg.Pool {
+  const timed = new URL(url);
+  timed.searchParams.set('query_timeout', String(timeout));
+  return openPool(timed.href, poolSize);
+}
+
+/** A database that is ahead passes, so that the last version can still start during an upgrade. */
+export async function demandMigrated(pool: pg.Pool): Promise<void> {
+  const { rows } = await pool
+    .query<{ latest: string | null }>('select max(created_at) as latest from drizzle.__drizzle_migrations')
+    .catch((error: unknown) => {
+      if (error instanceof pg.DatabaseError && error.code === NO_SUCH_TABLE) return { rows: [] };
+      throw databaseComplaint(error);
+    });
+  const latest = Number(rows[0]?.latest ?? 0);
+  if (readMigrationFiles({ migrationsFolder }).some(({ folderMillis }) => folderMillis > latest)) {
+    throw new Complaint('The database is not migrated to this version. Run: npm run admin -- migrate');
+  }
+}

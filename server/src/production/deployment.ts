@@ -1,0 +1,77 @@
+import { SECOND } from '@kinkeli/core';
+import type { KeyObject, X509Certificate } from 'node:crypto';
+import { z } from 'zod';
+import { group, variable } from './environment';
+import { SETTINGS } from './settings';
+import { certificatesFile, databaseUrl, httpsUrl, keyFile, smsUrl, smtpUrl, text, whole } from './values';
+
+/** A certificate, followed by its chain, and its key. */
+export interface Identity {
+  chain: X509Certificate[];
+  key: KeyObject;
+}
+
+const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'silent'];
+
+const address = (listener: string, port: number) =>
+  group({
+    host: variable(`${listener}_HOST`, text.optional()),
+    port: variable(`${listener}_PORT`, whole(0, 65_535).default(port)),
+  });
+
+function faultOfIdentity(owner: string, { chain, key }: Partial<Identity>) {
+  if (!chain) return key && `${owner}_CERT_FILE: not set, though ${owner}_KEY_FILE is`;
+  if (!key) return `${owner}_KEY_FILE: not set, though ${owner}_CERT_FILE is`;
+  return !chain[0]?.checkPrivateKey(key) && `${owner}_KEY_FILE: is not the key of ${owner}_CERT_FILE`;
+}
+
+export const readDatabaseUrl = variable('DATABASE_URL', databaseUrl);
+
+/** The server's settings, and how it is joined to the outside. */
+export const readDeployment = group({
+  database: group({
+    url: readDatabaseUrl,
+    // One connection only listens.
+    poolSize: variable('DATABASE_POOL_SIZE', whole(2, 1000).default(10)),
+    timeout: variable('DATABASE_TIMEOUT_MS', whole(100, 600 * SECOND).default(30 * SECOND)),
+  }),
+  settings: group(SETTINGS),
+  api: group(
+    {
+      address: address('API', 8443),
+      chain: variable('API_CERT_FILE', certificatesFile.optional()),
+      key: variable('API_KEY_FILE', keyFile.optional()),
+      proxies: SETTINGS.trustedProxies,
+    },
+    (api) =>
+      faultOfIdentity('API', api) ??
+      (api.proxies.length === 0 && 'API_CERT_FILE and API_KEY_FILE, or TRUSTED_PROXIES: not set'),
+  ),
+  network: group({
+    url: variable('NETWORK_URL', httpsUrl),
+    authorities: variable('NETWORK_CA_FILE', certificatesFile),
+    pinned: variable('NETWORK_CERT_FILE', certificatesFile),
+    bank: group<Identity>(
+      { chain: variable('BANK_CERT_FILE', certificatesFile), key: variable('BANK_KEY_FILE', keyFile) },
+      (bank) => faultOfIdentity('BANK', bank),
+    ),
+    callbackAddress: address('CALLBACK', 9443),
+  }),
+  mail: group({
+    url: variable('SMTP_URL', smtpUrl),
+    from: variable('MAIL_FROM', text.regex(/\S@\S/, 'must hold an e-mail address')),
+  }),
+  sms: group({
+    url: variable('SMS_URL', smsUrl),
+    token: variable('SMS_TOKEN', text.regex(/^[!-~]+$/, 'must be ASCII with no space')),
+  }),
+  logLevel: variable(
+    'LOG_LEVEL',
+    text
+      .toLowerCase()
+      .pipe(z.enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}`))
+      .default('info'),
+  ),
+});
+
+export type Deployment = ReturnType<typeof readDeployment>;

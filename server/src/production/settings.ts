@@ -1,0 +1,48 @@
+import { SECOND } from '@kinkeli/core';
+import { DEFAULT_LIMITS, DEFAULT_QUOTAS, type Rate, type Settings } from '../settings';
+import { group, variable, type Readers } from './environment';
+import { readParticipants } from './participants';
+import { email, francs, httpsUrl, memberCodes, phone, quota, readWith, secret, subnets, text, whole } from './values';
+
+const rate = (corridor: string) =>
+  group<Rate>({
+    freeUpTo: variable(`FEE_${corridor}_FREE_UP_TO`, francs.default(0)),
+    basisPoints: variable(`FEE_${corridor}_BASIS_POINTS`, whole(0, 10_000).default(0)),
+    cap: variable(`FEE_${corridor}_CAP`, francs.default(Infinity)),
+  });
+
+export const SETTINGS: Readers<Settings> = {
+  bank: group({
+    name: variable('BANK_NAME', text),
+    supportPhone: variable('SUPPORT_PHONE', phone),
+    supportEmail: variable('SUPPORT_EMAIL', email),
+  }),
+  publicUrl: variable('PUBLIC_URL', httpsUrl),
+  secrets: group(
+    { pinPepper: variable('PIN_PEPPER', secret), masterKey: variable('MASTER_KEY', secret) },
+    ({ pinPepper, masterKey }) => pinPepper === masterKey && 'MASTER_KEY: must differ from PIN_PEPPER',
+  ),
+  memberCodes: variable('MEMBER_CODES', memberCodes),
+  participants: variable('PARTICIPANTS_FILE', readWith(readParticipants)),
+  tariff: group({ inBank: rate('IN_BANK'), domestic: rate('DOMESTIC'), crossBorder: rate('CROSS_BORDER') }),
+  limits: group(
+    {
+      minimum: variable('LIMIT_MINIMUM', francs.refine(Boolean, 'must be above zero').default(DEFAULT_LIMITS.minimum)),
+      perTransfer: variable('LIMIT_PER_TRANSFER', francs.default(DEFAULT_LIMITS.perTransfer)),
+      daily: variable('LIMIT_DAILY', francs.default(DEFAULT_LIMITS.daily)),
+      afterRecovery: variable('LIMIT_AFTER_PIN_RESET', francs.default(DEFAULT_LIMITS.afterRecovery)),
+    },
+    ({ minimum, perTransfer, daily }) =>
+      (perTransfer < minimum || perTransfer > daily) && 'LIMIT_PER_TRANSFER: must be from LIMIT_MINIMUM to LIMIT_DAILY',
+  ),
+  quotas: group({
+    codesPerContact: variable('QUOTA_CODES_PER_CONTACT', quota.default(DEFAULT_QUOTAS.codesPerContact)),
+    codesPerAddress: variable('QUOTA_CODES_PER_ADDRESS', quota.default(DEFAULT_QUOTAS.codesPerAddress)),
+    matchesPerContact: variable('QUOTA_MATCHES_PER_CONTACT', quota.default(DEFAULT_QUOTAS.matchesPerContact)),
+    lookupsPerUser: variable('QUOTA_LOOKUPS_PER_CUSTOMER', quota.default(DEFAULT_QUOTAS.lookupsPerUser)),
+    requestsPerUser: variable('QUOTA_REQUESTS_PER_CUSTOMER', quota.default(DEFAULT_QUOTAS.requestsPerUser)),
+  }),
+  lookupTimeout: variable('LOOKUP_TIMEOUT_MS', whole(100, 15 * SECOND).default(8 * SECOND)),
+  maxCallsInFlight: variable('MAX_CALLS_IN_FLIGHT', whole(1, 100_000).default(1000)),
+  trustedProxies: variable('TRUSTED_PROXIES', subnets.default([])),
+};

@@ -1,0 +1,35 @@
+import { generate } from 'selfsigned';
+
+async function issue(name: string, extensions, ca?) {
+  const issued = await generate([{ name: 'commonName', value: name }], {
+    keyType: 'ec',
+    algorithm: 'sha256',
+    extensions,
+    ca,
+  });
+  return { cert: issued.cert, key: issued.private };
+}
+
+const authority = (name: string) =>
+  issue(name, [
+    { name: 'basicConstraints', cA: true },
+    { name: 'keyUsage', keyCertSign: true },
+  ]);
+
+const FOR_LOOPBACK = [
+  { name: 'extKeyUsage', serverAuth: true, clientAuth: true },
+  { name: 'subjectAltName', altNames: [{ type: 7, ip: '127.0.0.1' }] },
+];
+
+const [networkAuthority, publicAuthority] = await Promise.all([authority('Network CA'), authority('Public CA')]);
+
+export const CERTIFICATES = {
+  networkAuthority,
+  publicAuthority,
+  api: await issue('API', FOR_LOOPBACK, publicAuthority),
+  bank: await issue('Bank', FOR_LOOPBACK, networkAuthority),
+  network: await issue('Network', FOR_LOOPBACK, networkAuthority),
+  /** These two bear the network's name: one from its own authority, and one from another. */
+  participant: await issue('Network', FOR_LOOPBACK, networkAuthority),
+  stranger: await issue('Network', FOR_LOOPBACK, publicAuthority),
+};

@@ -1,0 +1,44 @@
+import { once } from 'node:events';
+import { connect, createServer, type Socket } from 'node:net';
+import { connect as connectTls, createServer as createTlsServer } from 'node:tls';
+import { LOOPBACK } from '@kinkeli/dev/network/listen';
+
+/** Passes bytes from a free loopback port to an address. `accept` and `dial` are the TLS options of each side, if any. */
+export async function startRelay(to: { host: string; port: number }, { accept, dial } = {}) {
+  const sockets = new Set<Socket>();
+  let open = true;
+
+  function join(near: Socket) {
+    if (!open) return near.destroy();
+    const far = dial ? connectTls({ ...to, ...dial }) : connect(to);
+    for (const [socket, other] of [
+      [near, far],
+      [far, near],
+    ]) {
+      sockets.add(socket);
+      socket.setNoDelay().pipe(other);
+      socket.on('error', () => other.destroy()).on('close', () => sockets.delete(socket));
+    }
+  }
+
+  const server = (accept ? createTlsServer(accept, join) : createServer(join)).listen(0, LOOPBACK);
+  await once(server, 'listening');
+
+  function cut() {
+    open = false;
+    sockets.forEach((socket) => socket.destroy());
+  }
+
+  return {
+    host: `${LOOPBACK}:${server.address().port}`,
+    /** Ends every connection, and each new one until `mend`. */
+    cut,
+    mend: () => void (open = true),
+    /** The open connections fall silent without closing, as when a machine loses power. */
+    freeze: () => sockets.forEach((socket) => socket.unpipe()),
+    close() {
+      cut();
+      server.close();
+    },
+  };
+}
