@@ -8,7 +8,7 @@ import { createSmtpMail } from './gateways/smtp';
 import { demandMigrated, openServerPool } from './production/database';
 import { readDeployment, type Deployment } from './production/deployment';
 import { launch } from './production/launch';
-import { createApiListener, createCallbackListener, drain, listen, mutualTls } from './production/listeners';
+import { close, createApiListener, createCallbackListener, listen, mutualTls } from './production/listeners';
 import { startServer, type Server } from './server';
 
 /** Whatever is cut short after this long is a row that another process, or the next one, takes up. */
@@ -41,10 +41,11 @@ async function serveUntilSignal(server: Server, deployment: Deployment, log: Log
       process.exit(1);
     }, STOP_WITHIN).unref();
     // Calls and tasks in flight may await the network's answers, so its listener is the last to close.
-    await Promise.all([drain(api), server.stop()]);
+    server.drain();
+    await close(api);
     await server.stop();
-    await drain(callbacks);
-    await server.stop();
+    await close(callbacks);
+    await server.context.tasks.finished();
   }
 }
 

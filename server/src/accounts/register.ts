@@ -1,9 +1,12 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import type { Store } from '../context';
+import type { Database } from '../database/connect';
 import { bulkInsert, bulkUpdate, isAnyOf } from '../database/statements';
 import { users, type UserRow } from '../identity/tables';
+import type { Books } from '../ledger/books';
 import { transact } from '../ledger/ledger';
+import { save } from '../ledger/save';
 import { accounts, type AccountRow } from './tables';
 
 const RECORD_FIELDS = ['name', 'birthDate', 'phone', 'email', 'city', 'idKind', 'idNumber'] as const;
@@ -38,69 +41,120 @@ const NEVER_SIGNED_IN = {
   unread: 0,
 } as const;
 
+const REGISTRATION_LOCK = 953;
+const CUSTOMERS_PER_WRITE = 5000;
+
 const insertUsers = bulkInsert(users);
 const insertAccounts = bulkInsert(accounts);
 const updateRecords = bulkUpdate(users, RECORD_FIELDS);
+
+/** What one record changes. */
+interface Change {
+  userId: string;
+  record: Omit<CustomerRecord, 'accounts'>;
+  customer: 'new' | 'updated' | 'same';
+  newAccounts: AccountRecord[];
+}
+
+async function changesOf(tx: Database, records: CustomerRecord[]): Promise<Change[]> {
+  const { id, customerNo, name, birthDate, phone, email, city, idKind, idNumber } = users;
+  const held = await tx
+    .select({ id, customerNo, name, birthDate, phone, email, city, idKind, idNumber, iban: accounts.iban })
+    .from(users)
+    .leftJoin(accounts, eq(accounts.userId, id))
+    .where(isAnyOf(customerNo, 'numbers'))
+    .execute({ numbers: records.map((record) => record.customerNo) });
+  const userOf = new Map(held.map((row) => [row.customerNo, row]));
+  const ownerOf = new Map(held.map((row) => [row.iban, row.customerNo]));
+
+  return records.flatMap(({ accounts: listed, ...record }): Change[] => {
+    const known = userOf.get(record.customerNo);
+    const differs = RECORD_FIELDS.some((field) => known?.[field] !== record[field]);
+    const newAccounts = listed.filter(({ iban }) => ownerOf.get(iban) !== record.customerNo);
+    if (!known) return [{ userId: randomUUID(), record, customer: 'new', newAccounts }];
+    if (!differs && newAccounts.length === 0) return [];
+    return [{ userId: known.id, record, customer: differs ? 'updated' : 'same', newAccounts }];
+  });
+}
+
+const ofKind = (changes: Change[], ...kinds: Change['customer'][]) =>
+  changes.filter(({ customer }) => kinds.includes(customer));
+
+/** Locks only the customers who change, so that the others can still pay. Returns those who have signed in. */
+async function lockKnown(tx: Database, changes: Change[]): Promise<Set<string>> {
+  const locked = await tx
+    .select({ id: users.id, pinHash: users.pinHash })
+    .from(users)
+    .where(isAnyOf(users.id, 'ids'))
+    .orderBy(users.id)
+    .for('no key update')
+    .execute({ ids: ofKind(changes, 'updated', 'same').map(({ userId }) => userId) });
+  return new Set(locked.filter(({ pinHash }) => pinHash).map(({ id }) => id));
+}
+
+/** PostgreSQL checks uniqueness row by row, so a contact must be given up before another customer can take it. */
+const releaseContacts = (tx: Database, changes: Change[]) =>
+  tx
+    .update(users)
+    .set({ phone: sql`${users.id}::text`, email: null })
+    .where(isAnyOf(users.id, 'ids'))
+    .execute({ ids: ofKind(changes, 'updated').map(({ userId }) => userId) });
+
+async function write(books: Books, tx: Database, changes: Change[], signedIn: Set<string>): Promise<void> {
+  const opened = changes.flatMap(({ userId, customer, newAccounts }) =>
+    newAccounts.map(({ openingBalance, ...details }, index) => {
+      const account: AccountRow = {
+        ...details,
+        id: randomUUID(),
+        userId,
+        isDefault: customer === 'new' && index === 0,
+        balance: 0,
+        held: 0,
+        version: 0,
+        updatedAt: books.now,
+        paymentAddress: null,
+        addressDueAt: signedIn.has(userId) ? books.now : null,
+      };
+      books.post(account.id, [account, openingBalance], ['opening', -openingBalance]);
+      return account;
+    }),
+  );
+  const asRow = ({ userId, record }: Change) => ({ ...NEVER_SIGNED_IN, ...record, id: userId, createdAt: books.now });
+  await updateRecords(tx, ofKind(changes, 'updated').map(asRow));
+  await insertUsers(tx, ofKind(changes, 'new').map(asRow));
+  await insertAccounts(tx, opened);
+
+  // The accounts were inserted with their balances, which leaves their entries to save, once.
+  books.accounts.changed.clear();
+  await save(tx, books);
+  books.entries.length = 0;
+}
 
 /**
  * Adds the customers and accounts that are new, and updates the records of known customers, all or nothing.
  * An account is credited its opening balance only when it is created. A customer's first account is the default one.
  */
-export const registerCustomers = (store: Store, records: CustomerRecord[]): Promise<Registered> =>
+export const registerCustomers = (
+  store: Store,
+  records: CustomerRecord[],
+  onProgress?: (written: number, total: number) => void,
+): Promise<Registered> =>
   transact(store, {}, async (books, tx) => {
-    const knownUsers = await tx
-      .select()
-      .from(users)
-      .where(isAnyOf(users.customerNo, 'numbers'))
-      .orderBy(users.id)
-      .for('no key update')
-      .execute({ numbers: records.map(({ customerNo }) => customerNo) });
-    const knownAccounts = await tx
-      .select({ iban: accounts.iban, customerNo: users.customerNo })
-      .from(accounts)
-      .innerJoin(users, eq(users.id, accounts.userId))
-      .where(isAnyOf(users.id, 'ids'))
-      .execute({ ids: knownUsers.map(({ id }) => id) });
-    const userOf = new Map(knownUsers.map((user) => [user.customerNo, user]));
-    const ownerOf = new Map(knownAccounts.map(({ iban, customerNo }) => [iban, customerNo]));
-
-    const added: UserRow[] = [];
-    const updated: UserRow[] = [];
-    const opened: AccountRow[] = [];
-    for (const { accounts: accountRecords, ...record } of records) {
-      const known = userOf.get(record.customerNo);
-      const user = { ...(known ?? { id: randomUUID(), createdAt: books.now, ...NEVER_SIGNED_IN }), ...record };
-      if (!known) added.push(user);
-      else if (RECORD_FIELDS.some((field) => known[field] !== record[field])) updated.push(user);
-
-      for (const [index, { openingBalance, ...details }] of accountRecords.entries()) {
-        if (ownerOf.get(details.iban) === record.customerNo) continue;
-        const account: AccountRow = {
-          ...details,
-          id: randomUUID(),
-          userId: user.id,
-          isDefault: !known && index === 0,
-          balance: 0,
-          held: 0,
-          version: 0,
-          updatedAt: books.now,
-          paymentAddress: null,
-          addressDueAt: user.pinHash ? books.now : null,
-        };
-        books.post(account.id, [account, openingBalance], ['opening', -openingBalance]);
-        opened.push(account);
-      }
+    // Nothing else writes the records, so under this lock they stay as they are read.
+    await tx.execute(sql`select pg_advisory_xact_lock(${REGISTRATION_LOCK})`);
+    const changes = await changesOf(tx, records);
+    const signedIn = await lockKnown(tx, changes);
+    await releaseContacts(tx, changes);
+    for (let written = 0; written < changes.length; written += CUSTOMERS_PER_WRITE) {
+      if (written > 0) onProgress?.(written, changes.length);
+      await write(books, tx, changes.slice(written, written + CUSTOMERS_PER_WRITE), signedIn);
     }
 
-    await updateRecords(tx, updated);
-    await insertUsers(tx, added);
-    await insertAccounts(tx, opened);
-    // They were inserted with their balances.
-    books.accounts.changed.clear();
+    const opened = changes.flatMap(({ newAccounts }) => newAccounts);
     return {
-      newCustomers: added.length,
-      updatedCustomers: updated.length,
+      newCustomers: ofKind(changes, 'new').length,
+      updatedCustomers: ofKind(changes, 'updated').length,
       newAccounts: opened.length,
-      credited: opened.reduce((sum, { balance }) => sum + balance, 0),
+      credited: opened.reduce((sum, { openingBalance }) => sum + openingBalance, 0),
     };
   });

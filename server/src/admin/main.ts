@@ -1,15 +1,13 @@
-import { program } from 'commander';
-import { openPool } from '../database/connect';
-import { migrateDatabase } from '../database/migrate';
-import { readDatabaseUrl } from '../production/deployment';
+import { CommanderError } from 'commander';
 import { launch } from '../production/launch';
+import { createCommands } from './commands';
 
-program
-  .command('migrate')
-  .description('create the tables, or bring them up to this version')
-  .action(async () => {
-    const pool = openPool(readDatabaseUrl(process.env), 1);
-    await migrateDatabase(pool).finally(() => pool.end());
-  });
-
-await launch(() => program.parseAsync());
+await launch(async () => {
+  try {
+    await createCommands(process.env).parseAsync();
+  } catch (error) {
+    // It has printed its help, or what is wrong with the arguments.
+    if (!(error instanceof CommanderError)) throw error;
+    process.exitCode = error.exitCode;
+  }
+});

@@ -1,7 +1,8 @@
 import type { z } from 'zod';
+import { oncePer } from '../support/once-per';
 import { Complaint } from './complaint';
 
-type Environment = Record<string, string | undefined>;
+export type Environment = Record<string, string | undefined>;
 
 /** Throws a `Complaint` that names each variable at fault. It never quotes a value, which may be a secret. */
 export type Reader<T> = (environment: Environment) => T;
@@ -40,9 +41,12 @@ export const group =
     return values;
   };
 
-/** Reads each value when it is used, so that the others need not be set. */
+/** Reads each value when it is first used, so that the others need not be set. */
 export function onDemand<T>(readers: Readers<T>, environment: Environment): T {
   const values = {} as T;
-  for (const key in readers) Object.defineProperty(values, key, { get: () => readers[key](environment) });
+  for (const key in readers) {
+    const read = oncePer(readers[key]);
+    Object.defineProperty(values, key, { get: () => read(environment) });
+  }
   return values;
 }

@@ -73,7 +73,7 @@ export async function listen(listener: Server, address: ListenOptions, name: str
 }
 
 /** Takes no more connections, and resolves when each open one has had its answer. */
-export async function drain(listener: Server): Promise<void> {
+export async function close(listener: Server): Promise<void> {
   listener.prependListener('request', (_request, response) => response.setHeader('Connection', 'close'));
   // A call that was already being served leaves its connection open.
   const sweep = setInterval(() => listener.closeIdleConnections(), SWEEP_INTERVAL);

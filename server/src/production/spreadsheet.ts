@@ -31,8 +31,12 @@ const FORMAT: Options = {
   ltrim: true,
 };
 
-/** The same for two spellings that differ only in case, accents, punctuation or a remark in brackets. */
-export const wordKey = (text: string): string => fold(text).replace(/\(.*\)|[^a-z\d]/g, '');
+/** The same for two spellings that differ only in case, accents, punctuation, "N°" for "numéro" or a final "(XOF)". */
+export const wordKey = (text: string): string =>
+  fold(text)
+    .replace(/n[°º]|numero|number/, 'no')
+    .replace(/[^a-z\d]/g, '')
+    .replace(/(xof|f?cfa)$/, '');
 
 const letterOf = (index: number): string =>
   (index >= 26 ? letterOf(Math.floor(index / 26) - 1) : '') + String.fromCharCode(65 + (index % 26));

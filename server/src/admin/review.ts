@@ -1,0 +1,114 @@
+import { DAY, formatXof, MINUTE } from '@kinkeli/core';
+import { and, desc, eq, gte, isNotNull, isNull, lte } from 'drizzle-orm';
+import type { Store } from '../context';
+import { inSnapshot, type Database } from '../database/connect';
+import { HIGH_FRAUD_SCORE } from '../identity/fraud';
+import { users } from '../identity/tables';
+import { auditEvents } from '../ledger/tables';
+import { before } from '../support/time';
+import { contradictions, earlyCallbacks, offers, transfers } from '../transfers/tables';
+import { printTable, say } from './terminal';
+
+/** Cells by heading. */
+type Line = Record<string, string>;
+
+const utc = (time: Date): string => time.toISOString().slice(0, 16).replace('T', ' ');
+
+async function pendingOut(db: Database, until: Date): Promise<Line[]> {
+  const rows = await db
+    .select({ transfer: transfers, customerNo: users.customerNo })
+    .from(transfers)
+    .innerJoin(users, eq(users.id, transfers.userId))
+    .where(and(isNotNull(transfers.dueAt), lte(transfers.createdAt, until)))
+    .orderBy(transfers.createdAt);
+  return rows.map(({ transfer, customerNo }) => ({
+    'Since (UTC)': utc(transfer.createdAt),
+    Reference: transfer.endToEndId,
+    Customer: customerNo,
+    Amount: formatXof(transfer.amount),
+    Sent: transfer.status === 'initiated' ? 'not yet' : 'yes',
+    To: `${transfer.counterpartyName}, ${transfer.institution}`,
+  }));
+}
+
+async function pendingIn(db: Database, until: Date): Promise<Line[]> {
+  const rows = await db
+    .select({ message: offers.message, createdAt: offers.createdAt, customerNo: users.customerNo })
+    .from(offers)
+    .innerJoin(users, eq(users.id, offers.userId))
+    .where(and(isNotNull(offers.dueAt), lte(offers.createdAt, until)))
+    .orderBy(offers.createdAt);
+  return rows.map(({ message, createdAt, customerNo }) => ({
+    'Since (UTC)': utc(createdAt),
+    Reference: message.endToEndId,
+    Customer: customerNo,
+    Amount: formatXof(message.amount),
+    From: `${message.payer.name}, ${message.payer.participant}`,
+  }));
+}
+
+async function contradicted(db: Database): Promise<Line[]> {
+  const rows = await db
+    .select()
+    .from(contradictions)
+    .where(isNull(contradictions.resolvedAt))
+    .orderBy(contradictions.createdAt);
+  return rows.map(({ createdAt, endToEndId, recorded, claimed }) => ({
+    'Heard (UTC)': utc(createdAt),
+    Reference: endToEndId,
+    'The books say': recorded,
+    'The network says': claimed,
+  }));
+}
+
+async function unmatchedCallbacks(db: Database, from: Date, until: Date): Promise<Line[]> {
+  const rows = await db
+    .select()
+    .from(earlyCallbacks)
+    .where(and(gte(earlyCallbacks.createdAt, from), lte(earlyCallbacks.createdAt, until)))
+    .orderBy(earlyCallbacks.createdAt);
+  return rows.map(({ createdAt, endToEndId, message }) => ({
+    'Heard (UTC)': utc(createdAt),
+    Reference: endToEndId,
+    'The network says':
+      message.type === 'moneyReturned' ? `returned ${message.amount}` : (message.errorCode ?? 'settled'),
+  }));
+}
+
+async function highScores(db: Database, from: Date): Promise<Line[]> {
+  const rows = await db
+    .select({ event: auditEvents, customerNo: users.customerNo, transfer: transfers })
+    .from(auditEvents)
+    .innerJoin(users, eq(users.id, auditEvents.userId))
+    .leftJoin(transfers, eq(transfers.id, auditEvents.subjectId))
+    .where(and(gte(auditEvents.createdAt, from), gte(auditEvents.fraudScore, HIGH_FRAUD_SCORE)))
+    .orderBy(desc(auditEvents.createdAt));
+  return rows.map(({ event, customerNo, transfer }) => ({
+    'Time (UTC)': utc(event.createdAt),
+    Customer: customerNo,
+    Score: String(event.fraudScore),
+    Signs: event.note ?? '',
+    Action: transfer
+      ? `${transfer.endToEndId}: ${formatXof(transfer.amount)} to ${transfer.counterpartyName}`
+      : event.action,
+  }));
+}
+
+export async function review(
+  { pool, clock }: Store,
+  { minutes, days }: { minutes: number; days: number },
+): Promise<void> {
+  const from = before(clock.now(), days * DAY);
+  const until = before(clock.now(), minutes * MINUTE);
+  const sections = await inSnapshot(pool, async (tx) => ({
+    'Outgoing transfers still pending': await pendingOut(tx, until),
+    'Incoming transfers still pending': await pendingIn(tx, until),
+    Contradictions: await contradicted(tx),
+    'Callbacks that match no finished transfer': await unmatchedCallbacks(tx, from, until),
+    'High fraud scores': await highScores(tx, from),
+  }));
+  for (const [title, lines] of Object.entries(sections)) {
+    say(`${title}: ${lines.length || 'none'}`);
+    if (lines[0]) printTable([Object.keys(lines[0]), ...lines.map((line) => Object.values(line))]);
+  }
+}
