@@ -1,0 +1,104 @@
+import { z } from 'zod';
+import { BACKGROUND_HEADER, endpoints, IDEMPOTENCY_HEADER, type Endpoint, type EndpointName } from '../endpoints';
+import { contract, values, type CallSchemas } from './index';
+
+type JsonSchema = z.core.JSONSchema.JSONSchema;
+type Convert = (schema: z.ZodType, io?: 'input' | 'output') => JsonSchema;
+
+const asJson = (schema: JsonSchema) => ({ 'application/json': { schema } });
+const component = (kind: string, name: string) => ({ $ref: `#/components/${kind}/${name}` });
+const bearer = (description: string) => ({ type: 'http', scheme: 'bearer', description });
+
+/** Schemas that have an id are gathered in `named`, and referred to there. */
+const converter =
+  (named: Record<string, JsonSchema>): Convert =>
+  (schema, io = 'input') => {
+    // At the root, one with an id would be written out in place.
+    const wrapped = JSON.stringify(z.toJSONSchema(z.array(schema), { io }));
+    const { items, $defs } = JSON.parse(wrapped.replaceAll('#/$defs/', '#/components/schemas/')) as JsonSchema;
+    Object.assign(named, $defs);
+    return items as JsonSchema;
+  };
+
+const inQuery = ({ properties = {}, required = [] }: JsonSchema) =>
+  Object.entries(properties).map(([name, schema]) => ({
+    name,
+    in: 'query',
+    required: required.includes(name),
+    schema,
+  }));
+
+function operation(name: EndpointName, convert: Convert) {
+  const { method, path, token = 'session', keyed, waits }: Endpoint = endpoints[name];
+  const { summary, input, output }: CallSchemas = contract[name];
+  const isRead = method === 'get';
+  const shared = { Id: path.includes(':id'), Key: keyed, Background: isRead && token === 'session' && !waits };
+  return {
+    operationId: name,
+    summary,
+    security: token === 'none' ? [] : [{ [token]: [] }],
+    parameters: [
+      ...Object.entries(shared).flatMap(([parameter, taken]) => (taken ? component('parameters', parameter) : [])),
+      // A query's numbers are coerced from text, so their bounds are those of the result.
+      ...(input && isRead ? inQuery(convert(input, 'output')) : []),
+    ],
+    requestBody: input && !isRead ? { required: true, content: asJson(convert(input)) } : undefined,
+    responses: {
+      200: { description: 'Done.', content: asJson(convert(output)) },
+      default: component('responses', 'Refusal'),
+    },
+  };
+}
+
+/** The contract as an OpenAPI document. */
+export function describeApi() {
+  const schemas: Record<string, JsonSchema> = {};
+  const convert = converter(schemas);
+  const paths: Record<string, Record<string, ReturnType<typeof operation>>> = {};
+  for (const name of Object.keys(endpoints) as EndpointName[]) {
+    const { method, path } = endpoints[name];
+    (paths[path.replace(':id', '{id}')] ??= {})[method] = operation(name, convert);
+  }
+
+  return {
+    openapi: '3.1.0',
+    info: {
+      title: 'Kinkeli',
+      version: '1',
+      description: 'The API that the app calls. Amounts are whole francs (XOF).',
+    },
+    paths,
+    components: {
+      securitySchemes: {
+        session: bearer('The `sessionToken` from `registerDevice` or `unlock`.'),
+        device: bearer('The `deviceToken` from `registerDevice`.'),
+      },
+      parameters: {
+        Id: { name: 'id', in: 'path', required: true, schema: convert(values.id) },
+        Key: {
+          name: IDEMPOTENCY_HEADER,
+          in: 'header',
+          required: true,
+          description: 'Made and saved before the call. The same key and content give the same answer, for good.',
+          schema: convert(values.id),
+        },
+        Background: {
+          name: BACKGROUND_HEADER,
+          in: 'header',
+          description: 'Marks a read that the user did not ask for, which does not keep the session alive.',
+          schema: { type: 'string', const: '1' },
+        },
+      },
+      responses: {
+        Refusal: {
+          description: 'Refused. After a 5xx, the outcome of a write is unknown.',
+          headers: {
+            'Retry-After': { description: 'Seconds to wait, if waiting helps.', schema: { type: 'integer' } },
+          },
+          content: asJson(convert(values.refusal)),
+        },
+      },
+      schemas,
+    },
+  };
+}
