@@ -81,7 +81,7 @@ async function play(episode: Episode, phone: Phone, { network, catchUp }: Stack,
 }
 
 async function live(stack: Stack, apiUrl: string, inbox: Inbox) {
-  const { clock, network, server, catchUp } = stack;
+  const { clock, server, catchUp } = stack;
   const today = localDay(clock.now(), 'SN');
   clock.advance(-(HISTORY_DAYS + 7) * DAY);
   await registerCustomers(server.context, KEYS.map(recordOf));

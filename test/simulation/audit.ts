@@ -117,6 +117,12 @@ function againstNetwork(bank: Bank, { network, customers, contradicted }: Stage)
   };
 }
 
+const isRefusal = (answer: string) => /^[A-Z_]+$/.test(answer);
+
+/** A quote that was cleaned up is NOT_FOUND, which leaves the key unused: another refusal may follow, but no transfer. */
+const disagree = (answers: string[]) =>
+  answers.length > (answers.includes('NOT_FOUND') && answers.every(isRefusal) ? 2 : 1);
+
 function againstClients(bank: Bank, { witness }: Stage) {
   const outgoing = bank.transfers.filter(({ direction }) => direction === 'out');
   const settledAmounts = new Map(
@@ -132,7 +138,7 @@ function againstClients(bank: Bank, { witness }: Stage) {
 
   return {
     'a key has one answer': [...witness.keys]
-      .filter(([, answers]) => answers.size > 1)
+      .filter(([, answers]) => disagree([...answers]))
       .map(([key, answers]) => `${key}: ${[...answers]}`),
     'each confirmed payment learns its outcome': [...witness.payments.keys()].filter((key) => !witness.keys.has(key)),
     'the transfers made are those that clients confirmed and were told of': differences({
@@ -141,7 +147,7 @@ function againstClients(bank: Bank, { witness }: Stage) {
         .map((it) => `${it.id} ${it.amount}+${it.fee} from ${it.account_id} to ${it.counterparty_name}`),
       'a client': [...witness.payments].flatMap(([key, { amount, fee, fromAccountId, payee }]) =>
         [...(witness.keys.get(key) ?? [])]
-          .filter((answer) => !/^[A-Z_]+$/.test(answer))
+          .filter((answer) => !isRefusal(answer))
           .map((id) => `${id} ${amount}+${fee} from ${fromAccountId} to ${payee.name}`),
       ),
     }),

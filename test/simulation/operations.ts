@@ -49,15 +49,17 @@ function aCode(turn: Turn) {
   ]);
 }
 
-async function quoteFor(turn: Turn, payee, schedule?: Timing) {
+async function quoteFor(turn: Turn, payee, terms: { amount?: number; schedule?: Timing } = {}) {
   const { call, reason } = turn;
   const { id: lookupId, lockedAmount } = await untilAnswered(() => call('lookUp', { input: payee }));
   const amount = lockedAmount ?? anAmount(turn);
-  const input = { lookupId, fromAccountId: anAccount(turn).id, amount, reason, schedule };
+  const input = { lookupId, fromAccountId: anAccount(turn).id, amount, reason, ...terms };
   return untilAnswered(() => call('createQuote', { input }));
 }
 
-const leavesDoubt = (error: unknown) => error instanceof Lost || (error instanceof Refused && error.status >= 500);
+/** PROOF_USED answers an unlock on the way that was repeated, and not the call itself. */
+const leavesDoubt = (error: unknown) =>
+  error instanceof Refused ? error.status >= 500 || error.refusal.errorCode === 'PROOF_USED' : error instanceof Lost;
 
 /** Makes the first call, and the second for as long as the outcome is in doubt. */
 async function untilAnswered<Answer>(first: () => Promise<Answer>, again = first): Promise<Answer> {
@@ -80,11 +82,21 @@ async function submit({ call, customer, dice, witness }: Turn, quote: Quote) {
   if (transfer?.networkRef && dice.chance(0.3)) await call('getTransfer', { id: transfer.id, input: {} });
 }
 
-/** Now and then the quote is confirmed twice, under two keys. */
-async function pay(turn: Turn, quote: Quote) {
-  const attempts = Array.from({ length: turn.dice.chance(0.05) ? 2 : 1 }, () => submit(turn, quote));
+/** Sees every attempt to its end, even when one is refused. */
+async function atOnce(count: number, attempt: () => Promise<void>) {
+  const attempts = Array.from({ length: count }, attempt);
   await Promise.allSettled(attempts);
   await Promise.all(attempts);
+}
+
+/** Now and then the quote is confirmed twice, under two keys. */
+const pay = (turn: Turn, quote: Quote) => atOnce(turn.dice.chance(0.05) ? 2 : 1, () => submit(turn, quote));
+
+/** Each may be affordable alone. Together they pass the daily limit, if not the balance. */
+function overspend(turn: Turn) {
+  const amount = turn.dice.between(1_700_000, 2_000_000);
+  const payee = { by: 'alias', alias: PAYEES[turn.dice.pick(OUTSIDERS)].phone };
+  return atOnce(3, async () => submit(turn, await quoteFor(turn, payee, { amount })));
 }
 
 async function anOpenRequest({ call, dice }: Turn, direction: 'sent' | 'received') {
@@ -134,7 +146,7 @@ async function changeSchedule(turn: Turn) {
 
 /** Each kind of operation, with how often it comes up and, if only a few customers do it, how many. */
 export const OPERATIONS: Record<string, [weight: number, run: (turn: Turn) => Promise<unknown>, customers?: number]> = {
-  'pay an alias': [18, async (turn) => pay(turn, await quoteFor(turn, { by: 'alias', alias: anAlias(turn) }))],
+  'pay an alias': [16, async (turn) => pay(turn, await quoteFor(turn, { by: 'alias', alias: anAlias(turn) }))],
   'pay an IBAN': [10, async (turn) => pay(turn, await quoteFor(turn, { by: 'iban', iban: anIban(turn) }))],
   'pay a QR code': [10, async (turn) => pay(turn, await quoteFor(turn, { by: 'qr', raw: aCode(turn) }))],
   'pay a beneficiary': [
@@ -144,6 +156,7 @@ export const OPERATIONS: Record<string, [weight: number, run: (turn: Turn) => Pr
       if (id) await pay(turn, await quoteFor(turn, { by: 'beneficiary', id }));
     },
   ],
+  'pay too much at once': [2, overspend],
   'read the history': [11, (turn) => turn.call('listTransfers', { id: anAccount(turn).id, input: {} })],
 
   'request money': [
@@ -174,8 +187,10 @@ export const OPERATIONS: Record<string, [weight: number, run: (turn: Turn) => Pr
   'schedule a payment': [
     4,
     async (turn) => {
-      const timing = { date: aDate(turn), repeat: turn.dice.pick(REPEATS) };
-      const confirmed = turn.customer.confirm(await quoteFor(turn, { by: 'alias', alias: anAlias(turn) }, timing));
+      const schedule = { date: aDate(turn), repeat: turn.dice.pick(REPEATS) };
+      const confirmed = turn.customer.confirm(
+        await quoteFor(turn, { by: 'alias', alias: anAlias(turn) }, { schedule }),
+      );
       return untilAnswered(() => turn.call('createSchedule', confirmed));
     },
   ],
