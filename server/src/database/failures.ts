@@ -4,7 +4,8 @@ import pg from 'pg';
 /** Lost connections, deadlocks, exhausted resources and shutdowns. */
 const PASSING_STATES = /^(08|25P03|40|53|55000|57)/;
 /** What the driver and its pool say when they have no SQLSTATE. */
-const NO_CONNECTION = /connection (terminated|error)|timeout exceeded when trying to connect|not queryable/i;
+const NO_CONNECTION =
+  /connection (terminated|error)|timeout exceeded when trying to connect|not queryable|query read timeout/i;
 
 const causeOf = (error: unknown): unknown => (error instanceof DrizzleQueryError ? error.cause : error);
 

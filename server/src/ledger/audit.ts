@@ -1,6 +1,6 @@
 import { sql, type SQL } from 'drizzle-orm';
 import type { Pool } from 'pg';
-import { inSnapshot } from '../database/connect';
+import { allowWholeTablePlans, inSnapshot } from '../database/connect';
 
 const live = sql`status in ('initiated', 'pending', 'settled')`;
 
@@ -79,6 +79,7 @@ export interface Finding {
 /** Checks every invariant against one snapshot, so it may run while the bank is at work. One finding for each rule. */
 export const auditLedger = (pool: Pool): Promise<Finding[]> =>
   inSnapshot(pool, async (tx) => {
+    await allowWholeTablePlans(tx);
     const findings: Finding[] = [];
     for (const [rule, offenders] of Object.entries(INVARIANTS)) {
       const { rows } = await tx.execute<{ id: string; total: string }>(

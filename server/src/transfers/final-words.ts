@@ -38,8 +38,11 @@ export async function needsOfReference(db: Database, endToEndId: string): Promis
   return offer && needsOfOffer(offer);
 }
 
+export const claimOf = (word: FinalWord): string =>
+  word.type === 'moneyReturned' ? `returned ${word.amount}` : word.errorCode ? 'rejected' : 'settled';
+
 function contradict(books: Books, word: FinalWord, recorded: string): void {
-  const claimed = word.type === 'moneyReturned' ? `returned ${word.amount}` : word.errorCode ? 'rejected' : 'settled';
+  const claimed = claimOf(word);
   books.contradictions.push({ id: randomUUID(), endToEndId: word.endToEndId, recorded, claimed, createdAt: books.now });
 }
 
