@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { EventEmitter, once } from 'node:events';
+import { EventEmitter } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Pool } from 'pg';
 import type { Database } from './connect';
@@ -7,6 +7,7 @@ import type { Database } from './connect';
 const CHANNEL = 'kinkeli';
 /** A NOTIFY payload holds 8,000 bytes, and a topic is a UUID or an end-to-end id. */
 const TOPICS_PER_NOTIFY = 200;
+const HEARTBEAT = 500;
 const RECONNECT_DELAY = 250;
 
 /** Wakes whoever waits on these topics, in any process, once the transaction commits. */
@@ -42,12 +43,14 @@ export async function listenForSignals(pool: Pool, stopping: AbortSignal): Promi
 
   async function listenUntilLost(): Promise<void> {
     const client = await pool.connect();
+    const listen = () => client.query(`listen ${CHANNEL}`);
     try {
       client.on('notification', ({ payload }) => payload?.split(',').forEach((topic) => topics.emit(topic)));
-      await client.query(`listen ${CHANNEL}`);
+      await listen();
       // Signals sent while nobody listened are gone.
       wakeEveryone();
-      await once(client, 'end', { signal: closing.signal });
+      // A connection that nothing is written on can fall silent unnoticed.
+      for (;;) await sleep(HEARTBEAT, null, { signal: closing.signal }).then(listen);
     } finally {
       client.release(true);
     }

@@ -112,6 +112,9 @@ export const transfers = pgTable(
     index('transfers_to_payee')
       .on(table.userId, table.payeeKey, table.createdAt)
       .where(sql`${table.payeeKey} is not null`),
+    index('transfers_search')
+      .using('gin', table.accountId, table.searchName.op('gin_trgm_ops'))
+      .with({ gin_pending_list_limit: 256 }),
     index('transfers_due')
       .on(table.dueAt)
       .where(sql`${table.dueAt} is not null`),

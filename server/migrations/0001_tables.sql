@@ -364,4 +364,5 @@ CREATE UNIQUE INDEX "transfers_one_per_run" ON "transfers" USING btree ("schedul
 CREATE INDEX "transfers_history" ON "transfers" USING btree ("account_id","direction","created_at","id");--> statement-breakpoint
 CREATE INDEX "transfers_unsettled" ON "transfers" USING btree ("account_id","status","created_at","id") WHERE "transfers"."status" <> 'settled';--> statement-breakpoint
 CREATE INDEX "transfers_to_payee" ON "transfers" USING btree ("user_id","payee_key","created_at") WHERE "transfers"."payee_key" is not null;--> statement-breakpoint
+CREATE INDEX "transfers_search" ON "transfers" USING gin ("account_id","search_name" gin_trgm_ops) WITH (gin_pending_list_limit=256);--> statement-breakpoint
 CREATE INDEX "transfers_due" ON "transfers" USING btree ("due_at") WHERE "transfers"."due_at" is not null;
