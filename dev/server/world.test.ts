@@ -102,6 +102,16 @@ test('a reset undoes payments, sign-ins, the clock, the mode and the inbox', asy
   expect(await (await phoneOf('awa')).account()).toMatchObject({ availableBalance: 50_000 });
 });
 
+test('payments that are under way leave nothing behind a reset', async () => {
+  const phone = await phoneOf('awa');
+  const untilRefused = () => pay(phone, 100).then(untilRefused, () => {});
+  const payers = Array.from({ length: 10 }, untilRefused);
+  await pay(phone, 100);
+
+  await Promise.all([world.reset(), ...payers]);
+  expect(await (await phoneOf('awa')).account()).toMatchObject({ availableBalance: 50_000 });
+});
+
 test('a control says why it refuses', async () => {
   expect(await (await post('advanceClock', { by: -1 })).json()).toEqual({
     error: expect.stringContaining('only goes forward'),

@@ -4,7 +4,7 @@ import { migrateDatabase } from '@kinkeli/server/database/migrate';
 import { createSmtpMail } from '@kinkeli/server/gateways/smtp';
 import cors from 'cors';
 import express from 'express';
-import { pino } from 'pino';
+import type { Pool } from 'pg';
 import { listen, LOOPBACK } from '../network/listen';
 import { createControls, type Controls } from './controls';
 import {
@@ -40,8 +40,7 @@ export interface WorldOptions {
 const NETWORK_DELAY = 600;
 
 /** Seeding takes seconds and copying its rows back does not, so a recent seed is used again. */
-function createSeeder(surroundings: Surroundings) {
-  const { pool } = surroundings;
+function createSeeder(pool: Pool, surroundings: Surroundings) {
   let last: { at: number; rows: Snapshot } | undefined;
   return async () => {
     await emptyTables(pool);
@@ -59,7 +58,7 @@ async function assemble(options: WorldOptions, onStop: (step: () => Promise<unkn
   onStop(listener.close);
 
   await createDatabaseIfMissing(databaseUrl);
-  const pool = openPool(databaseUrl);
+  const pool = openPool(databaseUrl, 1);
   onStop(() => pool.end());
   await refuseForeignData(pool);
   await migrateDatabase(pool);
@@ -70,14 +69,13 @@ async function assemble(options: WorldOptions, onStop: (step: () => Promise<unkn
   onStop(mailServer.stop);
   const surroundings: Surroundings = {
     settings: devSettings(url),
-    pool,
-    log: pino({ level: 'error' }),
+    databaseUrl,
     mail: createSmtpMail({ url: mailServer.url, from: 'Kinkeli <no-reply@kinkeli.example>' }),
     sms: inbox.sms,
     push: push.sender,
   };
 
-  const startAfresh = createSeeder(surroundings);
+  const startAfresh = createSeeder(pool, surroundings);
   if (!(await isSeeded(pool))) await startAfresh();
 
   async function start() {
