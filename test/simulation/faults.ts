@@ -108,8 +108,9 @@ export class Faults {
 
     const claimedTransfers = statement.startsWith('update "transfers"') && result.rowCount > 0;
     if (claimedTransfers && this.draw(dice, { 'sender stalled': 0.02 })) {
-      await this.jump(dice.between(5, 120) * SECOND);
-      await sleep(800);
+      // Mostly for long enough that a worker asks the network about the transfer meanwhile.
+      await this.jump(dice.between(5, 240) * SECOND);
+      await sleep(1500);
     }
     return result;
   }
