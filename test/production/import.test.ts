@@ -59,7 +59,7 @@ const stored = () =>
     select customer_no as "customerNo", name, birth_date::text as "birthDate", phone, email, country, city,
       id_kind as "idKind", id_number as "idNumber", iban, type, opened_on::text as "openedOn", balance::float8
     from users join accounts on user_id = users.id order by customer_no, is_default desc`);
-const empty = () => bank.query('truncate users, entries cascade');
+const empty = () => bank.query('truncate users, entries, audit_events cascade');
 
 beforeEach(() => bank.idle().then(empty));
 
@@ -135,6 +135,9 @@ describe('run again', () => {
       /Updated customers +1\n +New accounts +1\n.* 700 XOF/,
     );
     expect(await stored()).toEqual([moved, second]);
+    expect(await bank.query(`select note from audit_events where action = 'updateRecord'`)).toEqual([
+      { note: 'phone email' },
+    ]);
     expect((await bank.signIn(moved)).accounts).toHaveLength(2);
   });
 

@@ -29,14 +29,14 @@ const inQuery = ({ properties = {}, required = [] }: JsonSchema) =>
   }));
 
 function operation(name: EndpointName, convert: Convert) {
-  const { method, path, token = 'session', keyed, waits }: Endpoint = endpoints[name];
+  const { method, path, token, keyed, waits }: Endpoint = endpoints[name];
   const { summary, input, output }: CallSchemas = contract[name];
   const isRead = method === 'get';
-  const shared = { Id: path.includes(':id'), Key: keyed, Background: isRead && token === 'session' && !waits };
+  const shared = { Id: path.includes(':id'), Key: keyed, Background: isRead && !token && !waits };
   return {
     operationId: name,
     summary,
-    security: token === 'none' ? [] : [{ [token]: [] }],
+    security: token === 'none' ? [] : [{ [token ?? 'session']: [] }],
     parameters: [
       ...Object.entries(shared).flatMap(([parameter, taken]) => (taken ? component('parameters', parameter) : [])),
       // A query's numbers are coerced from text, so their bounds are those of the result.

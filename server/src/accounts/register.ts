@@ -53,6 +53,7 @@ interface Change {
   userId: string;
   record: Omit<CustomerRecord, 'accounts'>;
   customer: 'new' | 'updated' | 'same';
+  changedFields: string[];
   newAccounts: AccountRecord[];
 }
 
@@ -69,11 +70,11 @@ async function changesOf(tx: Database, records: CustomerRecord[]): Promise<Chang
 
   return records.flatMap(({ accounts: listed, ...record }): Change[] => {
     const known = userOf.get(record.customerNo);
-    const differs = RECORD_FIELDS.some((field) => known?.[field] !== record[field]);
+    const changedFields = known ? RECORD_FIELDS.filter((field) => known[field] !== record[field]) : [];
     const newAccounts = listed.filter(({ iban }) => ownerOf.get(iban) !== record.customerNo);
-    if (!known) return [{ userId: randomUUID(), record, customer: 'new', newAccounts }];
-    if (!differs && newAccounts.length === 0) return [];
-    return [{ userId: known.id, record, customer: differs ? 'updated' : 'same', newAccounts }];
+    const customer = !known ? 'new' : changedFields.length > 0 ? 'updated' : 'same';
+    if (customer === 'same' && newAccounts.length === 0) return [];
+    return [{ userId: known?.id ?? randomUUID(), record, customer, changedFields, newAccounts }];
   });
 }
 
@@ -119,15 +120,19 @@ async function write(books: Books, tx: Database, changes: Change[], signedIn: Se
       return account;
     }),
   );
+  for (const { userId, changedFields } of ofKind(changes, 'updated'))
+    books.audit({ userId, action: 'updateRecord', note: changedFields.join(' ') });
+
   const asRow = ({ userId, record }: Change) => ({ ...NEVER_SIGNED_IN, ...record, id: userId, createdAt: books.now });
   await updateRecords(tx, ofKind(changes, 'updated').map(asRow));
   await insertUsers(tx, ofKind(changes, 'new').map(asRow));
   await insertAccounts(tx, opened);
 
-  // The accounts were inserted with their balances, which leaves their entries to save, once.
+  // The accounts were inserted with their balances. The rest of the books is saved now, and not again at the end.
   books.accounts.changed.clear();
   await save(tx, books);
   books.entries.length = 0;
+  books.auditEvents.length = 0;
 }
 
 /**

@@ -6,6 +6,7 @@ import { HIGH_FRAUD_SCORE } from '../identity/fraud';
 import { users } from '../identity/tables';
 import { auditEvents } from '../ledger/tables';
 import { before } from '../support/time';
+import { claimOf } from '../transfers/final-words';
 import { contradictions, earlyCallbacks, offers, transfers } from '../transfers/tables';
 import { printTable, say } from './terminal';
 
@@ -70,8 +71,7 @@ async function unmatchedCallbacks(db: Database, from: Date, until: Date): Promis
   return rows.map(({ createdAt, endToEndId, message }) => ({
     'Heard (UTC)': utc(createdAt),
     Reference: endToEndId,
-    'The network says':
-      message.type === 'moneyReturned' ? `returned ${message.amount}` : (message.errorCode ?? 'settled'),
+    'The network says': claimOf(message),
   }));
 }
 

@@ -1,7 +1,6 @@
 import {
   compact,
   parseAmount,
-  parseDate,
   parseEmail,
   parseIban,
   parsePhone,
@@ -11,6 +10,7 @@ import {
 } from '@kinkeli/core';
 import type { AccountRecord, CustomerRecord } from '../../accounts/register';
 import { wordKey, type Column } from '../../production/spreadsheet';
+import { parseSavedDate } from './dates';
 
 /** One row of the file: an account and its holder. */
 export type Values = Omit<CustomerRecord, 'accounts'> & AccountRecord & { firstName: string };
@@ -80,7 +80,7 @@ export const COLUMNS: { [Key in Field]: Column & { read: Read<Values[Key]>; ifEm
     read: upTo(90),
   },
   firstName: { headings: ['First name', 'Prénom', 'Prénoms'], mayBeAbsent: true, read: upTo(49), ifEmpty: '' },
-  birthDate: { headings: ['Birth date', 'Date de naissance', 'Date of birth'], read: typed(parseDate) },
+  birthDate: { headings: ['Birth date', 'Date de naissance', 'Date of birth'], read: typed(parseSavedDate) },
   country: {
     headings: ['Country', 'Pays'],
     read: oneOf<Country>({
@@ -127,7 +127,7 @@ export const COLUMNS: { [Key in Field]: Column & { read: Read<Values[Key]>; ifEm
     read: upTo(60),
     ifEmpty: '',
   },
-  openedOn: { headings: ['Opening date', "Date d'ouverture", 'Opened on'], read: typed(parseDate) },
+  openedOn: { headings: ['Opening date', "Date d'ouverture", 'Opened on'], read: typed(parseSavedDate) },
   openingBalance: {
     headings: ['Opening balance', 'Solde initial', "Solde d'ouverture", 'Balance', 'Solde'],
     read(text) {
