@@ -1,6 +1,5 @@
 import { SECOND } from '@kinkeli/core';
-import { destination, pino, stdTimeFunctions, type Logger } from 'pino';
-import { describeFailure } from './database/failures';
+import type { Logger } from 'pino';
 import { systemClock } from './gateways/clock';
 import { createPiSpi } from './gateways/pi-spi/adapter';
 import { createHttpSms } from './gateways/sms';
@@ -9,21 +8,11 @@ import { demandMigrated, openServerPool } from './production/database';
 import { readDeployment, type Deployment } from './production/deployment';
 import { launch } from './production/launch';
 import { close, createApiListener, createCallbackListener, listen, mutualTls } from './production/listeners';
+import { openLog, withFailuresLogged } from './production/log';
 import { startServer, type Server } from './server';
 
 /** Whatever is cut short after this long is a row that another process, or the next one, takes up. */
 const STOP_WITHIN = 25 * SECOND;
-
-function openLog(level: string): Logger {
-  const options = { level, timestamp: stdTimeFunctions.isoTime, formatters: { level: (level: string) => ({ level }) } };
-  const log = pino(options, destination({ sync: false }));
-  // Node's own report would print the error's message, which may quote a customer's data.
-  process.on('uncaughtException', (error) => {
-    log.fatal({ failure: describeFailure(error) }, 'crashed');
-    process.exit(1);
-  });
-  return log;
-}
 
 async function serveUntilSignal(server: Server, deployment: Deployment, log: Logger): Promise<void> {
   const signalled = new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
@@ -53,7 +42,8 @@ await launch(async () => {
   const deployment = readDeployment(process.env);
   const log = openLog(deployment.logLevel);
   const pool = openServerPool(deployment.database);
-  const network = createPiSpi({ url: deployment.network.url, tls: mutualTls(deployment.network) });
+  const adapter = createPiSpi({ url: deployment.network.url, tls: mutualTls(deployment.network) });
+  const network = withFailuresLogged(adapter, log);
   const mail = createSmtpMail(deployment.mail);
   const sms = createHttpSms(deployment.sms);
   try {
@@ -62,6 +52,6 @@ await launch(async () => {
     await serveUntilSignal(await startServer(outside), deployment, log);
     log.info('stopped');
   } finally {
-    await Promise.all([network.close(), pool.end()]);
+    await Promise.all([adapter.close(), pool.end()]);
   }
 });

@@ -34,8 +34,13 @@ export async function startRelay(to: { host: string; port: number }, { accept, d
     /** Ends every connection, and each new one until `mend`. */
     cut,
     mend: () => void (open = true),
-    /** The open connections fall silent without closing, as when a machine loses power. */
-    freeze: () => sockets.forEach((socket) => socket.unpipe()),
+    /** The open connections fall silent, as when a machine loses power. Returns a reader of what new ones send. */
+    freeze() {
+      let sent = '';
+      sockets.forEach((socket) => socket.unpipe());
+      server.on('connection', (socket) => socket.on('data', (bytes) => (sent += bytes)));
+      return () => sent;
+    },
     close() {
       cut();
       server.close();

@@ -20,7 +20,7 @@ export interface Spreadsheet<Field> {
   faults(): string[];
 }
 
-const MAX_MEGABYTES = 100;
+const MAX_MEGABYTES = 50;
 const DELIMITERS = [';', ',', '\t'];
 const HEADER_WITHIN_ROWS = 30;
 const FORMAT: Options = {
