@@ -1,10 +1,10 @@
 import { Figtree_400Regular } from '@expo-google-fonts/figtree/400Regular';
 import { Figtree_600SemiBold } from '@expo-google-fonts/figtree/600SemiBold';
 import { Figtree_800ExtraBold } from '@expo-google-fonts/figtree/800ExtraBold';
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 import type { ReactNode } from 'react';
 import { useAppSelector } from '../domain/store/hooks';
+import { Ionicons } from '../shared/components/Icon';
 import { fonts } from '../shared/theme';
 
 const FONT_FILES = {

@@ -21,10 +21,10 @@ export type Routes = {
   SignInPin: { ticket: string };
 
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  Recipient: undefined;
+  Recipient: { scheduled: true } | undefined;
   Beneficiaries: undefined;
   Scan: undefined;
-  Amount: Recipient;
+  Amount: { recipient: Recipient; scheduled?: boolean };
   Confirm: QuotedOrder;
   Result: { paymentKey: string };
   Scheduled: { schedule: ScheduledPayment };

@@ -39,7 +39,9 @@ export function createClient(apiUrl: string, vault: Vault, presence: Presence, e
       }
     } catch (error) {
       if (askedFor === customer && !hasCode(error, 'DROPPED')) {
-        events.reachable(!hasCode(error, 'UNREACHABLE'));
+        const answered = !hasCode(error, 'UNREACHABLE');
+        // Proxies cut waiting reads short, so one that fails does not show that the bank is out of reach.
+        if (answered || !('waits' in endpoints[name])) events.reachable(answered);
         if (hasCode(error, 'SESSION_REVOKED', 'PIN_TRIES_EXHAUSTED', 'CUSTOMER_BLOCKED'))
           events.revoked(problemOf(error));
         throw error;

@@ -37,7 +37,8 @@ const hasErrorCode = (body: unknown): body is Refusal => isObject(body) && 'erro
 function errorOf({ status, data }: AxiosResponse<unknown>): ProblemError {
   if (!hasErrorCode(data)) return new ProblemError({ errorCode: 'UNREACHABLE' });
   // A newer server may have codes that this version has no words for.
-  const errorCode = ERROR_CODES.includes(data.errorCode) ? data.errorCode : 'INVALID_REQUEST';
+  const nearest = status === 401 ? 'SESSION_REVOKED' : 'INVALID_REQUEST';
+  const errorCode = ERROR_CODES.includes(data.errorCode) ? data.errorCode : nearest;
   return new ProblemError({ ...data, errorCode }, status >= 400 && status < 500);
 }
 

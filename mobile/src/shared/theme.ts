@@ -54,8 +54,8 @@ export const radius = { badge: 8, notice: 12, field: 16, button: 18, list: 20, a
 export const shadow = { soft: '0 2px 8px rgba(10,15,30,0.04)', raised: '0 6px 14px rgba(10,15,30,0.16)' };
 export const fonts = { regular: 'Figtree_400Regular', strong: 'Figtree_600SemiBold', heavy: 'Figtree_800ExtraBold' };
 
-/** The ground under an icon: 10% of its colour. */
-export const tint = (color: string) => `${color}1A`;
+/** The ground under an icon or a notice. It takes the tone's bright shade in both themes, as the deep one turns grey. */
+export const tint = (tone: Tone) => (tone === 'onFill' ? brand.tintOnFill : `${dark[tone]}24`);
 /** The ground under text of that colour: 6%, the most that leaves every tone a contrast of 4.5. */
 export const wash = (color: string) => `${color}0F`;
 

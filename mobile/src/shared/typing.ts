@@ -6,6 +6,9 @@ export function groupAsTyped(text: string): string {
   return /^[1-9]\d{0,14}$/.test(digits) ? groupDigits(Number(digits)) : text;
 }
 
-/** Puts in the slashes that a number pad lacks, each when the digit after it comes. */
+/** Puts in the slashes that a number pad lacks, each when the digit after it comes. A year typed first loses its own. */
 export const slashAsTyped = (text: string): string =>
-  text.replace(/^(\d\d)(\d)$/, '$1/$2').replace(/^(\d\d)\/?(\d\d)(\d{1,4})$/, '$1/$2/$3');
+  text
+    .replace(/^(\d\d)(\d)$/, '$1/$2')
+    .replace(/^(\d\d)\/?(\d\d)(\d{1,4})$/, '$1/$2/$3')
+    .replace(/^(\d\d)\/(\d\d)-/, '$1$2-');

@@ -1,4 +1,4 @@
-import { NavigationContainer } from '@react-navigation/native';
+import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { memo } from 'react';
 import { selectUnreported } from '../../domain/payments/slice';
 import { useAppSelector } from '../../domain/store/hooks';
@@ -12,6 +12,7 @@ import { MyQrScreen } from '../../modules/qr/screens/MyQrScreen';
 import { ScanScreen } from '../../modules/qr/screens/ScanScreen';
 import { NewRequestScreen } from '../../modules/requests/screens/NewRequestScreen';
 import { RequestScreen } from '../../modules/requests/screens/RequestScreen';
+import type { Routes } from '../../modules/routes';
 import { ScheduledScreen } from '../../modules/schedules/screens/ScheduledScreen';
 import { ScheduleScreen } from '../../modules/schedules/screens/ScheduleScreen';
 import { SchedulesScreen } from '../../modules/schedules/screens/SchedulesScreen';
@@ -30,6 +31,7 @@ import { Tabs } from './Tabs';
 
 /** A screen reader sends no touches, so moving between screens counts as activity too. */
 export const MainNavigator = memo(function MainNavigator({ onActivity }: { onActivity: () => void }) {
+  const navigation = useNavigationContainerRef<Routes>();
   // A payment that was in doubt when the app was killed comes first, before the user can think of making it again.
   const paymentKey = useAppSelector((state) => selectUnreported(state)[0]?.key);
   const initialState = paymentKey
@@ -38,6 +40,7 @@ export const MainNavigator = memo(function MainNavigator({ onActivity }: { onAct
 
   return (
     <NavigationContainer
+      ref={navigation}
       theme={useNavigationTheme()}
       documentTitle={{ enabled: false }}
       initialState={initialState}
@@ -48,7 +51,7 @@ export const MainNavigator = memo(function MainNavigator({ onActivity }: { onAct
         <Stack.Screen name="Recipient" component={RecipientScreen} />
         <Stack.Screen name="Beneficiaries" component={BeneficiariesScreen} />
         <Stack.Screen name="Scan" component={ScanScreen} />
-        <Stack.Screen name="Amount" component={AmountScreen} getId={({ params }) => params.lookup.id} />
+        <Stack.Screen name="Amount" component={AmountScreen} getId={({ params }) => params.recipient.lookup.id} />
         <Stack.Screen name="Confirm" component={ConfirmScreen} getId={({ params }) => params.quote.id} />
         <Stack.Screen name="Result" component={ResultScreen} />
         <Stack.Screen name="Scheduled" component={ScheduledScreen} />
@@ -69,7 +72,7 @@ export const MainNavigator = memo(function MainNavigator({ onActivity }: { onAct
         <Stack.Screen name="Support" component={SupportScreen} />
         <Stack.Screen name="Privacy" component={PrivacyScreen} />
       </Stack.Navigator>
-      <NewsToasts />
+      <NewsToasts navigation={navigation} />
     </NavigationContainer>
   );
 });

@@ -46,11 +46,11 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             <View style={[styles.marker, active && styles.activeMarker]} />
             <View style={[styles.pill, active && styles.activePill]}>
               <Icon name={active ? icon : `${icon}-outline`} tone={tone} size={22} />
-              <CountBadge count={count} />
             </View>
             <Text variant="small" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.2}>
               {t(`tabs.${name}`)}
             </Text>
+            <CountBadge count={count} />
           </Touchable>
         );
       })}
@@ -75,5 +75,5 @@ const useStyles = themed((colors) => ({
   marker: { width: 32, height: 3, marginBottom: 2, borderRadius: radius.round },
   activeMarker: { backgroundColor: colors.primary },
   pill: { width: 52, height: 30, alignItems: 'center', justifyContent: 'center', borderRadius: 15 },
-  activePill: { backgroundColor: tint(colors.primary) },
+  activePill: { backgroundColor: tint('primary') },
 }));

@@ -86,7 +86,11 @@ export const accountsSlice = createSlice({
       state.balancesHidden = !state.balancesHidden;
     },
   },
-  extraReducers: (builder) => builder.addMatcher(reads.endpoints.transfer.matchFulfilled, takeTransferState),
+  extraReducers: (builder) =>
+    builder.addMatcher(reads.endpoints.transfer.matchFulfilled, (state, action) => {
+      // One that is not held may be far older than the rest, and would leave a hole in the history.
+      if (state.transfers.some(({ id }) => id === action.payload.transfer.id)) takeTransferState(state, action);
+    }),
 });
 
 export const {

@@ -11,7 +11,7 @@ export function useUnannounced() {
   const dispatch = useAppDispatch();
   return {
     news: useAppSelector(({ news, session }) =>
-      news.announced || session.status !== 'unlocked' ? undefined : news.items[0],
+      news.announced || session.status !== 'unlocked' || session.offeringBiometrics ? undefined : news.items[0],
     ),
     markAnnounced: () => dispatch(newsAnnounced()),
   };

@@ -2,6 +2,7 @@ import type { Quote, TransferState } from '@kinkeli/core/api';
 import type { Signer } from '../../services/signer';
 import { asksForPin, ignore, isRefusal, problemOf } from '../../shared/problem';
 import { transferRead } from '../accounts/slice';
+import { catchUpOnRequests } from '../requests/catchUp';
 import type { Thunk } from '../store/reducer';
 import { backOff } from '../store/retry';
 import { followTransfer } from './follow';
@@ -24,7 +25,9 @@ const recordSent =
   (dispatch) => {
     dispatch(transferRead({ transfer, account, limits }));
     dispatch(record(key, { state: 'sent', transferId: transfer.id }));
-    void dispatch(followTransfer(key, transfer.id));
+    void dispatch(followTransfer(key, transfer.id)).then(() => {
+      if (transfer.method === 'request') dispatch(catchUpOnRequests());
+    });
   };
 
 /** Asks what became of a key until the server says. Nothing else may end the doubt. */

@@ -18,19 +18,22 @@ interface AmountForm {
   repeat: Repeat;
 }
 
-export function useAmountForm(recipient: Recipient, onQuoted: (quoted: QuotedOrder) => void) {
+export function useAmountForm(
+  { recipient, ...start }: { recipient: Recipient; scheduled?: boolean },
+  onQuoted: (quoted: QuotedOrder) => void,
+) {
   const { api } = useServices();
   const { selected, find } = useAccounts();
   const limits = useLimits();
   const { run, busy, problem, clear } = useTask();
-  const { lockedAmount } = recipient.lookup;
+  const { lockedAmount, schedulable } = recipient.lookup;
 
   const form = useForm<AmountForm>({
     defaultValues: {
       accountId: selected?.id ?? '',
       amount: lockedAmount === null ? '' : groupDigits(lockedAmount),
       reason: '',
-      scheduled: false,
+      scheduled: schedulable && start.scheduled === true,
       date: addDays(useAppSelector(selectToday), 1),
       repeat: 'none',
     },

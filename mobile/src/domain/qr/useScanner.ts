@@ -24,10 +24,10 @@ export function useScanner(inFront: boolean, onFound: (recipient: Recipient) => 
   const offline = useOffline();
   const { run, busy, problem, clear } = useTask();
   // The camera reports a code many times a second, and each code is dealt with once.
-  const lastSeen = useRef<string | null>(null);
+  const seen = useRef(new Set<string>());
 
   useEffect(() => {
-    if (inFront) lastSeen.current = null;
+    if (inFront) seen.current.clear();
   }, [inFront]);
 
   useEffect(() => {
@@ -42,9 +42,9 @@ export function useScanner(inFront: boolean, onFound: (recipient: Recipient) => 
   }
 
   function onCode(raw: string) {
-    if (offline || raw === lastSeen.current) return;
+    if (offline || seen.current.has(raw)) return;
     run(() => {
-      lastSeen.current = raw;
+      seen.current.add(raw);
       return read(raw);
     }, onFound);
   }
@@ -56,7 +56,7 @@ export function useScanner(inFront: boolean, onFound: (recipient: Recipient) => 
   }
 
   function scanAgain() {
-    lastSeen.current = null;
+    seen.current.clear();
     clear();
   }
 

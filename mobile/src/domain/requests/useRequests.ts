@@ -1,21 +1,14 @@
 import type { PaymentRequest } from '@kinkeli/core/api';
 import { useEffect, useState } from 'react';
 import { Share } from 'react-native';
-import { ignore } from '../../shared/problem';
-import { refreshOverview } from '../accounts/refresh';
 import { serverNow } from '../accounts/selectors';
 import { useAccounts } from '../accounts/useAccounts';
 import { quoteOrder, type QuotedOrder } from '../payments/order';
 import { useAppDispatch, useAppSelector, useServices } from '../store/hooks';
 import { pagedListingOf, statusOf } from '../store/listing';
-import { readAgain, reads } from '../store/reads';
-import type { Thunk } from '../store/reducer';
+import { reads } from '../store/reads';
 import { useTask } from '../store/useTask';
-
-const catchUp = (): Thunk<void> => (dispatch, getState) => {
-  dispatch(readAgain('requests'));
-  if (getState().accounts.openRequests > 0) dispatch(refreshOverview()).catch(ignore);
-};
+import { catchUpOnRequests } from './catchUp';
 
 export const useOpenRequestCount = () => useAppSelector((state) => state.accounts.openRequests);
 
@@ -23,9 +16,8 @@ export function useRequests(direction: PaymentRequest['direction'], inFront: boo
   const dispatch = useAppDispatch();
   const saved = useAppSelector((state) => state.savedLists[direction]);
 
-  // No notification reports a request that expired or was cancelled.
   useEffect(() => {
-    if (inFront) dispatch(catchUp());
+    if (inFront) dispatch(catchUpOnRequests());
   }, [dispatch, inFront]);
 
   return pagedListingOf(reads.useRequestsInfiniteQuery(direction), saved);
@@ -60,7 +52,7 @@ export function useRequestAnswer(listed: PaymentRequest, onQuoted: (quoted: Quot
     try {
       return await quoteOrder(api, { requestId: id, fromAccountId: from?.id ?? '' });
     } catch (error) {
-      dispatch(catchUp());
+      dispatch(catchUpOnRequests());
       throw error;
     }
   }
@@ -71,7 +63,7 @@ export function useRequestAnswer(listed: PaymentRequest, onQuoted: (quoted: Quot
     problem,
     accept: () => give('accept', quote, onQuoted),
     close: (how: 'decline' | 'cancel') =>
-      give(how, () => api.requests[how](id).finally(() => dispatch(catchUp())), setClosed),
+      give(how, () => api.requests[how](id).finally(() => dispatch(catchUpOnRequests())), setClosed),
     /** Where there is no share sheet, the message is copied. */
     share: (message: string, onCopied: () => void) =>
       run(() => Share.share({ message }).catch(() => device.copyText(message).then(onCopied))),

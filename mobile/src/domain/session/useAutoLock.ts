@@ -10,6 +10,7 @@ import { findSensor } from './biometrics';
 import { lock } from './lifecycle';
 
 const CHECK_EVERY = 5 * SECOND;
+const KEEP_ALIVE_AFTER = 2 * MINUTE;
 
 const lockIfDue =
   (): Thunk<void> =>
@@ -23,8 +24,8 @@ const noteActivity =
     dispatch(lockIfDue());
     presence.acted();
     // The server sees only calls, and would end the session of someone who is busy reading.
-    const online = getState().session.status === 'unlocked' && getState().connection.connected;
-    if (online && session.quietFor() > MINUTE) {
+    const { connected, reachable } = getState().connection;
+    if (getState().session.status === 'unlocked' && connected && reachable && session.quietFor() > KEEP_ALIVE_AFTER) {
       api.accounts.list().then(({ items }) => dispatch(accountsRead(items)), ignore);
     }
   };

@@ -1,11 +1,11 @@
-import { View } from 'react-native';
-import { brand, radius, themed, usePalette, wash, type Tone } from '../theme';
+import { StyleSheet, View } from 'react-native';
+import { brand, radius, usePalette, wash, type Tone } from '../theme';
 import { Text } from './Text';
 
 export function Badge({ label, tone }: { label: string; tone: Tone }) {
   const colors = usePalette();
   return (
-    <View style={[useStyles().badge, { backgroundColor: wash(colors[tone]) }]}>
+    <View style={[styles.badge, { backgroundColor: wash(colors[tone]) }]}>
       <Text variant="small" tone={tone}>
         {label}
       </Text>
@@ -13,9 +13,8 @@ export function Badge({ label, tone }: { label: string; tone: Tone }) {
   );
 }
 
-/** Sits on the corner of its parent, whose label must say the count. */
+/** Sits at the top of its parent, right of the middle. The parent's label must say the count. */
 export function CountBadge({ count }: { count: number }) {
-  const styles = useStyles();
   if (count === 0) return null;
   return (
     <View aria-hidden style={styles.count}>
@@ -26,12 +25,13 @@ export function CountBadge({ count }: { count: number }) {
   );
 }
 
-const useStyles = themed(() => ({
+const styles = StyleSheet.create({
   badge: { alignSelf: 'flex-start', borderRadius: radius.badge, paddingHorizontal: 8, paddingVertical: 2 },
   count: {
     position: 'absolute',
-    top: -4,
-    right: -4,
+    top: 0,
+    left: '50%',
+    marginLeft: 6,
     minWidth: 20,
     paddingHorizontal: 4,
     paddingVertical: 2,
@@ -39,4 +39,4 @@ const useStyles = themed(() => ({
     borderRadius: radius.round,
     backgroundColor: brand.alert,
   },
-}));
+});

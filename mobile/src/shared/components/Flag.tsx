@@ -31,10 +31,10 @@ const FLAGS: Record<Country, Layer[]> = {
 };
 
 /** Drawn, since older Android phones have no flag emoji. */
-export function Flag({ country }: { country: Country }) {
+export function Flag({ country, height = 18 }: { country: Country; height?: number }) {
   return (
     <View aria-hidden style={useStyles().flag}>
-      <Svg width={27} height={18} viewBox="0 0 30 20">
+      <Svg width={height * 1.5} height={height} viewBox="0 0 30 20">
         {FLAGS[country].map(([fill, d]) => (
           <Path key={d} fill={fill} d={d} />
         ))}
@@ -44,5 +44,5 @@ export function Flag({ country }: { country: Country }) {
 }
 
 const useStyles = themed((colors) => ({
-  flag: { overflow: 'hidden', borderRadius: 4, borderWidth: 1, borderColor: colors.border },
+  flag: { overflow: 'hidden', borderRadius: 3, borderWidth: 1, borderColor: colors.border },
 }));

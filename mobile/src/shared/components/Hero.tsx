@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { radius, tint, useCramped, usePalette, type Tone } from '../theme';
+import { radius, tint, useCramped, type Tone } from '../theme';
 import { IconCircle, type IconName } from './Icon';
 import { Spinner } from './Spinner';
 import { Text } from './Text';
@@ -17,12 +17,11 @@ interface Props {
 
 /** A large mark over a title: the head of a step, an outcome, or an empty list. */
 export function Hero({ icon, tone = 'primary', title, text, alone, children }: Props) {
-  const colors = usePalette();
   const size = useCramped().short ? 56 : 76;
   return (
     <View aria-live="polite" style={[styles.hero, alone && styles.alone]}>
       {icon === 'spinner' ? (
-        <View style={[styles.spinner, { width: size, height: size, backgroundColor: tint(colors[tone]) }]}>
+        <View style={[styles.spinner, { width: size, height: size, backgroundColor: tint(tone) }]}>
           <Spinner tone={tone} large />
         </View>
       ) : (

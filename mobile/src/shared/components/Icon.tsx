@@ -1,8 +1,12 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
+import createIconSet from '@expo/vector-icons/createIconSet';
 import { StyleSheet, View } from 'react-native';
-import { brand, radius, tint, usePalette, type Tone } from '../theme';
+import glyphs from '../../../assets/icons.json';
+import { radius, tint, usePalette, type Tone } from '../theme';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+/** Only the icons that the source names: after naming a new one, run `npm run icons -w mobile`. */
+export const Ionicons = createIconSet(glyphs, 'kinkeli-icons', require('../../../assets/icons.ttf'));
+
+export type IconName = keyof typeof glyphs;
 
 interface Props {
   name: IconName;
@@ -16,10 +20,8 @@ export function Icon({ name, tone = 'primary', size = 20 }: Props) {
 }
 
 export function IconCircle({ name, tone = 'primary', size = 40 }: Props) {
-  const colors = usePalette();
-  const backgroundColor = tone === 'onFill' ? brand.tintOnFill : tint(colors[tone]);
   return (
-    <View style={[styles.circle, { width: size, height: size, backgroundColor }]}>
+    <View style={[styles.circle, { width: size, height: size, backgroundColor: tint(tone) }]}>
       <Icon name={name} tone={tone} size={size / 2} />
     </View>
   );

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { describeProblem } from '../i18n/describe';
 import type { Problem } from '../problem';
-import { radius, tint, TOUCH, usePalette } from '../theme';
+import { radius, tint, TOUCH } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -26,12 +26,11 @@ interface Props {
 }
 
 export function Notice({ text, tone = 'primary', icon, action }: Props) {
-  const colors = usePalette();
   return (
     <View
       role={tone === 'primary' ? undefined : 'alert'}
       aria-live="polite"
-      style={[styles.notice, { backgroundColor: tint(colors[tone]) }]}
+      style={[styles.notice, { backgroundColor: tint(tone) }]}
     >
       <Icon name={icon ?? ICONS[tone]} tone={tone} size={18} />
       <View style={styles.words}>

@@ -1,5 +1,5 @@
 import { PIN_LENGTH } from '@kinkeli/core';
-import { memo, useEffect, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSequence, withTiming } from 'react-native-reanimated';
@@ -73,7 +73,7 @@ interface KeypadProps {
   corner?: { icon: IconName; label: string; onPress: () => void };
 }
 
-export const Keypad = memo(function Keypad({ onKey, corner }: KeypadProps) {
+export function Keypad({ onKey, corner }: KeypadProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { short } = useCramped();
@@ -102,7 +102,7 @@ export const Keypad = memo(function Keypad({ onKey, corner }: KeypadProps) {
       </View>
     </View>
   );
-});
+}
 
 const useStyles = themed((colors) => ({
   dots: { flexDirection: 'row', justifyContent: 'center', gap: 16 },
@@ -112,6 +112,6 @@ const useStyles = themed((colors) => ({
   keys: { flexDirection: 'row', justifyContent: 'center', gap: 24 },
   key: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.round },
   digit: { borderWidth: 1, borderColor: colors.border, backgroundColor: colors.card },
-  pressed: { backgroundColor: tint(colors.primary), borderColor: colors.primary },
+  pressed: { backgroundColor: tint('primary'), borderColor: colors.primary },
   figure: { fontFamily: fonts.strong, fontSize: 26 },
 }));

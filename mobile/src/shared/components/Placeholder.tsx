@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { describeProblem } from '../i18n/describe';
 import { ignore, type Problem } from '../problem';
-import { radius, themed, tint } from '../theme';
+import { radius, tint } from '../theme';
 import { Button } from './Button';
 import { Group } from './Card';
 import { Hero } from './Hero';
@@ -12,7 +12,6 @@ const WIDTHS = ['62%', '44%', '70%', '52%'] as const;
 /** Stands in for what has not been read: rows in outline, or why the read failed. */
 export function Placeholder({ problem, refresh }: { problem: Problem | null; refresh: () => Promise<unknown> }) {
   const { t } = useTranslation();
-  const styles = useStyles();
 
   if (problem) {
     return (
@@ -49,10 +48,10 @@ export function Placeholder({ problem, refresh }: { problem: Problem | null; ref
   );
 }
 
-const useStyles = themed((colors) => ({
+const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, padding: 14 },
   lines: { flex: 1, gap: 8 },
-  shape: { height: 12, borderRadius: radius.round, backgroundColor: tint(colors.muted) },
+  shape: { height: 12, borderRadius: radius.round, backgroundColor: tint('muted') },
   circle: { width: 40, height: 40 },
   short: { width: 64 },
-}));
+});

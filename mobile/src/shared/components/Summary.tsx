@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { radius, themed, tint, useCramped, wash, type Tone } from '../theme';
+import { StyleSheet, View } from 'react-native';
+import { radius, tint, useCramped, type Tone } from '../theme';
 import { Group } from './Card';
 import { Text } from './Text';
 
@@ -8,7 +8,6 @@ export type Fact = [label: string, value: string | null | undefined | false];
 
 /** Facts with no value are left out. Its children are rows that go above them. */
 export function Summary({ facts, children }: { facts: Fact[]; children?: ReactNode }) {
-  const styles = useStyles();
   return (
     <Group>
       {children}
@@ -27,7 +26,6 @@ export function Summary({ facts, children }: { facts: Fact[]; children?: ReactNo
 }
 
 export function AmountBox({ label, amount, tone = 'primary' }: { label: string; amount: string; tone?: Tone }) {
-  const styles = useStyles();
   return (
     <View accessible style={styles.box}>
       <Text variant="label" tone="muted" centered>
@@ -40,7 +38,7 @@ export function AmountBox({ label, amount, tone = 'primary' }: { label: string; 
   );
 }
 
-const useStyles = themed((colors) => ({
+const styles = StyleSheet.create({
   fact: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -55,8 +53,6 @@ const useStyles = themed((colors) => ({
     gap: 2,
     padding: 14,
     borderRadius: radius.list,
-    borderWidth: 1,
-    borderColor: tint(colors.primary),
-    backgroundColor: wash(colors.primary),
+    backgroundColor: tint('primary'),
   },
-}));
+});

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
-import { GUTTER, shadow, themed, type Tone } from '../theme';
+import { GUTTER, shadow, type Tone } from '../theme';
 import { IconButton } from './Button';
 import { Card } from './Card';
 import type { IconName } from './Icon';
@@ -23,7 +23,6 @@ export function showToast(message: Message) {
 
 function MessageToast({ onPress, ...message }: Message) {
   const { t } = useTranslation();
-  const styles = useStyles();
   function open() {
     Toast.hide();
     onPress?.();
@@ -52,7 +51,7 @@ export function Toasts() {
   return <Toast type="message" config={config} topOffset={useSafeAreaInsets().top + 8} />;
 }
 
-const useStyles = themed(() => ({
+const styles = StyleSheet.create({
   frame: { alignSelf: 'stretch', paddingHorizontal: GUTTER },
   card: { boxShadow: shadow.raised },
-}));
+});

@@ -18,14 +18,21 @@ export function createDates(t: TFunction, language: Language, country: Country, 
   const write = (day: string, pattern: string) => format(new Date(`${day}T12:00:00`), pattern, { locale });
   const dayOf = (instant: string) => localDay(instant, country);
   const time = (instant: string) => new Date(Date.parse(instant) + offset).toISOString().slice(11, 16);
-  const short = (day: string) => write(day, day.slice(0, 4) === today.slice(0, 4) ? 'd MMM' : 'd MMM y');
-  const long = (day: string) => write(day, 'PPP');
+  // French writes the first of the month, and no other day, as an ordinal.
+  const isOrdinal = (day: string) => language === 'fr' && day.endsWith('-01');
+  const short = (day: string) =>
+    write(day, `${isOrdinal(day) ? 'do' : 'd'} MMM${day.slice(0, 4) === today.slice(0, 4) ? '' : ' y'}`);
+  const long = (day: string) => write(day, isOrdinal(day) ? 'do MMMM y' : 'PPP');
 
-  function relative(day: string): string {
-    if (day === today) return t('dates.today');
-    if (day === addDays(today, -1)) return t('dates.yesterday');
-    return day === addDays(today, 1) ? t('dates.tomorrow') : short(day);
-  }
+  const nearDays: Partial<Record<string, string>> = {
+    [addDays(today, -1)]: t('dates.yesterday'),
+    [today]: t('dates.today'),
+    [addDays(today, 1)]: t('dates.tomorrow'),
+  };
+  const relative = (day: string) => nearDays[day] ?? short(day);
+  const inSentence = (day: string) => nearDays[day]?.toLowerCase() ?? t('dates.on', { day: short(day) });
+  const withTime = (writeDay: (day: string) => string) => (instant: string) =>
+    t('dates.at', { day: writeDay(dayOf(instant)), time: time(instant) });
 
   return {
     tag,
@@ -35,9 +42,9 @@ export function createDates(t: TFunction, language: Language, country: Country, 
     short,
     long,
     relative,
-    moment: (instant: string) => t('dates.at', { day: relative(dayOf(instant)), time: time(instant) }),
-    exact: (instant: string) =>
-      `${t('dates.at', { day: long(dayOf(instant)), time: time(instant) })} (UTC${offset ? `+${offset / HOUR}` : ''})`,
+    moment: withTime(relative),
+    when: withTime(inSentence),
+    exact: (instant: string) => `${withTime(long)(instant)} (UTC${offset ? `+${offset / HOUR}` : ''})`,
   };
 }
 

@@ -32,6 +32,7 @@ export const en: typeof fr = {
     yesterday: 'Yesterday',
     tomorrow: 'Tomorrow',
     at: '{{day}} at {{time}}',
+    on: 'on {{day}}',
   },
   countries: {
     BJ: 'Benin',
@@ -68,7 +69,7 @@ export const en: typeof fr = {
     alias: 'Number or alias',
     anyDate: 'Any date',
     country: 'Country of the number',
-    countryNamed: 'Country of the number: {{country}}',
+    countryNamed: 'Country of the number: {{country}}, +{{code}}',
     custom: 'Custom alias',
     email: 'E-mail address',
     optional: 'Optional',
@@ -101,7 +102,7 @@ export const en: typeof fr = {
   },
   identity: {
     header: 'First sign-in',
-    title: 'Confirm who you are',
+    title: 'Confirm your identity',
     text: 'Your customer number is on your account statements.',
     customerNo: 'Customer number',
     birthDate: 'Date of birth',
@@ -109,7 +110,7 @@ export const en: typeof fr = {
   },
   recovery: {
     header: 'Forgot PIN',
-    title: "Let's set a new one",
+    title: 'Set a new PIN',
     text: 'You will need a code on each contact the bank has for you, your customer number and your date of birth.',
     consequences:
       'Your other devices will be signed out. For 24 hours you will have a lower limit, and cannot add or edit aliases or scheduled payments.',
@@ -174,7 +175,7 @@ export const en: typeof fr = {
     },
     available: 'Available balance',
     held: '{{amount}} held, pending',
-    updated: 'Updated · {{moment}}',
+    updated: 'Updated {{when}}',
     hideBalances: 'Hide balances',
     showBalances: 'Show balances',
     nextAccount: 'Account {{position}} of {{total}}. Go to the next',
@@ -201,7 +202,7 @@ export const en: typeof fr = {
     to: 'End date',
     show: 'Show transactions',
     clearFilters: 'Clear filters',
-    cached: 'These are the transactions saved on this phone ({{moment}}). Search and filters need a connection.',
+    cached: 'These are the transactions saved on this phone {{when}}. Search and filters need a connection.',
     empty: {
       title: 'No transactions yet',
       text: 'Send money, or show your QR code to get paid.',
@@ -417,7 +418,7 @@ export const en: typeof fr = {
       expired: 'Expired',
     },
     reason: '“{{reason}}”',
-    expires: 'Expires · {{moment}}',
+    expires: 'Expires {{when}}',
     youWillPay: 'You will pay {{amount}} to {{name}}.',
     beingPaid: 'Its payment is on its way.',
     accept: 'Accept',
@@ -459,8 +460,9 @@ export const en: typeof fr = {
     },
     empty: {
       title: 'No scheduled payments',
-      text: 'When you send money, turn on Schedule to pay later, weekly or monthly.',
+      text: 'Rent, school fees, savings: pay on a set date, every week or every month.',
     },
+    add: 'Schedule a payment',
     created: {
       title: 'Payment scheduled',
       text: 'Nothing leaves your account before the payment date.',
@@ -622,7 +624,7 @@ export const en: typeof fr = {
     title: 'Devices',
     advice: 'See a device you do not know? Sign it out and change your PIN.',
     current: 'This device',
-    lastSeen: 'Last seen · {{moment}}',
+    lastSeen: 'Last seen {{when}}',
     revoke: 'Sign the device out',
     revokeNamed: 'Sign out {{model}}',
     revokeText: 'It will lose access to your accounts at once.',
@@ -636,7 +638,7 @@ export const en: typeof fr = {
     daily: 'Per day',
     howCounted:
       'The daily limit counts settled and pending transfers from all your accounts, without fees. It starts again at midnight.',
-    recovery: 'Your limit is lower after your PIN reset. Ends · {{moment}}',
+    recovery: 'Your limit is lower since your PIN reset. It returns to normal {{when}}.',
   },
   support: {
     title: 'Support',

@@ -31,6 +31,7 @@ export const fr = {
     yesterday: 'Hier',
     tomorrow: 'Demain',
     at: '{{day}} à {{time}}',
+    on: 'le {{day}}',
   },
   countries: {
     BJ: 'Bénin',
@@ -67,7 +68,7 @@ export const fr = {
     alias: 'Numéro ou alias',
     anyDate: 'Toutes les dates',
     country: 'Pays du numéro',
-    countryNamed: 'Pays du numéro\u00a0: {{country}}',
+    countryNamed: 'Pays du numéro\u00a0: {{country}}, +{{code}}',
     custom: 'Pseudonyme',
     email: 'Adresse e-mail',
     optional: 'Facultatif',
@@ -108,7 +109,7 @@ export const fr = {
   },
   recovery: {
     header: 'Code PIN oublié',
-    title: 'Créons-en un nouveau',
+    title: 'Créez un nouveau code PIN',
     text: 'Il vous faudra un code sur chaque contact connu de la banque, votre numéro client et votre date de naissance.',
     consequences:
       'Vos autres appareils seront déconnectés. Pendant 24 heures, vos envois seront plafonnés, et vos alias et paiements programmés ne pourront pas être modifiés.',
@@ -173,7 +174,7 @@ export const fr = {
     },
     available: 'Solde disponible',
     held: '{{amount}} réservés, en attente',
-    updated: 'Mis à jour · {{moment}}',
+    updated: 'Mis à jour {{when}}',
     hideBalances: 'Masquer les soldes',
     showBalances: 'Afficher les soldes',
     nextAccount: 'Compte {{position}} sur {{total}}. Passer au suivant',
@@ -201,7 +202,7 @@ export const fr = {
     show: 'Voir les opérations',
     clearFilters: 'Effacer les filtres',
     cached:
-      'Voici les opérations enregistrées sur ce téléphone ({{moment}}). La recherche et les filtres demandent une connexion.',
+      'Voici les opérations enregistrées sur ce téléphone {{when}}. La recherche et les filtres nécessitent une connexion.',
     empty: {
       title: 'Aucune opération pour le moment',
       text: 'Envoyez de l’argent, ou montrez votre code QR pour en recevoir.',
@@ -418,7 +419,7 @@ export const fr = {
       expired: 'Expirée',
     },
     reason: '«\u00a0{{reason}}\u00a0»',
-    expires: 'Expiration · {{moment}}',
+    expires: 'Expire {{when}}',
     youWillPay: 'Vous paierez {{amount}} à {{name}}.',
     beingPaid: 'Son paiement est en cours.',
     accept: 'Accepter',
@@ -460,8 +461,9 @@ export const fr = {
     },
     empty: {
       title: 'Aucun paiement programmé',
-      text: 'Lors d’un envoi, activez «\u00a0Programmer\u00a0» pour payer plus tard, chaque semaine ou chaque mois.',
+      text: 'Loyer, scolarité, tontine\u00a0: payez à la date choisie, chaque semaine ou chaque mois.',
     },
+    add: 'Programmer un paiement',
     created: {
       title: 'C’est programmé',
       text: 'Rien n’est débité avant la date du paiement.',
@@ -623,7 +625,7 @@ export const fr = {
     title: 'Appareils',
     advice: 'Un appareil que vous ne reconnaissez pas\u00a0? Déconnectez-le et changez votre code PIN.',
     current: 'Cet appareil',
-    lastSeen: 'Dernière activité · {{moment}}',
+    lastSeen: 'Dernière activité {{when}}',
     revoke: 'Déconnecter l’appareil',
     revokeNamed: 'Déconnecter {{model}}',
     revokeText: 'Il perdra aussitôt l’accès à vos comptes.',
@@ -637,7 +639,7 @@ export const fr = {
     daily: 'Par jour',
     howCounted:
       'Le plafond quotidien compte les virements effectués et en attente de tous vos comptes, hors frais. Il repart de zéro à minuit.',
-    recovery: 'Votre plafond est réduit après la réinitialisation du code PIN. Fin · {{moment}}',
+    recovery: 'Votre plafond est réduit depuis la réinitialisation du code PIN. Il sera rétabli {{when}}.',
   },
   support: {
     title: 'Assistance',

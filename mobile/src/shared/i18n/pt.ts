@@ -12,7 +12,7 @@ export const pt: typeof fr = {
     delete: 'Eliminar',
     details: 'Ver detalhes',
     loading: 'A carregar',
-    notLoaded: 'Não foi possível carregar',
+    notLoaded: 'Erro ao carregar',
     offline: 'Está sem ligação',
     ok: 'OK',
     openSettings: 'Abrir definições',
@@ -33,6 +33,7 @@ export const pt: typeof fr = {
     yesterday: 'Ontem',
     tomorrow: 'Amanhã',
     at: '{{day}} às {{time}}',
+    on: 'a {{day}}',
   },
   countries: {
     BJ: 'Benim',
@@ -69,7 +70,7 @@ export const pt: typeof fr = {
     alias: 'Número ou alias',
     anyDate: 'Qualquer data',
     country: 'País do número',
-    countryNamed: 'País do número: {{country}}',
+    countryNamed: 'País do número: {{country}}, +{{code}}',
     custom: 'Nome à escolha',
     email: 'Endereço de e-mail',
     optional: 'Opcional',
@@ -102,7 +103,7 @@ export const pt: typeof fr = {
   },
   identity: {
     header: 'Primeiro acesso',
-    title: 'Confirme quem é',
+    title: 'Confirme a sua identidade',
     text: 'O número de cliente consta dos seus extratos de conta.',
     customerNo: 'Número de cliente',
     birthDate: 'Data de nascimento',
@@ -110,7 +111,7 @@ export const pt: typeof fr = {
   },
   recovery: {
     header: 'PIN esquecido',
-    title: 'Vamos criar um novo',
+    title: 'Crie um novo PIN',
     text: 'Vai precisar de um código em cada contacto registado no banco, do número de cliente e da data de nascimento.',
     consequences:
       'A sessão termina nos outros dispositivos. Durante 24 horas terá um limite mais baixo e não poderá criar nem alterar aliases ou agendamentos.',
@@ -175,7 +176,7 @@ export const pt: typeof fr = {
     },
     available: 'Saldo disponível',
     held: '{{amount}} cativos, pendentes',
-    updated: 'Atualizado · {{moment}}',
+    updated: 'Atualizado {{when}}',
     hideBalances: 'Ocultar saldos',
     showBalances: 'Mostrar saldos',
     nextAccount: 'Conta {{position}} de {{total}}. Passar à seguinte',
@@ -202,8 +203,7 @@ export const pt: typeof fr = {
     to: 'Até',
     show: 'Ver movimentos',
     clearFilters: 'Limpar filtros',
-    cached:
-      'Estes são os movimentos guardados neste telemóvel ({{moment}}). A pesquisa e os filtros precisam de ligação.',
+    cached: 'Estes são os movimentos guardados neste telemóvel {{when}}. A pesquisa e os filtros precisam de ligação.',
     empty: {
       title: 'Ainda sem movimentos',
       text: 'Envie dinheiro ou mostre o seu código QR para receber.',
@@ -419,7 +419,7 @@ export const pt: typeof fr = {
       expired: 'Expirado',
     },
     reason: '«{{reason}}»',
-    expires: 'Expira · {{moment}}',
+    expires: 'Expira {{when}}',
     youWillPay: 'Vai pagar {{amount}} a {{name}}.',
     beingPaid: 'O pagamento está em curso.',
     accept: 'Aceitar',
@@ -436,10 +436,10 @@ export const pt: typeof fr = {
       text: '{{name}} deixará de poder pagar este pedido de {{amount}}.',
       confirm: 'Cancelar o pedido',
     },
-    unreachable: 'A rede não consegue entregar este pedido. Envie-lhe a ligação.',
-    shareLink: 'Partilhar ligação',
+    unreachable: 'A rede não consegue entregar este pedido. Envie-lhe o link.',
+    shareLink: 'Partilhar link',
     shareText: 'Peço-lhe {{amount}} através do Kinkeli: {{url}}',
-    linkCopied: 'Ligação copiada',
+    linkCopied: 'Link copiado',
   },
   schedule: {
     title: 'Pagamento agendado',
@@ -461,8 +461,9 @@ export const pt: typeof fr = {
     },
     empty: {
       title: 'Sem pagamentos agendados',
-      text: 'Ao enviar dinheiro, ative «Agendar» para pagar mais tarde, todas as semanas ou todos os meses.',
+      text: 'Renda, propinas, poupança: pague na data escolhida, todas as semanas ou todos os meses.',
     },
+    add: 'Agendar um pagamento',
     created: {
       title: 'Ficou agendado',
       text: 'Nada é debitado antes da data do pagamento.',
@@ -527,7 +528,7 @@ export const pt: typeof fr = {
       },
       request_undelivered: {
         title: 'Pedido não entregue',
-        text: 'O seu pedido de {{amount}} não chegou. Partilhe a ligação.',
+        text: 'O seu pedido de {{amount}} não chegou. Partilhe o link.',
       },
       run: {
         title: 'Pagamento agendado efetuado',
@@ -624,7 +625,7 @@ export const pt: typeof fr = {
     title: 'Dispositivos',
     advice: 'Não reconhece um dispositivo? Termine a sessão dele e altere o PIN.',
     current: 'Este dispositivo',
-    lastSeen: 'Última atividade · {{moment}}',
+    lastSeen: 'Última atividade {{when}}',
     revoke: 'Terminar a sessão',
     revokeNamed: 'Terminar a sessão em {{model}}',
     revokeText: 'Perde de imediato o acesso às suas contas.',
@@ -638,7 +639,7 @@ export const pt: typeof fr = {
     daily: 'Por dia',
     howCounted:
       'O limite diário conta as transferências concluídas e pendentes de todas as suas contas, sem comissões. Recomeça à meia-noite.',
-    recovery: 'O limite é mais baixo após a reposição do PIN. Fim · {{moment}}',
+    recovery: 'O limite é mais baixo desde a reposição do PIN. Volta ao normal {{when}}.',
   },
   support: {
     title: 'Apoio ao cliente',

@@ -12,6 +12,14 @@ import { Text } from '../../../shared/components/Text';
 import { Touchable } from '../../../shared/components/Touchable';
 import type { Problem } from '../../../shared/problem';
 
+const USUAL_SHAPE = '00 00 00 00';
+const NUMBER_SHAPES: Partial<Record<Country, string>> = {
+  BJ: '01 00 00 00 00',
+  CI: '07 00 00 00 00',
+  GW: '950 000 000',
+  SN: '70 000 00 00',
+};
+
 interface Props<Values extends FieldValues> extends Omit<FormFieldProps<Values>, 'check' | 'icon'> {
   countryName: Bound<Values, Country>['name'];
   check: (text: string, country: Country) => Problem | null;
@@ -33,7 +41,7 @@ export function AliasField<Values extends FieldValues>({ countryName, check, onS
 
   const countryButton = (
     <Touchable
-      aria-label={t('fields.countryNamed', { country: t(`countries.${country}`) })}
+      aria-label={t('fields.countryNamed', { country: t(`countries.${country}`), code: CALLING_CODES[country] })}
       onPress={() => setChoosing(true)}
       style={styles.country}
     >
@@ -51,6 +59,7 @@ export function AliasField<Values extends FieldValues>({ countryName, check, onS
         {...field}
         icon={dialled ? 'call-outline' : 'at'}
         leading={local ? countryButton : undefined}
+        placeholder={inputMode === 'email' ? undefined : (NUMBER_SHAPES[country] ?? USUAL_SHAPE)}
         autoCapitalize="none"
         check={(typed) => check(typed, country)}
       />

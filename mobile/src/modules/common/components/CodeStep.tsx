@@ -1,11 +1,15 @@
 import { CODE_LENGTH, formatPhone } from '@kinkeli/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import type { CodeEntry } from '../../../domain/identity/useCode';
 import { Button } from '../../../shared/components/Button';
 import { CodeBoxes } from '../../../shared/components/CodeBoxes';
 import { Hero } from '../../../shared/components/Hero';
 import { Notice, ProblemNotice } from '../../../shared/components/Notice';
+import { Spinner } from '../../../shared/components/Spinner';
+import { Text } from '../../../shared/components/Text';
+import { TOUCH } from '../../../shared/theme';
 import { Screen } from './Screen';
 
 export function CodeStep({ sentTo, busy, problem, secondsToResend, verify, resend }: CodeEntry) {
@@ -13,7 +17,6 @@ export function CodeStep({ sentTo, busy, problem, secondsToResend, verify, resen
   const [typed, setTyped] = useState('');
   // A whole code stays in view only while it is being checked.
   const code = typed.length === CODE_LENGTH && !busy ? '' : typed;
-  const waiting = secondsToResend > 0;
 
   function onChange(digits: string) {
     if (busy) return;
@@ -37,14 +40,22 @@ export function CodeStep({ sentTo, busy, problem, secondsToResend, verify, resen
       />
       <CodeBoxes value={code} wrong={problem !== null && code === ''} onChange={onChange} />
       <ProblemNotice problem={problem} />
-      <Button
-        kind="link"
-        label={waiting ? t('code.resendIn', { seconds: secondsToResend }) : t('code.resend')}
-        busy={busy}
-        disabled={waiting}
-        onPress={askAgain}
-      />
+      {secondsToResend > 0 ? (
+        <View style={styles.countdown}>
+          {busy ? (
+            <Spinner />
+          ) : (
+            <Text variant="caption" tone="muted" centered>
+              {t('code.resendIn', { seconds: secondsToResend })}
+            </Text>
+          )}
+        </View>
+      ) : (
+        <Button kind="link" label={t('code.resend')} busy={busy} onPress={askAgain} />
+      )}
       <Notice icon="shield-checkmark-outline" text={t('code.neverShare')} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ countdown: { minHeight: TOUCH, justifyContent: 'center' } });

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -26,13 +27,15 @@ export function Header({ title, onBack }: { title: string; onBack: () => void })
 /** The blue header of the four tabs. Its children are its buttons. */
 export function BrandHeader({ title, above, children }: { title: string; above?: string; children?: ReactNode }) {
   const styles = useStyles();
+  const covered = useCovered();
+  const inFront = useIsFocused() && !covered;
   const room = useCramped().short ? 8 : GUTTER;
   return (
     <View style={[styles.brand, { paddingTop: useSafeAreaInsets().top + room, paddingBottom: room }]}>
-      {!useCovered() && <StatusBar style="light" />}
+      {inFront && <StatusBar style="light" />}
       <View style={[styles.words, styles.brandWords]}>
         {!!above && (
-          <Text variant="caption" tone="mutedOnFill" maxFontSizeMultiplier={1.4}>
+          <Text variant="caption" tone="mutedOnFill" numberOfLines={1} maxFontSizeMultiplier={1.4}>
             {above}
           </Text>
         )}

@@ -1,16 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useOffline } from '../../../domain/connection/useOffline';
 import { Button, type ButtonProps } from '../../../shared/components/Button';
 import { Icon } from '../../../shared/components/Icon';
 import { ProblemNotice } from '../../../shared/components/Notice';
 import { Text } from '../../../shared/components/Text';
 import type { Problem } from '../../../shared/problem';
-import { GUTTER, radius, themed, tint } from '../../../shared/theme';
+import { GUTTER, radius, tint } from '../../../shared/theme';
 
 export function OfflineBanner() {
   const { t } = useTranslation();
-  const styles = useStyles();
   if (!useOffline()) return null;
   return (
     <View role="alert" aria-live="polite" style={styles.banner}>
@@ -37,7 +36,7 @@ export function SubmitButton({ problem, ...button }: ButtonProps & { problem?: P
   );
 }
 
-const useStyles = themed((colors) => ({
+const styles = StyleSheet.create({
   banner: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -47,7 +46,7 @@ const useStyles = themed((colors) => ({
     marginHorizontal: GUTTER,
     padding: 8,
     borderRadius: radius.notice,
-    backgroundColor: tint(colors.warning),
+    backgroundColor: tint('warning'),
   },
   words: { flexShrink: 1 },
-}));
+});

@@ -1,17 +1,34 @@
 import type { Country } from '@kinkeli/core';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../../shared/components/Avatar';
 import { Flag } from '../../../shared/components/Flag';
 import { Row } from '../../../shared/components/Row';
+import { Text } from '../../../shared/components/Text';
 
 export function PayeeRow({ name, institution, country }: { name: string; institution: string; country?: Country }) {
   const { t } = useTranslation();
   return (
-    <Row
-      leading={<Avatar name={name} />}
-      title={name}
-      subtitle={country ? `${institution} · ${t(`countries.${country}`)}` : institution}
-      trailing={country && <Flag country={country} />}
-    />
+    <Row leading={<Avatar name={name} />} title={name}>
+      <View style={styles.whereabouts}>
+        <Text variant="caption" tone="muted" style={styles.institution}>
+          {institution}
+        </Text>
+        {country && (
+          <View style={styles.country}>
+            <Flag country={country} height={10} />
+            <Text variant="caption" tone="muted">
+              {t(`countries.${country}`)}
+            </Text>
+          </View>
+        )}
+      </View>
+    </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  whereabouts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12 },
+  institution: { maxWidth: '100%' },
+  country: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+});

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View, type ScrollViewProps } from 'react-native';
+import { KeyboardAvoidingView, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FormScroll } from '../../../shared/components/FormScroll';
 import { Layers } from '../../../shared/components/Layers';
 import { GUTTER, themed } from '../../../shared/theme';
 import { useAppNavigation } from '../../routes';
@@ -32,17 +33,11 @@ export function Page({ header, footer, cover, list, inTabs, refreshControl, chil
         {list ? (
           children
         ) : (
-          <ScrollView
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            refreshControl={refreshControl}
-            contentContainerStyle={styles.content}
-          >
+          <FormScroll refreshControl={refreshControl} contentContainerStyle={styles.content}>
             {children}
-          </ScrollView>
+          </FormScroll>
         )}
-        {footer && <View style={styles.footer}>{footer}</View>}
-        <View style={{ height: edge }} />
+        <View style={[!!footer && styles.footer, { paddingBottom: edge + (footer ? 12 : 0) }]}>{footer}</View>
       </KeyboardAvoidingView>
     </Layers>
   );
@@ -79,5 +74,12 @@ export function TabScreen({ header, ...page }: Omit<PageProps, 'inTabs'>) {
 const useStyles = themed((colors) => ({
   page: { flex: 1, backgroundColor: colors.background },
   content: { flexGrow: 1, gap: 12, padding: GUTTER },
-  footer: { gap: 8, paddingHorizontal: GUTTER, paddingTop: 8, paddingBottom: 12 },
+  footer: {
+    gap: 8,
+    paddingHorizontal: GUTTER,
+    paddingTop: 12,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.card,
+  },
 }));

@@ -54,7 +54,7 @@ export function HistoryScreen() {
         )}
         header={
           offline && checkedAt ? (
-            <Notice text={t('history.cached', { moment: dates.moment(checkedAt) })} />
+            <Notice text={t('history.cached', { when: dates.when(checkedAt) })} />
           ) : (
             <Filters {...filters} />
           )

@@ -21,6 +21,8 @@ function Details({ transfer }: { transfer: Transfer }) {
   const { labelOf } = useAccounts();
   const { direction, kind, errorCode, settledAt } = transfer;
   const status = shownStatus(transfer);
+  const ordered = dates.moment(transfer.createdAt);
+  const completed = settledAt && dates.moment(settledAt);
   const outgoing = direction === 'out';
 
   const explanation = [
@@ -49,8 +51,8 @@ function Details({ transfer }: { transfer: Transfer }) {
           [t('facts.fee'), outgoing && !didNotMove(transfer) && formatXof(transfer.fee)],
           [t('facts.reason'), transfer.reason],
           [t('facts.method'), t(`transfer.methods.${transfer.method}`)],
-          [t('facts.createdAt'), dates.moment(transfer.createdAt)],
-          [t('facts.settledAt'), settledAt && dates.moment(settledAt)],
+          [t('facts.createdAt'), ordered !== completed && ordered],
+          [t('facts.settledAt'), completed],
           [t('facts.reference'), transfer.reference],
         ]}
       >

@@ -72,7 +72,7 @@ export function AccountCard({ account, checkedAt, hidden, onToggle }: Props) {
           )}
         </View>
         <Text variant="caption" tone="mutedOnFill">
-          {t('home.updated', { moment: dates.moment(checkedAt && checkedAt > updatedAt ? checkedAt : updatedAt) })}
+          {t('home.updated', { when: dates.when(checkedAt && checkedAt > updatedAt ? checkedAt : updatedAt) })}
         </Text>
       </View>
     </View>

@@ -13,6 +13,7 @@ import { Placeholder } from '../../../shared/components/Placeholder';
 import { Text } from '../../../shared/components/Text';
 import { usePullToRefresh } from '../../../shared/components/usePullToRefresh';
 import { firstName } from '../../../shared/names';
+import { radius, tint } from '../../../shared/theme';
 import { BrandHeader } from '../../common/components/Header';
 import { TabScreen } from '../../common/components/Screen';
 import { TransferRow } from '../../history/components/TransferRow';
@@ -54,6 +55,7 @@ export function HomeScreen() {
   if (!selected) {
     return (
       <TabScreen {...{ header, refreshControl }}>
+        {!problem && <View style={styles.cardOutline} />}
         <Placeholder {...{ problem, refresh }} />
       </TabScreen>
     );
@@ -114,5 +116,6 @@ export function HomeScreen() {
 
 const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'center', marginTop: -4, marginBottom: -12, marginLeft: 4 },
+  cardOutline: { height: 168, borderRadius: radius.account, backgroundColor: tint('primary') },
   title: { flex: 1 },
 });

@@ -1,20 +1,20 @@
 import type { Notification } from '@kinkeli/core/api';
+import type { NavigationContainerRef } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUnannounced } from '../../../domain/notifications/useNotifications';
 import { showToast, Toasts } from '../../../shared/components/Toasts';
-import { useAppNavigation } from '../../routes';
+import type { Routes } from '../../routes';
 import { present } from '../present';
 
 /** Shows toasts, and makes one of each notification that the screen in front does not show by itself. */
-export function NewsToasts() {
+export function NewsToasts({ navigation }: { navigation: NavigationContainerRef<Routes> }) {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const { news, markAnnounced } = useUnannounced();
 
   const announce = useEffectEvent((notification: Notification) => {
     markAnnounced();
-    const front = navigation.getState().routes.at(-1)?.name;
+    const front = navigation.isReady() && navigation.getCurrentRoute()?.name;
     if (front === 'MyQr' && notification.type === 'transfer_in' && notification.event === 'settled') return;
     const toast = present(notification, t, navigation);
     // A tap must not pull the user away from a payment that is being confirmed.

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useOffline } from '../../../domain/connection/useOffline';
+import type { Recipient } from '../../../domain/payments/order';
 import { useCamera } from '../../../domain/qr/useCamera';
 import { useScanner } from '../../../domain/qr/useScanner';
 import { Button, IconButton } from '../../../shared/components/Button';
@@ -17,16 +18,14 @@ import { useAppNavigation } from '../../routes';
 const CORNERS =
   'M2 20V10a8 8 0 0 1 8-8H20M80 2H90a8 8 0 0 1 8 8V20M98 80V90a8 8 0 0 1-8 8H80M20 98H10a8 8 0 0 1-8-8V80';
 
-export function Scanner() {
+export function Scanner({ onFound }: { onFound: (recipient: Recipient) => void }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const offline = useOffline();
   const inFront = useIsFocused();
   const size = useCramped().short ? 150 : 230;
   const { status, running, Viewfinder, onError, openSettings } = useCamera(inFront);
-  const { busy, problem, onCode, scanPicture, scanAgain } = useScanner(inFront, (recipient) =>
-    navigation.navigate('Amount', recipient),
-  );
+  const { busy, problem, onCode, scanPicture, scanAgain } = useScanner(inFront, onFound);
   const [torch, setTorch] = useState(false);
 
   function remedy(): Action | undefined {

@@ -64,8 +64,9 @@ export function MyQrScreen() {
     </>
   );
 
+  // The key scrolls a new code back into view.
   return (
-    <Screen noBanner title={t('myQr.title')} footer={footer}>
+    <Screen key={code?.raw} noBanner title={t('myQr.title')} footer={footer}>
       {code ? (
         <>
           <View>

@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../common/components/Screen';
+import type { ScreenProps } from '../../routes';
 import { Scanner } from '../components/Scanner';
 
-export function ScanScreen() {
+export function ScanScreen({ navigation }: ScreenProps<'Scan'>) {
   const { t } = useTranslation();
   return (
     <Screen title={t('scan.title')}>
-      <Scanner />
+      <Scanner onFound={(recipient) => navigation.navigate('Amount', { recipient })} />
     </Screen>
   );
 }

@@ -47,7 +47,7 @@ export function RequestCard({ request }: { request: PaymentRequest }) {
     <>
       {received && <Text variant="strong">{t('requests.youWillPay', terms)}</Text>}
       <Text variant="caption" tone="muted">
-        {t('requests.expires', { moment: dates.moment(request.expiresAt) })}
+        {t('requests.expires', { when: dates.when(request.expiresAt) })}
       </Text>
       {!!shareUrl && <Notice text={t('requests.unreachable')} />}
       <ButtonRow>

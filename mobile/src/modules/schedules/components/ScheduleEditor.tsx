@@ -6,7 +6,7 @@ import { useAccounts } from '../../../domain/accounts/useAccounts';
 import { useDates } from '../../../domain/accounts/useDates';
 import { useOffline } from '../../../domain/connection/useOffline';
 import { useScheduleForm } from '../../../domain/schedules/useSchedules';
-import { Button, ButtonRow } from '../../../shared/components/Button';
+import { Button, ButtonRow, type ButtonProps } from '../../../shared/components/Button';
 import { Notice, ProblemNotice } from '../../../shared/components/Notice';
 import { Question } from '../../../shared/components/Sheet';
 import { Summary } from '../../../shared/components/Summary';
@@ -41,20 +41,14 @@ export function ScheduleEditor({ schedule }: { schedule: ScheduledPayment }) {
     t('schedule.stopped'),
   ];
 
-  const footer = (
-    <>
-      <ProblemNotice problem={problem} />
-      {stopped && resumesOn !== null && !edited ? (
-        <SubmitButton
-          icon="play"
-          label={t('schedule.resumeOn', { date: dates.short(resumesOn) })}
-          busy={busy}
-          onPress={editor.resume}
-        />
-      ) : (
-        !completed && <SubmitButton label={t('common.save')} busy={busy} disabled={!edited} onPress={editor.review} />
-      )}
-    </>
+  const action: ButtonProps =
+    stopped && resumesOn !== null && !edited
+      ? { icon: 'play', label: t('schedule.resumeOn', { date: dates.short(resumesOn) }), onPress: editor.resume }
+      : { label: t('common.save'), disabled: !edited, onPress: editor.review };
+  const footer = completed ? (
+    problem && <ProblemNotice problem={problem} />
+  ) : (
+    <SubmitButton {...action} {...{ busy, problem }} />
   );
 
   return (

@@ -22,7 +22,17 @@ export function SchedulesScreen({ navigation }: ScreenProps<'Schedules'>) {
   const dates = useDates();
 
   return (
-    <Screen list title={t('schedule.listTitle')}>
+    <Screen
+      list
+      title={t('schedule.listTitle')}
+      footer={
+        <SubmitButton
+          icon="add"
+          label={t('schedule.add')}
+          onPress={() => navigation.navigate('Recipient', { scheduled: true })}
+        />
+      }
+    >
       <DayList
         listing={useSchedules()}
         renderItem={({ id, payee, amount, status, repeat, nextRunAt }) => (
@@ -39,16 +49,7 @@ export function SchedulesScreen({ navigation }: ScreenProps<'Schedules'>) {
             />
           </Card>
         )}
-        empty={
-          <Hero alone icon="calendar-outline" title={t('schedule.empty.title')} text={t('schedule.empty.text')}>
-            <SubmitButton
-              small
-              kind="secondary"
-              label={t('recipient.title')}
-              onPress={() => navigation.navigate('Recipient')}
-            />
-          </Hero>
-        }
+        empty={<Hero alone icon="calendar-outline" title={t('schedule.empty.title')} text={t('schedule.empty.text')} />}
       />
     </Screen>
   );

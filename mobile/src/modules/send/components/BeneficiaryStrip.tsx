@@ -8,7 +8,7 @@ import { Button } from '../../../shared/components/Button';
 import { ProblemNotice } from '../../../shared/components/Notice';
 import { Text } from '../../../shared/components/Text';
 import { Touchable } from '../../../shared/components/Touchable';
-import { firstName } from '../../../shared/names';
+import { inTwoLines } from '../../../shared/names';
 import { GUTTER } from '../../../shared/theme';
 import { useAppNavigation } from '../../routes';
 
@@ -36,16 +36,11 @@ export function BeneficiaryStrip({ search: { query, busy, problem, byBeneficiary
         keyboardShouldPersistTaps="handled"
         style={styles.strip}
         contentContainerStyle={styles.people}
-        renderItem={({ item: { id, name, institution } }) => (
-          <Touchable
-            aria-label={`${name}, ${institution}`}
-            disabled={offline}
-            onPress={() => byBeneficiary(id)}
-            style={styles.person}
-          >
+        renderItem={({ item: { id, name } }) => (
+          <Touchable disabled={offline} onPress={() => byBeneficiary(id)} style={styles.person}>
             <Avatar name={name} size={52} busy={busy && id === askedId} />
-            <Text variant="small" numberOfLines={1} maxFontSizeMultiplier={1.3}>
-              {firstName(name)}
+            <Text variant="small" centered numberOfLines={2} maxFontSizeMultiplier={1.3} style={styles.name}>
+              {inTwoLines(name, 0).join('\n')}
             </Text>
           </Touchable>
         )}
@@ -60,5 +55,6 @@ const styles = StyleSheet.create({
   title: { flex: 1 },
   strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -GUTTER, marginBottom: 4 },
   people: { paddingHorizontal: 8 },
-  person: { width: 72, alignItems: 'center', gap: 6 },
+  name: { alignSelf: 'stretch' },
+  person: { width: 72, alignItems: 'center', gap: 6, marginHorizontal: 2 },
 });

@@ -16,7 +16,7 @@ import type { ScreenProps } from '../../routes';
 
 export function AmountScreen({ navigation, route }: ScreenProps<'Amount'>) {
   const { t } = useTranslation();
-  const { payee, lockedAmount, schedulable } = route.params.lookup;
+  const { payee, lockedAmount, schedulable } = route.params.recipient.lookup;
   const { control, edited, scheduled, leftToday, checkAmount, busy, problem, submit } = useAmountForm(
     route.params,
     (quoted) => navigation.navigate('Confirm', quoted),

@@ -14,6 +14,7 @@ import { Segmented } from '../../../shared/components/Segmented';
 import { Question } from '../../../shared/components/Sheet';
 import { Summary } from '../../../shared/components/Summary';
 import { problemIn } from '../../../shared/problem';
+import { useCramped } from '../../../shared/theme';
 import { AliasField } from '../../common/components/AliasField';
 import { ContactPicker } from '../../common/components/ContactPicker';
 import { SubmitButton } from '../../common/components/Offline';
@@ -24,12 +25,13 @@ import { BeneficiaryStrip } from '../components/BeneficiaryStrip';
 
 const TABS = ['alias', 'iban', 'scan'] as const;
 
-export function RecipientScreen({ navigation }: ScreenProps<'Recipient'>) {
+export function RecipientScreen({ navigation, route }: ScreenProps<'Recipient'>) {
   const { t } = useTranslation();
   const offline = useOffline();
+  const { short } = useCramped();
   const [tab, setTab] = useState<(typeof TABS)[number]>('alias');
   const [contact, setContact] = useState<PickedContact | null>(null);
-  const onFound = (recipient: Recipient) => navigation.navigate('Amount', recipient);
+  const onFound = (recipient: Recipient) => navigation.navigate('Amount', { ...route.params, recipient });
   const search = useRecipient(onFound);
   const { doubt, clear } = search;
   const problemWith = (by: Recipient['query']['by']) => (search.query?.by === by ? search.problem : null);
@@ -61,7 +63,7 @@ export function RecipientScreen({ navigation }: ScreenProps<'Recipient'>) {
 
   return (
     <Screen title={t('recipient.title')} footer={footer}>
-      <BeneficiaryStrip search={search} />
+      {!(short && tab === 'scan') && <BeneficiaryStrip search={search} />}
       <Segmented
         tabs
         label={t('facts.method')}
@@ -127,7 +129,7 @@ export function RecipientScreen({ navigation }: ScreenProps<'Recipient'>) {
           />
         </>
       )}
-      {tab === 'scan' && <Scanner />}
+      {tab === 'scan' && <Scanner onFound={onFound} />}
 
       {doubt && (
         <Question

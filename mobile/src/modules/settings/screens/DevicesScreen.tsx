@@ -31,7 +31,7 @@ export function DevicesScreen() {
             <Row
               icon={device.platform === 'ios' ? 'logo-apple' : 'logo-android'}
               title={device.model}
-              subtitle={t('devices.lastSeen', { moment: dates.moment(device.lastSeenAt) })}
+              subtitle={t('devices.lastSeen', { when: dates.when(device.lastSeenAt) })}
               trailing={
                 !device.current && (
                   <IconButton

@@ -21,7 +21,7 @@ function Figures({ limits }: { limits: Limits }) {
   return (
     <>
       {recoveryEndsAt !== null && (
-        <Notice tone="warning" text={t('limits.recovery', { moment: dates.moment(recoveryEndsAt) })} />
+        <Notice tone="warning" text={t('limits.recovery', { when: dates.when(recoveryEndsAt) })} />
       )}
       <Card padded>
         <View accessible>
@@ -61,6 +61,6 @@ export function LimitsScreen() {
 }
 
 const useStyles = themed((colors) => ({
-  track: { height: 8, overflow: 'hidden', borderRadius: radius.round, backgroundColor: tint(colors.primary) },
+  track: { height: 8, overflow: 'hidden', borderRadius: radius.round, backgroundColor: tint('primary') },
   used: { flex: 1, borderRadius: radius.round, backgroundColor: colors.primary },
 }));

@@ -4,18 +4,18 @@ import { useTranslation } from 'react-i18next';
 import { useUser } from '../../../domain/accounts/useAccounts';
 import { useOffline } from '../../../domain/connection/useOffline';
 import { useBiometrics } from '../../../domain/settings/useBiometrics';
-import { useLanguage, useSignOut } from '../../../domain/settings/useSettings';
+import { useLanguage } from '../../../domain/settings/useSettings';
 import { Avatar } from '../../../shared/components/Avatar';
-import { Button } from '../../../shared/components/Button';
 import { Card, Group, Section } from '../../../shared/components/Card';
 import { ProblemNotice } from '../../../shared/components/Notice';
 import { Row, SwitchRow } from '../../../shared/components/Row';
-import { ChoiceSheet, Question } from '../../../shared/components/Sheet';
+import { ChoiceSheet } from '../../../shared/components/Sheet';
 import { Text } from '../../../shared/components/Text';
 import { LANGUAGE_NAMES } from '../../../shared/i18n/createI18n';
 import { BrandHeader } from '../../common/components/Header';
 import { SENSOR_ICONS } from '../../common/components/PinEntry';
 import { TabScreen } from '../../common/components/Screen';
+import { SignOutButton } from '../../common/components/SignOutButton';
 import { useAppNavigation } from '../../routes';
 
 const LINKS = {
@@ -34,8 +34,7 @@ export function SettingsScreen() {
   const offline = useOffline();
   const { language, choose } = useLanguage();
   const { sensor, setting, problem, disable } = useBiometrics();
-  const signOut = useSignOut();
-  const [sheet, setSheet] = useState<'language' | 'signOut' | null>(null);
+  const [choosingLanguage, setChoosingLanguage] = useState(false);
   const biometricsOn = sensor !== null && setting === 'on';
   const blocked = offline ? { disabled: true, subtitle: t('common.offline') } : undefined;
 
@@ -63,7 +62,7 @@ export function SettingsScreen() {
             icon="language-outline"
             title={t('settings.language')}
             trailing={<Text tone="muted">{LANGUAGE_NAMES[language]}</Text>}
-            onPress={() => setSheet('language')}
+            onPress={() => setChoosingLanguage(true)}
           />
         </Group>
       </Section>
@@ -88,25 +87,15 @@ export function SettingsScreen() {
           <Row {...link('Privacy')} />
         </Group>
       </Section>
-      <Button kind="danger" icon="log-out-outline" label={t('settings.signOut')} onPress={() => setSheet('signOut')} />
+      <SignOutButton kind="danger" icon="log-out-outline" />
 
-      {sheet === 'language' && (
+      {choosingLanguage && (
         <ChoiceSheet
           title={t('settings.language')}
           choices={LANGUAGES.map((value) => ({ value, title: LANGUAGE_NAMES[value] }))}
           value={language}
           onChoose={choose}
-          onClose={() => setSheet(null)}
-        />
-      )}
-      {sheet === 'signOut' && (
-        <Question
-          danger
-          title={t('settings.signOutTitle')}
-          text={t('settings.signOutText')}
-          confirm={t('settings.signOut')}
-          onConfirm={signOut}
-          onClose={() => setSheet(null)}
+          onClose={() => setChoosingLanguage(false)}
         />
       )}
     </TabScreen>

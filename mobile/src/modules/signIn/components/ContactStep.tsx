@@ -1,8 +1,8 @@
-import { formatPhone, parseContact, type Country } from '@kinkeli/core';
+import { parseContact, type Country } from '@kinkeli/core';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useCountry, useUser } from '../../../domain/accounts/useAccounts';
+import { useCountry } from '../../../domain/accounts/useAccounts';
 import { useSignIn } from '../../../domain/identity/useSignIn';
 import { useClearOnEdit } from '../../../domain/store/useClearOnEdit';
 import { Button } from '../../../shared/components/Button';
@@ -26,7 +26,7 @@ export function ContactStep({ recovery, header, children }: Props) {
   const { sendCode, busy, problem, clear } = useSignIn();
   const [kind, setKind] = useState<'phone' | 'email'>('phone');
   const form = useForm<{ contact: string; country: Country }>({
-    defaultValues: { contact: formatPhone(useUser()?.phone ?? ''), country: useCountry() },
+    defaultValues: { contact: '', country: useCountry() },
   });
   useClearOnEdit(form, clear);
 

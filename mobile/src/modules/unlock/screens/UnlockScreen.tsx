@@ -3,12 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { BackHandler, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useUnlock } from '../../../domain/session/useUnlock';
-import { Button } from '../../../shared/components/Button';
+import { Button, ButtonRow } from '../../../shared/components/Button';
 import { Leaf } from '../../../shared/components/Leaf';
 import { useBackButton } from '../../../shared/components/useBackButton';
 import { brand, radius } from '../../../shared/theme';
 import { PinEntry } from '../../common/components/PinEntry';
 import { Page } from '../../common/components/Screen';
+import { SignOutButton } from '../../common/components/SignOutButton';
 
 export function UnlockScreen() {
   const { t } = useTranslation();
@@ -29,7 +30,10 @@ export function UnlockScreen() {
           </View>
         }
       >
-        <Button kind="link" label={t('pin.forgot')} onPress={forgotPin} />
+        <ButtonRow>
+          <Button grow kind="link" label={t('pin.forgot')} onPress={forgotPin} />
+          <SignOutButton grow kind="link" />
+        </ButtonRow>
       </PinEntry>
     </Page>
   );
