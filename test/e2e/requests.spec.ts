@@ -1,0 +1,121 @@
+import { DAY, MINUTE } from '@kinkeli/core';
+import { PAYEES } from '../../dev/network/directory';
+import { CUSTOMERS } from '../../dev/server/customers';
+import { expect, test } from './support/fixtures';
+
+for (const push of ['granted', 'denied']) {
+  test(`check 7: the requester hears within seconds that 3 000 was accepted, with push ${push}`, async ({
+    newPhone,
+    world,
+  }) => {
+    const requester = await newPhone({ switches: { push } });
+    // With the waiting read held up, only a push can bring the news.
+    if (push === 'granted') {
+      await requester.intercept(
+        'awaitNotifications',
+        (route) => route.request().url().endsWith('wait=0') && route.fallback(),
+      );
+    }
+    const [payer] = await Promise.all([newPhone({ customer: 'senami' }), requester.signIn('awa')]);
+    await requester.fillRequest(CUSTOMERS.senami.phone, 3000, 'Taxi');
+    await requester.sees('2 days');
+    await requester.tap('Send request');
+    await requester.sees(/^Pending$/);
+
+    await payer.tab('Requests: 1 to answer');
+    await payer.sees('You will pay 3 000 XOF to Awa Diop');
+    await payer.tap('Accept');
+    await expect(payer.fact('Amount to send')).toHaveText('3 000 XOF');
+    await payer.confirm();
+    await payer.sees('Money sent');
+
+    await expect(requester.toast()).toContainText('Request accepted', { timeout: 5000 });
+    await expect(requester.toast()).toBeInViewport();
+    await requester.sees(/^Accepted$/);
+    const pushed = world.pushes().filter(({ type }) => type === 'request_accepted');
+    expect(pushed).toEqual(push === 'granted' ? [{ type: 'request_accepted', payloadId: expect.any(String) }] : []);
+
+    await payer.back();
+    await payer.sees(/^Accepted$/);
+    await expect(payer.page.getByRole('tab', { name: 'Requests', exact: true })).toBeVisible();
+  });
+}
+
+test('check 8: past its expiry on the server, a request shows expired and Accept is gone', async ({
+  awa,
+  newPhone,
+  world,
+}) => {
+  const payer = await newPhone({ customer: 'senami' });
+  await awa.fillRequest(CUSTOMERS.senami.phone, 3000);
+  await awa.tap('One day less');
+  await expect(awa.button('One day less')).toBeDisabled();
+  await awa.tap('Send request');
+  await payer.tab('Requests');
+  await expect(payer.button('Accept')).toBeVisible();
+
+  await world.advanceClock({ by: DAY + MINUTE });
+  await payer.relaunch();
+  await payer.enterPin();
+  await payer.tab('Requests');
+  await payer.sees(/^Expired$/);
+  await expect(payer.button('Accept')).toBeHidden();
+});
+
+test('check 11: with contacts denied, a typed alias still makes a request, once even if the reply is lost', async ({
+  awa,
+}) => {
+  await awa.tap('Request');
+  await expect(awa.page.getByTestId('stand-in')).toBeHidden();
+  await awa.tap('Pick a contact');
+  await awa.answer('deny');
+  await awa.sees('You can type the number or alias instead');
+
+  const reconnect = await awa.intercept('createRequest', async (route) => {
+    await route.fetch();
+    reconnect();
+    await route.abort();
+  });
+  await awa.field('Number or alias').fill('Atelier.Ndiaye');
+  await awa.field('Amount').fill('1500');
+  await awa.tap('Send request');
+  await expect(awa.text('Moussa Ndiaye')).toHaveCount(1);
+  expect(awa.callsTo('createRequest')).toHaveLength(2);
+
+  await awa.tap('Cancel');
+  await awa.tap('Cancel request');
+  await awa.sees(/^Cancelled$/);
+});
+
+test('a payer whom the network cannot reach gets a link to a page', async ({ newPhone }) => {
+  const phone = await newPhone({ customer: 'awa', permissions: ['clipboard-read', 'clipboard-write'] });
+  const reason = '<b>50% & "more"</b>';
+  await phone.page.evaluate(() => delete Navigator.prototype.share);
+  await phone.fillRequest(PAYEES.salif.phone, 8000, reason);
+  await phone.tap('Send request');
+  await phone.tap('Share link');
+  await expect(phone.toast()).toContainText('Link copied');
+
+  const [url] = /http\S+/.exec(await phone.page.evaluate(() => navigator.clipboard.readText()));
+  await phone.page.goto(url);
+  await phone.sees('8 000 XOF');
+  await phone.sees(reason);
+});
+
+test('requests from the network are declined, or paid from the account that the user picks', async ({ awa, world }) => {
+  await awa.tab('Requests');
+  await world.requestIn({ to: 'awa', amount: 2000 });
+  await awa.tap('Decline');
+  await awa.tap('Decline request');
+  await awa.sees(/^Declined$/);
+
+  await world.requestIn({ to: 'awa', amount: 6000, from: 'oumou' });
+  await awa.tap('Accept');
+  await awa.tap('Switch account');
+  await awa.choose('Savings account');
+  await expect(awa.fact('Balance after')).toHaveText('419 000 XOF');
+  await awa.confirm();
+  await awa.sees('Money sent');
+  await awa.tap('Back to Home');
+  await expect(awa.page.getByRole('tab', { name: 'Requests', exact: true })).toBeVisible();
+});
