@@ -49,8 +49,8 @@ function readUtf8(path: string): Buffer {
     throw new Complaint(`The file cannot be read: ${reasonOf(error)}`);
   }
   if (!bytes) throw new Complaint(`The file is over ${MAX_MEGABYTES} MB. Split it.`);
-  // UTF-16 with no accent in it passes for UTF-8, but for its NULs.
-  if (!isUtf8(bytes) || bytes.includes(0)) throw new Complaint('The file is not UTF-8 text. Save it as "CSV UTF-8".');
+  if (!isUtf8(bytes)) throw new Complaint('The file is not UTF-8 text. Save it as "CSV UTF-8".');
+  if (bytes.includes(0)) throw new Complaint('The file is not UTF-8 text. It holds a NUL character, as UTF-16 does.');
   return bytes;
 }
 
