@@ -119,16 +119,16 @@ function againstNetwork(bank: Bank, { network, customers, contradicted }: Stage)
 
 const isRefusal = (answer: string) => /^[A-Z_]+$/.test(answer);
 
-/** A quote that was cleaned up is NOT_FOUND, which leaves the key unused: another refusal may follow, but no transfer. */
-const disagree = (answers: string[]) =>
-  answers.length > (answers.includes('NOT_FOUND') && answers.every(isRefusal) ? 2 : 1);
-
 function againstClients(bank: Bank, { witness }: Stage) {
   const outgoing = bank.transfers.filter(({ direction }) => direction === 'out');
   const settledAmounts = new Map(
     bank.transfers.filter((it) => it.status === 'settled').map((it) => [it.id, it.amount]),
   );
   const dayOf = (transfer) => localDay(transfer.created_at, transfer.country);
+  // NOT_FOUND may also answer a key whose quote was cleaned up or whose schedule was deleted, but never one that paid.
+  const leftNothing = (answer: string) => isRefusal(answer) || witness.deletedSchedules.has(answer);
+  const disagree = (answers: string[]) =>
+    answers.length > (answers.includes('NOT_FOUND') && answers.every(leftNothing) ? 2 : 1);
   const contradicted = (told: Map<string, Set<string>>, rows) => {
     const statuses = new Map(rows.map(({ id, status }) => [id, status]));
     return [...told]

@@ -57,12 +57,17 @@ export async function buildStage(seed: number, onMessage?: (message: WireMessage
   );
 
   const store = { pool: database.pool, clock, settings: SETTINGS };
-  const customers: Customer[] = await Promise.all(
-    Array.from({ length: CUSTOMERS }, (_, index) =>
-      enrol({ store, link, inbox }, index + 1, BALANCES[index % BALANCES.length], COUNTRIES[index % COUNTRIES.length]),
-    ),
-  );
-  for (const customer of customers) await customer.addAlias('phone', customer.phone);
+  const customers: Customer[] = [];
+  for (let index = 0; index < CUSTOMERS; index++) {
+    const customer = await enrol(
+      { store, link, inbox },
+      index + 1,
+      BALANCES[index % BALANCES.length],
+      COUNTRIES[index % COUNTRIES.length],
+    );
+    await customer.addAlias('phone', customer.phone);
+    customers.push(customer);
+  }
 
   return {
     ...{ store, clock, faults, witness, inbox, network, link, customers },

@@ -22,9 +22,11 @@ export class Witness {
   /** Outgoing network transfers that the bank has called final, oldest first. */
   readonly ended: Transfer[] = [];
   readonly internalErrors: string[] = [];
+  readonly deletedSchedules = new Set<string>();
 
   overhear(link: Link): Link {
     return async (call) => {
+      if (call.name === 'deleteSchedule') this.deletedSchedules.add(call.id);
       try {
         const answer = await link(call);
         this.hearAnswer(call, answer);
