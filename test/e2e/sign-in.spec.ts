@@ -13,6 +13,8 @@ test('check 1: after a first sign-in with biometrics, a relaunch shows the promp
   const phone = await newPhone({ switches: { biometrics: 'fingerprint' } });
   await phone.field('Mobile number').fill('77 123 01 06');
   await phone.tap('Send me a code');
+  await phone.back();
+  await phone.tap('Send me a code');
   await phone.enterCode(fatou.phone);
 
   await phone.field('Customer number').fill(CUSTOMERS.awa.customerNo);

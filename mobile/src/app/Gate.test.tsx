@@ -4,7 +4,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 import { beAway, enterPin, launch, openHome, press, relaunch, signIn, type, wait } from '../../test/app';
-import { bank, noReply } from '../../test/bank';
+import { bank, noReply, refusal } from '../../test/bank';
 import { account, notification, overview, payee, quote } from '../../test/samples';
 import { device } from '../device';
 
@@ -139,6 +139,43 @@ test('a notification waits behind Unlock', async () => {
 
   await enterPin();
   expect(screen.getByText('Cheikh Fall sent you 5 000 XOF.')).toBeOnTheScreen();
+});
+
+test('a screen that cannot be drawn offers another try, and the app still locks', async () => {
+  const logError = jest.spyOn(console, 'error').mockImplementation(() => {});
+  bank.hold('getOverview')(overview({ accounts: [account({ iban: null })] }));
+  await openHome();
+  await beAway(5 * MINUTE);
+  expect(isLocked()).toBe(true);
+
+  await enterPin();
+  await press('Try again');
+  expect(balance()).toBeOnTheScreen();
+  logError.mockRestore();
+});
+
+test('History is read again after a failure or a flood of news, and not at each return to the app', async () => {
+  bank.answers.listTransfers = { items: [], nextCursor: null };
+  bank.hold('listTransfers')(refusal(503, 'SERVICE_UNAVAILABLE'));
+  await openHome();
+  await press('History');
+  await beAway(1);
+  await beAway(1);
+  expect(bank.callsTo('listTransfers')).toHaveLength(2);
+
+  const items = Array.from({ length: 12 }, (_, index) => notification({ sequence: index + 1 }));
+  bank.hold('awaitNotifications')({ items, unread: 12 });
+  await beAway(1);
+  expect(bank.callsTo('listTransfers')).toHaveLength(3);
+});
+
+test('My QR says that the code is being prepared, and shows it once the account has its address', async () => {
+  bank.hold('getOverview')(overview({ accounts: [account({ paymentAddress: null })] }));
+  await openHome();
+  await press('My QR');
+  expect(screen.getByText('Your code is being prepared')).toBeOnTheScreen();
+  await wait(3000);
+  expect(screen.getByLabelText('Payment QR code of Awa Diop')).toBeOnTheScreen();
 });
 
 test('My QR vibrates for a payment that has settled, and shows nothing for returned money', async () => {

@@ -6,6 +6,7 @@ import { BiometricsOfferScreen } from '../modules/unlock/screens/BiometricsOffer
 import { UnlockScreen } from '../modules/unlock/screens/UnlockScreen';
 import { Layers } from '../shared/components/Layers';
 import { themed } from '../shared/theme';
+import { CrashBoundary } from './CrashBoundary';
 import { MainNavigator } from './navigation/MainNavigator';
 import { SignInNavigator } from './navigation/SignInNavigator';
 
@@ -27,7 +28,7 @@ export function Gate() {
         <SignInNavigator key={endings} recovering={status === 'recovering'} />
       ) : (
         <Layers cover={status === 'locked' ? <UnlockScreen /> : offeringBiometrics && <BiometricsOfferScreen />}>
-          {opened && <MainNavigator onActivity={noteActivity} />}
+          <CrashBoundary>{opened && <MainNavigator onActivity={noteActivity} />}</CrashBoundary>
         </Layers>
       )}
     </View>

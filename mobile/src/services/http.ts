@@ -14,7 +14,7 @@ import { ProblemError } from '../shared/problem';
 
 export const REPLY_TIMEOUT = 20 * SECOND;
 
-export interface CallOptions {
+interface CallOptions {
   signal?: AbortSignal;
   timeout?: number;
 }

@@ -30,7 +30,7 @@ const light = {
   mutedOnFill: brand.mutedOnFill,
 };
 
-export type Palette = typeof light;
+type Palette = typeof light;
 export type Tone = Exclude<keyof Palette, 'background' | 'card' | 'border'>;
 
 const dark: Palette = {

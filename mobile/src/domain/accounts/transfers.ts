@@ -16,6 +16,8 @@ export function mergeTransfers(held: Transfer[], read: Transfer[]): Transfer[] {
   const byId = new Map(held.map((transfer) => [transfer.id, transfer]));
   for (const transfer of read) {
     const known = byId.get(transfer.id);
+    // An unchanged one keeps its identity, so that its row is not drawn again.
+    if (known?.status === transfer.status) continue;
     if (!known || isFinal(transfer) || !isFinal(known)) byId.set(transfer.id, transfer);
   }
   return [...byId.values()].sort(newestFirst);

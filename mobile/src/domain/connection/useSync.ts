@@ -4,7 +4,7 @@ import { refreshOverview } from '../accounts/refresh';
 import { readNews } from '../notifications/readNews';
 import { tellLanguage } from '../settings/language';
 import { useAppDispatch, useAppSelector, useServices } from '../store/hooks';
-import { LISTS, readAgain } from '../store/reads';
+import { readAgain, SMALL_READS } from '../store/reads';
 import type { Thunk } from '../store/reducer';
 import { backOff } from '../store/retry';
 import { connectivityChanged } from './slice';
@@ -20,7 +20,7 @@ const keepInSync =
     for (let failures = 0; !signal.aborted; failures++) {
       try {
         await dispatch(refreshOverview(signal));
-        dispatch(readAgain(...LISTS));
+        dispatch(readAgain(...SMALL_READS, 'failedHistory'));
         dispatch(tellLanguage()).catch(ignore);
         while (!signal.aborted) {
           await dispatch(readNews(WAIT_SECONDS, signal));

@@ -1,7 +1,8 @@
 import { parseContact, parseDate, type Country } from '@kinkeli/core';
 import type { Challenge, Input } from '@kinkeli/core/api';
+import { useRef } from 'react';
 import { languageOf } from '../../shared/i18n/createI18n';
-import { valueOf } from '../../shared/problem';
+import { hasCode, problemOf, valueOf } from '../../shared/problem';
 import { signIn } from '../session/lifecycle';
 import { recoveryCancelled } from '../session/slice';
 import { useAppDispatch, useAppSelector, useServices } from '../store/hooks';
@@ -9,21 +10,38 @@ import { useTask } from '../store/useTask';
 
 export type Identity = Input<'matchCustomer'>;
 
+interface SentCode {
+  contact: string;
+  challenge: Challenge;
+}
+
 /** The steps of signing in and of resetting a forgotten PIN, apart from their one-time codes. */
 export function useSignIn() {
   const dispatch = useAppDispatch();
   const { api, i18n } = useServices();
   const { run, ...task } = useTask();
+  const lastSent = useRef<SentCode>(null);
+
+  /** Someone who went back by mistake returns to the code that they have, if it is too soon for another. */
+  async function sendCode(contact: string): Promise<SentCode> {
+    try {
+      lastSent.current = { contact, challenge: await api.identity.sendCode(contact, languageOf(i18n)) };
+      return lastSent.current;
+    } catch (error) {
+      const { retryAfter = Infinity } = problemOf(error);
+      const last = lastSent.current;
+      if (last?.contact !== contact || !hasCode(error, 'RATE_LIMITED') || retryAfter > last.challenge.resendAfter)
+        throw error;
+      return { contact, challenge: { ...last.challenge, resendAfter: retryAfter } };
+    }
+  }
 
   return {
     ...task,
     signedOutBecause: useAppSelector(({ session }) => (session.status === 'signedOut' ? session.problem : null)),
 
-    sendCode: (typed: string, country: Country, then: (sent: { contact: string; challenge: Challenge }) => void) =>
-      run(async () => {
-        const contact = valueOf(parseContact(typed, country)).value;
-        return { contact, challenge: await api.identity.sendCode(contact, languageOf(i18n)) };
-      }, then),
+    sendCode: (typed: string, country: Country, then: (sent: SentCode) => void) =>
+      run(() => sendCode(valueOf(parseContact(typed, country)).value), then),
 
     /** A reset may need a second code, which `challenge` then stands for. */
     identify: (

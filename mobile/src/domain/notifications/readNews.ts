@@ -1,8 +1,9 @@
 import type { Notification } from '@kinkeli/core/api';
 import { refreshOverview } from '../accounts/refresh';
 import { unreadCounted } from '../accounts/slice';
+import { RECENT_COUNT } from '../accounts/transfers';
 import type { Payment } from '../payments/slice';
-import { readAgain } from '../store/reads';
+import { readAgain, SMALL_READS } from '../store/reads';
 import type { State, Thunk } from '../store/reducer';
 import { newsArrived } from './slice';
 
@@ -35,6 +36,8 @@ export const readNews =
     // Until a payment turns slow, its own waiting read brings the outcome and the balance.
     const isCovered = (payment?: Payment) => payment !== undefined && !payment.slow;
     if (fresh.every((news) => isCovered(watchedPayment(state, news)))) return;
-    dispatch(readAgain('requests', 'schedules', 'notifications', 'aliases', 'devices'));
+    dispatch(readAgain(...SMALL_READS));
+    // That may be more transfers than an overview brings.
+    if (fresh.length >= RECENT_COUNT) dispatch(readAgain('history'));
     await dispatch(refreshOverview(signal));
   };

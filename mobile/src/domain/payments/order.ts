@@ -10,7 +10,7 @@ export interface Recipient {
 }
 
 /** All that it takes to quote a payment, again if need be. */
-export type Order =
+type Order =
   ({ recipient: Recipient } & Omit<Input<'createQuote'>, 'lookupId'>) | { requestId: string; fromAccountId: string };
 
 export interface QuotedOrder {

@@ -5,7 +5,7 @@ import { useAppDispatch, useAppSelector, useServices } from '../store/hooks';
 import { setAttended } from './pay';
 import type { Payment } from './slice';
 
-export type Outcome = 'checking' | 'sending' | 'pending' | 'settled' | 'rejected' | 'failed' | 'refused' | 'not_sent';
+type Outcome = 'checking' | 'sending' | 'pending' | 'settled' | 'rejected' | 'failed' | 'refused' | 'not_sent';
 
 function outcomeOf(payment: Payment | undefined, transfer: Transfer | undefined): Outcome {
   if (payment?.state === 'refused' || payment?.state === 'not_sent') return payment.state;

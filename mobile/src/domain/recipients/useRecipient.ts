@@ -6,7 +6,7 @@ import { useServices } from '../store/hooks';
 import { useTask } from '../store/useTask';
 
 /** The holder is not who the user expects, and they are asked before going on. */
-export interface Doubt {
+interface Doubt {
   recipient: Recipient;
   expected: string;
   cause: 'typed' | 'saved';

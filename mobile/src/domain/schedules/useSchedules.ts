@@ -15,10 +15,11 @@ import { useClearOnEdit } from '../store/useClearOnEdit';
 
 export function useSchedules() {
   const saved = useAppSelector((state) => state.savedLists.schedules);
-  return listingOf(reads.useSchedulesQuery(), saved);
+  const read = reads.useSchedulesQuery();
+  return { ...listingOf(read, saved), upToDate: read.isSuccess && !read.isFetching };
 }
 
-export type ScheduleEvent = 'saved' | 'paused' | 'resumed' | 'deleted';
+type ScheduleEvent = 'saved' | 'paused' | 'resumed' | 'deleted';
 
 export function useScheduleForm(schedule: ScheduledPayment, onDone: (event: ScheduleEvent) => void) {
   const { t } = useTranslation();

@@ -5,7 +5,9 @@ import { problemOf, type Problem } from '../../shared/problem';
 
 export type HistoryFilter = Omit<Input<'listTransfers'>, 'cursor'>;
 
-export const LISTS = ['history', 'requests', 'schedules', 'notifications', 'aliases', 'devices'] as const;
+/** Read again at any news. History is not among them: it can be many pages long, and the cache keeps it current. */
+export const SMALL_READS = ['transfer', 'requests', 'schedules', 'notifications', 'aliases', 'devices'] as const;
+const TAGS = [...SMALL_READS, 'history', 'failedHistory'] as const;
 
 const baseQuery: BaseQueryFn<(api: Api) => Promise<unknown>, unknown, Problem> = (read, { extra }) =>
   read((extra as Services).api).then(
@@ -22,7 +24,7 @@ const byCursor = {
 export const reads = createApi({
   reducerPath: 'reads',
   baseQuery,
-  tagTypes: LISTS,
+  tagTypes: TAGS,
   refetchOnMountOrArgChange: true,
   endpoints: (build) => ({
     history: build.infiniteQuery<Output<'listTransfers'>, { accountId: string; filter: HistoryFilter | null }, string>({
@@ -30,8 +32,8 @@ export const reads = createApi({
         ({ queryArg: { accountId, filter }, pageParam }) =>
         (api) =>
           api.transfers.list(accountId, { ...filter, cursor: pageParam || undefined }),
-      infiniteQueryOptions: { ...byCursor, refetchCachedPages: false },
-      providesTags: ['history'],
+      infiniteQueryOptions: byCursor,
+      providesTags: (_, error) => [error ? 'failedHistory' : 'history'],
     }),
     requests: build.infiniteQuery<Output<'listRequests'>, PaymentRequest['direction'], string>({
       query:
@@ -54,7 +56,7 @@ export const reads = createApi({
     }),
     transfer: build.query<Output<'getTransfer'>, string>({
       query: (id) => (api) => api.transfers.read(id),
-      providesTags: ['history'],
+      providesTags: ['transfer'],
     }),
     request: build.query<PaymentRequest, string>({
       query: (id) => (api) => api.requests.read(id),
@@ -76,4 +78,4 @@ export const reads = createApi({
   }),
 });
 
-export const readAgain = (...lists: (typeof LISTS)[number][]) => reads.util.invalidateTags(lists);
+export const readAgain = (...tags: (typeof TAGS)[number][]) => reads.util.invalidateTags(tags);

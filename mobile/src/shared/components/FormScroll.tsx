@@ -9,37 +9,48 @@ const FocusContext = createContext<(field: View | null) => void>(ignore);
 /** A field calls this with its view when it takes the focus, and with null when it loses it. */
 export const useReportFocus = () => use(FocusContext);
 
+const edgesOf = (view: View | null) =>
+  view &&
+  new Promise<{ top: number; bottom: number }>((resolve) =>
+    view.measureInWindow((_, top, __, height) => resolve({ top, bottom: top + height })),
+  );
+
 /** Keeps the focused field in view, with the remark under it, when the keyboard opens or an error appears. */
-export function FormScroll({ children, ...props }: ScrollViewProps) {
+export function FormScroll({
+  children,
+  style,
+  refreshControl,
+}: Pick<ScrollViewProps, 'children' | 'style' | 'refreshControl'>) {
   const frame = useRef<View>(null);
   const scroll = useRef<ScrollView>(null);
   const field = useRef<View>(null);
-  const offset = useRef(0);
+  const content = useRef<View>(null);
   const reportFocus = useCallback((view: View | null) => void (field.current = view), []);
 
-  const reveal = () =>
-    frame.current?.measureInWindow((_, frameTop, __, frameHeight) =>
-      field.current?.measureInWindow((_, top, __, height) => {
-        const hidden = top + height + MARGIN - (frameTop + frameHeight);
-        if (hidden > 0) scroll.current?.scrollTo({ y: offset.current + hidden });
-      }),
+  function reveal() {
+    void Promise.all([frame, content, field].map(({ current }) => edgesOf(current))).then(
+      ([viewport, page, focused]) => {
+        if (!viewport || !page || !focused || focused.bottom + MARGIN <= viewport.bottom) return;
+        scroll.current?.scrollTo({ y: focused.bottom + MARGIN - page.top - (viewport.bottom - viewport.top) });
+      },
     );
+  }
 
   return (
     <View ref={frame} onLayout={reveal} style={styles.frame}>
       <ScrollView
-        {...props}
         ref={scroll}
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
-        onContentSizeChange={reveal}
-        onScroll={({ nativeEvent }) => void (offset.current = nativeEvent.contentOffset.y)}
-        scrollEventThrottle={50}
+        refreshControl={refreshControl}
+        contentContainerStyle={styles.tall}
       >
-        <FocusContext value={reportFocus}>{children}</FocusContext>
+        <View ref={content} onLayout={reveal} style={[styles.tall, style]}>
+          <FocusContext value={reportFocus}>{children}</FocusContext>
+        </View>
       </ScrollView>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ frame: { flex: 1 } });
+const styles = StyleSheet.create({ frame: { flex: 1 }, tall: { flexGrow: 1 } });

@@ -4,7 +4,7 @@ import { radius, tint, useCramped, type Tone } from '../theme';
 import { Group } from './Card';
 import { Text } from './Text';
 
-export type Fact = [label: string, value: string | null | undefined | false];
+type Fact = [label: string, value: string | null | undefined | false];
 
 /** Facts with no value are left out. Its children are rows that go above them. */
 export function Summary({ facts, children }: { facts: Fact[]; children?: ReactNode }) {

@@ -21,7 +21,7 @@ export function Text({ variant = 'body', tone = 'text', centered, style, ...prop
   );
 }
 
-export const typography = StyleSheet.create({
+const typography = StyleSheet.create({
   display: { fontFamily: fonts.heavy, fontSize: 32, lineHeight: 40, fontVariant: ['tabular-nums'] },
   amount: { fontFamily: fonts.heavy, fontSize: 24, lineHeight: 32, fontVariant: ['tabular-nums'] },
   title: { fontFamily: fonts.heavy, fontSize: 24, lineHeight: 30, letterSpacing: -0.3 },

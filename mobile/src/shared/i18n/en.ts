@@ -8,6 +8,7 @@ export const en: typeof fr = {
     close: 'Close',
     confirm: 'Confirm',
     continue: 'Continue',
+    crashed: 'This screen could not be shown. Payments under way are not affected.',
     delete: 'Delete',
     details: 'See details',
     loading: 'Loading',
@@ -311,6 +312,7 @@ export const en: typeof fr = {
   result: {
     header: 'Your payment',
     home: 'Back to Home',
+    newPayment: 'Make a new payment',
     nothingLeft: 'No money left your account.',
     notPaidTwice: 'You have not paid a second time.',
     checking: {

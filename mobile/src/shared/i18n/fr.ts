@@ -7,6 +7,7 @@ export const fr = {
     close: 'Fermer',
     confirm: 'Confirmer',
     continue: 'Continuer',
+    crashed: 'Cet écran n’a pas pu s’afficher. Vos paiements en cours ne sont pas affectés.',
     delete: 'Supprimer',
     details: 'Voir le détail',
     loading: 'Chargement',
@@ -312,6 +313,7 @@ export const fr = {
   result: {
     header: 'Votre paiement',
     home: 'Retour à l’accueil',
+    newPayment: 'Faire un nouveau paiement',
     nothingLeft: 'Aucun montant n’a quitté votre compte.',
     notPaidTwice: 'Vous n’avez pas payé une seconde fois.',
     checking: {

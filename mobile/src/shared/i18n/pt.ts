@@ -9,6 +9,7 @@ export const pt: typeof fr = {
     close: 'Fechar',
     confirm: 'Confirmar',
     continue: 'Continuar',
+    crashed: 'Não foi possível mostrar este ecrã. Os pagamentos em curso não são afetados.',
     delete: 'Eliminar',
     details: 'Ver detalhes',
     loading: 'A carregar',
@@ -312,6 +313,7 @@ export const pt: typeof fr = {
   result: {
     header: 'O seu pagamento',
     home: 'Voltar ao início',
+    newPayment: 'Fazer um novo pagamento',
     nothingLeft: 'Não saiu dinheiro da sua conta.',
     notPaidTwice: 'Não pagou uma segunda vez.',
     checking: {

@@ -33,7 +33,7 @@ export function Page({ header, footer, cover, list, inTabs, refreshControl, chil
         {list ? (
           children
         ) : (
-          <FormScroll refreshControl={refreshControl} contentContainerStyle={styles.content}>
+          <FormScroll refreshControl={refreshControl} style={styles.content}>
             {children}
           </FormScroll>
         )}
@@ -73,7 +73,7 @@ export function TabScreen({ header, ...page }: Omit<PageProps, 'inTabs'>) {
 
 const useStyles = themed((colors) => ({
   page: { flex: 1, backgroundColor: colors.background },
-  content: { flexGrow: 1, gap: 12, padding: GUTTER },
+  content: { gap: 12, padding: GUTTER },
   footer: {
     gap: 8,
     paddingHorizontal: GUTTER,

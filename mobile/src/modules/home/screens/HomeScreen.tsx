@@ -5,22 +5,19 @@ import { useAccounts } from '../../../domain/accounts/useAccounts';
 import { useHome } from '../../../domain/accounts/useHome';
 import { useOffline } from '../../../domain/connection/useOffline';
 import { CountBadge } from '../../../shared/components/Badge';
-import { Button, IconButton } from '../../../shared/components/Button';
-import { Group } from '../../../shared/components/Card';
-import { Hero } from '../../../shared/components/Hero';
+import { IconButton } from '../../../shared/components/Button';
 import { Notice, ProblemNotice } from '../../../shared/components/Notice';
 import { Placeholder } from '../../../shared/components/Placeholder';
-import { Text } from '../../../shared/components/Text';
 import { usePullToRefresh } from '../../../shared/components/usePullToRefresh';
 import { firstName } from '../../../shared/names';
 import { radius, tint } from '../../../shared/theme';
 import { BrandHeader } from '../../common/components/Header';
 import { TabScreen } from '../../common/components/Screen';
-import { TransferRow } from '../../history/components/TransferRow';
 import { useAppNavigation } from '../../routes';
 import { AccountCard } from '../components/AccountCard';
 import { Carousel } from '../components/Carousel';
 import { QuickActions } from '../components/QuickActions';
+import { RecentTransfers } from '../components/RecentTransfers';
 
 export function HomeScreen() {
   const { t } = useTranslation();
@@ -89,33 +86,11 @@ export function HomeScreen() {
         ))}
       />
       <QuickActions />
-      {transfers.length === 0 ? (
-        <Hero alone icon="receipt-outline" title={t('history.empty.title')} text={t('history.empty.text')} />
-      ) : (
-        <>
-          <View style={styles.heading}>
-            <Text role="heading" variant="heading" style={styles.title}>
-              {t('home.recent')}
-            </Text>
-            <Button
-              kind="link"
-              label={t('common.seeAll')}
-              onPress={() => navigation.navigate('Tabs', { screen: 'History' })}
-            />
-          </View>
-          <Group>
-            {transfers.map((transfer) => (
-              <TransferRow key={transfer.id} transfer={transfer} withDay />
-            ))}
-          </Group>
-        </>
-      )}
+      <RecentTransfers transfers={transfers} />
     </TabScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'center', marginTop: -4, marginBottom: -12, marginLeft: 4 },
   cardOutline: { height: 168, borderRadius: radius.account, backgroundColor: tint('primary') },
-  title: { flex: 1 },
 });

@@ -8,13 +8,13 @@ import { ScheduleEditor } from '../components/ScheduleEditor';
 
 export function ScheduleScreen({ route }: ScreenProps<'Schedule'>) {
   const { t } = useTranslation();
-  const { items, problem, refresh } = useSchedules();
+  const { items, upToDate, problem, refresh } = useSchedules();
   const schedule = items?.find(({ id }) => id === route.params.id);
 
   if (schedule) return <ScheduleEditor key={schedule.id} schedule={schedule} />;
   return (
     <Screen title={t('schedule.title')}>
-      {items && !problem ? (
+      {upToDate ? (
         <Hero alone icon="calendar-outline" tone="muted" title={t('schedule.done.deleted')} />
       ) : (
         <Placeholder {...{ problem, refresh }} />

@@ -82,6 +82,14 @@ export function ResultScreen({ navigation, route }: ScreenProps<'Result'>) {
           onPress={receipt.share}
         />
       )}
+      {unpaid && !earlierId && (
+        <Button
+          kind="secondary"
+          icon="paper-plane-outline"
+          label={t('result.newPayment')}
+          onPress={() => navigation.replace('Recipient')}
+        />
+      )}
       {unpaid && <Button kind="link" label={t('support.contact')} onPress={() => navigation.navigate('Support')} />}
     </Screen>
   );
