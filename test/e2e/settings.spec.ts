@@ -38,8 +38,10 @@ test('an alias is added, verified by its code, paid and removed', async ({ awa, 
 
 test('a new device is announced, and once revoked it is back at sign-in', async ({ awa, newPhone }) => {
   const other = await newPhone();
-  await other.signIn('awa', CUSTOMERS.awa.email);
-  await awa.toast().getByText('New device signed in').click();
+  await Promise.all([
+    other.signIn('awa', CUSTOMERS.awa.email),
+    awa.toast().getByText('New device signed in').click({ timeout: 30_000 }),
+  ]);
   await awa.sees('This device');
 
   await awa.tap('Sign out Browser');

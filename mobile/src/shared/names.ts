@@ -2,10 +2,14 @@ import { formatPhone, maskIban, parseIban } from '@kinkeli/core';
 
 export const firstName = (name: string): string => name.split(' ')[0] ?? name;
 
-export function initials(name: string): string {
-  const letters = name.split(' ').map((word) => Array.from(word)[0] ?? '');
-  return (letters.length > 1 ? `${letters[0]}${letters.at(-1)}` : letters.join('')).toUpperCase();
-}
+export const outerNames = (name: string): string[] =>
+  name.split(' ').filter((_, index, words) => index === 0 || index === words.length - 1);
+
+export const initials = (name: string): string =>
+  outerNames(name)
+    .map(([letter]) => letter)
+    .join('')
+    .toUpperCase();
 
 /** An alias as people write it, or an IBAN with its middle hidden. */
 export const shortIdentifier = (value: string): string => (parseIban(value).ok ? maskIban(value) : formatPhone(value));

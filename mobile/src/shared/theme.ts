@@ -77,5 +77,5 @@ export function themed<Styles extends StyleSheet.NamedStyles<Styles>>(define: (c
 /** Whether the phone, at its text size, is too short or too narrow for the roomy layouts. */
 export function useCramped() {
   const { width, height, fontScale } = useWindowDimensions();
-  return { short: height / fontScale < 700, narrow: width / fontScale < 350 };
+  return { short: height / fontScale < 700, narrow: width / fontScale < 350, veryNarrow: width / fontScale < 310 };
 }

@@ -4,7 +4,7 @@ import { Pressable, TextInput, View, type TextInputProps } from 'react-native';
 import { describeProblem } from '../i18n/describe';
 import type { Problem } from '../problem';
 import { fonts, radius, themed, useCramped, usePalette, wash } from '../theme';
-import { useReportFocus } from './FormScroll';
+import { useKeptInView } from './FormScroll';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -70,10 +70,9 @@ export function Field({ label, icon, leading, trailing, problem, hint, large, on
   const styles = useStyles();
   const colors = usePalette();
   const { narrow } = useCramped();
-  const reportFocus = useReportFocus();
-  const whole = useRef<View>(null);
   const input = useRef<TextInput>(null);
   const [focused, setFocused] = useState(false);
+  const whole = useKeptInView(focused);
   const focus = () => input.current?.focus();
   useImperativeHandle(ref, () => ({ focus }));
 
@@ -88,13 +87,9 @@ export function Field({ label, icon, leading, trailing, problem, hint, large, on
             maxFontSizeMultiplier={large ? 1.1 : 1.6}
             {...props}
             ref={input}
-            onFocus={() => {
-              setFocused(true);
-              reportFocus(whole.current);
-            }}
+            onFocus={() => setFocused(true)}
             onBlur={() => {
               setFocused(false);
-              reportFocus(null);
               onBlur?.();
             }}
             style={[

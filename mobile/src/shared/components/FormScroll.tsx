@@ -1,4 +1,4 @@
-import { createContext, use, useCallback, useRef } from 'react';
+import { createContext, use, useCallback, useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { ignore } from '../problem';
 
@@ -6,8 +6,17 @@ const MARGIN = 8;
 
 const FocusContext = createContext<(field: View | null) => void>(ignore);
 
-/** A field calls this with its view when it takes the focus, and with null when it loses it. */
-export const useReportFocus = () => use(FocusContext);
+/** Gives the ref for a field's outer view. */
+export function useKeptInView(focused: boolean) {
+  const reportFocus = use(FocusContext);
+  const field = useRef<View>(null);
+  useEffect(() => {
+    if (!focused) return;
+    reportFocus(field.current);
+    return () => reportFocus(null);
+  }, [focused, reportFocus]);
+  return field;
+}
 
 const edgesOf = (view: View | null) =>
   view &&

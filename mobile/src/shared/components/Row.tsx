@@ -74,7 +74,7 @@ export function SwitchRow({ value, onChange, disabled, ...content }: SwitchProps
       <RowContent {...content} />
       <Switch
         {...thumb}
-        aria-label={content.title}
+        accessibilityLabel={content.title}
         value={value}
         onValueChange={onChange}
         disabled={disabled}

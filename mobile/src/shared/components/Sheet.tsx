@@ -121,6 +121,8 @@ const useStyles = themed((colors) => ({
   sheet: {
     flexShrink: 1,
     backgroundColor: colors.card,
+    // In the dark theme the scrim alone does not set it off.
+    boxShadow: `0 0 0 1px ${colors.border}`,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
   },

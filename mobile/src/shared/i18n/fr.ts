@@ -303,7 +303,7 @@ export const fr = {
     final: 'Un virement instantané ne peut pas être annulé.',
     renewed: 'Ce récapitulatif avait expiré et rien n’a été envoyé. Vérifiez-le, puis confirmez de nouveau.',
     warnings: {
-      first_payment: 'Premier paiement à ce bénéficiaire. Vérifiez bien son nom.',
+      first_payment: 'C’est votre premier paiement à ce bénéficiaire. Vérifiez bien son nom.',
       possible_duplicate: 'Vous lui avez déjà envoyé ce montant il y a moins de 10 minutes.',
       unusual_amount: 'C’est bien plus que ce que vous lui envoyez d’habitude. Vérifiez les zéros.',
       insufficient_funds:

@@ -37,7 +37,9 @@ export function PinEntry({ title, text, mark, busy, problem, tryPin, sensor, try
   const { t } = useTranslation();
   const { device } = useServices();
   const { short } = useCramped();
-  const [typed, setTyped] = useState('');
+  const [entered, setEntered] = useState('');
+  // A whole PIN keeps its dots only while it is being checked.
+  const typed = entered.length === PIN_LENGTH && !busy ? '' : entered;
   useCaptureBlock();
 
   const [earlierProblem] = useState(problem);
@@ -50,8 +52,13 @@ export function PinEntry({ title, text, mark, busy, problem, tryPin, sensor, try
   function onKey(digit: string | null) {
     if (busy) return;
     const pin = digit === null ? typed.slice(0, -1) : typed + digit;
-    setTyped(pin.length < PIN_LENGTH ? pin : '');
+    setEntered(pin);
     if (pin.length === PIN_LENGTH) tryPin(pin);
+  }
+
+  function onSensorKey() {
+    setEntered('');
+    tryBiometrics?.();
   }
 
   return (
@@ -67,7 +74,7 @@ export function PinEntry({ title, text, mark, busy, problem, tryPin, sensor, try
           </Text>
         )}
       </View>
-      <PinDots filled={busy ? PIN_LENGTH : typed.length} problem={problem} />
+      <PinDots filled={typed.length} problem={problem} />
       <View style={[styles.remark, !short && styles.roomy]}>
         {busy && <Spinner />}
         {problem && (
@@ -80,7 +87,7 @@ export function PinEntry({ title, text, mark, busy, problem, tryPin, sensor, try
         onKey={onKey}
         corner={
           sensor && tryBiometrics
-            ? { icon: SENSOR_ICONS[sensor], label: t(`biometrics.use.${sensor}`), onPress: tryBiometrics }
+            ? { icon: SENSOR_ICONS[sensor], label: t(`biometrics.use.${sensor}`), onPress: onSensorKey }
             : undefined
         }
       />

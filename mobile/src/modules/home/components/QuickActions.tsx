@@ -19,7 +19,7 @@ export function QuickActions() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const offline = useOffline();
-  const { short } = useCramped();
+  const { short, veryNarrow } = useCramped();
 
   return (
     <Card style={styles.row}>
@@ -28,7 +28,7 @@ export function QuickActions() {
           key={name}
           disabled={writes && offline}
           onPress={() => navigation.navigate(route)}
-          style={[styles.action, short && styles.tight]}
+          style={[styles.action, short && styles.tight, veryNarrow && styles.half]}
         >
           <IconCircle name={icon} size={short ? 36 : 48} />
           <Text variant="small" centered>
@@ -43,5 +43,6 @@ export function QuickActions() {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: 4 },
   action: { flexGrow: 1, minWidth: '22%', alignItems: 'center', gap: 6, paddingVertical: 12 },
+  half: { minWidth: '45%' },
   tight: { gap: 2, paddingVertical: 8 },
 });

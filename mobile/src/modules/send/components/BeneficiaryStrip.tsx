@@ -8,7 +8,7 @@ import { Button } from '../../../shared/components/Button';
 import { ProblemNotice } from '../../../shared/components/Notice';
 import { Text } from '../../../shared/components/Text';
 import { Touchable } from '../../../shared/components/Touchable';
-import { inTwoLines } from '../../../shared/names';
+import { outerNames } from '../../../shared/names';
 import { GUTTER } from '../../../shared/theme';
 import { useAppNavigation } from '../../routes';
 
@@ -39,9 +39,13 @@ export function BeneficiaryStrip({ search: { query, busy, problem, byBeneficiary
         renderItem={({ item: { id, name } }) => (
           <Touchable disabled={offline} onPress={() => byBeneficiary(id)} style={styles.person}>
             <Avatar name={name} size={52} busy={busy && id === askedId} />
-            <Text variant="small" centered numberOfLines={2} maxFontSizeMultiplier={1.3} style={styles.name}>
-              {inTwoLines(name, 0).join('\n')}
-            </Text>
+            <View style={styles.name}>
+              {outerNames(name).map((word, line) => (
+                <Text key={line} variant="small" centered numberOfLines={1} maxFontSizeMultiplier={1.3}>
+                  {word}
+                </Text>
+              ))}
+            </View>
           </Touchable>
         )}
       />

@@ -4,6 +4,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useCountry } from '../../../domain/accounts/useAccounts';
 import { useSignIn } from '../../../domain/identity/useSignIn';
+import { useLanguage } from '../../../domain/settings/useSettings';
 import { useClearOnEdit } from '../../../domain/store/useClearOnEdit';
 import { Button } from '../../../shared/components/Button';
 import { ProblemNotice } from '../../../shared/components/Notice';
@@ -11,6 +12,8 @@ import { problemIn } from '../../../shared/problem';
 import { AliasField } from '../../common/components/AliasField';
 import { Page } from '../../common/components/Screen';
 import { useAppNavigation } from '../../routes';
+
+const PORTUGUESE_SPEAKING: Country = 'GW';
 
 interface Props {
   recovery: boolean;
@@ -25,8 +28,9 @@ export function ContactStep({ recovery, header, children }: Props) {
   const navigation = useAppNavigation();
   const { sendCode, busy, problem, clear } = useSignIn();
   const [kind, setKind] = useState<'phone' | 'email'>('phone');
+  const usualCountry = useCountry();
   const form = useForm<{ contact: string; country: Country }>({
-    defaultValues: { contact: '', country: useCountry() },
+    defaultValues: { contact: '', country: useLanguage().language === 'pt' ? PORTUGUESE_SPEAKING : usualCountry },
   });
   useClearOnEdit(form, clear);
 
