@@ -41,7 +41,7 @@ test('a first run lies between tomorrow and two years ahead', () => {
   ]);
 });
 
-test.each(['5/3/1988', '05.03.1988', '05 - 03 - 1988', '05 03 1988', '05031988', '1988-03-05'])(
+test.each(['5/3/1988', '05.03.1988', '05 - 03 - 1988', '05 03 1988', '05031988', '0503/1988', '1988-03-05'])(
   '%s is the fifth of March',
   (typed) => {
     expect(parseDate(typed)).toEqual({ ok: true, value: '1988-03-05' });

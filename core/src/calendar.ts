@@ -50,7 +50,7 @@ export function checkRunDate(date: string, today: string): ErrorCode | null {
 /** A date typed day first (`5/3/1990`, `05.03.1990`, `05031990`) or as `1990-03-05`. */
 export function parseDate(text: string): Parsed<string> {
   const parts = tidyIdentifier(text)
-    .replace(/^(\d\d)(\d\d)(\d{4})$/, '$1/$2/$3')
+    .replace(/^(\d\d)\/?(\d\d)\/?(\d{4})$/, '$1/$2/$3')
     .split(/ ?[/.\u2010-\u2015-] ?| /);
   if (parts.length !== 3 || !parts.every((part) => /^\d{1,4}$/.test(part))) return invalid('DATE_INVALID');
 

@@ -226,6 +226,7 @@ CREATE TABLE "schedules" (
 	"account_id" uuid NOT NULL,
 	"beneficiary_id" uuid NOT NULL,
 	"known" jsonb NOT NULL,
+	"terms" jsonb NOT NULL,
 	"corridor" text NOT NULL,
 	"amount" bigint NOT NULL,
 	"fee" bigint NOT NULL,
@@ -278,6 +279,7 @@ CREATE TABLE "offers" (
 --> statement-breakpoint
 CREATE TABLE "quotes" (
 	"id" uuid PRIMARY KEY NOT NULL,
+	"lookup_id" uuid NOT NULL,
 	"order" jsonb NOT NULL,
 	"schedule" jsonb,
 	"warnings" jsonb NOT NULL,
@@ -344,10 +346,13 @@ CREATE INDEX "accounts_address_due" ON "accounts" USING btree ("address_due_at")
 CREATE UNIQUE INDEX "aliases_one_owner" ON "aliases" USING btree ("value") WHERE "aliases"."verified_at" is not null and "aliases"."status" <> 'removed';--> statement-breakpoint
 CREATE INDEX "aliases_value" ON "aliases" USING btree ("value");--> statement-breakpoint
 CREATE INDEX "aliases_contact" ON "aliases" USING btree ("contact_hash");--> statement-breakpoint
+CREATE INDEX "aliases_unverified" ON "aliases" USING btree ("created_at") WHERE "aliases"."verified_at" is null;--> statement-breakpoint
 CREATE INDEX "aliases_user" ON "aliases" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "aliases_due" ON "aliases" USING btree ("due_at") WHERE "aliases"."due_at" is not null;--> statement-breakpoint
 CREATE INDEX "devices_user" ON "devices" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "quota_use_expiry" ON "quota_use" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "audit_events_time" ON "audit_events" USING brin ("created_at");--> statement-breakpoint
+CREATE INDEX "entries_receivable" ON "entries" USING btree ("movement_id") WHERE "entries"."book" = 'receivable';--> statement-breakpoint
 CREATE INDEX "lookups_expiry" ON "lookups" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "requests_sent" ON "requests" USING btree ("requester_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "requests_received" ON "requests" USING btree ("payer_user_id","created_at","id");--> statement-breakpoint

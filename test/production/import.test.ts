@@ -207,6 +207,9 @@ describe('it imports nothing, and names row and column', () => {
       "row 3, column F (Country): customer C2 is in SN, and a customer's country cannot change",
       'row 4, column A (Customer number): C3 is Aïssatou Bâ, who has another name and birth date',
     ]);
+    expect(await faultsOf(csv(row(3, { name: 'Omar Sy', idNumber: 'X77', phone: '+221770000077' })))).toEqual([
+      'row 2, column A (Customer number): C3 is Aïssatou Bâ, who has another name, ID number and phone',
+    ]);
     expect(await stored()).toEqual(known);
   });
 

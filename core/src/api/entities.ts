@@ -130,7 +130,9 @@ export const quote = z
     reason: z.string().nullable(),
     balanceAfter: francs.describe('The available balance less amount and fee.'),
     schedule: timing.nullable(),
-    warnings: z.array(z.enum(['first_payment', 'possible_duplicate', 'unusual_amount', 'insufficient_funds'])),
+    warnings: z.array(
+      z.enum(['first_payment', 'possible_duplicate', 'duplicate_schedule', 'unusual_amount', 'insufficient_funds']),
+    ),
     expiresAt: instant,
   })
   .meta({ id: 'Quote' });
@@ -163,6 +165,7 @@ export const scheduledPayment = z
     beneficiaryId: id,
     payee,
     amount: francs,
+    amountLocked: z.boolean().describe('The amount came from a QR code, and cannot be edited.'),
     fee: francs.describe('The fee that was confirmed. No run costs more.'),
     reason: z.string().nullable(),
     nextRunAt: day.describe('For a failed or completed schedule, the date of its last run.'),

@@ -115,7 +115,15 @@ export const paymentCalls = {
   },
   editSchedule: {
     summary: 'Change amount and date. A failed schedule becomes active, and a paused one stays paused.',
-    input: z.object({ amount: francs, fee: francs, date: day, authorisation }),
+    input: z.object({
+      amount: francs,
+      fee: francs,
+      date: day,
+      seenNextRunAt: day
+        .optional()
+        .describe('The `nextRunAt` that the user saw. The edit is refused if it has moved since.'),
+      authorisation,
+    }),
     output: scheduledPayment,
   },
   pauseSchedule: { summary: 'Pause a schedule.', output: scheduledPayment },

@@ -17,8 +17,9 @@ export const wantAddresses = (db: Database, userId: string, now: Date) =>
     .where(and(eq(accounts.userId, userId), isNull(accounts.paymentAddress)));
 
 /** Asks the network for each payment address that is wanted, and again until it answers. */
-export const requestAddresses = ({ db, clock, network, settings }: Context): Promise<void> =>
+export const requestAddresses = ({ db, clock, network, settings, stopping }: Context): Promise<void> =>
   workThrough(
+    stopping,
     () =>
       db
         .update(accounts)

@@ -8,8 +8,9 @@ const issued = (iban: string) => (code: string) => code.slice(0, 2) + code.slice
 export const ownCodeOfIban = (settings: Settings, iban: string): string | undefined =>
   Object.values(settings.memberCodes).find(issued(iban));
 
+/** Institutions of different kinds may share three digits. An IBAN is then the bank's, whose letter is B. */
 export const participantOfIban = (settings: Settings, iban: string): string | undefined =>
-  [...settings.participants.keys()].find(issued(iban));
+  [...settings.participants.keys()].filter(issued(iban)).sort()[0];
 
 export const isOwnCode = (settings: Settings, code: string): boolean =>
   Object.values(settings.memberCodes).includes(code);

@@ -1,11 +1,12 @@
 import { compact, parseContact } from '@kinkeli/core';
-import { eq, or } from 'drizzle-orm';
+import { and, eq, or } from 'drizzle-orm';
 import type { Store } from '../context';
 import { openDatabase } from '../database/connect';
 import { revokeDevices } from '../identity/devices';
 import { signIns, users, type UserRow } from '../identity/tables';
 import { transact } from '../ledger/ledger';
 import { Complaint, quoted } from '../production/complaint';
+import { schedules } from '../schedules/tables';
 import { say } from './terminal';
 
 const nameOf = ({ name, customerNo }: UserRow): string => `${name} (${customerNo})`;
@@ -40,8 +41,15 @@ export async function block(store: Store, customer: string, note: string): Promi
     books.users.change(standing, { blockedAt: standing.blockedAt ?? books.now });
     books.audit({ userId: user.id, action: 'block', note });
     await revokeDevices(books, tx, user.id, 'CUSTOMER_BLOCKED');
+    // Whoever had the phone may have made some, so the customer resumes those that are theirs.
+    await tx
+      .update(schedules)
+      .set({ status: 'paused', dueAt: null })
+      .where(and(eq(schedules.userId, user.id), eq(schedules.status, 'active')));
   });
-  say(`${nameOf(user)} is blocked and signed out of every device. No payment can leave, scheduled ones included.`);
+  say(
+    `${nameOf(user)} is blocked and signed out of every device. No payment can leave, and their schedules are paused.`,
+  );
 }
 
 export async function unblock(store: Store, customer: string, note: string): Promise<void> {

@@ -1,4 +1,4 @@
-import { SECOND } from '@kinkeli/core';
+import { parseAlias, SECOND } from '@kinkeli/core';
 import { values } from '@kinkeli/core/api';
 import { and, eq, sql } from 'drizzle-orm';
 import { storeAddress } from '../accounts/addresses';
@@ -27,8 +27,9 @@ const hasItsTurn = sql`(${aliases.status} = 'removed' or not exists (
   where earlier.value = ${aliases.value} and earlier.status = 'removed' and earlier.network_step is not null))`;
 
 /** Sends each registration and removal of a phone alias, and again until the network confirms it. */
-export const tellNetworkOfAliases = ({ db, clock, settings, network }: Context): Promise<void> =>
+export const tellNetworkOfAliases = ({ db, clock, settings, network, stopping }: Context): Promise<void> =>
   workThrough(
+    stopping,
     () =>
       db
         .update(aliases)
@@ -49,7 +50,8 @@ export async function aliasCreated(context: Context, { id, alias: created }: Inb
   if (!values.id.safeParse(id).success) return;
   const [found] = await context.db.select().from(aliases).where(eq(aliases.id, id));
   if (!found) {
-    if (created) await storeAddress(context.db, id, created);
+    const address = parseAlias(created ?? '');
+    if (address.ok) await storeAddress(context.db, id, address.value.value);
     return;
   }
 

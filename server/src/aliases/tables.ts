@@ -39,6 +39,9 @@ export const aliases = pgTable(
       .where(sql`${table.verifiedAt} is not null and ${table.status} <> 'removed'`),
     index('aliases_value').on(table.value),
     index('aliases_contact').on(table.contactHash),
+    index('aliases_unverified')
+      .on(table.createdAt)
+      .where(sql`${table.verifiedAt} is null`),
     index('aliases_user').on(table.userId),
     index('aliases_due')
       .on(table.dueAt)

@@ -14,6 +14,7 @@ export const someDue = (id: PgColumn, dueAt: PgColumn, now: Date, condition?: SQ
 
 /** Claims rows and works on them until none is due. One that fails stops no other, and its error is thrown last. */
 export async function workThrough<Row>(
+  stopping: AbortSignal,
   claim: () => Promise<Row[]>,
   work: (row: Row) => Promise<unknown>,
 ): Promise<void> {
@@ -22,6 +23,6 @@ export async function workThrough<Row>(
   do {
     rows = await claim();
     await Promise.all(rows.map((row) => work(row).catch((error: unknown) => failures.push(error))));
-  } while (rows.length === CLAIM_SIZE);
+  } while (rows.length === CLAIM_SIZE && !stopping.aborted);
   if (failures.length > 0) throw failures[0];
 }

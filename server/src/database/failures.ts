@@ -1,8 +1,8 @@
 import { DrizzleQueryError } from 'drizzle-orm';
 import pg from 'pg';
 
-/** Lost connections, deadlocks, exhausted resources and shutdowns. */
-const PASSING_STATES = /^(08|25P03|40|53|55000|57)/;
+/** Lost connections, deadlocks, long locks, exhausted resources and shutdowns. */
+const PASSING_STATES = /^(08|25P03|40|53|55000|55P03|57)/;
 /** What the driver and its pool say when they have no SQLSTATE. */
 const NO_CONNECTION =
   /connection (terminated|error)|timeout exceeded when trying to connect|not queryable|query read timeout/i;
@@ -15,6 +15,11 @@ export function isOutage(error: unknown): boolean {
   if (cause instanceof pg.DatabaseError) return PASSING_STATES.test(cause.code ?? '');
   if (cause instanceof AggregateError) return cause.errors.some(isOutage);
   return cause instanceof Error && ('syscall' in cause || NO_CONNECTION.test(cause.message));
+}
+
+export function isLockTimeout(error: unknown): boolean {
+  const cause = causeOf(error);
+  return cause instanceof pg.DatabaseError && cause.code === '55P03';
 }
 
 /** What may be logged of an error. Drizzle's and PostgreSQL's messages quote customers' data. */

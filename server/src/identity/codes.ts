@@ -7,7 +7,7 @@ import { equalDigests, keyedHash } from '../support/crypto';
 import { refuse, refuseUntil, type Outcome } from '../support/refusal';
 import { after, before } from '../support/time';
 import { codeMessage, deliver, logUndelivered, type CodePurpose } from './messages';
-import { spendQuota } from './quotas';
+import { refundQuota, spendQuota } from './quotas';
 import { codes } from './tables';
 
 export const CODE_LIFETIME = 5 * MINUTE;
@@ -35,11 +35,12 @@ export async function sendCode(
   const { db, clock, settings } = context;
   const now = clock.now();
   const resendable = before(now, RESEND_AFTER);
-  const [recent] = await db
+  const [earlier] = await db
     .select()
     .from(codes)
-    .where(and(eq(codes.purpose, purpose), eq(codes.subject, subject), gt(codes.createdAt, resendable)));
-  if (recent) return refuseUntil('RATE_LIMITED', after(recent.createdAt, RESEND_AFTER), now);
+    .where(and(eq(codes.purpose, purpose), eq(codes.subject, subject)));
+  if (earlier && earlier.createdAt > resendable)
+    return refuseUntil('RATE_LIMITED', after(earlier.createdAt, RESEND_AFTER), now);
 
   const spent =
     (await spendQuota(context, 'codesPerAddress', clientAddress)) ?? (await spendQuota(context, 'codesPerContact', to));
@@ -62,7 +63,9 @@ export async function sendCode(
     await deliver(context, to, codeMessage(language, purpose, code));
   } catch (error) {
     logUndelivered(context, error);
-    await db.delete(codes).where(eq(codes.id, id));
+    // An outage of the gateway costs the customer neither the code that they already have nor their quota.
+    await (earlier ? db.update(codes).set(earlier) : db.delete(codes)).where(eq(codes.id, id));
+    await refundQuota(context, 'codesPerContact', to);
     return refuse('CODE_NOT_SENT');
   }
   return { id, sentTo: to, resendAfter: RESEND_AFTER / SECOND };

@@ -1,3 +1,4 @@
+import { eq, or } from 'drizzle-orm';
 import type { Database } from '../database/connect';
 import { batchedReadById } from '../database/statements';
 import { users, type UserRow } from './tables';
@@ -8,5 +9,13 @@ const readUser = batchedReadById(users);
 export async function customerOf(db: Database, userId: string): Promise<UserRow> {
   const user = await readUser(db, userId);
   if (!user) throw new Error('A customer that a row refers to is missing');
+  return user;
+}
+
+export async function customerWith(db: Database, contact: string): Promise<UserRow | undefined> {
+  const [user] = await db
+    .select()
+    .from(users)
+    .where(or(eq(users.phone, contact), eq(users.email, contact)));
   return user;
 }

@@ -1,5 +1,5 @@
 import { SECOND } from '@kinkeli/core';
-import { sql } from 'drizzle-orm';
+import { and, eq, gt, sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import { prepared } from '../database/statements';
 import type { Settings } from '../settings';
@@ -25,6 +25,9 @@ const countUse = prepared((db) =>
     .prepare('count_quota_use'),
 );
 
+const keyOf = ({ secrets }: Settings, name: string, subject: string): string =>
+  keyedHash(secrets, `${name}:${subject}`);
+
 /** Counts one use in a window that starts with the first, and refuses it if the quota is spent. */
 export async function spendQuota(
   { db, clock, settings }: Context,
@@ -33,7 +36,13 @@ export async function spendQuota(
 ): Promise<Refused | null> {
   const { count, seconds } = settings.quotas[name];
   const now = clock.now();
-  const key = keyedHash(settings.secrets, `${name}:${subject}`);
+  const key = keyOf(settings, name, subject);
   const [use] = await countUse(db).execute({ key, now, expiresAt: after(now, seconds * SECOND) });
   return use && use.used > count ? refuseUntil('RATE_LIMITED', use.expiresAt, now) : null;
 }
+
+export const refundQuota = ({ db, settings }: Context, name: keyof Settings['quotas'], subject: string) =>
+  db
+    .update(quotaUse)
+    .set({ used: sql`${quotaUse.used} - 1` })
+    .where(and(eq(quotaUse.key, keyOf(settings, name, subject)), gt(quotaUse.used, 0)));

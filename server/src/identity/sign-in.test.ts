@@ -178,3 +178,22 @@ test('the logs of a sign-in and a transfer hold no secret and no personal data',
     expect(logged).not.toContain(text);
   }
 });
+
+test('an outage of the gateway spends no quota, and leaves the code that did arrive valid', async () => {
+  const challenge = await sendCode('+221760004444');
+  bank.advance(MINUTE);
+  const send = vi.spyOn(bank.sender, 'send').mockRejectedValue(new Error('Down'));
+  for (let count = 0; count < 12; count++)
+    expect(await sendCode(challenge.sentTo)).toEqual({ errorCode: 'CODE_NOT_SENT' });
+  send.mockRestore();
+  expect((await verify(challenge, bank.codeFor(challenge.sentTo))).http).toBe(200);
+});
+
+test('asking again for the second code of a reset costs no try at the match', async () => {
+  const { record } = await bank.customer();
+  const { ticket } = await bank.verify(record.phone);
+  for (let count = 0; count < 7; count++) {
+    expect((await bank.call('startRecovery', { ticket, ...record })).http).toBe(200);
+    bank.advance(MINUTE);
+  }
+});

@@ -1,25 +1,17 @@
 import { compact, MINUTE, parseContact } from '@kinkeli/core';
-import { eq, or } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { Handlers } from '../http/handlers';
 import { randomToken, sha256 } from '../support/crypto';
 import { isRefused, refuse, type Outcome } from '../support/refusal';
 import { after } from '../support/time';
 import { maskContact, redeemCode, sendCode } from './codes';
+import { customerWith } from './customers';
 import { contactsOf } from './messages';
-import { spendQuota } from './quotas';
-import { signIns, users, type SignInRow, type UserRow } from './tables';
+import { refundQuota, spendQuota } from './quotas';
+import { signIns, type SignInRow, type UserRow } from './tables';
 import { advanceSignIn, signInAt } from './tickets';
 
 const SIGN_IN_LIFETIME = 15 * MINUTE;
-
-async function customerWith({ db }: Context, contact: string): Promise<UserRow | undefined> {
-  const [user] = await db
-    .select()
-    .from(users)
-    .where(or(eq(users.phone, contact), eq(users.email, contact)));
-  return user;
-}
 
 /** Number and birth date are not secrets: they count only along with the verified contact on the same record. */
 async function match(
@@ -32,9 +24,11 @@ async function match(
   const spent = await spendQuota(context, 'matchesPerContact', signIn.contact);
   if (spent) return spent;
 
-  const user = await customerWith(context, signIn.contact);
+  const user = await customerWith(context.db, signIn.contact);
   const matches = user?.customerNo === compact(claim.customerNo) && user.birthDate === claim.birthDate;
-  return matches ? { signIn, user } : refuse('MATCH_FAILED');
+  if (!matches) return refuse('MATCH_FAILED');
+  await refundQuota(context, 'matchesPerContact', signIn.contact);
+  return { signIn, user };
 }
 
 export const sendSignInCode: Handlers['sendCode'] = async (context, { input }, connection) => {
@@ -54,7 +48,7 @@ export const verifyCode: Handlers['verifyCode'] = async (context, { input }) => 
   const contact = await redeemCode(context, { purpose: 'sign_in', id: input.challengeId }, input.code);
   if (isRefused(contact)) return contact;
 
-  const user = await customerWith(context, contact);
+  const user = await customerWith(context.db, contact);
   const stage = user?.pinHash ? 'pin' : 'match';
   const ticket = randomToken();
   const expiresAt = after(context.clock.now(), SIGN_IN_LIFETIME);

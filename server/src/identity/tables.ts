@@ -89,11 +89,15 @@ export const signIns = pgTable('sign_ins', {
   expiresAt: instant().notNull(),
 });
 
-export const quotaUse = pgTable('quota_use', {
-  key: text().primaryKey(),
-  used: integer().notNull(),
-  expiresAt: instant().notNull(),
-});
+export const quotaUse = pgTable(
+  'quota_use',
+  {
+    key: text().primaryKey(),
+    used: integer().notNull(),
+    expiresAt: instant().notNull(),
+  },
+  (table) => [index('quota_use_expiry').on(table.expiresAt)],
+);
 
 export type UserRow = typeof users.$inferSelect;
 export type DeviceRow = typeof devices.$inferSelect;

@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { useBank } from '../../test/bank';
 import { describeFailure } from '../database/failures';
 import { auditLedger } from './audit';
-import { enter } from './ledger';
+import { enter, transact } from './ledger';
 
 const bank = useBank();
 
@@ -53,4 +53,19 @@ test('the audit names an account whose balance or hold was changed behind the le
       'a hold equals its pending transfers',
     ].map((rule) => ({ rule, violations: 1, examples: [id] })),
   );
+});
+
+test("a customer who stays locked holds up their own payments, and nobody else's", async () => {
+  const [locked, payer, other] = await Promise.all([bank.customer(), bank.customer(), bank.customer()]);
+  const quotes = await Promise.all([100, 200, 300].map((amount) => payer.quote(locked, amount)));
+  const held = await transact(bank.context, { users: [locked.userId] }, async () => {
+    const waiting = [];
+    for (const quote of quotes) {
+      waiting.push(payer.confirm(quote));
+      expect((await other.send(payer, 1000)).transfer.status).toBe('settled');
+    }
+    return waiting;
+  });
+  await Promise.all(held);
+  expect(await locked.balances()).toEqual([[50_600, 50_600]]);
 });

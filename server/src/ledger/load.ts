@@ -1,10 +1,12 @@
 import { and, isNotNull, sql } from 'drizzle-orm';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { accounts } from '../accounts/tables';
 import type { Database } from '../database/connect';
 import { isAnyOf, prepared } from '../database/statements';
 import { devices, users } from '../identity/tables';
 import { requests } from '../requests/tables';
 import { schedules } from '../schedules/tables';
+import { batchedRead } from '../support/batched';
 import { offers, transfers } from '../transfers/tables';
 import type { Loaded } from './books';
 import { usedKeys } from './tables';
@@ -58,6 +60,13 @@ const reads = prepared((db) => ({
   schedules: db.select().from(schedules).where(isAnyOf(schedules.id, 'ids')).prepare('load_schedules'),
 }));
 
+const limitLockWaits = prepared((db) =>
+  db
+    .select({ set: sql`1` })
+    .from(sql`set_config('lock_timeout', ${sql.placeholder('patience')}, true)`)
+    .prepare('limit_lock_waits'),
+);
+
 type Kind = keyof ReturnType<typeof reads>;
 
 /** The rows that a piece of work reads or changes. It must list the customer who owns each of them. */
@@ -67,7 +76,7 @@ export type Needs = Partial<Record<Kind, (string | null | undefined)[]>>;
  * Locks the customers and then the accounts, each in sorted order, so that no two transactions deadlock.
  * The statements run in the order written, so the later ones see all that the locks' last holders committed.
  */
-export async function lockAndLoad(tx: Database, needs: Needs[]): Promise<Loaded> {
+export async function lockAndLoad(tx: Database, needs: Needs[], patience: number): Promise<Loaded> {
   const statements = reads(tx);
   function read<Row>(kind: Kind, statement: { execute(values: { ids: string[] }): Promise<Row[]> }) {
     const ids = new Set<string>();
@@ -75,8 +84,9 @@ export async function lockAndLoad(tx: Database, needs: Needs[]): Promise<Loaded>
     return ids.size > 0 ? statement.execute({ ids: [...ids] }) : [];
   }
 
-  const [users, accounts, revokedDevices, keys, transfers, sales, offers, requests, openRequests, schedules] =
+  const [, users, accounts, revokedDevices, keys, transfers, sales, offers, requests, openRequests, schedules] =
     await Promise.all([
+      limitLockWaits(tx).execute({ patience }),
       read('users', statements.users),
       read('accounts', statements.accounts),
       read('devices', statements.devices),
@@ -98,4 +108,27 @@ export async function lockAndLoad(tx: Database, needs: Needs[]): Promise<Loaded>
     requests: [...requests, ...openRequests],
     schedules,
   };
+}
+
+const PROBE_EVERY = 100;
+
+const freeUser = prepared((db) => {
+  const statement = db
+    .select({ id: users.id })
+    .from(users)
+    .where(isAnyOf(users.id, 'ids'))
+    .for('no key update', { skipLocked: true })
+    .prepare('free_users');
+  return batchedRead(
+    (ids) => statement.execute({ ids }),
+    ({ id }) => id,
+  );
+});
+
+/** Waits, without holding a connection, until none of these customers is locked. False if the deadline comes first. */
+export async function becomeFree(db: Database, { users: ids = [] }: Needs, deadline: number): Promise<boolean> {
+  for (; performance.now() < deadline; await sleep(PROBE_EVERY)) {
+    if ((await Promise.all(ids.map((id) => !id || freeUser(db)(id)))).every(Boolean)) return true;
+  }
+  return false;
 }

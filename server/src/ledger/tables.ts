@@ -23,6 +23,9 @@ export const entries = pgTable(
     createdAt: instant().notNull(),
   },
   (table) => [
+    index('entries_receivable')
+      .on(table.movementId)
+      .where(sql`${table.book} = 'receivable'`),
     check(
       'entries_well_formed',
       sql`${table.amount} <> 0 and (${table.book} = 'customer') = (${table.accountId} is not null)`,

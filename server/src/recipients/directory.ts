@@ -138,7 +138,7 @@ export async function findRecipient(
   const { user, account } = holder;
   const payee = { name: user.name, institution: settings.bank.name, country: countryOf(account.iban) };
   const accountKey = accountKeyOf({ participant: memberCodeOf(settings, holder), account: account.iban });
-  const known = { handle, shownAs, payee, accountKey, holderKey: holderKeyOf(user) };
+  const known = { handle, shownAs, payee, accountKey, holderKey: fingerprint(user.id) };
   return { endToEndId, known, route: { via: 'bank', userId: user.id, accountId: account.id } };
 }
 

@@ -120,6 +120,7 @@ describe('a scanned code', () => {
     const alreadyPaid = { errorCode: 'QR_ALREADY_PAID', transferId: first.transfer.id };
     expect(await lookUp(payer, code)).toEqual(alreadyPaid);
     expect(await payer.confirm(second)).toEqual(alreadyPaid);
+    expect((await lookUp(payer, scanned({ channel: '400', amount: '7500', reference: 'SALE-77' }))).http).toBe(200);
     await bank.end(first, 'INSTITUTION_UNAVAILABLE');
     expect((await payer.send(code, 900)).http).toBe(200);
   });

@@ -9,7 +9,7 @@ import { spendQuota } from '../identity/quotas';
 import { isRefused } from '../support/refusal';
 import { after } from '../support/time';
 import { findRecipient } from './directory';
-import type { Recipient, Terms } from './recipient';
+import { isSameHolder, type Recipient, type Terms } from './recipient';
 import { lookups, type LookupRow } from './tables';
 import { readTarget } from './targets';
 
@@ -56,6 +56,6 @@ export const lookUp: Handlers['lookUp'] = async (context, { caller: { userId }, 
     method: terms.method,
     lockedAmount: terms.lockedAmount ?? null,
     schedulable: isSchedulable(terms),
-    formerHolder: saved && saved.holderKey !== recipient.known.holderKey ? saved.payee.name : null,
+    formerHolder: saved && !isSameHolder(saved, recipient.known) ? saved.payee.name : null,
   };
 };

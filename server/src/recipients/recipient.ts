@@ -1,4 +1,4 @@
-import type { ParsedAlias } from '@kinkeli/core';
+import { sameName, type ParsedAlias } from '@kinkeli/core';
 import type { Payee, Transfer } from '@kinkeli/core/api';
 import type { Channel, ForeignParty } from '../gateways/network';
 
@@ -33,3 +33,8 @@ export interface Terms {
   /** The same for each attempt of one customer to pay one single-use code. */
   saleKey?: string;
 }
+
+/** A holder may move to another account, or renew their identity document, and still be the same person. */
+export const isSameHolder = (one: KnownPayee, other: KnownPayee): boolean =>
+  one.holderKey === other.holderKey ||
+  (one.accountKey === other.accountKey && sameName(one.payee.name, other.payee.name));

@@ -34,7 +34,7 @@ async function scanned({ db, settings }: Context, userId: string, raw: string): 
 
   const terms: Terms = { method: 'qr', channel, lockedAmount: amount, reference };
   if (isSingleUse(channel)) {
-    terms.saleKey = fingerprint(userId, address.value.value, reference ?? amount);
+    terms.saleKey = fingerprint(userId, address.value.value, reference, amount);
     const [paid] = await db.select({ id: transfers.id }).from(transfers).where(eq(transfers.saleKey, terms.saleKey));
     if (paid) return refuse('QR_ALREADY_PAID', { transferId: paid.id });
   }

@@ -11,13 +11,13 @@ import { isRefused, refuse } from '../support/refusal';
 import { quote } from '../transfers/quotes';
 import { presentRequest } from './present';
 import { findRequest } from './reading';
-import { markDeclined, needsOfRequest, whyNotOpen } from './rules';
+import { markDeclined, needsOfRequest, whyNotOpen, whyNotPayable } from './rules';
 import type { RequestRow } from './tables';
 
 export const acceptRequest: Handlers['acceptRequest'] = async (context, { caller: { userId }, id, input }) => {
   const request = await findRequest(context, userId, id, 'received');
   if (!request) return refuse('NOT_FOUND');
-  const refused = whyNotOpen(request, context.clock.now()) ?? (await spendQuota(context, 'lookupsPerUser', userId));
+  const refused = whyNotPayable(request, context.clock.now()) ?? (await spendQuota(context, 'lookupsPerUser', userId));
   if (refused) return refused;
 
   const { requesterHandle: handle, amount, reference, reason } = request;

@@ -7,6 +7,7 @@ import { randomReference } from '../accounts/participants';
 import type { Context } from '../context';
 import type { ForeignParty } from '../gateways/network';
 import type { Handlers } from '../http/handlers';
+import { customerWith } from '../identity/customers';
 import { spendQuota } from '../identity/quotas';
 import type { Books } from '../ledger/books';
 import { replay, spendKey } from '../ledger/keys';
@@ -29,6 +30,8 @@ interface Draft {
   /** Null when the network does not know the payer, or does not answer. The share link then has to reach them. */
   payer: Recipient | null;
   payerUserId: string | null;
+  /** What a payment from them is known by: their account's fingerprint or, for a customer with no alias, their id. */
+  payerKey: string | null;
   reason: string | null;
 }
 
@@ -50,14 +53,14 @@ async function draft(context: Context, userId: string, input: Input<'createReque
 
   const payer = isRefused(found) ? null : found;
   const payerUserId = payer?.route.via === 'bank' ? payer.route.userId : null;
-  const isOwnContact = !payer && [holder.user.phone, holder.user.email].includes(payerAlias);
-  if (payerUserId === userId || isOwnContact) return refuse('REQUEST_TO_SELF');
-  return { holder, payerAlias, payer, payerUserId, reason: reason.value };
+  const payerKey = payer?.known.accountKey ?? (await customerWith(context.db, payerAlias))?.id ?? null;
+  if (payerUserId === userId || payerKey === userId) return refuse('REQUEST_TO_SELF');
+  return { holder, payerAlias, payer, payerUserId, payerKey, reason: reason.value };
 }
 
 function open(
   books: Books,
-  { holder: { user, account }, payerAlias, payer, payerUserId, reason }: Draft,
+  { holder: { user, account }, payerAlias, payer, payerUserId, payerKey, reason }: Draft,
   input: Input<'createRequest'>,
 ): RequestRow {
   const inBank = payerUserId !== null;
@@ -75,7 +78,7 @@ function open(
     payerUserId,
     payerName: payer?.known.payee.name ?? null,
     payerAlias,
-    payerKey: payer?.known.accountKey ?? null,
+    payerKey,
     delivered: inBank || null,
     shareToken: inBank ? null : randomToken(),
     messageId: null,

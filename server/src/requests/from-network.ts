@@ -81,8 +81,9 @@ export async function requestRefused(
 }
 
 /** Tells the network of the requests that customers declined, until it has taken each refusal. */
-export const sendRefusals = ({ db, clock, settings, network }: Context): Promise<void> =>
+export const sendRefusals = ({ db, clock, settings, network, stopping }: Context): Promise<void> =>
   workThrough(
+    stopping,
     () =>
       db
         .update(requests)

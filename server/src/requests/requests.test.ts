@@ -39,7 +39,7 @@ describe('between customers', () => {
 
     const [first, second] = [await accept(payer, request), await accept(payer, request)];
     const { transfer } = await payer.confirm(first);
-    expect(await payer.confirm(second)).toEqual({ errorCode: 'REQUEST_CLOSED' });
+    expect(await payer.confirm(second)).toEqual({ errorCode: 'REQUEST_CLOSED', transferId: transfer.id });
     expect(await listed(payer, 'received')).toMatchObject([
       { status: 'accepted', transferId: transfer.id, requesterId: null },
     ]);
@@ -229,4 +229,13 @@ describe('from another institution', () => {
     expect(received).toEqual([]);
     expect(bank.network.sentOf('refuseRequest', message.endToEndId)[0].cause).toBe('undeliverable');
   });
+});
+
+test('a link sent to a customer who has no alias ends when they pay', async () => {
+  const [requester, payer] = await Promise.all([bank.customer(), bank.customer()]);
+  const request = await ask(requester, { alias: payer.record.phone });
+  expect(request).toMatchObject({ counterpartyName: null, shareUrl: expect.any(String) });
+  await payer.send(requester, 3000);
+  expect(await statusOf(requester, request)).toBe('accepted');
+  expect(await ask(requester, { alias: requester.record.email })).toEqual({ errorCode: 'REQUEST_TO_SELF' });
 });

@@ -18,6 +18,12 @@ export function whyNotOpen(request: RequestRow, now: Date): Refused | null {
   return request.status !== 'pending' || hasLapsed(request, now) ? refuse('REQUEST_CLOSED') : null;
 }
 
+/** For the payer, who may have paid it from another device. */
+export function whyNotPayable(request: RequestRow, now: Date): Refused | null {
+  const refused = whyNotOpen(request, now);
+  return refused && refuse(refused.body.errorCode, { transferId: request.debitId ?? undefined });
+}
+
 type Unanswered = 'status' | 'beingPaid' | 'creditId' | 'debitId' | 'refusalDueAt' | 'createdAt';
 
 export function openRequest(books: Books, particulars: Omit<RequestRow, Unanswered>): RequestRow {

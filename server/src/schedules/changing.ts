@@ -27,11 +27,15 @@ function editableSchedule(books: Books, call: ScheduleCall): Outcome<ScheduleRow
 export const editSchedule: Handlers['editSchedule'] = (context, call) => {
   const {
     id,
-    input: { amount, fee, date },
+    input: { amount, fee, date, seenNextRunAt },
   } = call;
   function edit(books: Books) {
     const schedule = editableSchedule(books, call);
     if (isRefused(schedule)) return schedule;
+    // Postponing a run that has just been made would pay it twice.
+    if (seenNextRunAt && seenNextRunAt !== presentSchedule(schedule, books.now).nextRunAt)
+      return refuse('SCHEDULE_CHANGED');
+    if (amount !== (schedule.terms.lockedAmount ?? amount)) return refuse('AMOUNT_LOCKED');
     const outOfBounds = checkBounds(amount, books.settings.limits);
     if (outOfBounds) return new Refused(outOfBounds);
     if (fee !== feeFor(books.settings.tariff, schedule.corridor, amount)) return refuse('FEE_CHANGED');

@@ -16,26 +16,27 @@ import { schedules, type ScheduleRow } from './tables';
 
 function addSchedule(
   books: Books,
-  { id: quoteId, order, schedule: timing }: QuoteRow,
+  { lookupId, order, schedule: timing }: QuoteRow,
   beneficiaryId?: string,
 ): Outcome<ScheduleRow> {
   if (!timing || !beneficiaryId) return refuse('NOT_FOUND');
-  const { userId, accountId, recipient, amount, fee, reason } = order;
+  const { userId, accountId, recipient, terms, amount, fee, reason } = order;
   const user = books.users.get(userId);
-  const fault = books.usedKey(userId, quoteId)
+  const fault = books.usedKey(userId, lookupId)
     ? 'QUOTE_USED'
     : checkRunDate(timing.date, localDay(books.now, user.country));
   const refused = fault ? refuse(fault) : recoveryRestriction(user, books.now);
   if (refused) return refused;
 
-  // No transfer marks this quote as used, so its id is spent like a key.
-  spendKey(books, { userId, key: quoteId, content: 'quote' }, null);
+  // No transfer marks this lookup as used, so its id is spent like a key.
+  spendKey(books, { userId, key: lookupId, content: 'lookup' }, null);
   return books.schedules.add({
     id: timeOrderedId(),
     userId,
     accountId,
     beneficiaryId,
     known: recipient.known,
+    terms,
     corridor: corridorOf(books.accounts.get(accountId), recipient),
     amount,
     fee,
@@ -57,7 +58,7 @@ export const createSchedule: Handlers['createSchedule'] = async (context, call) 
   const { userId, deviceId } = call.caller;
   const { quote, needs, decide } = await readConfirmation(context, call, 'schedule');
 
-  return transact(context, [needs, { keys: [quote?.id] }], async (books, tx) => {
+  return transact(context, [needs, { keys: [quote?.lookupId] }], async (books, tx) => {
     const beneficiaryId = quote && (await beneficiaryIdFor(tx, userId, quote.order.recipient.known));
     const made = decide(books, (confirmed) => addSchedule(books, confirmed, beneficiaryId));
     if (isRefused(made)) return made;

@@ -28,6 +28,7 @@ export const presentSchedule = (row: ScheduleRow, now: Date): ScheduledPayment =
   beneficiaryId: row.beneficiaryId,
   payee: row.known.payee,
   amount: row.amount,
+  amountLocked: row.terms.lockedAmount !== undefined,
   fee: row.fee,
   reason: row.reason,
   nextRunAt: ((row.status === 'failed' || row.status === 'completed') && row.lastRunOn) || row.nextRunOn,

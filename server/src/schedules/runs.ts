@@ -4,7 +4,7 @@ import { someDue, workThrough } from '../database/claims';
 import type { Books } from '../ledger/books';
 import { enter } from '../ledger/ledger';
 import { findRecipient } from '../recipients/directory';
-import type { Recipient } from '../recipients/recipient';
+import { isSameHolder, type Recipient } from '../recipients/recipient';
 import { isRefused, refuse, type Outcome } from '../support/refusal';
 import { after } from '../support/time';
 import { corridorOf, feeFor } from '../transfers/fees';
@@ -16,11 +16,11 @@ import { schedules, type ScheduleRow } from './tables';
 
 const CLAIM_LIFETIME = MINUTE;
 
-const orderOf = ({ userId, accountId, amount, fee, reason }: ScheduleRow, recipient: Recipient): Order => ({
+const orderOf = ({ userId, accountId, amount, fee, reason, terms }: ScheduleRow, recipient: Recipient): Order => ({
   userId,
   accountId,
   recipient,
-  terms: { method: 'scheduled', channel: '633' },
+  terms: { ...terms, method: 'scheduled' },
   amount,
   fee,
   reason,
@@ -29,7 +29,7 @@ const orderOf = ({ userId, accountId, amount, fee, reason }: ScheduleRow, recipi
 function attempt(books: Books, schedule: ScheduleRow, recipient: Outcome<Recipient>): Outcome<TransferRow> {
   if (localDay(books.now, schedule.country) > schedule.nextRunOn) return refuse('SCHEDULE_MISSED');
   if (isRefused(recipient)) return recipient;
-  if (recipient.known.holderKey !== schedule.known.holderKey) return refuse('HOLDER_CHANGED');
+  if (!isSameHolder(schedule.known, recipient.known)) return refuse('HOLDER_CHANGED');
 
   const corridor = corridorOf(books.accounts.get(schedule.accountId), recipient);
   const fee = Math.min(schedule.fee, feeFor(books.settings.tariff, corridor, schedule.amount));
@@ -67,6 +67,7 @@ function run(books: Books, claimed: ScheduleRow, recipient: Outcome<Recipient>):
 export function runSchedules(context: Context): Promise<void> {
   const { db, clock } = context;
   return workThrough(
+    context.stopping,
     () =>
       db
         .update(schedules)

@@ -1,6 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
+import { merchantCode } from '../../../core/test/qr-codes';
 import { useBank } from '../../test/bank';
+import { block } from '../admin/blocking';
+import { resolveTransfer } from '../transfers/resolve';
 
 const bank = useBank();
 const listed = async (phone) => (await phone.call('listSchedules')).items;
@@ -133,6 +136,55 @@ test('a quote with a date starts tomorrow at the earliest, makes one schedule, a
   expect(await payer.call('submitTransfer', { key: other, input })).toEqual({ errorCode: 'NOT_FOUND' });
   expect(await payer.confirm(quote, { key })).toEqual(await payer.confirm(quote, { key }));
   expect(await payer.confirm(quote)).toEqual({ errorCode: 'QUOTE_USED' });
+  const requoted = await payer.call('createQuote', { input: { ...quote, reason: undefined } });
+  expect(requoted.warnings).toContain('duplicate_schedule');
+  expect(await payer.confirm(requoted)).toEqual({ errorCode: 'QUOTE_USED' });
   expect(await listed(payer)).toHaveLength(1);
   expect((await payer.overview()).beneficiaries).toEqual([]);
+});
+
+test('a payee who has renewed their identity card is still paid', async () => {
+  const payee = bank.outsider();
+  const { at } = await scheduled('2027-01-13', 'monthly', { payee });
+  payee.party.idNumber = 'RENEWED';
+  expect(await at('2027-01-13T08:00:00Z')).toMatchObject({ status: 'active', nextRunAt: '2027-02-13' });
+});
+
+test('a scheduled code keeps its amount, channel and reference', async () => {
+  const address = randomUUID();
+  bank.network.directory.set(address, bank.outsider().party);
+  const payee = { by: 'qr', raw: merchantCode({ address, amount: '2000', reference: 'METER-42' }) };
+  const { payer, id, at } = await scheduled('2027-01-13', 'monthly', { payee, amount: 2000 });
+  expect(await payer.authorised('editSchedule', { id, input: { amount: 300, fee: 0, date: '2027-01-13' } })).toEqual({
+    errorCode: 'AMOUNT_LOCKED',
+  });
+  await at('2027-01-13T08:00:00Z');
+  expect(bank.network.sentOf('transfer')).toContainEqual(
+    expect.objectContaining({ amount: 2000, channel: '000', reference: 'METER-42' }),
+  );
+});
+
+test('a run that has just been made cannot be postponed', async () => {
+  const { payer, id, at } = await scheduled('2027-01-13', 'monthly');
+  await at('2027-01-13T08:00:00Z');
+  const input = { amount: 10_000, fee: 0, date: '2027-01-15', seenNextRunAt: '2027-01-13' };
+  expect(await payer.authorised('editSchedule', { id, input })).toEqual({ errorCode: 'SCHEDULE_CHANGED' });
+});
+
+test('a run that the operator finds settled no longer shows as failed', async () => {
+  const { payer, at } = await scheduled('2027-01-13', 'none', { payee: bank.outsider() });
+  const state = await payer.call('getTransfer', { id: (await at('2027-01-13T08:00:00Z')).lastTransferId });
+  await bank.end(state, 'TRANSFER_DECLINED');
+  await resolveTransfer(bank.context, {
+    endToEndId: state.transfer.reference,
+    outcome: 'settled',
+    reason: 'Daily report',
+  });
+  expect(await listed(payer)).toMatchObject([{ status: 'completed', errorCode: null }]);
+});
+
+test("blocking a customer pauses their schedules, which may be a thief's", async () => {
+  const { payer, id } = await scheduled('2027-01-13', 'none');
+  await block(bank.context, payer.record.phone, 'Stolen phone');
+  expect(await bank.query('select status from schedules where id = $1', [id])).toEqual([{ status: 'paused' }]);
 });

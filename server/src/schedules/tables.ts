@@ -5,7 +5,7 @@ import { check, date, index, jsonb, pgEnum, pgTable, smallint, text, uuid } from
 import { accounts } from '../accounts/tables';
 import { country, francs, instant, valuesOf } from '../database/columns';
 import { users } from '../identity/tables';
-import type { KnownPayee } from '../recipients/recipient';
+import type { KnownPayee, Terms } from '../recipients/recipient';
 import { beneficiaries } from '../recipients/tables';
 import type { Corridor } from '../settings';
 import { transfers } from '../transfers/tables';
@@ -28,6 +28,7 @@ export const schedules = pgTable(
       .references(() => beneficiaries.id),
     /** The payee as confirmed. A later payment to a new holder of the alias does not change it. */
     known: jsonb().$type<KnownPayee>().notNull(),
+    terms: jsonb().$type<Terms>().notNull(),
     corridor: text().$type<Corridor>().notNull(),
     amount: francs().notNull(),
     fee: francs().notNull(),

@@ -1,4 +1,4 @@
-import { and, eq, exists, inArray, or, sql } from 'drizzle-orm';
+import { and, eq, exists, or, sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import { v7 as timeOrderedId } from 'uuid';
 import type { Context } from '../context';
@@ -64,8 +64,7 @@ function creditReturn(books: Books, sent: TransferRow, word: Inbound<'moneyRetur
   const earlier = books.transfer('in', endToEndId);
   if (earlier?.amount === amount) return;
   if (earlier) return contradict(books, word, `returned ${earlier.amount}`);
-  if (sent.status !== 'settled' || amount > sent.amount)
-    return contradict(books, word, `${sent.status} ${sent.amount}`);
+  if (amount > sent.amount) return contradict(books, word, `settled ${sent.amount}`);
 
   const { method, reason, counterpartyName, counterpartyId, institution } = sent;
   const account = books.accounts.get(sent.accountId);
@@ -96,8 +95,12 @@ export function applyWord(books: Books, word: FinalWord): 'applied' | 'too_early
     if (sent) endTransfer(books, sent, word);
     else endOffer(books, books.offers.get(word.endToEndId), word);
   } else if (!sent) contradict(books, word, 'incoming');
-  else if (isInFlight(sent)) return 'too_early';
-  else creditReturn(books, sent, word);
+  else if (sent.status === 'settled') creditReturn(books, sent, word);
+  else {
+    // It waits for the settlement, which for a transfer that has ended otherwise only an operator can enter.
+    if (!isInFlight(sent)) contradict(books, word, sent.status);
+    return 'too_early';
+  }
   return 'applied';
 }
 
@@ -117,20 +120,14 @@ export async function hearFinalWord(context: Context, message: FinalWord): Promi
 export async function applyEarlyCallbacks(context: Context): Promise<void> {
   const { db } = context;
   const offered = db.select().from(offers).where(eq(offers.id, earlyCallbacks.endToEndId));
-  const ended = db
+  const settled = db
     .select()
     .from(transfers)
-    .where(
-      and(
-        eq(transfers.endToEndId, earlyCallbacks.endToEndId),
-        sentOverNetwork,
-        inArray(transfers.status, ['settled', 'rejected', 'failed']),
-      ),
-    );
+    .where(and(eq(transfers.endToEndId, earlyCallbacks.endToEndId), sentOverNetwork, eq(transfers.status, 'settled')));
   const ready = await db
     .select()
     .from(earlyCallbacks)
-    .where(or(exists(offered), exists(ended)))
+    .where(or(exists(offered), exists(settled)))
     .orderBy(earlyCallbacks.createdAt, earlyCallbacks.id);
   for (const { id, message } of ready) {
     if (await tryWord(context, message)) await db.delete(earlyCallbacks).where(eq(earlyCallbacks.id, id));

@@ -192,4 +192,27 @@ describe("an operator's ruling", () => {
       expect(await payee.balances()).toEqual([[balance, balance]]);
     }
   });
+
+  test('that a rejected transfer had settled lets its return through', async () => {
+    const { payer, state, endToEndId } = await sentOut(5000);
+    await bank.end(state, 'TRANSFER_DECLINED');
+    await bank.hear({ type: 'moneyReturned', endToEndId, amount: 5000 });
+    await bank.runDue();
+    expect(await contradictionsOf(endToEndId)).toEqual([{ recorded: 'rejected', claimed: 'returned 5000' }]);
+    await resolve(endToEndId, 'settled');
+    await bank.runDue();
+    expect(await payer.overview()).toMatchObject({
+      accounts: [{ balance: 50_000 }],
+      transfers: [{ kind: 'return' }, { status: 'settled' }],
+    });
+  });
+
+  test('that is undone clears what was owed, instead of crediting it again', async () => {
+    const payee = await bank.customer({ balances: [0] });
+    const { endToEndId } = await bank.offer(payee, { amount: 1000 });
+    await ended(endToEndId);
+    await payee.send(await bank.register(), 900);
+    for (const outcome of ['rejected', 'settled']) await resolve(endToEndId, outcome);
+    expect(await payee.balances()).toEqual([[100, 100]]);
+  });
 });

@@ -5,7 +5,7 @@ import type { AccountRow } from '../accounts/tables';
 import type { Books } from '../ledger/books';
 import type { Needs } from '../ledger/load';
 import { rememberPayee } from '../recipients/beneficiaries';
-import { markAccepted, matchingRequest, whyNotOpen } from '../requests/rules';
+import { markAccepted, matchingRequest, whyNotPayable } from '../requests/rules';
 import { refuse, Refused, type Outcome } from '../support/refusal';
 import { countAgainstLimits, limitsOf } from './allowance';
 import { addLine, announce } from './lines';
@@ -38,7 +38,7 @@ function checkUnpaid(books: Books, { recipient, terms: { saleKey, requestId } }:
   if (earlier) return refuse('QUOTE_USED', { transferId: earlier.id });
   const sale = saleKey && books.transfers.all().find((transfer) => transfer.saleKey === saleKey);
   if (sale) return refuse('QR_ALREADY_PAID', { transferId: sale.id });
-  return requestId ? whyNotOpen(books.requests.get(requestId), books.now) : null;
+  return requestId ? whyNotPayable(books.requests.get(requestId), books.now) : null;
 }
 
 function settleInBank(books: Books, debit: TransferRow, from: AccountRow, to: AccountRow): void {
@@ -60,7 +60,7 @@ function settleInBank(books: Books, debit: TransferRow, from: AccountRow, to: Ac
 
   const request =
     books.requests.find(debit.requestId) ??
-    matchingRequest(books, credit, ({ payerUserId }) => payerUserId === from.userId);
+    matchingRequest(books, credit, ({ payerUserId, payerKey }) => (payerUserId ?? payerKey) === from.userId);
   if (request) markAccepted(books, request, { credit, debit });
 }
 

@@ -15,7 +15,7 @@ import { limitsOf, recoveryRestriction } from './allowance';
 import { corridorOf, feeFor } from './fees';
 import { checkAffordable, isToSameAccount } from './pay';
 import { quotes, type Order, type QuoteRow } from './tables';
-import { warningsFor } from './warnings';
+import { warningsFor, warningsForSchedule } from './warnings';
 
 const QUOTE_LIFETIME = 5 * MINUTE;
 
@@ -68,13 +68,12 @@ export async function quote(
   if (refused) return refused;
 
   const funds = available(holder.account);
-  const warnings = (await warningsFor(db, order, now)).filter(
-    (warning) => !schedule || warning !== 'possible_duplicate',
-  );
+  const warnings = await (schedule ? warningsForSchedule(db, order, schedule.date, now) : warningsFor(db, order, now));
   if (checkFunds(amount + fee, funds)) warnings.push('insufficient_funds');
 
   const { id, expiresAt } = await insertQuote(db, {
     id: timeOrderedId(),
+    lookupId: lookup.id,
     order,
     schedule,
     warnings,

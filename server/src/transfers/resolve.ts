@@ -5,8 +5,10 @@ import type { Store } from '../context';
 import { openDatabase, type Database } from '../database/connect';
 import type { Books, Leg } from '../ledger/books';
 import { transact } from '../ledger/ledger';
+import { entries } from '../ledger/tables';
 import { markAccepted, whyNotOpen } from '../requests/rules';
 import { requests } from '../requests/tables';
+import { markFailed } from '../schedules/rules';
 import { countAgainstLimits } from './allowance';
 import { applyWord, needsOfReference } from './final-words';
 import { announce } from './lines';
@@ -36,14 +38,27 @@ function takeBack(account: AccountRow, total: number): Leg[] {
   ];
 }
 
+/** What an earlier correction could not take back is cleared, and not credited. */
+async function giveBack(tx: Database, account: AccountRow, { id, amount, fee }: TransferRow): Promise<Leg[]> {
+  const booked = await tx
+    .select()
+    .from(entries)
+    .where(and(eq(entries.movementId, id), eq(entries.book, 'receivable')));
+  const owed = booked.reduce((sum, entry) => sum - entry.amount, 0);
+  return [
+    [account, amount + fee - owed],
+    ['receivable', owed],
+  ];
+}
+
 /** Turns a final line into its opposite, by new entries. */
-function reverse(books: Books, line: TransferRow): void {
+async function reverse(books: Books, tx: Database, line: TransferRow): Promise<void> {
   const { id, amount, fee, direction } = line;
   const account = books.accounts.get(line.accountId);
   const settles = line.status !== 'settled';
   if (settles === (direction === 'out'))
     books.post(id, ...takeBack(account, amount + fee), ['settlement', amount], ['fees', fee]);
-  else books.post(id, [account, amount + fee], ['settlement', -amount], ['fees', -fee]);
+  else books.post(id, ...(await giveBack(tx, account, line)), ['settlement', -amount], ['fees', -fee]);
 
   // The allowance that a wrong rejection gave back may be spent by now, so a corrected line counts against no day.
   if (!settles && line.limitDay) countAgainstLimits(books, line, -1);
@@ -58,18 +73,33 @@ function reverse(books: Books, line: TransferRow): void {
 
   const request = books.requests.find(line.requestId);
   if (settles && request && !whyNotOpen(request, books.now)) markAccepted(books, request, { debit: line });
+  const schedule = books.schedules.find(line.scheduleId);
+  if (schedule?.lastTransferId !== id) return;
+  if (!settles) markFailed(books, schedule, 'TRANSFER_DECLINED');
+  else if (schedule.status === 'failed')
+    books.schedules.change(schedule, { status: schedule.repeat === 'none' ? 'completed' : 'paused', errorCode: null });
 }
 
-function correctOffer(books: Books, offer: OfferRow, outcome: Ruling['outcome']): Resolution {
+async function correctOffer(
+  books: Books,
+  tx: Database,
+  offer: OfferRow,
+  outcome: Ruling['outcome'],
+): Promise<Resolution> {
   if (!offer.accountId) return 'no_account';
   const line = books.transfer('in', offer.id);
-  if (line) reverse(books, line);
+  if (line) await reverse(books, tx, line);
   else creditOffer(books, offer, offer.accountId);
   books.offers.change(offer, { status: outcome });
   return 'corrected';
 }
 
-function rule(books: Books, subject: TransferRow | OfferRow, { endToEndId, outcome }: Ruling): Resolution {
+async function rule(
+  books: Books,
+  tx: Database,
+  subject: TransferRow | OfferRow,
+  { endToEndId, outcome }: Ruling,
+): Promise<Resolution> {
   if (subject.status === 'initiated') return 'not_sent_yet';
   if (subject.status === 'pending') {
     applyWord(books, {
@@ -80,9 +110,9 @@ function rule(books: Books, subject: TransferRow | OfferRow, { endToEndId, outco
     return 'entered';
   }
   if ((subject.status === 'settled') === (outcome === 'settled')) return 'confirmed';
-  if ('message' in subject) return correctOffer(books, subject, outcome);
+  if ('message' in subject) return correctOffer(books, tx, subject, outcome);
   if (books.transfer('in', endToEndId)) return 'returned';
-  reverse(books, subject);
+  await reverse(books, tx, subject);
   return 'corrected';
 }
 
@@ -100,7 +130,7 @@ export async function resolveTransfer(store: Store, ruling: Ruling): Promise<Res
 
   return transact(store, needs, async (books, tx) => {
     const subject = books.transfer('out', endToEndId) ?? books.offers.get(endToEndId);
-    const resolution = rule(books, subject, ruling);
+    const resolution = await rule(books, tx, subject, ruling);
     if (resolution !== 'entered' && resolution !== 'corrected' && resolution !== 'confirmed') return resolution;
 
     const line = books.transfer('message' in subject ? 'in' : 'out', endToEndId);

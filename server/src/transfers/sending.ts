@@ -78,6 +78,7 @@ export function sendSoon(context: Context, { id, status }: Pick<TransferRow, 'id
 
 export const sendUnclaimed = (context: Context): Promise<void> =>
   workThrough(
+    context.stopping,
     () => {
       const now = context.clock.now();
       return claim(context.db, someDue(transfers.id, transfers.dueAt, now, unclaimed)).execute({
@@ -91,8 +92,9 @@ export const sendUnclaimed = (context: Context): Promise<void> =>
 const nextQuestion = (createdAt: PgColumn, now: Date): SQL =>
   sql`${now}::timestamptz + least(greatest((${now}::timestamptz - ${createdAt}) / 4, '15 seconds'), '10 minutes')`;
 
-export const askAboutTransfers = ({ db, clock, settings, network }: Context): Promise<void> =>
+export const askAboutTransfers = ({ db, clock, settings, network, stopping }: Context): Promise<void> =>
   workThrough(
+    stopping,
     () =>
       db
         .update(transfers)
@@ -106,8 +108,9 @@ export const askAboutTransfers = ({ db, clock, settings, network }: Context): Pr
       ),
   );
 
-export const askAboutOffers = ({ db, clock, settings, network }: Context): Promise<void> =>
+export const askAboutOffers = ({ db, clock, settings, network, stopping }: Context): Promise<void> =>
   workThrough(
+    stopping,
     () =>
       db
         .update(offers)

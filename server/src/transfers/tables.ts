@@ -43,6 +43,7 @@ export const quotes = pgTable(
   'quotes',
   {
     id: uuid().primaryKey(),
+    lookupId: uuid().notNull(),
     order: jsonb().$type<Order>().notNull(),
     schedule: jsonb().$type<Timing>(),
     warnings: jsonb().$type<Quote['warnings']>().notNull(),

@@ -3,6 +3,7 @@ import type { Quote } from '@kinkeli/core/api';
 import { and, desc, eq, isNull, sql } from 'drizzle-orm';
 import type { Database } from '../database/connect';
 import { prepared } from '../database/statements';
+import { schedules } from '../schedules/tables';
 import { before } from '../support/time';
 import { transfers, type Order } from './tables';
 
@@ -43,4 +44,27 @@ export async function warningsFor(
     warnings.push('possible_duplicate');
   if (amount >= usual * UNUSUAL_FACTOR) warnings.push('unusual_amount');
   return warnings;
+}
+
+/** What a schedule may repeat is another schedule, and not a payment just made. */
+export async function warningsForSchedule(
+  db: Database,
+  order: Order,
+  date: string,
+  now: Date,
+): Promise<Quote['warnings']> {
+  const alike = await db
+    .select({ known: schedules.known })
+    .from(schedules)
+    .where(
+      and(
+        eq(schedules.userId, order.userId),
+        eq(schedules.status, 'active'),
+        eq(schedules.amount, order.amount),
+        eq(schedules.nextRunOn, date),
+      ),
+    );
+  const warnings = (await warningsFor(db, order, now)).filter((warning) => warning !== 'possible_duplicate');
+  const repeats = alike.some(({ known }) => known.accountKey === order.recipient.known.accountKey);
+  return repeats ? ['duplicate_schedule', ...warnings] : warnings;
 }

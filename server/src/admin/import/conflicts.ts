@@ -64,17 +64,27 @@ async function checkOwners(db: Database, rows: Row[], blame: Blame): Promise<voi
 
 async function checkKnownCustomers(db: Database, rows: Row[], blame: Blame): Promise<void> {
   const held = await db
-    .select({ customerNo: users.customerNo, name: users.name, birthDate: users.birthDate, country: users.country })
+    .select({
+      customerNo: users.customerNo,
+      name: users.name,
+      birthDate: users.birthDate,
+      country: users.country,
+      idNumber: users.idNumber,
+      phone: users.phone,
+    })
     .from(users)
     .where(isAnyOf(users.customerNo, 'values'))
     .execute(valuesIn(rows, 'customerNo'));
   const recordOf = new Map(held.map((record) => [record.customerNo, record]));
-  for (const { row, customerNo = '', name, birthDate, country } of rows) {
+  for (const { row, customerNo = '', name, birthDate, country, idNumber, phone } of rows) {
     const known = recordOf.get(customerNo);
     if (!known) continue;
     // A mistyped number would otherwise hand one customer's accounts to another's phone.
-    if (name && birthDate && !sameName(name, known.name) && birthDate !== known.birthDate)
+    const renamed = name && !sameName(name, known.name);
+    if (renamed && birthDate && birthDate !== known.birthDate)
       blame(row, 'customerNo', `${customerNo} is ${known.name}, who has another name and birth date`);
+    else if (renamed && idNumber !== known.idNumber && phone !== known.phone)
+      blame(row, 'customerNo', `${customerNo} is ${known.name}, who has another name, ID number and phone`);
     else if (country && country !== known.country)
       blame(row, 'country', `customer ${customerNo} is in ${known.country}, and a customer's country cannot change`);
   }
