@@ -125,8 +125,8 @@ function againstClients(bank: Bank, { witness }: Stage) {
     bank.transfers.filter((it) => it.status === 'settled').map((it) => [it.id, it.amount]),
   );
   const dayOf = (transfer) => localDay(transfer.created_at, transfer.country);
-  // NOT_FOUND may also answer a key whose quote was cleaned up or whose schedule was deleted, but never one that paid.
-  const leftNothing = (answer: string) => isRefusal(answer) || witness.deletedSchedules.has(answer);
+  // Once its schedule is deleted, a key answers NOT_FOUND.
+  const leftNothing = (answer: string) => answer === 'NOT_FOUND' || witness.deletedSchedules.has(answer);
   const disagree = (answers: string[]) =>
     answers.length > (answers.includes('NOT_FOUND') && answers.every(leftNothing) ? 2 : 1);
   const contradicted = (told: Map<string, Set<string>>, rows) => {

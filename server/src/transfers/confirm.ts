@@ -1,3 +1,4 @@
+import type { Action } from '@kinkeli/core';
 import type { Proof } from '@kinkeli/core/api';
 import type { Context } from '../context';
 import { checkProof } from '../identity/proofs';
@@ -20,6 +21,11 @@ interface Confirmation {
   decide<Made extends { id: string }>(books: Books, act: (quote: QuoteRow) => Outcome<Made>): Outcome<Made | string>;
 }
 
+const paymentOf = ({ id, schedule, order: { amount, fee, recipient } }: QuoteRow): Action => ({
+  type: 'pay',
+  quote: { id, amount, fee, payee: recipient.known.payee, schedule },
+});
+
 /** What a submitted transfer and a new schedule have in common. */
 export async function readConfirmation(
   { db }: Context,
@@ -35,14 +41,10 @@ export async function readConfirmation(
     decide(books, act) {
       const earlier = books.usedKey(userId, key);
       if (earlier) return replay(earlier, content);
-      if (!quote) return refuse('NOT_FOUND');
-
-      const { amount, fee, recipient } = quote.order;
-      const confirmed = { id: quote.id, amount, fee, payee: recipient.known.payee, schedule: quote.schedule };
-      const denied = checkProof(books, caller, { type: 'pay', quote: confirmed }, key, proof);
+      const denied = quote && checkProof(books, caller, paymentOf(quote), key, proof);
       if (denied) return denied;
 
-      const outcome = quote.expiresAt > books.now ? act(quote) : refuse('QUOTE_EXPIRED');
+      const outcome = quote && quote.expiresAt > books.now ? act(quote) : refuse(quote ? 'QUOTE_EXPIRED' : 'NOT_FOUND');
       spendKey(books, { userId, key, content }, outcome);
       return outcome;
     },
