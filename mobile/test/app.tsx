@@ -2,7 +2,8 @@ import { outside, pass } from './store';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { createApp } from '../src/app/createApp';
-import { PIN } from './samples';
+import { bank } from './bank';
+import { payee, PIN, quote } from './samples';
 
 export const wait = (milliseconds = 0) => act(() => pass(milliseconds));
 
@@ -14,11 +15,13 @@ beforeEach(() =>
   }),
 );
 
+export const setAppState = (state) => act(() => appStateListeners.forEach((listener) => listener(state)));
+
 /** No timer fires while the app is in the background. */
 export async function beAway(milliseconds) {
-  act(() => appStateListeners.forEach((listener) => listener('background')));
+  setAppState('background');
   jest.setSystemTime(Date.now() + milliseconds);
-  act(() => appStateListeners.forEach((listener) => listener('active')));
+  setAppState('active');
   await wait();
 }
 
@@ -63,4 +66,14 @@ export async function signIn(answerToOffer = 'Not now') {
 export async function openHome(answerToOffer?) {
   await launch();
   await signIn(answerToOffer);
+}
+
+/** From Home, for the sample quote with these changes. */
+export async function openConfirm(changes = {}) {
+  bank.answers.lookUp = { id: 'lookup', payee, lockedAmount: quote.amount };
+  bank.answers.createQuote = { ...quote, ...changes };
+  await press('Send');
+  await type('Number or alias', '775550201');
+  await press('Continue');
+  await press('Continue');
 }

@@ -21,6 +21,7 @@ test('check 12: after a switch to Portuguese, every screen is in Portuguese', as
   test.slow();
   const phone = await newPhone({ customer: 'awa', switches: { biometrics: 'fingerprint' } });
   await phone.tap('Not now');
+  await phone.sees('Recent transactions');
   expect((await linesOn(phone.page)).filter(isForeign)).toContain('Recent transactions');
   await phone.tab('Settings');
   await phone.open('Language');

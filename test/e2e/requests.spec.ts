@@ -104,7 +104,13 @@ test('a payer whom the network cannot reach gets a link to a page', async ({ new
 
 test('requests from the network are declined, or paid from the account that the user picks', async ({ awa, world }) => {
   await awa.tab('Requests');
-  await world.requestIn({ to: 'awa', amount: 2000 });
+  // The first account covers this amount, and not its fee.
+  await world.requestIn({ to: 'awa', amount: 50_000 });
+  await awa.toast().getByText('Request received').click();
+  await awa.tap('Accept');
+  await expect(awa.fact('From')).toContainText('Savings account');
+  await awa.back();
+  await awa.back();
   await awa.tap('Decline');
   await awa.tap('Decline request');
   await awa.sees(/^Declined$/);

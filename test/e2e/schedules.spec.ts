@@ -27,6 +27,11 @@ test("check 9: a monthly payment for the 31st runs on the month's last day, fail
   await expect(awa.balance()).toHaveText('20 000 XOF');
   await awa.tap('Scheduled');
   await expect(awa.row('Moussa Ndiaye')).toContainText(/Today · Monthly.*Active/);
+  await awa.open('Moussa Ndiaye');
+  await awa.field('Amount').fill('25000');
+  await awa.tap('Save');
+  await awa.confirm('common.confirm');
+  await expect(awa.row('Monthly')).toContainText(/25\s000.*Today/);
 
   await world.advanceClock({ by: 5 * MINUTE });
   await expect(awa.row('Monthly')).toContainText('Failed');
@@ -39,12 +44,17 @@ test("check 9: a monthly payment for the 31st runs on the month's last day, fail
   await expect(awa.row('Monthly')).toContainText(/31 May.*Active/);
 });
 
-test('a schedule warns of too little money, and is edited, paused and deleted', async ({ awa, world }) => {
+test('a schedule whose reply is lost leads to the list, where it is edited, paused and deleted', async ({
+  awa,
+  world,
+}) => {
   const today = localDay(world.now(), 'SN');
   await fillSchedule(awa, 80_000, 'Weekly', addDays(today, 3));
   await awa.sees('Your balance is too low today');
+  await awa.intercept('createSchedule', (route) => route.fetch().then(() => route.abort()));
   await awa.confirm('confirm.schedule');
-  await awa.tap('See scheduled payments');
+  await awa.sees('Your payment may already have been scheduled');
+  await expect(awa.row('Moussa Ndiaye')).toHaveCount(1);
 
   await awa.open('Moussa Ndiaye');
   await awa.field('Amount').fill('8000');

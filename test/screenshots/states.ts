@@ -91,7 +91,7 @@ async function badInput({ phone, stop, payee }: Tour) {
   await phone.back();
   await phone.scanPicture(await pictureOf(SAMPLE_CODES.euros.raw));
   await stop('scan-unsupported', 'errors.QR_UNSUPPORTED');
-  await phone.back();
+  await goHome(phone);
   await phone.lookUp(PAYEES[payee].phone);
   await phone.field(t('facts.amount')).fill('2000001');
   await stop('amount-error', 'errors.AMOUNT_ABOVE_LIMIT');

@@ -1,4 +1,5 @@
-import { View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSync } from '../domain/connection/useSync';
 import { useAutoLock } from '../domain/session/useAutoLock';
 import { useAppSelector } from '../domain/store/hooks';
@@ -14,6 +15,7 @@ import { SignInNavigator } from './navigation/SignInNavigator';
 export function Gate() {
   const styles = useStyles();
   const { status, opened, endings, offeringBiometrics } = useAppSelector((state) => state.session);
+  const { bottom } = useSafeAreaInsets();
   const noteActivity = useAutoLock();
   useSync();
 
@@ -22,8 +24,14 @@ export function Gate() {
     return false;
   }
 
+  // The keyboard is avoided here, as a screen that opens with it already up would never hear of it.
   return (
-    <View style={styles.root} onStartShouldSetResponderCapture={onTouch}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-bottom}
+      style={styles.root}
+      onStartShouldSetResponderCapture={onTouch}
+    >
       {status === 'signedOut' || status === 'recovering' ? (
         <SignInNavigator key={endings} recovering={status === 'recovering'} />
       ) : (
@@ -31,7 +39,7 @@ export function Gate() {
           <CrashBoundary>{opened && <MainNavigator onActivity={noteActivity} />}</CrashBoundary>
         </Layers>
       )}
-    </View>
+    </KeyboardAvoidingView>
   );
 }
 

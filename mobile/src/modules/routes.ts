@@ -32,7 +32,7 @@ export type Routes = {
   MyQr: undefined;
   NewRequest: undefined;
   Request: { id: string };
-  Schedules: undefined;
+  Schedules: { mayBeScheduled: true } | undefined;
   Schedule: { id: string };
   Notifications: undefined;
   Aliases: undefined;

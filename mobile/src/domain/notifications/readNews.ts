@@ -1,8 +1,8 @@
 import type { Notification } from '@kinkeli/core/api';
 import { refreshOverview } from '../accounts/refresh';
-import { unreadCounted } from '../accounts/slice';
+import { transferRead, unreadCounted } from '../accounts/slice';
 import { RECENT_COUNT } from '../accounts/transfers';
-import type { Payment } from '../payments/slice';
+import { isInDoubt, type Payment } from '../payments/slice';
 import { readAgain, SMALL_READS } from '../store/reads';
 import type { State, Thunk } from '../store/reducer';
 import { newsArrived } from './slice';
@@ -10,10 +10,12 @@ import { newsArrived } from './slice';
 /** The payment that the user is watching or has seen end, if that is all that a notification reports. */
 function watchedPayment({ payments }: State, news: Notification): Payment | undefined {
   if (news.type !== 'transfer_out' || news.event === 'corrected') return undefined;
-  return Object.values(payments.byKey).find(({ state, unattended, transferId, fromAccountId, amount }) => {
+  return Object.values(payments.byKey).find((payment) => {
+    const { unattended, transfer, fromAccountId, amount } = payment;
     // The notification can overtake the reply that names the transfer.
-    const awaited = state === 'submitting' || state === 'checking';
-    const same = awaited ? fromAccountId === news.accountId && amount === news.amount : transferId === news.payloadId;
+    const same = isInDoubt(payment)
+      ? fromAccountId === news.accountId && amount === news.amount
+      : transfer?.id === news.payloadId;
     return same && !unattended;
   });
 }
@@ -37,7 +39,11 @@ export const readNews =
     const isCovered = (payment?: Payment) => payment !== undefined && !payment.slow;
     if (fresh.every((news) => isCovered(watchedPayment(state, news)))) return;
     dispatch(readAgain(...SMALL_READS));
-    // That may be more transfers than an overview brings.
-    if (fresh.length >= RECENT_COUNT) dispatch(readAgain('history'));
+    const corrections = fresh.filter(({ event }) => event === 'corrected');
+    // An overview brings only the latest transfers: a corrected one may be older, and a flood may be more.
+    if (corrections.length > 0 || fresh.length >= RECENT_COUNT) dispatch(readAgain('history'));
     await dispatch(refreshOverview(signal));
+    for (const { type, payloadId } of corrections) {
+      if (type !== 'scheduled_run') dispatch(transferRead(await api.transfers.read(payloadId, 0, signal)));
+    }
   };

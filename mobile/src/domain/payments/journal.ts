@@ -1,9 +1,8 @@
 import { SEALED_ITEMS } from '../../services/sealedStorage';
 import type { Thunk } from '../store/reducer';
-import { paymentAdded, type Confirmed, type Payment } from './slice';
+import { isInDoubt, paymentAdded, type Confirmed, type Payment } from './slice';
 
-const mustSurvive = ({ state, unattended }: Payment) =>
-  state === 'submitting' || state === 'checking' || (unattended && state !== 'sent');
+const mustSurvive = (payment: Payment) => isInDoubt(payment) || (payment.unattended && payment.state !== 'sent');
 
 /** Written apart from the cache, whose writes are late and may fail unseen. */
 export const savePayments =

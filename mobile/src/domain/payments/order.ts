@@ -1,5 +1,6 @@
-import { sameName } from '@kinkeli/core';
+import { formatXof, sameName } from '@kinkeli/core';
 import type { Input, Lookup, Quote } from '@kinkeli/core/api';
+import type { TFunction } from 'i18next';
 import type { Api } from '../../services/createServices';
 import { hasCode, ProblemError } from '../../shared/problem';
 
@@ -20,6 +21,15 @@ export interface QuotedOrder {
 
 /** The server forgets quotes and lookups a day after they expire, and then does not find them. */
 export const hasLapsed = (error: unknown): boolean => hasCode(error, 'QUOTE_EXPIRED', 'LOOKUP_EXPIRED', 'NOT_FOUND');
+
+/** What the PIN pad and the biometric prompt say is being authorised. */
+export const purposeOf = (
+  t: TFunction,
+  kind: 'pay' | 'schedule',
+  { amount, payee }: Pick<Quote, 'amount' | 'payee'>,
+) => ({
+  text: t(`confirm.${kind}Prompt`, { amount: formatXof(amount), name: payee.name }),
+});
 
 export const findRecipient = async (api: Api, query: Recipient['query']): Promise<Recipient> => ({
   query,

@@ -73,7 +73,7 @@ test.each([
 
   bank.answers.findOutcome = { outcome: 'sent', ...transferState() };
   await pass(10 * SECOND);
-  expect(payments(app)).toMatchObject([{ state: 'sent', transferId: 'transfer' }]);
+  expect(payments(app)).toMatchObject([{ state: 'sent', transfer: { id: 'transfer' } }]);
   expect([...new Set(bank.callsTo('findOutcome').map(keyOf))]).toEqual(bank.callsTo('submitTransfer').map(keyOf));
 });
 

@@ -24,7 +24,7 @@ const recordSent =
   (key: string, { transfer, account, limits }: TransferState): Thunk<void> =>
   (dispatch) => {
     dispatch(transferRead({ transfer, account, limits }));
-    dispatch(record(key, { state: 'sent', transferId: transfer.id }));
+    dispatch(record(key, { state: 'sent', transfer }));
     void dispatch(followTransfer(key, transfer.id)).then(() => {
       if (transfer.method === 'request') dispatch(catchUpOnRequests());
     });

@@ -1,7 +1,9 @@
-import type { Payee } from '@kinkeli/core/api';
+import type { Payee, Transfer } from '@kinkeli/core/api';
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Problem } from '../../shared/problem';
-import { overviewRead, transferRead } from '../accounts/slice';
+import { historyRead, overviewRead, transferRead } from '../accounts/slice';
+import { mergeTransfers } from '../accounts/transfers';
+import { reads } from '../store/reads';
 
 /** What the user confirmed, under its idempotency key. */
 export interface Confirmed {
@@ -14,7 +16,8 @@ export interface Confirmed {
 export interface Payment extends Confirmed {
   /** `checking`: the submit got no answer, and the server is being asked what became of it. */
   state: 'submitting' | 'checking' | 'sent' | 'refused' | 'not_sent';
-  transferId?: string;
+  /** Kept here as well as in the cache, which lets old transfers go. */
+  transfer?: Transfer;
   refusal?: Problem;
   /** Sent, and the network has not answered in time. */
   slow?: boolean;
@@ -29,6 +32,15 @@ interface Payments {
 }
 
 const initialState: Payments = { byKey: {}, beneficiariesStale: false };
+
+export const isInDoubt = ({ state }: Payment): boolean => state === 'submitting' || state === 'checking';
+
+function takeTransfers({ byKey }: Payments, read: Transfer[]) {
+  for (const payment of Object.values(byKey)) {
+    const own = read.filter(({ id }) => id === payment.transfer?.id);
+    if (payment.transfer) [payment.transfer] = mergeTransfers([payment.transfer], own);
+  }
+}
 
 export const paymentsSlice = createSlice({
   name: 'payments',
@@ -48,11 +60,17 @@ export const paymentsSlice = createSlice({
   extraReducers: (builder) =>
     builder
       .addCase(transferRead, (state, { payload }) => {
+        takeTransfers(state, [payload.transfer]);
         state.beneficiariesStale ||= payload.transfer.status === 'settled';
       })
-      .addCase(overviewRead, (state) => {
+      .addCase(overviewRead, (state, { payload }) => {
+        takeTransfers(state, payload.transfers);
         state.beneficiariesStale = false;
-      }),
+      })
+      .addCase(historyRead, (state, { payload }) => takeTransfers(state, payload))
+      .addMatcher(reads.endpoints.transfer.matchFulfilled, (state, { payload }) =>
+        takeTransfers(state, [payload.transfer]),
+      ),
   selectors: {
     /** Payments that no transfer stands for, and whose outcome the user has not seen. */
     selectUnreported: createSelector([({ byKey }: Payments) => byKey], (byKey) =>

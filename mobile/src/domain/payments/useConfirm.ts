@@ -1,16 +1,16 @@
-import { formatXof } from '@kinkeli/core';
 import type { ScheduledPayment } from '@kinkeli/core/api';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Signer } from '../../services/signer';
+import { hasCode, isRefusal } from '../../shared/problem';
 import { accountSelected } from '../accounts/slice';
 import { useAuthoriser } from '../session/useAuthoriser';
 import { useAppDispatch, useServices } from '../store/hooks';
 import { useKeyedCall } from '../store/useKeyedCall';
-import { hasLapsed, quoteOrder, type QuotedOrder } from './order';
+import { hasLapsed, purposeOf, quoteOrder, type QuotedOrder } from './order';
 import { pay } from './pay';
 
-export type Confirmation = { paymentKey: string } | { schedule: ScheduledPayment };
+export type Confirmation = { paymentKey: string } | { schedule: ScheduledPayment } | { mayBeScheduled: true };
 
 export function useConfirm(first: QuotedOrder, onConfirmed: (confirmation: Confirmation) => void) {
   const { t } = useTranslation();
@@ -21,11 +21,19 @@ export function useConfirm(first: QuotedOrder, onConfirmed: (confirmation: Confi
   const [{ order, quote }, setQuoted] = useState(first);
   const [renewed, setRenewed] = useState(false);
 
+  async function schedule(signer: Signer): Promise<Confirmation> {
+    try {
+      return { schedule: await callOnce(quote.id, (key) => api.schedules.create(key, quote, signer)) };
+    } catch (error) {
+      if (isRefusal(error) && !hasCode(error, 'QUOTE_USED')) throw error;
+      return { mayBeScheduled: true };
+    }
+  }
+
   /** Null when the quote had lapsed: the new one may have another fee, so the user confirms again. */
   async function submit(signer: Signer): Promise<Confirmation | null> {
     try {
-      if (!quote.schedule) return { paymentKey: await dispatch(pay(quote, signer)) };
-      return { schedule: await callOnce(quote.id, (key) => api.schedules.create(key, quote, signer)) };
+      return quote.schedule ? await schedule(signer) : { paymentKey: await dispatch(pay(quote, signer)) };
     } catch (error) {
       if (!hasLapsed(error)) throw error;
       setQuoted(await quoteOrder(api, order));
@@ -35,9 +43,7 @@ export function useConfirm(first: QuotedOrder, onConfirmed: (confirmation: Confi
   }
 
   function confirm() {
-    const terms = { amount: formatXof(quote.amount), name: quote.payee.name };
-    const text = t(quote.schedule ? 'confirm.schedulePrompt' : 'confirm.payPrompt', terms);
-    authorise({ text }, submit, (confirmation) => {
+    authorise(purposeOf(t, quote.schedule ? 'schedule' : 'pay', quote), submit, (confirmation) => {
       if (!confirmation) return;
       dispatch(accountSelected(quote.fromAccountId));
       onConfirmed(confirmation);

@@ -1,31 +1,36 @@
-import type { Transfer } from '@kinkeli/core/api';
-import { useEffect } from 'react';
-import { selectTransfer } from '../accounts/selectors';
+import { useEffect, useRef } from 'react';
+import { shownStatus } from '../accounts/transfers';
+import { useOnScreen } from '../session/useOnScreen';
 import { useAppDispatch, useAppSelector, useServices } from '../store/hooks';
 import { setAttended } from './pay';
 import type { Payment } from './slice';
 
 type Outcome = 'checking' | 'sending' | 'pending' | 'settled' | 'rejected' | 'failed' | 'refused' | 'not_sent';
 
-function outcomeOf(payment: Payment | undefined, transfer: Transfer | undefined): Outcome {
+function outcomeOf(payment: Payment | undefined): Outcome {
   if (payment?.state === 'refused' || payment?.state === 'not_sent') return payment.state;
-  if (!transfer) return 'checking';
-  if (transfer.status !== 'initiated' && transfer.status !== 'pending') return transfer.status;
-  return payment?.slow ? 'pending' : 'sending';
+  if (!payment?.transfer) return 'checking';
+  const status = shownStatus(payment.transfer);
+  return status === 'pending' && !payment.slow ? 'sending' : status;
 }
 
 export function useResult(key: string) {
   const dispatch = useAppDispatch();
   const { device } = useServices();
+  const onScreen = useOnScreen();
   const payment = useAppSelector((state) => state.payments.byKey[key]);
-  const transfer = useAppSelector((state) => selectTransfer(state, payment?.transferId));
-  const outcome = outcomeOf(payment, transfer);
+  const transfer = payment?.transfer;
+  const outcome = outcomeOf(payment);
   const known = outcome !== 'checking' && outcome !== 'sending' && outcome !== 'pending';
 
+  // An outcome that comes while the app is away or locked has not been seen.
+  const seen = useRef(false);
   useEffect(() => {
-    dispatch(setAttended(key, true));
-    return known ? undefined : () => dispatch(setAttended(key, false));
-  }, [dispatch, key, known]);
+    if (seen.current) return;
+    seen.current = known && onScreen;
+    dispatch(setAttended(key, onScreen));
+    return seen.current ? undefined : () => dispatch(setAttended(key, false));
+  }, [dispatch, key, known, onScreen]);
 
   useEffect(() => {
     if (known) device.vibrate(outcome === 'settled' ? 'success' : 'error');

@@ -1,10 +1,11 @@
 import { useEffect, useRef, useState } from 'react';
-import { useAppSelector, useServices } from '../store/hooks';
+import { useOnScreen } from '../session/useOnScreen';
+import { useServices } from '../store/hooks';
 
 /** The camera runs only while its screen is in front, with the app open and unlocked. */
 export function useCamera(inFront: boolean) {
   const { device } = useServices();
-  const visible = useAppSelector(({ session, connection }) => connection.foreground && session.status === 'unlocked');
+  const visible = useOnScreen();
   const [status, setStatus] = useState<'asking' | 'granted' | 'denied' | 'broken'>('asking');
   const asked = useRef(false);
   const wanted = inFront && visible;

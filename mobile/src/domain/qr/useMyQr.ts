@@ -12,9 +12,12 @@ const ASK_AGAIN_AFTER = 3 * SECOND;
 function useArrivals() {
   const { device } = useServices();
   const news = useAppSelector((state) => state.news.items);
-  const [since] = useState(news[0]?.sequence ?? 0);
+  // Catching up after an outage also brings old payments, which a buyer could pass off as their own.
+  const [opened] = useState(() => ({ at: Date.now(), sequence: news[0]?.sequence ?? 0 }));
+  const since = opened.at + useAppSelector((state) => state.accounts.clockOffset);
   const arrivals = news.filter(
-    ({ sequence, type, event }) => sequence > since && type === 'transfer_in' && event === 'settled',
+    ({ sequence, createdAt, type, event }) =>
+      sequence > opened.sequence && Date.parse(createdAt) >= since && type === 'transfer_in' && event === 'settled',
   );
 
   const latest = arrivals[0]?.sequence;

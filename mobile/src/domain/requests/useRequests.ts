@@ -1,6 +1,7 @@
-import type { PaymentRequest } from '@kinkeli/core/api';
+import type { Account, PaymentRequest } from '@kinkeli/core/api';
 import { useEffect, useState } from 'react';
 import { Share } from 'react-native';
+import { hasCode } from '../../shared/problem';
 import { serverNow } from '../accounts/selectors';
 import { useAccounts } from '../accounts/useAccounts';
 import { quoteOrder, type QuotedOrder } from '../payments/order';
@@ -37,7 +38,7 @@ export function useRequestAnswer(listed: PaymentRequest, onQuoted: (quoted: Quot
   const { run, busy, problem } = useTask();
   const [answer, setAnswer] = useState<Answer>();
   const [closed, setClosed] = useState<PaymentRequest>();
-  const { id, amount, status, beingPaid, expiresAt } = closed ?? listed;
+  const { id, status, beingPaid, expiresAt } = closed ?? listed;
   const overdue = useAppSelector((state) => serverNow(state).toISOString() >= expiresAt);
 
   function give<Result>(given: Answer, call: () => Promise<Result>, then: (result: Result) => void) {
@@ -47,11 +48,12 @@ export function useRequestAnswer(listed: PaymentRequest, onQuoted: (quoted: Quot
     }, then);
   }
 
-  async function quote() {
-    const from = [selected, ...accounts].find((account) => account && account.availableBalance >= amount) ?? selected;
+  /** Only the server knows the fee, and so which account can pay. */
+  async function quote([from, ...others]: Account[]): Promise<QuotedOrder> {
     try {
       return await quoteOrder(api, { requestId: id, fromAccountId: from?.id ?? '' });
     } catch (error) {
+      if (hasCode(error, 'INSUFFICIENT_FUNDS') && others.length > 0) return quote(others);
       dispatch(catchUpOnRequests());
       throw error;
     }
@@ -61,7 +63,7 @@ export function useRequestAnswer(listed: PaymentRequest, onQuoted: (quoted: Quot
     status: status === 'pending' && overdue && !beingPaid ? 'expired' : status,
     answering: busy ? answer : undefined,
     problem,
-    accept: () => give('accept', quote, onQuoted),
+    accept: () => give('accept', () => quote([...new Set(selected ? [selected, ...accounts] : accounts)]), onQuoted),
     close: (how: 'decline' | 'cancel') =>
       give(how, () => api.requests[how](id).finally(() => dispatch(catchUpOnRequests())), setClosed),
     /** Where there is no share sheet, the message is copied. */

@@ -1,4 +1,4 @@
-import { formatXof, groupDigits, parseAmount } from '@kinkeli/core';
+import { groupDigits, parseAmount } from '@kinkeli/core';
 import type { ScheduledPayment } from '@kinkeli/core/api';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -7,6 +7,7 @@ import type { ScheduleChange } from '../../services/api/schedules';
 import { valueOf } from '../../shared/problem';
 import { useLimits } from '../accounts/useAccounts';
 import { withinBounds } from '../payments/amountRules';
+import { purposeOf } from '../payments/order';
 import { useAuthoriser } from '../session/useAuthoriser';
 import { useAppDispatch, useAppSelector, useServices } from '../store/hooks';
 import { listingOf } from '../store/listing';
@@ -30,23 +31,22 @@ export function useScheduleForm(schedule: ScheduledPayment, onDone: (event: Sche
   const [change, setChange] = useState<ScheduleChange | null>(null);
   const { id, payee } = schedule;
 
-  const date = schedule.status === 'active' ? schedule.nextRunAt : (schedule.resumesOn ?? schedule.nextRunAt);
-  const form = useForm({ values: { amount: groupDigits(schedule.amount), date } });
+  const comingDate = schedule.status === 'active' ? schedule.nextRunAt : schedule.resumesOn;
+  const form = useForm({ values: { amount: groupDigits(schedule.amount), date: comingDate ?? schedule.nextRunAt } });
   useClearOnEdit(form, clear);
 
-  const purpose = (amount: number) => ({
-    text: t('confirm.schedulePrompt', { amount: formatXof(amount), name: payee.name }),
-  });
+  const purpose = (amount: number) => purposeOf(t, 'schedule', { amount, payee });
   const ending = (event: ScheduleEvent, call: Promise<unknown>) =>
     call.then(() => event).finally(() => dispatch(readAgain('schedules')));
 
   async function price(typed: { amount: string; date: string }): Promise<ScheduleChange> {
     const amount = valueOf(parseAmount(typed.amount));
-    return { amount, date: typed.date, ...(await api.schedules.fee(id, amount)) };
+    return { amount, date: typed.date, seenNextRunAt: schedule.nextRunAt, ...(await api.schedules.fee(id, amount)) };
   }
 
   return {
     control: form.control,
+    comingDate,
     edited: form.formState.isDirty,
     checkAmount: withinBounds(useLimits()),
     busy,

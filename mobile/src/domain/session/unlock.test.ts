@@ -5,7 +5,7 @@ import { bank, noReply, refusal } from '../../../test/bank';
 import { PIN } from '../../../test/samples';
 import { launchStore, pass, signedInStore } from '../../../test/store';
 import { refreshOverview } from '../accounts/refresh';
-import { unlockWithPin } from './unlock';
+import { pinSigner, unlockWithPin } from './unlock';
 
 const session = (app) => app.getState().session;
 const bearers = (name) => bank.callsTo(name).map(({ headers }) => headers.Authorization);
@@ -54,6 +54,15 @@ test('a PIN that the server refuses no longer opens the cache', async () => {
   bank.answers.unlock = noReply;
   await app.dispatch(unlockWithPin(PIN));
   expect(session(app).status).toBe('locked');
+});
+
+test("a right PIN at Confirm clears the phone's count, and a wrong one does not", async () => {
+  const app = await signedInStore();
+  await app.vault.update({ wrongPins: 3 });
+  await app.dispatch(pinSigner('000001'));
+  expect(app.vault.read().wrongPins).toBe(3);
+  await app.dispatch(pinSigner(PIN));
+  expect(session(await launchStore()).problem).toBeNull();
 });
 
 test('a 401 wipes the device and says why', async () => {

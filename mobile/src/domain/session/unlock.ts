@@ -51,11 +51,20 @@ export const unlockWithPin =
     dispatch(locked(problem));
   };
 
+/** A right PIN clears the phone's count of wrong ones wherever it is entered, as it does the server's. */
+export const pinSigner =
+  (pin: string): Thunk<Promise<Signer>> =>
+  async (_, __, { vault, device }) => {
+    const pinKey = vault.pinKey(pin);
+    if (vault.read().wrongPins > 0 && vault.recognises(pinKey)) await vault.acceptPin(pinKey);
+    return createSigner(device.crypto, 'pin', pinKey);
+  };
+
 /** Has the server check and count a PIN now, by starting a session with it, before the user is asked for more. */
 export const checkPin =
   (pin: string): Thunk<Promise<Signer>> =>
-  async (_, __, { session, vault, device }) => {
-    const signer = createSigner(device.crypto, 'pin', vault.pinKey(pin));
+  async (dispatch, _, { session }) => {
+    const signer = await dispatch(pinSigner(pin));
     await session.renew(signer);
     return signer;
   };

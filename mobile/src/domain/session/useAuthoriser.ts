@@ -1,10 +1,11 @@
 import { useState } from 'react';
-import { createSigner, type Signer } from '../../services/signer';
+import type { Signer } from '../../services/signer';
 import { asksForPin } from '../../shared/problem';
-import { useAppDispatch, useAppSelector, useServices } from '../store/hooks';
+import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { useTask } from '../store/useTask';
 import { askBiometrics } from './biometrics';
 import { selectActiveSensor } from './slice';
+import { pinSigner } from './unlock';
 
 interface Purpose {
   /** Says what is being authorised, on the PIN pad and in the biometric prompt. */
@@ -19,7 +20,6 @@ interface Asked extends Purpose {
 /** A task whose work needs a proof: asks for biometrics, then for the PIN until the server accepts it. */
 export function useAuthoriser() {
   const dispatch = useAppDispatch();
-  const { device, vault } = useServices();
   const sensor = useAppSelector(selectActiveSensor);
   const task = useTask();
   const [asked, setAsked] = useState<Asked | null>(null);
@@ -57,7 +57,7 @@ export function useAuthoriser() {
       busy: task.busy,
       problem: task.problem,
       sensor: asked.pinOnly ? null : sensor,
-      tryPin: (pin: string) => asked.attempt(async () => createSigner(device.crypto, 'pin', vault.pinKey(pin))),
+      tryPin: (pin: string) => asked.attempt(() => dispatch(pinSigner(pin))),
       tryBiometrics: () => asked.attempt(() => dispatch(askBiometrics(asked.text))),
       cancel() {
         if (task.busy) return;

@@ -1,6 +1,6 @@
 import { MINUTE, SECOND } from '@kinkeli/core';
 import { useCallback, useEffect } from 'react';
-import { AppState } from 'react-native';
+import { AppState, type AppStateStatus } from 'react-native';
 import { ignore } from '../../shared/problem';
 import { accountsRead } from '../accounts/slice';
 import { foregroundChanged } from '../connection/slice';
@@ -40,7 +40,7 @@ export function useAutoLock(): () => void {
 
   useEffect(() => {
     const timer = setInterval(() => dispatch(lockIfDue()), CHECK_EVERY);
-    const subscription = AppState.addEventListener('change', (state) => {
+    const follow = (state: AppStateStatus) => {
       if (state === 'background') {
         presence.left();
         dispatch(foregroundChanged(false));
@@ -50,7 +50,10 @@ export function useAutoLock(): () => void {
         dispatch(foregroundChanged(true));
         void dispatch(findSensor());
       }
-    });
+    };
+    // Android can recreate the activity while the store lives on, and the change then comes before this listener.
+    follow(AppState.currentState);
+    const subscription = AppState.addEventListener('change', follow);
     return () => {
       clearInterval(timer);
       subscription.remove();

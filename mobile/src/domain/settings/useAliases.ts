@@ -55,7 +55,7 @@ export function useAliasForm(onAdded: (added: Output<'addAlias'>) => void) {
   return {
     form,
     type,
-    country,
+    edited: form.formState.dirtyFields.value === true,
     checkValue: (text: string) => problemIn(read(text)),
     busy,
     problem,

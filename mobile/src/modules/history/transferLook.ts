@@ -1,9 +1,6 @@
 import { formatXof } from '@kinkeli/core';
 import type { Transfer } from '@kinkeli/core/api';
 
-/** To a customer, a transfer that the network has yet to be given is pending too. */
-export const shownStatus = ({ status }: Transfer) => (status === 'initiated' ? 'pending' : status);
-
 export const STATUS_LOOKS = {
   settled: { icon: 'checkmark', tone: 'success' },
   pending: { icon: 'hourglass-outline', tone: 'warning' },

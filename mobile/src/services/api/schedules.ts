@@ -6,6 +6,7 @@ export interface ScheduleChange {
   amount: number;
   fee: number;
   date: string;
+  seenNextRunAt: string;
 }
 
 export const schedulesApi = (call: Call) => ({

@@ -1,6 +1,6 @@
 import { CODE_LENGTH } from '@kinkeli/core';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { Platform, StyleSheet, TextInput, View } from 'react-native';
 import { radius, themed } from '../theme';
 import { Text } from './Text';
 
@@ -30,7 +30,8 @@ export function CodeBoxes({ value, wrong, onChange }: Props) {
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus
-        caretHidden
+        // Android offers no Paste in a field without a caret.
+        caretHidden={Platform.OS !== 'android'}
         style={[StyleSheet.absoluteFill, styles.input]}
       />
     </View>

@@ -8,6 +8,7 @@ import { useKeptInView } from './FormScroll';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useAnnounce } from './useAnnounce';
 
 interface FrameProps {
   label: string;
@@ -46,16 +47,17 @@ function Frame({
 function Remark({ problem, hint }: Pick<FrameProps, 'problem' | 'hint'>) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const cause = problem && describeProblem(t, problem);
+  useAnnounce(cause);
   if (!problem && !hint) return null;
   return (
     <Text
       role={problem ? 'alert' : undefined}
-      aria-live="polite"
       variant="caption"
       tone={problem ? 'error' : 'muted'}
       style={styles.remark}
     >
-      {problem ? describeProblem(t, problem) : hint}
+      {cause ?? hint}
     </Text>
   );
 }

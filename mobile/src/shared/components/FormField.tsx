@@ -21,7 +21,7 @@ export interface Bound<Values extends FieldValues, Value = string> {
 export interface FormFieldProps<Values extends FieldValues> extends Bound<Values>, FieldProps {
   check: (text: string) => Problem | null;
   /** Tidies the text as it is typed. */
-  shape?: (text: string) => string;
+  shape?: (text: string, before: string) => string;
 }
 
 /** `problem` is what the server said of this field. */
@@ -47,7 +47,7 @@ export function FormField<Values extends FieldValues>({
       {...props}
       ref={ref}
       value={value}
-      onChangeText={(text) => onChange(shape ? shape(text) : text)}
+      onChangeText={(text) => onChange(shape ? shape(text, value) : text)}
       onBlur={onBlur}
       problem={due ? found : problem}
     />

@@ -4,6 +4,7 @@ import { radius, tint, useCramped, type Tone } from '../theme';
 import { IconCircle, type IconName } from './Icon';
 import { Spinner } from './Spinner';
 import { Text } from './Text';
+import { useAnnounce } from './useAnnounce';
 
 interface Props {
   icon: IconName | 'spinner';
@@ -17,9 +18,10 @@ interface Props {
 
 /** A large mark over a title: the head of a step, an outcome, or an empty list. */
 export function Hero({ icon, tone = 'primary', title, text, alone, children }: Props) {
+  useAnnounce([title, text].join('. '));
   const size = useCramped().short ? 56 : 76;
   return (
-    <View aria-live="polite" style={[styles.hero, alone && styles.alone]}>
+    <View style={[styles.hero, alone && styles.alone]}>
       {icon === 'spinner' ? (
         <View style={[styles.spinner, { width: size, height: size, backgroundColor: tint(tone) }]}>
           <Spinner tone={tone} large />

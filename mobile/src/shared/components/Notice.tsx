@@ -6,6 +6,7 @@ import { radius, tint, TOUCH } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useAnnounce } from './useAnnounce';
 
 const ICONS = {
   primary: 'information-circle-outline',
@@ -26,12 +27,9 @@ interface Props {
 }
 
 export function Notice({ text, tone = 'primary', icon, action }: Props) {
+  useAnnounce(tone !== 'primary' && text);
   return (
-    <View
-      role={tone === 'primary' ? undefined : 'alert'}
-      aria-live="polite"
-      style={[styles.notice, { backgroundColor: tint(tone) }]}
-    >
+    <View role={tone === 'primary' ? undefined : 'alert'} style={[styles.notice, { backgroundColor: tint(tone) }]}>
       <Icon name={icon ?? ICONS[tone]} tone={tone} size={18} />
       <View style={styles.words}>
         <Text variant="caption">{text}</Text>

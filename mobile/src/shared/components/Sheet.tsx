@@ -1,6 +1,6 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useSyncExternalStore, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { AppState, KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { brand, GUTTER, radius, themed } from '../theme';
@@ -16,11 +16,18 @@ interface Props {
   children?: ReactNode;
 }
 
+function onAppState(listener: () => void) {
+  const subscription = AppState.addEventListener('change', listener);
+  return () => subscription.remove();
+}
+
 /** Open for as long as it is mounted. */
 export function Sheet({ title, onClose, children }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  // The blur that hides the app from the iOS switcher does not reach a modal.
+  const inSwitcher = useSyncExternalStore(onAppState, () => ['inactive', 'background'].includes(AppState.currentState));
 
   const drop = useSharedValue(64);
   useEffect(() => drop.set(withTiming(0, { duration: 180 })), [drop]);
@@ -37,7 +44,7 @@ export function Sheet({ title, onClose, children }: Props) {
     >
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: top + GUTTER }]}>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-        <Animated.View style={[styles.sheet, rising]}>
+        <Animated.View style={[styles.sheet, inSwitcher && styles.unseen, rising]}>
           <View style={styles.head}>
             <Text role="heading" variant="heading" style={styles.title}>
               {title}
@@ -126,6 +133,7 @@ const useStyles = themed((colors) => ({
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
   },
+  unseen: { opacity: 0 },
   head: { flexDirection: 'row', alignItems: 'center', paddingTop: 12, paddingLeft: GUTTER, paddingRight: 8 },
   title: { flex: 1 },
   content: { gap: 12, paddingHorizontal: GUTTER, paddingTop: 4 },

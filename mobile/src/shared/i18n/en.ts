@@ -305,6 +305,7 @@ export const en: typeof fr = {
     warnings: {
       first_payment: 'Your first payment to this recipient. Check the name.',
       possible_duplicate: 'You sent them this same amount less than 10 minutes ago.',
+      duplicate_schedule: 'This same payment is already scheduled for that date.',
       unusual_amount: 'This is far more than you usually send them. Check the zeros.',
       insufficient_funds: 'Your balance is too low today. Add money before that date, or the payment will fail.',
     },
@@ -325,7 +326,7 @@ export const en: typeof fr = {
     },
     pending: {
       title: 'Transfer pending',
-      text: 'The amount stays on hold until the network answers. Do not send it again: we will let you know.',
+      text: 'The amount stays on hold until the payment network answers. Do not send it again: we will let you know.',
     },
     settled: {
       title: 'Money sent',
@@ -333,11 +334,11 @@ export const en: typeof fr = {
     },
     rejected: {
       title: 'Transfer rejected',
-      text: 'The network refused this transfer.',
+      text: 'The payment network refused this transfer.',
     },
     failed: {
       title: 'Transfer failed',
-      text: 'It never reached the network.',
+      text: 'It never reached the payment network.',
     },
     refused: {
       title: 'Payment refused',
@@ -386,7 +387,7 @@ export const en: typeof fr = {
     earlier: 'Received just before',
     preparing: {
       title: 'Your code is being prepared',
-      text: 'It will show as soon as the network gives this account its payment address.',
+      text: 'It will show as soon as the payment network gives this account its address.',
     },
   },
   newRequest: {
@@ -437,7 +438,7 @@ export const en: typeof fr = {
       text: '{{name}} will no longer be able to pay this request for {{amount}}.',
       confirm: 'Cancel request',
     },
-    unreachable: 'The network cannot deliver this request. Send them the link.',
+    unreachable: 'The payment network cannot deliver this request. Send them the link.',
     shareLink: 'Share link',
     shareText: 'I am requesting {{amount}} with Kinkeli: {{url}}',
     linkCopied: 'Link copied',
@@ -471,6 +472,7 @@ export const en: typeof fr = {
     },
     failed: 'The payment of {{date}} failed.',
     stopped: 'It will not be retried, and no more will go out until you say so.',
+    mayExist: 'Your payment may already have been scheduled. Schedule it again only if it is not in this list.',
     needsDate: 'Choose a new date to start it again.',
     pause: 'Pause',
     resumeOn: 'Resume from {{date}}',
@@ -577,7 +579,7 @@ export const en: typeof fr = {
       },
       alias_refused: {
         title: 'Alias refused',
-        text: '{{name}} is already taken on the network.',
+        text: '{{name}} is already taken on the payment network.',
       },
     },
   },
@@ -777,6 +779,7 @@ export const en: typeof fr = {
     REQUEST_BEING_PAID: 'A payment of this request is already on its way.',
     NOT_SCHEDULABLE: 'This payment cannot be scheduled.',
     SCHEDULE_ENDED: 'This scheduled payment has ended.',
+    SCHEDULE_CHANGED: 'This payment has just run or been changed. Check its next date.',
     SCHEDULE_MISSED: 'The bank could not make it on that day.',
     HOLDER_CHANGED: 'This account has a new holder. Choose the recipient again.',
     FEE_CHANGED: 'The fee has changed. Check it and confirm again.',

@@ -94,7 +94,7 @@ export const fr = {
     header: 'Vérification',
     title: 'Saisissez le code',
     label: 'Code à 6 chiffres',
-    sentTo: 'Un code valable 5 minutes a été envoyé à {{contact}}.',
+    sentTo: 'Code valable 5 minutes, envoyé à\u00a0: {{contact}}',
     sentEarlier: 'Utilisez le dernier code reçu, ou demandez-en un nouveau.',
     resend: 'Renvoyer le code',
     resendIn: 'Nouveau code possible dans {{seconds}} s',
@@ -111,7 +111,7 @@ export const fr = {
   recovery: {
     header: 'Code PIN oublié',
     title: 'Créez un nouveau code PIN',
-    text: 'Il vous faudra un code sur chaque contact connu de la banque, votre numéro client et votre date de naissance.',
+    text: 'Il vous faudra un code envoyé à chacune de vos coordonnées, votre numéro client et votre date de naissance.',
     consequences:
       'Vos autres appareils seront déconnectés. Pendant 24 heures, vos envois seront plafonnés, et vos alias et paiements programmés ne pourront pas être modifiés.',
   },
@@ -154,7 +154,7 @@ export const fr = {
       fingerprint: 'Utiliser l’empreinte',
       face: 'Utiliser la reconnaissance faciale',
     },
-    warning: 'Toute empreinte ou tout visage enregistré sur ce téléphone pourra payer avec vos comptes.',
+    warning: 'Toute empreinte ou tout visage enregistré sur ce téléphone permettra de payer avec vos comptes.',
     suspended: 'La biométrie de ce téléphone a changé. Saisissez votre code PIN.',
     unavailable: 'Non configurée sur ce téléphone',
   },
@@ -305,6 +305,7 @@ export const fr = {
     warnings: {
       first_payment: 'C’est votre premier paiement à ce bénéficiaire. Vérifiez bien son nom.',
       possible_duplicate: 'Vous lui avez déjà envoyé ce montant il y a moins de 10 minutes.',
+      duplicate_schedule: 'Ce même paiement est déjà programmé à cette date.',
       unusual_amount: 'C’est bien plus que ce que vous lui envoyez d’habitude. Vérifiez les zéros.',
       insufficient_funds:
         'Votre solde actuel ne suffit pas. Approvisionnez le compte d’ici là, sinon le paiement échouera.',
@@ -326,7 +327,7 @@ export const fr = {
     },
     pending: {
       title: 'Virement en attente',
-      text: 'Le montant reste réservé jusqu’à la réponse du réseau. Ne le renvoyez pas\u00a0: nous vous préviendrons.',
+      text: 'Le montant reste réservé jusqu’à la réponse du réseau de paiement. Ne le renvoyez pas\u00a0: nous vous préviendrons.',
     },
     settled: {
       title: 'Argent envoyé',
@@ -334,11 +335,11 @@ export const fr = {
     },
     rejected: {
       title: 'Virement rejeté',
-      text: 'Le réseau a refusé ce virement.',
+      text: 'Le réseau de paiement a refusé ce virement.',
     },
     failed: {
       title: 'Le virement a échoué',
-      text: 'Il n’a pas atteint le réseau.',
+      text: 'Il n’a pas atteint le réseau de paiement.',
     },
     refused: {
       title: 'Paiement refusé',
@@ -387,7 +388,7 @@ export const fr = {
     earlier: 'Reçus juste avant',
     preparing: {
       title: 'Votre code est en préparation',
-      text: 'Il s’affichera dès que le réseau aura attribué une adresse de paiement à ce compte.',
+      text: 'Il s’affichera dès que le réseau de paiement aura attribué une adresse à ce compte.',
     },
   },
   newRequest: {
@@ -423,7 +424,7 @@ export const fr = {
     reason: '«\u00a0{{reason}}\u00a0»',
     expires: 'Expire {{when}}',
     youWillPay: 'Vous paierez {{amount}} à {{name}}.',
-    beingPaid: 'Son paiement est en cours.',
+    beingPaid: 'Le paiement est en cours.',
     accept: 'Accepter',
     keep: 'Garder la demande',
     decline: {
@@ -438,7 +439,7 @@ export const fr = {
       text: '{{name}} ne pourra plus payer cette demande de {{amount}}.',
       confirm: 'Annuler la demande',
     },
-    unreachable: 'Le réseau ne peut pas lui remettre la demande. Envoyez-lui le lien.',
+    unreachable: 'Le réseau de paiement ne peut pas lui remettre la demande. Envoyez-lui le lien.',
     shareLink: 'Partager le lien',
     shareText: 'Je vous demande {{amount}} avec Kinkeli\u00a0: {{url}}',
     linkCopied: 'Lien copié',
@@ -472,6 +473,7 @@ export const fr = {
     },
     failed: 'Le paiement du {{date}} a échoué.',
     stopped: 'Il ne sera pas retenté, et aucun autre ne partira sans votre accord.',
+    mayExist: 'Votre paiement a peut-être déjà été programmé. Ne recommencez que s’il ne figure pas dans cette liste.',
     needsDate: 'Choisissez une nouvelle date pour le relancer.',
     pause: 'Suspendre',
     resumeOn: 'Reprendre le {{date}}',
@@ -578,7 +580,7 @@ export const fr = {
       },
       alias_refused: {
         title: 'Alias refusé',
-        text: '{{name}} est déjà pris sur le réseau.',
+        text: '{{name}} est déjà pris sur le réseau de paiement.',
       },
     },
   },
@@ -612,7 +614,7 @@ export const fr = {
     },
     everywhere: 'Dans toute l’UEMOA',
     inBank: 'Dans notre banque seulement',
-    customHint: '3 à 30 lettres, chiffres, points ou tirets.',
+    customHint: '3 à 30 lettres, chiffres, points, tirets ou tirets bas.',
     reach: {
       phone: 'Fonctionne depuis toute banque ou tout porte-monnaie de l’UEMOA. Un code sera envoyé à ce numéro.',
       email: 'Fonctionne seulement entre clients de notre banque. Un code sera envoyé à cette adresse.',
@@ -706,7 +708,8 @@ export const fr = {
     IBAN_CHECK_DIGITS: 'La clé de contrôle de cet IBAN est fausse. Vérifiez chaque caractère.',
     ALIAS_REQUIRED: 'Saisissez un numéro de mobile ou un alias.',
     ALIAS_LENGTH: 'Un alias compte de 3 à 30 caractères.',
-    ALIAS_CHARACTERS: 'Un alias ne contient que des lettres sans accent, des chiffres, des points et des tirets.',
+    ALIAS_CHARACTERS:
+      'Un alias ne contient que des lettres sans accent, des chiffres, des points, des tirets et des tirets bas.',
     ALIAS_NEEDS_LETTER: 'Un alias doit contenir au moins une lettre.',
     CONTACT_INVALID: 'Saisissez un numéro de mobile ou une adresse e-mail.',
     EMAIL_INVALID: 'Cette adresse e-mail n’est pas valide.',
@@ -782,6 +785,7 @@ export const fr = {
     REQUEST_BEING_PAID: 'Un paiement de cette demande est déjà en cours.',
     NOT_SCHEDULABLE: 'Ce paiement ne peut pas être programmé.',
     SCHEDULE_ENDED: 'Ce paiement programmé est terminé.',
+    SCHEDULE_CHANGED: 'Ce paiement vient d’être exécuté ou modifié. Vérifiez sa prochaine date.',
     SCHEDULE_MISSED: 'La banque n’a pas pu l’exécuter ce jour-là.',
     HOLDER_CHANGED: 'Ce compte a changé de titulaire. Choisissez de nouveau le bénéficiaire.',
     FEE_CHANGED: 'Les frais ont changé. Vérifiez-les et confirmez de nouveau.',

@@ -156,7 +156,7 @@ export const pt: typeof fr = {
       fingerprint: 'Usar a impressão digital',
       face: 'Usar o reconhecimento facial',
     },
-    warning: 'Qualquer impressão digital ou rosto registado neste telemóvel poderá pagar com as suas contas.',
+    warning: 'Qualquer impressão digital ou rosto registado neste telemóvel permitirá pagar com as suas contas.',
     suspended: 'A biometria deste telemóvel mudou. Introduza o seu PIN.',
     unavailable: 'Não configurada neste telemóvel',
   },
@@ -184,7 +184,7 @@ export const pt: typeof fr = {
     actions: {
       send: 'Enviar',
       request: 'Pedir',
-      myQr: 'Meu QR',
+      myQr: 'O meu QR',
       scheduled: 'Agendados',
     },
     recent: 'Últimos movimentos',
@@ -305,8 +305,9 @@ export const pt: typeof fr = {
     renewed: 'Este resumo tinha expirado e nada foi enviado. Reveja-o e confirme de novo.',
     warnings: {
       first_payment: 'Primeiro pagamento a este beneficiário. Verifique o nome.',
-      possible_duplicate: 'Já lhe enviou este montante há menos de 10 minutos.',
-      unusual_amount: 'É muito mais do que lhe costuma enviar. Verifique os zeros.',
+      possible_duplicate: 'Já enviou este montante a este beneficiário há menos de 10 minutos.',
+      duplicate_schedule: 'Este mesmo pagamento já está agendado para essa data.',
+      unusual_amount: 'É muito mais do que costuma enviar a este beneficiário. Verifique os zeros.',
       insufficient_funds: 'O saldo atual não chega. Reforce a conta até essa data ou o pagamento falhará.',
     },
   },
@@ -326,7 +327,7 @@ export const pt: typeof fr = {
     },
     pending: {
       title: 'Transferência pendente',
-      text: 'O montante fica cativo até a rede responder. Não o envie de novo: receberá um aviso.',
+      text: 'O montante fica cativo até a rede de pagamentos responder. Não o envie de novo: receberá um aviso.',
     },
     settled: {
       title: 'Dinheiro enviado',
@@ -334,11 +335,11 @@ export const pt: typeof fr = {
     },
     rejected: {
       title: 'Transferência rejeitada',
-      text: 'A rede recusou esta transferência.',
+      text: 'A rede de pagamentos recusou esta transferência.',
     },
     failed: {
       title: 'A transferência falhou',
-      text: 'Não chegou à rede.',
+      text: 'Não chegou à rede de pagamentos.',
     },
     refused: {
       title: 'Pagamento recusado',
@@ -387,7 +388,7 @@ export const pt: typeof fr = {
     earlier: 'Recebidos pouco antes',
     preparing: {
       title: 'O código está a ser preparado',
-      text: 'Aparece assim que a rede atribuir um endereço de pagamento a esta conta.',
+      text: 'Aparece assim que a rede de pagamentos atribuir um endereço a esta conta.',
     },
   },
   newRequest: {
@@ -438,7 +439,7 @@ export const pt: typeof fr = {
       text: '{{name}} deixará de poder pagar este pedido de {{amount}}.',
       confirm: 'Cancelar o pedido',
     },
-    unreachable: 'A rede não consegue entregar este pedido. Envie-lhe o link.',
+    unreachable: 'A rede de pagamentos não consegue entregar este pedido. Envie o link a quem vai pagar.',
     shareLink: 'Partilhar link',
     shareText: 'Peço-lhe {{amount}} através do Kinkeli: {{url}}',
     linkCopied: 'Link copiado',
@@ -472,6 +473,7 @@ export const pt: typeof fr = {
     },
     failed: 'O pagamento de {{date}} falhou.',
     stopped: 'Não será repetido e nenhum outro sairá sem a sua autorização.',
+    mayExist: 'O seu pagamento pode já ter ficado agendado. Só o repita se não constar desta lista.',
     needsDate: 'Escolha uma nova data para o retomar.',
     pause: 'Suspender',
     resumeOn: 'Retomar a {{date}}',
@@ -542,7 +544,7 @@ export const pt: typeof fr = {
       },
       new_device: {
         title: 'Sessão num novo dispositivo',
-        text: '{{name}}. Se não o reconhece, termine a sessão e ligue ao banco.',
+        text: '{{name}}. Se não o reconhece, termine a sessão nesse dispositivo e ligue ao banco.',
       },
       device_revoked: {
         title: 'Sessão terminada',
@@ -578,7 +580,7 @@ export const pt: typeof fr = {
       },
       alias_refused: {
         title: 'Alias recusado',
-        text: '{{name}} já está a ser usado na rede.',
+        text: '{{name}} já está a ser usado na rede de pagamentos.',
       },
     },
   },
@@ -612,7 +614,7 @@ export const pt: typeof fr = {
     },
     everywhere: 'Em toda a UEMOA',
     inBank: 'Só neste banco',
-    customHint: '3 a 30 letras, algarismos, pontos ou traços.',
+    customHint: '3 a 30 letras, algarismos, pontos, hífenes ou traços inferiores.',
     reach: {
       phone: 'Funciona a partir de qualquer banco ou carteira da UEMOA. Será enviado um código para este número.',
       email: 'Só funciona entre clientes deste banco. Será enviado um código para este endereço.',
@@ -625,7 +627,7 @@ export const pt: typeof fr = {
   },
   devices: {
     title: 'Dispositivos',
-    advice: 'Não reconhece um dispositivo? Termine a sessão dele e altere o PIN.',
+    advice: 'Não reconhece um dispositivo? Termine a sessão nesse dispositivo e altere o PIN.',
     current: 'Este dispositivo',
     lastSeen: 'Última atividade {{when}}',
     revoke: 'Terminar a sessão',
@@ -705,7 +707,7 @@ export const pt: typeof fr = {
     IBAN_CHECK_DIGITS: 'Os dígitos de controlo deste IBAN estão errados. Verifique cada carácter.',
     ALIAS_REQUIRED: 'Introduza um número de telemóvel ou um alias.',
     ALIAS_LENGTH: 'Um alias tem entre 3 e 30 caracteres.',
-    ALIAS_CHARACTERS: 'Um alias só tem letras sem acentos, algarismos, pontos e traços.',
+    ALIAS_CHARACTERS: 'Um alias só tem letras sem acentos, algarismos, pontos, hífenes e traços inferiores.',
     ALIAS_NEEDS_LETTER: 'Um alias tem de ter pelo menos uma letra.',
     CONTACT_INVALID: 'Introduza um número de telemóvel ou um e-mail.',
     EMAIL_INVALID: 'Este endereço de e-mail não é válido.',
@@ -741,8 +743,8 @@ export const pt: typeof fr = {
     BODY_TOO_LARGE: 'O texto introduzido é demasiado longo.',
     NOT_FOUND: 'Este elemento já não existe.',
     RATE_LIMITED: 'Demasiadas tentativas.',
-    SERVICE_UNAVAILABLE: 'O banco está temporariamente indisponível. Tente em breve.',
-    INTERNAL_ERROR: 'Ocorreu um problema no banco. Tente em breve.',
+    SERVICE_UNAVAILABLE: 'O banco está temporariamente indisponível. Tente de novo dentro de momentos.',
+    INTERNAL_ERROR: 'Ocorreu um problema no banco. Tente de novo dentro de momentos.',
     SESSION_REVOKED: 'A sessão deste dispositivo foi terminada. Inicie sessão de novo.',
     PIN_TRIES_EXHAUSTED: 'Demasiados PIN errados: por segurança, inicie sessão de novo.',
     CUSTOMER_BLOCKED: 'O acesso às suas contas está bloqueado.',
@@ -750,7 +752,7 @@ export const pt: typeof fr = {
     SIGN_IN_EXPIRED: 'Este acesso expirou. Volte atrás e peça um novo código.',
     CODE_WRONG: 'O código está errado.',
     CODE_EXPIRED: 'Este código já não é válido. Peça um novo.',
-    CODE_NOT_SENT: 'Não foi possível enviar o código. Tente em breve.',
+    CODE_NOT_SENT: 'Não foi possível enviar o código. Tente de novo dentro de momentos.',
     MATCH_FAILED: 'Estes dados e o seu contacto não correspondem a nenhum cliente. Verifique-os ou contacte o banco.',
     PIN_WRONG: 'PIN errado.',
     PIN_DELAYED: 'Demasiados PIN errados.',
@@ -778,6 +780,7 @@ export const pt: typeof fr = {
     REQUEST_BEING_PAID: 'Já está em curso um pagamento deste pedido.',
     NOT_SCHEDULABLE: 'Este pagamento não pode ser agendado.',
     SCHEDULE_ENDED: 'Este pagamento agendado terminou.',
+    SCHEDULE_CHANGED: 'Este pagamento acabou de ser executado ou alterado. Verifique a próxima data.',
     SCHEDULE_MISSED: 'O banco não o conseguiu executar nesse dia.',
     HOLDER_CHANGED: 'Esta conta mudou de titular. Escolha de novo o beneficiário.',
     FEE_CHANGED: 'A comissão mudou. Reveja-a e confirme de novo.',

@@ -5,6 +5,7 @@ import { Notice } from '../../../shared/components/Notice';
 import { Segmented } from '../../../shared/components/Segmented';
 import { AccountField } from '../../common/components/AccountPickers';
 import { AliasField } from '../../common/components/AliasField';
+import { LeaveGuard } from '../../common/components/LeaveGuard';
 import { SubmitButton } from '../../common/components/Offline';
 import { PinPrompt } from '../../common/components/PinPrompt';
 import { Screen } from '../../common/components/Screen';
@@ -14,7 +15,7 @@ const TYPES = ['phone', 'email', 'custom'] as const;
 
 export function NewAliasScreen({ navigation }: ScreenProps<'NewAlias'>) {
   const { t } = useTranslation();
-  const { form, type, checkValue, busy, problem, prompt, submit } = useAliasForm((added) =>
+  const { form, type, edited, checkValue, busy, problem, prompt, submit } = useAliasForm((added) =>
     navigation.replace('AliasCode', added),
   );
   const field = {
@@ -56,6 +57,7 @@ export function NewAliasScreen({ navigation }: ScreenProps<'NewAlias'>) {
       )}
       <Notice text={t(`aliases.reach.${type}`)} />
       <AccountField control={form.control} name="accountId" title={t('facts.to')} />
+      <LeaveGuard edited={edited} />
     </Screen>
   );
 }

@@ -25,7 +25,6 @@ export function DateField({ value, minimum, maximum, onChange, ...field }: Props
   const dates = useDates();
   const covered = useCovered();
   const [open, setOpen] = useState(false);
-  const start = value ?? maximum;
 
   return (
     <>
@@ -37,7 +36,7 @@ export function DateField({ value, minimum, maximum, onChange, ...field }: Props
       />
       {open && !covered && (
         <DatePicker
-          value={minimum && start < minimum ? minimum : start}
+          value={value ?? maximum}
           minimum={minimum}
           maximum={maximum}
           locale={dates.tag}
@@ -53,14 +52,16 @@ export function DateField({ value, minimum, maximum, onChange, ...field }: Props
   );
 }
 
-export function RunDateField<Values extends FieldValues>(bound: Bound<Values>) {
+/** `kept` is the date that a schedule already has, which stays good on the day itself. */
+export function RunDateField<Values extends FieldValues>({ kept, ...bound }: Bound<Values> & { kept?: string | null }) {
   const { t } = useTranslation();
   const { today } = useDates();
+  const check = (day: string) => (day === kept ? null : checkRunDate(day, today));
   const {
     field: { value, onChange },
     fieldState: { invalid },
-  } = useController({ ...bound, rules: { validate: (day: string) => checkRunDate(day, today) === null } });
-  const errorCode = invalid ? checkRunDate(value, today) : null;
+  } = useController({ ...bound, rules: { validate: (day: string) => check(day) === null } });
+  const errorCode = invalid ? check(value) : null;
 
   return (
     <DateField

@@ -5,14 +5,17 @@ import { Button, type ButtonProps } from '../../../shared/components/Button';
 import { Icon } from '../../../shared/components/Icon';
 import { ProblemNotice } from '../../../shared/components/Notice';
 import { Text } from '../../../shared/components/Text';
+import { useAnnounce } from '../../../shared/components/useAnnounce';
 import type { Problem } from '../../../shared/problem';
 import { GUTTER, radius, tint } from '../../../shared/theme';
 
 export function OfflineBanner() {
   const { t } = useTranslation();
-  if (!useOffline()) return null;
+  const offline = useOffline();
+  useAnnounce(offline && t('common.offline'));
+  if (!offline) return null;
   return (
-    <View role="alert" aria-live="polite" style={styles.banner}>
+    <View role="alert" style={styles.banner}>
       <Icon name="cloud-offline-outline" tone="warning" size={18} />
       <Text variant="strong" style={styles.words}>
         {t('common.offline')}

@@ -1,7 +1,7 @@
 import { PIN_LENGTH } from '@kinkeli/core';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useNewPin } from '../../../domain/identity/useNewPin';
 import type { Sensor } from '../../../domain/session/slice';
 import { useCaptureBlock } from '../../../domain/session/useCaptureBlock';
@@ -10,6 +10,7 @@ import { IconCircle } from '../../../shared/components/Icon';
 import { Keypad, PinDots } from '../../../shared/components/PinPad';
 import { Spinner } from '../../../shared/components/Spinner';
 import { Text } from '../../../shared/components/Text';
+import { useAnnounce } from '../../../shared/components/useAnnounce';
 import { describeProblem } from '../../../shared/i18n/describe';
 import type { Problem } from '../../../shared/problem';
 import { useCramped } from '../../../shared/theme';
@@ -44,10 +45,10 @@ export function PinEntry({ title, text, mark, busy, problem, tryPin, sensor, try
 
   const [earlierProblem] = useState(problem);
   useEffect(() => {
-    if (!problem || problem === earlierProblem) return;
-    device.vibrate('error');
-    AccessibilityInfo.announceForAccessibility(describeProblem(t, problem));
-  }, [device, problem, earlierProblem, t]);
+    if (problem && problem !== earlierProblem) device.vibrate('error');
+  }, [device, problem, earlierProblem]);
+  const cause = problem && describeProblem(t, problem);
+  useAnnounce(cause);
 
   function onKey(digit: string | null) {
     if (busy) return;
@@ -79,7 +80,7 @@ export function PinEntry({ title, text, mark, busy, problem, tryPin, sensor, try
         {busy && <Spinner />}
         {problem && (
           <Text role="alert" variant="caption" tone="error" centered>
-            {describeProblem(t, problem)}
+            {cause}
           </Text>
         )}
       </View>

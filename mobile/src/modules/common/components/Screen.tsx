@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, View, type ScrollViewProps } from 'react-native';
+import { View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FormScroll } from '../../../shared/components/FormScroll';
 import { Layers } from '../../../shared/components/Layers';
@@ -28,7 +28,7 @@ export function Page({ header, footer, cover, list, inTabs, refreshControl, chil
   const edge = inTabs ? 0 : bottom;
   return (
     <Layers cover={cover}>
-      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-edge} style={styles.page}>
+      <View style={styles.page}>
         {header}
         {list ? (
           children
@@ -38,7 +38,7 @@ export function Page({ header, footer, cover, list, inTabs, refreshControl, chil
           </FormScroll>
         )}
         <View style={[!!footer && styles.footer, { paddingBottom: edge + (footer ? 12 : 0) }]}>{footer}</View>
-      </KeyboardAvoidingView>
+      </View>
     </Layers>
   );
 }

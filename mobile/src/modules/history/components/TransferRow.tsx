@@ -1,10 +1,11 @@
 import type { Transfer } from '@kinkeli/core/api';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { shownStatus } from '../../../domain/accounts/transfers';
 import { useDates } from '../../../domain/accounts/useDates';
 import { MoneyRow } from '../../common/components/MoneyRow';
 import { useAppNavigation } from '../../routes';
-import { didNotMove, shownStatus, signedAmount, STATUS_LOOKS } from '../transferLook';
+import { didNotMove, signedAmount, STATUS_LOOKS } from '../transferLook';
 
 const SETTLED_LOOKS = {
   in: { icon: 'arrow-down', tone: 'success', amountTone: 'success' },

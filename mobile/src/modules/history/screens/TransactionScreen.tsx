@@ -1,6 +1,7 @@
 import { formatXof } from '@kinkeli/core';
 import type { Transfer } from '@kinkeli/core/api';
 import { useTranslation } from 'react-i18next';
+import { shownStatus } from '../../../domain/accounts/transfers';
 import { useAccounts } from '../../../domain/accounts/useAccounts';
 import { useDates } from '../../../domain/accounts/useDates';
 import { useReceipt, useTransaction } from '../../../domain/history/useTransaction';
@@ -13,7 +14,7 @@ import { shortIdentifier } from '../../../shared/names';
 import { PayeeRow } from '../../common/components/PayeeRow';
 import { Screen } from '../../common/components/Screen';
 import type { ScreenProps } from '../../routes';
-import { didNotMove, shownStatus, signedAmount, STATUS_LOOKS } from '../transferLook';
+import { didNotMove, signedAmount, STATUS_LOOKS } from '../transferLook';
 
 function Details({ transfer }: { transfer: Transfer }) {
   const { t } = useTranslation();

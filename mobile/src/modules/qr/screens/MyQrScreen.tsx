@@ -14,6 +14,7 @@ import { Notice, ProblemNotice } from '../../../shared/components/Notice';
 import { Row } from '../../../shared/components/Row';
 import { Text } from '../../../shared/components/Text';
 import { showToast } from '../../../shared/components/Toasts';
+import { useAnnounce } from '../../../shared/components/useAnnounce';
 import { themed } from '../../../shared/theme';
 import { useAccountSheet } from '../../common/components/AccountPickers';
 import { Screen } from '../../common/components/Screen';
@@ -50,12 +51,15 @@ export function MyQrScreen() {
   const accountSheet = useAccountSheet(selected?.id, select);
   const [settingAmount, setSettingAmount] = useState(false);
   const [latest, ...earlier] = arrivals;
+  useAnnounce(
+    latest && t('notifications.kinds.received.text', { name: latest.name, amount: formatXof(latest.amount ?? 0) }),
+  );
 
   // In the footer, so that a trader sees it whatever the size of the phone.
   const footer = (
     <>
       {latest && (
-        <Card role="alert" aria-live="assertive" style={styles.latest}>
+        <Card role="alert" style={styles.latest}>
           <Arrival payment={latest} />
         </Card>
       )}

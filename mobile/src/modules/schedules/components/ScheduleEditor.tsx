@@ -70,8 +70,14 @@ export function ScheduleEditor({ schedule }: { schedule: ScheduledPayment }) {
       </Summary>
       {!completed && (
         <>
-          <AmountField control={control} name="amount" check={editor.checkAmount} />
-          <RunDateField control={control} name="date" />
+          <AmountField
+            control={control}
+            name="amount"
+            check={editor.checkAmount}
+            readOnly={schedule.amountLocked}
+            hint={schedule.amountLocked ? t('amount.locked') : undefined}
+          />
+          <RunDateField control={control} name="date" kept={editor.comingDate} />
         </>
       )}
       <ButtonRow>

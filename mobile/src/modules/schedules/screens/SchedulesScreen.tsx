@@ -4,6 +4,7 @@ import { useDates } from '../../../domain/accounts/useDates';
 import { useSchedules } from '../../../domain/schedules/useSchedules';
 import { Card } from '../../../shared/components/Card';
 import { Hero } from '../../../shared/components/Hero';
+import { Notice } from '../../../shared/components/Notice';
 import { DayList } from '../../common/components/DayList';
 import { MoneyRow } from '../../common/components/MoneyRow';
 import { SubmitButton } from '../../common/components/Offline';
@@ -17,9 +18,11 @@ const LOOKS = {
   failed: { icon: 'alert', tone: 'error' },
 } as const;
 
-export function SchedulesScreen({ navigation }: ScreenProps<'Schedules'>) {
+export function SchedulesScreen({ navigation, route }: ScreenProps<'Schedules'>) {
   const { t } = useTranslation();
   const dates = useDates();
+  const listing = useSchedules();
+  const inDoubt = route.params?.mayBeScheduled;
 
   return (
     <Screen
@@ -34,7 +37,9 @@ export function SchedulesScreen({ navigation }: ScreenProps<'Schedules'>) {
       }
     >
       <DayList
-        listing={useSchedules()}
+        // A list that was read earlier would wrongly say that the payment was not scheduled.
+        listing={inDoubt && !listing.upToDate ? { ...listing, items: undefined } : listing}
+        header={inDoubt && <Notice tone="warning" text={t('schedule.mayExist')} />}
         renderItem={({ id, payee, amount, status, repeat, nextRunAt }) => (
           <Card>
             <MoneyRow

@@ -17,6 +17,11 @@ import { PinPrompt } from '../../common/components/PinPrompt';
 import { Screen } from '../../common/components/Screen';
 import type { ScreenProps } from '../../routes';
 
+function screenFor(confirmation: Confirmation) {
+  if ('paymentKey' in confirmation) return 'Result';
+  return 'schedule' in confirmation ? 'Scheduled' : 'Schedules';
+}
+
 export function ConfirmScreen({ navigation, route }: ScreenProps<'Confirm'>) {
   const { t } = useTranslation();
   const dates = useDates();
@@ -24,7 +29,7 @@ export function ConfirmScreen({ navigation, route }: ScreenProps<'Confirm'>) {
 
   // Only the tabs stay beneath the result, so that Back cannot reach this screen again.
   function showResult(params: Confirmation) {
-    const result = { key: `${route.key}-result`, name: 'schedule' in params ? 'Scheduled' : 'Result', params };
+    const result = { key: `${route.key}-result`, name: screenFor(params), params };
     navigation.dispatch((state) =>
       CommonActions.reset({ ...state, index: 1, routes: [...state.routes.slice(0, 1), result] }),
     );

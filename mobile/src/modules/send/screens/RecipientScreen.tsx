@@ -17,6 +17,7 @@ import { problemIn } from '../../../shared/problem';
 import { useCramped } from '../../../shared/theme';
 import { AliasField } from '../../common/components/AliasField';
 import { ContactPicker } from '../../common/components/ContactPicker';
+import { LeaveGuard } from '../../common/components/LeaveGuard';
 import { SubmitButton } from '../../common/components/Offline';
 import { Screen } from '../../common/components/Screen';
 import { Scanner } from '../../qr/components/Scanner';
@@ -148,6 +149,7 @@ export function RecipientScreen({ navigation, route }: ScreenProps<'Recipient'>)
           />
         </Question>
       )}
+      <LeaveGuard edited={ibanForm.formState.isDirty} />
     </Screen>
   );
 }

@@ -50,6 +50,8 @@ export function ContactStep({ recovery, header, children }: Props) {
     <Page header={header} footer={footer}>
       {children}
       <AliasField
+        // iOS does not change the keyboard of a field that has the focus.
+        key={kind}
         control={form.control}
         name="contact"
         countryName="country"

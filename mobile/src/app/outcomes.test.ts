@@ -1,0 +1,100 @@
+import '../../test/phone';
+import { MINUTE } from '@kinkeli/core';
+import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+import { beAway, enterPin, openConfirm, openHome, press, relaunch, setAppState, wait } from '../../test/app';
+import { bank, noReply, refusal } from '../../test/bank';
+import { account, notification, overview, transfer, transferState } from '../../test/samples';
+import { device } from '../device';
+
+const tenLater = Array.from({ length: 10 }, (_, index) =>
+  transfer({ id: `later${9 - index}`, createdAt: '2027-03-10T09:01:00.000Z' }),
+);
+
+async function pay(answer) {
+  bank.answers.submitTransfer = answer;
+  await openHome();
+  await openConfirm();
+  await press('Confirm and pay');
+  await enterPin();
+}
+
+test('a result is read aloud, and stands after the cache has let its transfer go', async () => {
+  await pay(transferState());
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(expect.stringContaining('Money sent'));
+
+  bank.answers.getOverview = overview({ transfers: tenLater });
+  await beAway(MINUTE);
+  expect(screen.getByText('Money sent')).toBeOnTheScreen();
+});
+
+test('"Not sent" that comes while the app is away is still told after the app is killed', async () => {
+  const answer = bank.hold('findOutcome');
+  await pay(noReply);
+  setAppState('background');
+  answer((bank.answers.findOutcome = { outcome: 'not_sent' }));
+  await relaunch();
+  await enterPin();
+  expect(screen.getByText('Not sent')).toBeOnTheScreen();
+});
+
+test('a request that was paid from another device leads to that payment, and to no new one', async () => {
+  await pay(refusal(409, 'REQUEST_CLOSED', { transferId: 'transfer' }));
+  expect(screen.getByText('See that payment')).toBeOnTheScreen();
+  expect(screen.queryByText(/No money left|Make a new payment/)).toBeNull();
+});
+
+test("the operator's correction reaches a transfer that the overview no longer lists", async () => {
+  await pay(transferState({ status: 'rejected' }));
+  bank.answers.getTransfer = transferState();
+  bank.hold('awaitNotifications')({ items: [notification({ type: 'transfer_out', event: 'corrected' })], unread: 1 });
+  await beAway(MINUTE);
+  expect(screen.getByText('Money sent')).toBeOnTheScreen();
+  await press('Back to Home');
+  expect(screen.getByText('Settled')).toBeOnTheScreen();
+});
+
+test('History is read again after a failure or a flood of news, and not at each return to the app', async () => {
+  bank.answers.listTransfers = { items: [], nextCursor: null };
+  bank.hold('listTransfers')(refusal(503, 'SERVICE_UNAVAILABLE'));
+  await openHome();
+  await press('History');
+  await beAway(1);
+  await beAway(1);
+  expect(bank.callsTo('listTransfers')).toHaveLength(2);
+
+  const items = Array.from({ length: 12 }, (_, index) => notification({ sequence: index + 1 }));
+  bank.hold('awaitNotifications')({ items, unread: 12 });
+  await beAway(1);
+  expect(bank.callsTo('listTransfers')).toHaveLength(3);
+});
+
+test('My QR says that the code is being prepared, and shows it once the account has its address', async () => {
+  bank.hold('getOverview')(overview({ accounts: [account({ paymentAddress: null })] }));
+  await openHome();
+  await press('My QR');
+  expect(screen.getByText('Your code is being prepared')).toBeOnTheScreen();
+  await wait(3000);
+  expect(screen.getByLabelText('Payment QR code of Awa Diop')).toBeOnTheScreen();
+});
+
+test('My QR vibrates for a payment that has settled, and shows nothing for returned money or an older payment', async () => {
+  const tell = bank.hold('awaitNotifications');
+  const vibrate = jest.spyOn(device, 'vibrate');
+  await openHome();
+  await press('My QR');
+
+  tell({
+    items: [
+      notification({ id: 'back', event: 'returned', amount: 700 }),
+      notification({ sequence: 2 }),
+      notification({ id: 'old', sequence: 3, amount: 900, createdAt: '2027-03-10T07:00:00.000Z' }),
+    ],
+    unread: 2,
+  });
+  await wait();
+  expect(screen.getAllByText(/Payment received/)).toHaveLength(1);
+  expect(screen.getByText('5 000 XOF')).toBeOnTheScreen();
+  expect(vibrate.mock.calls).toEqual([['success']]);
+  vibrate.mockRestore();
+});
