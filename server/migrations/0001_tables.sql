@@ -68,7 +68,7 @@ CREATE TABLE "codes" (
 CREATE TABLE "devices" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
-	"token_hash" text NOT NULL,
+	"token_hash" text collate "C" NOT NULL,
 	"session_hash" text NOT NULL,
 	"pin_key" text NOT NULL,
 	"biometric_key" text,
@@ -82,7 +82,7 @@ CREATE TABLE "devices" (
 );
 --> statement-breakpoint
 CREATE TABLE "quota_use" (
-	"key" text PRIMARY KEY NOT NULL,
+	"key" text collate "C" PRIMARY KEY NOT NULL,
 	"used" integer NOT NULL,
 	"expires_at" timestamp (3) with time zone NOT NULL
 );
@@ -247,7 +247,7 @@ CREATE TABLE "schedules" (
 --> statement-breakpoint
 CREATE TABLE "contradictions" (
 	"id" uuid PRIMARY KEY NOT NULL,
-	"end_to_end_id" text NOT NULL,
+	"end_to_end_id" text collate "C" NOT NULL,
 	"recorded" text NOT NULL,
 	"claimed" text NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
@@ -258,14 +258,14 @@ CREATE TABLE "contradictions" (
 --> statement-breakpoint
 CREATE TABLE "early_callbacks" (
 	"id" uuid PRIMARY KEY NOT NULL,
-	"end_to_end_id" text NOT NULL,
+	"end_to_end_id" text collate "C" NOT NULL,
 	"message" jsonb NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "early_callbacks_once" UNIQUE("end_to_end_id","message")
 );
 --> statement-breakpoint
 CREATE TABLE "offers" (
-	"id" text PRIMARY KEY NOT NULL,
+	"id" text collate "C" PRIMARY KEY NOT NULL,
 	"message" jsonb NOT NULL,
 	"user_id" uuid,
 	"account_id" uuid,
@@ -295,7 +295,7 @@ CREATE TABLE "transfers" (
 	"method" "transfer_method" NOT NULL,
 	"status" "transfer_status" NOT NULL,
 	"error_code" "transfer_error",
-	"end_to_end_id" text NOT NULL,
+	"end_to_end_id" text collate "C" NOT NULL,
 	"over_network" boolean NOT NULL,
 	"amount" bigint NOT NULL,
 	"fee" bigint NOT NULL,
@@ -306,7 +306,7 @@ CREATE TABLE "transfers" (
 	"search_name" text NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"settled_at" timestamp (3) with time zone,
-	"payee_key" text,
+	"payee_key" text collate "C",
 	"limit_day" date,
 	"daily_limit" bigint,
 	"sale_key" text,

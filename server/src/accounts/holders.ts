@@ -1,4 +1,5 @@
 import { eq, type SQL } from 'drizzle-orm';
+import { columnsOf } from '../database/columns';
 import type { Database } from '../database/connect';
 import { isAnyOf, prepared } from '../database/statements';
 import type { OwnParty } from '../gateways/network';
@@ -44,10 +45,21 @@ export async function findOwnAccount(db: Database, userId: string, accountId: st
   return holder?.user.id === userId ? holder : undefined;
 }
 
-export const memberCodeOf = (settings: Settings, { account }: Holder): string =>
+export const memberCodeOf = (settings: Settings, { account }: { account: Pick<AccountRow, 'iban'> }): string =>
   memberCode(settings, countryOf(account.iban));
 
-export function asParty(settings: Settings, holder: Holder): OwnParty {
+/** What the network is told of a holder. */
+export const partyColumns = {
+  user: columnsOf(users, ['name', 'country', 'city', 'birthDate', 'phone', 'idKind', 'idNumber']),
+  account: columnsOf(accounts, ['iban', 'type', 'openedOn', 'paymentAddress']),
+};
+
+export interface PartyRows {
+  user: Pick<UserRow, keyof typeof partyColumns.user>;
+  account: Pick<AccountRow, keyof typeof partyColumns.account>;
+}
+
+export function asParty(settings: Settings, holder: PartyRows): OwnParty {
   const { name, country, city, birthDate, phone, idKind, idNumber } = holder.user;
   const { iban, type: accountType, openedOn, paymentAddress } = holder.account;
   const participant = memberCodeOf(settings, holder);

@@ -3,6 +3,7 @@ import { EventEmitter } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Pool } from 'pg';
 import type { Database } from './connect';
+import { preparedCall } from './statements';
 
 const CHANNEL = 'kinkeli';
 /** A NOTIFY payload holds 8,000 bytes, and a topic is a UUID or an end-to-end id. */
@@ -10,11 +11,13 @@ const TOPICS_PER_NOTIFY = 200;
 const HEARTBEAT = 500;
 const RECONNECT_DELAY = 250;
 
+const notify = preparedCall('notify', sql`pg_notify(${CHANNEL}, ${sql.placeholder('payload')})`);
+
 /** Wakes whoever waits on these topics, in any process, once the transaction commits. */
 export function signal(db: Database, topics: string[]): Promise<unknown> {
   const sent = [];
   for (let start = 0; start < topics.length; start += TOPICS_PER_NOTIFY) {
-    sent.push(db.execute(sql`select pg_notify(${CHANNEL}, ${topics.slice(start, start + TOPICS_PER_NOTIFY).join()})`));
+    sent.push(notify(db).execute({ payload: topics.slice(start, start + TOPICS_PER_NOTIFY).join() }));
   }
   return Promise.all(sent);
 }

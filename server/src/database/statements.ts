@@ -8,6 +8,15 @@ import { isOutage } from './failures';
 /** A statement that is built and planned once for each Database that runs it. */
 export const prepared = <Statement>(build: (db: Database) => Statement) => oncePer(build);
 
+/** Calls one of PostgreSQL's functions for its effect. */
+export const preparedCall = (name: string, call: SQL) =>
+  prepared((db) =>
+    db
+      .select({ done: sql`1` })
+      .from(call)
+      .prepare(name),
+  );
+
 /** Unlike `inArray`, it is one statement for any number of values, so it can be prepared. */
 export const isAnyOf = (column: PgColumn, placeholder: string): SQL =>
   sql`${column} = any(${sql.placeholder(placeholder)})`;
@@ -52,7 +61,7 @@ export function bulkUpdate<Table extends PgTable & { id: PgColumn }, Key extends
   const values: PgUpdateSetSource<PgTable> = Object.fromEntries(
     keys.map((key) => [key, sql`given.${sql.identifier(key)}`]),
   );
-  return bulkWrite<{ id: string } & Pick<Table['$inferSelect'], Key>>((db) =>
+  const write = bulkWrite((db) =>
     db
       .update<PgTable>(table)
       .set(values)
@@ -60,6 +69,13 @@ export function bulkUpdate<Table extends PgTable & { id: PgColumn }, Key extends
       .where(sql`${table.id} = given.id`)
       .prepare(`update_${getTableName(table)}_${keys[0]}`),
   );
+  type Row = { id: string } & Pick<Table['$inferSelect'], Key>;
+  function narrowed(row: Row) {
+    const values: Record<string, unknown> = { id: row.id };
+    for (const key of keys) values[key] = row[key] ?? undefined;
+    return values;
+  }
+  return (db: Database, rows: Iterable<Row>) => write(db, Array.from(rows, narrowed));
 }
 
 /** Inserts one row, in one statement and one commit with the others that are waiting. */

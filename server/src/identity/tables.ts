@@ -2,7 +2,7 @@ import { LANGUAGES } from '@kinkeli/core';
 import { entities, type Position } from '@kinkeli/core/api';
 import { sql } from 'drizzle-orm';
 import { check, date, index, integer, jsonb, pgEnum, pgTable, smallint, text, unique, uuid } from 'drizzle-orm/pg-core';
-import { country, francs, instant, valuesOf } from '../database/columns';
+import { country, francs, identifier, instant, valuesOf } from '../database/columns';
 
 export const language = pgEnum('language', LANGUAGES);
 export const idKind = pgEnum('id_kind', ['national_id', 'passport']);
@@ -52,7 +52,7 @@ export const devices = pgTable(
     userId: uuid()
       .notNull()
       .references(() => users.id),
-    tokenHash: text().notNull().unique('devices_token'),
+    tokenHash: identifier().notNull().unique('devices_token'),
     sessionHash: text().notNull(),
     pinKey: text().notNull(),
     biometricKey: text(),
@@ -92,7 +92,7 @@ export const signIns = pgTable('sign_ins', {
 export const quotaUse = pgTable(
   'quota_use',
   {
-    key: text().primaryKey(),
+    key: identifier().primaryKey(),
     used: integer().notNull(),
     expiresAt: instant().notNull(),
   },

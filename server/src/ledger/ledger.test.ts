@@ -69,3 +69,12 @@ test("a customer who stays locked holds up their own payments, and nobody else's
   await Promise.all(held);
   expect(await locked.balances()).toEqual([[50_600, 50_600]]);
 });
+
+test('a write that fails before it reaches the database commits none of the others', async () => {
+  const { userId } = await bank.customer();
+  const unwritable = enter(bank.context, { users: [userId] }, (books) => {
+    books.notify(userId, { type: 'security', payloadId: userId, amount: 1n });
+  });
+  await expect(unwritable).rejects.toThrow('BigInt');
+  expect(await bank.query('select sequence from users where id = $1', [userId])).toEqual([{ sequence: 0 }]);
+});

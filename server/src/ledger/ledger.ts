@@ -5,6 +5,7 @@ import { isLockTimeout, isOutage } from '../database/failures';
 import { pushNotifications } from '../notifications/push';
 import { batched } from '../support/batched';
 import { oncePer } from '../support/once-per';
+import { Stamp } from '../support/time';
 import { Books } from './books';
 import { becomeFree, lockAndLoad, type Needs } from './load';
 import { save } from './save';
@@ -20,12 +21,18 @@ export async function transact<Result>(
   work: (books: Books, tx: Database) => Result | Promise<Result>,
   patience = PATIENCE,
 ): Promise<Result> {
-  const { books, result } = await inTransaction(store.pool, async (tx) => {
-    const books = new Books(await lockAndLoad(tx, [needs].flat(), patience), store.clock.now(), store.settings);
-    const result = await work(books, tx);
-    await save(tx, books);
-    return { books, result };
-  });
+  const { books, result } = await inTransaction(
+    store.pool,
+    async (tx) => {
+      const books = new Books(
+        await lockAndLoad(tx, [needs].flat(), patience),
+        new Stamp(store.clock.now()),
+        store.settings,
+      );
+      return { books, result: await work(books, tx) };
+    },
+    { finish: (tx, { books }) => save(tx, books) },
+  );
   if ('tasks' in store) pushNotifications(store, books.notifications);
   return result;
 }

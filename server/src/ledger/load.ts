@@ -1,30 +1,18 @@
 import { and, isNotNull, sql } from 'drizzle-orm';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { accounts } from '../accounts/tables';
+import { columnsOf } from '../database/columns';
 import type { Database } from '../database/connect';
-import { isAnyOf, prepared } from '../database/statements';
+import { isAnyOf, prepared, preparedCall } from '../database/statements';
 import { devices, users } from '../identity/tables';
 import { requests } from '../requests/tables';
 import { schedules } from '../schedules/tables';
 import { batchedRead } from '../support/batched';
 import { offers, transfers } from '../transfers/tables';
-import type { Loaded } from './books';
+import { CHANGEABLE, type Loaded } from './books';
 import { usedKeys } from './tables';
 
-export const standingColumns = {
-  id: users.id,
-  name: users.name,
-  country: users.country,
-  wrongPins: users.wrongPins,
-  pinRetryAt: users.pinRetryAt,
-  blockedAt: users.blockedAt,
-  recovery: users.recovery,
-  limitDay: users.limitDay,
-  limitUsed: users.limitUsed,
-  lastPosition: users.lastPosition,
-  sequence: users.sequence,
-  unread: users.unread,
-};
+const standingColumns = columnsOf(users, ['id', 'name', 'country', ...CHANGEABLE.users]);
 
 // FOR UPDATE would deadlock with the foreign keys that point at these rows.
 const reads = prepared((db) => ({
@@ -60,11 +48,9 @@ const reads = prepared((db) => ({
   schedules: db.select().from(schedules).where(isAnyOf(schedules.id, 'ids')).prepare('load_schedules'),
 }));
 
-const limitLockWaits = prepared((db) =>
-  db
-    .select({ set: sql`1` })
-    .from(sql`set_config('lock_timeout', ${sql.placeholder('patience')}, true)`)
-    .prepare('limit_lock_waits'),
+const limitLockWaits = preparedCall(
+  'limit_lock_waits',
+  sql`set_config('lock_timeout', ${sql.placeholder('patience')}, true)`,
 );
 
 type Kind = keyof ReturnType<typeof reads>;

@@ -46,18 +46,18 @@ const upsertBeneficiaries = bulkWrite((db) =>
 /** One statement for each table that changed, all sent in one round trip. */
 export async function save(tx: Database, books: Books): Promise<void> {
   await Promise.all([
-    updateUsers(tx, [...books.users.changed]),
-    updateAccounts(tx, [...books.accounts.changed]),
+    updateUsers(tx, books.users.changed),
+    updateAccounts(tx, books.accounts.changed),
     updateDevices(tx, books.revokedDevices.added),
     // A rejection frees a single-use code that a new transfer of the same batch may take.
-    updateTransfers(tx, [...books.transfers.changed]),
+    updateTransfers(tx, books.transfers.changed),
     insertTransfers(tx, books.transfers.added),
     insertOffers(tx, books.offers.added),
-    updateOffers(tx, [...books.offers.changed]),
+    updateOffers(tx, books.offers.changed),
     insertRequests(tx, books.requests.added),
-    updateRequests(tx, [...books.requests.changed]),
+    updateRequests(tx, books.requests.changed),
     insertSchedules(tx, books.schedules.added),
-    updateSchedules(tx, [...books.schedules.changed]),
+    updateSchedules(tx, books.schedules.changed),
     insertEntries(tx, books.entries),
     insertKeys(tx, books.keys.added),
     insertNotifications(tx, books.notifications),

@@ -1,10 +1,12 @@
 import { SECOND } from '@kinkeli/core';
+import type { Express } from 'express';
 import { once } from 'node:events';
-import { createServer as createHttpServer, type RequestListener, type Server, type ServerResponse } from 'node:http';
+import { createServer as createHttpServer, type Server, type ServerResponse } from 'node:http';
 import { createServer as createHttpsServer } from 'node:https';
 import { BlockList, isIPv6, type AddressInfo, type ListenOptions, type Socket } from 'node:net';
 import { TLSSocket } from 'node:tls';
 import type { Logger } from 'pino';
+import { messageClassesFor } from '../http/message-classes';
 import { oncePer } from '../support/once-per';
 import { Complaint, reasonOf } from './complaint';
 import type { Deployment, Identity } from './deployment';
@@ -30,8 +32,9 @@ const turnAway = (response: ServerResponse) => response.writeHead(403, { Connect
 const familyOf = (address: string) => (isIPv6(address) ? 'ipv6' : 'ipv4');
 
 /** With no certificate it speaks plain HTTP, and then gives anyone but the named proxies only the health checks. */
-export function createApiListener(api: RequestListener, { chain, key, proxies }: Deployment['api']): Server {
-  if (chain && key) return createHttpsServer({ ...TIMEOUTS, ...inPem({ chain, key }) }, api);
+export function createApiListener(api: Express, { chain, key, proxies }: Deployment['api']): Server {
+  const options = { ...TIMEOUTS, ...messageClassesFor(api) };
+  if (chain && key) return createHttpsServer({ ...options, ...inPem({ chain, key }) }, api);
 
   const named = new BlockList();
   for (const [address = '', bits] of proxies.map((subnet) => subnet.split('/'))) {
@@ -39,17 +42,13 @@ export function createApiListener(api: RequestListener, { chain, key, proxies }:
     else named.addAddress(address, familyOf(address));
   }
   const isProxy = oncePer(({ remoteAddress = '' }: Socket) => named.check(remoteAddress, familyOf(remoteAddress)));
-  return createHttpServer(TIMEOUTS, (request, response) =>
+  return createHttpServer(options, (request, response) =>
     isProxy(request.socket) || HEALTH_CHECKS.includes(request.url ?? '') ? api(request, response) : turnAway(response),
   );
 }
 
 /** The authority also signs other participants' certificates, so the caller's must be one of the network's own. */
-export function createCallbackListener(
-  callbacks: RequestListener,
-  network: Deployment['network'],
-  log: Logger,
-): Server {
+export function createCallbackListener(callbacks: Express, network: Deployment['network'], log: Logger): Server {
   const isNetwork = oncePer((socket: Socket) => {
     const fingerprint = socket instanceof TLSSocket ? socket.getPeerCertificate()?.fingerprint256 : undefined;
     const pinned = network.pinned.some(({ fingerprint256 }) => fingerprint256 === fingerprint);
@@ -57,7 +56,13 @@ export function createCallbackListener(
     return pinned;
   });
   return createHttpsServer(
-    { ...TIMEOUTS, ...mutualTls(network), requestCert: true, rejectUnauthorized: true },
+    {
+      ...TIMEOUTS,
+      ...messageClassesFor(callbacks),
+      ...mutualTls(network),
+      requestCert: true,
+      rejectUnauthorized: true,
+    },
     (request, response) => (isNetwork(request.socket) ? callbacks(request, response) : turnAway(response)),
   ).on('tlsClientError', (error: NodeJS.ErrnoException, socket) =>
     log.warn({ cause: socket.authorizationError ?? error.code }, 'callback handshake failed'),

@@ -62,8 +62,11 @@ export function batchedRead<Row>(
   read: (keys: string[]) => Promise<Row[]>,
   keyOf: (row: Row) => string,
 ): (key: string) => Promise<Row | undefined> {
-  return batched(async (keys: string[]) => {
-    const rows = new Map((await read(keys)).map((row) => [keyOf(row), row]));
-    return keys.map((key) => rows.get(key));
-  });
+  return batched(
+    async (keys: string[]) => {
+      const rows = new Map((await read(keys)).map((row) => [keyOf(row), row]));
+      return keys.map((key) => rows.get(key));
+    },
+    { inFlight: 1 },
+  );
 }

@@ -5,10 +5,13 @@ import type { Settings } from '../settings';
 import { refuseUntil, type Refused } from '../support/refusal';
 import type { TransferRow } from './tables';
 
-const runningRecovery = ({ recovery }: Standing, now: Date) =>
+export const SPENDING = ['country', 'limitDay', 'limitUsed', 'recovery'] as const;
+export type Spending = Pick<Standing, (typeof SPENDING)[number]>;
+
+const runningRecovery = ({ recovery }: Spending, now: Date) =>
   recovery && recovery.until > now.getTime() ? recovery : null;
 
-export function limitsOf({ limits }: Settings, user: Standing, now: Date): Limits {
+export function limitsOf({ limits }: Settings, user: Spending, now: Date): Limits {
   // Around midnight, a process whose clock is behind must not reopen the day that another has closed.
   const today = localDay(now, user.country);
   const day = user.limitDay && user.limitDay > today ? user.limitDay : today;

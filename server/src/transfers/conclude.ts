@@ -8,7 +8,9 @@ import { countAgainstLimits } from './allowance';
 import { announce } from './lines';
 import type { TransferRow } from './tables';
 
-export const needsOfTransfer = (transfer: TransferRow): Needs => ({
+export const LINKS = ['userId', 'accountId', 'endToEndId', 'requestId', 'scheduleId'] as const;
+
+export const needsOfTransfer = (transfer: Pick<TransferRow, (typeof LINKS)[number]>): Needs => ({
   users: [transfer.userId],
   accounts: [transfer.accountId],
   endToEndIds: [transfer.endToEndId],

@@ -2,6 +2,7 @@ import { and, eq, exists, or, sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import { v7 as timeOrderedId } from 'uuid';
 import type { Context } from '../context';
+import { columnsOf } from '../database/columns';
 import type { Database } from '../database/connect';
 import { batchedReadById, isAnyOf, prepared } from '../database/statements';
 import type { Inbound } from '../gateways/network';
@@ -9,7 +10,7 @@ import type { Books } from '../ledger/books';
 import { enter } from '../ledger/ledger';
 import type { Needs } from '../ledger/load';
 import { batchedRead } from '../support/batched';
-import { needsOfTransfer, release, settle } from './conclude';
+import { LINKS, needsOfTransfer, release, settle } from './conclude';
 import { addLine, announce } from './lines';
 import { creditOffer, dropOffer, needsOfOffer } from './offers';
 import { isInFlight } from './present';
@@ -20,7 +21,7 @@ const sentOverNetwork = sql`${transfers.direction} = 'out' and ${transfers.overN
 const readOffer = batchedReadById(offers);
 const sentReader = prepared((db) => {
   const statement = db
-    .select()
+    .select(columnsOf(transfers, LINKS))
     .from(transfers)
     .where(and(isAnyOf(transfers.endToEndId, 'ids'), sentOverNetwork))
     .prepare('sent_transfers');

@@ -8,7 +8,7 @@ import { olderThan, ROWS_PER_READ, toPage } from '../database/pages';
 import { prepared } from '../database/statements';
 import type { Handlers } from '../http/handlers';
 import { refuse } from '../support/refusal';
-import { presentTransfer } from './present';
+import { presentTransfer, shownColumns } from './present';
 import { transferDirection, transfers } from './tables';
 
 const RECENT_COUNT = 10;
@@ -26,7 +26,7 @@ function newestIds(account: SQLWrapper | string, count: number, direction?: Tran
 
 const linesWith = (db: Database, ids: SQL) =>
   db
-    .select()
+    .select(shownColumns)
     .from(transfers)
     .where(sql`${transfers.id} = any(array(${ids}))`)
     .orderBy(desc(transfers.createdAt), desc(transfers.id));

@@ -1,15 +1,36 @@
 import type { Transfer, TransferState } from '@kinkeli/core/api';
 import { presentAccount } from '../accounts/present';
 import type { AccountRow } from '../accounts/tables';
-import type { Standing } from '../ledger/books';
+import { columnsOf } from '../database/columns';
 import type { Settings } from '../settings';
-import { limitsOf } from './allowance';
-import type { TransferRow } from './tables';
+import { limitsOf, type Spending } from './allowance';
+import { transfers, type TransferRow } from './tables';
+
+export const shownColumns = columnsOf(transfers, [
+  'id',
+  'accountId',
+  'direction',
+  'kind',
+  'counterpartyName',
+  'counterpartyId',
+  'institution',
+  'amount',
+  'fee',
+  'reason',
+  'method',
+  'status',
+  'endToEndId',
+  'overNetwork',
+  'errorCode',
+  'createdAt',
+  'settledAt',
+]);
+type Shown = Pick<TransferRow, keyof typeof shownColumns>;
 
 export const isInFlight = ({ status }: Pick<Transfer, 'status'>): boolean =>
   status === 'initiated' || status === 'pending';
 
-export const presentTransfer = (row: TransferRow): Transfer => ({
+export const presentTransfer = (row: Shown): Transfer => ({
   id: row.id,
   fromAccountId: row.accountId,
   direction: row.direction,
@@ -32,7 +53,7 @@ export const presentTransfer = (row: TransferRow): Transfer => ({
 export const presentState = (
   settings: Settings,
   now: Date,
-  { transfer, account, user }: { transfer: TransferRow; account: AccountRow; user: Standing },
+  { transfer, account, user }: { transfer: Shown; account: AccountRow; user: Spending },
 ): TransferState => ({
   transfer: presentTransfer(transfer),
   account: presentAccount(account),

@@ -1,22 +1,28 @@
 import { SECOND } from '@kinkeli/core';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
-import { asParty, holderOf, memberCodeOf } from '../accounts/holders';
+import { asParty, holderOf, memberCodeOf, partyColumns, type PartyRows } from '../accounts/holders';
 import { answeringCode } from '../accounts/participants';
+import { accounts } from '../accounts/tables';
 import type { Context } from '../context';
 import { someDue, workThrough } from '../database/claims';
+import { columnsOf } from '../database/columns';
 import type { Database } from '../database/connect';
 import { isAnyOf } from '../database/statements';
 import { SEND_TIMEOUT } from '../gateways/network';
+import { users } from '../identity/tables';
 import { enter } from '../ledger/ledger';
 import { batchedRead } from '../support/batched';
 import { oncePer } from '../support/once-per';
 import { after } from '../support/time';
-import { needsOfTransfer, release } from './conclude';
+import { LINKS, needsOfTransfer, release } from './conclude';
 import { offers, transfers, type TransferRow } from './tables';
 
 /** A send is over within `SEND_TIMEOUT` of its claim, so a question this much later cannot overtake it. */
 export const FIRST_QUESTION_AFTER = 60 * SECOND;
+
+const SENT = ['id', 'amount', 'reason', 'method', 'routing', 'createdAt', 'dueAt', ...LINKS] as const;
+type Claimed = PartyRows & { transfer: Pick<TransferRow, (typeof SENT)[number]> };
 
 const unclaimed = sql`${transfers.status} = 'initiated'`;
 
@@ -25,14 +31,16 @@ const claim = (db: Database, which: SQL) =>
   db
     .update(transfers)
     .set({ status: 'pending', dueAt: sql`${sql.placeholder('dueAt')}` })
-    .where(which)
-    .returning();
+    .from(accounts)
+    .innerJoin(users, eq(users.id, accounts.userId))
+    .where(and(which, eq(accounts.id, transfers.accountId)))
+    .returning({ transfer: columnsOf(transfers, SENT), ...partyColumns });
 
-async function sendClaimed(context: Context, transfer: TransferRow): Promise<void> {
-  const { db, clock, settings, network } = context;
+async function sendClaimed(context: Context, { transfer, ...holder }: Claimed): Promise<void> {
+  const { clock, settings, network } = context;
   const { endToEndId, amount, reason, routing, dueAt } = transfer;
   if (!routing || !dueAt) throw new Error('A claimed transfer has no routing');
-  const payer = asParty(settings, await holderOf(db, transfer.accountId));
+  const payer = asParty(settings, holder);
 
   const { party: payee, channel, reference = null } = routing;
   const scheduled = transfer.method === 'scheduled';
@@ -63,7 +71,7 @@ const claimer = oncePer(({ db, clock }: Context) => {
   const statement = claim(db, sql`${transfers.id} = any(array(${named}))`).prepare('claim_transfers');
   return batchedRead(
     (ids) => statement.execute({ ids, dueAt: after(clock.now(), FIRST_QUESTION_AFTER) }),
-    ({ id }) => id,
+    ({ transfer }) => transfer.id,
   );
 });
 

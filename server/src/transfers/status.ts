@@ -2,19 +2,20 @@ import type { TransferState } from '@kinkeli/core/api';
 import { eq } from 'drizzle-orm';
 import { accounts } from '../accounts/tables';
 import type { Context } from '../context';
+import { columnsOf } from '../database/columns';
 import { isAnyOf, prepared } from '../database/statements';
 import type { Handlers } from '../http/handlers';
 import { awaitNews } from '../identity/sessions';
 import { users } from '../identity/tables';
-import { standingColumns } from '../ledger/load';
 import { batchedRead } from '../support/batched';
 import { refuse, type Outcome } from '../support/refusal';
-import { isInFlight, presentState } from './present';
+import { SPENDING } from './allowance';
+import { isInFlight, presentState, shownColumns } from './present';
 import { transfers } from './tables';
 
 const stateReader = prepared((db) => {
   const statement = db
-    .select({ transfer: transfers, account: accounts, user: standingColumns })
+    .select({ transfer: shownColumns, account: accounts, user: columnsOf(users, SPENDING) })
     .from(transfers)
     .innerJoin(accounts, eq(accounts.id, transfers.accountId))
     .innerJoin(users, eq(users.id, transfers.userId))
@@ -32,7 +33,7 @@ export async function readState(
   id: string,
 ): Promise<Outcome<TransferState>> {
   const state = await stateReader(db)(id);
-  return state?.user.id === userId ? presentState(settings, clock.now(), state) : refuse('NOT_FOUND');
+  return state?.account.userId === userId ? presentState(settings, clock.now(), state) : refuse('NOT_FOUND');
 }
 
 export const getTransfer: Handlers['getTransfer'] = (context, { caller, id, input }, { events }) =>

@@ -15,7 +15,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { accounts } from '../accounts/tables';
-import { francs, instant, valuesOf } from '../database/columns';
+import { francs, identifier, instant, valuesOf } from '../database/columns';
 import type { Channel, ForeignParty, Inbound } from '../gateways/network';
 import { users } from '../identity/tables';
 import type { KnownPayee, Recipient, Terms } from '../recipients/recipient';
@@ -66,7 +66,7 @@ export const transfers = pgTable(
     method: transferMethod().notNull(),
     status: transferStatus().notNull(),
     errorCode: transferError(),
-    endToEndId: text().notNull(),
+    endToEndId: identifier().notNull(),
     overNetwork: boolean().notNull(),
     amount: francs().notNull(),
     fee: francs().notNull(),
@@ -79,7 +79,7 @@ export const transfers = pgTable(
     settledAt: instant(),
 
     // The rest is for outgoing transfers.
-    payeeKey: text(),
+    payeeKey: identifier(),
     /** The day that it counts against, and the limit then in force. */
     limitDay: date(),
     dailyLimit: francs(),
@@ -127,7 +127,7 @@ export const offers = pgTable(
   'offers',
   {
     /** The end-to-end id. */
-    id: text().primaryKey(),
+    id: identifier().primaryKey(),
     message: jsonb().$type<Inbound<'transferOffered'>>().notNull(),
     userId: uuid().references(() => users.id),
     accountId: uuid().references(() => accounts.id),
@@ -154,7 +154,7 @@ export const earlyCallbacks = pgTable(
   'early_callbacks',
   {
     id: uuid().primaryKey(),
-    endToEndId: text().notNull(),
+    endToEndId: identifier().notNull(),
     message: jsonb().$type<FinalWord>().notNull(),
     createdAt: instant().notNull(),
   },
@@ -166,7 +166,7 @@ export const contradictions = pgTable(
   'contradictions',
   {
     id: uuid().primaryKey(),
-    endToEndId: text().notNull(),
+    endToEndId: identifier().notNull(),
     recorded: text().notNull(),
     claimed: text().notNull(),
     createdAt: instant().notNull(),
