@@ -169,23 +169,23 @@ CREATE TABLE "notifications" (
 CREATE TABLE "beneficiaries" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
-	"alias_or_iban" text NOT NULL,
-	"known" jsonb NOT NULL,
+	"alias_or_iban" text collate "C" NOT NULL,
+	"known" json NOT NULL,
 	"last_used_at" timestamp (3) with time zone,
 	CONSTRAINT "beneficiaries_handle" UNIQUE("user_id","alias_or_iban")
 );
 --> statement-breakpoint
 CREATE TABLE "lookup_answers" (
 	"end_to_end_id" text PRIMARY KEY NOT NULL,
-	"message" jsonb NOT NULL,
+	"message" json NOT NULL,
 	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "lookups" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
-	"recipient" jsonb NOT NULL,
-	"terms" jsonb NOT NULL,
+	"recipient" json NOT NULL,
+	"terms" json NOT NULL,
 	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
@@ -280,7 +280,7 @@ CREATE TABLE "offers" (
 CREATE TABLE "quotes" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"lookup_id" uuid NOT NULL,
-	"order" jsonb NOT NULL,
+	"order" json NOT NULL,
 	"schedule" jsonb,
 	"warnings" jsonb NOT NULL,
 	"expires_at" timestamp (3) with time zone NOT NULL
@@ -312,7 +312,7 @@ CREATE TABLE "transfers" (
 	"sale_key" text,
 	"request_id" uuid,
 	"schedule_id" uuid,
-	"routing" jsonb,
+	"routing" json,
 	"due_at" timestamp (3) with time zone,
 	CONSTRAINT "transfers_once" UNIQUE("end_to_end_id","direction"),
 	CONSTRAINT "transfers_amounts" CHECK ("transfers"."amount" > 0 and "transfers"."fee" >= 0),
@@ -369,5 +369,5 @@ CREATE UNIQUE INDEX "transfers_one_per_run" ON "transfers" USING btree ("schedul
 CREATE INDEX "transfers_history" ON "transfers" USING btree ("account_id","direction","created_at","id");--> statement-breakpoint
 CREATE INDEX "transfers_unsettled" ON "transfers" USING btree ("account_id","status","created_at","id") WHERE "transfers"."status" <> 'settled';--> statement-breakpoint
 CREATE INDEX "transfers_to_payee" ON "transfers" USING btree ("user_id","payee_key","created_at") WHERE "transfers"."payee_key" is not null;--> statement-breakpoint
-CREATE INDEX "transfers_search" ON "transfers" USING gin ("account_id","search_name" gin_trgm_ops) WITH (gin_pending_list_limit=256);--> statement-breakpoint
+CREATE INDEX "transfers_search" ON "transfers" USING gin ("account_id","search_name" gin_trgm_ops) WITH (gin_pending_list_limit=1024);--> statement-breakpoint
 CREATE INDEX "transfers_due" ON "transfers" USING btree ("due_at") WHERE "transfers"."due_at" is not null;

@@ -1,6 +1,6 @@
 import type { Beneficiary } from '@kinkeli/core/api';
 import { and, desc, eq, isNotNull, sql } from 'drizzle-orm';
-import { randomUUID } from 'node:crypto';
+import { v7 as timeOrderedId } from 'uuid';
 import type { Database } from '../database/connect';
 import { prepared } from '../database/statements';
 import type { Handlers } from '../http/handlers';
@@ -49,7 +49,7 @@ export async function findBeneficiary(db: Database, userId: string, id: string):
 }
 
 const rowFor = (userId: string, known: KnownPayee) => ({
-  id: randomUUID(),
+  id: timeOrderedId(),
   userId,
   aliasOrIban: known.handle.value,
   known,

@@ -1,5 +1,5 @@
-import { index, jsonb, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
-import { instant } from '../database/columns';
+import { index, json, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { identifier, instant } from '../database/columns';
 import type { Inbound } from '../gateways/network';
 import { users } from '../identity/tables';
 import type { KnownPayee, Recipient, Terms } from './recipient';
@@ -11,8 +11,8 @@ export const lookups = pgTable(
     userId: uuid()
       .notNull()
       .references(() => users.id),
-    recipient: jsonb().$type<Recipient>().notNull(),
-    terms: jsonb().$type<Terms>().notNull(),
+    recipient: json().$type<Recipient>().notNull(),
+    terms: json().$type<Terms>().notNull(),
     expiresAt: instant().notNull(),
   },
   (table) => [index('lookups_expiry').on(table.expiresAt)],
@@ -21,7 +21,7 @@ export const lookups = pgTable(
 /** Carries the network's answer to the process that waits for it. */
 export const lookupAnswers = pgTable('lookup_answers', {
   endToEndId: text().primaryKey(),
-  message: jsonb().$type<Inbound<'lookupAnswered'>>().notNull(),
+  message: json().$type<Inbound<'lookupAnswered'>>().notNull(),
   expiresAt: instant().notNull(),
 });
 
@@ -32,8 +32,8 @@ export const beneficiaries = pgTable(
     userId: uuid()
       .notNull()
       .references(() => users.id),
-    aliasOrIban: text().notNull(),
-    known: jsonb().$type<KnownPayee>().notNull(),
+    aliasOrIban: identifier().notNull(),
+    known: json().$type<KnownPayee>().notNull(),
     /** Null while it is not listed: removed, or named by a schedule and never paid. */
     lastUsedAt: instant(),
   },

@@ -6,6 +6,7 @@ import {
   check,
   date,
   index,
+  json,
   jsonb,
   pgEnum,
   pgTable,
@@ -44,7 +45,7 @@ export const quotes = pgTable(
   {
     id: uuid().primaryKey(),
     lookupId: uuid().notNull(),
-    order: jsonb().$type<Order>().notNull(),
+    order: json().$type<Order>().notNull(),
     schedule: jsonb().$type<Timing>(),
     warnings: jsonb().$type<Quote['warnings']>().notNull(),
     expiresAt: instant().notNull(),
@@ -88,7 +89,7 @@ export const transfers = pgTable(
     requestId: uuid(),
     scheduleId: uuid(),
     /** What sending and settling it take. Cleared once it is final. */
-    routing: jsonb().$type<{ party: ForeignParty; known: KnownPayee; channel: Channel; reference?: string }>(),
+    routing: json().$type<{ party: ForeignParty; known: KnownPayee; channel: Channel; reference?: string }>(),
     /** When the worker is to send it, or to ask about it. */
     dueAt: instant(),
   },
@@ -115,7 +116,7 @@ export const transfers = pgTable(
       .where(sql`${table.payeeKey} is not null`),
     index('transfers_search')
       .using('gin', table.accountId, table.searchName.op('gin_trgm_ops'))
-      .with({ gin_pending_list_limit: 256 }),
+      .with({ gin_pending_list_limit: 1024 }),
     index('transfers_due')
       .on(table.dueAt)
       .where(sql`${table.dueAt} is not null`),
