@@ -71,7 +71,7 @@ function newRecord({ balances = [50_000], country = 'SN', ...fields }) {
  * The real server on a database of its own, for the tests of one file. Its clock moves only when it is told to.
  * After each test the ledger is audited, and clock, network and settings are put back.
  */
-export function useBank(overrides = {}) {
+export function setUpBank(overrides = {}) {
   let time = new Date(START);
   let stop;
   const bank = {

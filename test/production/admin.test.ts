@@ -1,10 +1,10 @@
 import { MINUTE } from '@kinkeli/core';
-import { useBank } from '@kinkeli/server/test/bank';
+import { setUpBank } from '@kinkeli/server/test/bank';
 import { temporaryDatabase } from '@kinkeli/server/test/database';
 import { beforeEach, describe, expect, onTestFinished, test } from 'vitest';
 import { fileOf, operatorOf } from './operator';
 
-const bank = useBank();
+const bank = setUpBank();
 const admin = operatorOf(bank, { SUDO_USER: 'khady' });
 const resolve = (reference, outcome, run = admin) => run('resolve', reference, outcome, '--reason', 'Report 12');
 const trailOf = ({ userId }, ...actions) =>

@@ -1,10 +1,10 @@
 import { formatIban, groupDigits, ibanOf } from '@kinkeli/core';
-import { useBank } from '@kinkeli/server/test/bank';
+import { setUpBank } from '@kinkeli/server/test/bank';
 import fc from 'fast-check';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { fileOf, operatorOf } from './operator';
 
-const bank = useBank();
+const bank = setUpBank();
 const admin = operatorOf(bank, { MEMBER_CODES: 'SNB700,BJB700' });
 
 const HEADINGS = {

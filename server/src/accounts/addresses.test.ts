@@ -1,9 +1,9 @@
 import { ibanOf, MINUTE } from '@kinkeli/core';
 import { expect, test } from 'vitest';
-import { useBank } from '../../test/bank';
+import { setUpBank } from '../../test/bank';
 import { registerCustomers } from './register';
 
-const bank = useBank();
+const bank = setUpBank();
 const addressesOf = async (phone) =>
   (await phone.call('listAccounts')).items.map(({ paymentAddress }) => paymentAddress);
 

@@ -1,9 +1,9 @@
 import { DAY, MINUTE } from '@kinkeli/core';
 import { expect, test } from 'vitest';
-import { useBank } from '../../test/bank';
+import { setUpBank } from '../../test/bank';
 import { isReserved } from './rules';
 
-const bank = useBank();
+const bank = setUpBank();
 const listed = async (phone) => (await phone.call('listAliases')).items;
 const holderOf = async (phone, alias) => (await phone.call('lookUp', { input: { by: 'alias', alias } })).payee?.name;
 const addPending = (phone, type, value) =>

@@ -1,9 +1,9 @@
 import { BACKGROUND_HEADER, MINUTE, SECOND } from '@kinkeli/core';
 import { expect, test } from 'vitest';
-import { useBank } from '../../test/bank';
+import { setUpBank } from '../../test/bank';
 import { randomKey } from '../../test/phone';
 
-const bank = useBank();
+const bank = setUpBank();
 const wrongPin = { key: randomKey() };
 
 test('a session ends after 15 idle minutes, polling does not prolong it, and Unlock starts another', async () => {

@@ -1,9 +1,9 @@
 import { DAY, HOUR, MINUTE, SECOND } from '@kinkeli/core';
 import { describe, expect, test, vi } from 'vitest';
-import { PIN, useBank } from '../../test/bank';
+import { PIN, setUpBank } from '../../test/bank';
 import { registerCustomers } from '../accounts/register';
 
-const bank = useBank();
+const bank = setUpBank();
 const sendCode = (contact, language = 'en') => bank.call('sendCode', { contact, language });
 const verify = ({ id }, code) => bank.call('verifyCode', { challengeId: id, code });
 const otherThan = (code) => (code === '000000' ? '000001' : '000000');

@@ -1,10 +1,10 @@
 import { expect, test } from 'vitest';
-import { useBank } from '../../test/bank';
+import { setUpBank } from '../../test/bank';
 import { describeFailure } from '../database/failures';
 import { auditLedger } from './audit';
 import { enter, transact } from './ledger';
 
-const bank = useBank();
+const bank = setUpBank();
 
 test('instructions that wait together share a transaction, and a bad one fails alone', async () => {
   const {

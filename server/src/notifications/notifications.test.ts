@@ -1,7 +1,7 @@
 import { expect, test, vi } from 'vitest';
-import { useBank } from '../../test/bank';
+import { setUpBank } from '../../test/bank';
 
-const bank = useBank();
+const bank = setUpBank();
 const next = (phone, after) => phone.call('awaitNotifications', { input: { after, wait: 30 } });
 
 test('a waiting read returns with the next notification, also if the database connection for signals was lost', async () => {

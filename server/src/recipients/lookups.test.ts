@@ -1,10 +1,10 @@
 import { contactHashInput, encodeQr, HOUR, ibanOf, MINUTE } from '@kinkeli/core';
 import { describe, expect, test } from 'vitest';
 import { merchantCode } from '../../../core/test/qr-codes';
-import { useBank } from '../../test/bank';
+import { setUpBank } from '../../test/bank';
 import { sha256 } from '../support/crypto';
 
-const bank = useBank();
+const bank = setUpBank();
 const lookUp = (phone, input) => phone.call('lookUp', { input });
 
 test('a lookup gives name, institution and country, and nothing else of the payee', async () => {

@@ -1,9 +1,9 @@
 import { DAY, MINUTE } from '@kinkeli/core';
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
-import { useBank } from '../../test/bank';
+import { setUpBank } from '../../test/bank';
 
-const bank = useBank();
+const bank = setUpBank();
 const ask = (phone, { alias }, rest?, key = randomUUID()) =>
   phone.call('createRequest', {
     key,

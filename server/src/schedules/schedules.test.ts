@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { merchantCode } from '../../../core/test/qr-codes';
-import { useBank } from '../../test/bank';
+import { setUpBank } from '../../test/bank';
 import { block } from '../admin/blocking';
 import { resolveTransfer } from '../transfers/resolve';
 
-const bank = useBank();
+const bank = setUpBank();
 const listed = async (phone) => (await phone.call('listSchedules')).items;
 
 async function scheduled(date, repeat, { amount = 10_000, payee, ...fields } = {}) {

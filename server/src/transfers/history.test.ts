@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
-import { useBank } from '../../test/bank';
+import { setUpBank } from '../../test/bank';
 
-const bank = useBank();
+const bank = setUpBank();
 const list = (phone, input = {}) => phone.call('listTransfers', { id: phone.accounts[0].id, input });
 const amounts = async (phone, input) => (await list(phone, input)).items.map(({ amount }) => amount);
 

@@ -1,9 +1,9 @@
 import { DAY, SECOND } from '@kinkeli/core';
 import { describe, expect, test } from 'vitest';
-import { useBank } from '../../test/bank';
+import { setUpBank } from '../../test/bank';
 import { resolveTransfer } from './resolve';
 
-const bank = useBank();
+const bank = setUpBank();
 
 async function sentOut(amount = 10_000, participant?) {
   const payer = await bank.customer();

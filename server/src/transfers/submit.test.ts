@@ -1,10 +1,10 @@
 import { encodeQr, MINUTE } from '@kinkeli/core';
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
-import { useBank } from '../../test/bank';
+import { setUpBank } from '../../test/bank';
 import { randomKey } from '../../test/phone';
 
-const bank = useBank();
+const bank = setUpBank();
 const pair = (fields?) => Promise.all([bank.customer(fields), bank.customer({ name: 'Modou Fall', balances: [0] })]);
 
 describe('inside the bank', () => {
