@@ -1,11 +1,10 @@
 import { eq, type SQL } from 'drizzle-orm';
 import { columnsOf } from '../database/columns';
 import type { Database } from '../database/connect';
-import { isAnyOf, prepared } from '../database/statements';
+import { isAnyOf, keyedReader } from '../database/statements';
 import type { OwnParty } from '../gateways/network';
 import { users, type UserRow } from '../identity/tables';
 import type { Settings } from '../settings';
-import { batchedRead } from '../support/batched';
 import { memberCode } from './participants';
 import { countryOf } from './present';
 import { accounts, type AccountRow } from './tables';
@@ -16,32 +15,33 @@ export interface Holder {
 }
 
 const holderReader = (name: string, condition: SQL, keyOf: (holder: Holder) => string) =>
-  prepared((db) => {
-    const statement = db
-      .select({ account: accounts, user: users })
-      .from(accounts)
-      .innerJoin(users, eq(users.id, accounts.userId))
-      .where(condition)
-      .prepare(name);
-    return batchedRead((keys) => statement.execute({ keys }), keyOf);
-  });
+  keyedReader(
+    (db) =>
+      db
+        .select({ account: accounts, user: users })
+        .from(accounts)
+        .innerJoin(users, eq(users.id, accounts.userId))
+        .where(condition)
+        .prepare(name),
+    keyOf,
+  );
 
 const byAccountId = holderReader('holders_by_account', isAnyOf(accounts.id, 'keys'), ({ account }) => account.id);
 const byIban = holderReader('holders_by_iban', isAnyOf(accounts.iban, 'keys'), ({ account }) => account.iban);
 
 export const findHolderOfIban = async (db: Database, iban: string | null): Promise<Holder | undefined> =>
-  iban ? byIban(db)(iban) : undefined;
+  iban ? byIban(db, iban) : undefined;
 
 /** For an id that a foreign key vouches for. */
 export async function holderOf(db: Database, accountId: string): Promise<Holder> {
-  const holder = await byAccountId(db)(accountId);
+  const holder = await byAccountId(db, accountId);
   if (!holder) throw new Error('An account that a row refers to is missing');
   return holder;
 }
 
 /** Another customer's account is not found. */
 export async function findOwnAccount(db: Database, userId: string, accountId: string): Promise<Holder | undefined> {
-  const holder = await byAccountId(db)(accountId);
+  const holder = await byAccountId(db, accountId);
   return holder?.user.id === userId ? holder : undefined;
 }
 

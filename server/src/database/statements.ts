@@ -94,18 +94,29 @@ export function batchedInsert<Table extends PgTable>(table: Table) {
   return (db: Database, row: Row) => writer(db)(row);
 }
 
-/** Reads one row, in one statement with the others that are waiting. */
-export function batchedReadById<Table extends PgTable & { id: PgColumn }>(table: Table) {
+type Reader<Row> = (db: Database, key: string) => Promise<Row | undefined>;
+
+/** Reads one row, in one statement with the others that are waiting. The statement takes the placeholder `keys`. */
+export function keyedReader<Row>(
+  build: (db: Database) => { execute(values: { keys: string[] }): Promise<Row[]> },
+  keyOf: (row: Row) => string,
+): Reader<Row> {
   const reader = prepared((db) => {
-    const statement = db
-      .select()
-      .from<PgTable>(table)
-      .where(isAnyOf(table.id, 'ids'))
-      .prepare(`read_${getTableName(table)}`);
-    return batchedRead(
-      (ids) => statement.execute({ ids }),
-      ({ id }) => String(id),
-    );
+    const statement = build(db);
+    return batchedRead((keys) => statement.execute({ keys }), keyOf);
   });
-  return (db: Database, id: string): Promise<Table['$inferSelect'] | undefined> => reader(db)(id);
+  return (db, key) => reader(db)(key);
 }
+
+export const batchedReadById = <Table extends PgTable & { id: PgColumn }>(
+  table: Table,
+): Reader<Table['$inferSelect']> =>
+  keyedReader(
+    (db) =>
+      db
+        .select()
+        .from<PgTable>(table)
+        .where(isAnyOf(table.id, 'keys'))
+        .prepare(`read_${getTableName(table)}`),
+    ({ id }) => String(id),
+  );

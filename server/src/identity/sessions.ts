@@ -2,8 +2,9 @@ import { IDLE_LIMIT, SECOND } from '@kinkeli/core';
 import { sql } from 'drizzle-orm';
 import type { EventEmitter } from 'node:events';
 import type { Context } from '../context';
-import { isAnyOf, prepared } from '../database/statements';
-import { batched, batchedRead } from '../support/batched';
+import { columnsOf } from '../database/columns';
+import { isAnyOf, keyedReader } from '../database/statements';
+import { batched } from '../support/batched';
 import { randomToken, sha256 } from '../support/crypto';
 import { oncePer } from '../support/once-per';
 import { isRefused, refuse, type Outcome } from '../support/refusal';
@@ -18,18 +19,22 @@ export interface Caller extends Pick<DeviceRow, 'userId' | 'pinKey' | 'biometric
   bearer: string;
 }
 
-const deviceReader = prepared((db) => {
-  const { id, userId, tokenHash, sessionHash, pinKey, biometricKey, revoked, lastSeenAt, createdAt } = devices;
-  const statement = db
-    .select({ id, userId, tokenHash, sessionHash, pinKey, biometricKey, revoked, lastSeenAt, createdAt })
-    .from(devices)
-    .where(isAnyOf(tokenHash, 'hashes'))
-    .prepare('devices_by_token');
-  return batchedRead(
-    (hashes) => statement.execute({ hashes }),
-    (device) => device.tokenHash,
-  );
-});
+const sessionColumns = columnsOf(devices, [
+  'id',
+  'userId',
+  'tokenHash',
+  'sessionHash',
+  'pinKey',
+  'biometricKey',
+  'revoked',
+  'lastSeenAt',
+  'createdAt',
+]);
+
+const deviceReader = keyedReader(
+  (db) => db.select(sessionColumns).from(devices).where(isAnyOf(devices.tokenHash, 'keys')).prepare('devices_by_token'),
+  (device) => device.tokenHash,
+);
 
 const activityWriter = oncePer(({ db, clock }: Context) => {
   const statement = db
@@ -59,7 +64,7 @@ export async function authenticate(
   bearer: string,
   use: 'device' | 'polling' | 'activity',
 ): Promise<Outcome<Caller>> {
-  const device = await deviceReader(context.db)(sha256(deviceTokenOf(bearer)));
+  const device = await deviceReader(context.db, sha256(deviceTokenOf(bearer)));
   if (!device) return refuse('SESSION_REVOKED');
   if (device.revoked) return refuse(device.revoked);
 

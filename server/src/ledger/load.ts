@@ -3,11 +3,10 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { accounts } from '../accounts/tables';
 import { columnsOf } from '../database/columns';
 import type { Database } from '../database/connect';
-import { isAnyOf, prepared, preparedCall } from '../database/statements';
+import { isAnyOf, keyedReader, prepared, preparedCall } from '../database/statements';
 import { devices, users } from '../identity/tables';
 import { requests } from '../requests/tables';
 import { schedules } from '../schedules/tables';
-import { batchedRead } from '../support/batched';
 import { offers, transfers } from '../transfers/tables';
 import { CHANGEABLE, type Loaded } from './books';
 import { usedKeys } from './tables';
@@ -98,23 +97,21 @@ export async function lockAndLoad(tx: Database, needs: Needs[], patience: number
 
 const PROBE_EVERY = 100;
 
-const freeUser = prepared((db) => {
-  const statement = db
-    .select({ id: users.id })
-    .from(users)
-    .where(isAnyOf(users.id, 'ids'))
-    .for('no key update', { skipLocked: true })
-    .prepare('free_users');
-  return batchedRead(
-    (ids) => statement.execute({ ids }),
-    ({ id }) => id,
-  );
-});
+const freeUser = keyedReader(
+  (db) =>
+    db
+      .select({ id: users.id })
+      .from(users)
+      .where(isAnyOf(users.id, 'keys'))
+      .for('no key update', { skipLocked: true })
+      .prepare('free_users'),
+  ({ id }) => id,
+);
 
 /** Waits, without holding a connection, until none of these customers is locked. False if the deadline comes first. */
 export async function becomeFree(db: Database, { users: ids = [] }: Needs, deadline: number): Promise<boolean> {
   for (; performance.now() < deadline; await sleep(PROBE_EVERY)) {
-    if ((await Promise.all(ids.map((id) => !id || freeUser(db)(id)))).every(Boolean)) return true;
+    if ((await Promise.all(ids.map((id) => !id || freeUser(db, id)))).every(Boolean)) return true;
   }
   return false;
 }

@@ -15,9 +15,9 @@ import { aliases } from '../aliases/tables';
 import type { Context } from '../context';
 import { inTransaction, type Database } from '../database/connect';
 import { signal } from '../database/signals';
-import { isAnyOf, prepared } from '../database/statements';
+import { isAnyOf, keyedReader } from '../database/statements';
 import type { ForeignParty, Inbound, OutboundMessage } from '../gateways/network';
-import { batched, batchedRead } from '../support/batched';
+import { batched } from '../support/batched';
 import { fingerprint } from '../support/crypto';
 import { oncePer } from '../support/once-per';
 import { isRefused, refuse, type Outcome } from '../support/refusal';
@@ -33,41 +33,34 @@ const holderKeyOf = ({ name, idNumber }: Pick<ForeignParty, 'name' | 'idNumber'>
 
 const notFound = ({ type }: Handle) => refuse(type === 'iban' ? 'PAYEE_NOT_FOUND' : 'ALIAS_NOT_FOUND');
 
-const readers = prepared((db) => {
-  const byAlias = db
-    .select({ key: aliases.value, accountId: aliases.accountId })
-    .from(aliases)
-    .where(and(isAnyOf(aliases.value, 'keys'), eq(aliases.status, 'active')))
-    .prepare('accounts_by_alias');
-  const byAddress = db
-    .select({ key: sql<string>`${accounts.paymentAddress}`, accountId: accounts.id })
-    .from(accounts)
-    .where(isAnyOf(accounts.paymentAddress, 'keys'))
-    .prepare('accounts_by_address');
-  const answers = db
-    .select()
-    .from(lookupAnswers)
-    .where(isAnyOf(lookupAnswers.endToEndId, 'keys'))
-    .prepare('lookup_answers');
-  return {
-    alias: batchedRead(
-      (keys) => byAlias.execute({ keys }),
-      ({ key }) => key,
-    ),
-    address: batchedRead(
-      (keys) => byAddress.execute({ keys }),
-      ({ key }) => key,
-    ),
-    answer: batchedRead(
-      (keys) => answers.execute({ keys }),
-      ({ endToEndId }) => endToEndId,
-    ),
-  };
-});
+const readAlias = keyedReader(
+  (db) =>
+    db
+      .select({ key: aliases.value, accountId: aliases.accountId })
+      .from(aliases)
+      .where(and(isAnyOf(aliases.value, 'keys'), eq(aliases.status, 'active')))
+      .prepare('accounts_by_alias'),
+  ({ key }) => key,
+);
+
+const readAddress = keyedReader(
+  (db) =>
+    db
+      .select({ key: sql<string>`${accounts.paymentAddress}`, accountId: accounts.id })
+      .from(accounts)
+      .where(isAnyOf(accounts.paymentAddress, 'keys'))
+      .prepare('accounts_by_address'),
+  ({ key }) => key,
+);
+
+const readAnswer = keyedReader(
+  (db) => db.select().from(lookupAnswers).where(isAnyOf(lookupAnswers.endToEndId, 'keys')).prepare('lookup_answers'),
+  ({ endToEndId }) => endToEndId,
+);
 
 export async function findInBank(db: Database, { type, value }: Handle): Promise<Holder | undefined> {
   if (type === 'iban') return findHolderOfIban(db, value);
-  const found = await readers(db)[type === 'address' ? 'address' : 'alias'](value);
+  const found = await (type === 'address' ? readAddress : readAlias)(db, value);
   return found && holderOf(db, found.accountId);
 }
 
@@ -100,7 +93,7 @@ async function askNetwork(
   const answered = await context.signals.watch({
     topic: endToEndId,
     timeout: deadline - performance.now(),
-    read: () => readers(context.db).answer(endToEndId),
+    read: () => readAnswer(context.db, endToEndId),
     until: Boolean,
   });
   const answer = answered?.message.answer ?? 'unavailable';

@@ -4,12 +4,11 @@ import { v7 as timeOrderedId } from 'uuid';
 import type { Context } from '../context';
 import { columnsOf } from '../database/columns';
 import type { Database } from '../database/connect';
-import { batchedReadById, isAnyOf, prepared } from '../database/statements';
+import { batchedReadById, isAnyOf, keyedReader } from '../database/statements';
 import type { Inbound } from '../gateways/network';
 import type { Books } from '../ledger/books';
 import { enter } from '../ledger/ledger';
 import type { Needs } from '../ledger/load';
-import { batchedRead } from '../support/batched';
 import { LINKS, needsOfTransfer, release, settle } from './conclude';
 import { addLine, announce } from './lines';
 import { creditOffer, dropOffer, needsOfOffer } from './offers';
@@ -19,21 +18,19 @@ import { earlyCallbacks, offers, transfers, type FinalWord, type OfferRow, type 
 const sentOverNetwork = sql`${transfers.direction} = 'out' and ${transfers.overNetwork}`;
 
 const readOffer = batchedReadById(offers);
-const sentReader = prepared((db) => {
-  const statement = db
-    .select(columnsOf(transfers, LINKS))
-    .from(transfers)
-    .where(and(isAnyOf(transfers.endToEndId, 'ids'), sentOverNetwork))
-    .prepare('sent_transfers');
-  return batchedRead(
-    (ids) => statement.execute({ ids }),
-    ({ endToEndId }) => endToEndId,
-  );
-});
+const sentReader = keyedReader(
+  (db) =>
+    db
+      .select(columnsOf(transfers, LINKS))
+      .from(transfers)
+      .where(and(isAnyOf(transfers.endToEndId, 'keys'), sentOverNetwork))
+      .prepare('sent_transfers'),
+  ({ endToEndId }) => endToEndId,
+);
 
 /** What to lock for a word about a network transfer in either direction. Undefined if there is no such transfer. */
 export async function needsOfReference(db: Database, endToEndId: string): Promise<Needs | undefined> {
-  const sent = await sentReader(db)(endToEndId);
+  const sent = await sentReader(db, endToEndId);
   if (sent) return needsOfTransfer(sent);
   const offer = await readOffer(db, endToEndId);
   return offer && needsOfOffer(offer);

@@ -3,36 +3,33 @@ import { eq } from 'drizzle-orm';
 import { accounts } from '../accounts/tables';
 import type { Context } from '../context';
 import { columnsOf } from '../database/columns';
-import { isAnyOf, prepared } from '../database/statements';
+import { isAnyOf, keyedReader } from '../database/statements';
 import type { Handlers } from '../http/handlers';
 import { awaitNews } from '../identity/sessions';
 import { users } from '../identity/tables';
-import { batchedRead } from '../support/batched';
 import { refuse, type Outcome } from '../support/refusal';
 import { SPENDING } from './allowance';
 import { isInFlight, presentState, shownColumns } from './present';
 import { transfers } from './tables';
 
-const stateReader = prepared((db) => {
-  const statement = db
-    .select({ transfer: shownColumns, account: accounts, user: columnsOf(users, SPENDING) })
-    .from(transfers)
-    .innerJoin(accounts, eq(accounts.id, transfers.accountId))
-    .innerJoin(users, eq(users.id, transfers.userId))
-    .where(isAnyOf(transfers.id, 'ids'))
-    .prepare('transfer_states');
-  return batchedRead(
-    (ids) => statement.execute({ ids }),
-    ({ transfer }) => transfer.id,
-  );
-});
+const stateReader = keyedReader(
+  (db) =>
+    db
+      .select({ transfer: shownColumns, account: accounts, user: columnsOf(users, SPENDING) })
+      .from(transfers)
+      .innerJoin(accounts, eq(accounts.id, transfers.accountId))
+      .innerJoin(users, eq(users.id, transfers.userId))
+      .where(isAnyOf(transfers.id, 'keys'))
+      .prepare('transfer_states'),
+  ({ transfer }) => transfer.id,
+);
 
 export async function readState(
   { db, settings, clock }: Context,
   userId: string,
   id: string,
 ): Promise<Outcome<TransferState>> {
-  const state = await stateReader(db)(id);
+  const state = await stateReader(db, id);
   return state?.account.userId === userId ? presentState(settings, clock.now(), state) : refuse('NOT_FOUND');
 }
 
