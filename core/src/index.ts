@@ -11,4 +11,5 @@ export * from './pin';
 export * from './proof';
 export * from './qr';
 export * from './result';
+export * from './status';
 export * from './text';

@@ -1,3 +1,4 @@
+import { isFinal } from '@kinkeli/core';
 import { and, eq, exists, or, sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import { v7 as timeOrderedId } from 'uuid';
@@ -12,7 +13,6 @@ import type { Needs } from '../ledger/load';
 import { LINKS, needsOfTransfer, release, settle } from './conclude';
 import { addLine, announce } from './lines';
 import { creditOffer, dropOffer, needsOfOffer } from './offers';
-import { isInFlight } from './present';
 import { earlyCallbacks, offers, transfers, type FinalWord, type OfferRow, type TransferRow } from './tables';
 
 const sentOverNetwork = sql`${transfers.direction} = 'out' and ${transfers.overNetwork}`;
@@ -96,7 +96,7 @@ export function applyWord(books: Books, word: FinalWord): 'applied' | 'too_early
   else if (sent.status === 'settled') creditReturn(books, sent, word);
   else {
     // It waits for the settlement, which for a transfer that has ended otherwise only an operator can enter.
-    if (!isInFlight(sent)) contradict(books, word, sent.status);
+    if (isFinal(sent)) contradict(books, word, sent.status);
     return 'too_early';
   }
   return 'applied';

@@ -27,9 +27,6 @@ export const shownColumns = columnsOf(transfers, [
 ]);
 type Shown = Pick<TransferRow, keyof typeof shownColumns>;
 
-export const isInFlight = ({ status }: Pick<Transfer, 'status'>): boolean =>
-  status === 'initiated' || status === 'pending';
-
 export const presentTransfer = (row: Shown): Transfer => ({
   id: row.id,
   fromAccountId: row.accountId,

@@ -1,3 +1,4 @@
+import { isFinal } from '@kinkeli/core';
 import type { TransferState } from '@kinkeli/core/api';
 import { eq } from 'drizzle-orm';
 import { accounts } from '../accounts/tables';
@@ -9,7 +10,7 @@ import { awaitNews } from '../identity/sessions';
 import { users } from '../identity/tables';
 import { refuse, type Outcome } from '../support/refusal';
 import { SPENDING } from './allowance';
-import { isInFlight, presentState, shownColumns } from './present';
+import { presentState, shownColumns } from './present';
 import { transfers } from './tables';
 
 const stateReader = keyedReader(
@@ -38,5 +39,5 @@ export const getTransfer: Handlers['getTransfer'] = (context, { caller, id, inpu
     seconds: input.wait,
     events,
     read: () => readState(context, caller.userId, id),
-    until: ({ transfer }) => !isInFlight(transfer),
+    until: ({ transfer }) => isFinal(transfer),
   });

@@ -1,8 +1,8 @@
+import { isFinal } from '@kinkeli/core';
 import { hasCode, problemOf } from '../../shared/problem';
 import { syncFailed } from '../connection/slice';
 import type { Thunk } from '../store/reducer';
 import { overviewRead, transferRead } from './slice';
-import { isFinal } from './transfers';
 
 export const refreshOverview =
   (signal?: AbortSignal): Thunk =>

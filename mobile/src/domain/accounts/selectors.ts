@@ -1,8 +1,8 @@
-import { localDay, type Country } from '@kinkeli/core';
+import { isFinal, localDay, type Country } from '@kinkeli/core';
 import type { Limits } from '@kinkeli/core/api';
 import { createSelector } from '@reduxjs/toolkit';
 import type { State } from '../store/reducer';
-import { isFinal, RECENT_COUNT } from './transfers';
+import { RECENT_COUNT } from './transfers';
 
 /** Proposed in the phone field until the customer is known. */
 const FIRST_COUNTRY: Country = 'SN';

@@ -1,3 +1,4 @@
+import { isFinal } from '@kinkeli/core';
 import type { Transfer } from '@kinkeli/core/api';
 
 export const RECENT_COUNT = 10;
@@ -5,8 +6,6 @@ export const CACHED_PER_ACCOUNT = 120;
 
 /** To a customer, a transfer that the network has yet to be given is pending too. */
 export const shownStatus = ({ status }: Transfer) => (status === 'initiated' ? 'pending' : status);
-
-export const isFinal = (transfer: Transfer): boolean => shownStatus(transfer) !== 'pending';
 
 /** The server's order. */
 export function newestFirst(one: Transfer, other: Transfer): number {

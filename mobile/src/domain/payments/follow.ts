@@ -1,8 +1,7 @@
-import { MAX_WAIT_SECONDS, MINUTE, SECOND } from '@kinkeli/core';
+import { isFinal, MAX_WAIT_SECONDS, MINUTE, SECOND } from '@kinkeli/core';
 import { ignore } from '../../shared/problem';
 import { selectTransfer } from '../accounts/selectors';
 import { transferRead } from '../accounts/slice';
-import { isFinal } from '../accounts/transfers';
 import type { Thunk } from '../store/reducer';
 import { pause } from '../store/retry';
 import { paymentChanged } from './slice';
