@@ -1,0 +1,34 @@
+import type { Country } from '@kinkeli/core';
+import type { Account } from '@kinkeli/core/api';
+
+/** An account holder at another institution, as the network describes them. */
+export interface ForeignParty {
+  name: string;
+  /** The institution's member code. */
+  participant: string;
+  country: Country;
+  /** An IBAN, or a wallet's number. */
+  account: string;
+  /** The alias by which the network knows them, if it gave one. */
+  alias?: string;
+  /** The number of their identity document, if the network gave one. */
+  idNumber?: string;
+  /** Whatever else a later message has to repeat. Only the adapter reads it. */
+  details: Record<string, string>;
+}
+
+/** A customer of this bank, with one of their accounts. */
+export interface OwnParty {
+  name: string;
+  participant: string;
+  country: Country;
+  city: string;
+  birthDate: string;
+  phone: string;
+  idKind: 'national_id' | 'passport';
+  idNumber: string;
+  iban: string;
+  accountType: Account['type'];
+  openedOn: string;
+  paymentAddress: string | null;
+}

@@ -1,0 +1,38 @@
+import type { ForeignParty, OwnParty } from '../network';
+import type { Fields } from './codec';
+import type { Side } from './parties';
+
+export const ACCOUNT_TYPES = { current: 'CACC', savings: 'SVGS', wallet: 'TRAN' };
+export const ID_KINDS = { national_id: 'NIDN', passport: 'CCPT' };
+export const PERSON = 'P';
+export const CURRENCY = 'XOF';
+
+export const ownFields = (party: OwnParty): Fields => ({
+  nomClient: party.name,
+  typeClient: PERSON,
+  paysClient: party.country,
+  villeClient: party.city,
+  dateNaissanceClient: party.birthDate,
+  systemeIdentificationClient: ID_KINDS[party.idKind],
+  numeroIdentificationClient: party.idNumber,
+  ibanClient: party.iban,
+  typeCompteClient: ACCOUNT_TYPES[party.accountType],
+  deviseCompteClient: CURRENCY,
+  aliasClient: party.paymentAddress ?? undefined,
+});
+
+export const foreignFields = (party: ForeignParty): Fields => ({
+  ...party.details,
+  nomClient: party.name,
+  paysClient: party.country,
+  numeroIdentificationClient: party.idNumber,
+  deviseCompteClient: CURRENCY,
+  aliasClient: party.alias,
+});
+
+export function withParties(body: Fields, parties: Record<Side, Fields>): Fields {
+  for (const [side, fields] of Object.entries(parties)) {
+    for (const [stem, value] of Object.entries(fields)) body[stem + side] = value;
+  }
+  return body;
+}
