@@ -10,6 +10,8 @@ export interface TestCustomer {
   customerNo: string;
   name: string;
   birthDate: string;
+  birthplace: string;
+  sex: 'M' | 'F';
   phone: string;
   email: string | null;
   country: Country;
@@ -31,6 +33,8 @@ export const CUSTOMERS = {
     customerNo: '10482731',
     name: 'Awa Diop',
     birthDate: '1991-04-17',
+    birthplace: 'Rufisque',
+    sex: 'F',
     phone: '+221771230101',
     email: 'awa.diop@example.com',
     country: 'SN',
@@ -51,6 +55,8 @@ export const CUSTOMERS = {
     customerNo: '10395264',
     name: 'Moussa Ndiaye',
     birthDate: '1984-11-02',
+    birthplace: 'Tivaouane',
+    sex: 'M',
     phone: '+221771230102',
     email: 'moussa.ndiaye@example.com',
     country: 'SN',
@@ -69,6 +75,8 @@ export const CUSTOMERS = {
     customerNo: '20718845',
     name: 'Sènami Dossou',
     birthDate: '1996-07-23',
+    birthplace: 'Ouidah',
+    sex: 'F',
     phone: '+2290196230103',
     email: null,
     country: 'BJ',
@@ -83,6 +91,8 @@ export const CUSTOMERS = {
     customerNo: '40263917',
     name: 'Maria da Conceição Nhaga Lopes Correia',
     birthDate: '1978-02-09',
+    birthplace: 'Bafatá',
+    sex: 'F',
     phone: '+245955230104',
     email: 'maria.correia@example.com',
     country: 'GW',
@@ -105,6 +115,8 @@ export const CUSTOMERS = {
     customerNo: '30957402',
     name: 'Idrissa Coulibaly',
     birthDate: '2001-09-30',
+    birthplace: 'Ferkessédougou',
+    sex: 'M',
     phone: '+2250701230105',
     email: 'idrissa.coulibaly@example.com',
     country: 'CI',
@@ -119,6 +131,8 @@ export const CUSTOMERS = {
     customerNo: '10561198',
     name: 'Fatou Sarr',
     birthDate: '1999-03-05',
+    birthplace: 'Podor',
+    sex: 'F',
     phone: '+221771230106',
     email: 'fatou.sarr@example.com',
     country: 'SN',

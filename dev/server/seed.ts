@@ -30,8 +30,11 @@ function gainFrom(episode: Episode, who: CustomerKey, account: number): number {
 /** Each account opens with what its history turns into the promised balance. */
 function recordOf(who: CustomerKey): CustomerRecord {
   const { customerNo, name, birthDate, phone, email, country, city, accounts }: TestCustomer = CUSTOMERS[who];
+  const { sex, birthplace } = CUSTOMERS[who];
   return {
-    ...{ customerNo, name, birthDate, phone, email, country, city },
+    ...{ customerNo, name, birthDate, phone, email, country, city, sex, birthplace },
+    nationality: country,
+    birthCountry: country,
     idKind: 'national_id',
     idNumber: `${country}${birthDate.slice(0, 4)}${customerNo}`,
     accounts: accounts.map(({ balance, ...account }, index) => ({

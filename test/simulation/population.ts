@@ -41,6 +41,10 @@ export async function enrol({ store, link, inbox }: Bank, number: number, balanc
     email: null,
     country,
     city: 'Capital',
+    sex: number % 3 ? 'F' : 'M',
+    nationality: number % 4 ? country : 'GH',
+    birthplace: 'Home town',
+    birthCountry: number % 5 ? country : 'FR',
     idKind: number % 2 ? 'passport' : 'national_id',
     idNumber: `ID${number}`,
     accounts: balances.map((openingBalance, index) => ({

@@ -50,7 +50,19 @@ export const memberCodeOf = (settings: Settings, { account }: { account: Pick<Ac
 
 /** What the network is told of a holder. */
 export const partyColumns = {
-  user: columnsOf(users, ['name', 'country', 'city', 'birthDate', 'phone', 'idKind', 'idNumber']),
+  user: columnsOf(users, [
+    'name',
+    'country',
+    'city',
+    'birthDate',
+    'phone',
+    'idKind',
+    'idNumber',
+    'sex',
+    'nationality',
+    'birthplace',
+    'birthCountry',
+  ]),
   account: columnsOf(accounts, ['iban', 'type', 'openedOn', 'paymentAddress']),
 };
 
@@ -61,6 +73,7 @@ export interface PartyRows {
 
 export function asParty(settings: Settings, holder: PartyRows): OwnParty {
   const { name, country, city, birthDate, phone, idKind, idNumber } = holder.user;
+  const { sex, nationality, birthplace, birthCountry } = holder.user;
   const { iban, type: accountType, openedOn, paymentAddress } = holder.account;
   const participant = memberCodeOf(settings, holder);
   return {
@@ -69,6 +82,10 @@ export function asParty(settings: Settings, holder: PartyRows): OwnParty {
     country,
     city,
     birthDate,
+    sex,
+    nationality,
+    birthplace,
+    birthCountry,
     phone,
     idKind,
     idNumber,

@@ -11,12 +11,15 @@ import { accounts, type AccountRow } from './tables';
 
 const RECORD_FIELDS = ['name', 'birthDate', 'phone', 'email', 'city', 'idKind', 'idNumber'] as const;
 
+export type CivilStatus = Pick<UserRow, 'sex' | 'nationality' | 'birthplace' | 'birthCountry'>;
+
 export interface AccountRecord extends Pick<AccountRow, 'iban' | 'label' | 'type' | 'openedOn'> {
   openingBalance: number;
 }
 
 /** Values are in the forms that core's readers give, and the customer number in that of `compact`. */
-export interface CustomerRecord extends Pick<UserRow, 'customerNo' | 'country' | (typeof RECORD_FIELDS)[number]> {
+export interface CustomerRecord
+  extends Pick<UserRow, 'customerNo' | 'country' | (typeof RECORD_FIELDS)[number]>, Partial<CivilStatus> {
   accounts: AccountRecord[];
 }
 
@@ -40,6 +43,8 @@ const NEVER_SIGNED_IN = {
   sequence: 0,
   unread: 0,
 } as const;
+
+const NO_CIVIL_STATUS: CivilStatus = { sex: null, nationality: null, birthplace: null, birthCountry: null };
 
 const REGISTRATION_LOCK = 953;
 const CUSTOMERS_PER_WRITE = 5000;
@@ -123,7 +128,13 @@ async function write(books: Books, tx: Database, changes: Change[], signedIn: Se
   for (const { userId, changedFields } of ofKind(changes, 'updated'))
     books.audit({ userId, action: 'updateRecord', note: changedFields.join(' ') });
 
-  const asRow = ({ userId, record }: Change) => ({ ...NEVER_SIGNED_IN, ...record, id: userId, createdAt: books.now });
+  const asRow = ({ userId, record }: Change) => ({
+    ...NEVER_SIGNED_IN,
+    ...NO_CIVIL_STATUS,
+    ...record,
+    id: userId,
+    createdAt: books.now,
+  });
   await updateRecords(tx, ofKind(changes, 'updated').map(asRow));
   await insertUsers(tx, ofKind(changes, 'new').map(asRow));
   await insertAccounts(tx, opened);

@@ -6,6 +6,7 @@ import { country, francs, identifier, instant, valuesOf } from '../database/colu
 
 export const language = pgEnum('language', LANGUAGES);
 export const idKind = pgEnum('id_kind', ['national_id', 'passport']);
+export const sex = pgEnum('sex', ['M', 'F']);
 export const platform = pgEnum('platform', valuesOf(entities.device.shape.platform));
 export const revocation = pgEnum('revocation', ['SESSION_REVOKED', 'PIN_TRIES_EXHAUSTED', 'CUSTOMER_BLOCKED']);
 export const codePurpose = pgEnum('code_purpose', ['sign_in', 'recovery', 'alias']);
@@ -25,6 +26,11 @@ export const users = pgTable(
     city: text().notNull(),
     idKind: idKind().notNull(),
     idNumber: text().notNull(),
+    /** The network demands these four, and a record may lack them. The two countries are ISO 3166 alpha-2 codes. */
+    sex: sex(),
+    nationality: text(),
+    birthplace: text(),
+    birthCountry: text(),
     language: language().notNull(),
     pinHash: text(),
     wrongPins: integer().notNull(),

@@ -8,12 +8,12 @@ import {
   type ErrorCode,
   type Parsed,
 } from '@kinkeli/core';
-import type { AccountRecord, CustomerRecord } from '../../accounts/register';
+import type { AccountRecord, CivilStatus, CustomerRecord } from '../../accounts/register';
 import { wordKey, type Column } from '../../production/spreadsheet';
 import { parseSavedDate } from './dates';
 
 /** One row of the file: an account and its holder. */
-export type Values = Omit<CustomerRecord, 'accounts'> & AccountRecord & { firstName: string };
+export type Values = Omit<CustomerRecord, 'accounts' | keyof CivilStatus> & AccountRecord & { firstName: string };
 export type Field = keyof Values;
 
 /** What is wrong with a cell, in words that follow its text. */

@@ -24,6 +24,11 @@ export interface OwnParty {
   country: Country;
   city: string;
   birthDate: string;
+  /** These four are null where the bank's record lacks them. The two countries are ISO 3166 alpha-2 codes. */
+  sex: 'M' | 'F' | null;
+  nationality: string | null;
+  birthplace: string | null;
+  birthCountry: string | null;
   phone: string;
   idKind: 'national_id' | 'passport';
   idNumber: string;

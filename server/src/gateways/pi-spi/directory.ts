@@ -3,6 +3,9 @@ import { NO_NEWS, reader, type Written } from './codec';
 import { optional, text } from './fields';
 import { NETWORK_IBAN } from './identifiers';
 import { ACCOUNT_TYPES, PERSON } from './party-fields';
+import { cutToFit, shortName } from './short-names';
+
+const SEXES = { M: '1', F: '2' };
 
 function createAlias({ id, holder, phone }: Outbound<'createAlias'>): Written {
   if (!NETWORK_IBAN.test(holder.iban)) return null;
@@ -16,12 +19,16 @@ function createAlias({ id, holder, phone }: Outbound<'createAlias'>): Written {
       iban: holder.iban,
       typeCompte: ACCOUNT_TYPES[holder.accountType],
       dateOuvertureCompte: holder.openedOn,
-      nomClient: holder.name,
+      nomClient: shortName(holder.name),
       categorieClient: PERSON,
       paysResidenceClient: holder.country,
-      villeClient: holder.city,
+      villeClient: cutToFit(holder.city),
       telephoneClient: holder.phone,
       dateNaissanceClient: holder.birthDate,
+      genreClient: holder.sex ? SEXES[holder.sex] : undefined,
+      nationaliteClient: holder.nationality ?? undefined,
+      villeNaissanceClient: holder.birthplace ? cutToFit(holder.birthplace) : undefined,
+      paysNaissanceClient: holder.birthCountry ?? undefined,
       [holder.idKind === 'passport' ? 'numeroPasseport' : 'identificationNationaleClient']: holder.idNumber,
     },
   };
