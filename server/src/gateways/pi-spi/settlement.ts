@@ -3,7 +3,7 @@ import type { Outbound } from '../network';
 import { REFERENCE_FIELD, REFUSAL_CODES } from './assumptions';
 import { NO_NEWS, reader, type Written } from './codec';
 import { endToEndId, francs, messageId, optional, text } from './fields';
-import { newMessageId, transferNamedBy } from './identifiers';
+import { messageIdAbout, subjectOf } from './identifiers';
 import { partyOnSide } from './parties';
 import { transferErrorFor } from './reasons';
 
@@ -12,7 +12,7 @@ const QR_CHANNELS = ['731', '000', '400', '500'];
 function askStatus(message: Outbound<'askStatus'>): Written {
   return {
     path: '/transferts/statut',
-    body: { msgId: newMessageId(message.from), endToEndId: message.endToEndId },
+    body: { msgId: messageIdAbout('statusQuestion', message.from, message.endToEndId), endToEndId: message.endToEndId },
   };
 }
 
@@ -20,7 +20,7 @@ function answerTransfer(message: Outbound<'answerTransfer'>): Written {
   return {
     path: '/transferts/reponses',
     body: {
-      msgId: newMessageId(message.from),
+      msgId: messageIdAbout('transferAnswer', message.from, message.endToEndId),
       msgIdDemande: message.inReplyTo,
       endToEndId: message.endToEndId,
       statutTransaction: message.refusal ? 'RJCT' : 'ACSP',
@@ -40,9 +40,9 @@ const transferStatus = reader(
 
 /** An endToEndId in this message is not read: the refusal of a status question carries its transfer's too. */
 const malformedMessage = reader({ msgIdDemande: z.string(), codeRaisonRejet: optional(text) }, (body) => {
-  const transfer = transferNamedBy(body.msgIdDemande);
-  if (!transfer) return NO_NEWS;
-  return { type: 'transferEnded', endToEndId: transfer, errorCode: transferErrorFor(body.codeRaisonRejet) };
+  const subject = subjectOf(body.msgIdDemande);
+  if (subject?.kind !== 'transfer') return NO_NEWS;
+  return { type: 'transferEnded', endToEndId: subject.endToEndId, errorCode: transferErrorFor(body.codeRaisonRejet) };
 });
 
 function methodOf(channel: string, payeeAlias: string | undefined) {
