@@ -6,9 +6,15 @@ import { FIELDS, handler, newMessageId, optional, required } from './messages';
 
 const DIRECTORY_ID_FIELDS: Record<string, string> = { CCPT: 'numeroPasseport', TXID: 'identificationFiscale' };
 
+const birthOf = (holder: Holder) => ({
+  dateNaissance: holder.birthDate,
+  villeNaissance: holder.birthplace,
+  paysNaissance: holder.birthCountry,
+});
+
 const directoryEntry = (holder: Holder) => ({
   nom: holder.name,
-  denominationSociale: holder.category === 'B' ? holder.name : undefined,
+  denominationSociale: holder.idSystem === 'TXID' ? holder.name : undefined,
   participant: holder.participant,
   iban: holder.iban,
   other: holder.wallet,
@@ -16,6 +22,13 @@ const directoryEntry = (holder: Holder) => ({
   categorie: holder.category,
   paysResidence: holder.country,
   ville: holder.city,
+  adresse: holder.street,
+  telephone: holder.phone,
+  genre: holder.sex,
+  nationalite: holder.nationality,
+  ...birthOf(holder),
+  identificationRccm: holder.rccm,
+  identificationFiscale: holder.taxId,
   [DIRECTORY_ID_FIELDS[holder.idSystem ?? ''] ?? 'identificationNationale']: holder.idNumber,
 });
 
@@ -27,6 +40,10 @@ const verifiedIdentity = (holder: Holder) => ({
   typeClient: holder.category,
   paysResidence: holder.country,
   villeClient: holder.city,
+  adresseComplete: holder.street,
+  ...birthOf(holder),
+  numeroRCCMClient: holder.category === 'C' ? holder.rccm : undefined,
+  identificationFiscaleCommercant: holder.taxId,
   systemeIdentification: holder.idSystem,
   numeroIdentification: holder.idNumber,
 });

@@ -7,6 +7,9 @@ import type { Store } from './store';
 export const MODES = ['settle', 'slow', 'silent', 'reject'] as const;
 export type Mode = (typeof MODES)[number];
 
+/** A bill, a shop's till, two kinds of online shop, and a person. */
+export const REQUEST_CHANNELS = ['401', '500', '520', '521', '631'] as const;
+
 interface Entry {
   endToEndId: string;
   /** `out` if the bank sent it. */

@@ -14,13 +14,17 @@ export interface Institution {
 
 export interface OutsidePayee {
   name: string;
+  /** The name as the directory holds it, where that is untidy. */
+  listedAs?: string;
   institution: Institution;
   city: string;
   phone: string;
   address: string;
-  /** A wallet has none: its number is the phone's. */
+  /** Most wallets have none: their number is the phone's. */
   iban?: string;
+  /** A company, unless `category` makes it a sole trader or a public body. */
   business?: true;
+  category?: 'C' | 'G';
   /** The reason code with which their institution refuses any amount above this one. */
   refuses?: { above: number; code: string };
   /** What paying them shows. */
@@ -162,6 +166,71 @@ export const PAYEES = {
     address: 'f94c27b8-1d65-40ea-b7a3-48e6d0c5fd13',
     business: true,
     note: 'A shop with a code for each sale',
+  },
+  trader: {
+    name: 'Khady Mbengue',
+    ...accountAt(OTHERS.fromager, 5409713862205),
+    city: 'Rufisque',
+    phone: '+221775550214',
+    address: '2b7e4c91-5a03-4f68-9d12-e6c8a07b3514',
+    business: true,
+    category: 'C',
+    note: 'A sole trader with a printed code',
+  },
+  baker: {
+    name: 'Ibrahima Thiam',
+    institution: OTHERS.pirogue,
+    city: 'Mbour',
+    phone: '+221785550215',
+    address: '9c15f8d3-72be-4a40-8c57-1d4e6b92a715',
+    business: true,
+    category: 'C',
+    note: 'A sole trader with a wallet, whose till gives no reference',
+  },
+  company: {
+    name: 'Ciments de la Comoé SA',
+    ...accountAt(OTHERS.lagunes, 7730154928016),
+    city: 'Abidjan',
+    phone: '+2250707550216',
+    address: '47d0a6e8-c3f1-4592-b76d-80a5f2c19e16',
+    business: true,
+    note: 'A company, to pay by IBAN',
+  },
+  water: {
+    name: 'Régie des Eaux du Cap-Vert',
+    ...accountAt(OTHERS.fromager, 2096648130577),
+    city: 'Dakar',
+    phone: '+221765550217',
+    address: 'ab38e172-094d-4c6b-a5f0-6c71d8e43b17',
+    business: true,
+    category: 'G',
+    note: 'A public body that sends water bills',
+  },
+  yao: {
+    name: 'Yao Brou',
+    ...accountAt(OTHERS.calao, 505550218),
+    city: 'Yamoussoukro',
+    phone: '+2250505550218',
+    address: '6e92b5c4-d817-43a9-8f3e-b204c7a65d18',
+    note: 'A wallet that has an IBAN',
+  },
+  astou: {
+    name: 'NDEYE Astou gueye',
+    listedAs: ' NDEYE  Astou\u00a0gueye  ',
+    ...accountAt(OTHERS.fromager, 6158302974419),
+    city: 'Louga ',
+    phone: '+221775550219',
+    address: '15c7f09a-6b24-4e83-92d1-f7a3e5086c19',
+    note: 'An untidy name, which a transfer must repeat as it is',
+  },
+  cooperative: {
+    name: 'Union Régionale des Sociétés Coopératives des Productrices de Beurre de Karité et de Sésame des Hauts-Bassins',
+    ...accountAt(OTHERS.karite, 3384925071662),
+    city: 'Bobo-Dioulasso',
+    phone: '+22670550220',
+    address: 'd8f463b0-2e79-4175-ac84-39b1e6d07f20',
+    business: true,
+    note: 'A company with a very long name',
   },
 } satisfies Record<string, OutsidePayee>;
 

@@ -12,8 +12,20 @@ export interface Holder {
   wallet?: string;
   alias?: string;
   city?: string;
+  street?: string;
+  birthDate?: string;
+  birthplace?: string;
+  birthCountry?: string;
   idSystem?: string;
   idNumber?: string;
+  /** The number in the trade register. */
+  rccm?: string;
+  /** A sole trader's, beside their identity as a person. A company's is its `idNumber`. */
+  taxId?: string;
+  /** Only the directory gives these. */
+  phone?: string;
+  sex?: string;
+  nationality?: string;
 }
 
 export const PAYEE_KEYS = Object.keys(PAYEES) as PayeeKey[];
@@ -24,29 +36,53 @@ export const findPayee = (matches: (payee: OutsidePayee) => boolean): PayeeKey |
   PAYEE_KEYS.find((key) => matches(PAYEES[key]));
 
 export function holderOf(key: PayeeKey): Holder {
-  const { name, institution, business, iban, phone, address, city } = payeeOf(key);
-  return {
-    name,
-    participant: institution.code,
-    country: institution.country,
-    category: business ? 'B' : 'P',
-    accountType: iban ? 'CACC' : 'TRAN',
+  const { name, listedAs, institution, business, category: kind, iban, phone, address, city } = payeeOf(key);
+  const { code, country } = institution;
+  const category = kind ?? (business ? 'B' : 'P');
+  const serial = Number(phone.slice(-2));
+  const idNumber = `${country}19${phone.slice(-7)}`;
+  const rccm = `${country}-RCCM-2019-${category === 'C' ? 'A' : 'B'}-${phone.slice(-5)}`;
+  const holder = {
+    name: listedAs ?? name,
+    participant: code,
+    country,
+    category,
+    accountType: code[2] === 'E' ? 'TRAN' : 'CACC',
     iban,
     wallet: iban ? undefined : phone.slice(1),
     alias: address,
     city,
-    idSystem: business ? 'TXID' : 'NIDN',
-    idNumber: `${institution.country}19${phone.slice(-7)}`,
+    street: `${serial}, rue du Marché,  ${city}`,
+    phone,
+    nationality: country,
+    idNumber,
+  };
+  if (category === 'G') return { ...holder, idSystem: 'TXID' };
+  if (category === 'B') return { ...holder, idSystem: 'TXID', rccm };
+  return {
+    ...holder,
+    idSystem: 'NIDN',
+    sex: String(1 + (serial % 2)),
+    birthDate: `${1970 + serial}-06-15`,
+    birthplace: city,
+    birthCountry: country,
+    ...(category === 'C' && { rccm, taxId: `00${phone.slice(-7)}2V1` }),
   };
 }
 
-/** A party to a transfer or a request. */
-export const describeAs = (side: 'Payeur' | 'Paye', holder: Holder) => ({
+export type Side = 'Payeur' | 'Paye';
+
+/** A party to a transfer or a request. A company goes by one identifier. */
+export const describeAs = (side: Side, holder: Holder): Record<string, string | undefined> => ({
   [`codeMembreParticipant${side}`]: holder.participant,
   [`nomClient${side}`]: holder.name,
   [`typeClient${side}`]: holder.category,
   [`paysClient${side}`]: holder.country,
   [`villeClient${side}`]: holder.city,
+  [`adresseClient${side}`]: holder.street,
+  [`dateNaissanceClient${side}`]: holder.birthDate,
+  [`villeNaissanceClient${side}`]: holder.birthplace,
+  [`paysNaissanceClient${side}`]: holder.birthCountry,
   [`typeCompteClient${side}`]: holder.accountType,
   [`deviseCompteClient${side}`]: 'XOF',
   [`ibanClient${side}`]: holder.iban,
@@ -54,6 +90,8 @@ export const describeAs = (side: 'Payeur' | 'Paye', holder: Holder) => ({
   [`aliasClient${side}`]: holder.alias,
   [`systemeIdentificationClient${side}`]: holder.idSystem,
   [`numeroIdentificationClient${side}`]: holder.idNumber,
+  [`numeroRCCMClient${side}`]: holder.category === 'C' ? holder.rccm : undefined,
+  [`identificationFiscaleCommercant${side}`]: holder.taxId,
 });
 
 /** The real network draws addresses at random. These follow from the account, so a saved QR code outlives a reset. */

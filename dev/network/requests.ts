@@ -1,11 +1,36 @@
 import { DAY } from '@kinkeli/core';
 import { z } from 'zod';
-import type { BookedRequest, Platform } from './books';
+import type { BookedRequest, Platform, REQUEST_CHANNELS } from './books';
 import { describeAs, holderOf, payeeOf, paymentAddressOf } from './holders';
 import type { Incoming, MoneyIn } from './incoming';
 import { amount, FIELDS, handler, newEndToEndId, newMessageId, randomText, reason, required } from './messages';
 
-export type RequestIn = Pick<MoneyIn, 'from' | 'iban' | 'amount' | 'reason'> & { expiresInDays?: number };
+export interface RequestIn extends Pick<MoneyIn, 'from' | 'iban' | 'amount' | 'reason'> {
+  /** A person's unless this says otherwise. */
+  channel?: (typeof REQUEST_CHANNELS)[number];
+  /** Without it, a bill or a shop's request lasts two days, and a person's has no date. */
+  expiresInDays?: number;
+  documentNumber?: string;
+  /** Cash that the shop hands over, and its fee. Both are part of the amount, and the rest is the purchase. */
+  cashBack?: number;
+  cashBackFee?: number;
+  /** Gives the purchase's amount even with no cash back. */
+  breakdown?: boolean;
+}
+
+function particularsOf({ amount, reason, documentNumber, cashBack = 0, cashBackFee = 0, breakdown }: RequestIn) {
+  if (cashBack + cashBackFee > amount) throw new Error('The cash back and its fee are part of the amount.');
+  const structured = {
+    ...(documentNumber && { typeDocumentReference: 'CINV', numeroDocumentReference: documentNumber }),
+    ...(breakdown && { montantAchat: String(amount) }),
+    ...(cashBack > 0 && {
+      montantAchat: String(amount - cashBack - cashBackFee),
+      montantRetrait: String(cashBack),
+      fraisRetrait: String(cashBackFee),
+    }),
+  };
+  return Object.keys(structured).length > 0 ? structured : { motif: reason };
+}
 
 /** Requests to pay, both ways. One that the bank sends waits until `answerRequest` acts for its payer. */
 export function createRequests({ books, clock, post }: Platform, { moneyIn }: Incoming) {
@@ -62,20 +87,34 @@ export function createRequests({ books, clock, post }: Platform, { moneyIn }: In
     handlers,
 
     /** Resolves once the bank has acknowledged it. */
-    async requestIn({ from, expiresInDays = 2, ...asked }: RequestIn): Promise<BookedRequest> {
+    async requestIn(asked: RequestIn): Promise<BookedRequest> {
+      const { from, iban, amount, channel = '631', expiresInDays = 2 } = asked;
+      const particulars = particularsOf(asked);
       const payer = books.aliases.get(paymentAddressOf(asked.iban));
       if (!payer) throw new Error('That account has no payment address yet: its holder has to sign in first.');
       const requester = holderOf(from);
       const endToEndId = newEndToEndId(requester.participant, clock.now());
-      const request = book({ ...asked, endToEndId, direction: 'in', outsider: from, reference: randomText(20) });
+      const request = book({
+        iban,
+        amount,
+        reason: asked.reason,
+        endToEndId,
+        direction: 'in',
+        outsider: from,
+        reference: randomText(20),
+      });
       await post('/demandes-paiements', {
         msgId: newMessageId(),
         endToEndId,
         identifiantDemandePaiement: request.reference,
         montant: String(request.amount),
-        canalCommunication: '631',
-        dateHeureLimiteAction: new Date(request.at + expiresInDays * DAY).toISOString(),
-        motif: request.reason,
+        canalCommunication: channel,
+        clientDemandeur: channel === '631' ? 'X' : requester.name,
+        dateHeureLimiteAction:
+          channel === '631' && !asked.expiresInDays
+            ? undefined
+            : new Date(request.at + expiresInDays * DAY).toISOString(),
+        ...particulars,
         ...describeAs('Payeur', payer),
         ...describeAs('Paye', requester),
       });

@@ -33,6 +33,18 @@ export const SAMPLE_CODES = {
     payable: true,
     raw: '00020136560012int.bceao.pi0136f94c27b8-1d65-40ea-b7a3-48e6d0c5fd135204000053039525405127505802SN5901X6001X62240513TICKET-00481711034006304E0CD',
   },
+  trader: {
+    title: 'A trader’s printed code',
+    note: 'You type the amount',
+    payable: true,
+    raw: '00020136560012int.bceao.pi01362b7e4c91-5a03-4f68-9d12-e6c8a07b35145204000053039525802SN5901X6001X62071103000630475DF',
+  },
+  till: {
+    title: `A till, ${formatXof(3500)}`,
+    note: 'It has no reference, so it can be paid again',
+    payable: true,
+    raw: '00020136560012int.bceao.pi01369c15f8d3-72be-4a40-8c57-1d4e6b92a715520400005303952540435005802SN5901X6001X620711035006304EEBD',
+  },
   aboveLimit: {
     title: formatXof(2_500_000),
     note: 'Above the limit',

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { DAY, REASON_MAX_LENGTH, REQUEST_EXPIRY_DAYS } from '@kinkeli/core';
+import { DAY, REASON_MAX_LENGTH } from '@kinkeli/core';
 import { entities } from '@kinkeli/core/api';
 import { devices, users } from '@kinkeli/server/identity/tables';
 import { and, eq, isNull } from 'drizzle-orm';
 import { z } from 'zod';
-import { MODES } from '../network/books';
+import { MODES, REQUEST_CHANNELS } from '../network/books';
 import { PAYEES } from '../network/directory';
 import { CUSTOMERS, type CustomerKey } from './customers';
 import type { Stack } from './stack';
@@ -58,7 +58,14 @@ export const createControls = (stack: () => Promise<Stack>) => ({
   ),
 
   requestIn: control(
-    fromOutside.extend({ expiresInDays: z.int().positive().max(REQUEST_EXPIRY_DAYS.maximum).optional() }),
+    fromOutside.extend({
+      channel: z.enum(REQUEST_CHANNELS).optional(),
+      expiresInDays: z.int().positive().max(3660).optional(),
+      documentNumber: z.string().max(35).optional(),
+      cashBack: z.int().nonnegative().optional(),
+      cashBackFee: z.int().nonnegative().optional(),
+      breakdown: z.boolean().optional(),
+    }),
     async ({ to, account, ...request }) =>
       (await stack()).network.requestIn({ ...request, iban: ibanOfCustomer(to, account) }),
   ),
