@@ -10,6 +10,7 @@ export * from './phone';
 export * from './pin';
 export * from './proof';
 export * from './qr';
+export * from './requests';
 export * from './result';
 export * from './status';
 export * from './text';

@@ -119,6 +119,23 @@ export const lookup = z
 
 export const timing = z.object({ date: day, repeat });
 
+export const requestDetails = z
+  .object({
+    kind: z.enum(['person', 'bill', 'shop']),
+    documentNumber: z.string().nullable().describe('Of the invoice, contract or order that it is for.'),
+    purchase: francs.nullable().describe('The part of the amount that is for goods.'),
+    cashBack: francs.nullable().describe('The part of the amount that the shop hands over in cash.'),
+    cashBackFee: francs
+      .nullable()
+      .describe('As the shop states it. It is not part of the amount, nor debited with it.'),
+    plainOrder: z
+      .boolean()
+      .describe(
+        'It can now be paid only as a plain order, as it is with no `position`. A bill or a shop may then still show it as unpaid.',
+      ),
+  })
+  .meta({ id: 'RequestDetails', description: 'Given for a request that came from another institution.' });
+
 export const quote = z
   .object({
     id,
@@ -133,6 +150,7 @@ export const quote = z
     warnings: z.array(
       z.enum(['first_payment', 'possible_duplicate', 'duplicate_schedule', 'unusual_amount', 'insufficient_funds']),
     ),
+    request: requestDetails.optional(),
     expiresAt: instant,
   })
   .meta({ id: 'Quote' });
@@ -149,6 +167,7 @@ export const paymentRequest = z
     institution: z.string().nullable(),
     amount: francs,
     reason: z.string().nullable(),
+    details: requestDetails.optional(),
     status: z.enum(['pending', 'accepted', 'declined', 'cancelled', 'expired']),
     beingPaid: z.boolean().describe('A transfer for it is in flight: it cannot be answered, cancelled or expire.'),
     shareUrl: z.string().nullable().describe('Set while it is pending, if the network cannot take it to the payer.'),
@@ -237,6 +256,7 @@ export type Payee = z.infer<typeof payee>;
 export type Lookup = z.infer<typeof lookup>;
 export type Timing = z.infer<typeof timing>;
 export type Quote = z.infer<typeof quote>;
+export type RequestDetails = z.infer<typeof requestDetails>;
 export type PaymentRequest = z.infer<typeof paymentRequest>;
 export type ScheduledPayment = z.infer<typeof scheduledPayment>;
 export type Notification = z.infer<typeof notification>;

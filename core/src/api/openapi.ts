@@ -42,7 +42,8 @@ function operation(name: EndpointName, convert: Convert) {
       // A query's numbers are coerced from text, so their bounds are those of the result.
       ...(input && isRead ? inQuery(convert(input, 'output')) : []),
     ],
-    requestBody: input && !isRead ? { required: true, content: asJson(convert(input)) } : undefined,
+    requestBody:
+      input && !isRead ? { required: !input.safeParse(undefined).success, content: asJson(convert(input)) } : undefined,
     responses: {
       200: { description: 'Done.', content: asJson(convert(output)) },
       default: component('responses', 'Refusal'),

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { REQUEST_EXPIRY_DAYS } from '../limits';
+import { DECLINE_REASONS, DEFAULT_DECLINE_REASON } from '../requests';
 import { done, listOf, pageOf, type Calls } from './call';
 import { account, limits, lookup, paymentRequest, quote, scheduledPayment, timing, transfer } from './entities';
 import {
@@ -95,11 +96,15 @@ export const paymentCalls = {
   },
   getRequest: { summary: 'Read a request.', output: paymentRequest },
   acceptRequest: {
-    summary: 'Look the requester up and quote the payment. Submitting that quote pays the request.',
+    summary: 'Quote the payment. Submitting that quote pays the request. One with cash back needs a `position` then.',
     input: z.object({ fromAccountId: id }),
     output: quote,
   },
-  declineRequest: { summary: 'Decline a received request.', output: paymentRequest },
+  declineRequest: {
+    summary: `Decline a received request. With no reason given, it is \`${DEFAULT_DECLINE_REASON}\`.`,
+    input: z.object({ reason: z.enum(DECLINE_REASONS).optional() }).optional(),
+    output: paymentRequest,
+  },
   cancelRequest: { summary: 'Cancel a sent request.', output: paymentRequest },
 
   createSchedule: {

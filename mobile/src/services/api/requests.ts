@@ -1,3 +1,4 @@
+import type { DeclineReason } from '@kinkeli/core';
 import type { Input } from '@kinkeli/core/api';
 import type { Call } from '../http';
 
@@ -6,6 +7,6 @@ export const requestsApi = (call: Call) => ({
   list: (input: Input<'listRequests'>) => call('listRequests', { input }),
   read: (id: string) => call('getRequest', { id }),
   accept: (id: string, fromAccountId: string) => call('acceptRequest', { id, input: { fromAccountId } }),
-  decline: (id: string) => call('declineRequest', { id }),
+  decline: (id: string, reason?: DeclineReason) => call('declineRequest', { id, input: { reason } }),
   cancel: (id: string) => call('cancelRequest', { id }),
 });

@@ -431,7 +431,31 @@ export const en: typeof fr = {
       title: 'Decline this request?',
       text: '{{name}} will be told that you are not paying the {{amount}}.',
       confirm: 'Decline request',
+      why: 'Reason given',
+      reasons: {
+        unknown_sender: 'I do not know the sender',
+        wrong_amount: 'The amount is wrong',
+        already_paid: 'I have already paid',
+        fraud: 'It looks like a fraud',
+      },
     },
+    details: {
+      documentNumber: 'Document no.',
+      purchase: 'Purchase',
+      cashBack: 'Cash back',
+      cashBackFee: 'Cash fee, not included',
+    },
+    location: {
+      title: 'Allow location to pay?',
+      text: 'The payment network needs your approximate location to tie your payment to this request from {{name}}.',
+      cashBackText:
+        'The payment network allows cash back only with your approximate location. Without it, ask {{name}} for a request with no cash back.',
+      allow: 'Allow location',
+      skip: 'Pay without location',
+      unavailable:
+        "Your location is still not available. Turn it on, allow it for Kinkeli in the phone's settings, and come back.",
+    },
+    mayShowUnpaid: 'This goes as an ordinary transfer, so {{name}} may still show it as unpaid. Keep your receipt.',
     cancel: {
       action: 'Cancel',
       title: 'Cancel this request?',
@@ -776,6 +800,9 @@ export const en: typeof fr = {
     KEY_CLOSED: 'This payment arrived too late. You can make it again.',
     REQUEST_TO_SELF: 'You cannot send a request to yourself.',
     REQUEST_CLOSED: 'This request is no longer pending.',
+    REQUEST_NOT_PAYABLE: 'This request can no longer be paid. Decline it, and ask for a new one.',
+    LOCATION_REQUIRED:
+      'Cash back needs your location. Allow it and accept the request again, or ask for one with no cash back.',
     REQUEST_BEING_PAID: 'A payment of this request is already on its way.',
     NOT_SCHEDULABLE: 'This payment cannot be scheduled.',
     SCHEDULE_ENDED: 'This scheduled payment has ended.',

@@ -432,7 +432,32 @@ export const fr = {
       title: 'Refuser cette demande\u00a0?',
       text: '{{name}} saura que vous ne payez pas ces {{amount}}.',
       confirm: 'Refuser la demande',
+      why: 'Motif transmis',
+      reasons: {
+        unknown_sender: 'Je ne connais pas le demandeur',
+        wrong_amount: 'Le montant est incorrect',
+        already_paid: 'J’ai déjà payé',
+        fraud: 'Cela ressemble à une fraude',
+      },
     },
+    details: {
+      documentNumber: 'N° de document',
+      purchase: 'Achat',
+      cashBack: 'Retrait d’espèces',
+      cashBackFee: 'Frais de retrait, non compris',
+    },
+    location: {
+      title: 'Autoriser la localisation\u00a0?',
+      text: 'Le réseau de paiement a besoin de votre position approximative pour rattacher votre paiement à cette demande de {{name}}.',
+      cashBackText:
+        'Le réseau de paiement n’autorise un retrait d’espèces qu’avec votre position approximative. Sinon, {{name}} doit vous envoyer une demande sans retrait.',
+      allow: 'Autoriser la localisation',
+      skip: 'Payer sans localisation',
+      unavailable:
+        'Votre position reste indisponible. Activez la localisation, autorisez-la pour Kinkeli dans les réglages du téléphone, puis revenez.',
+    },
+    mayShowUnpaid:
+      'Ce paiement part comme un virement ordinaire\u00a0: il peut rester affiché comme impayé chez {{name}}. Gardez votre reçu.',
     cancel: {
       action: 'Annuler',
       title: 'Annuler cette demande\u00a0?',
@@ -782,6 +807,9 @@ export const fr = {
     KEY_CLOSED: 'Ce paiement est arrivé trop tard. Vous pouvez le refaire.',
     REQUEST_TO_SELF: 'Vous ne pouvez pas vous adresser une demande.',
     REQUEST_CLOSED: 'Cette demande n’est plus en attente.',
+    REQUEST_NOT_PAYABLE: 'Cette demande ne peut plus être payée. Refusez-la et demandez-en une nouvelle.',
+    LOCATION_REQUIRED:
+      'Un retrait d’espèces exige votre position. Autorisez la localisation et acceptez de nouveau, ou faites-vous envoyer une demande sans retrait.',
     REQUEST_BEING_PAID: 'Un paiement de cette demande est déjà en cours.',
     NOT_SCHEDULABLE: 'Ce paiement ne peut pas être programmé.',
     SCHEDULE_ENDED: 'Ce paiement programmé est terminé.',

@@ -432,7 +432,32 @@ export const pt: typeof fr = {
       title: 'Recusar este pedido?',
       text: '{{name}} saberá que não vai pagar os {{amount}}.',
       confirm: 'Recusar o pedido',
+      why: 'Motivo indicado',
+      reasons: {
+        unknown_sender: 'Não conheço o remetente',
+        wrong_amount: 'O montante está errado',
+        already_paid: 'Já paguei',
+        fraud: 'Parece ser uma fraude',
+      },
     },
+    details: {
+      documentNumber: 'N.º do documento',
+      purchase: 'Compra',
+      cashBack: 'Levantamento',
+      cashBackFee: 'Taxa de levantamento, não incluída',
+    },
+    location: {
+      title: 'Permitir a localização?',
+      text: 'A rede de pagamentos precisa da sua localização aproximada para associar o pagamento a este pedido de {{name}}.',
+      cashBackText:
+        'A rede de pagamentos só permite levantamentos com a sua localização aproximada. Sem ela, {{name}} terá de lhe enviar um pedido sem levantamento.',
+      allow: 'Permitir localização',
+      skip: 'Pagar sem localização',
+      unavailable:
+        'A sua localização continua indisponível. Ative-a, permita-a ao Kinkeli nas definições do telemóvel e volte aqui.',
+    },
+    mayShowUnpaid:
+      'Este pagamento segue como uma transferência normal, pelo que {{name}} pode continuar a mostrá-lo como por pagar. Guarde o comprovativo.',
     cancel: {
       action: 'Cancelar',
       title: 'Cancelar este pedido?',
@@ -777,6 +802,9 @@ export const pt: typeof fr = {
     KEY_CLOSED: 'Este pagamento chegou demasiado tarde. Pode repeti-lo.',
     REQUEST_TO_SELF: 'Não pode enviar um pedido a si próprio.',
     REQUEST_CLOSED: 'Este pedido já não está pendente.',
+    REQUEST_NOT_PAYABLE: 'Este pedido já não pode ser pago. Recuse-o e peça um novo.',
+    LOCATION_REQUIRED:
+      'Um levantamento exige a sua localização. Permita-a e aceite de novo o pedido, ou peça um sem levantamento.',
     REQUEST_BEING_PAID: 'Já está em curso um pagamento deste pedido.',
     NOT_SCHEDULABLE: 'Este pagamento não pode ser agendado.',
     SCHEDULE_ENDED: 'Este pagamento agendado terminou.',
