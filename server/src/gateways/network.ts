@@ -4,7 +4,8 @@ import type { OrderOut } from './messages/orders';
 import type { RequestIn, RequestOut } from './messages/requests';
 import type { SettlementIn, SettlementOut } from './messages/settlement';
 
-export type { Channel } from './messages/orders';
+export { PLAIN_ORDER, REQUEST_CHANNELS } from './messages/orders';
+export type { Carriage, Channel, PaidRequest, RequestChannel } from './messages/orders';
 export type { ForeignParty, OwnParty } from './messages/parties';
 
 /** `from` is this bank's member code, and `inReplyTo` the `messageId` of the network's message. */

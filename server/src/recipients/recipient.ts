@@ -1,6 +1,6 @@
 import { sameName, type ParsedAlias } from '@kinkeli/core';
 import type { Payee, Transfer } from '@kinkeli/core/api';
-import type { Channel, ForeignParty } from '../gateways/network';
+import type { Channel, ForeignParty, PaidRequest } from '../gateways/network';
 
 /** What a payee is looked up by. */
 export type Handle = ParsedAlias | { type: 'iban'; value: string };
@@ -26,10 +26,13 @@ export interface Recipient {
 /** What the way of choosing a payee adds to the payment. */
 export interface Terms {
   method: Transfer['method'];
+  /** The natural one. At submit the transfer may become a plain order. */
   channel: Channel;
   lockedAmount?: number;
   reference?: string;
   requestId?: string;
+  /** Set for a request that came from the network. */
+  request?: PaidRequest;
   /** The same for each attempt of one customer to pay one single-use code. */
   saleKey?: string;
 }

@@ -33,7 +33,7 @@ function attempt(books: Books, schedule: ScheduleRow, recipient: Outcome<Recipie
 
   const corridor = corridorOf(books.accounts.get(schedule.accountId), recipient);
   const fee = Math.min(schedule.fee, feeFor(books.settings.tariff, corridor, schedule.amount));
-  return pay(books, { ...orderOf(schedule, recipient), fee }, schedule.id);
+  return pay(books, { ...orderOf(schedule, recipient), fee }, { scheduleId: schedule.id });
 }
 
 /** One commit checks the schedule again, makes the transfer and advances the date, so that a date is run once. */

@@ -1,5 +1,5 @@
 import { checkFunds, checkLimits, maskIban, type Refusal } from '@kinkeli/core';
-import type { Limits } from '@kinkeli/core/api';
+import type { Limits, Position } from '@kinkeli/core/api';
 import { available } from '../accounts/present';
 import type { AccountRow } from '../accounts/tables';
 import type { Books } from '../ledger/books';
@@ -8,6 +8,7 @@ import { rememberPayee } from '../recipients/beneficiaries';
 import { markAccepted, matchingRequest, whyNotPayable } from '../requests/rules';
 import { refuse, Refused, type Outcome } from '../support/refusal';
 import { countAgainstLimits, limitsOf } from './allowance';
+import { carriageFor } from './channel';
 import { addLine, announce } from './lines';
 import type { Order, TransferRow } from './tables';
 
@@ -65,7 +66,11 @@ function settleInBank(books: Books, debit: TransferRow, from: AccountRow, to: Ac
 }
 
 /** Makes the transfer: settled if the payee is in the bank, and otherwise held until the network's word. */
-export function pay(books: Books, order: Order, scheduleId: string | null = null): Outcome<TransferRow> {
+export function pay(
+  books: Books,
+  order: Order,
+  { scheduleId, position }: { scheduleId?: string; position?: Position },
+): Outcome<TransferRow> {
   const { recipient, terms, amount, fee, reason } = order;
   const { endToEndId, known, route } = recipient;
   const user = books.users.get(order.userId);
@@ -100,12 +105,12 @@ export function pay(books: Books, order: Order, scheduleId: string | null = null
       dailyLimit: limits.daily,
       saleKey: terms.saleKey ?? null,
       requestId: terms.requestId ?? null,
-      scheduleId,
+      scheduleId: scheduleId ?? null,
       ...(route.via === 'network' && {
         status: 'initiated',
         settledAt: null,
         dueAt: books.now,
-        routing: { party: route.party, known, channel: terms.channel, reference: terms.reference },
+        routing: { party: route.party, known, ...carriageFor(terms, route.party, position) },
       }),
     },
   );

@@ -15,6 +15,7 @@ import { enter } from '../ledger/ledger';
 import { batchedRead } from '../support/batched';
 import { oncePer } from '../support/once-per';
 import { after } from '../support/time';
+import { carriageFor } from './channel';
 import { LINKS, needsOfTransfer, release } from './conclude';
 import { offers, transfers, type TransferRow } from './tables';
 
@@ -42,7 +43,7 @@ async function sendClaimed(context: Context, { transfer, ...holder }: Claimed): 
   if (!routing || !dueAt) throw new Error('A claimed transfer has no routing');
   const payer = asParty(settings, holder);
 
-  const { party: payee, channel, reference = null } = routing;
+  const { party: payee, position } = routing;
   const scheduled = transfer.method === 'scheduled';
   const timeLeft = dueAt.getTime() - FIRST_QUESTION_AFTER + SEND_TIMEOUT - clock.now().getTime();
   const message = {
@@ -50,8 +51,8 @@ async function sendClaimed(context: Context, { transfer, ...holder }: Claimed): 
     amount,
     payer,
     payee,
-    channel,
-    reference,
+    // A transfer that an earlier release stored has its natural channel and no position.
+    ...carriageFor(routing, payee, position),
     reason,
     scheduled,
     acceptedAt: transfer.createdAt,

@@ -38,7 +38,7 @@ export const submitTransfer: Handlers['submitTransfer'] = async (context, call) 
   const confirmation = await readConfirmation(context, call, 'transfer');
   const outcome = await enter(context, confirmation.needs, (books) => {
     const transfer = confirmation.decide(books, (quote) => {
-      const paid = quote.schedule ? refuse('NOT_FOUND') : pay(books, quote.order);
+      const paid = quote.schedule ? refuse('NOT_FOUND') : pay(books, quote.order, { position: call.input.position });
       if (!isRefused(paid)) record(books, call, quote, paid);
       return paid;
     });

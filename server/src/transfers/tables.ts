@@ -17,7 +17,7 @@ import {
 } from 'drizzle-orm/pg-core';
 import { accounts } from '../accounts/tables';
 import { francs, identifier, instant, valuesOf } from '../database/columns';
-import type { Channel, ForeignParty, Inbound } from '../gateways/network';
+import type { Carriage, ForeignParty, Inbound } from '../gateways/network';
 import { users } from '../identity/tables';
 import type { KnownPayee, Recipient, Terms } from '../recipients/recipient';
 
@@ -89,7 +89,7 @@ export const transfers = pgTable(
     requestId: uuid(),
     scheduleId: uuid(),
     /** What sending and settling it take. Cleared once it is final. */
-    routing: json().$type<{ party: ForeignParty; known: KnownPayee; channel: Channel; reference?: string }>(),
+    routing: json().$type<Carriage & { party: ForeignParty; known: KnownPayee }>(),
     /** When the worker is to send it, or to ask about it. */
     dueAt: instant(),
   },

@@ -13,6 +13,18 @@ const clean = (written: string): string =>
 
 export const text = z.string().overwrite(clean).min(1);
 
+/** Far above anything that ISO 20022 can carry. */
+const MAX_VERBATIM_LENGTH = 2048;
+
+/**
+ * Text that a later message has to repeat exactly, and that is never shown. It loses only what neither the network's
+ * XML nor PostgreSQL can hold.
+ */
+export const verbatim = z
+  .string()
+  .overwrite((written) => written.slice(0, MAX_VERBATIM_LENGTH).replace(/[\0\p{Surrogate}]/gu, ''))
+  .min(1);
+
 /** A field that a message can do without. Null, empty or unreadable, it counts as absent. */
 export const optional = <Schema extends z.ZodType>(schema: Schema) => schema.optional().catch(undefined);
 

@@ -1,7 +1,7 @@
 import { COUNTRIES } from '@kinkeli/core';
 import { z } from 'zod';
 import type { ForeignParty } from '../network';
-import { memberCode, optional, text } from './fields';
+import { memberCode, optional, text, verbatim } from './fields';
 import { NETWORK_IBAN } from './identifiers';
 
 /** A transfer or request describes both its parties with the same field names, each ending in one of these. */
@@ -11,39 +11,43 @@ type Body = Record<string, unknown>;
 /** A party under those names, without the ending. Each kind of callback spells them its own way. */
 const party = z.object({
   codeMembreParticipant: memberCode,
-  nomClient: text,
+  nomClient: verbatim,
   paysClient: z.enum(COUNTRIES),
   typeClient: z.enum(['P', 'B', 'G', 'C']),
   typeCompteClient: z.enum(['CACC', 'SVGS', 'TRAN', 'LLSV', 'TRAL', 'VACC', 'TAXE']),
   ibanClient: optional(z.string().regex(NETWORK_IBAN)),
-  otherClient: optional(text),
-  aliasClient: optional(text),
-  villeClient: optional(text),
-  adresseClient: optional(text),
+  otherClient: optional(verbatim),
+  aliasClient: optional(verbatim),
+  villeClient: optional(verbatim),
+  adresseClient: optional(verbatim),
   systemeIdentificationClient: optional(z.enum(['TXID', 'CCPT', 'NIDN'])),
-  numeroIdentificationClient: optional(text),
+  numeroIdentificationClient: optional(verbatim),
   dateNaissanceClient: optional(z.iso.date()),
-  villeNaissanceClient: optional(text),
+  villeNaissanceClient: optional(verbatim),
   paysNaissanceClient: optional(z.string().regex(/^[A-Z]{2}$/)),
-  numeroRCCMClient: optional(text),
-  identificationFiscaleCommercant: optional(text),
+  numeroRCCMClient: optional(verbatim),
+  identificationFiscaleCommercant: optional(verbatim),
 });
 
+const tidied = (written: string | undefined): string | undefined => written && text.safeParse(written).data;
+
+/** The network compares a transfer's party with its directory, so `details` keeps each field as it came. */
 function toParty(fields: Partial<Record<keyof typeof party.shape, unknown>>): ForeignParty | null {
   const { data } = party.safeParse(fields);
-  const account = data?.ibanClient ?? data?.otherClient;
-  if (!data || !account) return null;
+  const name = tidied(data?.nomClient);
+  const account = data?.ibanClient ?? tidied(data?.otherClient);
+  if (!data || !name || !account) return null;
 
-  const { codeMembreParticipant, nomClient, paysClient, aliasClient, numeroIdentificationClient, ...rest } = data;
+  const { codeMembreParticipant, paysClient, ...rest } = data;
   const details: ForeignParty['details'] = {};
   for (const [stem, value] of Object.entries(rest)) if (value !== undefined) details[stem] = value;
   return {
-    name: nomClient,
+    name,
     participant: codeMembreParticipant,
     country: paysClient,
     account,
-    alias: aliasClient,
-    idNumber: numeroIdentificationClient,
+    alias: tidied(data.aliasClient),
+    idNumber: tidied(data.numeroIdentificationClient),
     details,
   };
 }
@@ -90,6 +94,7 @@ function identityInDirectory(body: Body) {
     nomClient: body.nom,
     ...(identifiedBy('NIDN', body.identificationNationale) ?? identifiedBy('CCPT', body.numeroPasseport)),
     numeroRCCMClient: body.identificationRccm,
+    identificationFiscaleCommercant: body.categorie === 'C' ? body.identificationFiscale : undefined,
   };
 }
 

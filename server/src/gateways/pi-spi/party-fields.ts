@@ -1,6 +1,7 @@
 import type { ForeignParty, OwnParty } from '../network';
 import type { Fields } from './codec';
 import type { Side } from './parties';
+import { cutToFit, shortName } from './short-names';
 
 export const ACCOUNT_TYPES = { current: 'CACC', savings: 'SVGS', wallet: 'TRAN' };
 export const ID_KINDS = { national_id: 'NIDN', passport: 'CCPT' };
@@ -8,11 +9,13 @@ export const PERSON = 'P';
 export const CURRENCY = 'XOF';
 
 export const ownFields = (party: OwnParty): Fields => ({
-  nomClient: party.name,
+  nomClient: shortName(party.name),
   typeClient: PERSON,
   paysClient: party.country,
-  villeClient: party.city,
+  villeClient: cutToFit(party.city),
   dateNaissanceClient: party.birthDate,
+  villeNaissanceClient: party.birthplace ? cutToFit(party.birthplace) : undefined,
+  paysNaissanceClient: party.birthCountry ?? undefined,
   systemeIdentificationClient: ID_KINDS[party.idKind],
   numeroIdentificationClient: party.idNumber,
   ibanClient: party.iban,
@@ -21,13 +24,14 @@ export const ownFields = (party: OwnParty): Fields => ({
   aliasClient: party.paymentAddress ?? undefined,
 });
 
+/** What the network gave goes back as it came. The tidied values serve only where `details` has none. */
 export const foreignFields = (party: ForeignParty): Fields => ({
-  ...party.details,
   nomClient: party.name,
   paysClient: party.country,
   numeroIdentificationClient: party.idNumber,
   deviseCompteClient: CURRENCY,
   aliasClient: party.alias,
+  ...party.details,
 });
 
 export function withParties(body: Fields, parties: Record<Side, Fields>): Fields {

@@ -1,0 +1,57 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { ADDRESS, endToEndId, offer, onWire, transfer } from '../../../test/wire';
+import { readCallback } from './read';
+
+const status = (statutTransaction, codeRaison) =>
+  readCallback('/transferts/reponses', { endToEndId, statutTransaction, codeRaison });
+
+test.each([
+  ['ACSC', null, null],
+  ['ACCC', 'AC01', null],
+  ['RJCT', 'BE01', 'PAYEE_NOT_FOUND'],
+  ['RJCT', 'AC06', 'PAYEE_BLOCKED'],
+  ['RJCT', 'AB08', 'INSTITUTION_UNAVAILABLE'],
+  ['RJCT', 'AM21', 'PAYEE_LIMIT'],
+  ['RJCT', 'AM04', 'NETWORK_UNAVAILABLE'],
+  ['RJCT', 'FR01', 'TRANSFER_DECLINED'],
+  ['RJCT', null, 'TRANSFER_DECLINED'],
+])('%s with reason %s ends the transfer with error %s', (state, code, errorCode) => {
+  expect(status(state, code)).toEqual({ type: 'transferEnded', endToEndId, errorCode });
+});
+
+test('a status that is not final ends nothing', () => {
+  expect(status('ACSP')).toEqual({ type: 'noNews' });
+  expect(status('PDNG')).toBeNull();
+});
+
+test('a malformed transfer is rejected, and a malformed question about it changes nothing', () => {
+  const failureOf = ({ body }) =>
+    readCallback('/transferts/echecs', { msgIdDemande: body.msgId, endToEndId, codeRaisonRejet: 'AG10' });
+  expect(failureOf(transfer())).toEqual({ type: 'transferEnded', endToEndId, errorCode: 'NETWORK_UNAVAILABLE' });
+  expect(failureOf(onWire({ type: 'askStatus' }))).toEqual({ type: 'noNews' });
+});
+
+test.each([
+  [{}, 'iban'],
+  [{ aliasClientPaye: ADDRESS }, 'alias'],
+  [{ aliasClientPaye: ADDRESS, canalCommunication: '731' }, 'qr'],
+  [{ canalCommunication: '631' }, 'request'],
+])('an incoming transfer with %o was made by %s', (changes, method) => {
+  expect(readCallback('/transferts', { ...offer, ...changes })).toMatchObject({ amount: 2500, method });
+});
+
+test.each(['0', '-5', '12.5', '1e3', '', '99999999999999999999', null])('the amount %o is refused', (montant) => {
+  expect(readCallback('/transferts', { ...offer, montant })).toBeNull();
+});
+
+test('whatever reason a stranger writes, the transfer is read and its text can be stored', () => {
+  const unit = fc.oneof(fc.constantFrom('\0', '\ud83d', '😀', '\n'), fc.string({ unit: 'binary', maxLength: 1 }));
+  fc.assert(
+    fc.property(fc.string({ unit, maxLength: 300, size: 'max' }), (motif) => {
+      const reason = readCallback('/transferts', { ...offer, motif }).reason ?? '';
+      expect(reason.length).toBeLessThanOrEqual(140);
+      expect(reason).not.toMatch(/[\0\n\p{Surrogate}]/u);
+    }),
+  );
+});
