@@ -13,6 +13,8 @@ test('a message id fits the network’s pattern and gives back its kind and subj
       expect(id).toMatch(/^MSNB001[a-zA-Z0-9]{28}$/);
       expect(subjectOf(id)).toEqual({ kind, endToEndId });
       expect(subjectOf(transferMessageId(endToEndId))).toEqual({ kind: 'transfer', endToEndId });
+      expect(transferMessageId(endToEndId, 'SNB001')).toMatch(/^MSNB001/);
+      expect(subjectOf(transferMessageId(endToEndId, 'SNB001'))).toEqual({ kind: 'transfer', endToEndId });
     }),
     { seed: 11, examples: [['request', 'ETGF99999999999999999zzzzzzzzzzzzzz']] },
   );

@@ -12,9 +12,10 @@ export const NETWORK_IBAN = new RegExp(`^${COUNTRY}\\d{2}${COUNTRY}\\d{22}$`);
 
 /**
  * The network may name a refused message by its id alone, so the id spells out what the message was and the
- * endToEndId that it was about. A transfer's has its date after the member code. Any other has one of these letters.
+ * endToEndId that it was about. One of these letters follows the member code.
  */
 const KIND_LETTERS = {
+  transfer: 'P',
   statusQuestion: 'S',
   transferAnswer: 'T',
   accountCheck: 'V',
@@ -24,14 +25,16 @@ const KIND_LETTERS = {
   availabilityTest: 'D',
 };
 
-type LetteredKind = keyof typeof KIND_LETTERS;
+type Kind = keyof typeof KIND_LETTERS;
 
 export interface Subject {
-  kind: LetteredKind | 'transfer';
+  kind: Kind;
   endToEndId: string;
 }
 
-export const transferMessageId = (endToEndId: string): string => `M${endToEndId.slice(1)}`;
+/** Under the sender's own endToEndId, it is that id with M for E. One that pays a request has the requester's. */
+export const transferMessageId = (endToEndId: string, from = endToEndId.slice(1, 7)): string =>
+  endToEndId.startsWith(`E${from}`) ? `M${endToEndId.slice(1)}` : messageIdAbout('transfer', from, endToEndId);
 
 /** For a message that is about no endToEndId. Its letter is that of no kind. */
 export const newMessageId = (memberCode: string): string =>
@@ -68,14 +71,14 @@ const SERIALS = 50_000;
 let serial = randomInt(SERIALS);
 
 /** A new id for a message from the member `from`. The endToEndId may be another member's. */
-export function messageIdAbout(kind: LetteredKind, from: string, endToEndId: string): string {
+export function messageIdAbout(kind: Kind, from: string, endToEndId: string): string {
   serial = (serial + 1) % SERIALS;
   const origin = toNumber([endToEndId.slice(1, 3), ...endToEndId.slice(3, 21)], ORIGIN);
   const packed = toSymbols(origin * BigInt(SERIALS) + BigInt(serial), PACKED);
   return `M${from}${KIND_LETTERS[kind]}${packed}${endToEndId.slice(21)}`;
 }
 
-const KINDS = new Map(Object.entries(KIND_LETTERS).map(([kind, letter]) => [letter, kind as LetteredKind]));
+const KINDS = new Map(Object.entries(KIND_LETTERS).map(([kind, letter]) => [letter, kind as Kind]));
 const LETTERED_ID = new RegExp(`^M${MEMBER}([A-Z])([a-zA-Z\\d]{13})([a-zA-Z\\d]{14})$`);
 
 /** What one of the bank's messages was, from its id. Null if the id does not say. */
