@@ -119,4 +119,6 @@ export interface Refusal {
   retryAfter?: number;
   /** The payment that stands in the way. */
   transferId?: string;
+  /** The name of the institution that the network has switched off. */
+  institution?: string;
 }

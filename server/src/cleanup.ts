@@ -5,6 +5,8 @@ import { aliases } from './aliases/tables';
 import type { Context } from './context';
 import { CODE_LIFETIME } from './identity/codes';
 import { codes, quotaUse, signIns } from './identity/tables';
+import { AVAILABILITY_TEST_LIFETIME } from './membership/availability';
+import { availabilityTests } from './membership/tables';
 import { lookupAnswers, lookups } from './recipients/tables';
 import { before } from './support/time';
 import { earlyCallbacks, quotes } from './transfers/tables';
@@ -16,6 +18,7 @@ export async function cleanUp({ db, clock }: Context): Promise<void> {
     .delete(aliases)
     .where(and(isNull(aliases.verifiedAt), lte(aliases.createdAt, before(now, PENDING_ALIAS_LIFETIME))));
   for (const table of [signIns, quotaUse, lookupAnswers]) await db.delete(table).where(lte(table.expiresAt, now));
+  await db.delete(availabilityTests).where(lte(availabilityTests.createdAt, before(now, AVAILABILITY_TEST_LIFETIME)));
   // These stay a day longer, so that a customer who comes back to one is told that it expired.
   for (const table of [lookups, quotes]) await db.delete(table).where(lte(table.expiresAt, before(now, DAY)));
   // A word about nothing known has been before the operator for long enough. A return is money, and stays.

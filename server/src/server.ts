@@ -4,6 +4,7 @@ import { openDatabase } from './database/connect';
 import { listenForSignals } from './database/signals';
 import { createApi } from './http/api';
 import { createCallbacks } from './http/callbacks';
+import { warnOfUntestedCodes } from './membership/availability';
 import type { Outside } from './outside';
 import { createTasks } from './support/tasks';
 import { runDue, startWorker } from './worker';
@@ -34,7 +35,10 @@ export async function startServer(outside: Outside): Promise<Server> {
     callbacks: createCallbacks(context),
     context,
     runDue: () => runDue(context),
-    startWorker: () => startWorker(context),
+    startWorker() {
+      warnOfUntestedCodes(context);
+      startWorker(context);
+    },
     drain: () => shutdown.abort(),
     async stop() {
       shutdown.abort();

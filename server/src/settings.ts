@@ -38,7 +38,9 @@ export interface Settings {
     masterKey: string;
   };
   memberCodes: Partial<Record<Country, string>>;
-  /** The names of the network's institutions, by member code. */
+  /** The IBANs in whose holders' names the availability test goes out, at most one for each member code. */
+  availabilityAccounts: string[];
+  /** The names of the network's institutions, by member code, until the network sends its own list. */
   participants: ReadonlyMap<string, string>;
   /** A corridor with no rate is free. */
   tariff: Partial<Record<Corridor, Rate>>;

@@ -3,6 +3,8 @@ import { requestAddresses } from './accounts/addresses';
 import { tellNetworkOfAliases } from './aliases/registration';
 import { cleanUp } from './cleanup';
 import type { Context } from './context';
+import { testAvailability } from './membership/availability';
+import { askForParticipants } from './membership/participants';
 import { expireRequests } from './requests/expiry';
 import { sendRefusals } from './requests/from-network';
 import { runSchedules } from './schedules/runs';
@@ -20,6 +22,8 @@ const JOBS: Record<string, (context: Context) => Promise<void>> = {
   sendRefusals,
   requestAddresses,
   tellNetworkOfAliases,
+  testAvailability,
+  askForParticipants,
   cleanUp,
 };
 

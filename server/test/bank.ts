@@ -20,6 +20,7 @@ const testSettings = () => ({
   publicUrl: 'https://bank.example',
   secrets: { pinPepper: 'the pepper of these tests', masterKey: 'the master key of these tests' },
   memberCodes: { SN: 'SNB700', BJ: 'BJB700' },
+  availabilityAccounts: [],
   participants: new Map([
     ['SNB810', 'Banque de la Côte'],
     ['CIB820', 'Banque des Lagunes'],

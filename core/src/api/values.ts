@@ -48,6 +48,7 @@ export const refusal = z
     triesLeft: z.int().optional(),
     retryAfter: z.int().optional(),
     transferId: id.optional(),
+    institution: z.string().optional(),
   })
   .meta({ id: 'Refusal' }) satisfies z.ZodType<Refusal>;
 

@@ -1,16 +1,11 @@
 import type { Country } from '@kinkeli/core';
 import { randomInt } from 'node:crypto';
+import { bankCodeOf, bankCodeOfIban } from '../gateways/messages/membership';
 import type { Settings } from '../settings';
 
-const issued = (iban: string) => (code: string) => code.slice(0, 2) + code.slice(3) === iban.slice(4, 9);
-
 /** This bank's member code for one of its IBANs. Undefined for another institution's. */
-export const ownCodeOfIban = (settings: Settings, iban: string): string | undefined =>
-  Object.values(settings.memberCodes).find(issued(iban));
-
-/** Institutions of different kinds may share three digits. An IBAN is then the bank's, whose letter is B. */
-export const participantOfIban = (settings: Settings, iban: string): string | undefined =>
-  [...settings.participants.keys()].filter(issued(iban)).sort()[0];
+export const ownCodeOfIban = (settings: Pick<Settings, 'memberCodes'>, iban: string): string | undefined =>
+  Object.values(settings.memberCodes).find((code) => bankCodeOf(code) === bankCodeOfIban(iban));
 
 export const isOwnCode = (settings: Settings, code: string): boolean =>
   Object.values(settings.memberCodes).includes(code);
@@ -25,8 +20,6 @@ export function memberCode(settings: Settings, country?: Country): string {
 /** The member code under which to answer a message about an IBAN that may not be this bank's. */
 export const answeringCode = (settings: Settings, iban: string | null): string =>
   ownCodeOfIban(settings, iban ?? '') ?? memberCode(settings);
-
-export const institutionName = (settings: Settings, code: string): string => settings.participants.get(code) ?? code;
 
 /** Customers read references out to support, so letters that look like digits are left out. */
 const REFERENCE_ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';

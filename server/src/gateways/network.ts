@@ -1,5 +1,6 @@
 import type { DirectoryIn, DirectoryOut } from './messages/directory';
 import type { LookupIn, LookupOut } from './messages/lookups';
+import type { MembershipIn, MembershipOut } from './messages/membership';
 import type { OrderOut } from './messages/orders';
 import type { RequestIn, RequestOut } from './messages/requests';
 import type { SettlementIn, SettlementOut } from './messages/settlement';
@@ -9,13 +10,14 @@ export type { Carriage, Channel, PaidRequest, RequestChannel } from './messages/
 export type { ForeignParty, OwnParty } from './messages/parties';
 
 /** `from` is this bank's member code, and `inReplyTo` the `messageId` of the network's message. */
-export type OutboundMessage = LookupOut | OrderOut | SettlementOut | DirectoryOut | RequestOut;
+export type OutboundMessage = LookupOut | OrderOut | SettlementOut | DirectoryOut | RequestOut | MembershipOut;
 
 export type InboundMessage =
   | LookupIn
   | SettlementIn
   | DirectoryIn
   | RequestIn
+  | MembershipIn
   /** Well formed, but it changes nothing: a status of "in progress", or the refusal of a status question. */
   | { type: 'noNews' };
 

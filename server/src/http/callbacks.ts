@@ -3,6 +3,8 @@ import { answerIbanCheck } from '../accounts/iban-checks';
 import { aliasCreated, aliasRemoved } from '../aliases/registration';
 import type { Context } from '../context';
 import type { InboundMessage } from '../gateways/network';
+import { availabilityTested } from '../membership/availability';
+import { participantsListed } from '../membership/participants';
 import { lookupAnswered } from '../recipients/directory';
 import { paymentRequested, requestRefused } from '../requests/from-network';
 import { refuse } from '../support/refusal';
@@ -32,6 +34,10 @@ async function hear(context: Context, message: InboundMessage): Promise<unknown>
       return paymentRequested(context, message);
     case 'requestRefused':
       return requestRefused(context, message);
+    case 'availabilityTested':
+      return availabilityTested(context, message);
+    case 'participantsListed':
+      return participantsListed(context, message);
     case 'noNews':
       return;
   }

@@ -1,8 +1,22 @@
 import { SECOND } from '@kinkeli/core';
+import { ownCodeOfIban } from '../accounts/participants';
 import { DEFAULT_LIMITS, DEFAULT_QUOTAS, type Rate, type Settings } from '../settings';
 import { group, variable, type Readers } from './environment';
 import { readParticipants } from './participants';
-import { email, francs, httpsUrl, memberCodes, phone, quota, readWith, secret, subnets, text, whole } from './values';
+import {
+  email,
+  francs,
+  httpsUrl,
+  ibans,
+  memberCodes,
+  phone,
+  quota,
+  readWith,
+  secret,
+  subnets,
+  text,
+  whole,
+} from './values';
 
 const rate = (corridor: string) =>
   group<Rate>({
@@ -10,6 +24,18 @@ const rate = (corridor: string) =>
     basisPoints: variable(`FEE_${corridor}_BASIS_POINTS`, whole(0, 10_000).default(0)),
     cap: variable(`FEE_${corridor}_CAP`, francs.default(Infinity)),
   });
+
+const availability = group(
+  {
+    accounts: variable('AVAILABILITY_ACCOUNTS', ibans.default([])),
+    memberCodes: variable('MEMBER_CODES', memberCodes),
+  },
+  (read) => {
+    const codes = read.accounts.map((iban) => ownCodeOfIban(read, iban));
+    if (codes.includes(undefined)) return "AVAILABILITY_ACCOUNTS: must list this bank's IBANs, going by MEMBER_CODES";
+    return new Set(codes).size < codes.length && 'AVAILABILITY_ACCOUNTS: must list one IBAN for a member code';
+  },
+);
 
 export const SETTINGS: Readers<Settings> = {
   bank: group({
@@ -23,6 +49,7 @@ export const SETTINGS: Readers<Settings> = {
     ({ pinPepper, masterKey }) => pinPepper === masterKey && 'MASTER_KEY: must differ from PIN_PEPPER',
   ),
   memberCodes: variable('MEMBER_CODES', memberCodes),
+  availabilityAccounts: (environment) => availability(environment).accounts,
   participants: variable('PARTICIPANTS_FILE', readWith(readParticipants)),
   tariff: group({ inBank: rate('IN_BANK'), domestic: rate('DOMESTIC'), crossBorder: rate('CROSS_BORDER') }),
   limits: group(

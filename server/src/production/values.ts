@@ -1,4 +1,4 @@
-import { compact, parseAmount, parseEmail, type Parsed } from '@kinkeli/core';
+import { compact, parseAmount, parseEmail, parseIban, type Parsed } from '@kinkeli/core';
 import { createPrivateKey, X509Certificate } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { z } from 'zod';
@@ -54,6 +54,11 @@ export const memberCodes = text
   .refine((codes) => codes.length > 0 && codes.every((code) => MEMBER_CODE.test(code)), 'must list codes like SNB001')
   .refine((codes) => new Set(codes.map(countryOf)).size === codes.length, 'must list one code a country')
   .transform((codes) => Object.fromEntries(codes.map((code) => [countryOf(code), code])));
+
+/** Spaces may stand inside an IBAN, so they do not part two. */
+export const ibans = text
+  .transform((written) => written.split(/[,;]/).filter((one) => one.trim()))
+  .pipe(z.array(typed(parseIban, 'a list of IBANs, with commas between')));
 
 const subnet = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'must list IP addresses or subnets');
 export const subnets = list.pipe(z.array(subnet.refine((one) => !one.endsWith('/0'), 'must not cover every address')));

@@ -1,14 +1,7 @@
 import { MINUTE, nameKey, type Country } from '@kinkeli/core';
 import { and, eq, sql } from 'drizzle-orm';
 import { findHolderOfIban, holderOf, memberCodeOf, type Holder } from '../accounts/holders';
-import {
-  institutionName,
-  isOwnCode,
-  memberCode,
-  newEndToEndId,
-  ownCodeOfIban,
-  participantOfIban,
-} from '../accounts/participants';
+import { isOwnCode, memberCode, newEndToEndId, ownCodeOfIban } from '../accounts/participants';
 import { countryOf } from '../accounts/present';
 import { accounts } from '../accounts/tables';
 import { aliases } from '../aliases/tables';
@@ -17,6 +10,13 @@ import { inTransaction, type Database } from '../database/connect';
 import { signal } from '../database/signals';
 import { isAnyOf, keyedReader } from '../database/statements';
 import type { ForeignParty, Inbound, OutboundMessage } from '../gateways/network';
+import {
+  institutionName,
+  participantOfIban,
+  readParticipants,
+  whyUnavailable,
+  type Participants,
+} from '../membership/participants';
 import { batched } from '../support/batched';
 import { fingerprint } from '../support/crypto';
 import { oncePer } from '../support/once-per';
@@ -67,23 +67,27 @@ export async function findInBank(db: Database, { type, value }: Handle): Promise
 /** Null for what the network cannot know: it has only phone numbers, payment addresses and other banks' IBANs. */
 function questionFor(
   { settings }: Context,
+  participants: Participants,
   { type, value }: Handle,
   from: string,
   endToEndId: string,
-): OutboundMessage | null {
+): Outcome<OutboundMessage> | null {
   if (type === 'phone' || type === 'address') return { type: 'findAlias', endToEndId, alias: value };
-  const participant = type === 'iban' && !ownCodeOfIban(settings, value) && participantOfIban(settings, value);
-  return participant ? { type: 'checkIban', from, endToEndId, iban: value, participant } : null;
+  const participant = type === 'iban' && !ownCodeOfIban(settings, value) && participantOfIban(participants, value);
+  if (!participant) return null;
+  return whyUnavailable(participants, participant) ?? { type: 'checkIban', from, endToEndId, iban: value, participant };
 }
 
 async function askNetwork(
   context: Context,
+  participants: Participants,
   handle: Handle,
   from: string,
   endToEndId: string,
 ): Promise<Outcome<ForeignParty>> {
-  const question = questionFor(context, handle, from, endToEndId);
+  const question = questionFor(context, participants, handle, from, endToEndId);
   if (!question) return notFound(handle);
+  if (isRefused(question)) return question;
 
   const deadline = performance.now() + context.settings.lookupTimeout;
   const delivery = await context.network.send(question, context.settings.lookupTimeout);
@@ -115,13 +119,16 @@ export async function findRecipient(
 
   const holder = await findInBank(db, handle);
   if (!holder) {
-    const party = await askNetwork(context, handle, from, endToEndId);
+    const participants = await readParticipants(context);
+    const party = await askNetwork(context, participants, handle, from, endToEndId);
     if (isRefused(party)) return party;
     // For this bank's own aliases, its records are ahead of the network's.
     if (isOwnCode(settings, party.participant)) return notFound(handle);
+    const unavailable = whyUnavailable(participants, party.participant);
+    if (unavailable) return unavailable;
     const payee = {
       name: party.name,
-      institution: institutionName(settings, party.participant),
+      institution: institutionName(participants, party.participant),
       country: countryOf(party.participant),
     };
     const known = { handle, shownAs, payee, accountKey: accountKeyOf(party), holderKey: holderKeyOf(party) };

@@ -2,12 +2,13 @@ import { checkBounds, DAY, MINUTE, REQUEST_EXPIRY_DAYS } from '@kinkeli/core';
 import { and, eq, isNotNull, isNull, sql } from 'drizzle-orm';
 import { v7 as timeOrderedId } from 'uuid';
 import { findHolderOfIban } from '../accounts/holders';
-import { answeringCode, institutionName, memberCode } from '../accounts/participants';
+import { answeringCode, memberCode } from '../accounts/participants';
 import type { Context } from '../context';
 import { someDue, workThrough } from '../database/claims';
 import { SEND_TIMEOUT, type Inbound } from '../gateways/network';
 import { customerOf } from '../identity/customers';
 import { transact } from '../ledger/ledger';
+import { institutionName, readParticipants } from '../membership/participants';
 import { findInBank } from '../recipients/directory';
 import { after } from '../support/time';
 import { markDeclined, needsOfRequest, openRequest, tellRequester, whyNotOpen } from './rules';
@@ -30,6 +31,7 @@ export async function paymentRequested(context: Context, message: Inbound<'payme
     );
   }
 
+  const participants = await readParticipants(context);
   await transact(context, { users: [holder.user.id] }, async (books, tx) => {
     if (await tx.$count(requests, eq(requests.endToEndId, endToEndId))) return;
     openRequest(books, {
@@ -38,7 +40,7 @@ export async function paymentRequested(context: Context, message: Inbound<'payme
       reference,
       amount,
       reason,
-      institution: institutionName(settings, requester.participant),
+      institution: institutionName(participants, requester.participant),
       requesterId: null,
       requesterName: requester.name,
       requesterHandle: { type: 'address', value: requester.alias },

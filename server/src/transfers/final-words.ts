@@ -10,6 +10,8 @@ import type { Inbound } from '../gateways/network';
 import type { Books } from '../ledger/books';
 import { enter } from '../ledger/ledger';
 import type { Needs } from '../ledger/load';
+import { endAvailabilityTest } from '../membership/availability';
+import { availabilityTests } from '../membership/tables';
 import { LINKS, needsOfTransfer, release, settle } from './conclude';
 import { addLine, announce } from './lines';
 import { creditOffer, dropOffer, needsOfOffer } from './offers';
@@ -104,7 +106,8 @@ export function applyWord(books: Books, word: FinalWord): 'applied' | 'too_early
 
 async function tryWord(context: Context, word: FinalWord): Promise<boolean> {
   const needs = await needsOfReference(context.db, word.endToEndId);
-  return needs !== undefined && (await enter(context, needs, (books) => applyWord(books, word))) === 'applied';
+  if (!needs) return word.type === 'transferEnded' && endAvailabilityTest(context, word);
+  return (await enter(context, needs, (books) => applyWord(books, word))) === 'applied';
 }
 
 export async function hearFinalWord(context: Context, message: FinalWord): Promise<void> {
@@ -118,6 +121,7 @@ export async function hearFinalWord(context: Context, message: FinalWord): Promi
 export async function applyEarlyCallbacks(context: Context): Promise<void> {
   const { db } = context;
   const offered = db.select().from(offers).where(eq(offers.id, earlyCallbacks.endToEndId));
+  const tested = db.select().from(availabilityTests).where(eq(availabilityTests.endToEndId, earlyCallbacks.endToEndId));
   const settled = db
     .select()
     .from(transfers)
@@ -125,7 +129,7 @@ export async function applyEarlyCallbacks(context: Context): Promise<void> {
   const ready = await db
     .select()
     .from(earlyCallbacks)
-    .where(or(exists(offered), exists(settled)))
+    .where(or(exists(offered), exists(tested), exists(settled)))
     .orderBy(earlyCallbacks.createdAt, earlyCallbacks.id);
   for (const { id, message } of ready) {
     if (await tryWord(context, message)) await db.delete(earlyCallbacks).where(eq(earlyCallbacks.id, id));

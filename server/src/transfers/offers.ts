@@ -1,12 +1,13 @@
 import { maskIban } from '@kinkeli/core';
 import { and, eq } from 'drizzle-orm';
 import { findHolderOfIban } from '../accounts/holders';
-import { answeringCode, institutionName } from '../accounts/participants';
+import { answeringCode } from '../accounts/participants';
 import type { Context } from '../context';
 import { SEND_TIMEOUT, type ForeignParty, type Inbound } from '../gateways/network';
 import type { Books } from '../ledger/books';
 import { enter } from '../ledger/ledger';
 import type { Needs } from '../ledger/load';
+import { institutionName, readParticipants } from '../membership/participants';
 import { accountKeyOf } from '../recipients/directory';
 import { markAccepted, matchingRequest, whyNotOpen } from '../requests/rules';
 import { requests, type RequestRow } from '../requests/tables';
@@ -45,7 +46,10 @@ async function requestNamed(
 /** Accepts or refuses a transfer from another institution. No money moves until the network's final word. */
 export async function transferOffered(context: Context, message: Inbound<'transferOffered'>): Promise<void> {
   const { endToEndId: id, messageId, payeeIban, reference, amount } = message;
-  const holder = await findHolderOfIban(context.db, payeeIban);
+  const [holder, participants] = await Promise.all([
+    findHolderOfIban(context.db, payeeIban),
+    readParticipants(context),
+  ]);
   const owner = { id, userId: holder?.user.id ?? null, accountId: holder?.account.id ?? null };
   const requestId = await requestNamed(context, owner.accountId, reference);
 
@@ -60,6 +64,7 @@ export async function transferOffered(context: Context, message: Inbound<'transf
     return books.offers.add({
       ...owner,
       message,
+      institution: institutionName(participants, message.payer.participant),
       requestId: paysRequest ? requestId : null,
       refusal,
       status: refusal ? 'rejected' : 'pending',
@@ -91,7 +96,7 @@ export function creditOffer(books: Books, offer: OfferRow, accountId: string): v
     reason,
     counterpartyName: payer.name,
     counterpartyId: maskIban(payer.account),
-    institution: institutionName(books.settings, payer.participant),
+    institution: offer.institution ?? books.settings.participants.get(payer.participant) ?? payer.participant,
   });
   books.post(credit.id, [account, amount], ['settlement', -amount]);
   books.offers.change(offer, { status: 'settled', dueAt: null });

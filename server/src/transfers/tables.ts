@@ -132,6 +132,8 @@ export const offers = pgTable(
     message: jsonb().$type<Inbound<'transferOffered'>>().notNull(),
     userId: uuid().references(() => users.id),
     accountId: uuid().references(() => accounts.id),
+    /** The name of the payer's institution. */
+    institution: text(),
     /** The request that it names, and has locked. */
     requestId: uuid(),
     /** This bank's answer. A repeated offer gets the same one. */

@@ -15,9 +15,12 @@ const FIGURES: Partial<Record<Problem['errorCode'], 'minimum' | 'maximum' | 'ava
 };
 
 /** The cause, then whatever figures came with it. */
-export const describeProblem = (t: TFunction, { errorCode, limit, triesLeft, retryAfter }: Problem): string =>
+export const describeProblem = (
+  t: TFunction,
+  { errorCode, limit, triesLeft, retryAfter, institution }: Problem,
+): string =>
   [
-    t(`errors.${errorCode}`),
+    institution ? t('figures.unavailable', { institution }) : t(`errors.${errorCode}`),
     limit !== undefined && t(`figures.${FIGURES[errorCode] ?? 'left'}`, { amount: formatXof(limit) }),
     triesLeft && t('figures.tries', { count: triesLeft }),
     retryAfter && waitText(t, retryAfter),

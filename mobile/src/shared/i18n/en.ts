@@ -704,6 +704,7 @@ export const en: typeof fr = {
     },
   },
   figures: {
+    unavailable: '{{institution}} is unavailable at the moment. Try again later.',
     minimum: 'Minimum: {{amount}}.',
     maximum: 'Maximum: {{amount}}.',
     available: 'Available: {{amount}}.',

@@ -707,6 +707,7 @@ export const fr = {
     },
   },
   figures: {
+    unavailable: '{{institution}} est indisponible pour le moment. Réessayez plus tard.',
     minimum: 'Minimum\u00a0: {{amount}}.',
     maximum: 'Maximum\u00a0: {{amount}}.',
     available: 'Disponible\u00a0: {{amount}}.',

@@ -706,6 +706,7 @@ export const pt: typeof fr = {
     },
   },
   figures: {
+    unavailable: '{{institution}} está indisponível de momento. Tente mais tarde.',
     minimum: 'Mínimo: {{amount}}.',
     maximum: 'Máximo: {{amount}}.',
     available: 'Disponível: {{amount}}.',

@@ -2,6 +2,7 @@ import type { Outbound, OutboundMessage } from '../network';
 import type { Writers, Written } from './codec';
 import { directoryWriters } from './directory';
 import { lookupWriters } from './lookups';
+import { membershipWriters } from './membership';
 import { orderWriters } from './orders';
 import { requestWriters } from './requests';
 import { settlementWriters } from './settlement';
@@ -12,6 +13,7 @@ const WRITERS: Writers = {
   ...settlementWriters,
   ...directoryWriters,
   ...requestWriters,
+  ...membershipWriters,
 };
 
 export const writeMessage = <Type extends OutboundMessage['type']>(message: Outbound<Type> & { type: Type }): Written =>
