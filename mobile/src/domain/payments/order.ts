@@ -12,7 +12,9 @@ export interface Recipient {
 
 /** All that it takes to quote a payment, again if need be. */
 type Order =
-  ({ recipient: Recipient } & Omit<Input<'createQuote'>, 'lookupId'>) | { requestId: string; fromAccountId: string };
+  | ({ recipient: Recipient } & Omit<Input<'createQuote'>, 'lookupId'>)
+  /** `unlocated`: the user chose to pay it with no position. */
+  | { requestId: string; fromAccountId: string; unlocated?: boolean };
 
 export interface QuotedOrder {
   order: Order;

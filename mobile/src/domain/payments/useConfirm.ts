@@ -52,6 +52,16 @@ export function useConfirm(first: QuotedOrder, onConfirmed: (confirmation: Confi
 
   const changeAccount = (fromAccountId: string) => run(() => quoteOrder(api, { ...order, fromAccountId }), setQuoted);
 
-  // A request has no Amount step, so its account is chosen here.
-  return { quote, renewed, busy, problem, prompt, confirm, changeAccount: 'requestId' in order ? changeAccount : null };
+  const plainOrder = quote.request?.plainOrder || ('unlocated' in order && order.unlocated);
+  return {
+    quote,
+    renewed,
+    busy,
+    problem,
+    prompt,
+    confirm,
+    mayShowUnpaid: !!plainOrder && quote.request?.kind !== 'person',
+    // A request has no Amount step, so its account is chosen here.
+    changeAccount: 'requestId' in order ? changeAccount : null,
+  };
 }

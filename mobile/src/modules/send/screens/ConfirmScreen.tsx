@@ -15,6 +15,7 @@ import { SubmitButton } from '../../common/components/Offline';
 import { PayeeRow } from '../../common/components/PayeeRow';
 import { PinPrompt } from '../../common/components/PinPrompt';
 import { Screen } from '../../common/components/Screen';
+import { requestFacts } from '../../common/requestFacts';
 import type { ScreenProps } from '../../routes';
 
 function screenFor(confirmation: Confirmation) {
@@ -35,7 +36,10 @@ export function ConfirmScreen({ navigation, route }: ScreenProps<'Confirm'>) {
     );
   }
 
-  const { quote, renewed, busy, problem, prompt, confirm, changeAccount } = useConfirm(route.params, showResult);
+  const { quote, renewed, mayShowUnpaid, busy, problem, prompt, confirm, changeAccount } = useConfirm(
+    route.params,
+    showResult,
+  );
   const { amount, fee, schedule } = quote;
   const accountSheet = useAccountSheet(quote.fromAccountId, (id) => changeAccount?.(id), true);
   useCaptureBlock();
@@ -53,6 +57,7 @@ export function ConfirmScreen({ navigation, route }: ScreenProps<'Confirm'>) {
   return (
     <Screen title={t('confirm.title')} noBanner={busy} footer={footer} cover={prompt && <PinPrompt {...prompt} />}>
       {renewed && <Notice tone="warning" icon="refresh" text={t('confirm.renewed')} />}
+      {mayShowUnpaid && <Notice tone="warning" text={t('requests.mayShowUnpaid', { name: quote.payee.name })} />}
       {quote.warnings.map((warning) => (
         <Notice key={warning} tone="warning" text={t(`confirm.warnings.${warning}`)} />
       ))}
@@ -61,6 +66,7 @@ export function ConfirmScreen({ navigation, route }: ScreenProps<'Confirm'>) {
         facts={[
           [t('schedule.date'), schedule && dates.long(schedule.date)],
           [t('schedule.repeat'), schedule && t(`schedule.repeats.${schedule.repeat}`)],
+          ...requestFacts(t, quote.request),
           [t('facts.fee'), fee > 0 ? formatXof(fee) : t('facts.free')],
           [t('facts.total'), fee > 0 && formatXof(amount + fee)],
           [t('facts.from'), labelOf(quote.fromAccountId)],
