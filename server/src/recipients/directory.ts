@@ -106,6 +106,23 @@ async function askNetwork(
   return handle.type === 'iban' ? answer : { alias: handle.value, ...answer };
 }
 
+/** A payee at another institution, from what the network said of them. */
+export function foreignRecipient(
+  participants: Participants,
+  party: ForeignParty,
+  { endToEndId, handle, shownAs }: { endToEndId: string; handle: Handle; shownAs: string },
+): Outcome<Recipient> {
+  const unavailable = whyUnavailable(participants, party.participant);
+  if (unavailable) return unavailable;
+  const payee = {
+    name: party.name,
+    institution: institutionName(participants, party.participant),
+    country: countryOf(party.participant),
+  };
+  const known = { handle, shownAs, payee, accountKey: accountKeyOf(party), holderKey: holderKeyOf(party) };
+  return { endToEndId, known, route: { via: 'network', party } };
+}
+
 /** Asks this bank's records, and then the network, who is behind a handle. `country` is the asking customer's. */
 export async function findRecipient(
   context: Context,
@@ -124,15 +141,7 @@ export async function findRecipient(
     if (isRefused(party)) return party;
     // For this bank's own aliases, its records are ahead of the network's.
     if (isOwnCode(settings, party.participant)) return notFound(handle);
-    const unavailable = whyUnavailable(participants, party.participant);
-    if (unavailable) return unavailable;
-    const payee = {
-      name: party.name,
-      institution: institutionName(participants, party.participant),
-      country: countryOf(party.participant),
-    };
-    const known = { handle, shownAs, payee, accountKey: accountKeyOf(party), holderKey: holderKeyOf(party) };
-    return { endToEndId, known, route: { via: 'network', party } };
+    return foreignRecipient(participants, party, { endToEndId, handle, shownAs });
   }
 
   const { user, account } = holder;

@@ -33,6 +33,8 @@ export interface Terms {
   requestId?: string;
   /** Set for a request that came from the network. */
   request?: PaidRequest;
+  /** How many transfers that request had had when this one was quoted. */
+  earlierAttempts?: number;
   /** The same for each attempt of one customer to pay one single-use code. */
   saleKey?: string;
 }

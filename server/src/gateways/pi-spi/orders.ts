@@ -28,7 +28,7 @@ function transfer(message: Outbound<'transfer'>): Written {
   const { endToEndId, payer, payee, channel, position, request } = message;
   if (!NETWORK_IBAN.test(payer.iban)) return null;
   const body = {
-    msgId: transferMessageId(endToEndId),
+    msgId: transferMessageId(endToEndId, payer.participant),
     endToEndId,
     montant: String(message.amount),
     codeMembreParticipantPaye: payee.participant,
