@@ -431,7 +431,7 @@ export const en: typeof fr = {
       title: 'Decline this request?',
       text: '{{name}} will be told that you are not paying the {{amount}}.',
       confirm: 'Decline request',
-      why: 'Reason given',
+      why: 'Why are you declining?',
       reasons: {
         unknown_sender: 'I do not know the sender',
         wrong_amount: 'The amount is wrong',
@@ -443,7 +443,7 @@ export const en: typeof fr = {
       documentNumber: 'Document no.',
       purchase: 'Purchase',
       cashBack: 'Cash back',
-      cashBackFee: 'Cash fee, not included',
+      cashBackFee: "Shop's cash fee",
     },
     location: {
       title: 'Allow location to pay?',

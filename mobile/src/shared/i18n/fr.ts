@@ -432,7 +432,7 @@ export const fr = {
       title: 'Refuser cette demande\u00a0?',
       text: '{{name}} saura que vous ne payez pas ces {{amount}}.',
       confirm: 'Refuser la demande',
-      why: 'Motif transmis',
+      why: 'Pourquoi refusez-vous\u00a0?',
       reasons: {
         unknown_sender: 'Je ne connais pas le demandeur',
         wrong_amount: 'Le montant est incorrect',
@@ -444,7 +444,7 @@ export const fr = {
       documentNumber: 'N° de document',
       purchase: 'Achat',
       cashBack: 'Retrait d’espèces',
-      cashBackFee: 'Frais de retrait, non compris',
+      cashBackFee: 'Frais du commerçant',
     },
     location: {
       title: 'Autoriser la localisation\u00a0?',

@@ -432,7 +432,7 @@ export const pt: typeof fr = {
       title: 'Recusar este pedido?',
       text: '{{name}} saberá que não vai pagar os {{amount}}.',
       confirm: 'Recusar o pedido',
-      why: 'Motivo indicado',
+      why: 'Qual é o motivo?',
       reasons: {
         unknown_sender: 'Não conheço o remetente',
         wrong_amount: 'O montante está errado',
@@ -444,7 +444,7 @@ export const pt: typeof fr = {
       documentNumber: 'N.º do documento',
       purchase: 'Compra',
       cashBack: 'Levantamento',
-      cashBackFee: 'Taxa de levantamento, não incluída',
+      cashBackFee: 'Taxa do comerciante',
     },
     location: {
       title: 'Permitir a localização?',
