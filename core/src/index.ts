@@ -8,6 +8,7 @@ export * from './limits';
 export * from './money';
 export * from './phone';
 export * from './pin';
+export * from './position';
 export * from './proof';
 export * from './qr';
 export * from './requests';

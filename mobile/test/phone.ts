@@ -24,7 +24,11 @@ const newPhone = () => ({
   contact: undefined,
   /** The codes in the picture that is picked. Undefined cancels the picker, and an error is an unreadable file. */
   picture: undefined,
+  /** The last known position, and what a fresh fix would give. */
   coords: null,
+  fix: null,
+  /** Whether the system still shows its question about location. */
+  canAskAgain: true,
   connected: true,
   shared: [],
   gallery: [],
@@ -178,13 +182,21 @@ jest.mock('expo-image-picker', () => ({
 
 jest.mock('expo-location', () => ({
   PermissionStatus: jest.requireActual('expo').PermissionStatus,
-  getForegroundPermissionsAsync: async () => mockPermission('location'),
+  getForegroundPermissionsAsync: async () => ({ ...mockPermission('location'), canAskAgain: mockPhone.canAskAgain }),
   requestForegroundPermissionsAsync: async () => mockAsk('location'),
   async getLastKnownPositionAsync() {
     if (!mockPermission('location').granted) throw new Error('Not authorized to use location services');
     const coords = await mockPhone.coords;
     return coords && { coords };
   },
+  Accuracy: { Low: 2 },
+  getCurrentPositionAsync: jest.fn(async () => {
+    if (!mockPermission('location').granted) throw new Error('Not authorized to use location services');
+    const coords = (await mockPhone.fix) ?? mockPhone.coords;
+    if (!coords) throw new Error('Current location is unavailable. Make sure that location services are enabled');
+    mockPhone.coords = coords;
+    return { coords };
+  }),
 }));
 
 jest.mock('expo-media-library', () => ({

@@ -3,6 +3,7 @@ import { REPEATS } from '../calendar';
 import { COUNTRIES, LANGUAGES } from '../countries';
 import { MAX_WAIT_SECONDS } from '../endpoints';
 import { ERROR_CODES, type Refusal } from '../errors';
+import { coarsen } from '../position';
 
 /** Text that can be stored: no NUL, and no half of a surrogate pair. */
 export const text = (maxLength: number) =>
@@ -29,7 +30,10 @@ export const cursor = z
   .describe('The `nextCursor` of the page before.');
 export const wait = z.coerce.number().int().min(0).max(MAX_WAIT_SECONDS).describe('Seconds to wait for news.');
 
-export const position = z.object({ latitude: z.number().min(-90).max(90), longitude: z.number().min(-180).max(180) });
+export const position = z.object({
+  latitude: z.number().min(-90).max(90).overwrite(coarsen),
+  longitude: z.number().min(-180).max(180).overwrite(coarsen),
+});
 
 export const proof = z.object({ method: z.enum(['pin', 'biometric']), mac: bytes32 }).meta({
   id: 'Proof',

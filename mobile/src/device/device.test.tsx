@@ -1,8 +1,10 @@
 import { cachedFiles, isIos, phone, setConnected } from '../../test/phone';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { getCurrentPositionAsync } from 'expo-location';
 import { Asset } from 'expo-media-library';
 import { shareAsync } from 'expo-sharing';
+import { Linking } from 'react-native';
 import { device } from '.';
 
 const { camera, documents, location, DatePicker } = device;
@@ -141,6 +143,35 @@ describe('location', () => {
     await location.askPermission();
     await location.askPermission();
     expect(await location.coarsePosition()).toBeNull();
+    expect(phone.asked).toEqual(['location']);
+  });
+
+  test('with no last position it takes a fresh fix, and shows no dialog for it', async () => {
+    phone.fix = dakar;
+    await location.askPermission();
+    expect(await location.coarsePosition()).toEqual({ latitude: 14.69, longitude: -17.45 });
+    expect(getCurrentPositionAsync).toHaveBeenLastCalledWith({ accuracy: 2, mayShowUserSettingsDialog: false });
+  });
+
+  test('a user who refused can allow it later, and the slow first fix is waited for', async () => {
+    phone.answers.location = 'denied';
+    await location.askPermission();
+    expect(await location.allow()).toBe(false);
+    expect(phone.asked).toEqual(['location', 'location']);
+
+    phone.answers.location = 'granted';
+    phone.fix = new Promise((resolve) => setTimeout(resolve, 5000, dakar));
+    const allowed = location.allow();
+    await jest.advanceTimersByTimeAsync(5000);
+    expect(await allowed).toBe(true);
+    expect(await location.coarsePosition()).toEqual({ latitude: 14.69, longitude: -17.45 });
+  });
+
+  test('once the system no longer asks, allowing it opens the settings', async () => {
+    const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+    Object.assign(phone, { asked: ['location'], answers: { location: 'denied' }, canAskAgain: false });
+    expect(await location.allow()).toBe(false);
+    expect(openSettings).toHaveBeenCalled();
     expect(phone.asked).toEqual(['location']);
   });
 

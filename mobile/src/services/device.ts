@@ -83,6 +83,11 @@ export interface DatePickerProps {
 export interface Locator {
   /** Shows the system's question if it has not been answered. Never rejects. */
   askPermission(): Promise<void>;
+  /**
+   * For a user who has chosen to allow location: asks again, or opens the system's settings where it no longer can.
+   * True once the phone has a position. Never rejects.
+   */
+  allow(): Promise<boolean>;
   /** The last known position, rounded. Null if it is denied or takes over a second. Never asks and never rejects. */
   coarsePosition(): Promise<Position | null>;
 }

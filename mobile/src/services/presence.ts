@@ -59,7 +59,7 @@ export function withExcusedPrompts(device: Device, { excused }: Presence): Devic
       savePng: excused(documents.savePng),
       sharePdf: excused(documents.sharePdf),
     },
-    location: { ...location, askPermission: excused(location.askPermission) },
+    location: { ...location, askPermission: excused(location.askPermission), allow: excused(location.allow) },
     pickContact: excused(device.pickContact),
   };
 }
