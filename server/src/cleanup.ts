@@ -1,5 +1,5 @@
 import { DAY } from '@kinkeli/core';
-import { and, isNull, lte, sql } from 'drizzle-orm';
+import { and, isNull, lte } from 'drizzle-orm';
 import { PENDING_ALIAS_LIFETIME } from './aliases/rules';
 import { aliases } from './aliases/tables';
 import type { Context } from './context';
@@ -7,6 +7,7 @@ import { CODE_LIFETIME } from './identity/codes';
 import { codes, quotaUse, signIns } from './identity/tables';
 import { AVAILABILITY_TEST_LIFETIME } from './membership/availability';
 import { availabilityTests } from './membership/tables';
+import { notices } from './notices/tables';
 import { lookupAnswers, lookups } from './recipients/tables';
 import { before } from './support/time';
 import { earlyCallbacks, quotes } from './transfers/tables';
@@ -17,17 +18,11 @@ export async function cleanUp({ db, clock }: Context): Promise<void> {
   await db
     .delete(aliases)
     .where(and(isNull(aliases.verifiedAt), lte(aliases.createdAt, before(now, PENDING_ALIAS_LIFETIME))));
-  for (const table of [signIns, quotaUse, lookupAnswers]) await db.delete(table).where(lte(table.expiresAt, now));
+  for (const table of [signIns, quotaUse, lookupAnswers, notices])
+    await db.delete(table).where(lte(table.expiresAt, now));
   await db.delete(availabilityTests).where(lte(availabilityTests.createdAt, before(now, AVAILABILITY_TEST_LIFETIME)));
   // These stay a day longer, so that a customer who comes back to one is told that it expired.
   for (const table of [lookups, quotes]) await db.delete(table).where(lte(table.expiresAt, before(now, DAY)));
-  // A word about nothing known has been before the operator for long enough. A return is money, and stays.
-  await db
-    .delete(earlyCallbacks)
-    .where(
-      and(
-        lte(earlyCallbacks.createdAt, before(now, 30 * DAY)),
-        sql`${earlyCallbacks.message} ->> 'type' = 'transferEnded'`,
-      ),
-    );
+  // A word about nothing known has been before the operator for long enough.
+  await db.delete(earlyCallbacks).where(lte(earlyCallbacks.createdAt, before(now, 30 * DAY)));
 }

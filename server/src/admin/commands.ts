@@ -83,19 +83,23 @@ export function createCommands(environment: Environment): Command {
 
   program
     .command('review')
-    .description('list long-pending transfers, contradictions, unmatched callbacks and high fraud scores')
+    .description(
+      'list what needs a person: pending transfers and returns, contradictions, kept callbacks, fraud scores',
+    )
     .option('--minutes <n>', 'how long a transfer or callback has waited', as(whole(0, 1_000_000)), 5)
     .option('--days <n>', 'how far back to list callbacks and scores', as(whole(1, 10_000)), 7)
     .action((window: { minutes: number; days: number }) => withStore((store) => review(store, window)));
 
   program
     .command('resolve')
-    .description("enter a transfer's true outcome, from the network's report; crediting one needs PARTICIPANTS_FILE")
-    .argument('<reference>', "the transfer's end-to-end id", tidyIdentifier)
+    .description(
+      "enter the true outcome of a transfer or return, from the network's report; crediting one needs PARTICIPANTS_FILE",
+    )
+    .argument('<reference>', "a transfer's end-to-end id, or a return's message id", tidyIdentifier)
     .argument('<outcome>', 'settled or rejected', as(outcome))
     .requiredOption(...REASON, as(reason))
-    .action((endToEndId: string, verdict: z.output<typeof outcome>, options: { reason: string }) =>
-      withStore((store) => resolve(store, { endToEndId, outcome: verdict, reason: signed(options.reason) })),
+    .action((reference: string, verdict: z.output<typeof outcome>, options: { reason: string }) =>
+      withStore((store) => resolve(store, { reference, outcome: verdict, reason: signed(options.reason) })),
     );
 
   for (const [name, act, description] of [

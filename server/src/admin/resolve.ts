@@ -4,17 +4,23 @@ import { resolveTransfer, type Ruling } from '../transfers/resolve';
 import { say } from './terminal';
 
 export async function resolve(store: Store, ruling: Ruling): Promise<void> {
-  const { endToEndId, outcome } = ruling;
-  const unchanged = (why: string) => new Complaint(`Nothing was changed: ${endToEndId} ${why}.`);
+  const { reference, outcome } = ruling;
+  const unchanged = (why: string) => new Complaint(`Nothing was changed: ${reference} ${why}.`);
   switch (await resolveTransfer(store, ruling)) {
     case 'entered':
-      return say(`${endToEndId} is now ${outcome}. The customer has been notified.`);
+      return say(`${reference} is now ${outcome}. The customer has been notified.`);
     case 'corrected':
-      return say(`${endToEndId} is corrected to ${outcome}, by new entries. The customer has been notified.`);
+      return say(`${reference} is corrected to ${outcome}, by new entries. The customer has been notified.`);
     case 'confirmed':
-      return say(`The books already agree on ${endToEndId}. No money moved, and its contradictions are closed.`);
+      return say(`The books already agree on ${reference}. No money moved, and its contradictions are closed.`);
+    case 'dropped':
+      return say(`${reference} is now rejected. No money moved.`);
     case 'not_found':
-      throw unchanged('is not the reference of a transfer over the network');
+      throw unchanged('is not the reference of a transfer over the network, or of a return');
+    case 'not_settled':
+      throw unchanged('returns a transfer that the books do not hold as settled');
+    case 'too_much':
+      throw unchanged('would bring back more than its transfer sent');
     case 'not_sent_yet':
       throw unchanged('has not been sent yet, which a running server will do');
     case 'returned':

@@ -1,13 +1,16 @@
 import { DAY, formatXof, MINUTE } from '@kinkeli/core';
-import { and, desc, eq, gte, isNotNull, isNull, lte } from 'drizzle-orm';
+import { and, count, desc, eq, gte, inArray, isNotNull, isNull, lte, sql } from 'drizzle-orm';
 import type { Store } from '../context';
 import { inSnapshot, type Database } from '../database/connect';
+import type { NoticeKind } from '../gateways/messages/notices';
 import { HIGH_FRAUD_SCORE } from '../identity/fraud';
 import { users } from '../identity/tables';
 import { auditEvents } from '../ledger/tables';
+import { notices } from '../notices/tables';
 import { before } from '../support/time';
 import { claimOf } from '../transfers/final-words';
-import { contradictions, earlyCallbacks, offers, transfers } from '../transfers/tables';
+import { sentOverNetwork } from '../transfers/sent';
+import { contradictions, earlyCallbacks, offers, returns, transfers } from '../transfers/tables';
 import { printTable, say } from './terminal';
 
 /** Cells by heading. */
@@ -48,6 +51,26 @@ async function pendingIn(db: Database, until: Date): Promise<Line[]> {
   }));
 }
 
+const RETURN_ANSWERS = { no_account: 'refused: no such transfer', too_much: 'refused: too much' };
+
+async function pendingReturns(db: Database, until: Date): Promise<Line[]> {
+  const rows = await db
+    .selectDistinct({ returned: returns, customerNo: users.customerNo })
+    .from(returns)
+    .leftJoin(transfers, and(eq(transfers.endToEndId, returns.endToEndId), sentOverNetwork))
+    .leftJoin(users, eq(users.id, transfers.userId))
+    .where(and(sql`${returns.status} = 'pending'`, lte(returns.createdAt, until)))
+    .orderBy(returns.createdAt);
+  return rows.map(({ returned, customerNo }) => ({
+    'Since (UTC)': utc(returned.createdAt),
+    Reference: returned.id,
+    Customer: customerNo ?? '',
+    Amount: formatXof(returned.amount),
+    Transfer: returned.endToEndId,
+    Answer: returned.refusal ? RETURN_ANSWERS[returned.refusal] : returned.idKnown ? 'accepted' : 'none',
+  }));
+}
+
 async function contradicted(db: Database): Promise<Line[]> {
   const rows = await db
     .select()
@@ -72,6 +95,25 @@ async function unmatchedCallbacks(db: Database, from: Date, until: Date): Promis
     'Heard (UTC)': utc(createdAt),
     Reference: endToEndId,
     'The network says': claimOf(message),
+  }));
+}
+
+/** Those that say the same of the same thing, such as each refusal of a status question, make one line. */
+async function kept(db: Database, from: Date, kinds: NoticeKind[]): Promise<Line[]> {
+  const { kind, path, reference, summary, receivedAt } = notices;
+  const last = sql`max(${receivedAt})`.mapWith(receivedAt);
+  const rows = await db
+    .select({ kind, path, reference, summary, last, times: count() })
+    .from(notices)
+    .where(and(gte(receivedAt, from), inArray(kind, kinds)))
+    .groupBy(kind, path, reference, summary)
+    .orderBy(last);
+  return rows.map((row) => ({
+    'Heard (UTC)': utc(row.last),
+    Times: String(row.times),
+    Path: row.path,
+    Reference: row.reference ?? '',
+    Says: row.summary,
   }));
 }
 
@@ -103,8 +145,14 @@ export async function review(
   const sections = await inSnapshot(pool, async (tx) => ({
     'Outgoing transfers still pending': await pendingOut(tx, until),
     'Incoming transfers still pending': await pendingIn(tx, until),
+    'Returns with no final status': await pendingReturns(tx, until),
     Contradictions: await contradicted(tx),
     'Callbacks that match no finished transfer': await unmatchedCallbacks(tx, from, until),
+    'Callbacks that could not be read or applied': await kept(tx, from, ['unreadable', 'unapplied']),
+    'Messages that the network refused or lost': await kept(tx, from, ['failure']),
+    'Recalls and claims': await kept(tx, from, ['recall', 'claim']),
+    'Warnings and the guarantee': await kept(tx, from, ['warning', 'guarantee']),
+    'Notices, balances, reports and invoices': await kept(tx, from, ['information', 'balance', 'report', 'invoice']),
     'High fraud scores': await highScores(tx, from),
   }));
   for (const [title, lines] of Object.entries(sections)) {

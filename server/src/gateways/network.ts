@@ -1,6 +1,7 @@
 import type { DirectoryIn, DirectoryOut } from './messages/directory';
 import type { LookupIn, LookupOut } from './messages/lookups';
 import type { MembershipIn, MembershipOut } from './messages/membership';
+import type { NoticeIn } from './messages/notices';
 import type { OrderOut } from './messages/orders';
 import type { RequestIn, RequestOut } from './messages/requests';
 import type { SettlementIn, SettlementOut } from './messages/settlement';
@@ -18,7 +19,8 @@ export type InboundMessage =
   | DirectoryIn
   | RequestIn
   | MembershipIn
-  /** Well formed, but it changes nothing: a status of "in progress", or the refusal of a status question. */
+  | NoticeIn<InboundMessage>
+  /** Well formed, but it changes nothing and needs nobody: a status of "in progress", or a ping. */
   | { type: 'noNews' };
 
 export type Outbound<Type extends OutboundMessage['type']> = Extract<OutboundMessage, { type: Type }>;

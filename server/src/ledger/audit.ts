@@ -55,6 +55,18 @@ const INVARIANTS: Record<string, SQL> = {
     left join transfers on end_to_end_id = offers.id and direction = 'in' and transfers.status = 'settled'
     where (offers.status = 'settled') <> (transfers.id is not null)`,
 
+  'a return is credited when it has settled, and only then': sql`
+    select coalesce(returns.id, line.id::text) from (select * from returns where status = 'settled') returns
+    full join (select * from transfers where kind = 'return' and status = 'settled') line on line.id = line_id
+    where returns.amount is distinct from line.amount`,
+
+  'the returns of a transfer never pass its amount': sql`
+    select end_to_end_id from (
+      select end_to_end_id, sum(amount) as total from returns where status = 'settled' group by 1
+    ) returned
+    left join (select * from transfers where kind = 'payment' and status = 'settled') paid using (end_to_end_id)
+    where total > coalesce(paid.amount, 0)`,
+
   'a request is paid at most once': sql`
     select request_id from transfers where request_id is not null and limit_day is not null and ${live}
     group by 1 having count(*) > 1`,

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { AccountRow } from '../accounts/tables';
 import type { Revocation, UserRow } from '../identity/tables';
 import type { NotificationRow } from '../notifications/tables';
@@ -5,7 +6,7 @@ import type { BeneficiaryRow } from '../recipients/tables';
 import type { RequestRow } from '../requests/tables';
 import type { ScheduleRow } from '../schedules/tables';
 import type { Settings } from '../settings';
-import type { contradictions, OfferRow, TransferRow } from '../transfers/tables';
+import type { contradictions, OfferRow, ReturnRow, TransferRow } from '../transfers/tables';
 import { Sheet } from './sheet';
 import type { AuditRow, EntryRow, KeyRow } from './tables';
 
@@ -24,7 +25,8 @@ export const CHANGEABLE = {
   ],
   accounts: ['balance', 'held', 'version', 'updatedAt'],
   transfers: ['status', 'errorCode', 'settledAt', 'limitDay', 'saleKey', 'routing', 'dueAt'],
-  offers: ['status', 'requestId', 'dueAt'],
+  offers: ['status', 'requestId', 'dueAt', 'refusedIds'],
+  returns: ['status', 'lineId'],
   requests: ['status', 'beingPaid', 'creditId', 'debitId', 'refusalDueAt'],
   schedules: ['amount', 'fee', 'anchorDay', 'nextRunOn', 'lastRunOn', 'status', 'errorCode', 'lastTransferId', 'dueAt'],
 } as const;
@@ -39,6 +41,7 @@ export interface Loaded {
   keys: KeyRow[];
   transfers: TransferRow[];
   offers: OfferRow[];
+  returns: ReturnRow[];
   requests: RequestRow[];
   schedules: ScheduleRow[];
 }
@@ -49,6 +52,8 @@ type Notice = Pick<NotificationRow, 'type' | 'payloadId'> &
 type AuditEvent = Pick<AuditRow, 'userId' | 'action'> & Partial<Omit<AuditRow, 'createdAt'>>;
 
 const byId = ({ id }: { id: string }) => id;
+/** A transfer may have several returns, so their lines go by their own ids. */
+const lineKey = ({ id, kind, direction, endToEndId }: TransferRow) => (kind === 'return' ? id : direction + endToEndId);
 
 /** The locked rows of one transaction, and everything decided about them. Nothing here touches the database. */
 export class Books {
@@ -58,6 +63,7 @@ export class Books {
   readonly keys: Sheet<KeyRow>;
   readonly transfers: Sheet<TransferRow, Changeable<'transfers'>>;
   readonly offers: Sheet<OfferRow, Changeable<'offers'>>;
+  readonly returns: Sheet<ReturnRow, Changeable<'returns'>>;
   readonly requests: Sheet<RequestRow, Changeable<'requests'>>;
   readonly schedules: Sheet<ScheduleRow, Changeable<'schedules'>>;
 
@@ -78,8 +84,9 @@ export class Books {
     this.accounts = new Sheet(loaded.accounts, byId);
     this.revokedDevices = new Sheet(loaded.revokedDevices, byId);
     this.keys = new Sheet(loaded.keys, ({ userId, key }) => userId + key);
-    this.transfers = new Sheet(loaded.transfers, ({ direction, endToEndId }) => direction + endToEndId);
+    this.transfers = new Sheet(loaded.transfers, lineKey);
     this.offers = new Sheet(loaded.offers, byId);
+    this.returns = new Sheet(loaded.returns, byId);
     this.requests = new Sheet(loaded.requests, byId);
     this.schedules = new Sheet(loaded.schedules, byId);
   }
@@ -134,6 +141,11 @@ export class Books {
 
   audit({ userId, action, deviceId = null, subjectId = null, note = null, fraudScore = null }: AuditEvent): void {
     this.auditEvents.push({ createdAt: this.now, userId, deviceId, action, subjectId, note, fraudScore });
+  }
+
+  /** Reports to the operator. `reference` is a transfer's end-to-end id, or a return's message id. */
+  contradict(reference: string, recorded: string, claimed: string): void {
+    this.contradictions.push({ id: randomUUID(), endToEndId: reference, recorded, claimed, createdAt: this.now });
   }
 
   revoke(userId: string, deviceId: string, revoked: Revocation): void {

@@ -7,7 +7,7 @@ import { isAnyOf, keyedReader, prepared, preparedCall } from '../database/statem
 import { devices, users } from '../identity/tables';
 import { requests } from '../requests/tables';
 import { schedules } from '../schedules/tables';
-import { offers, transfers } from '../transfers/tables';
+import { offers, returns, transfers } from '../transfers/tables';
 import { CHANGEABLE, type Loaded } from './books';
 import { usedKeys } from './tables';
 
@@ -38,6 +38,8 @@ const reads = prepared((db) => ({
   endToEndIds: db.select().from(transfers).where(isAnyOf(transfers.endToEndId, 'ids')).prepare('load_transfers'),
   sales: db.select().from(transfers).where(isAnyOf(transfers.saleKey, 'ids')).prepare('load_sales'),
   offers: db.select().from(offers).where(isAnyOf(offers.id, 'ids')).prepare('load_offers'),
+  returns: db.select().from(returns).where(isAnyOf(returns.id, 'ids')).prepare('load_returns'),
+  returnsOf: db.select().from(returns).where(isAnyOf(returns.endToEndId, 'ids')).prepare('load_returns_of'),
   requests: db.select().from(requests).where(isAnyOf(requests.id, 'ids')).prepare('load_requests'),
   openRequestsTo: db
     .select()
@@ -69,20 +71,35 @@ export async function lockAndLoad(tx: Database, needs: Needs[], patience: number
     return ids.size > 0 ? statement.execute({ ids: [...ids] }) : [];
   }
 
-  const [, users, accounts, revokedDevices, keys, transfers, sales, offers, requests, openRequests, schedules] =
-    await Promise.all([
-      limitLockWaits(tx).execute({ patience }),
-      read('users', statements.users),
-      read('accounts', statements.accounts),
-      read('devices', statements.devices),
-      read('keys', statements.keys),
-      read('endToEndIds', statements.endToEndIds),
-      read('sales', statements.sales),
-      read('offers', statements.offers),
-      read('requests', statements.requests),
-      read('openRequestsTo', statements.openRequestsTo),
-      read('schedules', statements.schedules),
-    ]);
+  const [
+    ,
+    users,
+    accounts,
+    revokedDevices,
+    keys,
+    transfers,
+    sales,
+    offers,
+    returns,
+    returnsOf,
+    requests,
+    openRequests,
+    schedules,
+  ] = await Promise.all([
+    limitLockWaits(tx).execute({ patience }),
+    read('users', statements.users),
+    read('accounts', statements.accounts),
+    read('devices', statements.devices),
+    read('keys', statements.keys),
+    read('endToEndIds', statements.endToEndIds),
+    read('sales', statements.sales),
+    read('offers', statements.offers),
+    read('returns', statements.returns),
+    read('returnsOf', statements.returnsOf),
+    read('requests', statements.requests),
+    read('openRequestsTo', statements.openRequestsTo),
+    read('schedules', statements.schedules),
+  ]);
   return {
     users,
     accounts,
@@ -90,6 +107,7 @@ export async function lockAndLoad(tx: Database, needs: Needs[], patience: number
     keys,
     transfers: [...transfers, ...sales],
     offers,
+    returns: [...returns, ...returnsOf],
     requests: [...requests, ...openRequests],
     schedules,
   };

@@ -8,7 +8,7 @@ import { notifications } from '../notifications/tables';
 import { beneficiaries } from '../recipients/tables';
 import { requests } from '../requests/tables';
 import { schedules } from '../schedules/tables';
-import { contradictions, offers, transfers } from '../transfers/tables';
+import { contradictions, offers, returns, transfers } from '../transfers/tables';
 import { CHANGEABLE, type Books } from './books';
 import { auditEvents, entries, usedKeys } from './tables';
 
@@ -17,11 +17,13 @@ const updateAccounts = bulkUpdate(accounts, CHANGEABLE.accounts);
 const updateDevices = bulkUpdate(devices, ['revoked']);
 const updateTransfers = bulkUpdate(transfers, CHANGEABLE.transfers);
 const updateOffers = bulkUpdate(offers, CHANGEABLE.offers);
+const updateReturns = bulkUpdate(returns, CHANGEABLE.returns);
 const updateRequests = bulkUpdate(requests, CHANGEABLE.requests);
 const updateSchedules = bulkUpdate(schedules, CHANGEABLE.schedules);
 
 const insertTransfers = bulkInsert(transfers);
 const insertOffers = bulkInsert(offers);
+const insertReturns = bulkInsert(returns);
 const insertRequests = bulkInsert(requests);
 const insertSchedules = bulkInsert(schedules);
 const insertEntries = bulkInsert(entries);
@@ -54,6 +56,8 @@ export async function save(tx: Database, books: Books): Promise<void> {
     insertTransfers(tx, books.transfers.added),
     insertOffers(tx, books.offers.added),
     updateOffers(tx, books.offers.changed),
+    insertReturns(tx, books.returns.added),
+    updateReturns(tx, books.returns.changed),
     insertRequests(tx, books.requests.added),
     updateRequests(tx, books.requests.changed),
     insertSchedules(tx, books.schedules.added),

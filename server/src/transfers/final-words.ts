@@ -1,112 +1,66 @@
-import { isFinal } from '@kinkeli/core';
-import { and, eq, exists, or, sql } from 'drizzle-orm';
-import { randomUUID } from 'node:crypto';
+import { and, eq, exists, isNull, or, sql } from 'drizzle-orm';
 import { v7 as timeOrderedId } from 'uuid';
 import type { Context } from '../context';
-import { columnsOf } from '../database/columns';
 import type { Database } from '../database/connect';
-import { batchedReadById, isAnyOf, keyedReader } from '../database/statements';
-import type { Inbound } from '../gateways/network';
+import { batchedReadById } from '../database/statements';
 import type { Books } from '../ledger/books';
 import { enter } from '../ledger/ledger';
 import type { Needs } from '../ledger/load';
 import { endAvailabilityTest } from '../membership/availability';
 import { availabilityTests } from '../membership/tables';
-import { LINKS, needsOfTransfer, release, settle } from './conclude';
-import { addLine, announce } from './lines';
+import { needsOfTransfer, release, settle } from './conclude';
 import { creditOffer, dropOffer, needsOfOffer } from './offers';
-import { earlyCallbacks, offers, transfers, type FinalWord, type OfferRow, type TransferRow } from './tables';
-
-const sentOverNetwork = sql`${transfers.direction} = 'out' and ${transfers.overNetwork}`;
+import { endReturn, needsOfReturn } from './returns';
+import { findSent, sentOverNetwork } from './sent';
+import { earlyCallbacks, offers, returns, transfers, type FinalWord, type OfferRow, type TransferRow } from './tables';
 
 const readOffer = batchedReadById(offers);
-const sentReader = keyedReader(
-  (db) =>
-    db
-      .select(columnsOf(transfers, LINKS))
-      .from(transfers)
-      .where(and(isAnyOf(transfers.endToEndId, 'keys'), sentOverNetwork))
-      .prepare('sent_transfers'),
-  ({ endToEndId }) => endToEndId,
-);
 
 /** What to lock for a word about a network transfer in either direction. Undefined if there is no such transfer. */
-export async function needsOfReference(db: Database, endToEndId: string): Promise<Needs | undefined> {
-  const sent = await sentReader(db, endToEndId);
-  if (sent) return needsOfTransfer(sent);
-  const offer = await readOffer(db, endToEndId);
-  return offer && needsOfOffer(offer);
+export async function needsOfReference(db: Database, endToEndId: string, about?: string): Promise<Needs | undefined> {
+  const sent = await findSent(db, endToEndId);
+  const offer = sent ? undefined : await readOffer(db, endToEndId);
+  const needs = sent ? needsOfTransfer(sent) : offer && needsOfOffer(offer);
+  const mayBeReturn = needs && about && about !== offer?.message.messageId;
+  return mayBeReturn ? { ...needs, ...needsOfReturn(about, endToEndId) } : needs;
 }
 
-export const claimOf = (word: FinalWord): string =>
-  word.type === 'moneyReturned' ? `returned ${word.amount}` : word.errorCode ? 'rejected' : 'settled';
+export const claimOf = (word: FinalWord) => (word.errorCode ? 'rejected' : 'settled');
 
-function contradict(books: Books, word: FinalWord, recorded: string): void {
-  const claimed = claimOf(word);
-  books.contradictions.push({ id: randomUUID(), endToEndId: word.endToEndId, recorded, claimed, createdAt: books.now });
-}
-
-function endTransfer(books: Books, transfer: TransferRow, word: Inbound<'transferEnded'>): void {
+function endTransfer(books: Books, transfer: TransferRow, word: FinalWord): void {
   if (transfer.status === 'pending')
     return word.errorCode ? release(books, transfer, 'rejected', word.errorCode) : settle(books, transfer);
   const agrees = word.errorCode ? transfer.errorCode !== null : transfer.status === 'settled';
-  if (!agrees) contradict(books, word, transfer.status);
+  if (!agrees) books.contradict(word.endToEndId, transfer.status, claimOf(word));
 }
 
-function endOffer(books: Books, offer: OfferRow, word: Inbound<'transferEnded'>): void {
+function endOffer(books: Books, offer: OfferRow, word: FinalWord): void {
+  if (word.about && offer.refusedIds?.includes(word.about)) {
+    if (!word.errorCode) books.contradict(offer.id, `refused ${word.about}`, 'settled');
+    return;
+  }
   if (offer.status === 'pending' && offer.accountId)
     return word.errorCode ? dropOffer(books, offer) : creditOffer(books, offer, offer.accountId);
-  if (offer.status !== (word.errorCode ? 'rejected' : 'settled')) contradict(books, word, offer.status);
-}
-
-function creditReturn(books: Books, sent: TransferRow, word: Inbound<'moneyReturned'>): void {
-  const { endToEndId, amount } = word;
-  const earlier = books.transfer('in', endToEndId);
-  if (earlier?.amount === amount) return;
-  if (earlier) return contradict(books, word, `returned ${earlier.amount}`);
-  if (amount > sent.amount) return contradict(books, word, `settled ${sent.amount}`);
-
-  const { method, reason, counterpartyName, counterpartyId, institution } = sent;
-  const account = books.accounts.get(sent.accountId);
-  const credit = addLine(
-    books,
-    account,
-    {
-      direction: 'in',
-      method,
-      endToEndId,
-      overNetwork: true,
-      amount,
-      reason,
-      counterpartyName,
-      counterpartyId,
-      institution,
-    },
-    { kind: 'return' },
-  );
-  books.post(credit.id, [account, amount], ['settlement', -amount]);
-  announce(books, credit, 'returned');
+  if (offer.status !== claimOf(word)) books.contradict(offer.id, offer.status, claimOf(word));
 }
 
 /** The first word moves the money. The same word again does nothing, and another is recorded as a contradiction. */
 export function applyWord(books: Books, word: FinalWord): 'applied' | 'too_early' {
-  const sent = books.transfer('out', word.endToEndId);
-  if (word.type === 'transferEnded') {
-    if (sent) endTransfer(books, sent, word);
-    else endOffer(books, books.offers.get(word.endToEndId), word);
-  } else if (!sent) contradict(books, word, 'incoming');
-  else if (sent.status === 'settled') creditReturn(books, sent, word);
-  else {
-    // It waits for the settlement, which for a transfer that has ended otherwise only an operator can enter.
-    if (isFinal(sent)) contradict(books, word, sent.status);
-    return 'too_early';
+  const { endToEndId, about } = word;
+  const sent = books.transfer('out', endToEndId);
+  // Of a transfer that the bank sent, the only message that it receives is a return.
+  if (about && (sent || books.returns.find(about)?.endToEndId === endToEndId)) {
+    const returned = books.returns.find(about);
+    return returned?.endToEndId === endToEndId ? endReturn(books, returned, claimOf(word)) : 'too_early';
   }
+  if (sent) endTransfer(books, sent, word);
+  else endOffer(books, books.offers.get(endToEndId), word);
   return 'applied';
 }
 
 async function tryWord(context: Context, word: FinalWord): Promise<boolean> {
-  const needs = await needsOfReference(context.db, word.endToEndId);
-  if (!needs) return word.type === 'transferEnded' && endAvailabilityTest(context, word);
+  const needs = await needsOfReference(context.db, word.endToEndId, word.about);
+  if (!needs) return endAvailabilityTest(context, word);
   return (await enter(context, needs, (books) => applyWord(books, word))) === 'applied';
 }
 
@@ -126,10 +80,12 @@ export async function applyEarlyCallbacks(context: Context): Promise<void> {
     .select()
     .from(transfers)
     .where(and(eq(transfers.endToEndId, earlyCallbacks.endToEndId), sentOverNetwork, eq(transfers.status, 'settled')));
+  const about = sql`${earlyCallbacks.message} ->> 'about'`;
+  const returned = db.select().from(returns).where(eq(returns.id, about));
   const ready = await db
     .select()
     .from(earlyCallbacks)
-    .where(or(exists(offered), exists(tested), exists(settled)))
+    .where(or(exists(offered), exists(tested), and(exists(settled), or(isNull(about), exists(returned)))))
     .orderBy(earlyCallbacks.createdAt, earlyCallbacks.id);
   for (const { id, message } of ready) {
     if (await tryWord(context, message)) await db.delete(earlyCallbacks).where(eq(earlyCallbacks.id, id));

@@ -1,18 +1,19 @@
 import { maskIban } from '@kinkeli/core';
-import { and, eq } from 'drizzle-orm';
-import { findHolderOfIban } from '../accounts/holders';
 import { answeringCode } from '../accounts/participants';
 import type { Context } from '../context';
-import { SEND_TIMEOUT, type ForeignParty, type Inbound } from '../gateways/network';
+import type { Payer } from '../gateways/messages/settlement';
+import { SEND_TIMEOUT, type Inbound, type Outbound } from '../gateways/network';
 import type { Books } from '../ledger/books';
 import { enter } from '../ledger/ledger';
 import type { Needs } from '../ledger/load';
 import { institutionName, readParticipants } from '../membership/participants';
 import { accountKeyOf } from '../recipients/directory';
+import { findNamedRequest } from '../requests/naming';
 import { markAccepted, matchingRequest, whyNotOpen } from '../requests/rules';
-import { requests, type RequestRow } from '../requests/tables';
+import type { RequestRow } from '../requests/tables';
 import { after } from '../support/time';
 import { addLine, announce } from './lines';
+import { findPayee } from './payee';
 import { FIRST_QUESTION_AFTER } from './sending';
 import type { OfferRow } from './tables';
 
@@ -30,40 +31,53 @@ export const needsOfOffer = ({
   openRequestsTo: [accountId],
 });
 
-async function requestNamed(
-  { db }: Context,
-  accountId: string | null,
-  reference: string | null,
-): Promise<string | null> {
-  if (!accountId || !reference) return null;
-  const [request] = await db
-    .select({ id: requests.id })
-    .from(requests)
-    .where(and(eq(requests.reference, reference), eq(requests.toAccountId, accountId)));
-  return request?.id ?? null;
+type Offer = Inbound<'transferOffered'>;
+
+const isSameOffer = (first: Offer, again: Offer): boolean =>
+  first.amount === again.amount &&
+  first.reference === again.reference &&
+  accountKeyOf(first.payer) === accountKeyOf(again.payer) &&
+  (again.payeeIban
+    ? first.payeeIban === again.payeeIban
+    : first.payeeNumber === again.payeeNumber && first.payeeAlias === again.payeeAlias);
+
+const describe = ({ amount, payeeIban, payeeNumber, payeeAlias }: Offer): string =>
+  `${amount} to ${payeeIban ?? payeeNumber ?? payeeAlias ?? 'nobody'}`;
+
+/** The same content gets the same answer. Other content is refused and reported, and the first offer stands. */
+function answerAgain(books: Books, offer: OfferRow, message: Offer): Outbound<'answerTransfer'>['refusal'] {
+  if (isSameOffer(offer.message, message)) return offer.refusal;
+  books.contradict(offer.id, describe(offer.message), `another transfer, ${describe(message)}`);
+  if (message.messageId !== offer.message.messageId)
+    books.offers.change(offer, { refusedIds: [...new Set(offer.refusedIds).add(message.messageId)] });
+  return 'duplicate';
 }
 
 /** Accepts or refuses a transfer from another institution. No money moves until the network's final word. */
-export async function transferOffered(context: Context, message: Inbound<'transferOffered'>): Promise<void> {
-  const { endToEndId: id, messageId, payeeIban, reference, amount } = message;
-  const [holder, participants] = await Promise.all([
-    findHolderOfIban(context.db, payeeIban),
-    readParticipants(context),
-  ]);
+export async function transferOffered(context: Context, message: Offer): Promise<void> {
+  const { endToEndId: id, messageId, amount } = message;
+  const [holder, participants] = await Promise.all([findPayee(context.db, message), readParticipants(context)]);
+  const payeeIban = message.payeeIban ?? holder?.account.iban ?? null;
   const owner = { id, userId: holder?.user.id ?? null, accountId: holder?.account.id ?? null };
-  const requestId = await requestNamed(context, owner.accountId, reference);
+  const requestId = await findNamedRequest(context.db, owner.accountId, message);
 
-  const { refusal } = await enter(context, needsOfOffer({ ...owner, requestId }), (books) => {
+  const refusal = await enter(context, needsOfOffer({ ...owner, requestId }), (books) => {
     const repeated = books.offers.find(id);
-    if (repeated) return repeated;
+    if (repeated) return answerAgain(books, repeated, message);
+    const sent = books.transfer('out', id);
+    if (sent) {
+      books.contradict(id, `sent ${sent.amount}`, `another transfer, ${describe(message)}`);
+      return 'duplicate';
+    }
 
     const request = books.requests.find(requestId);
     const refusal = !holder ? 'no_account' : request && whyNotOpen(request, books.now) ? 'request_closed' : null;
     const paysRequest = !refusal && request?.amount === amount;
     if (paysRequest) books.requests.change(request, { beingPaid: true });
-    return books.offers.add({
+    books.offers.add({
       ...owner,
-      message,
+      message: { ...message, payeeIban },
+      refusedIds: null,
       institution: institutionName(participants, message.payer.participant),
       requestId: paysRequest ? requestId : null,
       refusal,
@@ -71,6 +85,7 @@ export async function transferOffered(context: Context, message: Inbound<'transf
       createdAt: books.now,
       dueAt: refusal ? null : after(books.now, FIRST_QUESTION_AFTER),
     });
+    return refusal;
   });
 
   const from = answeringCode(context.settings, payeeIban);
@@ -80,13 +95,14 @@ export async function transferOffered(context: Context, message: Inbound<'transf
   );
 }
 
-const isAskedOf = (payer: ForeignParty) => (request: RequestRow) =>
+const isAskedOf = (payer: Payer) => (request: RequestRow) =>
   request.payerUserId === null &&
   (request.payerKey === accountKeyOf(payer) || [payer.alias, payer.account].includes(request.payerAlias));
 
 export function creditOffer(books: Books, offer: OfferRow, accountId: string): void {
   const { endToEndId, method, amount, reason, payer } = offer.message;
   const account = books.accounts.get(accountId);
+  const institution = offer.institution ?? books.settings.participants.get(payer.participant) ?? payer.participant;
   const credit = addLine(books, account, {
     direction: 'in',
     method,
@@ -94,9 +110,9 @@ export function creditOffer(books: Books, offer: OfferRow, accountId: string): v
     overNetwork: true,
     amount,
     reason,
-    counterpartyName: payer.name,
-    counterpartyId: maskIban(payer.account),
-    institution: offer.institution ?? books.settings.participants.get(payer.participant) ?? payer.participant,
+    counterpartyName: payer.name || institution || endToEndId,
+    counterpartyId: payer.account && maskIban(payer.account),
+    institution,
   });
   books.post(credit.id, [account, amount], ['settlement', -amount]);
   books.offers.change(offer, { status: 'settled', dueAt: null });

@@ -13,21 +13,34 @@ import { countAgainstLimits } from './allowance';
 import { applyWord, needsOfReference } from './final-words';
 import { announce } from './lines';
 import { creditOffer } from './offers';
-import { contradictions, type OfferRow, type TransferRow } from './tables';
+import { amountReturned, creditReturn, fits, needsOfReturn } from './returns';
+import { contradictions, returns, type OfferRow, type ReturnRow, type TransferRow } from './tables';
 
 export interface Ruling {
-  endToEndId: string;
+  /** A transfer's end-to-end id, or a return's message id. */
+  reference: string;
   outcome: 'settled' | 'rejected';
   reason: string;
 }
 
 /**
  * - `entered`: it was pending. `corrected`: the books said otherwise. `confirmed`: they said so already.
+ *   `dropped`: a pending return is rejected, of which the customer never knew.
  * - The others change nothing: no such network transfer, the worker has yet to send it,
- *   its money has come back already, or it is for an account that the bank does not have.
+ *   its money has come back already, or it is for an account that the bank does not have. For a return: its transfer
+ *   has not settled, or has too little left to return.
  */
 export type Resolution =
-  'entered' | 'corrected' | 'confirmed' | 'not_found' | 'not_sent_yet' | 'returned' | 'no_account';
+  | 'entered'
+  | 'corrected'
+  | 'confirmed'
+  | 'dropped'
+  | 'not_found'
+  | 'not_sent_yet'
+  | 'returned'
+  | 'no_account'
+  | 'not_settled'
+  | 'too_much';
 
 /** No correction overdraws an account. What the customer has already spent is owed to the bank. */
 function takeBack(account: AccountRow, total: number): Leg[] {
@@ -98,7 +111,7 @@ async function rule(
   books: Books,
   tx: Database,
   subject: TransferRow | OfferRow,
-  { endToEndId, outcome }: Ruling,
+  { reference: endToEndId, outcome }: Ruling,
 ): Promise<Resolution> {
   if (subject.status === 'initiated') return 'not_sent_yet';
   if (subject.status === 'pending') {
@@ -111,7 +124,7 @@ async function rule(
   }
   if ((subject.status === 'settled') === (outcome === 'settled')) return 'confirmed';
   if ('message' in subject) return correctOffer(books, tx, subject, outcome);
-  if (books.transfer('in', endToEndId)) return 'returned';
+  if (amountReturned(books, subject) > 0) return 'returned';
   await reverse(books, tx, subject);
   return 'corrected';
 }
@@ -122,31 +135,60 @@ const reopenRequestPaidBy = (tx: Database, { id }: TransferRow) =>
     .set({ status: 'pending', creditId: null, debitId: null })
     .where(and(eq(requests.status, 'accepted'), or(eq(requests.creditId, id), eq(requests.debitId, id))));
 
-/** Enters a network transfer's true outcome, as an operator reads it in the network's report. */
+/** What a ruling did, and to whom. */
+interface Effect {
+  resolution: Resolution;
+  userId?: string | null;
+  lineId?: string | null;
+}
+
+async function ruleOnTransfer(books: Books, tx: Database, ruling: Ruling): Promise<Effect> {
+  const subject = books.transfer('out', ruling.reference) ?? books.offers.get(ruling.reference);
+  const resolution = await rule(books, tx, subject, ruling);
+  const line = books.transfer('message' in subject ? 'in' : 'out', ruling.reference);
+  if (line && resolution === 'corrected' && ruling.outcome === 'rejected') await reopenRequestPaidBy(tx, line);
+  return { resolution, userId: subject.userId, lineId: line?.id };
+}
+
+async function ruleOnReturn(books: Books, tx: Database, returned: ReturnRow, { outcome }: Ruling): Promise<Effect> {
+  const sent = books.transfer('out', returned.endToEndId);
+  const line = books.transfers.find(returned.lineId);
+  if (returned.status === outcome) return { resolution: 'confirmed', userId: sent?.userId, lineId: line?.id };
+
+  const resolution = returned.status === 'pending' ? 'entered' : 'corrected';
+  if (outcome === 'settled') {
+    if (sent?.status !== 'settled' || !sent.overNetwork) return { resolution: 'not_settled' };
+    if (!fits(books, returned, sent)) return { resolution: 'too_much' };
+    if (!line) creditReturn(books, returned, sent);
+  }
+  if (line) await reverse(books, tx, line);
+  books.returns.change(returned, { status: outcome });
+  return { resolution: returned.lineId ? resolution : 'dropped', userId: sent?.userId, lineId: returned.lineId };
+}
+
+const ACCEPTED: Resolution[] = ['entered', 'corrected', 'confirmed', 'dropped'];
+
+/** Enters the true outcome of a network transfer or of a return, as an operator reads it in the network's report. */
 export async function resolveTransfer(store: Store, ruling: Ruling): Promise<Resolution> {
-  const { endToEndId, outcome, reason } = ruling;
-  const needs = await needsOfReference(openDatabase(store.pool), endToEndId);
-  if (!needs) return 'not_found';
+  const { reference, outcome, reason } = ruling;
+  const db = openDatabase(store.pool);
+  const [returned] = await db.select().from(returns).where(eq(returns.id, reference));
+  const endToEndId = returned?.endToEndId ?? reference;
+  const needs = await needsOfReference(db, endToEndId);
+  if (!needs && !returned) return 'not_found';
 
-  return transact(store, needs, async (books, tx) => {
-    const subject = books.transfer('out', endToEndId) ?? books.offers.get(endToEndId);
-    const resolution = await rule(books, tx, subject, ruling);
-    if (resolution !== 'entered' && resolution !== 'corrected' && resolution !== 'confirmed') return resolution;
+  return transact(store, { ...needs, ...needsOfReturn(reference, endToEndId) }, async (books, tx) => {
+    const { resolution, userId, lineId } = returned
+      ? await ruleOnReturn(books, tx, books.returns.get(reference), ruling)
+      : await ruleOnTransfer(books, tx, ruling);
+    if (!ACCEPTED.includes(resolution)) return resolution;
 
-    const line = books.transfer('message' in subject ? 'in' : 'out', endToEndId);
-    if (line && resolution === 'corrected' && outcome === 'rejected') await reopenRequestPaidBy(tx, line);
     await tx
       .update(contradictions)
       .set({ resolvedAt: books.now, reason })
-      .where(and(eq(contradictions.endToEndId, endToEndId), isNull(contradictions.resolvedAt)));
-    if (subject.userId) {
-      books.audit({
-        userId: subject.userId,
-        action: 'resolve',
-        subjectId: line?.id,
-        note: `${endToEndId} ${outcome}: ${reason}`,
-      });
-    }
+      .where(and(eq(contradictions.endToEndId, reference), isNull(contradictions.resolvedAt)));
+    if (userId)
+      books.audit({ userId, action: 'resolve', subjectId: lineId, note: `${reference} ${outcome}: ${reason}` });
     return resolution;
   });
 }

@@ -100,7 +100,12 @@ export const transfers = pgTable(
       'transfers_never_stranded',
       sql`(${table.status} in ('initiated', 'pending')) = (${table.dueAt} is not null)`,
     ),
-    unique('transfers_once').on(table.endToEndId, table.direction),
+    // Nulls never collide, so each return of a transfer can have a line, and this index still finds them all.
+    uniqueIndex('transfers_one_payment').on(
+      table.endToEndId,
+      table.direction,
+      sql`(case when ${table.kind} = 'payment' then true end)`,
+    ),
     uniqueIndex('transfers_one_per_sale')
       .on(table.saleKey)
       .where(sql`${table.saleKey} is not null`),
@@ -138,6 +143,8 @@ export const offers = pgTable(
     requestId: uuid(),
     /** This bank's answer. A repeated offer gets the same one. */
     refusal: text({ enum: ['no_account', 'request_closed'] }),
+    /** Later messages that had this end-to-end id and other content. A final word on one of them ends nothing. */
+    refusedIds: jsonb().$type<string[]>(),
     status: offerStatus().notNull(),
     createdAt: instant().notNull(),
     dueAt: instant(),
@@ -150,9 +157,31 @@ export const offers = pgTable(
   ],
 );
 
-export type FinalWord = Inbound<'transferEnded' | 'moneyReturned'>;
+/** All or part of a transfer's money, on its way back. It settles like a transfer, under that transfer's end-to-end id. */
+export const returns = pgTable(
+  'returns',
+  {
+    /** Its message's id. */
+    id: identifier().primaryKey(),
+    /** False for a return from database format 1, which kept no message id, so that `id` is made up. */
+    idKnown: boolean().notNull(),
+    direction: transferDirection().notNull(),
+    endToEndId: identifier().notNull(),
+    amount: francs().notNull(),
+    reasonCode: text(),
+    /** This bank's answer. Refused or not, a return is pending until the network or the operator ends it. */
+    refusal: text({ enum: ['no_account', 'too_much'] }),
+    status: offerStatus().notNull(),
+    /** Its line in the account's history. */
+    lineId: uuid().references(() => transfers.id),
+    createdAt: instant().notNull(),
+  },
+  (table) => [check('returns_amount', sql`${table.amount} > 0`), index('returns_of_transfer').on(table.endToEndId)],
+);
 
-/** Callbacks that cannot be applied yet: an outcome before its offer, a return before its settlement. */
+export type FinalWord = Inbound<'transferEnded'>;
+
+/** Final words that cannot be applied yet: one before its offer or return, or a return's before its transfer's. */
 export const earlyCallbacks = pgTable(
   'early_callbacks',
   {
@@ -182,3 +211,4 @@ export const contradictions = pgTable(
 export type QuoteRow = typeof quotes.$inferSelect;
 export type TransferRow = typeof transfers.$inferSelect;
 export type OfferRow = typeof offers.$inferSelect;
+export type ReturnRow = typeof returns.$inferSelect;

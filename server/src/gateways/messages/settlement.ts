@@ -3,26 +3,40 @@ import type { ForeignParty } from './parties';
 
 export type SettlementOut =
   | { type: 'askStatus'; from: string; endToEndId: string }
+  /** It answers a return too. */
   | {
       type: 'answerTransfer';
       from: string;
       inReplyTo: string;
       endToEndId: string;
-      refusal: 'no_account' | 'request_closed' | null;
+      refusal: 'no_account' | 'request_closed' | 'too_much' | 'duplicate' | null;
     };
 
+/** A field that the message lacks is empty. */
+export type Payer = Pick<ForeignParty, 'name' | 'participant' | 'account' | 'alias'>;
+
 export type SettlementIn =
-  /** The network's final word on a transfer in either direction. `errorCode` is null when it settled. */
-  | { type: 'transferEnded'; endToEndId: string; errorCode: TransferError | null }
+  /** The network's final word on a transfer in either direction, or on a return. `errorCode` is null when it settled. */
+  | {
+      type: 'transferEnded';
+      endToEndId: string;
+      errorCode: TransferError | null;
+      /** The id of the message that it ends, if that is one that the bank received. */
+      about?: string;
+    }
   | {
       type: 'transferOffered';
       messageId: string;
       endToEndId: string;
       amount: number;
-      payer: ForeignParty;
+      payer: Payer;
       payeeIban: string | null;
+      /** The account in any other form. */
+      payeeNumber?: string;
+      payeeAlias?: string;
       method: 'alias' | 'iban' | 'qr' | 'request';
       reference: string | null;
       reason: string | null;
     }
-  | { type: 'moneyReturned'; endToEndId: string; amount: number };
+  /** `endToEndId` is that of the transfer whose money comes back. */
+  | { type: 'moneyReturned'; messageId: string; endToEndId: string; amount: number; reasonCode: string | null };

@@ -9,8 +9,17 @@
  * - Removing an alias that the network does not know succeeds.
  */
 
+import { isOwnMessageAbout } from './identifiers';
+
 /** A search that finds nothing has a `statut` other than SUCCES. One that finds someone may have none. */
 export const searchFoundNothing = (status: string | undefined): boolean => status !== undefined && status !== 'SUCCES';
+
+/**
+ * A final status whose `msgIdDemande` is absent, or is the bank's own transfer, answer or question, is about the
+ * transfer. Any other id is that of a message that the bank received: an incoming transfer, or a return.
+ */
+export const receivedMessageNamed = (id: string | undefined, endToEndId: string): string | undefined =>
+  id && !isOwnMessageAbout(id, endToEndId) ? id : undefined;
 
 /** A transfer that pays a request carries the request's id in the same field as a QR code's reference. */
 export const REFERENCE_FIELD = 'identifiantTransaction';
@@ -22,6 +31,8 @@ export const OTHER_INSTITUTION_FIELD = 'codeMembreParticipant';
 export const REFUSAL_CODES = {
   no_account: 'AC03',
   request_closed: 'AG01',
+  too_much: 'AM09',
+  duplicate: 'AM05',
   undeliverable: 'BE01',
   declined: undefined,
 };

@@ -91,3 +91,8 @@ export function subjectOf(messageId: string): Subject | null {
   if (!kind) return null;
   return { kind, endToEndId: `E${toSymbols(toNumber([...packed], PACKED) / BigInt(SERIALS), ORIGIN)}${tail}` };
 }
+
+const ANONYMOUS_ID = new RegExp(`^M${MEMBER}K[a-f\\d]{27}$`);
+
+export const isOwnMessageAbout = (messageId: string, endToEndId: string): boolean =>
+  subjectOf(messageId)?.endToEndId === endToEndId || ANONYMOUS_ID.test(messageId);

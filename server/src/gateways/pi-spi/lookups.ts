@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { Outbound } from '../network';
 import { OTHER_INSTITUTION_FIELD, searchFoundNothing } from './assumptions';
-import { NO_NEWS, reader, type Written } from './codec';
+import { reader, type Written } from './codec';
 import { endToEndId, memberCode, messageId, optional, text } from './fields';
 import { NETWORK_IBAN, newMessageId } from './identifiers';
 import { partyOfIbanCheck, partyOfSearch } from './parties';
@@ -69,12 +69,6 @@ const ibanCheckAnswer = reader(
   },
 );
 
-const ibanCheckFailure = reader({ endToEndId: optional(endToEndId), codeRaisonRejet: optional(text) }, (body) =>
-  body.endToEndId
-    ? { type: 'lookupAnswered', endToEndId: body.endToEndId, answer: lookupFailureFor(body.codeRaisonRejet) }
-    : NO_NEWS,
-);
-
 const ibanCheck = reader(
   { msgId: messageId, endToEndId, ibanClient: optional(text), [OTHER_INSTITUTION_FIELD]: memberCode },
   (body) => ({
@@ -92,5 +86,4 @@ export const lookupReaders = {
   '/alias/recherche/reponses': searchAnswer,
   '/verifications-identites': ibanCheck,
   '/verifications-identites/reponses': ibanCheckAnswer,
-  '/verifications-identites/echecs': ibanCheckFailure,
 };

@@ -1,10 +1,9 @@
 import { z } from 'zod';
-import type { Outbound } from '../network';
-import { REFERENCE_FIELD, REFUSAL_CODES } from './assumptions';
+import { REQUEST_CHANNELS, type Outbound } from '../network';
+import { receivedMessageNamed, REFERENCE_FIELD, REFUSAL_CODES } from './assumptions';
 import { NO_NEWS, reader, type Written } from './codec';
-import { endToEndId, francs, messageId, optional, text } from './fields';
-import { messageIdAbout, subjectOf } from './identifiers';
-import { partyOnSide } from './parties';
+import { endToEndId, francs, memberCode, messageId, optional, text } from './fields';
+import { messageIdAbout } from './identifiers';
 import { transferErrorFor } from './reasons';
 
 const QR_CHANNELS = ['731', '000', '400', '500'];
@@ -30,66 +29,82 @@ function answerTransfer(message: Outbound<'answerTransfer'>): Written {
 }
 
 const transferStatus = reader(
-  { endToEndId, statutTransaction: z.enum(['ACSP', 'ACSC', 'ACCC', 'RJCT']), codeRaison: optional(text) },
-  (body) => {
-    if (body.statutTransaction === 'ACSP') return NO_NEWS;
-    const errorCode = body.statutTransaction === 'RJCT' ? transferErrorFor(body.codeRaison) : null;
-    return { type: 'transferEnded', endToEndId: body.endToEndId, errorCode };
+  {
+    endToEndId,
+    msgIdDemande: optional(text),
+    statutTransaction: z.enum(['ACSP', 'ACSC', 'ACCC', 'RJCT']),
+    codeRaison: optional(text),
+  },
+  ({ endToEndId, msgIdDemande, statutTransaction: status, codeRaison }) => {
+    if (status === 'ACSP') return NO_NEWS;
+    return {
+      type: 'transferEnded',
+      endToEndId,
+      errorCode: status === 'RJCT' ? transferErrorFor(codeRaison) : null,
+      about: receivedMessageNamed(msgIdDemande, endToEndId),
+    };
   },
 );
 
-/** An endToEndId in this message is not read: the refusal of a status question carries its transfer's too. */
-const malformedMessage = reader({ msgIdDemande: z.string(), codeRaisonRejet: optional(text) }, (body) => {
-  const subject = subjectOf(body.msgIdDemande);
-  if (subject?.kind !== 'transfer') return NO_NEWS;
-  return { type: 'transferEnded', endToEndId: subject.endToEndId, errorCode: transferErrorFor(body.codeRaisonRejet) };
-});
-
 function methodOf(channel: string, payeeAlias: string | undefined) {
-  if (channel === '631') return 'request';
   if (QR_CHANNELS.includes(channel)) return 'qr';
+  if (REQUEST_CHANNELS.some((one) => one === channel)) return 'request';
   return payeeAlias ? 'alias' : 'iban';
 }
 
+/** The network has checked the payer, so the bank needs only the two ids and the amount. */
 const incomingTransfer = reader(
   {
     msgId: messageId,
     endToEndId,
     montant: francs,
-    canalCommunication: z.string(),
+    canalCommunication: optional(text),
+    codeMembreParticipantPayeur: optional(memberCode),
+    nomClientPayeur: optional(text),
+    ibanClientPayeur: optional(text),
+    otherClientPayeur: optional(text),
+    aliasClientPayeur: optional(text),
     ibanClientPaye: optional(text),
+    otherClientPaye: optional(text),
     aliasClientPaye: optional(text),
     [REFERENCE_FIELD]: optional(text),
     motif: optional(text),
   },
-  (body) => {
-    const payer = partyOnSide(body, 'Payeur');
-    if (!payer) return null;
-    return {
-      type: 'transferOffered',
-      messageId: body.msgId,
-      endToEndId: body.endToEndId,
-      amount: body.montant,
-      payer,
-      payeeIban: body.ibanClientPaye ?? null,
-      method: methodOf(body.canalCommunication, body.aliasClientPaye),
-      reference: body[REFERENCE_FIELD] ?? null,
-      reason: body.motif ?? null,
-    };
-  },
+  (body) => ({
+    type: 'transferOffered',
+    messageId: body.msgId,
+    endToEndId: body.endToEndId,
+    amount: body.montant,
+    payer: {
+      name: body.nomClientPayeur ?? '',
+      participant: body.codeMembreParticipantPayeur ?? '',
+      account: body.ibanClientPayeur ?? body.otherClientPayeur ?? '',
+      alias: body.aliasClientPayeur,
+    },
+    payeeIban: body.ibanClientPaye ?? null,
+    payeeNumber: body.otherClientPaye,
+    payeeAlias: body.aliasClientPaye,
+    method: methodOf(body.canalCommunication ?? '', body.aliasClientPaye),
+    reference: body[REFERENCE_FIELD] ?? null,
+    reason: body.motif ?? null,
+  }),
 );
 
-const returnedMoney = reader({ endToEndId, montantRetourne: francs }, (body) => ({
-  type: 'moneyReturned',
-  endToEndId: body.endToEndId,
-  amount: body.montantRetourne,
-}));
+const returnedMoney = reader(
+  { msgId: messageId, endToEndId, montantRetourne: francs, raisonRetour: optional(text) },
+  (body) => ({
+    type: 'moneyReturned',
+    messageId: body.msgId,
+    endToEndId: body.endToEndId,
+    amount: body.montantRetourne,
+    reasonCode: body.raisonRetour ?? null,
+  }),
+);
 
 export const settlementWriters = { askStatus, answerTransfer };
 
 export const settlementReaders = {
   '/transferts': incomingTransfer,
   '/transferts/reponses': transferStatus,
-  '/transferts/echecs': malformedMessage,
   '/retour-fonds': returnedMoney,
 };

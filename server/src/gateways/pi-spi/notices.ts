@@ -1,0 +1,82 @@
+import { z } from 'zod';
+import type { NoticeKind } from '../messages/notices';
+import { NO_NEWS, reader, type Reader } from './codec';
+import { optional, text } from './fields';
+
+/** The network writes numbers and booleans with or without quotes. */
+const scalar = optional(z.union([text, z.number().transform(String), z.boolean().transform(String)]));
+
+const SUMMARY_LENGTH = 300;
+
+/** Under the network's own field names, which are those that an operator quotes to the central bank. */
+function summarise(body: Record<string, unknown>, fields: string[]): string {
+  const given = fields.flatMap((field) => {
+    const value = scalar.parse(body[field]);
+    return value ? [`${field} ${value}`] : [];
+  });
+  return given.join(', ');
+}
+
+const noticeOf = (kind: NoticeKind, referenceField: string, fields: string[]): Reader =>
+  reader({}, (body) => ({
+    type: 'notice',
+    kind,
+    reference: scalar.parse(body[referenceField]),
+    summary: summarise(body, fields),
+  }));
+
+const event = reader({ evenement: scalar, evenementDescription: scalar, msgId: scalar }, (body) => {
+  const { evenement: name, evenementDescription: description } = body;
+  if (name === 'PING') return NO_NEWS;
+  const kind = description?.startsWith('REVENDICATION-') ? 'claim' : name === 'WARN' ? 'warning' : 'information';
+  return { type: 'notice', kind, reference: body.msgId, summary: [name, description].filter(Boolean).join(': ') };
+});
+
+const ping = reader({ evenement: scalar }, (body) => (body.evenement ? event(body) : NO_NEWS));
+
+const listOf = (kind: NoticeKind, listField: string, fields: string[]): Reader =>
+  reader({ msgId: scalar }, (body) => {
+    const items = z.array(z.looseObject({})).catch([body]).parse(body[listField]);
+    const summary = items.map((item) => summarise(item, fields)).join('; ');
+    return { type: 'notice', kind, reference: body.msgId, summary: summary.slice(0, SUMMARY_LENGTH) };
+  });
+
+const guarantee = noticeOf('guarantee', 'msgId', [
+  'typeOperationGarantie',
+  'montantGarantie',
+  'montantRestantGarantie',
+  'montantGarantiePlafond',
+]);
+const report = noticeOf('report', 'identifiantReleve', [
+  'pageCourante',
+  'dernierePage',
+  'nbreTotalTransaction',
+  'montantTotalCompensation',
+  'indicateurSolde',
+]);
+const balances = listOf('balance', 'soldes', ['participant', 'montant', 'operationType', 'dateFinCompense']);
+const invoices = listOf('invoice', 'listeGroupeFacture', ['groupeId', 'senderName']);
+const recall = noticeOf('recall', 'endToEndId', ['statut', 'raison']);
+const claim = noticeOf('claim', 'identifiantRevendication', ['alias', 'statut', 'detenteur', 'revendicateur']);
+
+export const noticeReaders = {
+  '/notifications/test-connectivite': ping,
+  '/notifications/info-warn': event,
+  '/notifications/accuse-reception': event,
+  '/notifications/garantie': guarantee,
+  '/notifications/garanties': guarantee,
+  '/notifications/relation': guarantee,
+  '/reglements/solde': balances,
+  '/reglements/soldes': balances,
+  '/reglements/facture': invoices,
+  '/reglements/factures': invoices,
+  '/rapports/factures/reponses': invoices,
+  '/rapports/telechargements/reponse': report,
+  '/rapports/telechargements/reponses': report,
+  '/retour-fonds/demande': recall,
+  '/retour-fonds/reponses': recall,
+  '/revendications/reponses': claim,
+  '/revendications/recuperation/reponses': claim,
+  '/revendications/acceptation/reponses': claim,
+  '/revendications/rejet/reponses': claim,
+};

@@ -1,0 +1,29 @@
+import { compact, ibanOf, isCountry, parseAlias } from '@kinkeli/core';
+import { findHolderOfIban, type Holder } from '../accounts/holders';
+import type { Database } from '../database/connect';
+import type { Inbound } from '../gateways/network';
+import { findInBank } from '../recipients/directory';
+
+/** An IBAN without its first four characters, as a statement prints it. */
+const RIB = /^[A-Z]{2}[A-Z\d]{22}$/;
+
+function findByNumber(db: Database, written: string): Promise<Holder | undefined> {
+  const number = compact(written);
+  const country = number.slice(0, 2);
+  return findHolderOfIban(db, RIB.test(number) && isCountry(country) ? ibanOf(country, number) : number);
+}
+
+/** E-mail and custom aliases work only inside the bank. */
+async function findByAlias(db: Database, written = ''): Promise<Holder | undefined> {
+  const alias = parseAlias(written);
+  return alias.ok && ['phone', 'address'].includes(alias.value.type) ? findInBank(db, alias.value) : undefined;
+}
+
+/** Whom an incoming transfer is for. An IBAN decides alone: beside a wrong one, an alias is not believed. */
+export async function findPayee(
+  db: Database,
+  { payeeIban, payeeNumber = '', payeeAlias }: Inbound<'transferOffered'>,
+): Promise<Holder | undefined> {
+  if (payeeIban) return findByNumber(db, payeeIban);
+  return (await findByNumber(db, payeeNumber)) ?? (await findByAlias(db, payeeAlias ?? payeeNumber));
+}
