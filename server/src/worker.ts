@@ -6,7 +6,7 @@ import type { Context } from './context';
 import { testAvailability } from './membership/availability';
 import { askForParticipants } from './membership/participants';
 import { expireRequests } from './requests/expiry';
-import { sendRefusals } from './requests/from-network';
+import { sendRefusals } from './requests/refusals';
 import { runSchedules } from './schedules/runs';
 import { applyEarlyCallbacks } from './transfers/final-words';
 import { askAboutOffers, askAboutTransfers, sendUnclaimed } from './transfers/sending';

@@ -24,10 +24,10 @@ export const CHANGEABLE = {
     'unread',
   ],
   accounts: ['balance', 'held', 'version', 'updatedAt'],
-  transfers: ['status', 'errorCode', 'settledAt', 'limitDay', 'saleKey', 'routing', 'dueAt'],
+  transfers: ['status', 'errorCode', 'endToEndId', 'settledAt', 'limitDay', 'saleKey', 'routing', 'dueAt'],
   offers: ['status', 'requestId', 'dueAt', 'refusedIds'],
   returns: ['status', 'lineId'],
-  requests: ['status', 'beingPaid', 'creditId', 'debitId', 'refusalDueAt'],
+  requests: ['status', 'beingPaid', 'creditId', 'debitId', 'requester', 'attempts', 'refusalReason', 'refusalDueAt'],
   schedules: ['amount', 'fee', 'anchorDay', 'nextRunOn', 'lastRunOn', 'status', 'errorCode', 'lastTransferId', 'dueAt'],
 } as const;
 type Changeable<Table extends keyof typeof CHANGEABLE> = (typeof CHANGEABLE)[Table][number];

@@ -1,38 +1,30 @@
-import { maskIban } from '@kinkeli/core';
+import { DEFAULT_DECLINE_REASON } from '@kinkeli/core';
 import type { Context } from '../context';
 import type { Call, Handlers } from '../http/handlers';
-import { customerOf } from '../identity/customers';
-import { spendQuota } from '../identity/quotas';
 import type { Books } from '../ledger/books';
 import { enter } from '../ledger/ledger';
-import { findRecipient } from '../recipients/directory';
 import { storeLookup } from '../recipients/lookups';
 import { isRefused, refuse } from '../support/refusal';
 import { quote } from '../transfers/quotes';
-import { presentRequest } from './present';
+import { findPayable, paymentOf } from './paying';
+import { presentDetails, presentRequest } from './present';
 import { findRequest } from './reading';
-import { markDeclined, needsOfRequest, whyNotOpen, whyNotPayable } from './rules';
+import { markDeclined, needsOfRequest, whyNotOpen } from './rules';
 import type { RequestRow } from './tables';
 
 export const acceptRequest: Handlers['acceptRequest'] = async (context, { caller: { userId }, id, input }) => {
-  const request = await findRequest(context, userId, id, 'received');
-  if (!request) return refuse('NOT_FOUND');
-  const refused = whyNotPayable(request, context.clock.now()) ?? (await spendQuota(context, 'lookupsPerUser', userId));
-  if (refused) return refused;
+  const request = await findPayable(context, userId, id);
+  if (isRefused(request)) return request;
+  const payment = await paymentOf(context, userId, request);
+  if (isRefused(payment)) return payment;
 
-  const { requesterHandle: handle, amount, reference, reason } = request;
-  const { country } = await customerOf(context.db, userId);
-  const requester = await findRecipient(context, country, handle, maskIban(handle.value));
-  if (isRefused(requester)) return requester;
-
-  const lookup = await storeLookup(context, userId, requester, {
-    method: 'request',
-    channel: '631',
-    lockedAmount: amount,
-    reference,
-    requestId: id,
+  const lookup = await storeLookup(context, userId, payment.recipient, payment.terms);
+  const quoted = await quote(context, lookup, {
+    ...input,
+    amount: request.amount,
+    reason: request.reason ?? undefined,
   });
-  return quote(context, lookup, { fromAccountId: input.fromAccountId, amount, reason: reason ?? undefined });
+  return isRefused(quoted) ? quoted : { ...quoted, request: presentDetails(request) };
 };
 
 /** Asking again for the state that it is already in succeeds, so a lost reply can be retried. */
@@ -56,7 +48,9 @@ async function close(
 }
 
 export const declineRequest: Handlers['declineRequest'] = (context, call) =>
-  close(context, call, 'declined', markDeclined);
+  close(context, call, 'declined', (books, request) =>
+    markDeclined(books, request, call.input?.reason ?? DEFAULT_DECLINE_REASON),
+  );
 
 export const cancelRequest: Handlers['cancelRequest'] = (context, call) =>
   close(context, call, 'cancelled', (books, request) => books.requests.change(request, { status: 'cancelled' }));

@@ -81,7 +81,6 @@ function open(
     payerKey,
     delivered: inBank || null,
     shareToken: inBank ? null : randomToken(),
-    messageId: null,
     expiresAt: after(books.now, (input.expiresInDays ?? REQUEST_EXPIRY_DAYS.usual) * DAY),
   });
 }
@@ -94,8 +93,8 @@ async function sendToNetwork(
   endToEndId: string,
   payer: ForeignParty,
 ): Promise<void> {
-  const { id, reference, amount, reason, expiresAt } = request;
-  const message = { endToEndId, reference, amount, reason, expiresAt, requester: asParty(settings, holder), payer };
+  const { id, reference, amount, reason } = request;
+  const message = { endToEndId, reference, amount, reason, requester: asParty(settings, holder), payer };
   const delivery = await network.send({ type: 'requestPayment', ...message }, settings.lookupTimeout);
   if (delivery === 'taken')
     await db

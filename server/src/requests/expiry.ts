@@ -11,7 +11,9 @@ export async function expireIfLapsed(context: Context, request: RequestRow): Pro
   if (!hasLapsed(request, context.clock.now())) return request;
   return enter(context, needsOfRequest(request), (books) => {
     const locked = books.requests.get(request.id);
-    return hasLapsed(locked, books.now) ? books.requests.change(locked, { status: 'expired' }) : locked;
+    return hasLapsed(locked, books.now)
+      ? books.requests.change(locked, { status: 'expired', requester: null })
+      : locked;
   });
 }
 

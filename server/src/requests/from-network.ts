@@ -1,59 +1,104 @@
-import { checkBounds, DAY, MINUTE, REQUEST_EXPIRY_DAYS } from '@kinkeli/core';
+import { DAY, tidy } from '@kinkeli/core';
 import { and, eq, isNotNull, isNull, sql } from 'drizzle-orm';
 import { v7 as timeOrderedId } from 'uuid';
-import { findHolderOfIban } from '../accounts/holders';
-import { answeringCode, memberCode } from '../accounts/participants';
+import { findHolderOfIban, type Holder } from '../accounts/holders';
+import { answeringCode, isOwnCode } from '../accounts/participants';
 import type { Context } from '../context';
-import { someDue, workThrough } from '../database/claims';
-import { SEND_TIMEOUT, type Inbound } from '../gateways/network';
-import { customerOf } from '../identity/customers';
+import type { Database } from '../database/connect';
+import type { RefusalReason } from '../gateways/messages/requests';
+import type { Inbound } from '../gateways/network';
 import { transact } from '../ledger/ledger';
 import { institutionName, readParticipants } from '../membership/participants';
 import { findInBank } from '../recipients/directory';
+import type { Handle } from '../recipients/recipient';
 import { after } from '../support/time';
+import { accountKeysOf } from './paying';
+import { sendRefusals } from './refusals';
 import { markDeclined, needsOfRequest, openRequest, tellRequester, whyNotOpen } from './rules';
 import { requests } from './tables';
 
-/** Someone at another institution asks a customer for money. */
-export async function paymentRequested(context: Context, message: Inbound<'paymentRequested'>): Promise<void> {
-  const { db, settings, network, tasks } = context;
-  const { messageId, endToEndId, reference, amount, reason, requester, payerIban, payerAlias } = message;
-  const holder =
-    (await findHolderOfIban(db, payerIban)) ??
-    (await findInBank(db, { type: payerAlias.startsWith('+') ? 'phone' : 'address', value: payerAlias }));
+type Requested = Inbound<'paymentRequested'>;
 
+const LONGEST_OPEN = 90 * DAY;
+
+const handleOf = (alias: string): Handle => ({ type: alias.startsWith('+') ? 'phone' : 'address', value: alias });
+
+const findPayer = async (db: Database, { iban, other, alias }: Requested['payer']): Promise<Holder | undefined> =>
+  (await findHolderOfIban(db, iban ?? null)) ??
+  (await findHolderOfIban(db, other ?? null)) ??
+  (alias ? findInBank(db, handleOf(alias)) : undefined);
+
+function whyRefused(
+  { settings: { limits } }: Context,
+  holder: Holder | undefined,
+  amount: number,
+): RefusalReason | null {
+  if (!holder) return 'account_closed';
   // A customer who has never signed in would never see it.
-  if (!holder?.user.pinHash || checkBounds(amount, settings.limits)) {
-    const refusal = { from: answeringCode(settings, payerIban), inReplyTo: messageId, endToEndId, reference };
-    return tasks.run(
-      'refuseRequest',
-      network.send({ type: 'refuseRequest', cause: 'undeliverable', ...refusal }, SEND_TIMEOUT),
-    );
+  if (holder.user.blockedAt || !holder.user.pinHash) return 'account_blocked';
+  if (amount > limits.perTransfer) return 'over_limit';
+  return amount < limits.minimum ? 'wrong_amount' : null;
+}
+
+/** All but its payer. */
+async function particularsOf(context: Context, message: Requested, holder: Holder | undefined) {
+  const { settings, clock } = context;
+  const { messageId, endToEndId, channel, request, amount, reason, requester, payer, expiresAt } = message;
+  const { participant = '' } = payer;
+  const memberCode = isOwnCode(settings, participant)
+    ? participant
+    : answeringCode(settings, holder?.account.iban ?? payer.iban ?? null);
+  const latest = after(clock.now(), LONGEST_OPEN);
+  const requesterHandle: Handle = requester.alias
+    ? handleOf(requester.alias)
+    : { type: 'iban', value: requester.account };
+  return {
+    id: timeOrderedId(),
+    endToEndId,
+    reference: tidy(request.id),
+    amount,
+    reason,
+    institution: institutionName(await readParticipants(context), requester.participant),
+    requesterId: null,
+    requesterName: requester.name,
+    requesterHandle,
+    toAccountId: null,
+    payerAlias: payer.alias ?? '',
+    payerKey: null,
+    shareToken: null,
+    messageId,
+    received: { channel, request, memberCode, accountKeys: accountKeysOf(requester) },
+    expiresAt: expiresAt && new Date(expiresAt) < latest ? new Date(expiresAt) : latest,
+  };
+}
+
+/** Someone at another institution asks a customer for money. A repeated message changes nothing. */
+export async function paymentRequested(context: Context, message: Requested): Promise<void> {
+  const { db, clock, tasks } = context;
+  const holder = await findPayer(db, message.payer);
+  const particulars = await particularsOf(context, message, holder);
+  const refusalReason = whyRefused(context, holder, message.amount);
+
+  if (!holder || refusalReason) {
+    const now = clock.now();
+    await db
+      .insert(requests)
+      .values({
+        ...particulars,
+        status: 'declined',
+        beingPaid: false,
+        refusalReason,
+        refusalDueAt: now,
+        createdAt: now,
+      })
+      .onConflictDoNothing();
+    return tasks.run('sendRefusals', sendRefusals(context));
   }
 
-  const participants = await readParticipants(context);
-  await transact(context, { users: [holder.user.id] }, async (books, tx) => {
-    if (await tx.$count(requests, eq(requests.endToEndId, endToEndId))) return;
-    openRequest(books, {
-      id: timeOrderedId(),
-      endToEndId,
-      reference,
-      amount,
-      reason,
-      institution: institutionName(participants, requester.participant),
-      requesterId: null,
-      requesterName: requester.name,
-      requesterHandle: { type: 'address', value: requester.alias },
-      toAccountId: null,
-      payerUserId: holder.user.id,
-      payerName: holder.user.name,
-      payerAlias,
-      payerKey: null,
-      delivered: true,
-      shareToken: null,
-      messageId,
-      expiresAt: message.expiresAt ?? after(books.now, REQUEST_EXPIRY_DAYS.usual * DAY),
-    });
+  const { id: payerUserId, name: payerName } = holder.user;
+  await transact(context, { users: [payerUserId] }, async (books, tx) => {
+    if (await tx.$count(requests, eq(requests.endToEndId, message.endToEndId))) return;
+    openRequest(books, { ...particulars, payerUserId, payerName, delivered: true, requester: message.requester });
   });
 }
 
@@ -73,7 +118,7 @@ export async function requestRefused(
   await transact(context, needsOfRequest(found), async (books, tx) => {
     const request = books.requests.get(found.id);
     if (whyNotOpen(request, books.now)) return;
-    if (cause === 'declined') return markDeclined(books, request);
+    if (cause === 'declined') return markDeclined(books, request, null);
     const { rowCount } = await tx
       .update(requests)
       .set({ delivered: false })
@@ -81,26 +126,3 @@ export async function requestRefused(
     if (rowCount) tellRequester(books, request, 'request_declined', 'failed');
   });
 }
-
-/** Tells the network of the requests that customers declined, until it has taken each refusal. */
-export const sendRefusals = ({ db, clock, settings, network, stopping }: Context): Promise<void> =>
-  workThrough(
-    stopping,
-    () =>
-      db
-        .update(requests)
-        .set({ refusalDueAt: after(clock.now(), MINUTE) })
-        .where(someDue(requests.id, requests.refusalDueAt, clock.now()))
-        .returning(),
-    async ({ id, payerUserId, messageId, endToEndId, reference }) => {
-      if (!payerUserId || !messageId || !endToEndId)
-        throw new Error('A refusal is due for a request that is not from the network');
-      const from = memberCode(settings, (await customerOf(db, payerUserId)).country);
-      const delivery = await network.send(
-        { type: 'refuseRequest', from, inReplyTo: messageId, endToEndId, reference, cause: 'declined' },
-        SEND_TIMEOUT,
-      );
-      if (delivery === 'taken' || delivery === 'unsendable')
-        await db.update(requests).set({ refusalDueAt: null }).where(eq(requests.id, id));
-    },
-  );

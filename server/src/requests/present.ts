@@ -1,8 +1,24 @@
-import type { PaymentRequest } from '@kinkeli/core/api';
+import { tidy } from '@kinkeli/core';
+import type { PaymentRequest, RequestDetails } from '@kinkeli/core/api';
 import type { Settings } from '../settings';
 import type { RequestRow } from './tables';
 
 export const SHARE_PATH = '/r/';
+
+const KINDS = { 401: 'bill', 500: 'shop', 520: 'shop', 521: 'shop', 631: 'person' } as const;
+
+export function presentDetails({ received, requester, status }: RequestRow): RequestDetails | undefined {
+  if (!received) return undefined;
+  const { documentNumber = '', breakdown } = received.request;
+  return {
+    kind: KINDS[received.channel],
+    documentNumber: tidy(documentNumber) || null,
+    purchase: breakdown?.purchase || null,
+    cashBack: breakdown?.cashBack || null,
+    cashBackFee: breakdown?.cashBackFee || null,
+    plainOrder: status === 'pending' && !requester,
+  };
+}
 
 /** Each side sees its own ids only. */
 export function presentRequest({ bank, publicUrl }: Settings, row: RequestRow, userId: string): PaymentRequest {
@@ -19,6 +35,7 @@ export function presentRequest({ bank, publicUrl }: Settings, row: RequestRow, u
     institution: counterpartyName && (row.institution ?? bank.name),
     amount: row.amount,
     reason: row.reason,
+    details: presentDetails(row),
     status: row.status,
     beingPaid: row.beingPaid,
     shareUrl:

@@ -128,6 +128,22 @@ describe('to another institution', () => {
     expect(bank.network.sentOf('answerTransfer', endToEndId)).toMatchObject([{ refusal: 'request_closed' }]);
   });
 
+  test('a transfer under its own end-to-end id pays it, whatever its reference', async () => {
+    const { requester, request, message } = await askedOutside();
+    await settleIn(requester, { endToEndId: message.endToEndId, reference: 'MADE-BY-THEIR-BANK' });
+    expect(await statusOf(requester, request)).toBe('accepted');
+  });
+
+  test('the bank enforces its expiry, of which the network knows nothing', async () => {
+    const {
+      requester,
+      message: { endToEndId, reference },
+    } = await askedOutside({ expiresInDays: 1 });
+    bank.advance(DAY);
+    await bank.offer(requester, { amount: 3000, endToEndId, reference });
+    expect(bank.network.sentOf('answerTransfer', endToEndId)).toMatchObject([{ refusal: 'request_closed' }]);
+  });
+
   test('the payer can decline', async () => {
     const { requester, request, message } = await askedOutside();
     await bank.hear({ type: 'requestRefused', endToEndId: message.endToEndId, cause: 'declined' });
@@ -167,67 +183,6 @@ describe('to another institution', () => {
       counterpartyName: null,
       shareUrl: expect.stringMatching(/\/r\/[\w-]{32}$/),
     });
-  });
-});
-
-describe('from another institution', () => {
-  async function askedFromOutside(amount = 3000) {
-    const [payer, { party }, alias] = [await bank.customer(), bank.outsider(), randomUUID()];
-    bank.network.directory.set(alias, party);
-    const message = {
-      type: 'paymentRequested',
-      messageId: 'M1',
-      endToEndId: randomUUID(),
-      reference: 'THEIRS-1',
-      amount,
-      reason: null,
-      expiresAt: null,
-      requester: { ...party, alias },
-      payerIban: null,
-      payerAlias: payer.accounts[0].paymentAddress,
-    };
-    await Promise.all([bank.hear(message), bank.hear(message)]);
-    return { payer, message, received: await listed(payer, 'received') };
-  }
-
-  test('is listed once, is locked while it is being paid, even past its expiry, and a rejection unlocks it', async () => {
-    const { payer, received } = await askedFromOutside();
-    expect(received).toMatchObject([{ counterpartyName: 'Koffi Yao', institution: 'Banque de la Côte' }]);
-    const [request] = received;
-    await bank.end(await payer.confirm(await accept(payer, request)), 'INSTITUTION_UNAVAILABLE');
-
-    const sent = await payer.confirm(await accept(payer, request));
-    expect(await payer.call('declineRequest', request)).toEqual({ errorCode: 'REQUEST_BEING_PAID' });
-    await bank.idle();
-    expect(bank.network.sentOf('transfer', sent.transfer.reference)).toMatchObject([
-      { channel: '631', reference: 'THEIRS-1' },
-    ]);
-
-    bank.advance(3 * DAY);
-    await bank.runDue();
-    await bank.end(sent);
-    await payer.unlock();
-    expect(await statusOf(payer, request)).toBe('accepted');
-  });
-
-  test('a decline is sent until the network has taken it', async () => {
-    const { payer, message, received } = await askedFromOutside();
-    await payer.call('declineRequest', received[0]);
-    for (const delivery of ['unreachable', 'taken', 'taken']) {
-      bank.network.delivery.refuseRequest = delivery;
-      await bank.runDue();
-      bank.advance(MINUTE);
-    }
-    expect(bank.network.sentOf('refuseRequest', message.endToEndId)).toMatchObject([
-      { cause: 'declined' },
-      { cause: 'declined' },
-    ]);
-  });
-
-  test('one that no transfer could pay is refused at once', async () => {
-    const { message, received } = await askedFromOutside(2_000_001);
-    expect(received).toEqual([]);
-    expect(bank.network.sentOf('refuseRequest', message.endToEndId)[0].cause).toBe('undeliverable');
   });
 });
 

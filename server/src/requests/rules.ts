@@ -1,3 +1,5 @@
+import type { RefusalReason } from '../gateways/messages/requests';
+import type { PaidRequest } from '../gateways/network';
 import type { Books } from '../ledger/books';
 import type { Needs } from '../ledger/load';
 import { refuse, type Refused } from '../support/refusal';
@@ -24,20 +26,30 @@ export function whyNotPayable(request: RequestRow, now: Date): Refused | null {
   return refused && refuse(refused.body.errorCode, { transferId: request.debitId ?? undefined });
 }
 
-type Unanswered = 'status' | 'beingPaid' | 'creditId' | 'debitId' | 'refusalDueAt' | 'createdAt';
+/** What a payment or a refusal repeats of a request from the network. */
+export const asItCame = ({ received, reference, reason }: RequestRow): PaidRequest =>
+  received?.request ?? { id: reference, reason: reason ?? undefined };
 
-export function openRequest(books: Books, particulars: Omit<RequestRow, Unanswered>): RequestRow {
+const AT_FIRST = {
+  status: 'pending',
+  beingPaid: false,
+  creditId: null,
+  debitId: null,
+  messageId: null,
+  received: null,
+  requester: null,
+  attempts: 0,
+  refusalReason: null,
+  refusalDueAt: null,
+} as const;
+
+type Particulars = Omit<RequestRow, keyof typeof AT_FIRST | 'createdAt'> &
+  Partial<Pick<RequestRow, 'messageId' | 'received' | 'requester'>>;
+
+export function openRequest(books: Books, particulars: Particulars): RequestRow {
   const { id, payerUserId, requesterName, amount } = particulars;
   if (payerUserId) books.notify(payerUserId, { type: 'request_received', payloadId: id, name: requesterName, amount });
-  return books.requests.add({
-    ...particulars,
-    status: 'pending',
-    beingPaid: false,
-    creditId: null,
-    debitId: null,
-    refusalDueAt: null,
-    createdAt: books.now,
-  });
+  return books.requests.add({ ...AT_FIRST, ...particulars, createdAt: books.now });
 }
 
 export function tellRequester(
@@ -68,12 +80,28 @@ export function markAccepted(
     beingPaid: false,
     creditId: credit?.id ?? null,
     debitId: debit?.id ?? null,
+    requester: null,
   });
+  // The network does not tie a plain order to the request, and would keep it open.
+  if (request.messageId && debit?.endToEndId !== request.endToEndId)
+    books.requests.change(request, { refusalReason: 'already_paid', refusalDueAt: books.now });
   tellRequester(books, request, 'request_accepted');
 }
 
-export function markDeclined(books: Books, request: RequestRow): void {
-  books.requests.change(request, { status: 'declined', refusalDueAt: request.messageId ? books.now : null });
+export function markBeingPaid(books: Books, request: RequestRow, debit: TransferRow): void {
+  books.requests.change(request, { beingPaid: true, debitId: debit.id, attempts: request.attempts + 1 });
+}
+
+/** A request's end-to-end id enters the network once, so only a transfer that never got there leaves it usable. */
+export function markUnpaid(books: Books, request: RequestRow, { status, endToEndId }: TransferRow): void {
+  const spent = status === 'rejected' && endToEndId === request.endToEndId;
+  books.requests.change(request, { beingPaid: false, debitId: null, requester: spent ? null : request.requester });
+}
+
+/** The reason is null when the payer is at another institution. */
+export function markDeclined(books: Books, request: RequestRow, refusalReason: RefusalReason | null): void {
+  const refusalDueAt = request.messageId ? books.now : null;
+  books.requests.change(request, { status: 'declined', requester: null, refusalReason, refusalDueAt });
   tellRequester(books, request, 'request_declined');
 }
 

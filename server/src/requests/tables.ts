@@ -1,13 +1,42 @@
 import { entities } from '@kinkeli/core/api';
 import { sql } from 'drizzle-orm';
-import { boolean, check, index, jsonb, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  check,
+  index,
+  integer,
+  json,
+  jsonb,
+  pgEnum,
+  pgTable,
+  text,
+  uuid,
+  type PgColumn,
+} from 'drizzle-orm/pg-core';
 import { accounts } from '../accounts/tables';
 import { francs, instant, valuesOf } from '../database/columns';
+import type { PaidRequest, RequestChannel } from '../gateways/messages/orders';
+import type { RefusalReason } from '../gateways/messages/requests';
+import type { ForeignParty } from '../gateways/network';
 import { users } from '../identity/tables';
 import type { Handle } from '../recipients/recipient';
 import { transfers } from '../transfers/tables';
 
 export const requestStatus = pgEnum('request_status', valuesOf(entities.paymentRequest.shape.status));
+
+/** What is kept for good of a request that came from the network. */
+export interface Received {
+  channel: RequestChannel;
+  request: PaidRequest;
+  /** The member code of this bank's that it was sent to. */
+  memberCode: string;
+  /** Fingerprints of the account that it asks to be paid into. */
+  accountKeys: string[];
+}
+
+/** The bank refused it on arrival, and the network has taken that. It stays until its expiry, so that a repeat is known. */
+export const reachedNoCustomer = (table: Record<'requesterId' | 'payerUserId' | 'refusalDueAt', PgColumn>) =>
+  sql`${table.requesterId} is null and ${table.payerUserId} is null and ${table.refusalDueAt} is null`;
 
 /** Requester and payer are each a customer or someone outside. A change takes the locks of those who are customers. */
 export const requests = pgTable(
@@ -21,6 +50,7 @@ export const requests = pgTable(
     reason: text(),
     status: requestStatus().notNull(),
     beingPaid: boolean().notNull(),
+    refusalReason: text().$type<RefusalReason>(),
     /** The other side's, when that is not this bank. */
     institution: text(),
 
@@ -39,8 +69,16 @@ export const requests = pgTable(
     /** Whether it reached the payer, as far as is known. If not, the requester is offered the link. */
     delivered: boolean(),
     shareToken: text().unique('requests_share_token'),
-    /** For one from the network: its message's id, and when to tell the network that it was declined. */
+
+    // These are for one from the network.
     messageId: text(),
+    /** Null too for one stored in database format 1, which kept too little to pay it under its own id. */
+    received: json().$type<Received>(),
+    /** Their identity, kept only while the request can be paid under its own end-to-end id. */
+    requester: json().$type<ForeignParty>(),
+    /** How many transfers have been made for it. */
+    attempts: integer().notNull().default(0),
+    /** When to tell the network of the refusal. */
     refusalDueAt: instant(),
 
     expiresAt: instant().notNull(),
@@ -58,6 +96,7 @@ export const requests = pgTable(
     index('requests_expiry')
       .on(table.expiresAt)
       .where(sql`${table.status} = 'pending'`),
+    index('requests_unseen').on(table.expiresAt).where(reachedNoCustomer(table)),
     index('requests_refusal_due')
       .on(table.refusalDueAt)
       .where(sql`${table.refusalDueAt} is not null`),

@@ -2,7 +2,7 @@ import type { TransferError } from '@kinkeli/core';
 import type { Books } from '../ledger/books';
 import type { Needs } from '../ledger/load';
 import { rememberPayee } from '../recipients/beneficiaries';
-import { markAccepted } from '../requests/rules';
+import { markAccepted, markUnpaid } from '../requests/rules';
 import { markFailed } from '../schedules/rules';
 import { countAgainstLimits } from './allowance';
 import { announce } from './lines';
@@ -42,7 +42,7 @@ export function release(
   countAgainstLimits(books, transfer, -1);
   books.transfers.change(transfer, { status, errorCode, saleKey: null, routing: null, dueAt: null });
   announce(books, transfer, status);
-  if (requestId) books.requests.change(books.requests.get(requestId), { beingPaid: false, debitId: null });
+  if (requestId) markUnpaid(books, books.requests.get(requestId), transfer);
   const schedule = books.schedules.find(scheduleId);
   if (schedule?.lastTransferId === id) markFailed(books, schedule, errorCode);
 }

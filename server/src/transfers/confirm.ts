@@ -1,15 +1,22 @@
 import type { Action } from '@kinkeli/core';
-import type { Proof } from '@kinkeli/core/api';
+import type { Position, Proof } from '@kinkeli/core/api';
 import type { Context } from '../context';
 import { checkProof } from '../identity/proofs';
 import type { Caller } from '../identity/sessions';
 import type { Books } from '../ledger/books';
 import { replay, spendKey } from '../ledger/keys';
 import type { Needs } from '../ledger/load';
-import { refuse, type Outcome } from '../support/refusal';
+import { withoutPosition } from '../requests/paying';
+import { isRefused, refuse, type Outcome } from '../support/refusal';
 import { needsOf } from './pay';
 import { findQuote } from './quotes';
 import type { QuoteRow } from './tables';
+
+interface Confirmed {
+  caller: Caller;
+  key: string;
+  input: { quoteId: string; proof: Proof; position?: Position };
+}
 
 interface Confirmation {
   quote: QuoteRow | undefined;
@@ -28,23 +35,29 @@ const paymentOf = ({ id, schedule, order: { amount, fee, recipient } }: QuoteRow
 
 /** What a submitted transfer and a new schedule have in common. */
 export async function readConfirmation(
-  { db }: Context,
-  { caller, key, input: { quoteId, proof } }: { caller: Caller; key: string; input: { quoteId: string; proof: Proof } },
+  context: Context,
+  { caller, key, input: { quoteId, proof, position } }: Confirmed,
   purpose: 'transfer' | 'schedule',
 ): Promise<Confirmation> {
   const { userId, deviceId } = caller;
-  const quote = await findQuote(db, userId, quoteId);
+  const quote = await findQuote(context.db, userId, quoteId);
+  const order = !quote ? refuse('NOT_FOUND') : position ? quote.order : await withoutPosition(context, quote.order);
   const content = `${purpose} ${quoteId}`;
   return {
     quote,
-    needs: { ...(quote ? needsOf(quote.order) : { users: [userId] }), devices: [deviceId], keys: [key] },
+    needs: { ...(isRefused(order) ? { users: [userId] } : needsOf(order)), devices: [deviceId], keys: [key] },
     decide(books, act) {
       const earlier = books.usedKey(userId, key);
       if (earlier) return replay(earlier, content);
       const denied = quote && checkProof(books, caller, paymentOf(quote), key, proof);
       if (denied) return denied;
 
-      const outcome = quote && quote.expiresAt > books.now ? act(quote) : refuse(quote ? 'QUOTE_EXPIRED' : 'NOT_FOUND');
+      const live = quote && quote.expiresAt > books.now;
+      const outcome = !live
+        ? refuse(quote ? 'QUOTE_EXPIRED' : 'NOT_FOUND')
+        : isRefused(order)
+          ? order
+          : act({ ...quote, order });
       spendKey(books, { userId, key, content }, outcome);
       return outcome;
     },

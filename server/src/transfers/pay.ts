@@ -5,7 +5,7 @@ import type { AccountRow } from '../accounts/tables';
 import type { Books } from '../ledger/books';
 import type { Needs } from '../ledger/load';
 import { rememberPayee } from '../recipients/beneficiaries';
-import { markAccepted, matchingRequest, whyNotPayable } from '../requests/rules';
+import { markAccepted, markBeingPaid, matchingRequest, whyNotPayable } from '../requests/rules';
 import { refuse, Refused, type Outcome } from '../support/refusal';
 import { countAgainstLimits, limitsOf } from './allowance';
 import { carriageFor } from './channel';
@@ -34,12 +34,27 @@ export function checkAffordable({ amount, fee, terms }: Order, limits: Limits, a
 }
 
 /** A lookup, a single-use code and a request are each paid once. */
-function checkUnpaid(books: Books, { recipient, terms: { saleKey, requestId } }: Order): Refused | null {
+function checkUnpaid(
+  books: Books,
+  { recipient, terms: { saleKey, requestId, earlierAttempts } }: Order,
+): Refused | null {
+  // Its quotes may share one end-to-end id, or change it at submit, so the count tells whether one has served.
+  if (requestId && earlierAttempts !== undefined) {
+    const request = books.requests.get(requestId);
+    return whyNotPayable(request, books.now) ?? (request.attempts > earlierAttempts ? refuse('QUOTE_USED') : null);
+  }
   const earlier = books.transfer('out', recipient.endToEndId);
   if (earlier) return refuse('QUOTE_USED', { transferId: earlier.id });
   const sale = saleKey && books.transfers.all().find((transfer) => transfer.saleKey === saleKey);
   if (sale) return refuse('QR_ALREADY_PAID', { transferId: sale.id });
   return requestId ? whyNotPayable(books.requests.get(requestId), books.now) : null;
+}
+
+/** A request's end-to-end id serves again after a transfer that never left. That one takes a numbered reference. */
+function freeEndToEndId(books: Books, { recipient: { endToEndId }, terms }: Order): void {
+  const unsent = books.transfer('out', endToEndId);
+  if (unsent?.status === 'failed')
+    books.transfers.change(unsent, { endToEndId: `${endToEndId}-${terms.earlierAttempts}` });
 }
 
 function settleInBank(books: Books, debit: TransferRow, from: AccountRow, to: AccountRow): void {
@@ -84,6 +99,7 @@ export function pay(
   const unaffordable = checkAffordable(order, limits, account);
   if (unaffordable) return new Refused(unaffordable);
 
+  freeEndToEndId(books, order);
   const debit = addLine(
     books,
     account,
@@ -121,8 +137,7 @@ export function pay(
     rememberPayee(books, user.id, known);
   } else {
     books.hold(account, amount + fee);
-    if (terms.requestId)
-      books.requests.change(books.requests.get(terms.requestId), { beingPaid: true, debitId: debit.id });
+    if (terms.requestId) markBeingPaid(books, books.requests.get(terms.requestId), debit);
   }
   return debit;
 }
