@@ -1,3 +1,4 @@
+import type { DeclineReason } from '@kinkeli/core';
 import type { Account, PaymentRequest } from '@kinkeli/core/api';
 import { useEffect, useState } from 'react';
 import { Share } from 'react-native';
@@ -38,7 +39,8 @@ export function useRequestAnswer(listed: PaymentRequest, onQuoted: (quoted: Quot
   const { run, busy, problem } = useTask();
   const [answer, setAnswer] = useState<Answer>();
   const [closed, setClosed] = useState<PaymentRequest>();
-  const { id, status, beingPaid, expiresAt } = closed ?? listed;
+  const [offeringLocation, setOfferingLocation] = useState(false);
+  const { id, status, beingPaid, expiresAt, details } = closed ?? listed;
   const overdue = useAppSelector((state) => serverNow(state).toISOString() >= expiresAt);
 
   function give<Result>(given: Answer, call: () => Promise<Result>, then: (result: Result) => void) {
@@ -49,23 +51,44 @@ export function useRequestAnswer(listed: PaymentRequest, onQuoted: (quoted: Quot
   }
 
   /** Only the server knows the fee, and so which account can pay. */
-  async function quote([from, ...others]: Account[]): Promise<QuotedOrder> {
+  async function quote([from, ...others]: Account[], unlocated: boolean): Promise<QuotedOrder> {
     try {
-      return await quoteOrder(api, { requestId: id, fromAccountId: from?.id ?? '' });
+      return await quoteOrder(api, { requestId: id, fromAccountId: from?.id ?? '', unlocated });
     } catch (error) {
-      if (hasCode(error, 'INSUFFICIENT_FUNDS') && others.length > 0) return quote(others);
+      if (hasCode(error, 'INSUFFICIENT_FUNDS') && others.length > 0) return quote(others, unlocated);
       dispatch(catchUpOnRequests());
       throw error;
     }
   }
 
+  const candidates = [...new Set(selected ? [selected, ...accounts] : accounts)];
+
+  /** With no position, the network cannot tie the payment to a bill or a shop's request. */
+  async function quoteIfLocated(): Promise<QuotedOrder | null> {
+    const wantsPosition = details && details.kind !== 'person' && !details.plainOrder;
+    return wantsPosition && !(await device.location.coarsePosition()) ? null : quote(candidates, false);
+  }
+
+  const close = (how: Answer, call: () => Promise<PaymentRequest>) =>
+    give(how, () => call().finally(() => dispatch(catchUpOnRequests())), setClosed);
+
   return {
     status: status === 'pending' && overdue && !beingPaid ? 'expired' : status,
     answering: busy ? answer : undefined,
     problem,
-    accept: () => give('accept', () => quote([...new Set(selected ? [selected, ...accounts] : accounts)]), onQuoted),
-    close: (how: 'decline' | 'cancel') =>
-      give(how, () => api.requests[how](id).finally(() => dispatch(catchUpOnRequests())), setClosed),
+    /** Cash back is never paid as a plain order. */
+    payable: !(details?.cashBack && details.plainOrder),
+    accept: () => give('accept', quoteIfLocated, (quoted) => (quoted ? onQuoted(quoted) : setOfferingLocation(true))),
+    locationOffer: offeringLocation && {
+      cashBack: !!details?.cashBack,
+      onClose: () => setOfferingLocation(false),
+      onContinue(located: boolean) {
+        setOfferingLocation(false);
+        give('accept', () => quote(candidates, !located), onQuoted);
+      },
+    },
+    decline: (reason: DeclineReason) => close('decline', () => api.requests.decline(id, reason)),
+    cancel: () => close('cancel', () => api.requests.cancel(id)),
     /** Where there is no share sheet, the message is copied. */
     share: (message: string, onCopied: () => void) =>
       run(() => Share.share({ message }).catch(() => device.copyText(message).then(onCopied))),

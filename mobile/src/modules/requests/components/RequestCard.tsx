@@ -10,10 +10,14 @@ import { Button, ButtonRow } from '../../../shared/components/Button';
 import { Card } from '../../../shared/components/Card';
 import { Notice, ProblemNotice } from '../../../shared/components/Notice';
 import { Question } from '../../../shared/components/Sheet';
+import { Summary } from '../../../shared/components/Summary';
 import { Text } from '../../../shared/components/Text';
 import { showToast } from '../../../shared/components/Toasts';
 import { MoneyRow } from '../../common/components/MoneyRow';
+import { requestFacts } from '../../common/requestFacts';
 import { useAppNavigation } from '../../routes';
+import { DeclineSheet } from './DeclineSheet';
+import { LocationSheet } from './LocationSheet';
 
 const LOOKS = {
   pending: { icon: 'hourglass-outline', tone: 'warning' },
@@ -28,9 +32,8 @@ export function RequestCard({ request }: { request: PaymentRequest }) {
   const navigation = useAppNavigation();
   const dates = useDates();
   const offline = useOffline();
-  const { status, answering, problem, accept, close, share } = useRequestAnswer(request, (quoted) =>
-    navigation.navigate('Confirm', quoted),
-  );
+  const answer = useRequestAnswer(request, (quoted) => navigation.navigate('Confirm', quoted));
+  const { status, answering, problem, payable, accept, locationOffer, share } = answer;
   const [closing, setClosing] = useState(false);
 
   const { reason, beingPaid, shareUrl, transferId } = request;
@@ -41,11 +44,13 @@ export function RequestCard({ request }: { request: PaymentRequest }) {
   const received = request.direction === 'received';
   const closure = received ? 'decline' : 'cancel';
   const pending = status === 'pending';
-  const about = pending ? request.institution : (reason ?? request.institution);
+  const facts = requestFacts(t, request.details);
+  const about = pending ? request.institution : (reason ?? request.details?.documentNumber ?? request.institution);
 
   const answers = (
     <>
-      {received && <Text variant="strong">{t('requests.youWillPay', terms)}</Text>}
+      {!payable && <Notice tone="warning" text={t('errors.REQUEST_NOT_PAYABLE')} />}
+      {received && payable && <Text variant="strong">{t('requests.youWillPay', terms)}</Text>}
       <Text variant="caption" tone="muted">
         {t('requests.expires', { when: dates.when(request.expiresAt) })}
       </Text>
@@ -60,7 +65,7 @@ export function RequestCard({ request }: { request: PaymentRequest }) {
           disabled={offline}
           onPress={() => setClosing(true)}
         />
-        {received && (
+        {received && payable && (
           <Button
             grow
             small
@@ -98,18 +103,21 @@ export function RequestCard({ request }: { request: PaymentRequest }) {
       {pending && (
         <View style={styles.body}>
           {!!reason && <Text>{t('requests.reason', { reason })}</Text>}
+          {facts.length > 0 && <Summary facts={facts} />}
           {beingPaid ? <Notice icon="hourglass-outline" text={t('requests.beingPaid')} /> : answers}
           <ProblemNotice problem={problem} />
         </View>
       )}
-      {closing && (
+      {locationOffer && <LocationSheet name={terms.name} {...locationOffer} />}
+      {closing && received && <DeclineSheet {...terms} onDecline={answer.decline} onClose={() => setClosing(false)} />}
+      {closing && !received && (
         <Question
           danger
-          title={t(`requests.${closure}.title`)}
-          text={t(`requests.${closure}.text`, terms)}
-          confirm={t(`requests.${closure}.confirm`)}
+          title={t('requests.cancel.title')}
+          text={t('requests.cancel.text', terms)}
+          confirm={t('requests.cancel.confirm')}
           cancel={t('requests.keep')}
-          onConfirm={() => close(closure)}
+          onConfirm={answer.cancel}
           onClose={() => setClosing(false)}
         />
       )}
