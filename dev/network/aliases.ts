@@ -1,146 +1,87 @@
-import { z } from 'zod';
-import type { Platform } from './books';
+import type { Books, Platform } from './books';
 import type { PayeeKey } from './directory';
-import { findPayee, holderOf, payeeOf, paymentAddressOf, type Holder } from './holders';
-import { FIELDS, handler, newMessageId, optional, required } from './messages';
+import { findPayee, paymentAddressOf, type Holder } from './holders';
+import { handler } from './messages';
+import * as schema from './schema';
 
-const DIRECTORY_ID_FIELDS: Record<string, string> = { CCPT: 'numeroPasseport', TXID: 'identificationFiscale' };
+export const outsiderWith = (books: Books, alias: string): PayeeKey | undefined =>
+  books.newHolders.get(alias) ?? findPayee(({ phone, address }) => alias === phone || alias === address);
 
-const birthOf = (holder: Holder) => ({
-  dateNaissance: holder.birthDate,
-  villeNaissance: holder.birthplace,
-  paysNaissance: holder.birthCountry,
-});
+/** The directory's entry under the payment address of one of the bank's accounts. */
+export const registeredHolder = (books: Books, iban: string): Holder | undefined =>
+  books.aliases.get(paymentAddressOf(iban, books.formerAddresses.get(iban)));
 
-const directoryEntry = (holder: Holder) => ({
-  nom: holder.name,
-  denominationSociale: holder.idSystem === 'TXID' ? holder.name : undefined,
-  participant: holder.participant,
-  iban: holder.iban,
-  other: holder.wallet,
-  typeCompte: holder.accountType,
-  categorie: holder.category,
-  paysResidence: holder.country,
-  ville: holder.city,
-  adresse: holder.street,
-  telephone: holder.phone,
-  genre: holder.sex,
-  nationalite: holder.nationality,
-  ...birthOf(holder),
-  identificationRccm: holder.rccm,
-  identificationFiscale: holder.taxId,
-  [DIRECTORY_ID_FIELDS[holder.idSystem ?? ''] ?? 'identificationNationale']: holder.idNumber,
-});
+export const addressOf = (books: Books, iban: string): string | undefined => registeredHolder(books, iban)?.alias;
 
-const verifiedIdentity = (holder: Holder) => ({
-  nomClient: holder.name,
-  ibanClient: holder.iban,
-  typeCompte: holder.accountType,
-  devise: 'XOF',
-  typeClient: holder.category,
-  paysResidence: holder.country,
-  villeClient: holder.city,
-  adresseComplete: holder.street,
-  ...birthOf(holder),
-  numeroRCCMClient: holder.category === 'C' ? holder.rccm : undefined,
-  identificationFiscaleCommercant: holder.taxId,
-  systemeIdentification: holder.idSystem,
-  numeroIdentification: holder.idNumber,
-});
+const EXISTS = { statut: 'ECHEC', raisonRejet: 'Cet alias existe déjà' };
+const UNKNOWN = { statut: 'ECHEC', raisonRejet: 'Cet alias est inconnu' };
+const NO_PASSPORT = { statut: 'ECHEC', raisonRejet: 'Ce client n’est pas identifié par un passeport' };
 
-/** The directory of aliases, and the two kinds of lookup. */
+/** The bank's own entries in the directory. No change can be made twice: the second try fails. */
 export function aliasHandlers({ books, post }: Platform) {
-  const outsiderWith = (alias: string) =>
-    books.newHolders.get(alias) ?? findPayee(({ phone, address }) => alias === phone || alias === address);
-
-  /** False if their institution does not answer. */
-  function noteLookup(endToEndId: string, outsider: PayeeKey): boolean {
-    if (payeeOf(outsider).institution.down) return false;
-    books.lookups.set(endToEndId, outsider);
-    return true;
-  }
-
-  function register(alias: string, holder: Holder): string | false {
-    const owner = books.aliases.get(alias);
-    if (outsiderWith(alias) || (owner && owner.iban !== holder.iban)) return false;
-    books.aliases.set(alias, { ...holder, alias });
-    return alias;
-  }
-
   return {
-    '/alias/recherche': handler({ endToEndId: FIELDS.endToEndId, alias: required }, ({ endToEndId, alias }) => {
-      const outsider = outsiderWith(alias);
-      if (outsider && !noteLookup(endToEndId, outsider)) return;
-      const holder = outsider ? holderOf(outsider) : books.aliases.get(alias);
-      return post('/alias/recherche/reponses', {
-        endToEndId,
-        valeurAlias: alias,
-        statut: holder ? 'SUCCES' : 'ECHEC',
-        ...(holder && directoryEntry(holder)),
+    '/alias/creation': handler(
+      schema.aliasCreation,
+      (body) => {
+        const { idCreationAlias, valeurAlias, iban } = body;
+        const reply = (outcome: object) => post('/alias/creation/reponses', { idCreationAlias, ...outcome });
+        const alias = valeurAlias ?? paymentAddressOf(iban, books.formerAddresses.get(iban));
+        if (books.aliases.get(alias)?.iban === iban)
+          return reply({ ...EXISTS, informationsAdditionnelles: `Ce compte a déjà l’alias ${alias}` });
+        if (books.aliases.has(alias) || outsiderWith(books, alias)) return reply(EXISTS);
+
+        books.aliases.set(alias, {
+          alias,
+          iban,
+          name: body.nomClient,
+          participant: body.participant,
+          country: body.paysResidenceClient,
+          category: body.categorieClient,
+          accountType: body.typeCompte,
+          city: body.villeClient,
+          street: body.adresseClient,
+          phone: body.telephoneClient,
+          sex: body.genreClient,
+          nationality: body.nationaliteClient,
+          birthDate: body.dateNaissanceClient,
+          birthplace: body.villeNaissanceClient,
+          birthCountry: body.paysNaissanceClient,
+          idSystem: body.numeroPasseport ? 'CCPT' : 'NIDN',
+          idNumber: body.numeroPasseport ?? body.identificationNationaleClient,
+        });
+        return reply({ statut: 'SUCCES', alias, shid: addressOf(books, iban) });
+      },
+      (body) => [
+        (body.typeAlias === 'MBNO') === !body.valeurAlias && 'valeurAlias goes with MBNO, and with no other type',
+        !body.numeroPasseport === !body.identificationNationaleClient && 'give one identity document',
+      ],
+    ),
+
+    '/alias/modification': handler(schema.aliasChange, ({ alias, ...change }) => {
+      const reply = (outcome: object) => post('/alias/modification/reponses', { alias, ...outcome });
+      const holder = books.aliases.get(alias);
+      if (!holder) return reply(UNKNOWN);
+      if (change.numeroPasseport && holder.idSystem !== 'CCPT') return reply(NO_PASSPORT);
+      books.aliases.set(alias, {
+        ...holder,
+        country: change.paysResidenceClient ?? holder.country,
+        city: change.villeClient ?? holder.city,
+        street: change.adresseClient ?? holder.street,
+        phone: change.telephoneClient ?? holder.phone,
+        idNumber: change.numeroPasseport ?? holder.idNumber,
       });
+      return reply({ statut: 'SUCCES' });
     }),
 
-    '/verifications-identites': handler(
-      { ...FIELDS, ibanClient: required, codeMembreParticipant: required },
-      ({ msgId, endToEndId, ibanClient, codeMembreParticipant }) => {
-        const outsider = findPayee(
-          ({ iban, institution }) => iban === ibanClient && institution.code === codeMembreParticipant,
-        );
-        if (outsider && !noteLookup(endToEndId, outsider)) return;
-        return post('/verifications-identites/reponses', {
-          msgId: newMessageId(),
-          msgIdDemande: msgId,
-          endToEndId,
-          codeMembreParticipant,
-          resultatVerification: String(outsider !== undefined),
-          ...(outsider ? verifiedIdentity(holderOf(outsider)) : { codeRaison: 'AC01' }),
-        });
-      },
-    ),
-
-    '/alias/creation': handler(
-      {
-        idCreationAlias: required,
-        typeAlias: z.enum(['SHID', 'MBNO']),
-        valeurAlias: optional,
-        nomClient: required,
-        categorieClient: required,
-        paysResidenceClient: required,
-        telephoneClient: required,
-        villeClient: optional,
-        identificationNationaleClient: optional,
-        numeroPasseport: optional,
-        participant: required,
-        iban: required,
-        typeCompte: required,
-        dateOuvertureCompte: z.iso.date(),
-      },
-      (body) => {
-        const shid = paymentAddressOf(body.iban);
-        const created =
-          books.creations.get(body.idCreationAlias) ??
-          register(body.typeAlias === 'SHID' ? shid : (body.valeurAlias ?? body.telephoneClient), {
-            name: body.nomClient,
-            participant: body.participant,
-            country: body.paysResidenceClient,
-            category: body.categorieClient,
-            accountType: body.typeCompte,
-            iban: body.iban,
-            city: body.villeClient,
-            idSystem: body.numeroPasseport ? 'CCPT' : 'NIDN',
-            idNumber: body.numeroPasseport ?? body.identificationNationaleClient,
-          });
-        books.creations.set(body.idCreationAlias, created);
-        return post('/alias/creation/reponses', {
-          idCreationAlias: body.idCreationAlias,
-          ...(created ? { statut: 'SUCCES', alias: created, shid } : { statut: 'ECHEC' }),
-        });
-      },
-    ),
-
-    '/alias/suppression': handler({ alias: required, raisonSuppression: required }, ({ alias }) => {
-      books.aliases.delete(alias);
-      return post('/alias/suppression/reponses', { alias, statut: 'SUCCES' });
+    '/alias/suppression': handler(schema.aliasRemoval, ({ alias }) => {
+      const iban = books.aliases.get(alias)?.iban;
+      // An address is never given out twice.
+      if (iban && alias === addressOf(books, iban))
+        books.formerAddresses.set(iban, (books.formerAddresses.get(iban) ?? 0) + 1);
+      return post('/alias/suppression/reponses', {
+        alias,
+        ...(books.aliases.delete(alias) ? { statut: 'SUCCES' } : UNKNOWN),
+      });
     }),
   };
 }

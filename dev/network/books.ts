@@ -2,6 +2,7 @@ import type { Clock } from '@kinkeli/server/gateways/clock';
 import type { Courier } from './courier';
 import type { PayeeKey } from './directory';
 import type { Holder } from './holders';
+import type { Fields } from './messages';
 import type { Store } from './store';
 
 export const MODES = ['settle', 'slow', 'silent', 'reject'] as const;
@@ -10,14 +11,25 @@ export type Mode = (typeof MODES)[number];
 /** A bill, a shop's till, two kinds of online shop, and a person. */
 export const REQUEST_CHANNELS = ['401', '500', '520', '521', '631'] as const;
 
+/** What the network does with a return once the bank has accepted it. A silent one never gets a final status. */
+export const RETURN_FATES = ['settled', 'rejected', 'silent'] as const;
+
+/** Joining, enabled, disabled and deleted. */
+export const MEMBER_STATUSES = ['JOIN', 'ENBL', 'DSBL', 'DLTD'] as const;
+
 interface Entry {
   endToEndId: string;
+  /** The id of the message that carried it. */
+  msgId?: string;
   /** `out` if the bank sent it. */
   direction: 'out' | 'in';
   /** The account of the bank's customer. */
   iban: string;
   amount: number;
   reason?: string;
+  channel?: string;
+  /** Why it was rejected or refused. */
+  reasonCode?: string;
   /** By the clock, in milliseconds. */
   at: number;
 }
@@ -25,13 +37,12 @@ interface Entry {
 export interface BookedTransfer extends Entry {
   /** The other party. Absent if the message named nobody. */
   outsider?: PayeeKey;
-  channel?: string;
   reference?: string;
   scheduled?: boolean;
   status: 'pending' | 'settled' | 'rejected';
-  reasonCode?: string;
   /** How many times the bank sent it. */
   arrivals: number;
+  /** All of it has gone back. */
   returned?: boolean;
 }
 
@@ -39,24 +50,66 @@ export interface BookedRequest extends Entry {
   outsider: PayeeKey;
   reference: string;
   status: 'pending' | 'paid' | 'refused';
+  /** As it went to the bank, for the transfer that pays it to repeat. */
+  message?: Fields;
+}
+
+export interface BookedReturn {
+  msgId: string;
+  /** That of the transfer which goes back. */
+  endToEndId: string;
+  amount: number;
+  fate: (typeof RETURN_FATES)[number];
+  status: BookedTransfer['status'];
+  at: number;
+}
+
+/** A message of the bank's that the network did not take. */
+export interface Refusal {
+  path: string;
+  endToEndId?: string;
+  faults: string[];
+  at: number;
+}
+
+export interface Member {
+  code: string;
+  name: string;
+  status: (typeof MEMBER_STATUSES)[number];
+}
+
+export interface AnsweredLookup {
+  outsider: PayeeKey;
+  /** What was searched for. A check of an account has none. */
+  alias?: string;
 }
 
 /** All that the network knows. Transfers and lookups are keyed by endToEndId, and requests by reference. */
 export const openBooks = (store: Store) => ({
   transfers: store.table<BookedTransfer>('transfers'),
   requests: store.table<BookedRequest>('requests'),
+  /** The reference of each request, by its endToEndId. */
+  references: store.table<string>('references'),
+  /** By msgId. */
+  returns: store.table<BookedReturn>('returns'),
   /** Those that no transfer or request has used yet. */
-  lookups: store.table<PayeeKey>('lookups'),
+  lookups: store.table<AnsweredLookup>('answeredLookups'),
   /** The aliases that the bank has registered. */
   aliases: store.table<Holder>('aliases'),
-  /** The alias that each creation gave, or false. */
-  creations: store.table<string | false>('creations'),
+  /** By IBAN: how many payment addresses of the account have been removed. */
+  formerAddresses: store.table<number>('formerAddresses'),
+  /** By member code: the institutions that have joined, or whose status has changed. */
+  members: store.table<Member>('members'),
+  refusals: store.table<Refusal>('refusals'),
   /** Phone numbers of the directory that have passed to someone else. */
   newHolders: store.table<PayeeKey>('newHolders'),
   modes: store.table<Mode>('modes'),
 });
 
 export type Books = ReturnType<typeof openBooks>;
+
+export const requestUnder = (books: Books, endToEndId: string): BookedRequest | undefined =>
+  books.requests.get(books.references.get(endToEndId) ?? '');
 
 /** What the parts of the stand-in share. */
 export interface Platform {

@@ -1,12 +1,13 @@
 import { SECOND } from '@kinkeli/core';
-import type { BookedTransfer, Mode, Platform } from './books';
+import { requestUnder, type BookedTransfer, type Mode, type Platform } from './books';
 import { payeeOf } from './holders';
+import { isEnabled } from './members';
 import { newMessageId } from './messages';
 
 /** Longer than the app waits on Result, so that its polling shows. */
 const SLOW_DELAY = 45 * SECOND;
-/** How long the bank has to accept a transfer for one of its customers. */
-const ACCEPTANCE_LIMIT = 20 * SECOND;
+/** How long the bank has to accept a transfer or a return for one of its customers. */
+export const ACCEPTANCE_LIMIT = 20 * SECOND;
 
 /** Gives each pending transfer its final status, once, when the mode and the clock say so. */
 export function createClearing({ books, clock, post }: Platform, delay: number) {
@@ -14,10 +15,12 @@ export function createClearing({ books, clock, post }: Platform, delay: number) 
   const waiters = new Map<BookedTransfer, () => void>();
   const mode = (): Mode => books.modes.get('transfers') ?? 'settle';
 
-  function report({ endToEndId, direction, status, reasonCode }: BookedTransfer): Promise<void> {
+  function report(transfer: BookedTransfer, inReplyTo = transfer.msgId): Promise<void> {
+    const { endToEndId, direction, status, reasonCode } = transfer;
     const statuses = { pending: 'ACSP', settled: direction === 'out' ? 'ACSC' : 'ACCC', rejected: 'RJCT' };
     return post('/transferts/reponses', {
       msgId: newMessageId(),
+      msgIdDemande: inReplyTo,
       endToEndId,
       statutTransaction: statuses[status],
       codeRaison: reasonCode,
@@ -31,7 +34,7 @@ export function createClearing({ books, clock, post }: Platform, delay: number) 
     transfer.reasonCode = reasonCode;
     books.transfers.set(transfer.endToEndId, transfer);
 
-    const request = books.requests.get(transfer.reference ?? '');
+    const request = requestUnder(books, transfer.endToEndId);
     if (request && !reasonCode) books.requests.set(request.reference, { ...request, status: 'paid' });
 
     await report(transfer);
@@ -44,8 +47,9 @@ export function createClearing({ books, clock, post }: Platform, delay: number) 
     if (transfer.direction === 'in') return age >= ACCEPTANCE_LIMIT ? end(transfer, 'AB03') : undefined;
     if (mode() === 'silent' || age < (mode() === 'slow' ? SLOW_DELAY : delay)) return;
 
-    const refuses = transfer.outsider && payeeOf(transfer.outsider).refuses;
-    if (refuses && transfer.amount > refuses.above) return end(transfer, refuses.code);
+    const payee = transfer.outsider && payeeOf(transfer.outsider);
+    if (payee && !isEnabled(books, payee.institution.code)) return end(transfer, 'AG11');
+    if (payee?.refuses && transfer.amount > payee.refuses.above) return end(transfer, payee.refuses.code);
     return end(transfer, mode() === 'reject' ? 'AG01' : undefined);
   }
 

@@ -6,7 +6,7 @@ import type { Store } from './store';
 
 export interface WireMessage {
   path: string;
-  body: Record<string, string | undefined>;
+  body: Record<string, unknown>;
 }
 
 /** The delay of each copy of a callback that is delivered, in milliseconds: none loses it, and two repeat it. */
@@ -19,7 +19,7 @@ const LONGEST_RETRY = SECOND;
 const UNREADABLE = [400, 404];
 
 /** Delivers the network's callbacks at least once, to each of the bank's addresses in turn. */
-export function createCourier(store: Store, mishandle = INTACT) {
+export function createCourier(store: Store, mishandle = INTACT, onCallback?: (callback: WireMessage) => void) {
   const agent = new Agent({ connections: 64, headersTimeout: 10 * SECOND });
   const outbox = store.table<WireMessage>('outbox');
   const underway = new Set<Promise<void>>();
@@ -67,6 +67,7 @@ export function createCourier(store: Store, mishandle = INTACT) {
   /** What it returns resolves once the bank has acknowledged the callback, and never rejects. */
   const poster = (handling: Mishandling) => (path: string, body: WireMessage['body']) => {
     const id = randomUUID();
+    onCallback?.({ path, body });
     outbox.set(id, { path, body });
     return deliver(id, { path, body }, handling);
   };

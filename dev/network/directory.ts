@@ -52,6 +52,9 @@ const OTHERS = {
 
 export const INSTITUTIONS: Institution[] = [...COUNTRIES.map(ownInstitution), ...Object.values(OTHERS)];
 
+/** Not on the network's list until it is enabled. */
+export const NEW_BANK: Institution = { code: 'TGB898', country: 'TG', name: 'Banque du Mono' };
+
 /** The IBAN of an account number of up to 14 digits. */
 export const ibanAt = ({ code, country }: Institution, account: number): string =>
   ibanOf(country, `${country}${code.slice(3)}01001${String(account).padStart(14, '0')}`);
@@ -231,6 +234,14 @@ export const PAYEES = {
     address: 'd8f463b0-2e79-4175-ac84-39b1e6d07f20',
     business: true,
     note: 'A company with a very long name',
+  },
+  newcomer: {
+    name: 'Kodjo Lawson',
+    ...accountAt(NEW_BANK, 1572840396628),
+    city: 'Aného',
+    phone: '+22891550221',
+    address: '30b5d7f1-84ac-4e26-b193-5f6e2a08c721',
+    note: 'Found only once his bank has joined the network',
   },
 } satisfies Record<string, OutsidePayee>;
 

@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 import { PAYEES, type OutsidePayee, type PayeeKey } from './directory';
+import type { Fields } from './messages';
 
 /** An account holder as the network's messages describe one. */
 export interface Holder {
@@ -73,7 +74,7 @@ export function holderOf(key: PayeeKey): Holder {
 export type Side = 'Payeur' | 'Paye';
 
 /** A party to a transfer or a request. A company goes by one identifier. */
-export const describeAs = (side: Side, holder: Holder): Record<string, string | undefined> => ({
+export const describeAs = (side: Side, holder: Holder): Fields => ({
   [`codeMembreParticipant${side}`]: holder.participant,
   [`nomClient${side}`]: holder.name,
   [`typeClient${side}`]: holder.category,
@@ -95,8 +96,8 @@ export const describeAs = (side: Side, holder: Holder): Record<string, string | 
 });
 
 /** The real network draws addresses at random. These follow from the account, so a saved QR code outlives a reset. */
-export const paymentAddressOf = (iban: string): string =>
+export const paymentAddressOf = (iban: string, formerAddresses = 0): string =>
   createHash('sha256')
-    .update(iban)
+    .update(iban + '+'.repeat(formerAddresses))
     .digest('hex')
     .replace(/^(.{8})(.{4})(.{3})(.{3})(.{12}).*/, '$1-$2-4$3-8$4-$5');

@@ -1,28 +1,25 @@
 import { randomUUID } from 'node:crypto';
-import { z } from 'zod';
+import type { z } from 'zod';
 
-/** Takes one message from the bank. False if its body is not one that the network accepts. */
-export type Handler = (body: unknown) => boolean;
+export type Fields = Record<string, string | undefined>;
 
-/** Those that the bank's messages have in common. */
-export const FIELDS = {
-  msgId: z.string().regex(/^M[A-Z]{2}[B-F]\d{3}[a-zA-Z\d]{28}$/),
-  endToEndId: z.string().regex(/^E[A-Z]{2}[B-F]\d{17}[a-zA-Z\d]{14}$/),
-};
-export const required = z.string().min(1);
-export const optional = required.optional();
-export const amount = z.string().regex(/^\d+$/).transform(Number);
-export const reason = z.string().max(140).optional();
+/** Takes one message from the bank, or gives the reasons for which the network refuses it. */
+export type Handler = (body: unknown) => string[];
 
-export function handler<Shape extends z.ZodRawShape>(
-  shape: Shape,
-  take: (body: z.output<z.ZodObject<Shape>>) => unknown,
+export type Faults = (string | false | undefined)[];
+
+/** `take` gets only a message that fits the schema and in which `check` finds no fault. */
+export function handler<Schema extends z.ZodType>(
+  schema: Schema,
+  take: (body: z.output<Schema>) => unknown,
+  check: (body: z.output<Schema>) => Faults = () => [],
 ): Handler {
-  const schema = z.object(shape);
   return (body) => {
-    const parsed = schema.safeParse(body);
-    if (parsed.success) take(parsed.data);
-    return parsed.success;
+    const { data, error } = schema.safeParse(body);
+    if (error) return error.issues.map(({ path, message }) => [...path, message].join(': '));
+    const faults = check(data).filter((fault) => typeof fault === 'string');
+    if (faults.length === 0) take(data);
+    return faults;
   };
 }
 

@@ -2,14 +2,20 @@ import type { IncomingMessage } from 'node:http';
 import { json } from 'node:stream/consumers';
 import { systemClock, type Clock } from '@kinkeli/server/gateways/clock';
 import { aliasHandlers } from './aliases';
+import { createAvailability } from './availability';
 import { openBooks, type Platform } from './books';
 import { createClearing } from './clearing';
 import { createCourier, type Mishandling, type WireMessage } from './courier';
+import { createFailures, type Mishap } from './failures';
 import { createIncoming } from './incoming';
 import { listen } from './listen';
+import { lookupHandlers } from './lookups';
+import { createMembers } from './members';
 import type { Handler } from './messages';
+import { createNotices } from './notices';
 import { outgoingHandlers } from './outgoing';
 import { createRequests } from './requests';
+import { createReturns } from './returns';
 import { memoryStore, type Store } from './store';
 
 export interface NetworkOptions {
@@ -20,23 +26,33 @@ export interface NetworkOptions {
   store?: Store;
   /** Sees each message from the bank before the network does. */
   onMessage?: (message: WireMessage) => void;
+  /** Sees each callback once, as it sets out. */
+  onCallback?: (callback: WireMessage) => void;
   mishandle?: Mishandling;
+  /** What goes wrong with a message from the bank, however well formed it is. */
+  mishap?: (message: WireMessage) => Mishap | undefined;
 }
 
 const TICK = 50;
 
 /** A stand-in for PI-SPI and the institutions behind it, on a free loopback port. Tell it where to `deliverTo`. */
 export async function startNetwork(options: NetworkOptions = {}) {
-  const { clock = systemClock, delay = 0, store = memoryStore, onMessage, mishandle } = options;
-  const courier = createCourier(store, mishandle);
+  const { clock = systemClock, delay = 0, store = memoryStore, onMessage, onCallback, mishandle, mishap } = options;
+  const courier = createCourier(store, mishandle, onCallback);
   const platform: Platform = { books: openBooks(store), clock, post: courier.post };
   const clearing = createClearing(platform, delay);
-  const incoming = createIncoming(platform, clearing);
+  const failures = createFailures(platform);
+  const members = createMembers(platform);
+  const returns = createReturns(platform);
+  const availability = createAvailability(platform);
+  const incoming = createIncoming(platform, clearing, [returns.takeAnswer, availability.takeAnswer]);
   const requests = createRequests(platform, incoming);
   const handlers = new Map<string, Handler>(
     Object.entries({
       ...aliasHandlers(platform),
-      ...outgoingHandlers(platform, clearing),
+      ...lookupHandlers(platform),
+      ...outgoingHandlers(platform, clearing, availability),
+      ...members.handlers,
       ...incoming.handlers,
       ...requests.handlers,
     }),
@@ -47,16 +63,20 @@ export async function startNetwork(options: NetworkOptions = {}) {
     onMessage?.(message);
     const handle = handlers.get(message.path);
     if (!handle) return 404;
-    if (!handle(message.body)) return 400;
+    const acknowledged = failures.handle(message, handle, mishap?.(message));
     await store.save();
-    return 200;
+    return acknowledged ? 200 : 400;
+  }
+
+  async function runDue() {
+    await Promise.all([clearing.runDue(), returns.runDue()]);
   }
 
   const listener = await listen(async (request, response) => {
     response.statusCode = await take(request).catch((error) => (error instanceof SyntaxError ? 400 : 500));
     response.end();
   });
-  const ticker = setInterval(clearing.runDue, TICK);
+  const ticker = setInterval(runDue, TICK);
 
   return {
     url: listener.url,
@@ -70,15 +90,23 @@ export async function startNetwork(options: NetworkOptions = {}) {
     idle: courier.idle,
     mode: clearing.mode,
     setMode: clearing.setMode,
-    runDue: clearing.runDue,
+    runDue,
     moneyIn: incoming.moneyIn,
-    returnMoney: incoming.returnMoney,
+    returnMoney: returns.returnMoney,
+    returnable: returns.returnable,
     requestIn: requests.requestIn,
     answerRequest: requests.answerRequest,
+    members: members.list,
+    setMember: members.set,
+    announceMembers: members.announce,
+    availability: availability.report,
+    testAvailability: availability.test,
+    notify: createNotices(platform),
     async stop() {
       clearInterval(ticker);
       await Promise.all([listener.close(), courier.stop()]);
       clearing.stop();
+      returns.stop();
       await store.save();
     },
   };

@@ -1,79 +1,55 @@
-import { z } from 'zod';
-import type { Platform } from './books';
+import type { Availability } from './availability';
+import { requestUnder, type Platform } from './books';
 import type { Clearing } from './clearing';
-import { holderOf, type Holder } from './holders';
-import { amount, FIELDS, handler, optional, reason, required } from './messages';
-
-const transferFields = {
-  ...FIELDS,
-  montant: amount,
-  canalCommunication: required,
-  dateHeureAcceptation: z.iso.datetime(),
-  nomClientPayeur: required,
-  ibanClientPayeur: required,
-  codeMembreParticipantPaye: required,
-  nomClientPaye: required,
-  typeClientPaye: required,
-  typeCompteClientPaye: required,
-  ibanClientPaye: optional,
-  otherClientPaye: optional,
-  numeroIdentificationClientPaye: optional,
-  identifiantTransaction: optional,
-  typeTransaction: optional,
-  motif: reason,
-};
-
-const repeatsLookup = (body: z.output<z.ZodObject<typeof transferFields>>, holder: Holder): boolean =>
-  body.codeMembreParticipantPaye === holder.participant &&
-  body.nomClientPaye === holder.name &&
-  body.typeClientPaye === holder.category &&
-  body.typeCompteClientPaye === holder.accountType &&
-  body.ibanClientPaye === holder.iban &&
-  body.otherClientPaye === holder.wallet &&
-  body.numeroIdentificationClientPaye === holder.idNumber;
+import { handler, type Faults } from './messages';
+import { availabilityTestFaults, transferFaults } from './rules';
+import * as schema from './schema';
 
 /** Transfers that the bank sends, and its questions about any transfer. */
-export function outgoingHandlers({ books, post }: Platform, clearing: Clearing) {
-  const wellFormed = handler(transferFields, (body) => {
-    const { endToEndId } = body;
+export function outgoingHandlers({ books }: Platform, clearing: Clearing, availability: Availability) {
+  function check(body: schema.TransferMessage): Faults {
+    if (body.typeTransaction === 'DISP') return availabilityTestFaults(body);
+    return books.transfers.has(body.endToEndId) ? [] : transferFaults(books, body);
+  }
+
+  function take(body: schema.TransferMessage) {
+    if (body.typeTransaction === 'DISP') return availability.take(body);
+    const { msgId, endToEndId } = body;
     const known = books.transfers.get(endToEndId);
     if (known) {
       known.arrivals++;
       books.transfers.set(endToEndId, known);
-      return clearing.report(known);
+      return clearing.report(known, msgId);
     }
 
-    const outsider = books.lookups.get(endToEndId);
+    const outsider = (requestUnder(books, endToEndId) ?? books.lookups.get(endToEndId))?.outsider;
     books.lookups.delete(endToEndId);
     const transfer = clearing.open({
+      msgId,
       endToEndId,
       direction: 'out',
-      iban: body.ibanClientPayeur,
+      iban: body.ibanClientPayeur ?? body.otherClientPayeur ?? '',
       outsider,
-      amount: body.montant,
+      amount: Number(body.montant),
       reason: body.motif,
       channel: body.canalCommunication,
       reference: body.identifiantTransaction,
       scheduled: body.typeTransaction === 'PRMG',
       arrivals: 1,
     });
-    const lookedUp = outsider && repeatsLookup(body, holderOf(outsider));
-    return lookedUp ? clearing.endIfDue(transfer) : clearing.end(transfer, 'BE01');
-  });
-
-  const malformed = handler({ msgId: FIELDS.msgId }, ({ msgId }) =>
-    post('/transferts/echecs', { msgIdDemande: msgId, codeRaisonRejet: 'NARR' }),
-  );
+    return clearing.endIfDue(transfer);
+  }
 
   return {
-    '/transferts': (body: unknown) => wellFormed(body) || malformed(body),
+    '/transferts': handler(schema.transfer, take, check),
 
-    '/transferts/statut': handler(FIELDS, ({ endToEndId }) => {
+    '/transferts/statut': handler(schema.statusQuestion, ({ msgId, endToEndId }) => {
       if (clearing.mode() === 'silent') return;
       const known = books.transfers.get(endToEndId);
-      if (known) return clearing.report(known);
+      if (known) return clearing.report(known, msgId);
       // It never arrived. Booking the refusal keeps it from settling if it still does.
-      return clearing.end(clearing.open({ endToEndId, direction: 'out', iban: '', amount: 0, arrivals: 0 }), 'AB04');
+      const absent = clearing.open({ msgId, endToEndId, direction: 'out', iban: '', amount: 0, arrivals: 0 });
+      return clearing.end(absent, 'AB04');
     }),
   };
 }

@@ -1,9 +1,12 @@
 import { DAY } from '@kinkeli/core';
-import { z } from 'zod';
-import type { BookedRequest, Platform, REQUEST_CHANNELS } from './books';
-import { describeAs, holderOf, payeeOf, paymentAddressOf } from './holders';
+import { registeredHolder } from './aliases';
+import { requestUnder, type BookedRequest, type Platform, type REQUEST_CHANNELS } from './books';
+import { describeAs, holderOf, payeeOf } from './holders';
 import type { Incoming, MoneyIn } from './incoming';
-import { amount, FIELDS, handler, newEndToEndId, newMessageId, randomText, reason, required } from './messages';
+import { isEnabled } from './members';
+import { handler, newEndToEndId, newMessageId, randomText } from './messages';
+import { differing, requestFaults } from './rules';
+import * as schema from './schema';
 
 export interface RequestIn extends Pick<MoneyIn, 'from' | 'iban' | 'amount' | 'reason'> {
   /** A person's unless this says otherwise. */
@@ -37,48 +40,54 @@ export function createRequests({ books, clock, post }: Platform, { moneyIn }: In
   function book(entry: Omit<BookedRequest, 'status' | 'at'>): BookedRequest {
     const request: BookedRequest = { ...entry, status: 'pending', at: clock.now().getTime() };
     books.requests.set(request.reference, request);
+    books.references.set(request.endToEndId, request.reference);
     return request;
   }
 
-  const markRefused = (request: BookedRequest) =>
-    books.requests.set(request.reference, { ...request, status: 'refused' });
+  const markRefused = (request: BookedRequest, reasonCode?: string) =>
+    books.requests.set(request.reference, { ...request, status: 'refused', reasonCode });
 
-  const refuse = (endToEndId: string, reference: string, codeRaison?: string) =>
+  const refuse = (request: Pick<BookedRequest, 'msgId' | 'endToEndId' | 'reference'>, codeRaison: string) =>
     post('/demandes-paiements/reponses', {
       msgId: newMessageId(),
-      endToEndId,
-      identifiantDemandePaiement: reference,
+      msgIdDemande: request.msgId,
+      endToEndId: request.endToEndId,
+      identifiantDemandePaiement: request.reference,
       statut: 'RJCT',
       codeRaison,
     });
 
   const handlers = {
     '/demandes-paiements': handler(
-      {
-        ...FIELDS,
-        identifiantDemandePaiement: required,
-        montant: amount,
-        motif: reason,
-        ibanClientPaye: required,
-        aliasClientPaye: required,
-        aliasClientPayeur: required,
-      },
+      schema.request,
       (body) => {
-        const { endToEndId, identifiantDemandePaiement: reference, ibanClientPaye: iban } = body;
-        if (books.requests.has(reference)) return;
-        const outsider = books.lookups.get(endToEndId);
-        if (!outsider || body.aliasClientPaye !== paymentAddressOf(iban)) return refuse(endToEndId, reference, 'BE01');
-        if (payeeOf(outsider).institution.noRequests) return refuse(endToEndId, reference, 'AG03');
-        books.lookups.delete(endToEndId);
-        book({ endToEndId, direction: 'out', iban, outsider, reference, amount: body.montant, reason: body.motif });
+        const ids = { msgId: body.msgId, endToEndId: body.endToEndId, reference: body.identifiantDemandePaiement };
+        const outsider = books.lookups.get(ids.endToEndId)?.outsider;
+        if (!outsider || books.requests.has(ids.reference)) return;
+        const { institution } = payeeOf(outsider);
+        if (institution.noRequests) return refuse(ids, 'AG03');
+        if (!isEnabled(books, institution.code)) return refuse(ids, 'AG11');
+        books.lookups.delete(ids.endToEndId);
+        const asked = { amount: Number(body.montant), reason: body.motif, channel: body.canalCommunication };
+        book({ ...ids, ...asked, direction: 'out', iban: body.ibanClientPaye ?? '', outsider });
       },
+      (body) => (books.requests.has(body.identifiantDemandePaiement) ? [] : requestFaults(books, body)),
     ),
 
     '/demandes-paiements/reponses': handler(
-      { ...FIELDS, msgIdDemande: required, identifiantDemandePaiement: required, statut: z.literal('RJCT') },
-      ({ identifiantDemandePaiement }) => {
-        const request = books.requests.get(identifiantDemandePaiement);
-        if (request?.status === 'pending') markRefused(request);
+      schema.requestRefusal,
+      ({ endToEndId, codeRaison }) => {
+        const request = requestUnder(books, endToEndId);
+        if (request?.status === 'pending') markRefused(request, codeRaison);
+      },
+      (body) => {
+        const request = requestUnder(books, body.endToEndId);
+        if (!request) return [];
+        return differing(
+          body,
+          { msgIdDemande: request.msgId, identifiantDemandePaiement: request.reference },
+          'request',
+        );
       },
     ),
   };
@@ -88,50 +97,41 @@ export function createRequests({ books, clock, post }: Platform, { moneyIn }: In
 
     /** Resolves once the bank has acknowledged it. */
     async requestIn(asked: RequestIn): Promise<BookedRequest> {
-      const { from, iban, amount, channel = '631', expiresInDays = 2 } = asked;
-      const particulars = particularsOf(asked);
-      const payer = books.aliases.get(paymentAddressOf(asked.iban));
+      const { from, iban, amount, channel = '631', expiresInDays = channel === '631' ? undefined : 2 } = asked;
+      const payer = registeredHolder(books, iban);
       if (!payer) throw new Error('That account has no payment address yet: its holder has to sign in first.');
       const requester = holderOf(from);
-      const endToEndId = newEndToEndId(requester.participant, clock.now());
-      const request = book({
-        iban,
-        amount,
-        reason: asked.reason,
-        endToEndId,
-        direction: 'in',
-        outsider: from,
-        reference: randomText(20),
-      });
-      await post('/demandes-paiements', {
-        msgId: newMessageId(),
-        endToEndId,
-        identifiantDemandePaiement: request.reference,
-        montant: String(request.amount),
+      const ids = { msgId: newMessageId(), endToEndId: newEndToEndId(requester.participant, clock.now()) };
+      const reference = randomText(20);
+      const deadline = expiresInDays ? new Date(clock.now().getTime() + expiresInDays * DAY) : undefined;
+      const message = {
+        ...ids,
+        identifiantDemandePaiement: reference,
+        montant: String(amount),
         canalCommunication: channel,
         clientDemandeur: channel === '631' ? 'X' : requester.name,
-        dateHeureLimiteAction:
-          channel === '631' && !asked.expiresInDays
-            ? undefined
-            : new Date(request.at + expiresInDays * DAY).toISOString(),
-        ...particulars,
+        dateHeureLimiteAction: deadline?.toISOString(),
+        ...particularsOf(asked),
         ...describeAs('Payeur', payer),
         ...describeAs('Paye', requester),
-      });
+      };
+      const entry = { iban, amount, reason: asked.reason, channel, reference, message };
+      const request = book({ ...ids, ...entry, direction: 'in', outsider: from });
+      await post('/demandes-paiements', message);
       return request;
     },
 
     /** The outside payer pays or declines a request of the bank's. They cannot know that it was cancelled. */
-    async answerRequest(reference: string, answer: 'pay' | 'decline') {
+    async answerRequest(reference: string, answer: 'pay' | 'decline', reasonCode = 'BE05') {
       const request = books.requests.get(reference);
       if (request?.direction !== 'out' || request.status !== 'pending') {
         throw new Error('No request with that reference awaits an answer.');
       }
       // It is answered either way. A payment that settles then marks it paid.
-      markRefused(request);
-      if (answer === 'decline') return refuse(request.endToEndId, reference);
-      const { outsider: from, iban } = request;
-      await moneyIn({ from, iban, amount: request.amount, reason: request.reason, method: 'request', reference });
+      markRefused(request, answer === 'decline' ? reasonCode : undefined);
+      if (answer === 'decline') return refuse(request, reasonCode);
+      const { outsider: from, iban, amount, reason, endToEndId } = request;
+      await moneyIn({ from, iban, amount, reason, method: 'request', reference, endToEndId });
     },
   };
 }

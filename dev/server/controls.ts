@@ -4,8 +4,9 @@ import { entities } from '@kinkeli/core/api';
 import { devices, users } from '@kinkeli/server/identity/tables';
 import { and, eq, isNull } from 'drizzle-orm';
 import { z } from 'zod';
-import { MODES, REQUEST_CHANNELS } from '../network/books';
+import { MEMBER_STATUSES, MODES, REQUEST_CHANNELS, RETURN_FATES } from '../network/books';
 import { PAYEES } from '../network/directory';
+import { NOTICES } from '../network/notices';
 import { CUSTOMERS, type CustomerKey } from './customers';
 import type { Stack } from './stack';
 
@@ -52,7 +53,11 @@ export const createControls = (stack: () => Promise<Stack>) => ({
   ),
 
   moneyIn: control(
-    fromOutside.extend({ method: z.enum(['alias', 'iban', 'qr']).optional(), reference: z.string().optional() }),
+    fromOutside.extend({
+      method: z.enum(['alias', 'iban', 'qr']).optional(),
+      naming: z.enum(['iban', 'address', 'other']).optional(),
+      reference: z.string().optional(),
+    }),
     async ({ to, account, ...payment }) =>
       (await stack()).network.moneyIn({ ...payment, iban: ibanOfCustomer(to, account) }),
   ),
@@ -72,14 +77,46 @@ export const createControls = (stack: () => Promise<Stack>) => ({
 
   /** `reference` is the one in the network's books. */
   answerRequest: control(
-    z.object({ reference: z.string(), answer: z.enum(['pay', 'decline']) }),
-    async ({ reference, answer }) => (await stack()).network.answerRequest(reference, answer),
+    z.object({
+      reference: z.string(),
+      answer: z.enum(['pay', 'decline']),
+      reasonCode: z.string().length(4).optional(),
+    }),
+    async ({ reference, answer, reasonCode }) => (await stack()).network.answerRequest(reference, answer, reasonCode),
   ),
 
   /** A transfer's end-to-end id is the reference that the app shows. */
-  returnMoney: control(z.object({ endToEndId: z.string() }), async ({ endToEndId }) =>
-    (await stack()).network.returnMoney(endToEndId),
+  returnMoney: control(
+    z.object({ endToEndId: z.string(), amount: z.int().positive().optional(), fate: z.enum(RETURN_FATES).optional() }),
+    async ({ endToEndId, ...terms }) => (await stack()).network.returnMoney(endToEndId, terms),
   ),
+
+  /** Adds an institution or changes its status. Unless it is announced, the bank learns of it when it next asks. */
+  setInstitution: control(
+    z.object({
+      code: z.string().regex(/^[A-Z]{2}[B-F]\d{3}$/),
+      name: z.string().min(1).optional(),
+      status: z.enum(MEMBER_STATUSES),
+      announce: z.boolean().default(true),
+    }),
+    async ({ announce, ...member }) => {
+      const { network, store } = await stack();
+      network.setMember(member);
+      await (announce ? network.announceMembers() : store.save());
+    },
+  ),
+
+  notify: control(z.object({ kind: keyOf(NOTICES), text: z.string().max(1000).optional() }), async ({ kind, text }) =>
+    (await stack()).network.notify(kind, text),
+  ),
+
+  /** Another institution's availability test. Gives the bank's answer, if there was one. */
+  testAvailability: control(fromOutside.pick({ to: true, account: true }), async ({ to, account }) => {
+    const { network, catchUp } = await stack();
+    const test = await network.testAvailability(ibanOfCustomer(to, account));
+    await catchUp();
+    return test;
+  }),
 
   /** One payee's phone number passes to another. */
   changeHolder: control(z.object({ of: keyOf(PAYEES), to: keyOf(PAYEES) }), async ({ of, to }) => {

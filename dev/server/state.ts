@@ -6,7 +6,7 @@ const SHOWN = 30;
 const latest = <Entry extends { at: number }>(book: Map<string, Entry>): Entry[] =>
   [...book.values()].sort((one, other) => other.at - one.at).slice(0, SHOWN);
 
-/** What the console shows. The transfers and requests are from the network's books. Each list is newest first. */
+/** What the console shows. The messages, and each list from the network's books, are newest first. */
 export const stateOf = ({ clock, network }: Stack, inbox: Inbox) => ({
   now: clock.now().toISOString(),
   clockLead: clock.lead(),
@@ -14,6 +14,10 @@ export const stateOf = ({ clock, network }: Stack, inbox: Inbox) => ({
   messages: inbox.messages().slice(0, SHOWN),
   transfers: latest(network.books.transfers),
   requests: latest(network.books.requests),
+  returns: latest(network.books.returns),
+  refusals: latest(network.books.refusals),
+  members: network.members(),
+  availability: network.availability(),
 });
 
 export type WorldState = ReturnType<typeof stateOf>;
