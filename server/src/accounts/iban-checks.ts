@@ -1,6 +1,7 @@
 import type { Context } from '../context';
 import { SEND_TIMEOUT, type Inbound } from '../gateways/network';
-import { asParty, findHolderOfIban } from './holders';
+import { asParty } from './holders';
+import { findByNumber } from './numbers';
 import { answeringCode } from './participants';
 
 /** Tells another institution who holds one of this bank's accounts. */
@@ -8,9 +9,9 @@ export async function answerIbanCheck(
   { db, settings, network, tasks }: Context,
   { messageId, endToEndId, iban, asker }: Inbound<'ibanChecked'>,
 ): Promise<void> {
-  const found = await findHolderOfIban(db, iban);
+  const found = await findByNumber(db, iban ?? '');
   const holder = found ? asParty(settings, found) : null;
-  const from = answeringCode(settings, iban);
+  const from = answeringCode(settings, holder?.iban ?? iban);
   tasks.run(
     'answerIbanCheck',
     network.send({ type: 'answerIbanCheck', from, inReplyTo: messageId, endToEndId, asker, holder }, SEND_TIMEOUT),

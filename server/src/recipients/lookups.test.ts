@@ -78,7 +78,7 @@ test('a beneficiary is listed once, is looked up again at each use, and can be r
 describe('a scanned code', () => {
   const address = '7d1f0c52-9a3e-4b68-8c21-5e4f6a7b8c9d';
   const scanned = (fields) => {
-    bank.network.directory.set(address, bank.outsider('Pharmacie du Port').party);
+    bank.network.directory.set(address, { ...bank.outsider('Pharmacie du Port').party, details: { typeClient: 'B' } });
     return { by: 'qr', raw: merchantCode({ address, ...fields }) };
   };
 
@@ -92,7 +92,8 @@ describe('a scanned code', () => {
     });
     expect(await payer.send(code, 2400)).toEqual({ errorCode: 'AMOUNT_LOCKED' });
 
-    const { transfer } = await payer.send(code, 2500);
+    const position = { latitude: 14.69, longitude: -17.45 };
+    const { transfer } = await payer.confirm(await payer.quote(code, 2500), { position });
     await bank.idle();
     expect(bank.network.sentOf('transfer', transfer.reference)).toMatchObject([
       { channel: '000', reference: 'TILL-4', amount: 2500 },

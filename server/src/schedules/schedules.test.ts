@@ -150,7 +150,7 @@ test('a payee who has renewed their identity card is still paid', async () => {
   expect(await at('2027-01-13T08:00:00Z')).toMatchObject({ status: 'active', nextRunAt: '2027-02-13' });
 });
 
-test('a scheduled code keeps its amount, channel and reference', async () => {
+test('a scheduled code keeps its amount and reference, and runs as a plain order', async () => {
   const address = randomUUID();
   bank.network.directory.set(address, bank.outsider().party);
   const payee = { by: 'qr', raw: merchantCode({ address, amount: '2000', reference: 'METER-42' }) };
@@ -160,7 +160,7 @@ test('a scheduled code keeps its amount, channel and reference', async () => {
   });
   await at('2027-01-13T08:00:00Z');
   expect(bank.network.sentOf('transfer')).toContainEqual(
-    expect.objectContaining({ amount: 2000, channel: '000', reference: 'METER-42' }),
+    expect.objectContaining({ amount: 2000, channel: '999', reference: 'METER-42', scheduled: true }),
   );
 });
 

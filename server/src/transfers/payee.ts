@@ -1,17 +1,9 @@
-import { compact, ibanOf, isCountry, parseAlias } from '@kinkeli/core';
-import { findHolderOfIban, type Holder } from '../accounts/holders';
+import { parseAlias } from '@kinkeli/core';
+import type { Holder } from '../accounts/holders';
+import { findByNumber } from '../accounts/numbers';
 import type { Database } from '../database/connect';
 import type { Inbound } from '../gateways/network';
 import { findInBank } from '../recipients/directory';
-
-/** An IBAN without its first four characters, as a statement prints it. */
-const RIB = /^[A-Z]{2}[A-Z\d]{22}$/;
-
-function findByNumber(db: Database, written: string): Promise<Holder | undefined> {
-  const number = compact(written);
-  const country = number.slice(0, 2);
-  return findHolderOfIban(db, RIB.test(number) && isCountry(country) ? ibanOf(country, number) : number);
-}
 
 /** E-mail and custom aliases work only inside the bank. */
 async function findByAlias(db: Database, written = ''): Promise<Holder | undefined> {

@@ -1,11 +1,11 @@
 import { z } from 'zod';
-import type { Outbound } from '../network';
+import type { Outbound, OwnParty } from '../network';
 import { OTHER_INSTITUTION_FIELD, searchFoundNothing } from './assumptions';
-import { reader, type Written } from './codec';
+import { reader, type Fields, type Written } from './codec';
 import { endToEndId, memberCode, messageId, optional, text } from './fields';
-import { NETWORK_IBAN, newMessageId } from './identifiers';
-import { partyOfIbanCheck, partyOfSearch } from './parties';
-import { ACCOUNT_TYPES, CURRENCY, ID_KINDS, PERSON } from './party-fields';
+import { messageIdAbout, NETWORK_IBAN } from './identifiers';
+import { NAMES_IN_ACCOUNT_CHECK, partyOfIbanCheck, partyOfSearch } from './parties';
+import { ownFields } from './party-fields';
 import { lookupFailureFor } from './reasons';
 
 function findAlias(message: Outbound<'findAlias'>): Written {
@@ -17,7 +17,7 @@ function checkIban(message: Outbound<'checkIban'>): Written {
   return {
     path: '/verifications-identites',
     body: {
-      msgId: newMessageId(message.from),
+      msgId: messageIdAbout('accountCheck', message.from, message.endToEndId),
       endToEndId: message.endToEndId,
       ibanClient: message.iban,
       [OTHER_INSTITUTION_FIELD]: message.participant,
@@ -25,27 +25,21 @@ function checkIban(message: Outbound<'checkIban'>): Written {
   };
 }
 
+/** The asker repeats this in a transfer, so it is what the customer's own transfers say of them. */
+function holderFields(holder: OwnParty): Fields {
+  const fields = ownFields(holder);
+  return Object.fromEntries(Object.entries(NAMES_IN_ACCOUNT_CHECK).map(([stem, name]) => [name, fields[stem]]));
+}
+
 function answerIbanCheck({ from, inReplyTo, endToEndId, asker, holder }: Outbound<'answerIbanCheck'>): Written {
   const verdict =
     holder && NETWORK_IBAN.test(holder.iban)
-      ? {
-          resultatVerification: 'true',
-          ibanClient: holder.iban,
-          typeCompte: ACCOUNT_TYPES[holder.accountType],
-          devise: CURRENCY,
-          nomClient: holder.name,
-          typeClient: PERSON,
-          paysResidence: holder.country,
-          villeClient: holder.city,
-          dateNaissance: holder.birthDate,
-          systemeIdentification: ID_KINDS[holder.idKind],
-          numeroIdentification: holder.idNumber,
-        }
+      ? { resultatVerification: 'true', ...holderFields(holder) }
       : { resultatVerification: 'false', codeRaison: 'AC01' };
   return {
     path: '/verifications-identites/reponses',
     body: {
-      msgId: newMessageId(from),
+      msgId: messageIdAbout('accountCheckAnswer', from, endToEndId),
       msgIdDemande: inReplyTo,
       endToEndId,
       [OTHER_INSTITUTION_FIELD]: asker,
@@ -70,12 +64,18 @@ const ibanCheckAnswer = reader(
 );
 
 const ibanCheck = reader(
-  { msgId: messageId, endToEndId, ibanClient: optional(text), [OTHER_INSTITUTION_FIELD]: memberCode },
+  {
+    msgId: messageId,
+    endToEndId,
+    ibanClient: optional(text),
+    otherClient: optional(text),
+    [OTHER_INSTITUTION_FIELD]: memberCode,
+  },
   (body) => ({
     type: 'ibanChecked',
     messageId: body.msgId,
     endToEndId: body.endToEndId,
-    iban: body.ibanClient ?? null,
+    iban: body.ibanClient ?? body.otherClient ?? null,
     asker: body[OTHER_INSTITUTION_FIELD],
   }),
 );

@@ -55,28 +55,35 @@ function toParty(fields: Partial<Record<keyof typeof party.shape, unknown>>): Fo
 export const partyOnSide = (body: Body, side: Side): ForeignParty | null =>
   toParty(Object.fromEntries(Object.keys(party.shape).map((stem) => [stem, body[stem + side]])));
 
-const sharedByLookups = (body: Body) => ({
-  paysClient: body.paysResidence,
-  typeCompteClient: body.typeCompte,
-  dateNaissanceClient: body.dateNaissance,
-  villeNaissanceClient: body.villeNaissance,
-  paysNaissanceClient: body.paysNaissance,
-});
+/** How the answer to a check of an account spells each field. */
+export const NAMES_IN_ACCOUNT_CHECK = {
+  nomClient: 'nomClient',
+  paysClient: 'paysResidence',
+  typeClient: 'typeClient',
+  typeCompteClient: 'typeCompte',
+  deviseCompteClient: 'devise',
+  ibanClient: 'ibanClient',
+  otherClient: 'otherClient',
+  villeClient: 'villeClient',
+  adresseClient: 'adresseComplete',
+  systemeIdentificationClient: 'systemeIdentification',
+  numeroIdentificationClient: 'numeroIdentification',
+  dateNaissanceClient: 'dateNaissance',
+  villeNaissanceClient: 'villeNaissance',
+  paysNaissanceClient: 'paysNaissance',
+  numeroRCCMClient: 'numeroRCCMClient',
+  identificationFiscaleCommercant: 'identificationFiscaleCommercant',
+};
+
+/** A company or a public body. A transfer has room for one identifier of it. */
+const isOrganisation = (kind: unknown): boolean => kind === 'B' || kind === 'G';
 
 export const partyOfIbanCheck = (body: Body, participant: unknown): ForeignParty | null =>
   toParty({
-    ...sharedByLookups(body),
+    ...Object.fromEntries(Object.entries(NAMES_IN_ACCOUNT_CHECK).map(([stem, name]) => [stem, body[name]])),
+    ...(isOrganisation(body.typeClient) &&
+      Boolean(body.numeroIdentification) && { numeroRCCMClient: null, identificationFiscaleCommercant: null }),
     codeMembreParticipant: participant,
-    nomClient: body.nomClient,
-    typeClient: body.typeClient,
-    ibanClient: body.ibanClient,
-    otherClient: body.otherClient,
-    villeClient: body.villeClient,
-    adresseClient: body.adresseComplete,
-    systemeIdentificationClient: body.systemeIdentification,
-    numeroIdentificationClient: body.numeroIdentification,
-    numeroRCCMClient: body.numeroRCCMClient,
-    identificationFiscaleCommercant: body.identificationFiscaleCommercant,
   });
 
 const identifiedBy = (system: string, number: unknown) =>
@@ -84,7 +91,7 @@ const identifiedBy = (system: string, number: unknown) =>
 
 /** The directory may hold several identifiers, and a transfer takes the one that fits the kind of holder. */
 function identityInDirectory(body: Body) {
-  if (body.categorie === 'B' || body.categorie === 'G') {
+  if (isOrganisation(body.categorie)) {
     return {
       nomClient: body.denominationSociale || body.nom,
       ...(identifiedBy('TXID', body.identificationFiscale) ?? { numeroRCCMClient: body.identificationRccm }),
@@ -100,13 +107,17 @@ function identityInDirectory(body: Body) {
 
 export const partyOfSearch = (body: Body): ForeignParty | null =>
   toParty({
-    ...sharedByLookups(body),
     ...identityInDirectory(body),
     codeMembreParticipant: body.participant,
+    paysClient: body.paysResidence,
     typeClient: body.categorie,
+    typeCompteClient: body.typeCompte,
     ibanClient: body.iban,
     otherClient: body.other,
     aliasClient: body.valeurAlias ?? body.alias,
     villeClient: body.ville,
     adresseClient: body.adresse,
+    dateNaissanceClient: body.dateNaissance,
+    villeNaissanceClient: body.villeNaissance,
+    paysNaissanceClient: body.paysNaissance,
   });
