@@ -1,5 +1,5 @@
 import type { ScheduledPayment } from '@kinkeli/core/api';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Signer } from '../../services/signer';
 import { hasCode, isRefusal } from '../../shared/problem';
@@ -15,11 +15,17 @@ export type Confirmation = { paymentKey: string } | { schedule: ScheduledPayment
 export function useConfirm(first: QuotedOrder, onConfirmed: (confirmation: Confirmation) => void) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { api } = useServices();
+  const { api, device } = useServices();
   const { authorise, run, busy, problem, prompt } = useAuthoriser();
   const callOnce = useKeyedCall();
   const [{ order, quote }, setQuoted] = useState(first);
   const [renewed, setRenewed] = useState(false);
+
+  // A permission given for one time lapses. A request explains first why it asks, and a schedule takes no position.
+  const takesPosition = !quote.schedule && !('requestId' in order);
+  useEffect(() => {
+    if (takesPosition) void device.location.askPermission();
+  }, [device, takesPosition]);
 
   async function schedule(signer: Signer): Promise<Confirmation> {
     try {
