@@ -119,6 +119,8 @@ export interface Refusal {
   retryAfter?: number;
   /** The payment that stands in the way. */
   transferId?: string;
+  /** Whether that payment has yet to settle. */
+  pending?: boolean;
   /** The name of the institution that the network has switched off. */
   institution?: string;
 }

@@ -30,7 +30,7 @@ const CRC_HEADER = '6304';
 const MAX_LENGTH = 512;
 const MAX_REFERENCE_LENGTH = 25;
 
-export const isSingleUse = (channel: QrChannel): boolean => channel === '400' || channel === '500';
+export const isSingleUse = (channel: string): boolean => channel === '400' || channel === '500';
 
 /** CRC-16/CCITT-FALSE over the low byte of each character. */
 function crc(bytes: string): string {

@@ -52,6 +52,7 @@ export const refusal = z
     triesLeft: z.int().optional(),
     retryAfter: z.int().optional(),
     transferId: id.optional(),
+    pending: z.boolean().optional(),
     institution: z.string().optional(),
   })
   .meta({ id: 'Refusal' }) satisfies z.ZodType<Refusal>;

@@ -118,11 +118,28 @@ describe('a scanned code', () => {
     const second = await payer.quote(code, 900);
     const first = await payer.send(code, 900);
 
-    const alreadyPaid = { errorCode: 'QR_ALREADY_PAID', transferId: first.transfer.id };
+    const alreadyPaid = { errorCode: 'QR_ALREADY_PAID', transferId: first.transfer.id, pending: true };
     expect(await lookUp(payer, code)).toEqual(alreadyPaid);
     expect(await payer.confirm(second)).toEqual(alreadyPaid);
     expect((await lookUp(payer, scanned({ channel: '400', amount: '7500', reference: 'SALE-77' }))).http).toBe(200);
     await bank.end(first, 'INSTITUTION_UNAVAILABLE');
-    expect((await payer.send(code, 900)).http).toBe(200);
+    const third = await payer.quote(code, 900);
+    const paid = await payer.send(code, 900);
+    await bank.end(paid);
+    const settled = { errorCode: 'QR_ALREADY_PAID', transferId: paid.transfer.id, pending: false };
+    expect(await lookUp(payer, code)).toEqual(settled);
+    expect(await payer.confirm(third)).toEqual(settled);
+  });
+
+  test('for a single sale with no reference is paid again after a warning, and cannot be scheduled', async () => {
+    const [payer, code] = [await bank.customer(), scanned({ channel: '500', amount: '900' })];
+    expect(await lookUp(payer, code)).toMatchObject({ schedulable: false });
+    expect(await payer.quote(code, 900, { schedule: { date: '2027-02-01', repeat: 'none' } })).toEqual({
+      errorCode: 'NOT_SCHEDULABLE',
+    });
+    await payer.send(code, 900);
+    const again = await payer.quote(code, 900);
+    expect(again.warnings).toEqual(['possible_duplicate']);
+    expect((await payer.confirm(again)).account.availableBalance).toBe(48_200);
   });
 });

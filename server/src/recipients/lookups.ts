@@ -1,4 +1,4 @@
-import { MINUTE } from '@kinkeli/core';
+import { isSingleUse, MINUTE } from '@kinkeli/core';
 import { v7 as timeOrderedId } from 'uuid';
 import type { Context } from '../context';
 import type { Database } from '../database/connect';
@@ -18,7 +18,7 @@ const LOOKUP_LIFETIME = 15 * MINUTE;
 const insertLookup = batchedInsert(lookups);
 const readLookup = batchedReadById(lookups);
 
-export const isSchedulable = ({ saleKey, requestId }: Terms): boolean => !saleKey && !requestId;
+export const isSchedulable = ({ channel, requestId }: Terms): boolean => !isSingleUse(channel) && !requestId;
 
 export async function storeLookup(
   { db, clock }: Context,

@@ -6,7 +6,7 @@ import type { Context } from '../context';
 import type { UserRow } from '../identity/tables';
 import { fingerprint } from '../support/crypto';
 import { refuse, Refused, type Outcome } from '../support/refusal';
-import { transfers } from '../transfers/tables';
+import { transfers, type TransferRow } from '../transfers/tables';
 import { findBeneficiary } from './beneficiaries';
 import type { Handle, KnownPayee, Terms } from './recipient';
 
@@ -23,6 +23,9 @@ const plain = (handle: Handle): Target => ({
   terms: { method: handle.type === 'iban' ? 'iban' : 'alias', channel: '633' },
 });
 
+export const saleAlreadyPaid = ({ id, status }: Pick<TransferRow, 'id' | 'status'>): Refused =>
+  refuse('QR_ALREADY_PAID', { transferId: id, pending: status !== 'settled' });
+
 async function scanned({ db, settings }: Context, userId: string, raw: string): Promise<Outcome<Target>> {
   const code = decodeQr(raw);
   const address = parseAlias(code.ok ? code.value.address : '');
@@ -33,10 +36,14 @@ async function scanned({ db, settings }: Context, userId: string, raw: string): 
   if (outOfBounds) return new Refused(outOfBounds);
 
   const terms: Terms = { method: 'qr', channel, lockedAmount: amount, reference };
-  if (isSingleUse(channel)) {
+  // Without a reference nothing tells one sale from the next, so such a code can be paid again.
+  if (isSingleUse(channel) && reference) {
     terms.saleKey = fingerprint(userId, address.value.value, reference, amount);
-    const [paid] = await db.select({ id: transfers.id }).from(transfers).where(eq(transfers.saleKey, terms.saleKey));
-    if (paid) return refuse('QR_ALREADY_PAID', { transferId: paid.id });
+    const [paid] = await db
+      .select({ id: transfers.id, status: transfers.status })
+      .from(transfers)
+      .where(eq(transfers.saleKey, terms.saleKey));
+    if (paid) return saleAlreadyPaid(paid);
   }
   return { handle: address.value, terms };
 }

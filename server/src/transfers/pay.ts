@@ -5,6 +5,7 @@ import type { AccountRow } from '../accounts/tables';
 import type { Books } from '../ledger/books';
 import type { Needs } from '../ledger/load';
 import { rememberPayee } from '../recipients/beneficiaries';
+import { saleAlreadyPaid } from '../recipients/targets';
 import { markAccepted, markBeingPaid, matchingRequest, whyNotPayable } from '../requests/rules';
 import { refuse, Refused, type Outcome } from '../support/refusal';
 import { countAgainstLimits, limitsOf } from './allowance';
@@ -46,7 +47,7 @@ function checkUnpaid(
   const earlier = books.transfer('out', recipient.endToEndId);
   if (earlier) return refuse('QUOTE_USED', { transferId: earlier.id });
   const sale = saleKey && books.transfers.all().find((transfer) => transfer.saleKey === saleKey);
-  if (sale) return refuse('QR_ALREADY_PAID', { transferId: sale.id });
+  if (sale) return saleAlreadyPaid(sale);
   return requestId ? whyNotPayable(books.requests.get(requestId), books.now) : null;
 }
 

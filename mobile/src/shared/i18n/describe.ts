@@ -14,13 +14,15 @@ const FIGURES: Partial<Record<Problem['errorCode'], 'minimum' | 'maximum' | 'ava
   INSUFFICIENT_FUNDS: 'available',
 };
 
+function causeOf(t: TFunction, { errorCode, institution, pending }: Problem): string {
+  if (institution) return t('figures.unavailable', { institution });
+  return errorCode === 'QR_ALREADY_PAID' && pending ? t('scan.beingPaid') : t(`errors.${errorCode}`);
+}
+
 /** The cause, then whatever figures came with it. */
-export const describeProblem = (
-  t: TFunction,
-  { errorCode, limit, triesLeft, retryAfter, institution }: Problem,
-): string =>
+export const describeProblem = (t: TFunction, { limit, triesLeft, retryAfter, ...problem }: Problem): string =>
   [
-    institution ? t('figures.unavailable', { institution }) : t(`errors.${errorCode}`),
+    causeOf(t, problem),
     limit !== undefined && t(`figures.${FIGURES[errorCode] ?? 'left'}`, { amount: formatXof(limit) }),
     triesLeft && t('figures.tries', { count: triesLeft }),
     retryAfter && waitText(t, retryAfter),

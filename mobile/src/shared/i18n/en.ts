@@ -350,6 +350,7 @@ export const en: typeof fr = {
     },
   },
   scan: {
+    beingPaid: 'Your payment of this QR code is still in progress. Do not pay it again.',
     title: 'Scan a QR code',
     hint: 'Hold the QR code inside the frame',
     reading: 'Finding the recipient…',
@@ -688,7 +689,7 @@ export const en: typeof fr = {
     },
     location: {
       title: 'Approximate location',
-      text: 'Read only at sign-in and when you send a transfer, to detect fraud. Everything works if you refuse.',
+      text: 'Read only at sign-in and when you pay, to detect fraud. With a transfer to another institution it also goes to the payment network, for its own fraud checks. You can still send money if you refuse.',
     },
     device: {
       title: 'Device and diagnostics',

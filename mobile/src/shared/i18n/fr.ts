@@ -351,6 +351,7 @@ export const fr = {
     },
   },
   scan: {
+    beingPaid: 'Votre paiement de ce code QR est encore en cours. Ne le payez pas une seconde fois.',
     title: 'Scanner un code QR',
     hint: 'Placez le code QR dans le cadre',
     reading: 'Recherche du bénéficiaire…',
@@ -691,7 +692,7 @@ export const fr = {
     },
     location: {
       title: 'Position approximative',
-      text: 'Lue seulement à la connexion et à l’envoi d’un virement, contre la fraude. Tout fonctionne si vous la refusez.',
+      text: 'Lue seulement à la connexion et quand vous payez, contre la fraude. Avec un virement vers un autre établissement, elle est aussi transmise au réseau de paiement, pour ses propres contrôles. Si vous la refusez, vous pouvez toujours envoyer de l’argent.',
     },
     device: {
       title: 'Appareil et diagnostic',

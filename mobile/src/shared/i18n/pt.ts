@@ -351,6 +351,7 @@ export const pt: typeof fr = {
     },
   },
   scan: {
+    beingPaid: 'O seu pagamento deste código QR ainda está em curso. Não o pague de novo.',
     title: 'Ler um código QR',
     hint: 'Enquadre o código QR',
     reading: 'A procurar o beneficiário…',
@@ -690,7 +691,7 @@ export const pt: typeof fr = {
     },
     location: {
       title: 'Localização aproximada',
-      text: 'Lida apenas ao iniciar sessão e ao enviar uma transferência, contra a fraude. Tudo funciona se a recusar.',
+      text: 'Lida apenas ao iniciar sessão e ao pagar, contra a fraude. Numa transferência para outra instituição, é também enviada à rede de pagamentos, para os controlos desta. Se a recusar, pode continuar a enviar dinheiro.',
     },
     device: {
       title: 'Dispositivo e diagnóstico',
