@@ -1,17 +1,16 @@
 import { DAY, tidy } from '@kinkeli/core';
 import { and, eq, isNotNull, isNull, sql } from 'drizzle-orm';
 import { v7 as timeOrderedId } from 'uuid';
-import { findHolderOfIban, type Holder } from '../accounts/holders';
+import type { Holder } from '../accounts/holders';
 import { answeringCode, isOwnCode } from '../accounts/participants';
 import type { Context } from '../context';
-import type { Database } from '../database/connect';
 import type { RefusalReason } from '../gateways/messages/requests';
 import type { Inbound } from '../gateways/network';
 import { transact } from '../ledger/ledger';
 import { institutionName, readParticipants } from '../membership/participants';
-import { findInBank } from '../recipients/directory';
 import type { Handle } from '../recipients/recipient';
 import { after } from '../support/time';
+import { findPayee } from '../transfers/payee';
 import { accountKeysOf } from './paying';
 import { sendRefusals } from './refusals';
 import { markDeclined, needsOfRequest, openRequest, tellRequester, whyNotOpen } from './rules';
@@ -22,11 +21,6 @@ type Requested = Inbound<'paymentRequested'>;
 const LONGEST_OPEN = 90 * DAY;
 
 const handleOf = (alias: string): Handle => ({ type: alias.startsWith('+') ? 'phone' : 'address', value: alias });
-
-const findPayer = async (db: Database, { iban, other, alias }: Requested['payer']): Promise<Holder | undefined> =>
-  (await findHolderOfIban(db, iban ?? null)) ??
-  (await findHolderOfIban(db, other ?? null)) ??
-  (alias ? findInBank(db, handleOf(alias)) : undefined);
 
 function whyRefused(
   { settings: { limits } }: Context,
@@ -75,7 +69,8 @@ async function particularsOf(context: Context, message: Requested, holder: Holde
 /** Someone at another institution asks a customer for money. A repeated message changes nothing. */
 export async function paymentRequested(context: Context, message: Requested): Promise<void> {
   const { db, clock, tasks } = context;
-  const holder = await findPayer(db, message.payer);
+  const { iban = null, other, alias } = message.payer;
+  const holder = await findPayee(db, { payeeIban: iban, payeeNumber: other, payeeAlias: alias });
   const particulars = await particularsOf(context, message, holder);
   const refusalReason = whyRefused(context, holder, message.amount);
 

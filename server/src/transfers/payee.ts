@@ -11,10 +11,14 @@ async function findByAlias(db: Database, written = ''): Promise<Holder | undefin
   return alias.ok && ['phone', 'address'].includes(alias.value.type) ? findInBank(db, alias.value) : undefined;
 }
 
-/** Whom an incoming transfer is for. An IBAN decides alone: beside a wrong one, an alias is not believed. */
+/** Whom an incoming transfer or request is for. An IBAN decides alone: beside a wrong one, an alias is not believed. */
 export async function findPayee(
   db: Database,
-  { payeeIban, payeeNumber = '', payeeAlias }: Inbound<'transferOffered'>,
+  {
+    payeeIban,
+    payeeNumber = '',
+    payeeAlias,
+  }: Pick<Inbound<'transferOffered'>, 'payeeIban' | 'payeeNumber' | 'payeeAlias'>,
 ): Promise<Holder | undefined> {
   if (payeeIban) return findByNumber(db, payeeIban);
   return (await findByNumber(db, payeeNumber)) ?? (await findByAlias(db, payeeAlias ?? payeeNumber));
