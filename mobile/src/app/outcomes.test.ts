@@ -1,4 +1,4 @@
-import '../../test/phone';
+import { phone } from '../../test/phone';
 import { MINUTE } from '@kinkeli/core';
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
@@ -42,6 +42,26 @@ test('a request that was paid from another device leads to that payment, and to 
   await pay(refusal(409, 'REQUEST_CLOSED', { transferId: 'transfer' }));
   expect(screen.getByText('See that payment')).toBeOnTheScreen();
   expect(screen.queryByText(/No money left|Make a new payment/)).toBeNull();
+});
+
+test.each([
+  [true, /still in progress/],
+  [false, /already paid/],
+])('a sale refused at submit with pending %s says %s', async (pending, words) => {
+  await pay(refusal(409, 'QR_ALREADY_PAID', { transferId: 'transfer', pending }));
+  expect(screen.getByText(words)).toBeOnTheScreen();
+  expect(screen.getByText('See that payment')).toBeOnTheScreen();
+});
+
+test('a location that was allowed for one time is asked for again on Confirm, and goes with the payment', async () => {
+  bank.answers.submitTransfer = transferState();
+  await openHome();
+  Object.assign(phone, { asked: [], coords: { latitude: 6.1319, longitude: 1.2228 } });
+  await openConfirm();
+  await press('Confirm and pay');
+  await enterPin();
+  const { input } = bank.calls.find(({ name }) => name === 'submitTransfer');
+  expect(input.position).toEqual({ latitude: 6.13, longitude: 1.22 });
 });
 
 test("the operator's correction reaches a transfer that the overview no longer lists", async () => {
