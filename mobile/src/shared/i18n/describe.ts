@@ -23,7 +23,7 @@ function causeOf(t: TFunction, { errorCode, institution, pending }: Problem): st
 export const describeProblem = (t: TFunction, { limit, triesLeft, retryAfter, ...problem }: Problem): string =>
   [
     causeOf(t, problem),
-    limit !== undefined && t(`figures.${FIGURES[errorCode] ?? 'left'}`, { amount: formatXof(limit) }),
+    limit !== undefined && t(`figures.${FIGURES[problem.errorCode] ?? 'left'}`, { amount: formatXof(limit) }),
     triesLeft && t('figures.tries', { count: triesLeft }),
     retryAfter && waitText(t, retryAfter),
   ]
