@@ -2,11 +2,11 @@
  * What the adapter assumes where the network's published messages say nothing. docs/network.md lists each point for
  * the central bank to confirm.
  *
- * Four of them need no code:
+ * These need no code:
  * - A status question about a transfer that never arrived is answered RJCT, and that id is refused from then on.
  * - A transfer passes without the payer's position, and with a birth date that has no birthplace. Neither is invented.
- * - Creating an alias again under the same id gives the same answer.
- * - Removing an alias that the network does not know succeeds.
+ * - A person may have an address for each account, and phone aliases beside them.
+ * - The address that the network makes along with a phone alias is modified and removed with it.
  */
 
 import { isOwnMessageAbout } from './identifiers';
@@ -42,3 +42,14 @@ const PAYERS_OWN_REASONS = ['AM09', 'APAR', 'ARFR', 'BE05', 'FR01', 'RR07'];
 /** A request refused with no reason, or one that only a person gives, was declined. Any other never reached the payer. */
 export const requestRefusalCause = (code: string | undefined): 'declined' | 'undeliverable' =>
   code === undefined || PAYERS_OWN_REASONS.includes(code) ? 'declined' : 'undeliverable';
+
+const PAYMENT_ADDRESS = /\b[a-z\d]{8}(?:-[a-z\d]{4}){3}-[a-z\d]{12}\b/gi;
+
+/**
+ * The directory's refusal of a second alias quotes the customer's first. That quote reaches the bank, in some field
+ * of the answer. It is only a lead, which a search must bear out.
+ */
+export const addressQuotedIn = (refusal: object, creationId: string): string | undefined =>
+  JSON.stringify(refusal)
+    .match(PAYMENT_ADDRESS)
+    ?.find((found) => found !== creationId);
