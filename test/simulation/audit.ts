@@ -1,10 +1,13 @@
 import { localDay } from '@kinkeli/core';
 import { PAYEES } from '@kinkeli/dev/network/directory';
+import { NO_FAULT } from '@kinkeli/dev/network/failures';
 import { auditLedger, type Finding } from '@kinkeli/server/ledger/audit';
 import { SETTINGS } from './population';
 import type { Stage } from './stage';
 
 const EXAMPLES = 5;
+/** The directory has a new passport before the bank hears so, and a message sent in between has the old one. */
+const CROSSED_A_CHANGE = /^numeroIdentificationClient\w+ differs from the directory$/;
 
 const rowsOf = async ({ store }: Stage, query: string, values = []) => (await store.pool.query(query, values)).rows;
 
@@ -21,28 +24,34 @@ export async function unfinished(stage: Stage): Promise<string[]> {
     stage,
     `select 'transfer ' || end_to_end_id as work from transfers where status in ('initiated', 'pending')
      union all select 'incoming transfer ' || id from offers where status = 'pending'
+     union all select 'return ' || id from returns where status = 'pending'
      union all select 'request ' || id from requests
        where being_paid or refusal_due_at is not null or (status = 'pending' and expires_at < $1)
      union all select 'schedule ' || id from schedules where due_at < $1
      union all select 'alias ' || value from aliases where network_step is not null`,
     [stage.clock.now()],
   );
-  const atNetwork = [...stage.network.books.transfers.values()].filter(({ status }) => status === 'pending');
+  const atNetwork = [...stage.network.books.transfers.values(), ...stage.network.books.returns.values()].filter(
+    ({ status }) => status === 'pending',
+  );
   return [...atBank.map(({ work }) => work), ...atNetwork.map(({ endToEndId }) => `network ${endToEndId}`)];
 }
 
 async function readBank(stage: Stage) {
-  const [transfers, requests, aliases, contradictions, [{ position }]] = await Promise.all(
+  const [transfers, requests, aliases, contradictions, returns, holders, unread, [{ position }]] = await Promise.all(
     [
       `select t.*, amount::int, fee::int, iban, country
        from transfers t join accounts a on a.id = account_id join users u on u.id = a.user_id`,
       'select * from requests',
       `select value, iban from aliases join accounts a on a.id = account_id where aliases.type = 'phone' and status = 'active'`,
       'select distinct end_to_end_id from contradictions',
+      'select id, line_id from returns',
+      'select iban, payment_address, city, id_kind, id_number from accounts join users u on u.id = user_id',
+      `select path, summary from notices where kind in ('unreadable', 'unapplied')`,
       `select coalesce(sum(amount), 0)::float8 as position from entries where book = 'settlement'`,
     ].map((query) => rowsOf(stage, query)),
   );
-  return { transfers, requests, aliases, contradictions, position };
+  return { transfers, requests, aliases, contradictions, returns, holders, unread, position };
 }
 
 type Bank = Awaited<ReturnType<typeof readBank>>;
@@ -60,10 +69,14 @@ function againstNetwork(bank: Bank, { network, customers, contradicted }: Stage)
   const settled = booked.filter(({ status }) => status === 'settled');
   const settledAtBank = bank.transfers.filter((it) => it.over_network && it.status === 'settled');
   const sent = settled.filter(({ direction }) => direction === 'out');
-  const owed = settled.reduce(
-    (sum, it) => sum + (it.returned ? 0 : it.direction === 'out' ? it.amount : -it.amount),
+  const returned = [...network.books.returns.values()].filter(({ status }) => status === 'settled');
+  const owed = [...settled, ...returned].reduce(
+    (sum, it) => sum + (it.direction === 'out' ? it.amount : -it.amount),
     0,
   );
+  const refusals = [...network.books.refusals.values()];
+  const turnedAway = new Set(refusals.filter(({ path }) => path === '/transferts').map((it) => it.endToEndId));
+  const returnOf = (line) => bank.returns.find((it) => it.line_id === line.id)?.id;
   const ownerOf = (iban) => customers.find(({ accounts }) => accounts.some((account) => account.iban === iban)).name;
   const bookingOf = (transfer) => network.books.transfers.get(transfer.end_to_end_id);
 
@@ -79,13 +92,17 @@ function againstNetwork(bank: Bank, { network, customers, contradicted }: Stage)
     'returned money is credited': differences({
       'the bank': settledAtBank
         .filter(({ kind }) => kind === 'return')
-        .map((it) => `${it.end_to_end_id} ${it.amount} ${it.iban}`),
-      'the network': sent.filter(({ returned }) => returned).map((it) => `${it.endToEndId} ${it.amount} ${it.iban}`),
+        .map((it) => `${returnOf(it)} ${it.end_to_end_id} ${it.amount} ${it.iban}`),
+      'the network': returned.map(
+        (it) => `${it.msgId} ${it.endToEndId} ${it.amount} ${network.books.transfers.get(it.endToEndId).iban}`,
+      ),
     }),
     "the settlement book equals the network's position":
       bank.position === owed ? [] : [`${bank.position} against ${owed}`],
     'the network refused each rejected transfer': bank.transfers
-      .filter((it) => it.status === 'rejected' && bookingOf(it)?.status !== 'rejected')
+      .filter(
+        (it) => it.status === 'rejected' && bookingOf(it)?.status !== 'rejected' && !turnedAway.has(it.end_to_end_id),
+      )
       .map((it) => it.end_to_end_id),
     'no failed transfer reached the network': bank.transfers
       .filter((it) => it.status === 'failed' && bookingOf(it)?.arrivals)
@@ -94,13 +111,18 @@ function againstNetwork(bank: Bank, { network, customers, contradicted }: Stage)
     'no status question overtakes its transfer': booked
       .filter((it) => it.arrivals && !it.iban)
       .map((it) => it.endToEndId),
-    'each transfer repeats its lookup': booked.filter((it) => it.reasonCode === 'BE01').map((it) => it.endToEndId),
+    "every message follows the network's rules": refusals.flatMap(({ path, faults }) =>
+      faults.filter((fault) => fault !== NO_FAULT && !CROSSED_A_CHANGE.test(fault)).map((fault) => `${path}: ${fault}`),
+    ),
+    'no request with cash back is paid as a plain order': booked
+      .filter((it) => it.channel === '999' && network.books.requests.get(it.reference)?.message?.montantRetrait)
+      .map((it) => it.endToEndId),
     'a request paid over the network is accepted': bank.requests
       .filter((it) => it.status !== 'accepted' && network.books.requests.get(it.reference)?.status === 'paid')
       .map((it) => `${it.reference} is ${it.status}`),
     'a request or a single sale is paid once': above(
       1,
-      sent.filter(({ channel, returned }) => channel === '631' || (channel === '400' && !returned)),
+      sent.filter((it) => network.books.requests.has(it.reference) || (it.channel === '400' && !it.returned)),
       (it) => `${it.reference} by ${ownerOf(it.iban)}`,
     ),
     'bank and network list the same phone aliases': differences({
@@ -109,11 +131,24 @@ function againstNetwork(bank: Bank, { network, customers, contradicted }: Stage)
         .filter(([alias]) => alias.startsWith('+'))
         .map(([alias, { iban }]) => `${alias} ${iban}`),
     }),
+    'bank and network list the same payment addresses': differences({
+      'the bank': bank.holders.map((it) => `${it.payment_address} ${it.iban}`),
+      'the network': [...network.books.aliases]
+        .filter(([alias]) => !alias.startsWith('+'))
+        .map(([alias, { iban }]) => `${alias} ${iban}`),
+    }),
+    "the directory has each customer's city and passport": [...network.books.aliases.values()]
+      .filter(({ iban, city, idNumber }) => {
+        const holder = bank.holders.find((it) => it.iban === iban);
+        return city !== holder.city || (holder.id_kind === 'passport' && idNumber !== holder.id_number);
+      })
+      .map(({ alias, city, idNumber }) => `${alias} has ${city} and ${idNumber}`),
     'each contradiction is recorded, and nothing else as one': differences({
       'the bank': bank.contradictions.map((it) => it.end_to_end_id),
       'the network': contradicted,
     }),
-    'the bank reads every callback': network.unreadable.map(({ path }) => path),
+    'the bank acknowledges every callback': network.unreadable.map(({ path }) => path),
+    'the bank reads and applies every callback': bank.unread.map(({ path, summary }) => `${path}: ${summary}`),
   };
 }
 

@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND } from '@kinkeli/core';
 import type { WireMessage } from '@kinkeli/dev/network/courier';
+import type { Mishap } from '@kinkeli/dev/network/failures';
 import type { Link } from '@kinkeli/dev/server/client';
 import type { MovableClock } from '@kinkeli/dev/server/clock';
 import type { PaymentNetwork } from '@kinkeli/server/gateways/network';
@@ -17,7 +18,13 @@ export class Tally extends Map<string, number> {
 }
 
 /** The bank can ask for these again, or do without. The network repeats any other until it is acknowledged. */
-const LOSABLE = /^\/(transferts|alias\/\w+|verifications-identites)(\/reponses)?$/;
+const LOSABLE = /^\/(transferts|alias\/\w+|verifications-identites)(\/reponses|\/echecs|\/rejets)?$/;
+
+const MISHAPS = {
+  'message refused': 'refused',
+  'failure reported, message dropped': 'dropped',
+  'failure reported, message taken': 'doubted',
+} as const;
 
 /** Breaks things between the parts, for as long as it is `active`. */
 export class Faults {
@@ -25,7 +32,7 @@ export class Faults {
   active = false;
   private readonly stragglers = new Set<Promise<unknown>>();
   private readonly transfersOnTheWire = new Set<Promise<unknown>>();
-  private readonly dice: Record<'wire' | 'callbacks' | 'commits', Dice>;
+  private readonly dice: Record<'wire' | 'mishaps' | 'callbacks' | 'commits', Dice>;
 
   constructor(
     seed: number,
@@ -33,6 +40,7 @@ export class Faults {
   ) {
     this.dice = {
       wire: createDice(seed, 'wire'),
+      mishaps: createDice(seed, 'mishaps'),
       callbacks: createDice(seed, 'callbacks'),
       commits: createDice(seed, 'commits'),
     };
@@ -89,10 +97,21 @@ export class Faults {
     };
   }
 
-  onCallback({ path }: WireMessage): number[] {
+  /** Inside the network, which reports these on its failure paths. */
+  onMessage({ body }: WireMessage): Mishap | undefined {
+    const odds = Object.fromEntries(Object.keys(MISHAPS).map((fault) => [fault, body.msgId ? 0.015 : 0]));
+    return MISHAPS[this.draw(this.dice.mishaps, odds)];
+  }
+
+  /** The bank cannot ask for a return's final status, so that one is never lost. */
+  onCallback({ path }: WireMessage, endsReturn: boolean): number[] {
     const dice = this.dice.callbacks;
     const lost = path === '/transferts/reponses' ? 0.05 : LOSABLE.test(path) ? 0.01 : 0;
-    const fault = this.draw(dice, { 'callback lost': lost, 'callback repeated': 0.05, 'callback reordered': 0.05 });
+    const fault = this.draw(dice, {
+      'callback lost': endsReturn ? 0 : lost,
+      'callback repeated': 0.05,
+      'callback reordered': 0.05,
+    });
     if (fault === 'callback lost') return [];
     if (fault === 'callback repeated') return [0, dice.pick([0, dice.between(1, 1500)])];
     return [fault ? dice.between(20, 400) : 0];

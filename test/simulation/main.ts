@@ -41,6 +41,7 @@ print('Operations', report.operations);
 print('How they ended', report.outcomes);
 print('Faults', report.faults);
 print("Transfers in the bank's books", report.transfers);
+print('Settled by the network, by channel and kind of payee', report.channels);
 
 const broken = report.findings.filter(({ violations }) => violations > 0);
 for (const { rule, violations, examples } of broken) {

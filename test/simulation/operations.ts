@@ -1,11 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { addDays, encodeQr, localDay, REPEATS } from '@kinkeli/core';
+import { addDays, DECLINE_REASONS, encodeQr, localDay, REPEATS } from '@kinkeli/core';
 import type { Quote, Timing } from '@kinkeli/core/api';
-import { ibanAt, ownInstitution, PAYEES, UNKNOWN } from '@kinkeli/dev/network/directory';
-import { PAYEE_KEYS, paymentAddressOf } from '@kinkeli/dev/network/holders';
+import { addressOf } from '@kinkeli/dev/network/aliases';
+import { REQUEST_CHANNELS } from '@kinkeli/dev/network/books';
+import { ibanAt, NEW_BANK, ownInstitution, PAYEES, UNKNOWN } from '@kinkeli/dev/network/directory';
+import { PAYEE_KEYS } from '@kinkeli/dev/network/holders';
+import { NOTICES } from '@kinkeli/dev/network/notices';
 import { personalCode, SAMPLE_CODES } from '@kinkeli/dev/network/sample-codes';
 import { Refused, type Phone } from '@kinkeli/dev/server/client';
+import { registerCustomers } from '@kinkeli/server/accounts/register';
 import type { Dice } from './dice';
 import { Lost } from './faults';
 import type { Customer } from './population';
@@ -22,6 +26,14 @@ export interface Turn extends Stage {
 }
 
 const OUTSIDERS = PAYEE_KEYS.filter((key) => !PAYEES[key].institution.down);
+const BUSINESSES = OUTSIDERS.filter((key) => PAYEES[key].business);
+const PEOPLE = OUTSIDERS.filter((key) => !PAYEES[key].business);
+const POSITIONS = [
+  { latitude: 14.69, longitude: -17.44 },
+  { latitude: 6.37, longitude: 2.39 },
+  { latitude: 16.27, longitude: 0 },
+  undefined,
+];
 /** Few enough that customers compete for them. One is someone's at another bank. */
 const SPARE_ALIASES = ['+221769000001', '+221769000002', '+221769000003', PAYEES.cheikh.phone, 'tontine', 'boutique'];
 const TRIES = 200;
@@ -43,9 +55,9 @@ function aCode(turn: Turn) {
   const amount = dice.chance(0.5) ? anAmount(turn) : undefined;
   const { iban, country } = dice.pick(dice.pick(customers).accounts);
   return dice.pick([
-    encodeQr({ address: paymentAddressOf(iban), country, amount }),
+    encodeQr({ address: addressOf(turn.network.books, iban) ?? UNKNOWN.address, country, amount }),
     personalCode(PAYEES[dice.pick(OUTSIDERS)], amount),
-    dice.pick([SAMPLE_CODES.shop, SAMPLE_CODES.sale]).raw,
+    dice.pick([SAMPLE_CODES.shop, SAMPLE_CODES.sale, SAMPLE_CODES.trader, SAMPLE_CODES.till]).raw,
   ]);
 }
 
@@ -76,7 +88,8 @@ async function untilAnswered<Answer>(first: () => Promise<Answer>, again = first
 async function submit({ call, customer, dice, witness }: Turn, quote: Quote) {
   const confirmed = customer.confirm(quote);
   witness.payments.set(confirmed.key, quote);
-  const send = () => call('submitTransfer', confirmed);
+  const input = { ...confirmed.input, position: dice.pick(POSITIONS) };
+  const send = () => call('submitTransfer', { ...confirmed, input });
   const ask = () => call('findOutcome', { key: confirmed.key });
   const { transfer } = await untilAnswered(send, dice.pick([send, ask, ask]));
   if (transfer?.networkRef && dice.chance(0.3)) await call('getTransfer', { id: transfer.id, input: {} });
@@ -110,6 +123,37 @@ const fromOutside = (turn: Turn) => ({
   amount: anAmount(turn),
   reason: turn.reason,
 });
+
+/** A person's request, a bill or a shop's. */
+function aRequest(turn: Turn) {
+  const { dice } = turn;
+  const asked = { ...fromOutside(turn), channel: dice.pick(REQUEST_CHANNELS) };
+  if (asked.channel === '631') return { ...asked, from: dice.pick(PEOPLE) };
+  const document = { documentNumber: `F-${dice.between(1, 99_999)}` };
+  const cashBack = { cashBack: Math.floor(asked.amount / 2), cashBackFee: dice.pick([0, 25]) };
+  const particulars = dice.pick(asked.channel === '401' ? [document] : [{}, document, { breakdown: true }, cashBack]);
+  return { ...asked, ...particulars, from: dice.pick(BUSINESSES), expiresInDays: dice.pick([2, 30, 365]) };
+}
+
+/** As an import does. The directory can be told of a new city or passport, but not of a new name. */
+function changeRecord({ store, customer, dice }: Turn) {
+  const version = dice.between(1, 999);
+  const change = dice.pick([
+    { city: `City ${version}` },
+    { idNumber: `${customer.idNumber}N${version}` },
+    { name: `${customer.name} Renamed ${version}` },
+  ]);
+  return registerCustomers(store, [{ ...Object.assign(customer.record, change) }]);
+}
+
+async function returnMoney({ dice, network }: Turn) {
+  const recent = [...network.books.transfers.keys()].slice(-20);
+  const partlyReturned = [...network.books.returns.values()].slice(-3).map(({ endToEndId }) => endToEndId);
+  const paid = dice.pick(dice.pick([recent, recent, partlyReturned]).filter(network.returnable));
+  if (!paid) return;
+  const amount = dice.pick([undefined, dice.between(1, network.returnable(paid))]);
+  void network.returnMoney(paid, { amount, fate: dice.chance(0.25) ? 'rejected' : 'settled' });
+}
 
 const addOrRemoveAlias = async (turn: Turn) => {
   const { call, customer, dice, inbox } = turn;
@@ -169,7 +213,7 @@ export const OPERATIONS: Record<string, [weight: number, run: (turn: Turn) => Pr
     },
   ],
   'accept a request': [
-    6,
+    8,
     async (turn) => {
       const id = (await anOpenRequest(turn, 'received'))?.id;
       if (id) await pay(turn, await turn.call('acceptRequest', { id, input: { fromAccountId: anAccount(turn).id } }));
@@ -180,7 +224,10 @@ export const OPERATIONS: Record<string, [weight: number, run: (turn: Turn) => Pr
     async (turn) => {
       const direction = turn.dice.pick(['sent', 'received']);
       const id = (await anOpenRequest(turn, direction))?.id;
-      if (id) await turn.call(direction === 'sent' ? 'cancelRequest' : 'declineRequest', { id });
+      if (!id) return;
+      if (direction === 'sent') await turn.call('cancelRequest', { id });
+      else
+        await turn.call('declineRequest', { id, input: { reason: turn.dice.pick([...DECLINE_REASONS, undefined]) } });
     },
   ],
 
@@ -195,17 +242,28 @@ export const OPERATIONS: Record<string, [weight: number, run: (turn: Turn) => Pr
     },
   ],
   'change a schedule': [3, changeSchedule],
-  'add or remove an alias': [4, addOrRemoveAlias, 3],
+  'add or remove an alias': [4, addOrRemoveAlias],
+  'change a record': [1, changeRecord, 4],
 
   'network: money in': [
     9,
     async (turn) => {
       const { dice, network } = turn;
-      const payment = { ...fromOutside(turn), method: dice.pick(['alias', 'iban', 'qr']) };
+      const payment = {
+        ...fromOutside(turn),
+        method: dice.pick(['alias', 'iban', 'qr']),
+        naming: dice.pick(['iban', 'address', 'other']),
+      };
       void network.moneyIn(dice.chance(0.05) ? { ...payment, iban: ibanAt(ownInstitution('SN'), 999_999) } : payment);
     },
   ],
-  'network: request in': [4, (turn) => turn.network.requestIn(fromOutside(turn))],
+  'network: request in': [
+    6,
+    async (turn) => {
+      const request = aRequest(turn);
+      if (addressOf(turn.network.books, request.iban)) await turn.network.requestIn(request);
+    },
+  ],
   'network: answer a request': [
     3,
     async ({ dice, network }) => {
@@ -213,15 +271,22 @@ export const OPERATIONS: Record<string, [weight: number, run: (turn: Turn) => Pr
         (it) => it.direction === 'out' && it.status === 'pending',
       );
       const reference = dice.pick(open.slice(-5))?.reference;
-      if (reference) void network.answerRequest(reference, dice.pick(['pay', 'pay', 'decline']));
+      if (reference)
+        void network.answerRequest(
+          reference,
+          dice.pick(['pay', 'pay', 'decline']),
+          dice.pick(['BE05', 'AM09', 'APAR', 'AC06']),
+        );
     },
   ],
-  'network: return money': [
-    2,
+  'network: return money': [3, returnMoney],
+  'network: notice': [1, ({ dice, network }) => network.notify(dice.pick(Object.keys(NOTICES)))],
+  'network: availability test': [1, (turn) => turn.network.testAvailability(anAccount(turn).iban)],
+  'network: enable or disable a bank': [
+    1,
     async ({ dice, network }) => {
-      const recent = [...network.books.transfers.values()].slice(-20);
-      const paid = dice.pick(recent.filter((it) => it.direction === 'out' && it.status === 'settled' && !it.returned));
-      if (paid) await network.returnMoney(paid.endToEndId);
+      network.setMember({ code: NEW_BANK.code, status: dice.pick(['ENBL', 'ENBL', 'DSBL']) });
+      if (dice.chance(0.5)) await network.announceMembers();
     },
   ],
 };

@@ -12,9 +12,13 @@ import { temporaryDatabase } from '@kinkeli/server/test/database';
 const PHONE_PREFIXES = { SN: '+22177800', BJ: '+229019680', CI: '+225070180' };
 const NO_QUOTA = { count: 1_000_000, seconds: 60 };
 
+const ibanOf = (country, customer: number, account: number) => ibanAt(ownInstitution(country), customer * 10 + account);
+
 /** These customers do in a minute what real ones do in months. */
 export const SETTINGS: Settings = {
   ...devSettings('https://bank.example'),
+  // The first accounts of the first three customers.
+  availabilityAccounts: Object.keys(PHONE_PREFIXES).map((country, index) => ibanOf(country, index + 1, 0)),
   quotas: Object.fromEntries(Object.keys(DEFAULT_QUOTAS).map((name) => [name, NO_QUOTA])),
 };
 
@@ -35,7 +39,7 @@ interface Bank {
 export async function enrol({ store, link, inbox }: Bank, number: number, balances: number[], country = 'SN') {
   const record: CustomerRecord = {
     customerNo: `C${number}`,
-    name: `Customer ${number}`,
+    name: `Customer ${number}${number % 20 ? '' : ' Whose Name Is Longer Than The Network Takes'}`,
     birthDate: '1987-05-21',
     phone: PHONE_PREFIXES[country] + String(number).padStart(4, '0'),
     email: null,
@@ -48,7 +52,7 @@ export async function enrol({ store, link, inbox }: Bank, number: number, balanc
     idKind: number % 2 ? 'passport' : 'national_id',
     idNumber: `ID${number}`,
     accounts: balances.map((openingBalance, index) => ({
-      iban: ibanAt(ownInstitution(country), number * 10 + index),
+      iban: ibanOf(country, number, index),
       label: '',
       type: index ? 'savings' : 'current',
       openedOn: '2021-08-09',
@@ -59,7 +63,7 @@ export async function enrol({ store, link, inbox }: Bank, number: number, balanc
   const addDevice = () => signIn(link, { ...record, pin: '402917' }, inbox.codeFor);
   const device = await addDevice();
   const { items: accounts } = await device.call('listAccounts', {});
-  return { ...record, ...device, accounts, addDevice };
+  return { ...record, ...device, record, accounts, addDevice };
 }
 
 export type Customer = Awaited<ReturnType<typeof enrol>>;

@@ -1,18 +1,19 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { DAY, HOUR, MINUTE, SECOND } from '@kinkeli/core';
-import type { WireMessage } from '@kinkeli/dev/network/courier';
+import { holderOf } from '@kinkeli/dev/network/holders';
 import { newEndToEndId, newMessageId } from '@kinkeli/dev/network/messages';
 import { Refused } from '@kinkeli/dev/server/client';
 import { audit, unfinished } from './audit';
 import { createDice, type Dice } from './dice';
 import { Lost, Tally } from './faults';
 import { OPERATIONS } from './operations';
-import { buildStage, type Stage } from './stage';
+import { buildStage, type LoggedMessage, type Stage } from './stage';
 
 export interface Simulation {
   seed: number;
   operations: number;
-  onMessage?: (message: WireMessage) => void;
+  /** Sees the bank's messages and the network's callbacks, in the network's order. */
+  onMessage?: (message: LoggedMessage) => void;
 }
 
 const AT_ONCE = 48;
@@ -81,8 +82,8 @@ export async function simulate({ seed, operations, onMessage }: Simulation) {
   async function operate(number: number) {
     await disturb(stage, createDice(seed, 'before', number));
     const dice = createDice(seed, 'operation', number);
-    const [, run] = OPERATIONS[kinds.count(dice.pick(KINDS))];
-    const customer = dice.pick(stage.customers);
+    const [, run, customers] = OPERATIONS[kinds.count(dice.pick(KINDS))];
+    const customer = dice.pick(stage.customers.slice(0, customers));
     const call = customer.over(stage.faults.onLink(stage.link, createDice(seed, 'link', number)));
     try {
       await run({ ...stage, dice, customer, call, reason: `Operation ${number}` });
@@ -110,7 +111,18 @@ export async function simulate({ seed, operations, onMessage }: Simulation) {
        from transfers group by 1`,
     );
     const transfers = new Tally(rows.map(({ kind, count }) => [kind, count]));
-    return { operations: kinds, outcomes, transfers, faults: stage.faults.tally, findings: await audit(stage) };
+    const channels = new Tally();
+    for (const { direction, status, channel, outsider } of stage.network.books.transfers.values()) {
+      if (direction === 'out' && status === 'settled') channels.count(`${channel} to ${holderOf(outsider).category}`);
+    }
+    return {
+      operations: kinds,
+      outcomes,
+      transfers,
+      channels,
+      faults: stage.faults.tally,
+      findings: await audit(stage),
+    };
   } finally {
     started = operations;
     await stage.close();

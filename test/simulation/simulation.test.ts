@@ -3,10 +3,13 @@ import { OPERATIONS } from './operations';
 import { simulate } from './simulate';
 
 test('a short run of every operation, under faults, ends with no violation', { timeout: 120_000 }, async () => {
-  const { findings, operations, faults, transfers } = await simulate({ seed: 1, operations: 800 });
+  const { findings, operations, faults, transfers, channels } = await simulate({ seed: 1, operations: 800 });
 
   expect(findings.filter(({ violations }) => violations > 0)).toEqual([]);
   expect([...operations.keys()].sort()).toEqual(Object.keys(OPERATIONS).sort());
-  expect([...faults.keys()]).toEqual(expect.arrayContaining(['reply lost', 'callback repeated', 'clock jump']));
+  expect([...faults.keys()]).toEqual(
+    expect.arrayContaining(['reply lost', 'callback repeated', 'clock jump', 'message refused']),
+  );
   expect(transfers.get('out alias settled')).toBeGreaterThan(20);
+  expect([...channels.keys()]).toEqual(expect.arrayContaining(['633 to P', '999 to P', '999 to B']));
 });

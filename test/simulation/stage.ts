@@ -17,15 +17,23 @@ const BALANCES = [[40_000], [300_000, 0], [9_000_000], [60_000_000, 25_000_000]]
 /** Close to a month's end, and to midnight in Benin. */
 const START = Date.parse('2028-01-27T22:40:00Z');
 
+export type LoggedMessage = WireMessage & { from?: 'network' };
+
 /** Two servers on a new database, the stand-in network, and signed-in customers. A killed server is replaced. */
-export async function buildStage(seed: number, onMessage?: (message: WireMessage) => void) {
+export async function buildStage(seed: number, onMessage?: (message: LoggedMessage) => void) {
   const database = await createBankDatabase();
   const clock = createClock();
   clock.advance(START - Date.now());
   const faults = new Faults(seed, clock);
   const witness = new Witness();
   const inbox = createInbox();
-  const network = await startNetwork({ clock, onMessage, mishandle: (callback) => faults.onCallback(callback) });
+  const network = await startNetwork({
+    clock,
+    onMessage,
+    onCallback: (callback) => onMessage?.({ from: 'network', ...callback }),
+    mishandle: (callback) => faults.onCallback(callback, network.books.returns.has(callback.body.msgIdDemande)),
+    mishap: (message) => faults.onMessage(message),
+  });
   const adapter = createPiSpi({ url: network.url });
   const outside = {
     settings: { ...SETTINGS, lookupTimeout: 1000 },
