@@ -2,6 +2,7 @@ import { useRef, useState } from 'react';
 import { OPEN_SETTINGS_MESSAGE } from '../../app/switches';
 import type { AppStatus } from '../../launch/metro';
 import type { WorldState } from '../../server/state';
+import { CentralBank } from './CentralBank';
 import { ClockCard, ModeCard } from './Conditions';
 import { InboxCard } from './InboxCard';
 import { NetworkBooks } from './NetworkBooks';
@@ -11,7 +12,7 @@ import { QrCodes } from './QrCodes';
 import { SendIn } from './SendIn';
 import { useControl, usePolled } from './server';
 
-const TABS = ['Logins', 'Payees', 'QR codes', 'Send in', 'Network'] as const;
+const TABS = ['Logins', 'Payees', 'QR codes', 'Send in', 'Network', 'Central bank'] as const;
 
 function Building() {
   return (
@@ -79,6 +80,7 @@ export function Console() {
           {tab === 'QR codes' && <QrCodes />}
           {tab === 'Send in' && <SendIn />}
           {tab === 'Network' && <NetworkBooks {...state} />}
+          {tab === 'Central bank' && <CentralBank {...state} />}
         </section>
       </div>
 

@@ -1,14 +1,22 @@
 import { formatXof } from '@kinkeli/core';
-import type { BookedRequest, BookedTransfer } from '../../network/books';
+import { useState } from 'react';
+import type { BookedRequest, BookedReturn, BookedTransfer } from '../../network/books';
 import { PAYEES } from '../../network/directory';
 import { CUSTOMERS } from '../../server/customers';
 import type { WorldState } from '../../server/state';
-import { Badge, formatInstant, Notice } from './parts';
+import { Badge, formatInstant, Notice, Select } from './parts';
 import { useControl } from './server';
+
+const FATES: Record<BookedReturn['fate'], { name: string }> = {
+  settled: { name: 'Settles' },
+  rejected: { name: 'Is rejected' },
+  silent: { name: 'Gets no final status' },
+};
+const PARTS = { all: { name: 'All that is left' }, half: { name: 'Half the transfer' } };
 
 type EntryProps = React.PropsWithChildren<{ entry: BookedTransfer | BookedRequest; verb: string }>;
 
-function Entry({ entry: { direction, iban, outsider, amount, reason, at }, verb, children }: EntryProps) {
+function Entry({ entry: { direction, iban, outsider, amount, reason, channel, at }, verb, children }: EntryProps) {
   const customer = Object.values(CUSTOMERS).find(({ accounts }) => accounts.some((account) => account.iban === iban));
   const names = [customer?.name ?? (iban || 'The bank'), outsider ? PAYEES[outsider].name : 'someone unknown'];
   return (
@@ -17,7 +25,9 @@ function Entry({ entry: { direction, iban, outsider, amount, reason, at }, verb,
         <div className="grow">
           <h3>{formatXof(amount)}</h3>
           <p>{(direction === 'out' ? names : names.reverse()).join(` ${verb} `)}</p>
-          <p className="muted">{[formatInstant(at), reason].filter(Boolean).join(' · ')}</p>
+          <p className="muted">
+            {[formatInstant(at), channel && `channel ${channel}`, reason].filter(Boolean).join(' · ')}
+          </p>
         </div>
         {children}
       </div>
@@ -25,8 +35,12 @@ function Entry({ entry: { direction, iban, outsider, amount, reason, at }, verb,
   );
 }
 
-export function NetworkBooks({ transfers, requests }: WorldState) {
+export function NetworkBooks({ transfers, requests, returns }: WorldState) {
   const { run, busy, failure } = useControl();
+  const [fate, setFate] = useState<BookedReturn['fate']>('settled');
+  const [part, setPart] = useState<keyof typeof PARTS>('all');
+  const sendBack = ({ endToEndId, amount }: BookedTransfer) =>
+    run('returnMoney', { endToEndId, fate, amount: part === 'half' ? Math.floor(amount / 2) : undefined });
   const awaited = requests.filter(({ direction, status }) => direction === 'out' && status === 'pending');
   return (
     <>
@@ -47,12 +61,28 @@ export function NetworkBooks({ transfers, requests }: WorldState) {
           </Entry>
         ))}
       </ul>
+      {returns.length > 0 && <h2>Latest returns</h2>}
+      <ul className="list">
+        {returns.map(({ msgId, amount, status }) => (
+          <li key={msgId}>
+            <div className="row">
+              <h3 className="grow">{formatXof(amount)}</h3>
+              <Badge status={status} />
+            </div>
+            <p className="muted">{msgId}</p>
+          </li>
+        ))}
+      </ul>
       <h2>Latest transfers in the network’s books</h2>
+      <div className="fields">
+        <Select label="A return sends back" from={PARTS} value={part} onPick={setPart} />
+        <Select label="And then" from={FATES} value={fate} onPick={setFate} />
+      </div>
       <ul className="list">
         {transfers.map((transfer) => (
           <Entry key={transfer.endToEndId} entry={transfer} verb="to">
             {transfer.direction === 'out' && transfer.status === 'settled' && !transfer.returned && (
-              <button disabled={busy} onClick={() => run('returnMoney', transfer)}>
+              <button disabled={busy} onClick={() => sendBack(transfer)}>
                 Return
               </button>
             )}

@@ -1,33 +1,25 @@
 import { formatXof, parseAmount, REASON_MAX_LENGTH } from '@kinkeli/core';
 import { useState } from 'react';
+import type { REQUEST_CHANNELS } from '../../network/books';
 import { PAYEES, type PayeeKey } from '../../network/directory';
 import { CUSTOMERS, type CustomerKey } from '../../server/customers';
-import { Notice } from './parts';
+import { Notice, Select } from './parts';
 import { useControl } from './server';
 
 const METHODS = { alias: { name: 'Alias' }, iban: { name: 'IBAN' }, qr: { name: 'QR code' } };
 
-interface PickProps<Key extends string> {
-  label: string;
-  from: Record<Key, { name: string }>;
-  value: Key;
-  onPick: (key: Key) => void;
-}
+const REQUESTS: Record<(typeof REQUEST_CHANNELS)[number], { name: string }> = {
+  401: { name: 'A bill' },
+  500: { name: 'A shop’s till' },
+  520: { name: 'An online shop, on delivery' },
+  521: { name: 'An online shop, at once' },
+  631: { name: 'A person’s request' },
+};
 
-function Select<Key extends string>({ label, from, value, onPick }: PickProps<Key>) {
-  return (
-    <label>
-      {label}
-      <select value={value} onChange={({ target }) => onPick(target.value as Key)}>
-        {Object.entries<{ name: string }>(from).map(([key, { name }]) => (
-          <option key={key} value={key}>
-            {name}
-          </option>
-        ))}
-      </select>
-    </label>
-  );
-}
+const francsIn = (typed: string) => {
+  const parsed = parseAmount(typed);
+  return parsed.ok ? parsed.value : 0;
+};
 
 export function SendIn() {
   const [{ to, account }, setReceiver] = useState({ to: 'awa' as CustomerKey, account: 0 });
@@ -35,11 +27,13 @@ export function SendIn() {
   const [method, setMethod] = useState<keyof typeof METHODS>('alias');
   const [typedAmount, setTypedAmount] = useState('15 000');
   const [reason, setReason] = useState('');
+  const [channel, setChannel] = useState<keyof typeof REQUESTS>('631');
+  const [documentNumber, setDocumentNumber] = useState('F-2041-0387');
+  const [typedCashBack, setTypedCashBack] = useState('');
   const [outcome, setOutcome] = useState<string>();
   const { run, busy, failure } = useControl();
 
-  const parsed = parseAmount(typedAmount);
-  const amount = parsed.ok ? parsed.value : 0;
+  const amount = francsIn(typedAmount);
   const order = { to, account, from, amount, reason: reason || undefined };
   const { name, accounts } = CUSTOMERS[to];
   const accountNames = Object.fromEntries(accounts.map(({ label, type }, index) => [index, { name: label || type }]));
@@ -49,7 +43,13 @@ export function SendIn() {
     setOutcome(transfer && `${formatXof(amount)} to ${name}: ${transfer.status}.`);
   }
   async function sendRequest() {
-    setOutcome((await run('requestIn', order)) && `${name} was asked for ${formatXof(amount)}.`);
+    const particulars = {
+      ...(channel === '401' && { documentNumber }),
+      ...(channel === '500' && { breakdown: true, cashBack: francsIn(typedCashBack) }),
+    };
+    setOutcome(
+      (await run('requestIn', { ...order, channel, ...particulars })) && `${name} was asked for ${formatXof(amount)}.`,
+    );
   }
   async function sendPush() {
     const pushed = await run('triggerPush', { to });
@@ -81,6 +81,23 @@ export function SendIn() {
           Reason
           <input maxLength={REASON_MAX_LENGTH} value={reason} onChange={({ target }) => setReason(target.value)} />
         </label>
+        <Select label="Kind of request" from={REQUESTS} value={channel} onPick={setChannel} />
+        {channel === '401' && (
+          <label>
+            Bill number
+            <input maxLength={35} value={documentNumber} onChange={({ target }) => setDocumentNumber(target.value)} />
+          </label>
+        )}
+        {channel === '500' && (
+          <label>
+            Of which cash back
+            <input
+              inputMode="numeric"
+              value={typedCashBack}
+              onChange={({ target }) => setTypedCashBack(target.value)}
+            />
+          </label>
+        )}
       </div>
       <div className="wrap">
         <button className="primary" disabled={busy || !amount} onClick={sendMoney}>

@@ -37,6 +37,28 @@ export function Choices<Option extends string>({ label, options, chosen, onChoos
   );
 }
 
+interface PickProps<Key extends string> {
+  label: string;
+  from: Record<Key, { name: string }>;
+  value: Key;
+  onPick: (key: Key) => void;
+}
+
+export function Select<Key extends string>({ label, from, value, onPick }: PickProps<Key>) {
+  return (
+    <label>
+      {label}
+      <select value={value} onChange={({ target }) => onPick(target.value as Key)}>
+        {Object.entries<{ name: string }>(from).map(([key, { name }]) => (
+          <option key={key} value={key}>
+            {name}
+          </option>
+        ))}
+      </select>
+    </label>
+  );
+}
+
 export function Notice({ text }: { text?: string }) {
   return text ? (
     <p className="notice" role="alert">

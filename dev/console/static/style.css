@@ -254,6 +254,8 @@ header img {
   font-weight: 600;
 }
 .badge.settled,
+.badge.enabled,
+.badge.received,
 .badge.paid {
   color: var(--success);
 }
