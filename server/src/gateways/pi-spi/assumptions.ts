@@ -3,8 +3,11 @@
  * the central bank to confirm.
  *
  * These need no code:
+ * - A customer's order may go on channel 999, also when scheduled, and may carry a reference there.
+ * - A position of two decimals is precise enough.
+ * - A transfer's own endToEndId may serve as the reference that its channel demands.
+ * - A public body, like a company, is named by its `denominationSociale` where it has one.
  * - A status question about a transfer that never arrived is answered RJCT, and that id is refused from then on.
- * - A transfer passes without the payer's position, and with a birth date that has no birthplace. Neither is invented.
  * - A person may have an address for each account, and phone aliases beside them.
  * - The address that the network makes along with a phone alias is modified and removed with it.
  */
