@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import axe from 'axe-core';
 import { expect, test } from '../e2e/support/fixtures';
 import { visitEveryScreen } from '../e2e/support/tour';
+import { visitBills } from './bills';
 import { visitEmptyStates, visitTroubles } from './states';
 
 const FOLDER = join(import.meta.dirname, '../../screenshots');
@@ -71,6 +72,9 @@ for (const [profile, { cast, options }] of Object.entries(PROFILES)) {
   });
 
   test(`${profile}: empty and failed lists`, async ({ newPhone }) => visitEmptyStates(tourOf(await newPhone(screen))));
+
+  test(`${profile}: bills and cash back`, async ({ newPhone }) =>
+    visitBills(tourOf(await newPhone({ ...screen, customer, clock: true }))));
 
   test(`${profile}: errors and offline`, async ({ newPhone }) =>
     visitTroubles(tourOf(await newPhone({ ...screen, customer, clock: true }))));
