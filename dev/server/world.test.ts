@@ -50,6 +50,29 @@ test.each(Object.keys(CUSTOMERS).filter((who) => CUSTOMERS[who].pin))(
   },
 );
 
+test("the network takes the bank's availability tests, and the bank answers another's without a credit", async () => {
+  await world.advanceClock({ by: 5 * MINUTE });
+  await vi.waitUntil(() => world.state().availability.some(({ code }) => code === 'SNB001'), 10_000);
+  expect(await world.testAvailability({ to: 'awa' })).toMatchObject({ answer: 'ACSP' });
+  expect(await (await phoneOf('awa')).account()).toMatchObject({ balance: 50_000 });
+  expect(world.state().refusals).toEqual([]);
+});
+
+test.each(['address', 'other'])('money comes in to an account named by %s alone', async (naming) => {
+  expect(await world.moneyIn({ to: 'awa', amount: 700, naming })).toMatchObject({ status: 'settled' });
+  expect(await (await phoneOf('awa')).account()).toMatchObject({ balance: 50_700 });
+});
+
+test('a bank that joins can be paid, until it is disabled', async () => {
+  const phone = await phoneOf('awa');
+  const { iban, institution, name } = PAYEES.newcomer;
+  const lookUp = () => phone.call('lookUp', { input: { by: 'iban', iban } });
+  await world.setInstitution({ code: institution.code, status: 'ENBL' });
+  expect(await lookUp()).toMatchObject({ payee: { name } });
+  await world.setInstitution({ code: institution.code, status: 'DSBL' });
+  await expect(lookUp()).rejects.toThrow('INSTITUTION_');
+});
+
 test('one customer has pages of history, and one has none', async () => {
   const firstPage = async (phone) => phone.call('listTransfers', { id: (await phone.account()).id, input: {} });
   expect(await firstPage(await phoneOf('moussa'))).toMatchObject({
