@@ -73,7 +73,8 @@ export type NoticeKind = keyof typeof NOTICES;
 
 export const createNotices =
   ({ books, clock, post }: Platform) =>
-  (kind: NoticeKind, text?: string): Promise<void> => {
+  async (kind: NoticeKind, text?: string) => {
     const { path, body } = NOTICES[kind]({ books, now: clock.now(), text });
-    return post(path, { msgId: newMessageId(), ...body });
+    await post(path, { msgId: newMessageId(), ...body });
+    return { path };
   };

@@ -38,7 +38,8 @@ export function CentralBank({ refusals, availability, members }: WorldState) {
   const unlisted = members.some(({ code }) => code === NEW_BANK.code) ? [] : [{ ...NEW_BANK, status: 'none' as const }];
 
   async function notify(kind: NoticeKind) {
-    setOutcome((await run('notify', { kind })) && `${NOTICES[kind]}: the bank acknowledged it.`);
+    const sent = await run('notify', { kind });
+    setOutcome(sent && `${NOTICES[kind]}: delivered on ${sent.path}.`);
   }
   async function testAvailability() {
     const test = await run('testAvailability', { to: 'awa' });
