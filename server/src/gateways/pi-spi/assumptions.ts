@@ -10,6 +10,10 @@
  * - A status question about a transfer that never arrived is answered RJCT, and that id is refused from then on.
  * - A person may have an address for each account, and phone aliases beside them.
  * - The address that the network makes along with a phone alias is modified and removed with it.
+ * - A request may be paid from any of the customer's accounts, and not only the one that it names.
+ * - A request's amount is all that moves: its fee for cash back, its discount and a deferred debit are not applied.
+ * - A plain order may carry a request's id and document, and the request may then be refused with APAR.
+ * - A request for an unknown account is refused with AC04, and one for a customer who has never signed in with AC06.
  */
 
 import { isOwnMessageAbout } from './identifiers';
@@ -30,14 +34,12 @@ export const REFERENCE_FIELD = 'identifiantTransaction';
 /** In a check of an IBAN and in its answer, this field names the other institution, whichever way the message goes. */
 export const OTHER_INSTITUTION_FIELD = 'codeMembreParticipant';
 
-/** The reason codes with which the bank refuses. A customer who declines a request is not asked why. */
+/** The reason codes with which the bank refuses a transfer or a return. */
 export const REFUSAL_CODES = {
   no_account: 'AC03',
   request_closed: 'AG01',
   too_much: 'AM09',
   duplicate: 'AM05',
-  undeliverable: 'BE01',
-  declined: undefined,
 };
 
 const PAYERS_OWN_REASONS = ['AM09', 'APAR', 'ARFR', 'BE05', 'FR01', 'RR07'];
