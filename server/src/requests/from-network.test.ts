@@ -2,6 +2,7 @@ import { DAY, MINUTE } from '@kinkeli/core';
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { setUpBank } from '../../test/bank';
+import { resolveTransfer } from '../transfers/resolve';
 
 const bank = setUpBank();
 const position = { latitude: 14.79, longitude: -16.93 };
@@ -197,6 +198,14 @@ describe('as a plain order', () => {
     await bank.end(await payer.confirm(quote), 'TRANSFER_DECLINED');
     expect(await payer.confirm(quote)).toEqual({ errorCode: 'QUOTE_USED' });
     expect((await pay(payer, request, { position })).transfer.reference).toBe(message.endToEndId);
+  });
+
+  test('corrected to rejected, it reopens the request and withdraws the refusal', async () => {
+    const { payer, message, request } = await billed();
+    const sent = await pay(payer, request);
+    await bank.end(sent);
+    await resolveTransfer(bank.context, { reference: sent.transfer.reference, outcome: 'rejected', reason: 'Report' });
+    expect([await statusOf(payer, request), await refusalsOf(message)]).toEqual(['pending', []]);
   });
 
   test('two submits at once, with and without a position, pay once', async () => {

@@ -132,7 +132,7 @@ async function rule(
 const reopenRequestPaidBy = (tx: Database, { id }: TransferRow) =>
   tx
     .update(requests)
-    .set({ status: 'pending', creditId: null, debitId: null })
+    .set({ status: 'pending', creditId: null, debitId: null, refusalReason: null, refusalDueAt: null })
     .where(and(eq(requests.status, 'accepted'), or(eq(requests.creditId, id), eq(requests.debitId, id))));
 
 /** What a ruling did, and to whom. */
