@@ -1,5 +1,6 @@
 import { and, eq, or } from 'drizzle-orm';
-import type { Database } from '../database/connect';
+import { isOwnCode } from '../accounts/participants';
+import type { Context } from '../context';
 import { requests } from './tables';
 
 /**
@@ -7,13 +8,13 @@ import { requests } from './tables';
  * id or, as a plain order, with its reference.
  */
 export async function findNamedRequest(
-  db: Database,
+  { db, settings }: Context,
   accountId: string | null,
   { endToEndId, reference }: { endToEndId: string; reference: string | null },
 ): Promise<string | null> {
-  // The network demands a reference on both, which spares every other transfer this read.
-  if (!accountId || !reference) return null;
-  const named = or(eq(requests.endToEndId, endToEndId), eq(requests.reference, reference));
+  // A request's end-to-end id holds this bank's member code, which spares most other transfers this read.
+  if (!accountId || !(reference || isOwnCode(settings, endToEndId.slice(1, 7)))) return null;
+  const named = or(eq(requests.endToEndId, endToEndId), reference ? eq(requests.reference, reference) : undefined);
   const [request] = await db
     .select({ id: requests.id })
     .from(requests)

@@ -59,7 +59,7 @@ export async function transferOffered(context: Context, message: Offer): Promise
   const [holder, participants] = await Promise.all([findPayee(context.db, message), readParticipants(context)]);
   const payeeIban = message.payeeIban ?? holder?.account.iban ?? null;
   const owner = { id, userId: holder?.user.id ?? null, accountId: holder?.account.id ?? null };
-  const requestId = await findNamedRequest(context.db, owner.accountId, message);
+  const requestId = await findNamedRequest(context, owner.accountId, message);
 
   const refusal = await enter(context, needsOfOffer({ ...owner, requestId }), (books) => {
     const repeated = books.offers.find(id);

@@ -8,6 +8,10 @@
  * - A transfer's own endToEndId may serve as the reference that its channel demands.
  * - A public body, like a company, is named by its `denominationSociale` where it has one.
  * - A status question about a transfer that never arrived is answered RJCT, and that id is refused from then on.
+ * - A transfer named on a refusal path, `/messages-iso/echec-envoi` included, went no further.
+ * - Any 28 letters and digits after the member code make a message id.
+ * - A return awaits the bank's ACSP and gets a final status of its own. A transfer may have several.
+ * - A ping needs no answer beyond its acknowledgement.
  * - A person may have an address for each account, and phone aliases beside them.
  * - The address that the network makes along with a phone alias is modified and removed with it.
  * - A request may be paid from any of the customer's accounts, and not only the one that it names.

@@ -3,7 +3,7 @@ import type { Inbound, InboundMessage } from '../network';
 import { reader, type Reader } from './codec';
 import { directoryReaders } from './directory';
 import { endToEndId, optional, text } from './fields';
-import { END_TO_END_ID, subjectOf, type Subject } from './identifiers';
+import { END_TO_END_ID, NETWORK_MESSAGE_ID, subjectOf, type Subject } from './identifiers';
 import { lookupFailureFor, transferErrorFor } from './reasons';
 
 const failure = z.object({
@@ -37,6 +37,7 @@ const idsIn = (body: Failure): string[] =>
   [body.reference, body.msgIdDemande, body.msgId].filter((id) => id !== undefined);
 
 const codeOf = (body: Failure) => body.codeRaisonRejet ?? body.codeRaison;
+const descriptionOf = (body: Failure) => body.descriptionRaisonRejet ?? body.descriptionRejet ?? body.detailEchec;
 
 const endLookup = (endToEndId: string, body: Failure): Inbound<'lookupAnswered'> => ({
   type: 'lookupAnswered',
@@ -58,8 +59,9 @@ function endingOf({ kind, endToEndId }: Subject, body: Failure, certain: boolean
  */
 function endAliasChange(body: Failure): InboundMessage[] {
   const readers: Partial<Record<string, Reader>> = directoryReaders;
-  const { reference, idCreationAlias = reference, alias = reference } = body;
-  const refusal = { statut: 'ECHEC', raisonRejet: codeOf(body) };
+  const reference = idsIn(body).find((id) => !NETWORK_MESSAGE_ID.test(id));
+  const { idCreationAlias = reference, alias = reference } = body;
+  const refusal = { statut: 'ECHEC', raisonRejet: codeOf(body) ?? descriptionOf(body) };
   return [
     readers['/alias/creation/reponses']?.({ ...refusal, idCreationAlias }),
     readers['/alias/modification/reponses']?.({ ...refusal, alias }),
@@ -79,13 +81,12 @@ const failed = (certain: boolean): Reader =>
     else if (bare) outcomes = [endLookup(bare, body)];
     else if (certain) outcomes = endAliasChange(body);
 
-    const description = body.descriptionRaisonRejet ?? body.descriptionRejet ?? body.detailEchec;
     const what = `${subject ? NAMES[subject.kind] : 'Message'} ${certain ? 'refused' : 'interrupted'}`;
     return {
       type: 'notice',
       kind: 'failure',
       reference: subject?.endToEndId ?? bare ?? ids[0],
-      summary: [what, codeOf(body), description, body.emplacementErreur].filter(Boolean).join(': '),
+      summary: [what, codeOf(body), descriptionOf(body), body.emplacementErreur].filter(Boolean).join(': '),
       outcomes,
     };
   });
