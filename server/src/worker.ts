@@ -1,6 +1,5 @@
 import { SECOND } from '@kinkeli/core';
-import { requestAddresses } from './accounts/addresses';
-import { tellNetworkOfAliases } from './aliases/registration';
+import { updateDirectory } from './aliases/directory/sending';
 import { cleanUp } from './cleanup';
 import type { Context } from './context';
 import { testAvailability } from './membership/availability';
@@ -20,8 +19,7 @@ const JOBS: Record<string, (context: Context) => Promise<void>> = {
   runSchedules,
   expireRequests,
   sendRefusals,
-  requestAddresses,
-  tellNetworkOfAliases,
+  updateDirectory,
   testAvailability,
   askForParticipants,
   cleanUp,

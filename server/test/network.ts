@@ -37,6 +37,7 @@ export function scriptedNetwork(callBack) {
     }
     if (type === 'createAlias')
       return { type: 'aliasCreated', id, alias: network.directory.has(phone) ? null : (phone ?? crypto.randomUUID()) };
+    if (type === 'modifyAlias') return { type: 'aliasModified', alias };
     return type === 'removeAlias' && { type: 'aliasRemoved', alias };
   }
   return network;

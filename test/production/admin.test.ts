@@ -18,7 +18,9 @@ beforeEach(() => bank.setTime(Date.now() - 10 * MINUTE));
 
 test('--help lists the commands, with no setting at all', async () => {
   const help = await operatorOf(bank, { DATABASE_URL: '' })('--help');
-  expect(help.match(/(?<=^ {2})[a-z]+/gm).join(' ')).toBe('migrate import audit review resolve block unblock help');
+  expect(help.match(/(?<=^ {2})[a-z]+/gm).join(' ')).toBe(
+    'migrate import audit review resolve reregister block unblock help',
+  );
 });
 
 test('migrate prepares an empty database, and can be run again', async () => {

@@ -28,7 +28,7 @@ export async function unfinished(stage: Stage): Promise<string[]> {
      union all select 'request ' || id from requests
        where being_paid or refusal_due_at is not null or (status = 'pending' and expires_at < $1)
      union all select 'schedule ' || id from schedules where due_at < $1
-     union all select 'alias ' || value from aliases where network_step is not null`,
+     union all select 'directory entry ' || id from directory_entries where due_at is not null`,
     [stage.clock.now()],
   );
   const atNetwork = [...stage.network.books.transfers.values(), ...stage.network.books.returns.values()].filter(

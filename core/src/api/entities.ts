@@ -15,6 +15,7 @@ export const user = z
     phone: z.string(),
     email: z.string().nullable(),
     language,
+    recordIncomplete: z.boolean().describe("The bank's record lacks a fact that the network demands."),
     biometricsEnabled: z.boolean().describe('On the device that asks.'),
     createdAt: instant,
   })
@@ -47,6 +48,7 @@ export const account = z
     isDefault: z.boolean(),
     country,
     paymentAddress: z.string().nullable().describe('Null until the network has given one.'),
+    addressRefused: z.boolean().describe('The network has refused it an address, and only the bank can change that.'),
   })
   .meta({ id: 'Account' });
 
@@ -210,7 +212,9 @@ export const notification = z
       'scheduled_run',
       'security',
     ]),
-    payloadId: id.describe('The transfer, request or schedule; for `security`, the device, alias or transfer.'),
+    payloadId: id.describe(
+      'The transfer, request or schedule; for `security`, the device, alias, account or transfer.',
+    ),
     event: z
       .enum([
         'settled',
@@ -227,12 +231,14 @@ export const notification = z
         'alias_removed',
         'unusual_sign_in',
         'unusual_transfer',
+        'record_incomplete',
+        'address_changed',
       ])
       .nullable()
       .describe(
         'How a transfer or a run ended, or the security event. On `request_declined`, `failed` means that the network could not take the request to the payer: it is still pending, and has a share link.',
       ),
-    name: z.string().nullable().describe('The counterparty, device model or alias.'),
+    name: z.string().nullable().describe('The counterparty, device model, alias or masked IBAN.'),
     amount: francs.nullable(),
     accountId: id.nullable(),
     read: z.boolean(),

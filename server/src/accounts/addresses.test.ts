@@ -20,6 +20,10 @@ test('each account gets a payment address once the network answers, one added la
   const addresses = await addressesOf(owner);
   expect(addresses).toEqual([expect.any(String), expect.any(String)]);
 
-  await bank.hear({ type: 'aliasCreated', id: owner.accounts[0].id, alias: crypto.randomUUID() });
+  await bank.hear({
+    type: 'aliasCreated',
+    id: bank.network.sentOf('createAlias').at(-1).id,
+    alias: crypto.randomUUID(),
+  });
   expect(await addressesOf(owner)).toEqual(addresses);
 });

@@ -7,6 +7,7 @@ import { users, type UserRow } from '../identity/tables';
 import type { Settings } from '../settings';
 import { memberCode } from './participants';
 import { countryOf } from './present';
+import { IDENTITY, identityOf } from './record';
 import { accounts, type AccountRow } from './tables';
 
 export interface Holder {
@@ -50,20 +51,8 @@ export const memberCodeOf = (settings: Settings, { account }: { account: Pick<Ac
 
 /** What the network is told of a holder. */
 export const partyColumns = {
-  user: columnsOf(users, [
-    'name',
-    'country',
-    'city',
-    'birthDate',
-    'phone',
-    'idKind',
-    'idNumber',
-    'sex',
-    'nationality',
-    'birthplace',
-    'birthCountry',
-  ]),
-  account: columnsOf(accounts, ['iban', 'type', 'openedOn', 'paymentAddress']),
+  user: columnsOf(users, ['country', ...IDENTITY]),
+  account: columnsOf(accounts, ['iban', 'type', 'openedOn', 'paymentAddress', 'listedAs']),
 };
 
 export interface PartyRows {
@@ -71,24 +60,13 @@ export interface PartyRows {
   account: Pick<AccountRow, keyof typeof partyColumns.account>;
 }
 
+/** The network holds each message against its directory, so where the record has moved on, the directory's word goes. */
 export function asParty(settings: Settings, holder: PartyRows): OwnParty {
-  const { name, country, city, birthDate, phone, idKind, idNumber } = holder.user;
-  const { sex, nationality, birthplace, birthCountry } = holder.user;
-  const { iban, type: accountType, openedOn, paymentAddress } = holder.account;
-  const participant = memberCodeOf(settings, holder);
+  const { iban, type: accountType, openedOn, paymentAddress, listedAs } = holder.account;
   return {
-    name,
-    participant,
-    country,
-    city,
-    birthDate,
-    sex,
-    nationality,
-    birthplace,
-    birthCountry,
-    phone,
-    idKind,
-    idNumber,
+    ...identityOf(holder.user, listedAs),
+    country: holder.user.country,
+    participant: memberCodeOf(settings, holder),
     iban,
     accountType,
     openedOn,

@@ -10,6 +10,7 @@ import { requests } from '../requests/tables';
 import { limitsOf } from '../transfers/allowance';
 import { recentTransfers } from '../transfers/history';
 import { presentAccount } from './present';
+import { isComplete } from './record';
 import { accounts } from './tables';
 
 const userId = sql.placeholder('userId');
@@ -65,6 +66,7 @@ export const getOverview = ({ pool, clock, settings }: Context, { userId, biomet
         phone: user.phone,
         email: user.email,
         language: user.language,
+        recordIncomplete: !isComplete(user),
         biometricsEnabled: biometricKey !== null,
         createdAt: user.createdAt.toISOString(),
       },

@@ -21,4 +21,5 @@ export const presentAccount = (account: AccountRow): Account => ({
   isDefault: account.isDefault,
   country: countryOf(account.iban),
   paymentAddress: account.paymentAddress,
+  addressRefused: account.addressRefused,
 });

@@ -1,25 +1,30 @@
 import { eq, sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import type { Store } from '../context';
+import { columnsOf } from '../database/columns';
 import type { Database } from '../database/connect';
 import { bulkInsert, bulkUpdate, isAnyOf } from '../database/statements';
 import { users, type UserRow } from '../identity/tables';
 import type { Books } from '../ledger/books';
 import { transact } from '../ledger/ledger';
 import { save } from '../ledger/save';
+import { recordsChanged, wantAddressesOfNew } from './directory-entries';
+import { IDENTITY, type CivilStatus } from './record';
 import { accounts, type AccountRow } from './tables';
 
-const RECORD_FIELDS = ['name', 'birthDate', 'phone', 'email', 'city', 'idKind', 'idNumber'] as const;
+const RECORD_FIELDS = [...IDENTITY, 'email'] as const;
 
-export type CivilStatus = Pick<UserRow, 'sex' | 'nationality' | 'birthplace' | 'birthCountry'>;
+type WholeRecord = Pick<UserRow, 'customerNo' | 'country' | (typeof RECORD_FIELDS)[number]>;
 
 export interface AccountRecord extends Pick<AccountRow, 'iban' | 'label' | 'type' | 'openedOn'> {
   openingBalance: number;
 }
 
-/** Values are in the forms that core's readers give, and the customer number in that of `compact`. */
-export interface CustomerRecord
-  extends Pick<UserRow, 'customerNo' | 'country' | (typeof RECORD_FIELDS)[number]>, Partial<CivilStatus> {
+/**
+ * Values are in the forms that core's readers give, and the customer number in that of `compact`.
+ * A fact of civil status that is left out, or null, stays as it is stored: a complete record never becomes incomplete.
+ */
+export interface CustomerRecord extends Omit<WholeRecord, keyof CivilStatus>, Partial<CivilStatus> {
   accounts: AccountRecord[];
 }
 
@@ -44,11 +49,10 @@ const NEVER_SIGNED_IN = {
   unread: 0,
 } as const;
 
-const NO_CIVIL_STATUS: CivilStatus = { sex: null, nationality: null, birthplace: null, birthCountry: null };
-
 const REGISTRATION_LOCK = 953;
 const CUSTOMERS_PER_WRITE = 5000;
 
+const recordColumns = columnsOf(users, ['id', 'customerNo', ...RECORD_FIELDS]);
 const insertUsers = bulkInsert(users);
 const insertAccounts = bulkInsert(accounts);
 const updateRecords = bulkUpdate(users, RECORD_FIELDS);
@@ -56,25 +60,31 @@ const updateRecords = bulkUpdate(users, RECORD_FIELDS);
 /** What one record changes. */
 interface Change {
   userId: string;
-  record: Omit<CustomerRecord, 'accounts'>;
+  record: WholeRecord;
   customer: 'new' | 'updated' | 'same';
   changedFields: string[];
   newAccounts: AccountRecord[];
 }
 
 async function changesOf(tx: Database, records: CustomerRecord[]): Promise<Change[]> {
-  const { id, customerNo, name, birthDate, phone, email, city, idKind, idNumber } = users;
   const held = await tx
-    .select({ id, customerNo, name, birthDate, phone, email, city, idKind, idNumber, iban: accounts.iban })
+    .select({ ...recordColumns, iban: accounts.iban })
     .from(users)
-    .leftJoin(accounts, eq(accounts.userId, id))
-    .where(isAnyOf(customerNo, 'numbers'))
+    .leftJoin(accounts, eq(accounts.userId, users.id))
+    .where(isAnyOf(users.customerNo, 'numbers'))
     .execute({ numbers: records.map((record) => record.customerNo) });
   const userOf = new Map(held.map((row) => [row.customerNo, row]));
   const ownerOf = new Map(held.map((row) => [row.iban, row.customerNo]));
 
-  return records.flatMap(({ accounts: listed, ...record }): Change[] => {
-    const known = userOf.get(record.customerNo);
+  return records.flatMap(({ accounts: listed, ...given }): Change[] => {
+    const known = userOf.get(given.customerNo);
+    const record: WholeRecord = {
+      ...given,
+      sex: given.sex ?? known?.sex ?? null,
+      nationality: given.nationality ?? known?.nationality ?? null,
+      birthplace: given.birthplace ?? known?.birthplace ?? null,
+      birthCountry: given.birthCountry ?? known?.birthCountry ?? null,
+    };
     const changedFields = known ? RECORD_FIELDS.filter((field) => known[field] !== record[field]) : [];
     const newAccounts = listed.filter(({ iban }) => ownerOf.get(iban) !== record.customerNo);
     const customer = !known ? 'new' : changedFields.length > 0 ? 'updated' : 'same';
@@ -119,7 +129,9 @@ async function write(books: Books, tx: Database, changes: Change[], signedIn: Se
         version: 0,
         updatedAt: books.now,
         paymentAddress: null,
-        addressDueAt: signedIn.has(userId) ? books.now : null,
+        addressRefused: false,
+        listedAs: null,
+        addressDueAt: null,
       };
       books.post(account.id, [account, openingBalance], ['opening', -openingBalance]);
       return account;
@@ -130,7 +142,7 @@ async function write(books: Books, tx: Database, changes: Change[], signedIn: Se
 
   const asRow = ({ userId, record }: Change) => ({
     ...NEVER_SIGNED_IN,
-    ...NO_CIVIL_STATUS,
+
     ...record,
     id: userId,
     createdAt: books.now,
@@ -138,6 +150,14 @@ async function write(books: Books, tx: Database, changes: Change[], signedIn: Se
   await updateRecords(tx, ofKind(changes, 'updated').map(asRow));
   await insertUsers(tx, ofKind(changes, 'new').map(asRow));
   await insertAccounts(tx, opened);
+
+  // Only customers who have signed in are in the network's directory.
+  const isListed = ({ userId }: { userId: string }) => signedIn.has(userId);
+  const relisted = ofKind(changes, 'updated')
+    .filter(isListed)
+    .map(({ userId }) => userId);
+  await wantAddressesOfNew(tx, opened.filter(isListed), books.now);
+  await recordsChanged(tx, relisted, books.now);
 
   // The accounts were inserted with their balances. The rest of the books is saved now, and not again at the end.
   books.accounts.changed.clear();

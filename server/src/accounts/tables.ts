@@ -1,8 +1,21 @@
 import { entities } from '@kinkeli/core/api';
 import { sql } from 'drizzle-orm';
-import { bigint, boolean, check, date, index, pgEnum, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import {
+  bigint,
+  boolean,
+  check,
+  date,
+  index,
+  jsonb,
+  pgEnum,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { francs, instant, valuesOf } from '../database/columns';
 import { users } from '../identity/tables';
+import type { ListedIdentity } from './record';
 
 export const accountType = pgEnum('account_type', valuesOf(entities.account.shape.type));
 
@@ -23,7 +36,11 @@ export const accounts = pgTable(
     held: francs().notNull(),
     version: bigint({ mode: 'number' }).notNull(),
     updatedAt: instant().notNull(),
+    /** These three are copied from the account's directory entries. */
     paymentAddress: text().unique('accounts_payment_address'),
+    addressRefused: boolean().notNull().default(false),
+    /** The holder as the directory has them, if that is not what the record says. */
+    listedAs: jsonb().$type<ListedIdentity>(),
     /** When to ask the network for a payment address, or to ask again. */
     addressDueAt: instant(),
   },
@@ -39,4 +56,50 @@ export const accounts = pgTable(
   ],
 );
 
+export const entryKind = pgEnum('directory_entry_kind', ['address', 'phone']);
+export const entryChange = pgEnum('directory_change', ['create', 'modify', 'remove', 'read']);
+
+/** What the network's directory has, and should have, for one payment address or phone alias of this bank. */
+export const directoryEntries = pgTable(
+  'directory_entries',
+  {
+    /** That of the account, or of the alias. */
+    id: uuid().primaryKey(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    kind: entryKind().notNull(),
+    accountId: uuid()
+      .notNull()
+      .references(() => accounts.id),
+    /** Null for an address that the network has yet to give. */
+    value: text(),
+    wanted: boolean().notNull(),
+    /** It is to be removed, and then created from the record. */
+    renew: boolean().notNull(),
+    /** Null while the directory is not known to have the entry. */
+    holds: jsonb().$type<ListedIdentity>(),
+    /** The change that is under way or was refused, and what the directory holds once it is made. */
+    change: entryChange(),
+    changeId: uuid().unique('directory_entries_change'),
+    sent: jsonb().$type<ListedIdentity>(),
+    /** The change may have reached the network more than once. */
+    repeated: boolean().notNull(),
+    /** The network's reason. While the entry is still due, a search has yet to bear the refusal out. */
+    refusal: text(),
+    since: instant().notNull(),
+    dueAt: instant(),
+  },
+  (table) => [
+    check('directory_entries_change_has_id', sql`(${table.change} is null) = (${table.changeId} is null)`),
+    index('directory_entries_user').on(table.userId),
+    index('directory_entries_account').on(table.accountId),
+    index('directory_entries_value').on(table.value),
+    index('directory_entries_due')
+      .on(table.dueAt)
+      .where(sql`${table.dueAt} is not null`),
+  ],
+);
+
+export type DirectoryEntry = typeof directoryEntries.$inferSelect;
 export type AccountRow = typeof accounts.$inferSelect;

@@ -9,6 +9,7 @@ import { openPool } from '../database/connect';
 import { isOutage } from '../database/failures';
 import { migrateDatabase } from '../database/migrate';
 import { systemClock } from '../gateways/clock';
+import { Complaint } from '../production/complaint';
 import { databaseComplaint, demandMigrated } from '../production/database';
 import { readDatabaseUrl } from '../production/deployment';
 import { onDemand, type Environment } from '../production/environment';
@@ -18,6 +19,7 @@ import { audit } from './audit';
 import { block, unblock } from './blocking';
 import { COLUMNS } from './import/columns';
 import { importCustomers } from './import/import';
+import { reregister, reregisterAll } from './reregister';
 import { resolve } from './resolve';
 import { review } from './review';
 import { say } from './terminal';
@@ -88,7 +90,8 @@ export function createCommands(environment: Environment): Command {
     )
     .option('--minutes <n>', 'how long a transfer or callback has waited', as(whole(0, 1_000_000)), 5)
     .option('--days <n>', 'how far back to list callbacks and scores', as(whole(1, 10_000)), 7)
-    .action((window: { minutes: number; days: number }) => withStore((store) => review(store, window)));
+    .option('--all', 'name every customer on the lists of records and directory entries, not only the first')
+    .action((window: { minutes: number; days: number; all?: boolean }) => withStore((store) => review(store, window)));
 
   program
     .command('resolve')
@@ -101,6 +104,20 @@ export function createCommands(environment: Environment): Command {
     .action((reference: string, verdict: z.output<typeof outcome>, options: { reason: string }) =>
       withStore((store) => resolve(store, { reference, outcome: verdict, reason: signed(options.reason) })),
     );
+
+  program
+    .command('reregister')
+    .description("put a customer's outdated or refused entries in the network's directory again; their QR code changes")
+    .argument('[customer...]', CUSTOMER)
+    .option('--all', 'every customer whom review lists to register again')
+    .option(...REASON, as(reason))
+    .action((words: string[], { all = false, reason }: { all?: boolean; reason?: string }) => {
+      const customer = words.join(' ');
+      if (all === Boolean(customer)) throw new Complaint('Give either a customer or --all.');
+      return withStore((store) =>
+        all ? reregisterAll(store, signed(reason)) : reregister(store, customer, signed(reason)),
+      );
+    });
 
   for (const [name, act, description] of [
     ['block', block, 'sign a customer out everywhere and stop their payments, as for a stolen phone'],

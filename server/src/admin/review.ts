@@ -11,6 +11,7 @@ import { before } from '../support/time';
 import { claimOf } from '../transfers/final-words';
 import { sentOverNetwork } from '../transfers/sent';
 import { contradictions, earlyCallbacks, offers, returns, transfers } from '../transfers/tables';
+import { reviewDirectory } from './directory-review';
 import { printTable, say } from './terminal';
 
 /** Cells by heading. */
@@ -138,7 +139,7 @@ async function highScores(db: Database, from: Date): Promise<Line[]> {
 
 export async function review(
   { pool, clock }: Store,
-  { minutes, days }: { minutes: number; days: number },
+  { minutes, days, all }: { minutes: number; days: number; all?: boolean },
 ): Promise<void> {
   const from = before(clock.now(), days * DAY);
   const until = before(clock.now(), minutes * MINUTE);
@@ -159,4 +160,5 @@ export async function review(
     say(`${title}: ${lines.length || 'none'}`);
     if (lines[0]) printTable([Object.keys(lines[0]), ...lines.map((line) => Object.values(line))]);
   }
+  await inSnapshot(pool, (tx) => reviewDirectory(tx, until, all));
 }

@@ -2,7 +2,9 @@ import { contactHashInput } from '@kinkeli/core';
 import type { Challenge } from '@kinkeli/core/api';
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
+import { wantPhoneAlias } from '../accounts/directory-entries';
 import { findOwnAccount } from '../accounts/holders';
+import { isComplete } from '../accounts/record';
 import type { Context } from '../context';
 import type { Connection, Handlers } from '../http/handlers';
 import { maskContact, redeemCode, sendCode } from '../identity/codes';
@@ -12,8 +14,8 @@ import { transact } from '../ledger/ledger';
 import { sha256 } from '../support/crypto';
 import { isRefused, refuse, type Outcome } from '../support/refusal';
 import { recoveryRestriction } from '../transfers/allowance';
-import { announceAlias, tellNetworkOfAliases } from './registration';
-import { ALIAS_READERS, currentAliases, isReserved, isTaken, MOST_ALIASES, presentAlias } from './rules';
+import { updateDirectorySoon } from './directory/sending';
+import { ALIAS_READERS, announceAlias, currentAliases, isReserved, isTaken, MOST_ALIASES, presentAlias } from './rules';
 import { aliases, type AliasRow } from './tables';
 
 /** A phone or e-mail alias proves itself. A custom one is confirmed from the phone on record. */
@@ -94,8 +96,10 @@ const claim = (context: Context, { id, userId, value }: AliasRow) =>
 
     const change = (values: Partial<AliasRow>) => tx.update(aliases).set(values).where(eq(aliases.id, id));
     if (await isTaken(tx, alias, books.now)) await change({ status: 'removed' });
-    else if (alias.type === 'phone') await change({ verifiedAt: books.now, networkStep: 'create', dueAt: books.now });
-    else {
+    else if (alias.type === 'phone') {
+      await change({ verifiedAt: books.now });
+      await wantPhoneAlias(tx, alias, books.now);
+    } else {
       await change({ verifiedAt: books.now, status: 'active' });
       announceAlias(books, alias, 'alias_added');
     }
@@ -111,7 +115,7 @@ export const verifyAlias: Handlers['verifyAlias'] = async (context, { caller: { 
     const redeemed = await redeemCode(context, { purpose: 'alias', subject: id }, input.code);
     const refused = isRefused(redeemed) ? redeemed : await claim(context, pending);
     if (refused) return refused;
-    context.tasks.run('tellNetworkOfAliases', tellNetworkOfAliases(context));
+    updateDirectorySoon(context);
   }
 
   const timeout = context.settings.lookupTimeout;
@@ -122,5 +126,10 @@ export const verifyAlias: Handlers['verifyAlias'] = async (context, { caller: { 
     read,
     until: (row) => row?.status !== 'pending',
   });
-  return alias ? presentAlias(alias) : refuse('ALIAS_TAKEN');
+  if (alias) return presentAlias(alias);
+  const recordAtFault =
+    pending.type === 'phone' &&
+    !isComplete(await customerOf(context.db, userId)) &&
+    !(await isTaken(context.db, pending, context.clock.now()));
+  return refuse(recordAtFault ? 'RECORD_INCOMPLETE' : 'ALIAS_TAKEN');
 };

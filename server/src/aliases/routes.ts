@@ -1,11 +1,11 @@
 import { eq } from 'drizzle-orm';
+import { withdrawPhoneAlias } from '../accounts/directory-entries';
 import type { Routes } from '../http/handlers';
 import { authorised } from '../identity/proofs';
 import { refuse } from '../support/refusal';
 import { recoveryRestriction } from '../transfers/allowance';
 import { addAlias, resendAliasCode, verifyAlias } from './adding';
-import { announceAlias } from './registration';
-import { currentAliases, presentAlias } from './rules';
+import { announceAlias, currentAliases, presentAlias } from './rules';
 import { aliases } from './tables';
 
 export const aliasRoutes = {
@@ -24,16 +24,8 @@ export const aliasRoutes = {
       const restricted = recoveryRestriction(books.users.get(alias.userId), books.now);
       if (restricted) return restricted;
 
-      // One that is still being registered may be someone else's, so its removal waits for the network's answer.
-      const registered = alias.type === 'phone' && alias.status === 'active';
-      await tx
-        .update(aliases)
-        .set({
-          status: 'removed',
-          removedAt: books.now,
-          ...(registered && { networkStep: 'remove', dueAt: books.now }),
-        })
-        .where(eq(aliases.id, alias.id));
+      await tx.update(aliases).set({ status: 'removed', removedAt: books.now }).where(eq(aliases.id, alias.id));
+      if (alias.type === 'phone') await withdrawPhoneAlias(tx, alias.id, books.now);
       if (alias.status === 'active') announceAlias(books, alias, 'alias_removed');
       return {};
     }),

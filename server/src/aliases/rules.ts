@@ -12,6 +12,7 @@ import {
 import type { Alias } from '@kinkeli/core/api';
 import { and, eq, gt, isNotNull, ne, or } from 'drizzle-orm';
 import type { Database } from '../database/connect';
+import type { Books } from '../ledger/books';
 import { before } from '../support/time';
 import { aliases, type AliasRow } from './tables';
 
@@ -77,6 +78,14 @@ export async function isTaken(
       and(eq(aliases.value, value), isNotNull(aliases.verifiedAt), or(ne(aliases.status, 'removed'), held)),
     )) > 0
   );
+}
+
+export function announceAlias(
+  books: Books,
+  { id, userId, value }: AliasRow,
+  event: 'alias_added' | 'alias_refused' | 'alias_removed' | 'record_incomplete',
+): void {
+  books.notify(userId, { type: 'security', event, payloadId: id, name: value });
 }
 
 export const presentAlias = ({

@@ -1,6 +1,6 @@
 import express, { type Express, type Request, type Response } from 'express';
 import { answerIbanCheck } from '../accounts/iban-checks';
-import { aliasCreated, aliasRemoved } from '../aliases/registration';
+import { aliasChanged, aliasChangeRefused, aliasCreated } from '../aliases/directory/answers';
 import type { Context } from '../context';
 import { describeFailure, isOutage } from '../database/failures';
 import type { InboundMessage } from '../gateways/network';
@@ -28,8 +28,11 @@ async function hear(context: Context, callback: Callback, message: InboundMessag
       return moneyReturned(context, message);
     case 'aliasCreated':
       return aliasCreated(context, message);
+    case 'aliasModified':
     case 'aliasRemoved':
-      return aliasRemoved(context, message);
+      return aliasChanged(context, message);
+    case 'aliasChangeRefused':
+      return aliasChangeRefused(context, message);
     case 'paymentRequested':
       return paymentRequested(context, message);
     case 'requestRefused':

@@ -2,7 +2,8 @@ import { tidy } from '@kinkeli/core';
 import type { Input, Output } from '@kinkeli/core/api';
 import { eq } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
-import { requestAddresses, wantAddresses } from '../accounts/addresses';
+import { wantAddresses } from '../accounts/directory-entries';
+import { updateDirectorySoon } from '../aliases/directory/sending';
 import type { Database } from '../database/connect';
 import type { Handlers } from '../http/handlers';
 import type { Books } from '../ledger/books';
@@ -116,6 +117,6 @@ export const registerDevice: Handlers['registerDevice'] = async (context, { inpu
 
   if (outcome.stage === 'first_pin') alertContacts(context, outcome.contacts, input.language, 'first_sign_in');
   if (outcome.stage === 'new_pin') alertContacts(context, outcome.contacts, input.language, 'pin_reset');
-  context.tasks.run('requestAddresses', requestAddresses(context));
+  updateDirectorySoon(context);
   return outcome.registered;
 };

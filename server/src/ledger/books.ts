@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { CivilStatus } from '../accounts/record';
 import type { AccountRow } from '../accounts/tables';
 import type { Revocation, UserRow } from '../identity/tables';
 import type { NotificationRow } from '../notifications/tables';
@@ -32,7 +33,7 @@ export const CHANGEABLE = {
 } as const;
 type Changeable<Table extends keyof typeof CHANGEABLE> = (typeof CHANGEABLE)[Table][number];
 
-export type Standing = Pick<UserRow, 'id' | 'name' | 'country' | Changeable<'users'>>;
+export type Standing = Pick<UserRow, 'id' | 'name' | 'country' | keyof CivilStatus | Changeable<'users'>>;
 
 export interface Loaded {
   users: Standing[];

@@ -1,5 +1,6 @@
 import { and, isNotNull, sql } from 'drizzle-orm';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { CIVIL_STATUS } from '../accounts/record';
 import { accounts } from '../accounts/tables';
 import { columnsOf } from '../database/columns';
 import type { Database } from '../database/connect';
@@ -11,7 +12,7 @@ import { offers, returns, transfers } from '../transfers/tables';
 import { CHANGEABLE, type Loaded } from './books';
 import { usedKeys } from './tables';
 
-const standingColumns = columnsOf(users, ['id', 'name', 'country', ...CHANGEABLE.users]);
+const standingColumns = columnsOf(users, ['id', 'name', 'country', ...CIVIL_STATUS, ...CHANGEABLE.users]);
 
 // FOR UPDATE would deadlock with the foreign keys that point at these rows.
 const reads = prepared((db) => ({

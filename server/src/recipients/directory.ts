@@ -9,7 +9,7 @@ import type { Context } from '../context';
 import { inTransaction, type Database } from '../database/connect';
 import { signal } from '../database/signals';
 import { isAnyOf, keyedReader } from '../database/statements';
-import type { ForeignParty, Inbound, OutboundMessage } from '../gateways/network';
+import type { ForeignParty, Inbound, Outbound } from '../gateways/network';
 import {
   institutionName,
   participantOfIban,
@@ -64,6 +64,8 @@ export async function findInBank(db: Database, { type, value }: Handle): Promise
   return found && holderOf(db, found.accountId);
 }
 
+type Question = Outbound<'findAlias' | 'checkIban'>;
+
 /** Null for what the network cannot know: it has only phone numbers, payment addresses and other banks' IBANs. */
 function questionFor(
   { settings }: Context,
@@ -71,24 +73,15 @@ function questionFor(
   { type, value }: Handle,
   from: string,
   endToEndId: string,
-): Outcome<OutboundMessage> | null {
+): Outcome<Question> | null {
   if (type === 'phone' || type === 'address') return { type: 'findAlias', endToEndId, alias: value };
   const participant = type === 'iban' && !ownCodeOfIban(settings, value) && participantOfIban(participants, value);
   if (!participant) return null;
   return whyUnavailable(participants, participant) ?? { type: 'checkIban', from, endToEndId, iban: value, participant };
 }
 
-async function askNetwork(
-  context: Context,
-  participants: Participants,
-  handle: Handle,
-  from: string,
-  endToEndId: string,
-): Promise<Outcome<ForeignParty>> {
-  const question = questionFor(context, participants, handle, from, endToEndId);
-  if (!question) return notFound(handle);
-  if (isRefused(question)) return question;
-
+export async function askNetwork(context: Context, handle: Handle, question: Question): Promise<Outcome<ForeignParty>> {
+  const { endToEndId } = question;
   const deadline = performance.now() + context.settings.lookupTimeout;
   const delivery = await context.network.send(question, context.settings.lookupTimeout);
   if (delivery === 'unsendable') return notFound(handle);
@@ -137,7 +130,8 @@ export async function findRecipient(
   const holder = await findInBank(db, handle);
   if (!holder) {
     const participants = await readParticipants(context);
-    const party = await askNetwork(context, participants, handle, from, endToEndId);
+    const question = questionFor(context, participants, handle, from, endToEndId) ?? notFound(handle);
+    const party = isRefused(question) ? question : await askNetwork(context, handle, question);
     if (isRefused(party)) return party;
     // For this bank's own aliases, its records are ahead of the network's.
     if (isOwnCode(settings, party.participant)) return notFound(handle);

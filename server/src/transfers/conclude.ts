@@ -1,4 +1,5 @@
 import type { TransferError } from '@kinkeli/core';
+import { isComplete } from '../accounts/record';
 import type { Books } from '../ledger/books';
 import type { Needs } from '../ledger/load';
 import { rememberPayee } from '../recipients/beneficiaries';
@@ -35,8 +36,11 @@ export function release(
   books: Books,
   transfer: TransferRow,
   status: 'rejected' | 'failed',
-  errorCode: TransferError,
+  cause: TransferError,
 ): void {
+  // The network has no reason code for a missing fact, so a refusal that names no other cause is put down to it.
+  const errorCode =
+    cause === 'TRANSFER_DECLINED' && !isComplete(books.users.get(transfer.userId)) ? 'RECORD_INCOMPLETE' : cause;
   const { id, accountId, amount, fee, requestId, scheduleId } = transfer;
   books.hold(books.accounts.get(accountId), -amount - fee);
   countAgainstLimits(books, transfer, -1);

@@ -7,6 +7,8 @@ import { useOffline } from '../connection/useOffline';
 import { useAppDispatch, useAppSelector, useServices } from '../store/hooks';
 
 const ASK_AGAIN_AFTER = 3 * SECOND;
+/** A customer may be at the counter, with this screen open, while the bank completes their record. */
+const ASK_AGAIN_AFTER_REFUSAL = 30 * SECOND;
 
 /** The payments that settled on any account since the screen opened, the latest first. */
 function useArrivals() {
@@ -35,12 +37,15 @@ export function useMyQr() {
   const { selected: account } = useAccounts();
   const [amount, setAmount] = useState<number>();
   const address = account?.paymentAddress;
+  const refused = account?.addressRefused === true;
 
   useEffect(() => {
     if (address || offline || !unlocked) return;
-    const timer = setInterval(() => void dispatch(refreshOverview()).catch(ignore), ASK_AGAIN_AFTER);
+    const ask = () => void dispatch(refreshOverview()).catch(ignore);
+    if (refused) ask();
+    const timer = setInterval(ask, refused ? ASK_AGAIN_AFTER_REFUSAL : ASK_AGAIN_AFTER);
     return () => clearInterval(timer);
-  }, [dispatch, address, offline, unlocked]);
+  }, [dispatch, address, refused, offline, unlocked]);
 
   const code: QrPayload | null =
     user && account && address
@@ -53,5 +58,6 @@ export function useMyQr() {
         }
       : null;
 
-  return { code, address, setAmount, offline, arrivals: useArrivals() };
+  const obstacle = refused && (user?.recordIncomplete ? ('record' as const) : ('address' as const));
+  return { code, address, obstacle, setAmount, offline, arrivals: useArrivals() };
 }

@@ -30,6 +30,8 @@ const KINDS = {
   alias_added: ALIAS,
   alias_removed: ALIAS,
   alias_refused: { ...ALIAS, tone: 'error' },
+  record_incomplete: { ...ALIAS, tone: 'warning', subject: 'Support' },
+  address_changed: { icon: 'qr-code-outline', tone: 'warning', subject: 'MyQr' },
 } as const satisfies Record<string, { icon: IconName; tone: Tone; subject: string }>;
 
 function kindOf({ type, event }: Notification): keyof typeof KINDS {
@@ -52,7 +54,8 @@ export function present(notification: Notification, t: TFunction, navigation: Pi
     title: t(`notifications.kinds.${kind}.title`),
     subtitle: t(`notifications.kinds.${kind}.text`, facts),
     onPress() {
-      if (subject === 'Devices' || subject === 'Aliases') navigation.navigate(subject);
+      if (subject === 'Devices' || subject === 'Aliases' || subject === 'Support' || subject === 'MyQr')
+        navigation.navigate(subject);
       else navigation.navigate(subject, { id: notification.payloadId });
     },
   };

@@ -368,6 +368,17 @@ export const en: typeof fr = {
       text: 'Close other apps that use it, or choose a picture of a code.',
     },
   },
+  askTheBank: {
+    record: {
+      title: 'Your record is incomplete',
+      text: 'The payment network needs details that the bank does not have yet, such as your place of birth. Take your ID to the bank to have them added.',
+    },
+    address: {
+      title: 'No QR code for this account yet',
+      text: 'The payment network did not give it an address. The bank can ask again.',
+    },
+    call: 'You can call {{phone}}.',
+  },
   myQr: {
     title: 'My QR code',
     image: 'Payment QR code of {{name}}',
@@ -602,6 +613,14 @@ export const en: typeof fr = {
         title: 'Alias removed',
         text: '{{name}} no longer leads to your account.',
       },
+      record_incomplete: {
+        title: 'Alias not added',
+        text: 'To add {{name}}, have your record completed at the bank.',
+      },
+      address_changed: {
+        title: 'Your QR code is new',
+        text: 'The old code and address of account {{name}} no longer work. Replace those you printed or shared.',
+      },
       alias_refused: {
         title: 'Alias refused',
         text: '{{name}} is already taken on the payment network.',
@@ -760,6 +779,7 @@ export const en: typeof fr = {
     PAYEE_LIMIT: "The amount is above a limit on the recipient's side. Try a smaller one.",
     INSTITUTION_UNAVAILABLE: 'The other institution is not answering. Try again later.',
     NETWORK_UNAVAILABLE: 'The instant payment service is unavailable. Try again later.',
+    RECORD_INCOMPLETE: 'The payment network needs details that your record lacks. Have it completed at the bank.',
     TRANSFER_DECLINED: 'This transfer could not be made. Contact the bank.',
     UNREACHABLE: 'The bank cannot be reached. Check your connection and try again.',
     DROPPED: 'That was interrupted. Try again.',

@@ -369,6 +369,17 @@ export const fr = {
       text: 'Fermez les autres applications qui l’utilisent, ou choisissez l’image d’un code.',
     },
   },
+  askTheBank: {
+    record: {
+      title: 'Votre dossier est incomplet',
+      text: 'Le réseau de paiement exige des informations que la banque n’a pas encore, comme votre lieu de naissance. Faites-les ajouter en agence, avec votre pièce d’identité.',
+    },
+    address: {
+      title: 'Pas encore de code QR pour ce compte',
+      text: 'Le réseau de paiement ne lui a pas attribué d’adresse. La banque peut refaire la demande.',
+    },
+    call: 'Vous pouvez appeler le {{phone}}.',
+  },
   myQr: {
     title: 'Mon code QR',
     image: 'Code QR de paiement de {{name}}',
@@ -604,6 +615,14 @@ export const fr = {
         title: 'Alias retiré',
         text: '{{name}} ne mène plus à votre compte.',
       },
+      record_incomplete: {
+        title: 'Alias non ajouté',
+        text: 'Pour ajouter {{name}}, faites compléter votre dossier à la banque.',
+      },
+      address_changed: {
+        title: 'Votre code QR a changé',
+        text: 'L’ancien code et l’ancienne adresse du compte {{name}} ne fonctionnent plus. Remplacez ceux que vous avez imprimés ou partagés.',
+      },
       alias_refused: {
         title: 'Alias refusé',
         text: '{{name}} est déjà pris sur le réseau de paiement.',
@@ -766,6 +785,8 @@ export const fr = {
     PAYEE_LIMIT: 'Ce montant dépasse un plafond du côté du bénéficiaire. Essayez un montant plus faible.',
     INSTITUTION_UNAVAILABLE: 'L’autre établissement ne répond pas. Réessayez plus tard.',
     NETWORK_UNAVAILABLE: 'Le service de paiement instantané est indisponible. Réessayez plus tard.',
+    RECORD_INCOMPLETE:
+      'Le réseau de paiement exige des informations absentes de votre dossier. Faites-le compléter à la banque.',
     TRANSFER_DECLINED: 'Ce virement n’a pas pu être effectué. Contactez la banque.',
     UNREACHABLE: 'La banque est injoignable. Vérifiez votre connexion et réessayez.',
     DROPPED: 'L’opération a été interrompue. Réessayez.',

@@ -369,6 +369,17 @@ export const pt: typeof fr = {
       text: 'Feche outras aplicações que a usem ou escolha a imagem de um código.',
     },
   },
+  askTheBank: {
+    record: {
+      title: 'A sua ficha está incompleta',
+      text: 'A rede de pagamentos exige dados que o banco ainda não tem, como o seu local de nascimento. Leve o seu documento de identificação ao banco para os acrescentar.',
+    },
+    address: {
+      title: 'Esta conta ainda não tem código QR',
+      text: 'A rede de pagamentos não lhe atribuiu um endereço. O banco pode voltar a pedi-lo.',
+    },
+    call: 'Pode ligar para o {{phone}}.',
+  },
   myQr: {
     title: 'O meu código QR',
     image: 'Código QR de pagamento de {{name}}',
@@ -604,6 +615,14 @@ export const pt: typeof fr = {
         title: 'Alias removido',
         text: '{{name}} já não está associado à sua conta.',
       },
+      record_incomplete: {
+        title: 'Alias não adicionado',
+        text: 'Para adicionar {{name}}, peça ao banco que complete a sua ficha.',
+      },
+      address_changed: {
+        title: 'O seu código QR mudou',
+        text: 'O código e o endereço antigos da conta {{name}} deixaram de funcionar. Substitua os que imprimiu ou partilhou.',
+      },
       alias_refused: {
         title: 'Alias recusado',
         text: '{{name}} já está a ser usado na rede de pagamentos.',
@@ -762,6 +781,7 @@ export const pt: typeof fr = {
     PAYEE_LIMIT: 'O montante excede um limite do lado do beneficiário. Tente um valor mais baixo.',
     INSTITUTION_UNAVAILABLE: 'A outra instituição não responde. Tente mais tarde.',
     NETWORK_UNAVAILABLE: 'O serviço de pagamentos imediatos está indisponível. Tente mais tarde.',
+    RECORD_INCOMPLETE: 'A rede de pagamentos exige dados que faltam na sua ficha. Peça ao banco que a complete.',
     TRANSFER_DECLINED: 'Não foi possível fazer esta transferência. Contacte o banco.',
     UNREACHABLE: 'Não foi possível contactar o banco. Verifique a ligação e tente de novo.',
     DROPPED: 'A operação foi interrompida. Tente de novo.',

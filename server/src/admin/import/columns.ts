@@ -8,12 +8,13 @@ import {
   type ErrorCode,
   type Parsed,
 } from '@kinkeli/core';
-import type { AccountRecord, CivilStatus, CustomerRecord } from '../../accounts/register';
+import type { AccountRecord, CustomerRecord } from '../../accounts/register';
 import { wordKey, type Column } from '../../production/spreadsheet';
+import { readWorldCountry } from './countries';
 import { parseSavedDate } from './dates';
 
 /** One row of the file: an account and its holder. */
-export type Values = Omit<CustomerRecord, 'accounts' | keyof CivilStatus> & AccountRecord & { firstName: string };
+export type Values = Required<Omit<CustomerRecord, 'accounts'>> & AccountRecord & { firstName: string };
 export type Field = keyof Values;
 
 /** What is wrong with a cell, in words that follow its text. */
@@ -69,6 +70,21 @@ function oneOf<T extends string>(spellings: Record<T, string[]>): Read<T> {
   return (text) => byKey.get(wordKey(text)) ?? unknown;
 }
 
+function worldCountry(text: string): string | Unreadable {
+  const read = readWorldCountry(text);
+  return 'code' in read ? read.code : new Unreadable(read.cause);
+}
+
+const NOT_KNOWN = new Set(['inconnu', 'inconnue', 'non renseigné', 'non renseignée', 'ND', 'unknown'].map(wordKey));
+
+/** A fact that a record may lack. A dash or an "unknown" in its cell must not reach the network as the fact. */
+const civilStatus = <T>(headings: Column['headings'], read: Read<T>) => ({
+  headings,
+  mayBeAbsent: true as const,
+  read: (text: string) => (!/[\p{L}\d]/u.test(text) || NOT_KNOWN.has(wordKey(text)) ? null : read(text)),
+  ifEmpty: null,
+});
+
 /** The country comes before the phone number, which it helps to read. A cell with no `ifEmpty` must be filled. */
 export const COLUMNS: { [Key in Field]: Column & { read: Read<Values[Key]>; ifEmpty?: Values[Key] } } = {
   customerNo: {
@@ -112,6 +128,19 @@ export const COLUMNS: { [Key in Field]: Column & { read: Read<Values[Key]>; ifEm
     }),
   },
   idNumber: { headings: ['ID number', 'Numéro de pièce', "Numéro de pièce d'identité"], read: identifier },
+  sex: civilStatus(
+    ['Sex', 'Sexe', 'Gender', 'Genre'],
+    oneOf({
+      M: ['M', 'H', 'homme', 'masculin', 'male', 'man', 'monsieur', 'Mr', '1'],
+      F: ['F', 'femme', 'féminin', 'female', 'woman', 'madame', 'Mme', 'Mlle', 'Mrs', 'Ms', '2'],
+    }),
+  ),
+  nationality: civilStatus(['Nationality', 'Nationalité', 'Citizenship', 'Pays de nationalité'], worldCountry),
+  birthplace: civilStatus(
+    ['Birthplace', 'Lieu de naissance', 'Place of birth', 'Ville de naissance', 'Birth city', 'City of birth'],
+    upTo(140),
+  ),
+  birthCountry: civilStatus(['Birth country', 'Pays de naissance', 'Country of birth'], worldCountry),
   iban: { headings: ['IBAN'], read: typed(parseIban) },
   type: {
     headings: ['Account type', 'Type de compte'],

@@ -1,5 +1,6 @@
 import { sameName } from '@kinkeli/core';
 import { eq } from 'drizzle-orm';
+import { CIVIL_STATUS } from '../../accounts/record';
 import { accounts } from '../../accounts/tables';
 import type { Database } from '../../database/connect';
 import { isAnyOf } from '../../database/statements';
@@ -26,13 +27,17 @@ function eachRepeat(rows: Row[], field: Field, compare: (row: Row, first: Row) =
 }
 
 function checkWithinFile(rows: Row[], blame: Blame): void {
-  eachRepeat(rows, 'customerNo', (row, first) => {
-    for (const field of OF_THE_CUSTOMER) {
-      const [here, there] = [row[field], first[field]];
-      if (here !== undefined && there !== undefined && here?.toLowerCase() !== there?.toLowerCase())
-        blame(row.row, field, `differs from row ${first.row}, which has the same customer number`);
-    }
-  });
+  function compare(field: (typeof OF_THE_CUSTOMER | typeof CIVIL_STATUS)[number], row: Row, first: Row): void {
+    const [here, there] = [row[field], first[field]];
+    if (here !== undefined && there !== undefined && here?.toLowerCase() !== there?.toLowerCase())
+      blame(row.row, field, `differs from row ${first.row}, which has the same customer number`);
+  }
+  eachRepeat(rows, 'customerNo', (row, first) => OF_THE_CUSTOMER.forEach((field) => compare(field, row, first)));
+  // These may stand on only one of a customer's rows.
+  for (const field of CIVIL_STATUS) {
+    const giving = rows.filter((row) => row[field]);
+    eachRepeat(giving, 'customerNo', (row, first) => compare(field, row, first));
+  }
   eachRepeat(rows, 'iban', (row, first) => blame(row.row, 'iban', `${row.iban} is also in row ${first.row}`));
   for (const field of ['phone', 'email'] as const) {
     eachRepeat(rows, field, (row, first) => {

@@ -4,6 +4,7 @@ import type { Store } from '../../context';
 import { openDatabase } from '../../database/connect';
 import { Complaint, quoted } from '../../production/complaint';
 import { openSpreadsheet } from '../../production/spreadsheet';
+import { printIncompleteRecords } from '../directory-review';
 import { printTable, progress, say } from '../terminal';
 import { COLUMNS, type Values } from './columns';
 import { checkConflicts } from './conflicts';
@@ -39,4 +40,5 @@ export async function importCustomers(store: Store, path: string): Promise<void>
     ['Known accounts, left as they are', groupDigits(rows.length - done.newAccounts)],
   ]);
   if (sheet.ignored.length > 0) say(`Columns that were not read: ${sheet.ignored.map(quoted).join(', ')}`);
+  await printIncompleteRecords(openDatabase(store.pool));
 }

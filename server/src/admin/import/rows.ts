@@ -59,7 +59,11 @@ export function toRecords(rows: Values[]): CustomerRecord[] {
     const { iban, label, type, openedOn, openingBalance } = row;
     const { customerNo, name, birthDate, country, phone, email, city, idKind, idNumber } = row;
     const customer = { customerNo, name, birthDate, country, phone, email, city, idKind, idNumber };
-    const record = records.get(customerNo) ?? { ...customer, accounts: [] };
+    const record: CustomerRecord = records.get(customerNo) ?? { ...customer, accounts: [] };
+    record.sex ??= row.sex;
+    record.nationality ??= row.nationality;
+    record.birthplace ??= row.birthplace;
+    record.birthCountry ??= row.birthCountry;
     record.accounts.push({ iban, label, type, openedOn, openingBalance });
     records.set(record.customerNo, record);
   }

@@ -1,9 +1,10 @@
-import type { Outbound } from '../network';
-import { NO_NEWS, reader, type Written } from './codec';
+import type { InboundMessage, Outbound } from '../network';
+import { addressQuotedIn } from './assumptions';
+import { reader, type Written } from './codec';
 import { optional, text } from './fields';
 import { NETWORK_IBAN } from './identifiers';
 import { ACCOUNT_TYPES, PERSON } from './party-fields';
-import { cutToFit, shortName } from './short-names';
+import { cutToFit, shortName } from '../short-names';
 
 const SEXES = { M: '1', F: '2' };
 
@@ -34,27 +35,45 @@ function createAlias({ id, holder, phone }: Outbound<'createAlias'>): Written {
   };
 }
 
+function modifyAlias({ alias, holder }: Outbound<'modifyAlias'>): Written {
+  return {
+    path: '/alias/modification',
+    body: {
+      alias,
+      telephoneClient: holder.phone,
+      villeClient: cutToFit(holder.city),
+      numeroPasseport: holder.idKind === 'passport' ? holder.idNumber : undefined,
+    },
+  };
+}
+
 function removeAlias(message: Outbound<'removeAlias'>): Written {
   return { path: '/alias/suppression', body: { alias: message.alias, raisonSuppression: 'DEMANDE_CLIENT' } };
 }
 
+const VERDICT = { statut: text, raisonRejet: optional(text) };
+
 const aliasCreation = reader(
-  { idCreationAlias: text, statut: text, alias: optional(text), shid: optional(text) },
-  ({ idCreationAlias: id, statut, alias, shid }) => {
-    if (statut !== 'SUCCES') return { type: 'aliasCreated', id, alias: null };
+  { idCreationAlias: text, ...VERDICT, alias: optional(text), shid: optional(text) },
+  (body) => {
+    const { idCreationAlias: id, statut, raisonRejet: cause, alias, shid } = body;
+    if (statut !== 'SUCCES')
+      return { type: 'aliasCreated', id, alias: null, cause, quotedAddress: addressQuotedIn(body, id) };
     // A phone number comes back with a payment address beside it, which is not what was asked for.
     const created = alias?.startsWith('+') ? alias : (shid ?? alias);
     return created ? { type: 'aliasCreated', id, alias: created } : null;
   },
 );
 
-const aliasRemoval = reader({ alias: text, statut: text }, ({ alias, statut }) =>
-  statut === 'SUCCES' ? { type: 'aliasRemoved', alias } : NO_NEWS,
-);
+const aliasChange = (type: 'aliasModified' | 'aliasRemoved') =>
+  reader({ alias: text, ...VERDICT }, ({ alias, statut, raisonRejet: cause }): InboundMessage =>
+    statut === 'SUCCES' ? { type, alias } : { type: 'aliasChangeRefused', alias, cause },
+  );
 
-export const directoryWriters = { createAlias, removeAlias };
+export const directoryWriters = { createAlias, modifyAlias, removeAlias };
 
 export const directoryReaders = {
   '/alias/creation/reponses': aliasCreation,
-  '/alias/suppression/reponses': aliasRemoval,
+  '/alias/modification/reponses': aliasChange('aliasModified'),
+  '/alias/suppression/reponses': aliasChange('aliasRemoved'),
 };

@@ -1,7 +1,7 @@
 import type { ForeignParty, OwnParty } from '../network';
 import type { Fields } from './codec';
 import type { Side } from './parties';
-import { cutToFit, shortName } from './short-names';
+import { cutToFit, shortName } from '../short-names';
 
 export const ACCOUNT_TYPES = { current: 'CACC', savings: 'SVGS', wallet: 'TRAN' };
 export const ID_KINDS = { national_id: 'NIDN', passport: 'CCPT' };

@@ -17,6 +17,7 @@ import { showToast } from '../../../shared/components/Toasts';
 import { useAnnounce } from '../../../shared/components/useAnnounce';
 import { themed } from '../../../shared/theme';
 import { useAccountSheet } from '../../common/components/AccountPickers';
+import { AskTheBank } from '../../common/components/AskTheBank';
 import { Screen } from '../../common/components/Screen';
 import { useAppNavigation } from '../../routes';
 import { FixedAmountSheet } from '../components/FixedAmountSheet';
@@ -46,7 +47,7 @@ export function MyQrScreen() {
   const { t } = useTranslation();
   const styles = useStyles();
   const { selected, select, nameOf } = useAccounts();
-  const { code, address, setAmount, offline, arrivals } = useMyQr();
+  const { code, address, obstacle, setAmount, offline, arrivals } = useMyQr();
   const card = useQrExport((done) => showToast({ title: t(`myQr.${done}`) }));
   const accountSheet = useAccountSheet(selected?.id, select);
   const [settingAmount, setSettingAmount] = useState(false);
@@ -70,7 +71,7 @@ export function MyQrScreen() {
 
   // The key scrolls a new code back into view.
   return (
-    <Screen key={code?.raw} noBanner title={t('myQr.title')} footer={footer}>
+    <Screen key={code?.raw} noBanner title={t('myQr.title')} footer={obstacle ? undefined : footer}>
       {code ? (
         <>
           <View>
@@ -90,6 +91,8 @@ export function MyQrScreen() {
             />
           )}
         </>
+      ) : obstacle ? (
+        <AskTheBank about={obstacle} />
       ) : (
         <Hero alone icon="qr-code-outline" title={t('myQr.preparing.title')} text={t('myQr.preparing.text')} />
       )}

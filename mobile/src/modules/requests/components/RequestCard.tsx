@@ -13,6 +13,7 @@ import { Question } from '../../../shared/components/Sheet';
 import { Summary } from '../../../shared/components/Summary';
 import { Text } from '../../../shared/components/Text';
 import { showToast } from '../../../shared/components/Toasts';
+import { IncompleteRecordNotice } from '../../common/components/AskTheBank';
 import { MoneyRow } from '../../common/components/MoneyRow';
 import { requestFacts } from '../../common/requestFacts';
 import { useAppNavigation } from '../../routes';
@@ -55,6 +56,7 @@ export function RequestCard({ request }: { request: PaymentRequest }) {
         {t('requests.expires', { when: dates.when(request.expiresAt) })}
       </Text>
       {!!shareUrl && <Notice text={t('requests.unreachable')} />}
+      {!!shareUrl && <IncompleteRecordNotice />}
       <ButtonRow>
         <Button
           grow

@@ -1,6 +1,9 @@
 /** What the directory holds of a name or a city, in UTF-16 units. */
 const MAX_LENGTH = 35;
 
+const LONGEST_PARTICLE = 3;
+
+const initialOf = (word: string): string => `${[...word][0]}.`;
 const fits = (words: string[]): boolean => words.join(' ').length <= MAX_LENGTH;
 
 /** The start of a text, with no half of a character and no separator at its end. */
@@ -9,16 +12,16 @@ export const cutToFit = (text: string): string =>
 
 /**
  * A long name keeps its first and last words, whichever is the family name, and the words between them become
- * initials, from the left, until it fits. Particles such as "da" are no longer than an initial, and stay.
+ * initials, from the left, until it fits. Particles such as "da" stay. Only as a last resort is the first word cut.
  * The directory holds the result and later messages must repeat it, so this rule can never change.
  */
 export function shortName(name: string): string {
   const words = name.split(' ');
   for (const [index, word] of words.entries()) {
     if (fits(words)) break;
-    const initial = `${[...word][0]}.`;
-    if (index > 0 && index < words.length - 1 && word.length > initial.length + 1) words[index] = initial;
+    if (index > 0 && index < words.length - 1 && word.length > LONGEST_PARTICLE) words[index] = initialOf(word);
   }
   while (words.length > 2 && !fits(words)) words.splice(-2, 1);
-  return cutToFit(words.join(' '));
+  const [first = '', last] = words;
+  return cutToFit(last && !fits(words) ? `${initialOf(first)} ${last}` : words.join(' '));
 }
