@@ -131,7 +131,6 @@ async function write(books: Books, tx: Database, changes: Change[], signedIn: Se
         paymentAddress: null,
         addressRefused: false,
         listedAs: null,
-        addressDueAt: null,
       };
       books.post(account.id, [account, openingBalance], ['opening', -openingBalance]);
       return account;

@@ -41,8 +41,6 @@ export const accounts = pgTable(
     addressRefused: boolean().notNull().default(false),
     /** The holder as the directory has them, if that is not what the record says. */
     listedAs: jsonb().$type<ListedIdentity>(),
-    /** When to ask the network for a payment address, or to ask again. */
-    addressDueAt: instant(),
   },
   (table) => [
     check('accounts_no_overdraft', sql`${table.held} between 0 and ${table.balance}`),
@@ -50,9 +48,6 @@ export const accounts = pgTable(
     uniqueIndex('accounts_one_default')
       .on(table.userId)
       .where(sql`${table.isDefault}`),
-    index('accounts_address_due')
-      .on(table.addressDueAt)
-      .where(sql`${table.addressDueAt} is not null`),
   ],
 );
 

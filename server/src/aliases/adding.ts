@@ -65,8 +65,6 @@ export const addAlias: Handlers['addAlias'] = async (context, call, connection) 
         status: 'pending',
         verifiedAt: null,
         removedAt: null,
-        networkStep: null,
-        dueAt: null,
         createdAt: books.now,
       };
       await tx.insert(aliases).values(row);

@@ -1,13 +1,12 @@
 import { entities } from '@kinkeli/core/api';
 import { sql } from 'drizzle-orm';
-import { check, index, pgEnum, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { index, pgEnum, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { accounts } from '../accounts/tables';
 import { instant, valuesOf } from '../database/columns';
 import { users } from '../identity/tables';
 
 export const aliasType = pgEnum('alias_type', valuesOf(entities.alias.shape.type));
 export const aliasStatus = pgEnum('alias_status', valuesOf(entities.alias.shape.status));
-export const aliasStep = pgEnum('alias_step', ['create', 'remove']);
 
 export const aliases = pgTable(
   'aliases',
@@ -26,13 +25,9 @@ export const aliases = pgTable(
     status: aliasStatus().notNull(),
     verifiedAt: instant(),
     removedAt: instant(),
-    /** What the network has yet to confirm, and when to ask it again. */
-    networkStep: aliasStep(),
-    dueAt: instant(),
     createdAt: instant().notNull(),
   },
   (table) => [
-    check('aliases_step_is_due', sql`(${table.networkStep} is null) = (${table.dueAt} is null)`),
     // An alias that nobody has verified blocks no one.
     uniqueIndex('aliases_one_owner')
       .on(table.value)
@@ -43,9 +38,6 @@ export const aliases = pgTable(
       .on(table.createdAt)
       .where(sql`${table.verifiedAt} is null`),
     index('aliases_user').on(table.userId),
-    index('aliases_due')
-      .on(table.dueAt)
-      .where(sql`${table.dueAt} is not null`),
   ],
 );
 
