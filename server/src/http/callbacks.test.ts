@@ -42,6 +42,13 @@ describe('a callback that cannot be read or applied', () => {
     expect(await bank.review()).toContain('Callbacks that could not be read or applied: 1');
   });
 
+  test('is logged and listed if it is a final status of nothing known', async () => {
+    const endToEndId = foreignEndToEndId();
+    const { warned } = await traces('/transferts/reponses', { endToEndId, statutTransaction: 'ACSC' });
+    expect(warned).toEqual(['/transferts/reponses']);
+    expect(await bank.review()).toContain(endToEndId);
+  });
+
   test('is kept once, for 90 days', async () => {
     await traces('/new/path', {});
     await bank.post('/new/path', {});
@@ -158,6 +165,12 @@ describe('a failure', () => {
     await bank.runDue();
     await bank.post('/messages-iso/echec-envoi', { msgId: bank.network.sentOf('createAlias').at(-1).id });
     expect(await bank.query('select status from aliases where id = $1', [id])).toEqual([{ status: 'removed' }]);
+  });
+
+  test('that names an alias is the refusal of its change', () => {
+    expect(
+      bank.network.read('/notifications/echecs', { alias: '+221770000001', detailEchec: 'Locked' }).outcomes,
+    ).toEqual([{ type: 'aliasChangeRefused', alias: '+221770000001', cause: 'Locked' }]);
   });
 });
 

@@ -23,7 +23,8 @@ async function hear(context: Context, callback: Callback, message: InboundMessag
     case 'transferOffered':
       return transferOffered(context, message);
     case 'transferEnded':
-      return hearFinalWord(context, message);
+      if (!(await hearFinalWord(context, message))) context.log.warn({ path: callback.path }, 'callback unmatched');
+      return;
     case 'moneyReturned':
       return moneyReturned(context, message);
     case 'aliasCreated':

@@ -64,12 +64,14 @@ async function tryWord(context: Context, word: FinalWord): Promise<boolean> {
   return (await enter(context, needs, (books) => applyWord(books, word))) === 'applied';
 }
 
-export async function hearFinalWord(context: Context, message: FinalWord): Promise<void> {
-  if (await tryWord(context, message)) return;
+/** False if it cannot be applied yet, and is stored. */
+export async function hearFinalWord(context: Context, message: FinalWord): Promise<boolean> {
+  if (await tryWord(context, message)) return true;
   await context.db
     .insert(earlyCallbacks)
     .values({ id: timeOrderedId(), endToEndId: message.endToEndId, message, createdAt: context.clock.now() })
     .onConflictDoNothing();
+  return false;
 }
 
 export async function applyEarlyCallbacks(context: Context): Promise<void> {
