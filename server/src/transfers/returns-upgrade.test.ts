@@ -30,8 +30,8 @@ test('the returns of database format 1 stay credited, or wait for the operator, 
   onTestFinished(() => client.end().then(database.drop));
 
   const steps = readMigrationFiles({ migrationsFolder }).map(({ sql }) => sql);
-  for (const statement of steps.toSpliced(MIGRATIONS_OF_FORMAT_1, 0, [FORMAT_1_ROWS]).flat())
-    await client.query(statement);
+  const statements = steps.toSpliced(MIGRATIONS_OF_FORMAT_1, 0, [FORMAT_1_ROWS, 'begin']).flat();
+  for (const statement of [...statements, 'commit']) await client.query(statement);
 
   expect((await client.query('select * from returns order by end_to_end_id')).rows).toMatchObject([
     { end_to_end_id: 'E1', amount: '400', status: 'settled', line_id: ID, id_known: false },
