@@ -6,8 +6,6 @@ import { SETTINGS } from './population';
 import type { Stage } from './stage';
 
 const EXAMPLES = 5;
-/** The directory has a new passport before the bank hears so, and a message sent in between has the old one. */
-const CROSSED_A_CHANGE = /^numeroIdentificationClient\w+ differs from the directory$/;
 
 const rowsOf = async ({ store }: Stage, query: string, values = []) => (await store.pool.query(query, values)).rows;
 
@@ -64,7 +62,7 @@ function differences(sides: Record<string, string[]>): string[] {
   );
 }
 
-function againstNetwork(bank: Bank, { network, customers, contradicted }: Stage) {
+function againstNetwork(bank: Bank, { network, customers, contradicted, relisted }: Stage) {
   const booked = [...network.books.transfers.values()];
   const settled = booked.filter(({ status }) => status === 'settled');
   const settledAtBank = bank.transfers.filter((it) => it.over_network && it.status === 'settled');
@@ -76,6 +74,14 @@ function againstNetwork(bank: Bank, { network, customers, contradicted }: Stage)
   );
   const refusals = [...network.books.refusals.values()];
   const turnedAway = new Set(refusals.filter(({ path }) => path === '/transferts').map((it) => it.endToEndId));
+  // A message can cross a change to its customer's entry in the directory, and is then rightly refused.
+  const mayHaveCrossed = new Set(
+    [...bank.transfers, ...bank.requests]
+      .filter((it) => relisted.has(it.user_id ?? it.requester_id))
+      .map((it) => it.end_to_end_id),
+  );
+  const isExcused = (fault, endToEndId) =>
+    fault === NO_FAULT || (fault.endsWith('the directory') && mayHaveCrossed.has(endToEndId));
   const returnOf = (line) => bank.returns.find((it) => it.line_id === line.id)?.id;
   const ownerOf = (iban) => customers.find(({ accounts }) => accounts.some((account) => account.iban === iban)).name;
   const bookingOf = (transfer) => network.books.transfers.get(transfer.end_to_end_id);
@@ -111,8 +117,8 @@ function againstNetwork(bank: Bank, { network, customers, contradicted }: Stage)
     'no status question overtakes its transfer': booked
       .filter((it) => it.arrivals && !it.iban)
       .map((it) => it.endToEndId),
-    "every message follows the network's rules": refusals.flatMap(({ path, faults }) =>
-      faults.filter((fault) => fault !== NO_FAULT && !CROSSED_A_CHANGE.test(fault)).map((fault) => `${path}: ${fault}`),
+    "every message follows the network's rules": refusals.flatMap(({ path, endToEndId, faults }) =>
+      faults.filter((fault) => !isExcused(fault, endToEndId)).map((fault) => `${path}: ${fault}`),
     ),
     'no request with cash back is paid as a plain order': booked
       .filter((it) => it.channel === '999' && network.books.requests.get(it.reference)?.message?.montantRetrait)

@@ -9,7 +9,10 @@ import { PAYEE_KEYS } from '@kinkeli/dev/network/holders';
 import { NOTICES } from '@kinkeli/dev/network/notices';
 import { personalCode, SAMPLE_CODES } from '@kinkeli/dev/network/sample-codes';
 import { Refused, type Phone } from '@kinkeli/dev/server/client';
+import { renewEntries } from '@kinkeli/server/accounts/directory-entries';
 import { registerCustomers } from '@kinkeli/server/accounts/register';
+import { directoryEntries } from '@kinkeli/server/accounts/tables';
+import { transact } from '@kinkeli/server/ledger/ledger';
 import type { Dice } from './dice';
 import { Lost } from './faults';
 import type { Customer } from './population';
@@ -136,14 +139,30 @@ function aRequest(turn: Turn) {
 }
 
 /** As an import does. The directory can be told of a new city or passport, but not of a new name. */
-function changeRecord({ store, customer, dice }: Turn) {
+function changeRecord({ store, customer, dice, relisted }: Turn) {
   const version = dice.between(1, 999);
   const change = dice.pick([
     { city: `City ${version}` },
     { idNumber: `${customer.idNumber}N${version}` },
     { name: `${customer.name} Renamed ${version}` },
   ]);
-  return registerCustomers(store, [{ ...Object.assign(customer.record, change) }]);
+  if (change.idNumber && customer.idKind === 'passport') relisted.add(customer.userId);
+  customer.record = { ...customer.record, ...change };
+  return registerCustomers(store, [customer.record]);
+}
+
+/** As the operator does for a customer whose name has changed. */
+function registerAgain({ store, customer: { userId }, relisted }: Turn) {
+  relisted.add(userId);
+  return transact(store, { users: [userId] }, async ({ now }, tx) => {
+    const entries = (await tx.select().from(directoryEntries)).filter((it) => it.userId === userId && it.holds);
+    await renewEntries(
+      tx,
+      userId,
+      entries.map(({ id }) => id),
+      now,
+    );
+  });
 }
 
 async function returnMoney({ dice, network }: Turn) {
@@ -243,7 +262,8 @@ export const OPERATIONS: Record<string, [weight: number, run: (turn: Turn) => Pr
   ],
   'change a schedule': [3, changeSchedule],
   'add or remove an alias': [4, addOrRemoveAlias],
-  'change a record': [1, changeRecord, 4],
+  'change a record': [1, changeRecord, 6],
+  'register a customer again': [1, registerAgain, 2],
 
   'network: money in': [
     9,

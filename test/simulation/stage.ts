@@ -81,6 +81,8 @@ export async function buildStage(seed: number, onMessage?: (message: LoggedMessa
     ...{ store, clock, faults, witness, inbox, network, link, customers },
     /** The transfers about which the network has said the opposite of its books. */
     contradicted: [] as string[],
+    /** The ids of the customers whose identity or address in the directory has been changed. */
+    relisted: new Set<string>(),
     /** What the servers' workers do each second. */
     runDue: () => Promise.all(servers.map((server) => server.runDue())),
     async idle() {
