@@ -19,6 +19,7 @@ export interface IncomingTest {
  */
 export function createAvailability({ books, clock, post }: Platform) {
   const now = () => clock.now().getTime();
+  const start = now();
   const members = new Map<string, { tests: number; late: number; last: number }>();
   const unanswered = new Map<string, IncomingTest>();
 
@@ -29,7 +30,7 @@ export function createAvailability({ books, clock, post }: Platform) {
 
     take({ msgId, endToEndId }: TransferMessage) {
       const code = msgId.slice(1, 7);
-      const { tests = 0, late = 0, last = now() } = members.get(code) ?? {};
+      const { tests = 0, late = 0, last = start } = members.get(code) ?? {};
       members.set(code, { tests: tests + 1, late: late + Number(now() - last > LONGEST_GAP), last: now() });
       return post('/transferts/reponses', {
         msgId: newMessageId(),

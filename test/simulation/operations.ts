@@ -15,8 +15,8 @@ import { directoryEntries } from '@kinkeli/server/accounts/tables';
 import { transact } from '@kinkeli/server/ledger/ledger';
 import type { Dice } from './dice';
 import { Lost } from './faults';
+import { merchantCode } from './merchant-code';
 import type { Customer } from './population';
-
 import type { Stage } from './stage';
 
 /** One customer's turn. `call` goes over a link that loses and repeats things. */
@@ -60,6 +60,11 @@ function aCode(turn: Turn) {
   return dice.pick([
     encodeQr({ address: addressOf(turn.network.books, iban) ?? UNKNOWN.address, country, amount }),
     personalCode(PAYEES[dice.pick(OUTSIDERS)], amount),
+    merchantCode(
+      PAYEES[dice.pick([...BUSINESSES, 'cheikh'])],
+      dice.pick(['000', '400', '500']),
+      dice.between(1, 999_999),
+    ),
     dice.pick([SAMPLE_CODES.shop, SAMPLE_CODES.sale, SAMPLE_CODES.trader, SAMPLE_CODES.till]).raw,
   ]);
 }
