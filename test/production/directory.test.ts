@@ -137,7 +137,7 @@ describe('a changed record', () => {
       'Aïssatou Sy',
       'Aïssatou Sy',
     ]);
-    expect(await eventsOf(owner)).toEqual(['address_changed', 'alias_added']);
+    expect(await eventsOf(owner)).toEqual(['address_changed', 'settled', 'alias_added']);
     expect(await payerOnWire(owner)).toMatchObject({ name: 'Aïssatou Sy', idNumber: 'N1', paymentAddress });
     expect(await reviewOf(owner)).toEqual([]);
 
