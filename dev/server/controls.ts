@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { DAY, REASON_MAX_LENGTH } from '@kinkeli/core';
 import { entities } from '@kinkeli/core/api';
-import { devices, users } from '@kinkeli/server/identity/tables';
+import { devices, users } from '@kinkeli/server/store/tables/identity';
 import { and, eq, isNull } from 'drizzle-orm';
 import { z } from 'zod';
 import { MEMBER_STATUSES, MODES, REQUEST_CHANNELS, RETURN_FATES } from '../network/books';

@@ -1,7 +1,7 @@
 import { openPool } from '@kinkeli/server/database/connect';
 import { createPiSpi } from '@kinkeli/server/gateways/pi-spi/adapter';
 import type { Outside } from '@kinkeli/server/outside';
-import { startServer } from '@kinkeli/server/server';
+import { startServer } from '@kinkeli/server/app/server';
 import { pino } from 'pino';
 import { listen } from '../network/listen';
 import { startNetwork } from '../network/network';

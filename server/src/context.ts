@@ -1,7 +1,13 @@
+import type { PushMessage } from '@kinkeli/core/api';
 import type { Database } from './database/connect';
 import type { Signals } from './database/signals';
 import type { Outside } from './outside';
-import type { Tasks } from './support/tasks';
+
+/** Work that goes on after a call is answered. Whatever must not be lost is also a row that the worker picks up. */
+export interface Tasks {
+  run(name: string, task: Promise<unknown>): void;
+  finished(): Promise<void>;
+}
 
 /** All that work on the database alone needs, such as an operator's command. */
 export type Store = Pick<Outside, 'pool' | 'clock' | 'settings'>;
@@ -11,6 +17,8 @@ export interface Context extends Outside {
   db: Database;
   signals: Signals;
   tasks: Tasks;
+  /** Called with the notifications of each commit, to tell their customers' phones. */
+  onNotified(notifications: (PushMessage & { userId: string })[]): void;
   /** Aborted when the process begins to shut down. */
   stopping: AbortSignal;
 }

@@ -1,5 +1,6 @@
 import { SECOND } from '@kinkeli/core';
 import type { Logger } from 'pino';
+import { startServer, type Server } from './app/server';
 import { systemClock } from './gateways/clock';
 import { createPiSpi } from './gateways/pi-spi/adapter';
 import { createHttpSms } from './gateways/sms';
@@ -9,7 +10,6 @@ import { readDeployment, type Deployment } from './production/deployment';
 import { launch } from './production/launch';
 import { close, createApiListener, createCallbackListener, listen, mutualTls } from './production/listeners';
 import { openLog, withFailuresLogged } from './production/log';
-import { startServer, type Server } from './server';
 
 /** Whatever is cut short after this long is a row that another process, or the next one, takes up. */
 const STOP_WITHIN = 25 * SECOND;

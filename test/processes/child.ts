@@ -4,7 +4,7 @@ import { listen } from '@kinkeli/dev/network/listen';
 import { createClock } from '@kinkeli/dev/server/clock';
 import { openPool } from '@kinkeli/server/database/connect';
 import { createPiSpi } from '@kinkeli/server/gateways/pi-spi/adapter';
-import { startServer } from '@kinkeli/server/server';
+import { startServer } from '@kinkeli/server/app/server';
 import { pino } from 'pino';
 import { SETTINGS } from '../simulation/population';
 

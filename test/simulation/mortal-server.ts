@@ -1,7 +1,7 @@
 import { listen } from '@kinkeli/dev/network/listen';
 import { openPool } from '@kinkeli/server/database/connect';
 import type { Outside } from '@kinkeli/server/outside';
-import { startServer } from '@kinkeli/server/server';
+import { startServer } from '@kinkeli/server/app/server';
 import type { PoolClient } from 'pg';
 import { pino } from 'pino';
 

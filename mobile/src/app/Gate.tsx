@@ -1,8 +1,8 @@
 import { KeyboardAvoidingView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useSync } from '../domain/connection/useSync';
 import { useAutoLock } from '../domain/session/useAutoLock';
 import { useAppSelector } from '../domain/store/hooks';
+import { useSync } from '../domain/sync/useSync';
 import { BiometricsOfferScreen } from '../modules/unlock/screens/BiometricsOfferScreen';
 import { UnlockScreen } from '../modules/unlock/screens/UnlockScreen';
 import { Layers } from '../shared/components/Layers';

@@ -3,7 +3,7 @@ import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
-import { createStore } from '../domain/store/createStore';
+import { createStore } from '../domain/root/createStore';
 import { ServicesContext } from '../domain/store/hooks';
 import type { Outside } from '../services/outside';
 import { Gate } from './Gate';

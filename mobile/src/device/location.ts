@@ -12,12 +12,12 @@ import { Linking } from 'react-native';
 import type { Locator } from '../services/device';
 
 /** How long a user who has just allowed location waits for the phone's first fix. */
-const FIRST_FIX_PATIENCE = 20 * SECOND;
+const FIRST_FIX_TIMEOUT = 20 * SECOND;
 
 /** Null if it fails or is late. */
-const within = <Value>(patience: number, work: Promise<Value>): Promise<Value | null> =>
+const within = <Value>(timeout: number, work: Promise<Value>): Promise<Value | null> =>
   new Promise((resolve) => {
-    const timer = setTimeout(() => resolve(null), patience);
+    const timer = setTimeout(() => resolve(null), timeout);
     work.finally(() => clearTimeout(timer)).then(resolve, () => resolve(null));
   });
 
@@ -37,7 +37,7 @@ async function askAgain(): Promise<boolean> {
     return false;
   }
   const allowed = granted || (await requestForegroundPermissionsAsync()).granted;
-  return allowed && (await within(FIRST_FIX_PATIENCE, freshFix(true))) !== null;
+  return allowed && (await within(FIRST_FIX_TIMEOUT, freshFix(true))) !== null;
 }
 
 /** A phone knows no position until some app has asked for one. A fix that comes too late serves the next time. */

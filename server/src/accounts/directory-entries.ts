@@ -1,9 +1,9 @@
 import { and, eq, isNotNull, isNull, or, sql } from 'drizzle-orm';
 import type { Database } from '../database/connect';
 import { bulkInsert, isAnyOf } from '../database/statements';
-import { users } from '../identity/tables';
+import { accounts, directoryEntries as entries, type DirectoryEntry } from '../store/tables/accounts';
+import { users } from '../store/tables/identity';
 import { identityAsJson } from './record';
-import { accounts, directoryEntries as entries, type DirectoryEntry } from './tables';
 
 // Each function here needs the lock of the customers whom it names.
 

@@ -3,12 +3,12 @@ import { columnsOf } from '../database/columns';
 import type { Database } from '../database/connect';
 import { isAnyOf, keyedReader } from '../database/statements';
 import type { OwnParty } from '../gateways/network';
-import { users, type UserRow } from '../identity/tables';
 import type { Settings } from '../settings';
-import { memberCode } from './participants';
+import { accounts, type AccountRow } from '../store/tables/accounts';
+import { IDENTITY, users, type UserRow } from '../store/tables/identity';
+import { memberCode } from './member-codes';
 import { countryOf } from './present';
-import { IDENTITY, identityOf } from './record';
-import { accounts, type AccountRow } from './tables';
+import { identityOf } from './record';
 
 export interface Holder {
   account: AccountRow;

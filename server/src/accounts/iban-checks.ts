@@ -1,8 +1,8 @@
 import type { Context } from '../context';
 import { SEND_TIMEOUT, type Inbound } from '../gateways/network';
 import { asParty } from './holders';
+import { answeringCode } from './member-codes';
 import { findByNumber } from './numbers';
-import { answeringCode } from './participants';
 
 /** Tells another institution who holds one of this bank's accounts. */
 export async function answerIbanCheck(

@@ -1,6 +1,6 @@
 import type { Country } from '@kinkeli/core';
 import type { Account } from '@kinkeli/core/api';
-import type { AccountRow } from './tables';
+import type { AccountRow } from '../store/tables/accounts';
 
 /** Where an account is held, from a valid IBAN or member code: both start with the country. */
 export const countryOf = (ibanOrCode: string): Country => ibanOrCode.slice(0, 2) as Country;

@@ -4,13 +4,12 @@ import type { Store } from '../context';
 import { columnsOf } from '../database/columns';
 import type { Database } from '../database/connect';
 import { bulkInsert, bulkUpdate, isAnyOf } from '../database/statements';
-import { users, type UserRow } from '../identity/tables';
-import type { Books } from '../ledger/books';
-import { transact } from '../ledger/ledger';
-import { save } from '../ledger/save';
+import { save } from '../store/save';
+import { accounts, type AccountRow } from '../store/tables/accounts';
+import { IDENTITY, users, type CivilStatus, type UserRow } from '../store/tables/identity';
+import { transact } from '../store/transact';
+import type { Books } from '../store/unit-of-work';
 import { recordsChanged, wantAddressesOfNew } from './directory-entries';
-import { IDENTITY, type CivilStatus } from './record';
-import { accounts, type AccountRow } from './tables';
 
 const RECORD_FIELDS = [...IDENTITY, 'email'] as const;
 

@@ -1,8 +1,7 @@
 import type { Routes } from '../http/handlers';
-import { getOverview, listAccounts } from './overview';
+import { listAccounts } from './list';
 
 export const accountRoutes = {
   getBank: async ({ settings }) => settings.bank,
-  getOverview: (context, { caller }) => getOverview(context, caller),
   listAccounts: async ({ db }, { caller }) => ({ items: await listAccounts(db, caller.userId) }),
 } satisfies Routes;

@@ -1,6 +1,6 @@
 import type { Store } from '../context';
 import { auditLedger } from '../ledger/audit';
-import { Complaint } from '../production/complaint';
+import { Complaint } from '../production/operator-error';
 import { printTable, say } from './terminal';
 
 export async function audit({ pool }: Store): Promise<void> {

@@ -1,10 +1,10 @@
 import { and, eq } from 'drizzle-orm';
 import type { Store } from '../context';
 import { revokeDevices } from '../identity/devices';
-import { signIns } from '../identity/tables';
-import { transact } from '../ledger/ledger';
-import { Complaint } from '../production/complaint';
-import { schedules } from '../schedules/tables';
+import { Complaint } from '../production/operator-error';
+import { signIns } from '../store/tables/identity';
+import { schedules } from '../store/tables/schedules';
+import { transact } from '../store/transact';
 import { findCustomer, nameOf } from './customers';
 import { say } from './terminal';
 

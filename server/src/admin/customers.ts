@@ -2,8 +2,8 @@ import { compact, parseContact } from '@kinkeli/core';
 import { eq, or } from 'drizzle-orm';
 import type { Store } from '../context';
 import { openDatabase } from '../database/connect';
-import { users, type UserRow } from '../identity/tables';
-import { Complaint, quoted } from '../production/complaint';
+import { Complaint, quoted } from '../production/operator-error';
+import { users, type UserRow } from '../store/tables/identity';
 
 export const nameOf = ({ name, customerNo }: UserRow): string => `${name} (${customerNo})`;
 

@@ -1,11 +1,11 @@
 import { groupDigits } from '@kinkeli/core';
 import { and, eq, isNotNull, isNull, lte, not, or, sql } from 'drizzle-orm';
-import { CIVIL_STATUS, IDENTITY, identityAsJson, missingFacts, type Identity } from '../accounts/record';
-import { accounts, directoryEntries as entries } from '../accounts/tables';
+import { identityAsJson, missingFacts } from '../accounts/record';
 import { outdatedFacts } from '../aliases/directory/plan';
 import { columnsOf } from '../database/columns';
 import type { Database } from '../database/connect';
-import { users } from '../identity/tables';
+import { accounts, directoryEntries as entries } from '../store/tables/accounts';
+import { CIVIL_STATUS, IDENTITY, users, type Identity } from '../store/tables/identity';
 import { COLUMNS } from './import/columns';
 import { printTable, say } from './terminal';
 

@@ -1,13 +1,14 @@
 import { groupDigits } from '@kinkeli/core';
 import { eq } from 'drizzle-orm';
 import { renewEntries } from '../accounts/directory-entries';
-import { isComplete, missingFacts, type Identity } from '../accounts/record';
-import { directoryEntries, type DirectoryEntry } from '../accounts/tables';
+import { isComplete, missingFacts } from '../accounts/record';
 import { outdatedFacts } from '../aliases/directory/plan';
 import type { Store } from '../context';
 import { openDatabase } from '../database/connect';
-import { transact } from '../ledger/ledger';
-import { Complaint } from '../production/complaint';
+import { Complaint } from '../production/operator-error';
+import { directoryEntries, type DirectoryEntry } from '../store/tables/accounts';
+import type { Identity } from '../store/tables/identity';
+import { transact } from '../store/transact';
 import { findCustomer, nameOf } from './customers';
 import { findOutdated, headingsOf } from './directory-review';
 import { say } from './terminal';

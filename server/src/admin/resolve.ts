@@ -1,5 +1,5 @@
 import type { Store } from '../context';
-import { Complaint } from '../production/complaint';
+import { Complaint } from '../production/operator-error';
 import { resolveTransfer, type Ruling } from '../transfers/resolve';
 import { say } from './terminal';
 

@@ -4,13 +4,13 @@ import type { Store } from '../context';
 import { inSnapshot, type Database } from '../database/connect';
 import type { NoticeKind } from '../gateways/messages/notices';
 import { HIGH_FRAUD_SCORE } from '../identity/fraud';
-import { users } from '../identity/tables';
-import { auditEvents } from '../ledger/tables';
-import { notices } from '../notices/tables';
+import { users } from '../store/tables/identity';
+import { auditEvents } from '../store/tables/ledger';
+import { notices } from '../store/tables/notices';
+import { contradictions, earlyCallbacks, offers, returns, transfers } from '../store/tables/transfers';
 import { before } from '../support/time';
-import { claimOf } from '../transfers/final-words';
+import { claimOf } from '../transfers/final-status';
 import { sentOverNetwork } from '../transfers/sent';
-import { contradictions, earlyCallbacks, offers, returns, transfers } from '../transfers/tables';
 import { reviewDirectory } from './directory-review';
 import { printTable, say } from './terminal';
 

@@ -10,13 +10,13 @@ import type { Connection, Handlers } from '../http/handlers';
 import { maskContact, redeemCode, sendCode } from '../identity/codes';
 import { customerOf } from '../identity/customers';
 import { authorised } from '../identity/proofs';
-import { transact } from '../ledger/ledger';
+import { recoveryRestriction } from '../identity/recovery';
+import { aliases, type AliasRow } from '../store/tables/aliases';
+import { transact } from '../store/transact';
 import { sha256 } from '../support/crypto';
 import { isRefused, refuse, type Outcome } from '../support/refusal';
-import { recoveryRestriction } from '../transfers/allowance';
 import { updateDirectorySoon } from './directory/sending';
 import { ALIAS_READERS, announceAlias, currentAliases, isReserved, isTaken, MOST_ALIASES, presentAlias } from './rules';
-import { aliases, type AliasRow } from './tables';
 
 /** A phone or e-mail alias proves itself. A custom one is confirmed from the phone on record. */
 async function sendAliasCode(context: Context, alias: AliasRow, connection: Connection): Promise<Outcome<Challenge>> {

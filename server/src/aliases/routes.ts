@@ -2,11 +2,11 @@ import { eq } from 'drizzle-orm';
 import { withdrawPhoneAlias } from '../accounts/directory-entries';
 import type { Routes } from '../http/handlers';
 import { authorised } from '../identity/proofs';
+import { recoveryRestriction } from '../identity/recovery';
+import { aliases } from '../store/tables/aliases';
 import { refuse } from '../support/refusal';
-import { recoveryRestriction } from '../transfers/allowance';
 import { addAlias, resendAliasCode, verifyAlias } from './adding';
 import { announceAlias, currentAliases, presentAlias } from './rules';
-import { aliases } from './tables';
 
 export const aliasRoutes = {
   addAlias,

@@ -12,9 +12,9 @@ import {
 import type { Alias } from '@kinkeli/core/api';
 import { and, eq, gt, isNotNull, ne, or } from 'drizzle-orm';
 import type { Database } from '../database/connect';
-import type { Books } from '../ledger/books';
+import { aliases, type AliasRow } from '../store/tables/aliases';
+import type { Books } from '../store/unit-of-work';
 import { before } from '../support/time';
-import { aliases, type AliasRow } from './tables';
 
 export const PENDING_ALIAS_LIFETIME = 30 * MINUTE;
 export const MOST_ALIASES = 10;

@@ -2,8 +2,17 @@ import type { EndpointName, endpoints } from '@kinkeli/core';
 import type { CallArguments, Output } from '@kinkeli/core/api';
 import type { EventEmitter } from 'node:events';
 import type { Context } from '../context';
-import type { Caller } from '../identity/sessions';
 import type { Outcome } from '../support/refusal';
+
+/** The signed-in device that makes a call. Its two keys are encrypted. */
+export interface Caller {
+  userId: string;
+  deviceId: string;
+  pinKey: string;
+  biometricKey: string | null;
+  registeredAt: Date;
+  bearer: string;
+}
 
 /** A call whose token, id, key and input have been checked. */
 export type Call<Name extends EndpointName> = CallArguments<Name> &

@@ -3,12 +3,12 @@ import type { Challenge } from '@kinkeli/core/api';
 import { and, eq, gt, lte, sql } from 'drizzle-orm';
 import { randomInt, randomUUID } from 'node:crypto';
 import type { Context } from '../context';
+import { codes } from '../store/tables/identity';
 import { equalDigests, keyedHash } from '../support/crypto';
 import { refuse, refuseUntil, type Outcome } from '../support/refusal';
 import { after, before } from '../support/time';
 import { codeMessage, deliver, logUndelivered, type CodePurpose } from './messages';
 import { refundQuota, spendQuota } from './quotas';
-import { codes } from './tables';
 
 export const CODE_LIFETIME = 5 * MINUTE;
 const RESEND_AFTER = 60 * SECOND;

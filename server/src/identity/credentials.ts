@@ -1,5 +1,5 @@
 import type { Handlers } from '../http/handlers';
-import { transact } from '../ledger/ledger';
+import { transact } from '../store/transact';
 import { sealKey } from '../support/crypto';
 import { refuse } from '../support/refusal';
 import { changeDevice, revokeDevices } from './devices';

@@ -1,7 +1,7 @@
 import { eq, or } from 'drizzle-orm';
 import type { Database } from '../database/connect';
 import { batchedReadById } from '../database/statements';
-import { users, type UserRow } from './tables';
+import { users, type UserRow } from '../store/tables/identity';
 
 const readUser = batchedReadById(users);
 

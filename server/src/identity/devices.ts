@@ -1,12 +1,12 @@
 import { and, desc, eq, isNull } from 'drizzle-orm';
 import type { Database } from '../database/connect';
-import type { Handlers } from '../http/handlers';
-import type { Books } from '../ledger/books';
-import { transact } from '../ledger/ledger';
+import type { Caller, Handlers } from '../http/handlers';
+import { devices, type DeviceRow, type Revocation } from '../store/tables/identity';
+import { transact } from '../store/transact';
+import type { Books } from '../store/unit-of-work';
 import { refuse } from '../support/refusal';
 import { authorised } from './proofs';
-import { newSession, type Caller } from './sessions';
-import { devices, type DeviceRow, type Revocation } from './tables';
+import { newSession } from './sessions';
 
 const signedIn = (db: Database, userId: string) =>
   db

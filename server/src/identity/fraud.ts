@@ -1,6 +1,6 @@
 import { DAY, HOUR } from '@kinkeli/core';
 import type { Position } from '@kinkeli/core/api';
-import type { Books, Standing } from '../ledger/books';
+import type { Books, Standing } from '../store/unit-of-work';
 
 export const HIGH_FRAUD_SCORE = 60;
 const POINTS = { newDevice: 25, newPayee: 20, unusualAmount: 35, impossibleTravel: 60 };

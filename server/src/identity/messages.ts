@@ -1,6 +1,6 @@
 import type { Language } from '@kinkeli/core';
 import type { Context } from '../context';
-import type { UserRow } from './tables';
+import type { UserRow } from '../store/tables/identity';
 
 export type CodePurpose = 'sign_in' | 'recovery' | 'alias';
 type Alert = 'first_sign_in' | 'pin_reset';

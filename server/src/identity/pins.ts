@@ -2,11 +2,11 @@ import { checkNewPin, DAY, PIN_TRIES, SECOND } from '@kinkeli/core';
 import { hash, verify } from '@node-rs/argon2';
 import { eq } from 'drizzle-orm';
 import type { Database } from '../database/connect';
-import type { Books, Standing } from '../ledger/books';
 import type { Settings } from '../settings';
+import { users } from '../store/tables/identity';
+import type { Books, Standing } from '../store/unit-of-work';
 import { refuse, refuseUntil, type Refused } from '../support/refusal';
 import { after } from '../support/time';
-import { users } from './tables';
 
 const FIRST_DELAY = 30 * SECOND;
 const DELAY_GROWTH = 4;

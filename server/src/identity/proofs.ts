@@ -3,14 +3,14 @@ import type { Authorisation, Proof } from '@kinkeli/core/api';
 import { createHmac } from 'node:crypto';
 import type { Context } from '../context';
 import type { Database } from '../database/connect';
-import type { Books } from '../ledger/books';
-import { spendKey } from '../ledger/keys';
-import { transact } from '../ledger/ledger';
-import type { Needs } from '../ledger/load';
+import type { Caller } from '../http/handlers';
+import { spendKey } from '../store/idempotency';
+import type { Needs } from '../store/load';
+import { transact } from '../store/transact';
+import type { Books } from '../store/unit-of-work';
 import { equalDigests, openKey } from '../support/crypto';
 import { isRefused, refuse, type Outcome, type Refused } from '../support/refusal';
 import { clearWrongPins, countWrongPin, pinDelay } from './pins';
-import type { Caller } from './sessions';
 
 /** Checks a proof and counts a wrong PIN, in one step under the customer's lock. The books must hold the device. */
 export function checkProof(books: Books, caller: Caller, action: Action, once: string, proof: Proof): Refused | null {

@@ -3,10 +3,10 @@ import { and, eq, gt, sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import { prepared } from '../database/statements';
 import type { Settings } from '../settings';
+import { quotaUse } from '../store/tables/identity';
 import { keyedHash } from '../support/crypto';
 import { refuseUntil, type Refused } from '../support/refusal';
 import { after } from '../support/time';
-import { quotaUse } from './tables';
 
 const lapsed = sql`${quotaUse.expiresAt} <= ${sql.placeholder('now')}`;
 

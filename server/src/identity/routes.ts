@@ -1,18 +1,10 @@
 import { eq } from 'drizzle-orm';
 import type { Routes } from '../http/handlers';
+import { users } from '../store/tables/identity';
 import { changePin, disableBiometrics, enableBiometrics } from './credentials';
 import { changeDevice, listDevices, revokeDevice, signOut, unlock } from './devices';
-import { registerDevice } from './registration';
-import { matchCustomer, sendSignInCode, startRecovery, verifyCode, verifyRecovery } from './sign-in';
-import { users } from './tables';
 
 export const identityRoutes = {
-  sendCode: sendSignInCode,
-  verifyCode,
-  matchCustomer,
-  startRecovery,
-  verifyRecovery,
-  registerDevice,
   unlock,
   signOut,
   changePin,

@@ -4,20 +4,15 @@ import type { EventEmitter } from 'node:events';
 import type { Context } from '../context';
 import { columnsOf } from '../database/columns';
 import { isAnyOf, keyedReader } from '../database/statements';
+import type { Caller } from '../http/handlers';
+import { devices } from '../store/tables/identity';
 import { batched } from '../support/batched';
 import { randomToken, sha256 } from '../support/crypto';
 import { oncePer } from '../support/once-per';
 import { isRefused, refuse, type Outcome } from '../support/refusal';
-import { devices, type DeviceRow } from './tables';
 
 /** Activity is written down at most this often. */
 const ACTIVITY_STEP = 30 * SECOND;
-
-export interface Caller extends Pick<DeviceRow, 'userId' | 'pinKey' | 'biometricKey'> {
-  deviceId: string;
-  registeredAt: Date;
-  bearer: string;
-}
 
 const sessionColumns = columnsOf(devices, [
   'id',

@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
 import { setUpBank } from '../../test/bank';
 import { describeFailure } from '../database/failures';
+import { enter, transact } from '../store/transact';
 import { auditLedger } from './audit';
-import { enter, transact } from './ledger';
 
 const bank = setUpBank();
 

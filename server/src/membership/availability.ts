@@ -1,12 +1,12 @@
 import { DAY, MINUTE, SECOND } from '@kinkeli/core';
 import { eq } from 'drizzle-orm';
 import { asParty, findHolderOfIban } from '../accounts/holders';
-import { isOwnCode, memberCode, newEndToEndId, ownCodeOfIban } from '../accounts/participants';
+import { isOwnCode, memberCode, newEndToEndId, ownCodeOfIban } from '../accounts/member-codes';
 import type { Context } from '../context';
 import { SEND_TIMEOUT, type Inbound } from '../gateways/network';
+import { availabilityTests } from '../store/tables/membership';
 import { after } from '../support/time';
 import { claimPeriodic, reschedulePeriodic } from './periodic';
-import { availabilityTests } from './tables';
 
 /** The network switches off a participant that misses five minutes. The margin covers the worker's own delay. */
 const TEST_EVERY = 5 * MINUTE - 5 * SECOND;

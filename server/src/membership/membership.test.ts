@@ -1,7 +1,7 @@
 import { DAY, MINUTE, SECOND } from '@kinkeli/core';
 import { describe, expect, test } from 'vitest';
 import { setUpBank } from '../../test/bank';
-import { startServer } from '../server';
+import { startServer } from '../app/server';
 import { warnOfUntestedCodes } from './availability';
 import { readParticipants } from './participants';
 

@@ -2,16 +2,16 @@ import { DAY, MINUTE } from '@kinkeli/core';
 import { ne, sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import { NIL } from 'uuid';
-import { memberCode } from '../accounts/participants';
+import { memberCode } from '../accounts/member-codes';
 import type { Context } from '../context';
 import { bankCodeOf, bankCodeOfIban, type Participant } from '../gateways/messages/membership';
 import { SEND_TIMEOUT, type Inbound } from '../gateways/network';
+import { participantList } from '../store/tables/membership';
 import { batched } from '../support/batched';
 import { oncePer } from '../support/once-per';
 import { refuse, type Refused } from '../support/refusal';
 import { after } from '../support/time';
 import { claimPeriodic, reschedulePeriodic } from './periodic';
-import { participantList } from './tables';
 
 const TASK = 'participants';
 const ASK_AGAIN_AFTER = 5 * MINUTE;

@@ -1,6 +1,6 @@
 import { and, eq, gt, inArray, lte } from 'drizzle-orm';
 import type { Database } from '../database/connect';
-import { periodicTasks } from './tables';
+import { periodicTasks } from '../store/tables/membership';
 
 /** Of these tasks, the ones that are due and that this process is to do. They fall due again at `nextAt`. */
 export async function claimPeriodic(db: Database, names: string[], now: Date, nextAt: Date): Promise<string[]> {

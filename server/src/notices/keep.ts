@@ -2,9 +2,9 @@ import { DAY } from '@kinkeli/core';
 import type { Context } from '../context';
 import type { NoticeKind } from '../gateways/messages/notices';
 import type { Inbound } from '../gateways/network';
+import { notices } from '../store/tables/notices';
 import { fingerprint } from '../support/crypto';
 import { after } from '../support/time';
-import { notices } from './tables';
 
 export interface Callback {
   path: string;

@@ -1,10 +1,11 @@
 import { and, inArray, isNull } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { PushSender } from '../gateways/messaging';
-import { devices } from '../identity/tables';
-import type { NotificationRow } from './tables';
+import { devices } from '../store/tables/identity';
 
-async function pushTo({ db, tasks }: Context, push: PushSender, rows: NotificationRow[]): Promise<void> {
+type Notified = Parameters<Context['onNotified']>[0];
+
+async function pushTo({ db, tasks }: Context, push: PushSender, rows: Notified): Promise<void> {
   const listening = await db
     .select({ userId: devices.userId, pushToken: devices.pushToken })
     .from(devices)
@@ -26,6 +27,6 @@ async function pushTo({ db, tasks }: Context, push: PushSender, rows: Notificati
 }
 
 /** A push only tells the app to read again, so one that is lost loses nothing. */
-export function pushNotifications(context: Context, committed: NotificationRow[]): void {
+export function pushNotifications(context: Context, committed: Notified): void {
   if (context.push && committed.length > 0) context.tasks.run('push', pushTo(context, context.push, committed));
 }

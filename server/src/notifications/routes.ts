@@ -6,8 +6,8 @@ import { prepared } from '../database/statements';
 import type { Routes } from '../http/handlers';
 import { customerOf } from '../identity/customers';
 import { awaitNews } from '../identity/sessions';
-import { transact } from '../ledger/ledger';
-import { notifications } from './tables';
+import { notifications } from '../store/tables/notifications';
+import { transact } from '../store/transact';
 
 const inRange = and(
   eq(notifications.userId, sql.placeholder('userId')),

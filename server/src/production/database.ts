@@ -2,8 +2,8 @@ import { readMigrationFiles } from 'drizzle-orm/migrator';
 import pg from 'pg';
 import { openPool } from '../database/connect';
 import { migrationsFolder } from '../database/migrate';
-import { Complaint, reasonOf } from './complaint';
 import type { Deployment } from './deployment';
+import { Complaint, reasonOf } from './operator-error';
 
 const NO_SUCH_TABLE = '42P01';
 

@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 import { oncePer } from '../support/once-per';
-import { Complaint } from './complaint';
+import { Complaint } from './operator-error';
 
 export type Environment = Record<string, string | undefined>;
 

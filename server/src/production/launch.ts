@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { Complaint } from './complaint';
+import { Complaint } from './operator-error';
 
 /** Runs a program in the folder where its command was typed, with that folder's `.env` under the environment. */
 export async function launch(program: () => Promise<unknown>): Promise<void> {

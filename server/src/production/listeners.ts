@@ -8,8 +8,8 @@ import { TLSSocket } from 'node:tls';
 import type { Logger } from 'pino';
 import { messageClassesFor } from '../http/message-classes';
 import { oncePer } from '../support/once-per';
-import { Complaint, reasonOf } from './complaint';
 import type { Deployment, Identity } from './deployment';
+import { Complaint, reasonOf } from './operator-error';
 
 /** Idle connections outlast a proxy's usual 60 seconds, so that it never reuses one that is being closed. */
 const TIMEOUTS = { keepAliveTimeout: 75 * SECOND, requestTimeout: 30 * SECOND };

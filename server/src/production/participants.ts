@@ -1,6 +1,6 @@
 import { compact } from '@kinkeli/core';
 import { MEMBER_CODE } from '../gateways/pi-spi/identifiers';
-import { Complaint, quoted } from './complaint';
+import { Complaint, quoted } from './operator-error';
 import { openSpreadsheet } from './spreadsheet';
 
 /** The names of the network's institutions, by member code. */

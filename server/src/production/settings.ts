@@ -1,5 +1,5 @@
 import { SECOND } from '@kinkeli/core';
-import { ownCodeOfIban } from '../accounts/participants';
+import { ownCodeOfIban } from '../accounts/member-codes';
 import { DEFAULT_LIMITS, DEFAULT_QUOTAS, type Rate, type Settings } from '../settings';
 import { group, variable, type Readers } from './environment';
 import { readParticipants } from './participants';

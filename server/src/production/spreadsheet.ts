@@ -2,7 +2,7 @@ import { fold, tidy } from '@kinkeli/core';
 import { CsvError, parse, type Options } from 'csv-parse/sync';
 import { isUtf8 } from 'node:buffer';
 import { readFileSync, statSync } from 'node:fs';
-import { Complaint, quoted, reasonOf } from './complaint';
+import { Complaint, quoted, reasonOf } from './operator-error';
 
 export interface Column {
   /** The headings that it may have. Messages use the first. */

@@ -4,7 +4,7 @@ import { readFileSync } from 'node:fs';
 import { z } from 'zod';
 import { countryOf } from '../accounts/present';
 import { MEMBER_CODE } from '../gateways/pi-spi/identifiers';
-import { Complaint, reasonOf } from './complaint';
+import { Complaint, reasonOf } from './operator-error';
 
 const SHORTEST_SECRET = 32;
 const LOOPBACK = ['localhost', '127.0.0.1', '[::1]'];

@@ -4,11 +4,10 @@ import { v7 as timeOrderedId } from 'uuid';
 import type { Database } from '../database/connect';
 import { prepared } from '../database/statements';
 import type { Handlers } from '../http/handlers';
-import type { Books } from '../ledger/books';
-import { transact } from '../ledger/ledger';
+import { beneficiaries, type BeneficiaryRow, type KnownPayee } from '../store/tables/recipients';
+import { transact } from '../store/transact';
+import type { Books } from '../store/unit-of-work';
 import { refuse } from '../support/refusal';
-import type { KnownPayee } from './recipient';
-import { beneficiaries, type BeneficiaryRow } from './tables';
 
 const MOST_LISTED = 50;
 

@@ -1,10 +1,8 @@
 import { MINUTE, nameKey, type Country } from '@kinkeli/core';
 import { and, eq, sql } from 'drizzle-orm';
 import { findHolderOfIban, holderOf, memberCodeOf, type Holder } from '../accounts/holders';
-import { isOwnCode, memberCode, newEndToEndId, ownCodeOfIban } from '../accounts/participants';
+import { isOwnCode, memberCode, newEndToEndId, ownCodeOfIban } from '../accounts/member-codes';
 import { countryOf } from '../accounts/present';
-import { accounts } from '../accounts/tables';
-import { aliases } from '../aliases/tables';
 import type { Context } from '../context';
 import { inTransaction, type Database } from '../database/connect';
 import { signal } from '../database/signals';
@@ -17,13 +15,14 @@ import {
   whyUnavailable,
   type Participants,
 } from '../membership/participants';
+import { accounts } from '../store/tables/accounts';
+import { aliases } from '../store/tables/aliases';
+import { lookupAnswers, type Handle, type Recipient } from '../store/tables/recipients';
 import { batched } from '../support/batched';
 import { fingerprint } from '../support/crypto';
 import { oncePer } from '../support/once-per';
 import { isRefused, refuse, type Outcome } from '../support/refusal';
 import { after } from '../support/time';
-import type { Handle, Recipient } from './recipient';
-import { lookupAnswers } from './tables';
 
 export const accountKeyOf = ({ participant, account }: Pick<ForeignParty, 'participant' | 'account'>): string =>
   fingerprint(participant, account);

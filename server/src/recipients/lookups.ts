@@ -6,11 +6,11 @@ import { batchedInsert, batchedReadById } from '../database/statements';
 import type { Handlers } from '../http/handlers';
 import { customerOf } from '../identity/customers';
 import { spendQuota } from '../identity/quotas';
+import { lookups, type LookupRow, type Recipient, type Terms } from '../store/tables/recipients';
 import { isRefused } from '../support/refusal';
 import { after } from '../support/time';
 import { findRecipient } from './directory';
-import { isSameHolder, type Recipient, type Terms } from './recipient';
-import { lookups, type LookupRow } from './tables';
+import { isSameHolder } from './recipient';
 import { readTarget } from './targets';
 
 const LOOKUP_LIFETIME = 15 * MINUTE;

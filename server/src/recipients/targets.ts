@@ -1,14 +1,14 @@
 import { checkBounds, decodeQr, isSingleUse, parseAlias, parseIban } from '@kinkeli/core';
 import type { Input } from '@kinkeli/core/api';
 import { and, eq } from 'drizzle-orm';
-import { aliases } from '../aliases/tables';
 import type { Context } from '../context';
-import type { UserRow } from '../identity/tables';
+import { aliases } from '../store/tables/aliases';
+import type { UserRow } from '../store/tables/identity';
+import type { Handle, KnownPayee, Terms } from '../store/tables/recipients';
+import { transfers, type TransferRow } from '../store/tables/transfers';
 import { fingerprint } from '../support/crypto';
 import { refuse, Refused, type Outcome } from '../support/refusal';
-import { transfers, type TransferRow } from '../transfers/tables';
 import { findBeneficiary } from './beneficiaries';
-import type { Handle, KnownPayee, Terms } from './recipient';
 
 /** What the customer typed, picked or scanned, ready to be looked up. */
 interface Target {

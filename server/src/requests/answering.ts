@@ -1,16 +1,17 @@
 import { DEFAULT_DECLINE_REASON } from '@kinkeli/core';
 import type { Context } from '../context';
 import type { Call, Handlers } from '../http/handlers';
-import type { Books } from '../ledger/books';
-import { enter } from '../ledger/ledger';
 import { storeLookup } from '../recipients/lookups';
+import type { RequestRow } from '../store/tables/requests';
+import { enter } from '../store/transact';
+import type { Books } from '../store/unit-of-work';
 import { isRefused, refuse } from '../support/refusal';
+import { whyNotOpen } from '../transfers/linked-requests';
 import { quote } from '../transfers/quotes';
 import { findPayable, paymentOf } from './paying';
 import { presentDetails, presentRequest } from './present';
 import { findRequest } from './reading';
-import { markDeclined, needsOfRequest, whyNotOpen } from './rules';
-import type { RequestRow } from './tables';
+import { markDeclined, needsOfRequest } from './rules';
 
 export const acceptRequest: Handlers['acceptRequest'] = async (context, { caller: { userId }, id, input }) => {
   const request = await findPayable(context, userId, id);

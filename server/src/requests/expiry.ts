@@ -1,8 +1,9 @@
 import { and, eq, lte } from 'drizzle-orm';
 import type { Context } from '../context';
-import { enter } from '../ledger/ledger';
-import { hasLapsed, needsOfRequest } from './rules';
-import { requests, type RequestRow } from './tables';
+import { requests, type RequestRow } from '../store/tables/requests';
+import { enter } from '../store/transact';
+import { hasLapsed } from '../transfers/linked-requests';
+import { needsOfRequest } from './rules';
 
 const EXPIRED_PER_ROUND = 2000;
 

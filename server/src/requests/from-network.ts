@@ -2,19 +2,20 @@ import { DAY, tidy } from '@kinkeli/core';
 import { and, eq, isNotNull, isNull, sql } from 'drizzle-orm';
 import { v7 as timeOrderedId } from 'uuid';
 import type { Holder } from '../accounts/holders';
-import { answeringCode, isOwnCode } from '../accounts/participants';
+import { answeringCode, isOwnCode } from '../accounts/member-codes';
 import type { Context } from '../context';
 import type { RefusalReason } from '../gateways/messages/requests';
 import type { Inbound } from '../gateways/network';
-import { transact } from '../ledger/ledger';
 import { institutionName, readParticipants } from '../membership/participants';
-import type { Handle } from '../recipients/recipient';
+import type { Handle } from '../store/tables/recipients';
+import { requests } from '../store/tables/requests';
+import { transact } from '../store/transact';
 import { after } from '../support/time';
+import { tellRequester, whyNotOpen } from '../transfers/linked-requests';
 import { findPayee } from '../transfers/payee';
-import { accountKeysOf } from './paying';
+import { accountKeysOf } from '../transfers/plain-orders';
 import { sendRefusals } from './refusals';
-import { markDeclined, needsOfRequest, openRequest, tellRequester, whyNotOpen } from './rules';
-import { requests } from './tables';
+import { markDeclined, needsOfRequest, openRequest } from './rules';
 
 type Requested = Inbound<'paymentRequested'>;
 

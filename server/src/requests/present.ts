@@ -1,7 +1,7 @@
 import { tidy } from '@kinkeli/core';
 import type { PaymentRequest, RequestDetails } from '@kinkeli/core/api';
 import type { Settings } from '../settings';
-import type { RequestRow } from './tables';
+import type { RequestRow } from '../store/tables/requests';
 
 export const SHARE_PATH = '/r/';
 

@@ -2,10 +2,10 @@ import { and, desc, eq, or } from 'drizzle-orm';
 import type { Context } from '../context';
 import { olderThan, ROWS_PER_READ, toPage } from '../database/pages';
 import type { Call, Handlers } from '../http/handlers';
+import { requests, type RequestRow } from '../store/tables/requests';
 import { refuse } from '../support/refusal';
 import { expireIfLapsed } from './expiry';
 import { presentRequest } from './present';
-import { requests, type RequestRow } from './tables';
 
 const OWNER = { sent: requests.requesterId, received: requests.payerUserId };
 

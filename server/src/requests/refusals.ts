@@ -1,13 +1,13 @@
 import { DEFAULT_DECLINE_REASON, MINUTE } from '@kinkeli/core';
 import { and, eq, lte } from 'drizzle-orm';
-import { memberCode } from '../accounts/participants';
+import { memberCode } from '../accounts/member-codes';
 import type { Context } from '../context';
 import { someDue, workThrough } from '../database/claims';
 import { SEND_TIMEOUT } from '../gateways/network';
 import { customerOf } from '../identity/customers';
+import { reachedNoCustomer, requests, type RequestRow } from '../store/tables/requests';
 import { after } from '../support/time';
 import { asItCame } from './rules';
-import { reachedNoCustomer, requests, type RequestRow } from './tables';
 
 async function sendRefusal({ db, settings, network }: Context, request: RequestRow): Promise<void> {
   const { id, payerUserId, messageId, endToEndId, received, refusalReason } = request;

@@ -7,8 +7,8 @@ import { toString as drawQr } from 'qrcode';
 import { holderOf, type Holder } from '../accounts/holders';
 import { countryOf } from '../accounts/present';
 import type { Context } from '../context';
+import { requests, type RequestRow } from '../store/tables/requests';
 import { expireIfLapsed } from './expiry';
-import { requests, type RequestRow } from './tables';
 
 const WORDING = {
   fr: {

@@ -2,13 +2,13 @@ import { checkBounds, checkRunDate, dayOfMonth, localDay } from '@kinkeli/core';
 import { eq } from 'drizzle-orm';
 import type { Call, Handlers } from '../http/handlers';
 import { authorised } from '../identity/proofs';
-import type { Books } from '../ledger/books';
-import { transact } from '../ledger/ledger';
+import { recoveryRestriction } from '../identity/recovery';
+import { schedules, type ScheduleRow } from '../store/tables/schedules';
+import { transact } from '../store/transact';
+import type { Books } from '../store/unit-of-work';
 import { isRefused, refuse, Refused, type Outcome } from '../support/refusal';
-import { recoveryRestriction } from '../transfers/allowance';
 import { feeFor } from '../transfers/fees';
 import { activate, presentSchedule, resumesOn } from './rules';
-import { schedules, type ScheduleRow } from './tables';
 
 type ScheduleCall = Call<'pauseSchedule'>;
 

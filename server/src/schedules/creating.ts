@@ -2,17 +2,17 @@ import { checkRunDate, dayOfMonth, localDay, runInstant } from '@kinkeli/core';
 import { eq } from 'drizzle-orm';
 import { v7 as timeOrderedId } from 'uuid';
 import type { Handlers } from '../http/handlers';
-import type { Books } from '../ledger/books';
-import { spendKey } from '../ledger/keys';
-import { transact } from '../ledger/ledger';
+import { recoveryRestriction } from '../identity/recovery';
 import { beneficiaryIdFor } from '../recipients/beneficiaries';
+import { spendKey } from '../store/idempotency';
+import { schedules, type ScheduleRow } from '../store/tables/schedules';
+import type { QuoteRow } from '../store/tables/transfers';
+import { transact } from '../store/transact';
+import type { Books } from '../store/unit-of-work';
 import { isRefused, refuse, type Outcome } from '../support/refusal';
-import { recoveryRestriction } from '../transfers/allowance';
 import { readConfirmation } from '../transfers/confirm';
 import { corridorOf } from '../transfers/fees';
-import type { QuoteRow } from '../transfers/tables';
 import { presentSchedule } from './rules';
-import { schedules, type ScheduleRow } from './tables';
 
 function addSchedule(
   books: Books,

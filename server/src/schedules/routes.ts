@@ -1,12 +1,12 @@
 import { checkBounds } from '@kinkeli/core';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Routes } from '../http/handlers';
+import { schedules } from '../store/tables/schedules';
 import { refuse, Refused } from '../support/refusal';
 import { feeFor } from '../transfers/fees';
 import { deleteSchedule, editSchedule, pauseSchedule, resumeSchedule } from './changing';
 import { createSchedule } from './creating';
 import { presentSchedule } from './rules';
-import { schedules } from './tables';
 
 export const scheduleRoutes = {
   createSchedule,

@@ -1,10 +1,7 @@
-import { nextRunDate, runInstant, type ErrorCode } from '@kinkeli/core';
+import { nextRunDate, runInstant } from '@kinkeli/core';
 import type { ScheduledPayment } from '@kinkeli/core/api';
-import type { Books } from '../ledger/books';
-import type { ScheduleRow } from './tables';
-
-export const markFailed = (books: Books, schedule: ScheduleRow, errorCode: ErrorCode): ScheduleRow =>
-  books.schedules.change(schedule, { status: 'failed', errorCode, dueAt: null });
+import type { ScheduleRow } from '../store/tables/schedules';
+import type { Books } from '../store/unit-of-work';
 
 export const activate = (books: Books, schedule: ScheduleRow, nextRunOn: string): ScheduleRow =>
   books.schedules.change(schedule, {

@@ -1,18 +1,20 @@
 import { localDay, MINUTE, nextRunDate } from '@kinkeli/core';
 import type { Context } from '../context';
 import { someDue, workThrough } from '../database/claims';
-import type { Books } from '../ledger/books';
-import { enter } from '../ledger/ledger';
 import { findRecipient } from '../recipients/directory';
-import { isSameHolder, type Recipient } from '../recipients/recipient';
+import { isSameHolder } from '../recipients/recipient';
+import type { Recipient } from '../store/tables/recipients';
+import { schedules, type ScheduleRow } from '../store/tables/schedules';
+import type { Order, TransferRow } from '../store/tables/transfers';
+import { enter } from '../store/transact';
+import type { Books } from '../store/unit-of-work';
 import { isRefused, refuse, type Outcome } from '../support/refusal';
 import { after } from '../support/time';
 import { corridorOf, feeFor } from '../transfers/fees';
+import { markFailed } from '../transfers/linked-schedules';
 import { needsOf, pay } from '../transfers/pay';
 import { sendSoon } from '../transfers/sending';
-import type { Order, TransferRow } from '../transfers/tables';
-import { activate, markFailed } from './rules';
-import { schedules, type ScheduleRow } from './tables';
+import { activate } from './rules';
 
 const CLAIM_LIFETIME = MINUTE;
 

@@ -1,15 +1,12 @@
-import { DAY, localDay } from '@kinkeli/core';
+import { localDay } from '@kinkeli/core';
 import type { Limits } from '@kinkeli/core/api';
-import type { Books, Standing } from '../ledger/books';
+import { runningRecovery } from '../identity/recovery';
 import type { Settings } from '../settings';
-import { refuseUntil, type Refused } from '../support/refusal';
-import type { TransferRow } from './tables';
+import type { TransferRow } from '../store/tables/transfers';
+import type { Books, Standing } from '../store/unit-of-work';
 
 export const SPENDING = ['country', 'limitDay', 'limitUsed', 'recovery'] as const;
 export type Spending = Pick<Standing, (typeof SPENDING)[number]>;
-
-const runningRecovery = ({ recovery }: Spending, now: Date) =>
-  recovery && recovery.until > now.getTime() ? recovery : null;
 
 export function limitsOf({ limits }: Settings, user: Spending, now: Date): Limits {
   // Around midnight, a process whose clock is behind must not reopen the day that another has closed.
@@ -38,16 +35,4 @@ export function countAgainstLimits(books: Books, transfer: TransferRow, sign: 1 
   if (recovery && transfer.method !== 'scheduled' && (sign > 0 || recovery.from <= transfer.createdAt.getTime())) {
     books.users.change(user, { recovery: { ...recovery, used: Math.max(0, recovery.used + amount) } });
   }
-}
-
-/** Another reset within the 24 hours prolongs them, and does not renew the allowance. */
-export function restrictAfterRecovery(books: Books, user: Standing): void {
-  const now = books.now.getTime();
-  books.users.change(user, { recovery: { from: now, used: 0, ...runningRecovery(user, books.now), until: now + DAY } });
-}
-
-/** Schedules and aliases cannot be added or edited in the 24 hours after a PIN reset. */
-export function recoveryRestriction(user: Standing, now: Date): Refused | null {
-  const recovery = runningRecovery(user, now);
-  return recovery && refuseUntil('RECOVERY_RESTRICTED', new Date(recovery.until), now);
 }

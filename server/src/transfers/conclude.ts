@@ -1,13 +1,13 @@
 import type { TransferError } from '@kinkeli/core';
 import { isComplete } from '../accounts/record';
-import type { Books } from '../ledger/books';
-import type { Needs } from '../ledger/load';
 import { rememberPayee } from '../recipients/beneficiaries';
-import { markAccepted, markUnpaid } from '../requests/rules';
-import { markFailed } from '../schedules/rules';
+import type { Needs } from '../store/load';
+import type { TransferRow } from '../store/tables/transfers';
+import type { Books } from '../store/unit-of-work';
 import { countAgainstLimits } from './allowance';
-import { announce } from './lines';
-import type { TransferRow } from './tables';
+import { announce } from './history-rows';
+import { markAccepted, markUnpaid } from './linked-requests';
+import { markFailed } from './linked-schedules';
 
 export const LINKS = ['userId', 'accountId', 'endToEndId', 'requestId', 'scheduleId'] as const;
 

@@ -1,16 +1,16 @@
 import type { Action } from '@kinkeli/core';
 import type { Position, Proof } from '@kinkeli/core/api';
 import type { Context } from '../context';
+import type { Caller } from '../http/handlers';
 import { checkProof } from '../identity/proofs';
-import type { Caller } from '../identity/sessions';
-import type { Books } from '../ledger/books';
-import { replay, spendKey } from '../ledger/keys';
-import type { Needs } from '../ledger/load';
-import { withoutPosition } from '../requests/paying';
+import { replay, spendKey } from '../store/idempotency';
+import type { Needs } from '../store/load';
+import type { QuoteRow } from '../store/tables/transfers';
+import type { Books } from '../store/unit-of-work';
 import { isRefused, refuse, type Outcome } from '../support/refusal';
 import { needsOf } from './pay';
+import { withoutPosition } from './plain-orders';
 import { findQuote } from './quotes';
-import type { QuoteRow } from './tables';
 
 interface Confirmed {
   caller: Caller;

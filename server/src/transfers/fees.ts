@@ -1,7 +1,7 @@
 import { countryOf } from '../accounts/present';
-import type { AccountRow } from '../accounts/tables';
-import type { Recipient } from '../recipients/recipient';
 import type { Corridor, Settings } from '../settings';
+import type { AccountRow } from '../store/tables/accounts';
+import type { Recipient } from '../store/tables/recipients';
 
 export function corridorOf(from: AccountRow, { route, known }: Recipient): Corridor {
   if (route.via === 'bank') return 'inBank';

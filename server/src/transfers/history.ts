@@ -2,14 +2,14 @@ import { addDays, fold, startOfLocalDay, type Country } from '@kinkeli/core';
 import type { Input, Transfer } from '@kinkeli/core/api';
 import { and, desc, eq, gte, like, lt, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { findOwnAccount } from '../accounts/holders';
-import { accounts } from '../accounts/tables';
 import type { Database } from '../database/connect';
 import { olderThan, ROWS_PER_READ, toPage } from '../database/pages';
 import { prepared } from '../database/statements';
 import type { Handlers } from '../http/handlers';
+import { accounts } from '../store/tables/accounts';
+import { transferDirection, transfers } from '../store/tables/transfers';
 import { refuse } from '../support/refusal';
 import { presentTransfer, shownColumns } from './present';
-import { transferDirection, transfers } from './tables';
 
 const RECENT_COUNT = 10;
 const inFlight = sql`${transfers.status} in ('initiated', 'pending')`;

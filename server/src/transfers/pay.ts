@@ -1,17 +1,17 @@
 import { checkFunds, checkLimits, maskIban, type Refusal } from '@kinkeli/core';
 import type { Limits, Position } from '@kinkeli/core/api';
 import { available } from '../accounts/present';
-import type { AccountRow } from '../accounts/tables';
-import type { Books } from '../ledger/books';
-import type { Needs } from '../ledger/load';
 import { rememberPayee } from '../recipients/beneficiaries';
 import { saleAlreadyPaid } from '../recipients/targets';
-import { markAccepted, markBeingPaid, matchingRequest, whyNotPayable } from '../requests/rules';
+import type { Needs } from '../store/load';
+import type { AccountRow } from '../store/tables/accounts';
+import type { Order, TransferRow } from '../store/tables/transfers';
+import type { Books } from '../store/unit-of-work';
 import { refuse, Refused, type Outcome } from '../support/refusal';
 import { countAgainstLimits, limitsOf } from './allowance';
 import { carriageFor } from './channel';
-import { addLine, announce } from './lines';
-import type { Order, TransferRow } from './tables';
+import { addLine, announce } from './history-rows';
+import { markAccepted, markBeingPaid, matchingRequest, whyNotPayable } from './linked-requests';
 
 export function needsOf({ userId, accountId, recipient: { route, endToEndId }, terms }: Order): Needs {
   const payee = route.via === 'bank' ? route : undefined;

@@ -1,10 +1,10 @@
 import type { Transfer, TransferState } from '@kinkeli/core/api';
 import { presentAccount } from '../accounts/present';
-import type { AccountRow } from '../accounts/tables';
 import { columnsOf } from '../database/columns';
 import type { Settings } from '../settings';
+import type { AccountRow } from '../store/tables/accounts';
+import { transfers, type TransferRow } from '../store/tables/transfers';
 import { limitsOf, type Spending } from './allowance';
-import { transfers, type TransferRow } from './tables';
 
 export const shownColumns = columnsOf(transfers, [
   'id',

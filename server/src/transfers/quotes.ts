@@ -7,14 +7,15 @@ import type { Context } from '../context';
 import type { Database } from '../database/connect';
 import { batchedInsert, batchedReadById } from '../database/statements';
 import type { Handlers } from '../http/handlers';
+import { recoveryRestriction } from '../identity/recovery';
 import { findLookup, isSchedulable } from '../recipients/lookups';
-import type { LookupRow } from '../recipients/tables';
+import type { LookupRow } from '../store/tables/recipients';
+import { quotes, type Order, type QuoteRow } from '../store/tables/transfers';
 import { refuse, Refused, type Outcome } from '../support/refusal';
 import { after } from '../support/time';
-import { limitsOf, recoveryRestriction } from './allowance';
+import { limitsOf } from './allowance';
 import { corridorOf, feeFor } from './fees';
 import { checkAffordable, isToSameAccount } from './pay';
-import { quotes, type Order, type QuoteRow } from './tables';
 import { warningsFor, warningsForSchedule } from './warnings';
 
 const QUOTE_LIFETIME = 5 * MINUTE;

@@ -1,20 +1,20 @@
 import { and, eq, isNull, or } from 'drizzle-orm';
 import { available } from '../accounts/present';
-import type { AccountRow } from '../accounts/tables';
 import type { Store } from '../context';
 import { openDatabase, type Database } from '../database/connect';
-import type { Books, Leg } from '../ledger/books';
-import { transact } from '../ledger/ledger';
-import { entries } from '../ledger/tables';
-import { markAccepted, whyNotOpen } from '../requests/rules';
-import { requests } from '../requests/tables';
-import { markFailed } from '../schedules/rules';
+import type { AccountRow } from '../store/tables/accounts';
+import { entries } from '../store/tables/ledger';
+import { requests } from '../store/tables/requests';
+import { contradictions, returns, type OfferRow, type ReturnRow, type TransferRow } from '../store/tables/transfers';
+import { transact } from '../store/transact';
+import type { Books, Leg } from '../store/unit-of-work';
 import { countAgainstLimits } from './allowance';
-import { applyWord, needsOfReference } from './final-words';
-import { announce } from './lines';
-import { creditOffer } from './offers';
+import { applyWord, needsOfReference } from './final-status';
+import { announce } from './history-rows';
+import { creditOffer } from './incoming';
+import { markAccepted, whyNotOpen } from './linked-requests';
+import { markFailed } from './linked-schedules';
 import { amountReturned, creditReturn, fits, needsOfReturn } from './returns';
-import { contradictions, returns, type OfferRow, type ReturnRow, type TransferRow } from './tables';
 
 export interface Ruling {
   /** A transfer's end-to-end id, or a return's message id. */

@@ -1,14 +1,14 @@
 import { memberCodeOf } from '../accounts/holders';
-import { memberCode } from '../accounts/participants';
+import { memberCode } from '../accounts/member-codes';
 import type { Context } from '../context';
 import { SEND_TIMEOUT, type Inbound, type Outbound } from '../gateways/network';
-import type { Books } from '../ledger/books';
-import { enter } from '../ledger/ledger';
-import type { Needs } from '../ledger/load';
+import type { Needs } from '../store/load';
+import type { ReturnRow, TransferRow } from '../store/tables/transfers';
+import { enter } from '../store/transact';
+import type { Books } from '../store/unit-of-work';
 import { needsOfTransfer } from './conclude';
-import { addLine, announce } from './lines';
+import { addLine, announce } from './history-rows';
 import { findSent } from './sent';
-import type { ReturnRow, TransferRow } from './tables';
 
 /** To add to the needs of the transfer that it returns. */
 export const needsOfReturn = (id: string, endToEndId: string): Needs => ({ returns: [id], returnsOf: [endToEndId] });

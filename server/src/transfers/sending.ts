@@ -2,22 +2,22 @@ import { SECOND } from '@kinkeli/core';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { asParty, holderOf, memberCodeOf, partyColumns, type PartyRows } from '../accounts/holders';
-import { answeringCode } from '../accounts/participants';
-import { accounts } from '../accounts/tables';
+import { answeringCode } from '../accounts/member-codes';
 import type { Context } from '../context';
 import { someDue, workThrough } from '../database/claims';
 import { columnsOf } from '../database/columns';
 import type { Database } from '../database/connect';
 import { isAnyOf } from '../database/statements';
 import { SEND_TIMEOUT } from '../gateways/network';
-import { users } from '../identity/tables';
-import { enter } from '../ledger/ledger';
+import { accounts } from '../store/tables/accounts';
+import { users } from '../store/tables/identity';
+import { offers, transfers, type TransferRow } from '../store/tables/transfers';
+import { enter } from '../store/transact';
 import { batchedRead } from '../support/batched';
 import { oncePer } from '../support/once-per';
 import { after } from '../support/time';
 import { carriageFor } from './channel';
 import { LINKS, needsOfTransfer, release } from './conclude';
-import { offers, transfers, type TransferRow } from './tables';
 
 /** A send is over within `SEND_TIMEOUT` of its claim, so a question this much later cannot overtake it. */
 export const FIRST_QUESTION_AFTER = 60 * SECOND;

@@ -1,8 +1,8 @@
 import { and, sql } from 'drizzle-orm';
 import { columnsOf } from '../database/columns';
 import { isAnyOf, keyedReader } from '../database/statements';
+import { transfers } from '../store/tables/transfers';
 import { LINKS } from './conclude';
-import { transfers } from './tables';
 
 export const sentOverNetwork = sql`${transfers.direction} = 'out' and ${transfers.overNetwork}`;
 

@@ -1,17 +1,17 @@
 import { isFinal } from '@kinkeli/core';
 import type { TransferState } from '@kinkeli/core/api';
 import { eq } from 'drizzle-orm';
-import { accounts } from '../accounts/tables';
 import type { Context } from '../context';
 import { columnsOf } from '../database/columns';
 import { isAnyOf, keyedReader } from '../database/statements';
 import type { Handlers } from '../http/handlers';
 import { awaitNews } from '../identity/sessions';
-import { users } from '../identity/tables';
+import { accounts } from '../store/tables/accounts';
+import { users } from '../store/tables/identity';
+import { transfers } from '../store/tables/transfers';
 import { refuse, type Outcome } from '../support/refusal';
 import { SPENDING } from './allowance';
 import { presentState, shownColumns } from './present';
-import { transfers } from './tables';
 
 const stateReader = keyedReader(
   (db) =>

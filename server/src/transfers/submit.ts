@@ -1,15 +1,15 @@
 import type { Call, Handlers } from '../http/handlers';
 import { scoreFraud } from '../identity/fraud';
-import type { Books } from '../ledger/books';
-import { closeKey } from '../ledger/keys';
-import { enter } from '../ledger/ledger';
+import { closeKey } from '../store/idempotency';
+import type { QuoteRow, TransferRow } from '../store/tables/transfers';
+import { enter } from '../store/transact';
+import type { Books } from '../store/unit-of-work';
 import { isRefused, refuse } from '../support/refusal';
 import { readConfirmation } from './confirm';
 import { pay } from './pay';
 import { presentState } from './present';
 import { sendSoon } from './sending';
 import { readState } from './status';
-import type { QuoteRow, TransferRow } from './tables';
 
 function record(
   books: Books,

@@ -3,9 +3,9 @@ import type { Quote } from '@kinkeli/core/api';
 import { and, desc, eq, isNull, sql } from 'drizzle-orm';
 import type { Database } from '../database/connect';
 import { prepared } from '../database/statements';
-import { schedules } from '../schedules/tables';
+import { schedules } from '../store/tables/schedules';
+import { transfers, type Order } from '../store/tables/transfers';
 import { before } from '../support/time';
-import { transfers, type Order } from './tables';
 
 const DUPLICATE_WINDOW = 10 * MINUTE;
 const PAYMENTS_COMPARED = 20;

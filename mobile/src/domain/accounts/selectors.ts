@@ -1,7 +1,7 @@
 import { isFinal, localDay, type Country } from '@kinkeli/core';
 import type { Limits } from '@kinkeli/core/api';
 import { createSelector } from '@reduxjs/toolkit';
-import type { State } from '../store/reducer';
+import type { State } from '../store/state';
 import { RECENT_COUNT } from './transfers';
 
 /** Proposed in the phone field until the customer is known. */

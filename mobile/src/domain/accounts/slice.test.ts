@@ -1,7 +1,7 @@
 import { DAY, HOUR } from '@kinkeli/core';
 import fc from 'fast-check';
 import { account, limits, NOW, overview, transfer } from '../../../test/samples';
-import { reducer } from '../store/reducer';
+import { reducer } from '../root/reducer';
 import { selectLimits, selectRecentTransfers, selectToday } from './selectors';
 import { historyRead, overviewRead, transferRead } from './slice';
 import { CACHED_PER_ACCOUNT } from './transfers';

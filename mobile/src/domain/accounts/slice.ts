@@ -20,6 +20,12 @@ interface Accounts {
   balancesHidden: boolean;
 }
 
+declare module '../store/state' {
+  interface State {
+    accounts: Accounts;
+  }
+}
+
 const initialState: Accounts = {
   user: null,
   bank: null,

@@ -1,6 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Problem } from '../../shared/problem';
-import { overviewRead } from '../accounts/slice';
 
 interface Connection {
   connected: boolean;
@@ -10,6 +9,12 @@ interface Connection {
   foreground: boolean;
   /** Why the last read of the overview failed. */
   syncProblem: Problem | null;
+}
+
+declare module '../store/state' {
+  interface State {
+    connection: Connection;
+  }
 }
 
 const initialState: Connection = { connected: true, reachable: true, outages: 0, foreground: true, syncProblem: null };
@@ -28,14 +33,10 @@ export const connectionSlice = createSlice({
     foregroundChanged(state, { payload }: PayloadAction<boolean>) {
       state.foreground = payload;
     },
-    syncFailed(state, { payload }: PayloadAction<Problem>) {
+    syncEnded(state, { payload }: PayloadAction<Problem | null>) {
       state.syncProblem = payload;
     },
   },
-  extraReducers: (builder) =>
-    builder.addCase(overviewRead, (state) => {
-      state.syncProblem = null;
-    }),
 });
 
-export const { connectivityChanged, reachabilityChanged, foregroundChanged, syncFailed } = connectionSlice.actions;
+export const { connectivityChanged, reachabilityChanged, foregroundChanged, syncEnded } = connectionSlice.actions;

@@ -11,6 +11,12 @@ interface News {
   announced: boolean;
 }
 
+declare module '../store/state' {
+  interface State {
+    news: News;
+  }
+}
+
 const initialState: News = { cursor: null, items: [], announced: true };
 
 export const newsSlice = createSlice({

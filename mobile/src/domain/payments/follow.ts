@@ -2,8 +2,8 @@ import { isFinal, MAX_WAIT_SECONDS, MINUTE, SECOND } from '@kinkeli/core';
 import { ignore } from '../../shared/problem';
 import { selectTransfer } from '../accounts/selectors';
 import { transferRead } from '../accounts/slice';
-import type { Thunk } from '../store/reducer';
 import { pause } from '../store/retry';
+import type { Thunk } from '../store/state';
 import { paymentChanged } from './slice';
 
 const SLOW_AFTER = 30 * SECOND;
@@ -21,14 +21,14 @@ export const followTransfer =
     const read = (wait: number, signal?: AbortSignal) =>
       api.transfers.read(id, wait, signal).then((state) => dispatch(transferRead(state)), ignore);
 
-    const patience = new AbortController();
+    const timeout = new AbortController();
     const timer = setTimeout(() => {
-      patience.abort();
+      timeout.abort();
       dispatch(paymentChanged({ key, slow: true }));
     }, SLOW_AFTER);
-    const isWaiting = () => isPending() && !patience.signal.aborted;
+    const isWaiting = () => isPending() && !timeout.signal.aborted;
     while (isWaiting()) {
-      await read(MAX_WAIT_SECONDS, patience.signal);
+      await read(MAX_WAIT_SECONDS, timeout.signal);
       if (isWaiting()) await pause(SECOND);
     }
     clearTimeout(timer);

@@ -1,14 +1,14 @@
-import { phone } from '../../../test/phone';
-import { createHmac } from 'node:crypto';
 import { MINUTE, proofMessage, SECOND } from '@kinkeli/core';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createHmac } from 'node:crypto';
 import { bank, noReply, refusal } from '../../../test/bank';
+import { phone } from '../../../test/phone';
 import { notification, PIN, quote, transferState } from '../../../test/samples';
 import { launchStore, pass, signedInStore } from '../../../test/store';
 import { createSigner } from '../../services/signer';
 import { refreshOverview } from '../accounts/refresh';
-import { readNews } from '../notifications/readNews';
 import { unlockWithPin } from '../session/unlock';
+import { pollNotifications } from '../sync/pollNotifications';
 import { pay, setAttended } from './pay';
 
 async function startPaying(app) {
@@ -128,7 +128,7 @@ test("the notification of the user's own payment is news only if they left befor
   const { ended } = await startPaying(app);
   const hear = (sequence) => {
     bank.answers.awaitNotifications = { items: [notification({ type: 'transfer_out', sequence })], unread: 1 };
-    return app.dispatch(readNews(0));
+    return app.dispatch(pollNotifications(0));
   };
 
   await hear(1);

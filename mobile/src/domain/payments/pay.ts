@@ -1,13 +1,13 @@
 import type { Quote, TransferState } from '@kinkeli/core/api';
 import type { Signer } from '../../services/signer';
 import { asksForPin, ignore, isRefusal, problemOf } from '../../shared/problem';
+import { catchUpOnRequests } from '../accounts/refresh';
 import { transferRead } from '../accounts/slice';
-import { catchUpOnRequests } from '../requests/catchUp';
-import type { Thunk } from '../store/reducer';
 import { backOff } from '../store/retry';
+import type { Thunk } from '../store/state';
 import { followTransfer } from './follow';
-import { restorePayments, savePayments } from './journal';
 import { hasLapsed } from './order';
+import { restorePayments, savePayments } from './savedPayments';
 import { paymentAdded, paymentChanged, paymentWithdrawn, type Payment } from './slice';
 
 const record =

@@ -31,6 +31,12 @@ interface Payments {
   beneficiariesStale: boolean;
 }
 
+declare module '../store/state' {
+  interface State {
+    payments: Payments;
+  }
+}
+
 const initialState: Payments = { byKey: {}, beneficiariesStale: false };
 
 export const isInDoubt = ({ state }: Payment): boolean => state === 'submitting' || state === 'checking';

@@ -3,7 +3,7 @@ import { ignore } from '../../shared/problem';
 import { refreshOverview } from '../accounts/refresh';
 import { beneficiaryRemoved } from '../accounts/slice';
 import { useAppDispatch, useAppSelector, useServices } from '../store/hooks';
-import type { Thunk } from '../store/reducer';
+import type { Thunk } from '../store/state';
 import { useTask } from '../store/useTask';
 
 const refreshIfStale = (): Thunk<void> => (dispatch, getState) => {

@@ -3,6 +3,7 @@ import type { Account, PaymentRequest } from '@kinkeli/core/api';
 import { useEffect, useState } from 'react';
 import { Share } from 'react-native';
 import { hasCode } from '../../shared/problem';
+import { catchUpOnRequests } from '../accounts/refresh';
 import { serverNow } from '../accounts/selectors';
 import { useAccounts } from '../accounts/useAccounts';
 import { quoteOrder, type QuotedOrder } from '../payments/order';
@@ -10,7 +11,6 @@ import { useAppDispatch, useAppSelector, useServices } from '../store/hooks';
 import { pagedListingOf, statusOf } from '../store/listing';
 import { reads } from '../store/reads';
 import { useTask } from '../store/useTask';
-import { catchUpOnRequests } from './catchUp';
 
 export const useOpenRequestCount = () => useAppSelector((state) => state.accounts.openRequests);
 

@@ -1,7 +1,7 @@
 import { createSigner, randomKey, type Signer } from '../../services/signer';
 import type { BiometricsSetting } from '../../services/vault';
 import { ignore, ProblemError } from '../../shared/problem';
-import type { Thunk } from '../store/reducer';
+import type { Thunk } from '../store/state';
 import { biometricsChanged, selectActiveSensor, sensorFound } from './slice';
 
 export const findSensor =

@@ -1,14 +1,11 @@
-import { PIN_TRIES } from '@kinkeli/core';
 import { SEALED_ITEMS } from '../../services/sealedStorage';
 import { createSigner, mac, randomKey, type Signer } from '../../services/signer';
 import { languageOf } from '../../shared/i18n/createI18n';
 import { ignore, type Problem } from '../../shared/problem';
-import { resumePayments } from '../payments/pay';
-import { restoreLanguage } from '../settings/language';
 import { reads } from '../store/reads';
-import type { Thunk } from '../store/reducer';
+import type { Thunk } from '../store/state';
 import { findSensor } from './biometrics';
-import { biometricsChanged, ended, locked, unlocked, wiped, wrongPin } from './slice';
+import { biometricsChanged, ended, locked, unlocked, wiped } from './slice';
 
 const wipe =
   (): Thunk =>
@@ -53,24 +50,6 @@ export const enter =
     presence.acted();
     offer.signer = getState().session.sensor && offerWith;
     dispatch(unlocked({ offerBiometrics: offer.signer !== null }));
-  };
-
-export const launch =
-  (restoreCache: () => Promise<void>): Thunk =>
-  async (dispatch, _, { vault, device }) => {
-    const [stored] = await Promise.allSettled([vault.load(), dispatch(restoreLanguage()), dispatch(findSensor())]);
-    await restoreCache();
-
-    // Secure storage may work again at the next launch, so its failure wipes nothing.
-    if (stored.status === 'rejected') return void dispatch(ended({ errorCode: 'DEVICE_ERROR' }));
-    if (!stored.value) return dispatch(endSession(null));
-    const { wrongPins, biometrics } = stored.value;
-    if (wrongPins >= PIN_TRIES) return dispatch(signOut({ errorCode: 'PIN_TRIES_EXHAUSTED' }));
-
-    await dispatch(resumePayments()).catch(ignore);
-    device.documents.clear().catch(ignore);
-    dispatch(biometricsChanged(biometrics));
-    dispatch(locked(wrongPins > 0 ? wrongPin(wrongPins) : null));
   };
 
 export const signIn =

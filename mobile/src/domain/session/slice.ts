@@ -20,6 +20,12 @@ interface Session {
   offeringBiometrics: boolean;
 }
 
+declare module '../store/state' {
+  interface State {
+    session: Session;
+  }
+}
+
 const initialState: Session = {
   status: 'starting',
   opened: false,

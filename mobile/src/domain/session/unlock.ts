@@ -1,7 +1,7 @@
 import { PIN_TRIES } from '@kinkeli/core';
 import { createSigner, type Signer } from '../../services/signer';
 import { asksForPin, ignore, problemOf, type Problem } from '../../shared/problem';
-import type { Thunk } from '../store/reducer';
+import type { Thunk } from '../store/state';
 import { askBiometrics, setBiometrics } from './biometrics';
 import { enter, lock, signOut } from './lifecycle';
 import { locked, wrongPin } from './slice';

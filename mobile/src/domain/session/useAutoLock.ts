@@ -5,7 +5,7 @@ import { ignore } from '../../shared/problem';
 import { accountsRead } from '../accounts/slice';
 import { foregroundChanged } from '../connection/slice';
 import { useAppDispatch, useAppSelector, useServices } from '../store/hooks';
-import type { Thunk } from '../store/reducer';
+import type { Thunk } from '../store/state';
 import { findSensor } from './biometrics';
 import { lock } from './lifecycle';
 

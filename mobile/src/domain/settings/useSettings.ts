@@ -1,11 +1,11 @@
 import type { Language } from '@kinkeli/core';
 import { useTranslation } from 'react-i18next';
 import { languageOf } from '../../shared/i18n/createI18n';
+import { chooseLanguage } from '../session/language';
 import { signOut } from '../session/lifecycle';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { statusOf } from '../store/listing';
 import { reads } from '../store/reads';
-import { chooseLanguage } from './language';
 
 export function useLanguage() {
   const dispatch = useAppDispatch();

@@ -2,7 +2,7 @@ import type { ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
 import { createContext, use } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import type { Services } from '../../services/createServices';
-import type { State } from './reducer';
+import type { State } from './state';
 
 export type Dispatch = ThunkDispatch<State, Services, UnknownAction>;
 

@@ -10,6 +10,12 @@ interface SavedLists {
   notifications?: Notification[];
 }
 
+declare module './state' {
+  interface State {
+    savedLists: SavedLists;
+  }
+}
+
 const initialState: SavedLists = {};
 
 /** The first page of each list as it was last read, to show at once and offline. */

@@ -1,11 +1,10 @@
 import { sameName } from '@kinkeli/core';
 import { eq } from 'drizzle-orm';
-import { CIVIL_STATUS } from '../../accounts/record';
-import { accounts } from '../../accounts/tables';
 import type { Database } from '../../database/connect';
 import { isAnyOf } from '../../database/statements';
-import { users } from '../../identity/tables';
 import type { Spreadsheet } from '../../production/spreadsheet';
+import { accounts } from '../../store/tables/accounts';
+import { CIVIL_STATUS, users } from '../../store/tables/identity';
 import type { Field } from './columns';
 import type { Row } from './rows';
 

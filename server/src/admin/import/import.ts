@@ -2,7 +2,7 @@ import { formatXof, groupDigits } from '@kinkeli/core';
 import { registerCustomers } from '../../accounts/register';
 import type { Store } from '../../context';
 import { openDatabase } from '../../database/connect';
-import { Complaint, quoted } from '../../production/complaint';
+import { Complaint, quoted } from '../../production/operator-error';
 import { openSpreadsheet } from '../../production/spreadsheet';
 import { printIncompleteRecords } from '../directory-review';
 import { printTable, progress, say } from '../terminal';

@@ -1,7 +1,7 @@
 import { fold, localDay } from '@kinkeli/core';
-import { ownCodeOfIban } from '../../accounts/participants';
+import { ownCodeOfIban } from '../../accounts/member-codes';
 import type { CustomerRecord } from '../../accounts/register';
-import { quoted } from '../../production/complaint';
+import { quoted } from '../../production/operator-error';
 import type { Settings } from '../../settings';
 import { COLUMNS, Unreadable, type Field, type Values } from './columns';
 

@@ -1,9 +1,9 @@
 import { parseAlias } from '@kinkeli/core';
 import { values } from '@kinkeli/core/api';
 import { and, eq, inArray, isNotNull, isNull, type SQL } from 'drizzle-orm';
-import { directoryEntries as entries, type DirectoryEntry } from '../../accounts/tables';
 import type { Context } from '../../context';
 import type { Inbound } from '../../gateways/network';
+import { directoryEntries as entries, type DirectoryEntry } from '../../store/tables/accounts';
 import { changeMade, changeRefused, sameChange } from './outcomes';
 import { updateDirectorySoon } from './sending';
 

@@ -4,13 +4,13 @@ import { isDeepStrictEqual } from 'node:util';
 import { copyToAccounts, NO_CHANGE } from '../../accounts/directory-entries';
 import { holderOf, type Holder } from '../../accounts/holders';
 import { isComplete } from '../../accounts/record';
-import { directoryEntries as entries, type DirectoryEntry } from '../../accounts/tables';
 import type { Context } from '../../context';
 import type { Database } from '../../database/connect';
-import type { Books } from '../../ledger/books';
-import { transact } from '../../ledger/ledger';
+import { directoryEntries as entries, type DirectoryEntry } from '../../store/tables/accounts';
+import { aliases } from '../../store/tables/aliases';
+import { transact } from '../../store/transact';
+import type { Books } from '../../store/unit-of-work';
 import { announceAlias } from '../rules';
-import { aliases } from '../tables';
 import { planFor } from './plan';
 
 export const sameChange = ({ id, changeId }: DirectoryEntry) =>

@@ -1,9 +1,10 @@
 import { fold, nameKey } from '@kinkeli/core';
 import { isDeepStrictEqual } from 'node:util';
 import type { Holder } from '../../accounts/holders';
-import { IDENTITY, identityOf, type Identity, type ListedIdentity } from '../../accounts/record';
-import type { DirectoryEntry } from '../../accounts/tables';
+import { identityOf } from '../../accounts/record';
 import { shortName } from '../../gateways/short-names';
+import type { DirectoryEntry } from '../../store/tables/accounts';
+import { IDENTITY, type ListedIdentity, type Identity } from '../../store/tables/identity';
 
 /** What a modification can make of a listed identity. */
 const amended = (holds: ListedIdentity, { phone, city, idKind, idNumber }: Identity): ListedIdentity => ({

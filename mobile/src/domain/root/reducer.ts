@@ -1,0 +1,23 @@
+import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
+import { accountsSlice } from '../accounts/slice';
+import { connectionSlice } from '../connection/slice';
+import { newsSlice } from '../notifications/slice';
+import { paymentsSlice } from '../payments/slice';
+import { sessionSlice, wiped } from '../session/slice';
+import { reads } from '../store/reads';
+import { savedListsSlice } from '../store/savedLists';
+import type { State } from '../store/state';
+
+const slices = combineSlices(
+  sessionSlice,
+  connectionSlice,
+  accountsSlice,
+  paymentsSlice,
+  newsSlice,
+  savedListsSlice,
+  reads,
+);
+
+/** A wipe keeps only the two slices that say nothing about a customer. */
+export const reducer = (state: State | undefined, action: UnknownAction): State =>
+  slices(state && wiped.match(action) ? { session: state.session, connection: state.connection } : state, action);

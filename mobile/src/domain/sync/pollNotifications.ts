@@ -1,0 +1,49 @@
+import type { Notification } from '@kinkeli/core/api';
+import { refreshOverview } from '../accounts/refresh';
+import { transferRead, unreadCounted } from '../accounts/slice';
+import { RECENT_COUNT } from '../accounts/transfers';
+import { newsArrived } from '../notifications/slice';
+import { isInDoubt, type Payment } from '../payments/slice';
+import { readAgain, SMALL_READS } from '../store/reads';
+import type { State, Thunk } from '../store/state';
+
+/** The payment that the user is watching or has seen end, if that is all that a notification reports. */
+function watchedPayment({ payments }: State, news: Notification): Payment | undefined {
+  if (news.type !== 'transfer_out' || news.event === 'corrected') return undefined;
+  return Object.values(payments.byKey).find((payment) => {
+    const { unattended, transfer, fromAccountId, amount } = payment;
+    // The notification can overtake the reply that names the transfer.
+    const same = isInDoubt(payment)
+      ? fromAccountId === news.accountId && amount === news.amount
+      : transfer?.id === news.payloadId;
+    return same && !unattended;
+  });
+}
+
+/** Reads the next notifications, waiting up to `wait` seconds for one, and then whatever they may have changed. */
+export const pollNotifications =
+  (wait: number, signal?: AbortSignal): Thunk =>
+  async (dispatch, getState, { api }) => {
+    const after = getState().news.cursor;
+    if (after === null) return;
+    const { items, unread } = await api.notifications.after(after, wait, signal);
+    dispatch(unreadCounted(unread));
+
+    // A push and the waiting read may both bring the same ones.
+    const state = getState();
+    const fresh = items.filter(({ sequence }) => sequence > (state.news.cursor ?? after)).reverse();
+    if (!fresh[0]) return;
+    dispatch(newsArrived({ cursor: fresh[0].sequence, items: fresh.filter((news) => !watchedPayment(state, news)) }));
+
+    // Until a payment turns slow, its own waiting read brings the outcome and the balance.
+    const isCovered = (payment?: Payment) => payment !== undefined && !payment.slow;
+    if (fresh.every((news) => isCovered(watchedPayment(state, news)))) return;
+    dispatch(readAgain(...SMALL_READS));
+    const corrections = fresh.filter(({ event }) => event === 'corrected');
+    // An overview brings only the latest transfers: a corrected one may be older, and a flood may be more.
+    if (corrections.length > 0 || fresh.length >= RECENT_COUNT) dispatch(readAgain('history'));
+    await dispatch(refreshOverview(signal));
+    for (const { type, payloadId } of corrections) {
+      if (type !== 'scheduled_run') dispatch(transferRead(await api.transfers.read(payloadId, 0, signal)));
+    }
+  };

@@ -1,0 +1,109 @@
+import express, { type Express, type Request, type Response } from 'express';
+import { answerIbanCheck } from '../accounts/iban-checks';
+import { aliasChanged, aliasChangeRefused, aliasCreated } from '../aliases/directory/answers';
+import type { Context } from '../context';
+import { describeFailure, isOutage } from '../database/failures';
+import type { InboundMessage } from '../gateways/network';
+import { answerErrors, logRequests } from '../http/replies';
+import { availabilityTested } from '../membership/availability';
+import { participantsListed } from '../membership/participants';
+import { keepNotice, type Callback } from '../notices/keep';
+import { lookupAnswered } from '../recipients/directory';
+import { paymentRequested, requestRefused } from '../requests/from-network';
+import { hearFinalWord } from '../transfers/final-status';
+import { transferOffered } from '../transfers/incoming';
+import { moneyReturned } from '../transfers/returns';
+
+async function hear(context: Context, callback: Callback, message: InboundMessage): Promise<unknown> {
+  switch (message.type) {
+    case 'lookupAnswered':
+      return lookupAnswered(context, message);
+    case 'ibanChecked':
+      return answerIbanCheck(context, message);
+    case 'transferOffered':
+      return transferOffered(context, message);
+    case 'transferEnded':
+      if (!(await hearFinalWord(context, message))) context.log.warn({ path: callback.path }, 'callback unmatched');
+      return;
+    case 'moneyReturned':
+      return moneyReturned(context, message);
+    case 'aliasCreated':
+      return aliasCreated(context, message);
+    case 'aliasModified':
+    case 'aliasRemoved':
+      return aliasChanged(context, message);
+    case 'aliasChangeRefused':
+      return aliasChangeRefused(context, message);
+    case 'paymentRequested':
+      return paymentRequested(context, message);
+    case 'requestRefused':
+      return requestRefused(context, message);
+    case 'availabilityTested':
+      return availabilityTested(context, message);
+    case 'participantsListed':
+      return participantsListed(context, message);
+    case 'notice':
+      for (const outcome of message.outcomes ?? []) await hear(context, callback, outcome);
+      return keepNotice(context, callback, message);
+    case 'noNews':
+      return;
+  }
+}
+
+/** A page of a report is the largest. */
+const readBytes = express.raw({ type: () => true, limit: '64mb' });
+const MAX_PATH_LENGTH = 200;
+
+const receive = (request: Request, response: Response): Promise<Callback> =>
+  new Promise((resolve) => {
+    readBytes(request, response, (error?: unknown) =>
+      resolve({
+        path: request.path.slice(0, MAX_PATH_LENGTH),
+        body: error ? null : new TextDecoder().decode(request.body as Buffer | undefined),
+      }),
+    );
+  });
+
+/** What is not JSON stays text. */
+function parsed(body: string | null): unknown {
+  try {
+    return JSON.parse(body ?? '');
+  } catch {
+    return body;
+  }
+}
+
+async function applyOrKeep(context: Context, callback: Callback): Promise<unknown> {
+  const message = context.network.read(callback.path, parsed(callback.body));
+  if (!message) {
+    const summary = callback.body === null ? 'The body was too large, or broken off' : 'Unknown path or content';
+    return keepNotice(context, callback, { kind: 'unreadable', summary });
+  }
+  try {
+    return await hear(context, callback, message);
+  } catch (error) {
+    if (isOutage(error)) throw error;
+    context.log.error({ path: callback.path, failure: describeFailure(error) }, 'callback failed');
+    return keepNotice(context, callback, {
+      kind: 'unapplied',
+      summary: 'The server failed to apply it',
+      reference: 'endToEndId' in message ? message.endToEndId : undefined,
+      confidential: message.type === 'lookupAnswered' || (message.type === 'notice' && message.confidential),
+    });
+  }
+}
+
+/**
+ * What the payment network reaches. It believes every caller, so the entry point must give it a listener of its own
+ * that demands the network's certificate. Whatever it is sent is applied or kept, and then acknowledged, since the
+ * network would only send it again. Only while the database is out is it asked to.
+ */
+export function createCallbacks(context: Context): Express {
+  const app = express().set('etag', false).set('x-powered-by', false);
+  app.use(logRequests(context.log));
+  app.use(async (request, response) => {
+    await applyOrKeep(context, await receive(request, response));
+    response.status(202).end();
+  });
+  return app.use(answerErrors(context.log));
+}

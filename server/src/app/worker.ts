@@ -1,0 +1,48 @@
+import { SECOND } from '@kinkeli/core';
+import { updateDirectory } from '../aliases/directory/sending';
+import type { Context } from '../context';
+import { testAvailability } from '../membership/availability';
+import { askForParticipants } from '../membership/participants';
+import { expireRequests } from '../requests/expiry';
+import { sendRefusals } from '../requests/refusals';
+import { runSchedules } from '../schedules/runs';
+import { applyEarlyCallbacks } from '../transfers/final-status';
+import { askAboutOffers, askAboutTransfers, sendUnclaimed } from '../transfers/sending';
+import { cleanUp } from './cleanup';
+
+/** Any number of processes may run these at once. */
+const JOBS: Record<string, (context: Context) => Promise<void>> = {
+  sendUnclaimed,
+  applyEarlyCallbacks,
+  askAboutTransfers,
+  askAboutOffers,
+  runSchedules,
+  expireRequests,
+  sendRefusals,
+  updateDirectory,
+  testAvailability,
+  askForParticipants,
+  cleanUp,
+};
+
+/** Does all the background work that is due by the clock. */
+export async function runDue(context: Context): Promise<void> {
+  const results = await Promise.allSettled(Object.values(JOBS).map((job) => job(context)));
+  for (const result of results) if (result.status === 'rejected') throw result.reason;
+}
+
+/** Starts each job every second, unless it is still running. A slow job holds up no other. */
+export function startWorker(context: Context): void {
+  const busy = new Set<string>();
+  const timer = setInterval(() => {
+    for (const [name, job] of Object.entries(JOBS)) {
+      if (busy.has(name)) continue;
+      busy.add(name);
+      context.tasks.run(
+        name,
+        job(context).finally(() => busy.delete(name)),
+      );
+    }
+  }, SECOND);
+  context.stopping.addEventListener('abort', () => clearInterval(timer));
+}

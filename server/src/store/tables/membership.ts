@@ -1,0 +1,29 @@
+import { boolean, index, json, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { identifier, instant } from '../../database/columns';
+import type { Participant } from '../../gateways/messages/membership';
+
+/** Work that one process does for all, at intervals. */
+export const periodicTasks = pgTable('periodic_tasks', {
+  name: text().primaryKey(),
+  dueAt: instant().notNull(),
+});
+
+/** The network's latest list, in one row. */
+export const participantList = pgTable('participant_list', {
+  id: boolean().primaryKey(),
+  /** Changes with each list, so that a process reads the list itself only once. */
+  version: uuid().notNull(),
+  participants: json().$type<Participant[]>().notNull(),
+});
+
+/** Recent availability tests, the bank's and others'. Their statuses look like those of payments. */
+export const availabilityTests = pgTable(
+  'availability_tests',
+  {
+    endToEndId: identifier().primaryKey(),
+    /** Null for another participant's test. */
+    memberCode: text(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [index('availability_tests_age').on(table.createdAt)],
+);

@@ -1,0 +1,22 @@
+import { index, pgTable, text } from 'drizzle-orm/pg-core';
+import { identifier, instant } from '../../database/columns';
+import type { NoticeKind } from '../../gateways/messages/notices';
+
+/** The network's callbacks that are kept for the operator. */
+export const notices = pgTable(
+  'notices',
+  {
+    /** A hash of path and body, so that a repeated callback is kept once. */
+    id: identifier().primaryKey(),
+    kind: text().$type<NoticeKind>().notNull(),
+    path: text().notNull(),
+    reference: identifier(),
+    summary: text().notNull(),
+    /** As it came. Null if it could not be received, or may describe a holder from the directory. */
+    body: text(),
+    /** When it last came. */
+    receivedAt: instant().notNull(),
+    expiresAt: instant().notNull(),
+  },
+  (table) => [index('notices_received').on(table.receivedAt), index('notices_expiry').on(table.expiresAt)],
+);

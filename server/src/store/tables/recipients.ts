@@ -1,0 +1,82 @@
+import type { ParsedAlias } from '@kinkeli/core';
+import type { Payee, Transfer } from '@kinkeli/core/api';
+import { index, json, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { identifier, instant } from '../../database/columns';
+import type { Channel, ForeignParty, Inbound, PaidRequest } from '../../gateways/network';
+import { users } from './identity';
+
+/** What a payee is looked up by. */
+export type Handle = ParsedAlias | { type: 'iban'; value: string };
+
+/** What is kept of a payee beyond one payment. The bank may keep no copy of the network's directory. */
+export interface KnownPayee {
+  handle: Handle;
+  /** The handle as the customer may see it: masked, unless they gave it themselves. */
+  shownAs: string;
+  payee: Payee;
+  /** Fingerprints of the account and of the person who holds it. */
+  accountKey: string;
+  holderKey: string;
+}
+
+/** The answer to one lookup, good for one transfer. */
+export interface Recipient {
+  endToEndId: string;
+  known: KnownPayee;
+  route: { via: 'bank'; userId: string; accountId: string } | { via: 'network'; party: ForeignParty };
+}
+
+/** What the way of choosing a payee adds to the payment. */
+export interface Terms {
+  method: Transfer['method'];
+  /** The natural one. At submit the transfer may become a plain order. */
+  channel: Channel;
+  lockedAmount?: number;
+  reference?: string;
+  requestId?: string;
+  /** Set for a request that came from the network. */
+  request?: PaidRequest;
+  /** How many transfers that request had had when this one was quoted. */
+  earlierAttempts?: number;
+  /** The same for each attempt of one customer to pay one single-use code. */
+  saleKey?: string;
+}
+
+export const lookups = pgTable(
+  'lookups',
+  {
+    id: uuid().primaryKey(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    recipient: json().$type<Recipient>().notNull(),
+    terms: json().$type<Terms>().notNull(),
+    expiresAt: instant().notNull(),
+  },
+  (table) => [index('lookups_expiry').on(table.expiresAt)],
+);
+
+/** Carries the network's answer to the process that waits for it. */
+export const lookupAnswers = pgTable('lookup_answers', {
+  endToEndId: text().primaryKey(),
+  message: json().$type<Inbound<'lookupAnswered'>>().notNull(),
+  expiresAt: instant().notNull(),
+});
+
+export const beneficiaries = pgTable(
+  'beneficiaries',
+  {
+    id: uuid().primaryKey(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    aliasOrIban: identifier().notNull(),
+    known: json().$type<KnownPayee>().notNull(),
+    /** Null while it is not listed: removed, or named by a schedule and never paid. */
+    lastUsedAt: instant(),
+  },
+  (table) => [unique('beneficiaries_handle').on(table.userId, table.aliasOrIban)],
+);
+
+export type LookupRow = typeof lookups.$inferSelect;
+export type BeneficiaryRow = typeof beneficiaries.$inferSelect;

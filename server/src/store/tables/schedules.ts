@@ -1,0 +1,58 @@
+import { REPEATS, type ErrorCode } from '@kinkeli/core';
+import { entities } from '@kinkeli/core/api';
+import { sql } from 'drizzle-orm';
+import { check, date, index, jsonb, pgEnum, pgTable, smallint, text, uuid } from 'drizzle-orm/pg-core';
+import { country, francs, instant, valuesOf } from '../../database/columns';
+import type { Corridor } from '../../settings';
+import { accounts } from './accounts';
+import { users } from './identity';
+import { beneficiaries, type KnownPayee, type Terms } from './recipients';
+import { transfers } from './transfers';
+
+export const scheduleRepeat = pgEnum('schedule_repeat', REPEATS);
+export const scheduleStatus = pgEnum('schedule_status', valuesOf(entities.scheduledPayment.shape.status));
+
+export const schedules = pgTable(
+  'schedules',
+  {
+    id: uuid().primaryKey(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    accountId: uuid()
+      .notNull()
+      .references(() => accounts.id),
+    beneficiaryId: uuid()
+      .notNull()
+      .references(() => beneficiaries.id),
+    /** The payee as confirmed. A later payment to a new holder of the alias does not change it. */
+    known: jsonb().$type<KnownPayee>().notNull(),
+    terms: jsonb().$type<Terms>().notNull(),
+    corridor: text().$type<Corridor>().notNull(),
+    amount: francs().notNull(),
+    fee: francs().notNull(),
+    reason: text(),
+    repeat: scheduleRepeat().notNull(),
+    /** The day of the month first chosen. */
+    anchorDay: smallint().notNull(),
+    /** The customer's, whose clock it runs by. */
+    country: country().notNull(),
+    nextRunOn: date().notNull(),
+    lastRunOn: date(),
+    status: scheduleStatus().notNull(),
+    errorCode: text().$type<ErrorCode>(),
+    lastTransferId: uuid().references(() => transfers.id),
+    dueAt: instant(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [
+    check('schedules_amounts', sql`${table.amount} > 0 and ${table.fee} >= 0`),
+    check('schedules_due_while_active', sql`(${table.status} = 'active') = (${table.dueAt} is not null)`),
+    index('schedules_user').on(table.userId),
+    index('schedules_due')
+      .on(table.dueAt)
+      .where(sql`${table.dueAt} is not null`),
+  ],
+);
+
+export type ScheduleRow = typeof schedules.$inferSelect;

@@ -1,0 +1,214 @@
+import { TRANSFER_ERRORS } from '@kinkeli/core';
+import { entities, type Quote, type Timing } from '@kinkeli/core/api';
+import { sql } from 'drizzle-orm';
+import {
+  boolean,
+  check,
+  date,
+  index,
+  json,
+  jsonb,
+  pgEnum,
+  pgTable,
+  text,
+  unique,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { francs, identifier, instant, valuesOf } from '../../database/columns';
+import type { Carriage, ForeignParty, Inbound } from '../../gateways/network';
+import { accounts } from './accounts';
+import { users } from './identity';
+import type { KnownPayee, Recipient, Terms } from './recipients';
+
+const { shape } = entities.transfer;
+export const transferDirection = pgEnum('transfer_direction', valuesOf(shape.direction));
+export const transferKind = pgEnum('transfer_kind', valuesOf(shape.kind));
+export const transferMethod = pgEnum('transfer_method', valuesOf(shape.method));
+export const transferStatus = pgEnum('transfer_status', valuesOf(shape.status));
+export const transferError = pgEnum('transfer_error', TRANSFER_ERRORS);
+export const offerStatus = pgEnum('offer_status', ['pending', 'settled', 'rejected']);
+
+/** A payment with everything fixed: what a quote holds, and what the ledger is asked to pay. */
+export interface Order {
+  userId: string;
+  accountId: string;
+  recipient: Recipient;
+  terms: Terms;
+  amount: number;
+  fee: number;
+  reason: string | null;
+}
+
+export const quotes = pgTable(
+  'quotes',
+  {
+    id: uuid().primaryKey(),
+    lookupId: uuid().notNull(),
+    order: json().$type<Order>().notNull(),
+    schedule: jsonb().$type<Timing>(),
+    warnings: jsonb().$type<Quote['warnings']>().notNull(),
+    expiresAt: instant().notNull(),
+  },
+  (table) => [index('quotes_expiry').on(table.expiresAt)],
+);
+
+/** A line of an account's history. A transfer inside the bank makes two, with one end-to-end id. */
+export const transfers = pgTable(
+  'transfers',
+  {
+    id: uuid().primaryKey(),
+    userId: uuid().notNull(),
+    accountId: uuid()
+      .notNull()
+      .references(() => accounts.id),
+    direction: transferDirection().notNull(),
+    kind: transferKind().notNull(),
+    method: transferMethod().notNull(),
+    status: transferStatus().notNull(),
+    errorCode: transferError(),
+    endToEndId: identifier().notNull(),
+    overNetwork: boolean().notNull(),
+    amount: francs().notNull(),
+    fee: francs().notNull(),
+    reason: text(),
+    counterpartyName: text().notNull(),
+    counterpartyId: text().notNull(),
+    institution: text().notNull(),
+    searchName: text().notNull(),
+    createdAt: instant().notNull(),
+    settledAt: instant(),
+
+    // The rest is for outgoing transfers.
+    payeeKey: identifier(),
+    /** The day that it counts against, and the limit then in force. */
+    limitDay: date(),
+    dailyLimit: francs(),
+    /** Cleared if it does not settle, so that the code can be paid again. */
+    saleKey: text(),
+    requestId: uuid(),
+    scheduleId: uuid(),
+    /** What sending and settling it take. Cleared once it is final. */
+    routing: json().$type<Carriage & { party: ForeignParty; known: KnownPayee }>(),
+    /** When the worker is to send it, or to ask about it. */
+    dueAt: instant(),
+  },
+  (table) => [
+    check('transfers_amounts', sql`${table.amount} > 0 and ${table.fee} >= 0`),
+    check('transfers_settled_at', sql`(${table.status} = 'settled') = (${table.settledAt} is not null)`),
+    check(
+      'transfers_never_stranded',
+      sql`(${table.status} in ('initiated', 'pending')) = (${table.dueAt} is not null)`,
+    ),
+    // Nulls never collide, so each return of a transfer can have a line, and this index still finds them all.
+    uniqueIndex('transfers_one_payment').on(
+      table.endToEndId,
+      table.direction,
+      sql`(case when ${table.kind} = 'payment' then true end)`,
+    ),
+    uniqueIndex('transfers_one_per_sale')
+      .on(table.saleKey)
+      .where(sql`${table.saleKey} is not null`),
+    uniqueIndex('transfers_one_per_run')
+      .on(table.scheduleId, table.limitDay)
+      .where(sql`${table.scheduleId} is not null`),
+    index('transfers_history').on(table.accountId, table.direction, table.createdAt, table.id),
+    index('transfers_unsettled')
+      .on(table.accountId, table.status, table.createdAt, table.id)
+      .where(sql`${table.status} <> 'settled'`),
+    index('transfers_to_payee')
+      .on(table.userId, table.payeeKey, table.createdAt)
+      .where(sql`${table.payeeKey} is not null`),
+    index('transfers_search')
+      .using('gin', table.accountId, table.searchName.op('gin_trgm_ops'))
+      .with({ gin_pending_list_limit: 1024 }),
+    index('transfers_due')
+      .on(table.dueAt)
+      .where(sql`${table.dueAt} is not null`),
+  ],
+);
+
+/** A transfer from another institution. It enters an account's history only when the network says that it settled. */
+export const offers = pgTable(
+  'offers',
+  {
+    /** The end-to-end id. */
+    id: identifier().primaryKey(),
+    message: jsonb().$type<Inbound<'transferOffered'>>().notNull(),
+    userId: uuid().references(() => users.id),
+    accountId: uuid().references(() => accounts.id),
+    /** The name of the payer's institution. */
+    institution: text(),
+    /** The request that it names, and has locked. */
+    requestId: uuid(),
+    /** This bank's answer. A repeated offer gets the same one. */
+    refusal: text({ enum: ['no_account', 'request_closed'] }),
+    /** Later messages that had this end-to-end id and other content. A final word on one of them ends nothing. */
+    refusedIds: jsonb().$type<string[]>(),
+    status: offerStatus().notNull(),
+    createdAt: instant().notNull(),
+    dueAt: instant(),
+  },
+  (table) => [
+    check('offers_never_stranded', sql`(${table.status} = 'pending') = (${table.dueAt} is not null)`),
+    index('offers_due')
+      .on(table.dueAt)
+      .where(sql`${table.dueAt} is not null`),
+  ],
+);
+
+/** All or part of a transfer's money, on its way back. It settles like a transfer, under that transfer's end-to-end id. */
+export const returns = pgTable(
+  'returns',
+  {
+    /** Its message's id. */
+    id: identifier().primaryKey(),
+    /** False for a return from database format 1, which kept no message id, so that `id` is made up. */
+    idKnown: boolean().notNull(),
+    direction: transferDirection().notNull(),
+    endToEndId: identifier().notNull(),
+    amount: francs().notNull(),
+    reasonCode: text(),
+    /** This bank's answer. Refused or not, a return is pending until the network or the operator ends it. */
+    refusal: text({ enum: ['no_account', 'too_much'] }),
+    status: offerStatus().notNull(),
+    /** Its line in the account's history. */
+    lineId: uuid().references(() => transfers.id),
+    createdAt: instant().notNull(),
+  },
+  (table) => [check('returns_amount', sql`${table.amount} > 0`), index('returns_of_transfer').on(table.endToEndId)],
+);
+
+export type FinalWord = Inbound<'transferEnded'>;
+
+/** Final words that cannot be applied yet: one before its offer or return, or a return's before its transfer's. */
+export const earlyCallbacks = pgTable(
+  'early_callbacks',
+  {
+    id: uuid().primaryKey(),
+    endToEndId: identifier().notNull(),
+    message: jsonb().$type<FinalWord>().notNull(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [unique('early_callbacks_once').on(table.endToEndId, table.message)],
+);
+
+/** What the network said against what the books already hold. No money moves on it until an operator decides. */
+export const contradictions = pgTable(
+  'contradictions',
+  {
+    id: uuid().primaryKey(),
+    endToEndId: identifier().notNull(),
+    recorded: text().notNull(),
+    claimed: text().notNull(),
+    createdAt: instant().notNull(),
+    resolvedAt: instant(),
+    reason: text(),
+  },
+  (table) => [unique('contradictions_once').on(table.endToEndId, table.recorded, table.claimed)],
+);
+
+export type QuoteRow = typeof quotes.$inferSelect;
+export type TransferRow = typeof transfers.$inferSelect;
+export type OfferRow = typeof offers.$inferSelect;
+export type ReturnRow = typeof returns.$inferSelect;

@@ -1,0 +1,102 @@
+import { and, eq, or } from 'drizzle-orm';
+import { isOwnCode } from '../accounts/member-codes';
+import type { Context } from '../context';
+import { requests, type RequestRow } from '../store/tables/requests';
+import type { TransferRow } from '../store/tables/transfers';
+import type { Books } from '../store/unit-of-work';
+import { refuse, Refused } from '../support/refusal';
+
+// What a transfer does to the request that it pays. Both change in one commit.
+
+/** Its time is up, and the row has yet to say so. */
+export const hasLapsed = ({ status, beingPaid, expiresAt }: RequestRow, now: Date): boolean =>
+  status === 'pending' && !beingPaid && expiresAt <= now;
+
+export function whyNotOpen(request: RequestRow, now: Date): Refused | null {
+  if (request.beingPaid) return refuse('REQUEST_BEING_PAID');
+  return request.status !== 'pending' || hasLapsed(request, now) ? refuse('REQUEST_CLOSED') : null;
+}
+
+/** For the payer, who may have paid it from another device. */
+export function whyNotPayable(request: RequestRow, now: Date): Refused | null {
+  const refused = whyNotOpen(request, now);
+  return refused && refuse(refused.body.errorCode, { transferId: request.debitId ?? undefined });
+}
+
+export function tellRequester(
+  books: Books,
+  request: RequestRow,
+  type: 'request_accepted' | 'request_declined',
+  event?: 'failed',
+): void {
+  const { id, requesterId, payerName, payerAlias, amount, toAccountId } = request;
+  if (requesterId)
+    books.notify(requesterId, {
+      type,
+      event,
+      payloadId: id,
+      name: payerName ?? payerAlias,
+      amount,
+      accountId: toAccountId,
+    });
+}
+
+export function markAccepted(
+  books: Books,
+  request: RequestRow,
+  { credit, debit }: { credit?: TransferRow; debit?: TransferRow },
+): void {
+  books.requests.change(request, {
+    status: 'accepted',
+    beingPaid: false,
+    creditId: credit?.id ?? null,
+    debitId: debit?.id ?? null,
+    requester: null,
+  });
+  // The network does not tie a plain order to the request, and would keep it open.
+  if (request.messageId && debit?.endToEndId !== request.endToEndId)
+    books.requests.change(request, { refusalReason: 'already_paid', refusalDueAt: books.now });
+  tellRequester(books, request, 'request_accepted');
+}
+
+export function markBeingPaid(books: Books, request: RequestRow, debit: TransferRow): void {
+  books.requests.change(request, { beingPaid: true, debitId: debit.id, attempts: request.attempts + 1 });
+}
+
+/** A request's end-to-end id enters the network once, so only a transfer that never got there leaves it usable. */
+export function markUnpaid(books: Books, request: RequestRow, { status, endToEndId }: TransferRow): void {
+  const spent = status === 'rejected' && endToEndId === request.endToEndId;
+  books.requests.change(request, { beingPaid: false, debitId: null, requester: spent ? null : request.requester });
+}
+
+/** The oldest open request that a credit pays without naming it: same account, exact amount, and from its payer. */
+export function matchingRequest(
+  books: Books,
+  credit: TransferRow,
+  isFromPayer: (request: RequestRow) => boolean,
+): RequestRow | undefined {
+  return books.requests
+    .all()
+    .filter(({ toAccountId, amount }) => toAccountId === credit.accountId && amount === credit.amount)
+    .filter((request) => isFromPayer(request) && !whyNotOpen(request, books.now))
+    .sort((one, other) => one.createdAt.getTime() - other.createdAt.getTime())[0];
+}
+
+/**
+ * The id of the request that a transfer to this account names. Its payment comes under the request's own end-to-end
+ * id or, as a plain order, with its reference.
+ */
+export async function findNamedRequest(
+  { db, settings }: Context,
+  accountId: string | null,
+  { endToEndId, reference }: { endToEndId: string; reference: string | null },
+): Promise<string | null> {
+  // A request's end-to-end id holds this bank's member code, which spares most other transfers this read.
+  if (!accountId || !(reference || isOwnCode(settings, endToEndId.slice(1, 7)))) return null;
+  const named = or(eq(requests.endToEndId, endToEndId), reference ? eq(requests.reference, reference) : undefined);
+  const [request] = await db
+    .select({ id: requests.id })
+    .from(requests)
+    .where(and(named, eq(requests.toAccountId, accountId)));
+  return request?.id ?? null;
+}
