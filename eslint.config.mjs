@@ -1,11 +1,33 @@
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
+import { readdirSync } from 'node:fs';
+import { join } from 'node:path';
 import { configs as typescript } from 'typescript-eslint';
 
 const TESTS = ['**/*.test.{ts,tsx}', 'test/**', '*/test/**'];
 const APP_LAYERS = ['app', 'modules', 'domain', 'services', 'shared'].map((layer) => `mobile/src/${layer}`);
 
+/** Sibling folders and files, from the top. Each may import only those after it. */
+const ORDERS = {
+  'server/src': `main.ts app admin production sign-in schedules requests transfers aliases recipients membership accounts
+    notifications identity notices ledger store http context.ts outside.ts gateways database support settings.ts`,
+  'mobile/src/modules': `home send history qr requests schedules notifications aliases settings signIn unlock common routes.ts`,
+  'mobile/src/domain': `root sync home settings identity schedules requests qr recipients history notifications payments
+    session accounts connection store`,
+};
+
+function orderedZones([root, list]) {
+  const order = list.split(/\s+/);
+  const unplaced = readdirSync(join(import.meta.dirname, root)).filter(
+    (name) => !order.includes(name) && !/^\.|\.test\./.test(name),
+  );
+  if (unplaced.length > 0) throw new Error(`Give ${unplaced.join(', ')} a place in the order of ${root}.`);
+  const paths = order.map((name) => `${root}/${name}`);
+  return paths.slice(1).map((target, index) => ({ target, from: paths.slice(0, index + 1) }));
+}
+
 const zones = [
+  ...Object.entries(ORDERS).flatMap(orderedZones),
   { target: 'core', from: ['mobile', 'server', 'dev', 'test'] },
   { target: 'server', from: ['mobile', 'dev', 'test', 'server/test'] },
   { target: 'mobile', from: ['server', 'dev', 'test', 'mobile/test'] },

@@ -16,3 +16,6 @@ export const CALLING_CODES: Record<Country, string> = {
 };
 
 export const isCountry = (code: string | undefined): code is Country => COUNTRIES.some((country) => country === code);
+
+/** Where an account is held, from a valid IBAN or member code: both start with the country. */
+export const countryOf = (ibanOrCode: string): Country => ibanOrCode.slice(0, 2) as Country;

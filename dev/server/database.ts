@@ -45,8 +45,13 @@ export async function refuseForeignData(pool: pg.Pool) {
   }
 }
 
+/** Only a table's owner can lift its append-only guard. The statements run as one transaction. */
 export async function emptyTables(pool: pg.Pool) {
-  await pool.query(`truncate ${(await tableNames(pool)).join()}`);
+  const guards = (action: string) =>
+    ['entries', 'audit_events'].map((name) => `alter table ${name} ${action} trigger append_only`);
+  await pool.query(
+    [...guards('disable'), `truncate ${(await tableNames(pool)).join()}`, ...guards('enable')].join(';'),
+  );
 }
 
 export async function takeSnapshot(pool: pg.Pool): Promise<Snapshot> {

@@ -36,6 +36,8 @@ export const transfer = (changes = {}) => ({
   fromAccountId: 'current',
   direction: 'out',
   kind: 'payment',
+  originalId: null,
+  correctionId: null,
   counterpartyName: payee.name,
   counterpartyId: '+221775550201',
   institution: payee.institution,

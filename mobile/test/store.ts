@@ -1,8 +1,8 @@
+import './phone';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { device } from '../src/device';
 import { createStore } from '../src/domain/root/createStore';
 import { signIn } from '../src/domain/session/lifecycle';
-import './phone';
 import { PIN } from './samples';
 
 export const outside = { apiUrl: 'https://api.bank.example', device };

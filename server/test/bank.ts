@@ -119,7 +119,7 @@ export function setUpBank(overrides = {}) {
     async offer({ accounts }, fields) {
       const defaults = { messageId: 'M', endToEndId: `IN${++serial}`, method: 'alias', reference: null, reason: null };
       const offer = {
-        type: 'transferOffered',
+        type: 'transferReceived',
         ...defaults,
         payer: bank.outsider().party,
         payeeIban: accounts[0].iban,

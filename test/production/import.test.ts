@@ -1,4 +1,5 @@
 import { formatIban, groupDigits, ibanOf } from '@kinkeli/core';
+import { emptyTables } from '@kinkeli/dev/server/database';
 import { setUpBank } from '@kinkeli/server/test/bank';
 import fc from 'fast-check';
 import { beforeEach, describe, expect, test } from 'vitest';
@@ -59,7 +60,7 @@ const stored = () =>
     select customer_no as "customerNo", name, birth_date::text as "birthDate", phone, email, country, city,
       id_kind as "idKind", id_number as "idNumber", iban, type, opened_on::text as "openedOn", balance::float8
     from users join accounts on user_id = users.id order by customer_no, is_default desc`);
-const empty = () => bank.query('truncate users, entries, audit_events cascade');
+const empty = () => emptyTables(bank.context.pool);
 
 beforeEach(() => bank.idle().then(empty));
 

@@ -21,7 +21,7 @@ export async function unfinished(stage: Stage): Promise<string[]> {
   const atBank = await rowsOf(
     stage,
     `select 'transfer ' || end_to_end_id as work from transfers where status in ('initiated', 'pending')
-     union all select 'incoming transfer ' || id from offers where status = 'pending'
+     union all select 'incoming transfer ' || id from incoming_transfers where status = 'pending'
      union all select 'return ' || id from returns where status = 'pending'
      union all select 'request ' || id from requests
        where being_paid or refusal_due_at is not null or (status = 'pending' and expires_at < $1)
@@ -43,7 +43,7 @@ async function readBank(stage: Stage) {
       'select * from requests',
       `select value, iban from aliases join accounts a on a.id = account_id where aliases.type = 'phone' and status = 'active'`,
       'select distinct end_to_end_id from contradictions',
-      'select id, line_id from returns',
+      'select id, transfer_id from returns',
       'select iban, payment_address, city, id_kind, id_number from accounts join users u on u.id = user_id',
       `select path, summary from notices where kind in ('unreadable', 'unapplied')`,
       `select coalesce(sum(amount), 0)::float8 as position from entries where book = 'settlement'`,
@@ -82,7 +82,7 @@ function againstNetwork(bank: Bank, { network, customers, contradicted, relisted
   );
   const isExcused = (fault, endToEndId) =>
     fault === NO_FAULT || (fault.endsWith('the directory') && mayHaveCrossed.has(endToEndId));
-  const returnOf = (line) => bank.returns.find((it) => it.line_id === line.id)?.id;
+  const returnOf = (line) => bank.returns.find((it) => it.transfer_id === line.id)?.id;
   const ownerOf = (iban) => customers.find(({ accounts }) => accounts.some((account) => account.iban === iban)).name;
   const bookingOf = (transfer) => network.books.transfers.get(transfer.end_to_end_id);
 

@@ -86,7 +86,13 @@ export const transfer = z
     id,
     fromAccountId: id.describe("The customer's own account, in either direction."),
     direction: z.enum(['out', 'in']),
-    kind: z.enum(['payment', 'return']),
+    kind: z.enum(['payment', 'return', 'correction']),
+    originalId: id.nullable().describe('For a return or a correction, the transfer that it is about.'),
+    correctionId: id
+      .nullable()
+      .describe(
+        'The correction that has overturned `status`: a settled transfer did not go through after all, or the reverse.',
+      ),
     counterpartyName: z.string(),
     counterpartyId: z.string().describe('The alias or IBAN that the customer gave, else a masked account number.'),
     institution: z.string(),

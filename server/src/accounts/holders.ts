@@ -1,13 +1,14 @@
+import { countryOf } from '@kinkeli/core';
 import { eq, type SQL } from 'drizzle-orm';
 import { columnsOf } from '../database/columns';
 import type { Database } from '../database/connect';
-import { isAnyOf, keyedReader } from '../database/statements';
+import { keyedReader } from '../database/loaders';
+import { isAnyOf } from '../database/statements';
 import type { OwnParty } from '../gateways/network';
 import type { Settings } from '../settings';
 import { accounts, type AccountRow } from '../store/tables/accounts';
 import { IDENTITY, users, type UserRow } from '../store/tables/identity';
 import { memberCode } from './member-codes';
-import { countryOf } from './present';
 import { identityOf } from './record';
 
 export interface Holder {
@@ -15,20 +16,19 @@ export interface Holder {
   user: UserRow;
 }
 
-const holderReader = (name: string, condition: SQL, keyOf: (holder: Holder) => string) =>
+const holderReader = (condition: SQL, keyOf: (holder: Holder) => string) =>
   keyedReader(
     (db) =>
       db
         .select({ account: accounts, user: users })
         .from(accounts)
         .innerJoin(users, eq(users.id, accounts.userId))
-        .where(condition)
-        .prepare(name),
+        .where(condition),
     keyOf,
   );
 
-const byAccountId = holderReader('holders_by_account', isAnyOf(accounts.id, 'keys'), ({ account }) => account.id);
-const byIban = holderReader('holders_by_iban', isAnyOf(accounts.iban, 'keys'), ({ account }) => account.iban);
+const byAccountId = holderReader(isAnyOf(accounts.id, 'keys'), ({ account }) => account.id);
+const byIban = holderReader(isAnyOf(accounts.iban, 'keys'), ({ account }) => account.iban);
 
 export const findHolderOfIban = async (db: Database, iban: string | null): Promise<Holder | undefined> =>
   iban ? byIban(db, iban) : undefined;
@@ -60,7 +60,7 @@ export interface PartyRows {
   account: Pick<AccountRow, keyof typeof partyColumns.account>;
 }
 
-/** The network holds each message against its directory, so where the record has moved on, the directory's word goes. */
+/** The network checks each message against its directory, so where the record differs, the directory's values are sent. */
 export function asParty(settings: Settings, holder: PartyRows): OwnParty {
   const { iban, type: accountType, openedOn, paymentAddress, listedAs } = holder.account;
   return {

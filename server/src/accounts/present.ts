@@ -1,9 +1,6 @@
-import type { Country } from '@kinkeli/core';
+import { countryOf } from '@kinkeli/core';
 import type { Account } from '@kinkeli/core/api';
 import type { AccountRow } from '../store/tables/accounts';
-
-/** Where an account is held, from a valid IBAN or member code: both start with the country. */
-export const countryOf = (ibanOrCode: string): Country => ibanOrCode.slice(0, 2) as Country;
 
 export const available = (account: AccountRow): number => account.balance - account.held;
 

@@ -4,11 +4,12 @@ import type { Store } from '../context';
 import { columnsOf } from '../database/columns';
 import type { Database } from '../database/connect';
 import { bulkInsert, bulkUpdate, isAnyOf } from '../database/statements';
-import { save } from '../store/save';
+import { postOpeningBalance } from '../ledger/post';
 import { accounts, type AccountRow } from '../store/tables/accounts';
 import { IDENTITY, users, type CivilStatus, type UserRow } from '../store/tables/identity';
+import { save } from '../store/tracked-tables';
 import { transact } from '../store/transact';
-import type { Books } from '../store/unit-of-work';
+import type { UnitOfWork } from '../store/unit-of-work';
 import { recordsChanged, wantAddressesOfNew } from './directory-entries';
 
 const RECORD_FIELDS = [...IDENTITY, 'email'] as const;
@@ -53,7 +54,6 @@ const CUSTOMERS_PER_WRITE = 5000;
 
 const recordColumns = columnsOf(users, ['id', 'customerNo', ...RECORD_FIELDS]);
 const insertUsers = bulkInsert(users);
-const insertAccounts = bulkInsert(accounts);
 const updateRecords = bulkUpdate(users, RECORD_FIELDS);
 
 /** What one record changes. */
@@ -115,53 +115,49 @@ const releaseContacts = (tx: Database, changes: Change[]) =>
     .where(isAnyOf(users.id, 'ids'))
     .execute({ ids: ofKind(changes, 'updated').map(({ userId }) => userId) });
 
-async function write(books: Books, tx: Database, changes: Change[], signedIn: Set<string>): Promise<void> {
+async function write(work: UnitOfWork, tx: Database, changes: Change[], signedIn: Set<string>): Promise<void> {
   const opened = changes.flatMap(({ userId, customer, newAccounts }) =>
     newAccounts.map(({ openingBalance, ...details }, index) => {
-      const account: AccountRow = {
+      const account = work.accounts.add({
         ...details,
         id: randomUUID(),
         userId,
         isDefault: customer === 'new' && index === 0,
         balance: 0,
         held: 0,
+        lastSequence: 0,
         version: 0,
-        updatedAt: books.now,
+        updatedAt: work.now,
         paymentAddress: null,
         addressRefused: false,
         listedAs: null,
-      };
-      books.post(account.id, [account, openingBalance], ['opening', -openingBalance]);
+      });
+      postOpeningBalance(work, account, openingBalance);
       return account;
     }),
   );
   for (const { userId, changedFields } of ofKind(changes, 'updated'))
-    books.audit({ userId, action: 'updateRecord', note: changedFields.join(' ') });
+    work.audit({ userId, action: 'updateRecord', note: changedFields.join(' ') });
 
   const asRow = ({ userId, record }: Change) => ({
     ...NEVER_SIGNED_IN,
 
     ...record,
     id: userId,
-    createdAt: books.now,
+    createdAt: work.now,
   });
   await updateRecords(tx, ofKind(changes, 'updated').map(asRow));
   await insertUsers(tx, ofKind(changes, 'new').map(asRow));
-  await insertAccounts(tx, opened);
+  // Saving each part keeps the statements small.
+  await save(tx, work);
 
   // Only customers who have signed in are in the network's directory.
   const isListed = ({ userId }: { userId: string }) => signedIn.has(userId);
   const relisted = ofKind(changes, 'updated')
     .filter(isListed)
     .map(({ userId }) => userId);
-  await wantAddressesOfNew(tx, opened.filter(isListed), books.now);
-  await recordsChanged(tx, relisted, books.now);
-
-  // The accounts were inserted with their balances. The rest of the books is saved now, and not again at the end.
-  books.accounts.changed.clear();
-  await save(tx, books);
-  books.entries.length = 0;
-  books.auditEvents.length = 0;
+  await wantAddressesOfNew(tx, opened.filter(isListed), work.now);
+  await recordsChanged(tx, relisted, work.now);
 }
 
 /**
@@ -173,7 +169,7 @@ export const registerCustomers = (
   records: CustomerRecord[],
   onProgress?: (written: number, total: number) => void,
 ): Promise<Registered> =>
-  transact(store, {}, async (books, tx) => {
+  transact(store, {}, async (work, tx) => {
     // Nothing else writes the records, so under this lock they stay as they are read.
     await tx.execute(sql`select pg_advisory_xact_lock(${REGISTRATION_LOCK})`);
     const changes = await changesOf(tx, records);
@@ -181,7 +177,7 @@ export const registerCustomers = (
     await releaseContacts(tx, changes);
     for (let written = 0; written < changes.length; written += CUSTOMERS_PER_WRITE) {
       if (written > 0) onProgress?.(written, changes.length);
-      await write(books, tx, changes.slice(written, written + CUSTOMERS_PER_WRITE), signedIn);
+      await write(work, tx, changes.slice(written, written + CUSTOMERS_PER_WRITE), signedIn);
     }
 
     const opened = changes.flatMap(({ newAccounts }) => newAccounts);

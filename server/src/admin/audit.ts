@@ -1,6 +1,6 @@
 import type { Store } from '../context';
 import { auditLedger } from '../ledger/audit';
-import { Complaint } from '../production/operator-error';
+import { OperatorError } from '../production/operator-error';
 import { printTable, say } from './terminal';
 
 export async function audit({ pool }: Store): Promise<void> {
@@ -9,6 +9,6 @@ export async function audit({ pool }: Store): Promise<void> {
   const broken = findings
     .filter(({ violations }) => violations > 0)
     .map(({ rule, violations, examples }) => `${rule}: broken by ${violations}, such as ${examples.join(', ')}`);
-  if (broken.length > 0) throw new Complaint('The ledger is not sound:', broken);
+  if (broken.length > 0) throw new OperatorError('The ledger is not sound:', broken);
   say('The ledger is sound.');
 }

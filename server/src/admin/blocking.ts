@@ -1,7 +1,7 @@
 import { and, eq } from 'drizzle-orm';
 import type { Store } from '../context';
 import { revokeDevices } from '../identity/devices';
-import { Complaint } from '../production/operator-error';
+import { OperatorError } from '../production/operator-error';
 import { signIns } from '../store/tables/identity';
 import { schedules } from '../store/tables/schedules';
 import { transact } from '../store/transact';
@@ -10,11 +10,11 @@ import { say } from './terminal';
 
 export async function block(store: Store, customer: string, note: string): Promise<void> {
   const user = await findCustomer(store, customer);
-  await transact(store, { users: [user.id] }, async (books, tx) => {
-    const standing = books.users.get(user.id);
-    books.users.change(standing, { blockedAt: standing.blockedAt ?? books.now });
-    books.audit({ userId: user.id, action: 'block', note });
-    await revokeDevices(books, tx, user.id, 'CUSTOMER_BLOCKED');
+  await transact(store, { users: [user.id] }, async (work, tx) => {
+    const lockedUser = work.users.get(user.id);
+    work.users.change(lockedUser, { blockedAt: lockedUser.blockedAt ?? work.now });
+    work.audit({ userId: user.id, action: 'block', note });
+    await revokeDevices(work, tx, user.id, 'CUSTOMER_BLOCKED');
     // Whoever had the phone may have made some, so the customer resumes those that are theirs.
     await tx
       .update(schedules)
@@ -28,11 +28,11 @@ export async function block(store: Store, customer: string, note: string): Promi
 
 export async function unblock(store: Store, customer: string, note: string): Promise<void> {
   const user = await findCustomer(store, customer);
-  await transact(store, { users: [user.id] }, async (books, tx) => {
-    const standing = books.users.get(user.id);
-    if (!standing.blockedAt) throw new Complaint(`${nameOf(user)} is not blocked.`);
-    books.users.change(standing, { blockedAt: null });
-    books.audit({ userId: user.id, action: 'unblock', note });
+  await transact(store, { users: [user.id] }, async (work, tx) => {
+    const lockedUser = work.users.get(user.id);
+    if (!lockedUser.blockedAt) throw new OperatorError(`${nameOf(user)} is not blocked.`);
+    work.users.change(lockedUser, { blockedAt: null });
+    work.audit({ userId: user.id, action: 'unblock', note });
     // Whoever had the phone may have begun a sign-in with it.
     await tx.delete(signIns).where(eq(signIns.userId, user.id));
   });

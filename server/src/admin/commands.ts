@@ -9,14 +9,15 @@ import { openPool } from '../database/connect';
 import { isOutage } from '../database/failures';
 import { migrateDatabase } from '../database/migrate';
 import { systemClock } from '../gateways/clock';
-import { databaseComplaint, demandMigrated } from '../production/database';
+import { databaseError, demandMigrated } from '../production/database';
 import { readDatabaseUrl } from '../production/deployment';
 import { onDemand, type Environment } from '../production/environment';
-import { Complaint } from '../production/operator-error';
+import { OperatorError } from '../production/operator-error';
 import { SETTINGS } from '../production/settings';
 import { text, whole } from '../production/values';
 import { audit } from './audit';
 import { block, unblock } from './blocking';
+import { debt } from './debt';
 import { COLUMNS } from './import/columns';
 import { importCustomers } from './import/import';
 import { reregister, reregisterAll } from './reregister';
@@ -36,6 +37,7 @@ const as =
   };
 
 const outcome = text.toLowerCase().pipe(z.enum(['settled', 'rejected'], 'must be settled or rejected'));
+const debtAction = text.toLowerCase().pipe(z.enum(['apply', 'dismiss'], 'must be apply or dismiss'));
 const reason = text.overwrite(tidy).min(1, 'must not be empty').max(500, 'must have at most 500 characters');
 
 export function createCommands(environment: Environment): Command {
@@ -47,7 +49,7 @@ export function createCommands(environment: Environment): Command {
       await work(pool);
     } catch (error) {
       const failed = error instanceof pg.DatabaseError || error instanceof DrizzleQueryError || isOutage(error);
-      throw failed ? databaseComplaint(error) : error;
+      throw failed ? databaseError(error) : error;
     } finally {
       await pool.end();
     }
@@ -106,6 +108,16 @@ export function createCommands(environment: Environment): Command {
     );
 
   program
+    .command('debt')
+    .description("debit an old debt that review lists from the customer's account, or dismiss it")
+    .argument('<reference>', "the corrected transfer's end-to-end id", tidyIdentifier)
+    .argument('<action>', 'apply or dismiss', as(debtAction))
+    .requiredOption(...REASON, as(reason))
+    .action((reference: string, action: z.output<typeof debtAction>, options: { reason: string }) =>
+      withStore((store) => debt(store, { reference, action, reason: signed(options.reason) })),
+    );
+
+  program
     .command('reregister')
     .description("put a customer's outdated or refused entries in the network's directory again; their QR code changes")
     .argument('[customer...]', CUSTOMER)
@@ -113,7 +125,7 @@ export function createCommands(environment: Environment): Command {
     .option(...REASON, as(reason))
     .action((words: string[], { all = false, reason }: { all?: boolean; reason?: string }) => {
       const customer = words.join(' ');
-      if (all === Boolean(customer)) throw new Complaint('Give either a customer or --all.');
+      if (all === Boolean(customer)) throw new OperatorError('Give either a customer or --all.');
       return withStore((store) =>
         all ? reregisterAll(store, signed(reason)) : reregister(store, customer, signed(reason)),
       );

@@ -2,7 +2,7 @@ import { compact, parseContact } from '@kinkeli/core';
 import { eq, or } from 'drizzle-orm';
 import type { Store } from '../context';
 import { openDatabase } from '../database/connect';
-import { Complaint, quoted } from '../production/operator-error';
+import { OperatorError, quoted } from '../production/operator-error';
 import { users, type UserRow } from '../store/tables/identity';
 
 export const nameOf = ({ name, customerNo }: UserRow): string => `${name} (${customerNo})`;
@@ -20,11 +20,11 @@ export async function findCustomer({ pool }: Store, text: string): Promise<UserR
       ),
     );
   if (!user)
-    throw new Complaint(
+    throw new OperatorError(
       `No customer has ${quoted(text)}. Give a customer number, an e-mail address, or a phone number with its calling code.`,
     );
   if (other)
-    throw new Complaint(
+    throw new OperatorError(
       `${quoted(text)} could mean ${nameOf(user)} or ${nameOf(other)}. Give a phone number with a plus sign.`,
     );
   return user;

@@ -5,7 +5,7 @@ import { isComplete, missingFacts } from '../accounts/record';
 import { outdatedFacts } from '../aliases/directory/plan';
 import type { Store } from '../context';
 import { openDatabase } from '../database/connect';
-import { Complaint } from '../production/operator-error';
+import { OperatorError } from '../production/operator-error';
 import { directoryEntries, type DirectoryEntry } from '../store/tables/accounts';
 import type { Identity } from '../store/tables/identity';
 import { transact } from '../store/transact';
@@ -18,13 +18,13 @@ const needsRenewal = ({ holds, refusal }: DirectoryEntry, record: Identity): boo
   holds !== null && (refusal !== null || outdatedFacts(holds, record).length > 0);
 
 const renew = (store: Store, user: Identity & { id: string }, note: string) =>
-  transact(store, { users: [user.id] }, async (books, tx) => {
+  transact(store, { users: [user.id] }, async (work, tx) => {
     const entries = await tx.select().from(directoryEntries).where(eq(directoryEntries.userId, user.id));
     const renewed = entries.filter((entry) => needsRenewal(entry, user));
     if (renewed.length === 0 && entries.every(({ refusal }) => refusal === null)) return null;
     const ids = renewed.map(({ id }) => id);
-    await renewEntries(tx, user.id, ids, books.now);
-    books.audit({ userId: user.id, action: 'reregister', note });
+    await renewEntries(tx, user.id, ids, work.now);
+    work.audit({ userId: user.id, action: 'reregister', note });
     return { newCode: renewed.some(({ kind }) => kind === 'address') };
   });
 
@@ -32,7 +32,7 @@ export async function reregister(store: Store, customer: string, note: string): 
   const user = await findCustomer(store, customer);
   if (!isComplete(user)) {
     const missing = headingsOf(missingFacts(user));
-    throw new Complaint(`Nothing was changed: the network would refuse ${nameOf(user)}. First import: ${missing}.`);
+    throw new OperatorError(`Nothing was changed: the network would refuse ${nameOf(user)}. First import: ${missing}.`);
   }
   const done = await renew(store, user, note);
   if (!done) return say(`${nameOf(user)} has nothing outdated or refused in the directory. Nothing was changed.`);

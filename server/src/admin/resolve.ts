@@ -1,12 +1,12 @@
 import type { Store } from '../context';
-import { Complaint } from '../production/operator-error';
-import { resolveTransfer, type Ruling } from '../transfers/resolve';
+import { OperatorError } from '../production/operator-error';
+import { resolveTransfer, type ManualStatus } from '../transfers/resolve';
 import { say } from './terminal';
 
-export async function resolve(store: Store, ruling: Ruling): Promise<void> {
-  const { reference, outcome } = ruling;
-  const unchanged = (why: string) => new Complaint(`Nothing was changed: ${reference} ${why}.`);
-  switch (await resolveTransfer(store, ruling)) {
+export async function resolve(store: Store, manualStatus: ManualStatus): Promise<void> {
+  const { reference, outcome } = manualStatus;
+  const unchanged = (why: string) => new OperatorError(`Nothing was changed: ${reference} ${why}.`);
+  switch (await resolveTransfer(store, manualStatus)) {
     case 'entered':
       return say(`${reference} is now ${outcome}. The customer has been notified.`);
     case 'corrected':

@@ -1,15 +1,16 @@
 import { DAY, formatXof, MINUTE } from '@kinkeli/core';
 import { and, count, desc, eq, gte, inArray, isNotNull, isNull, lte, sql } from 'drizzle-orm';
 import type { Store } from '../context';
-import { inSnapshot, type Database } from '../database/connect';
+import { inSnapshot, WHOLE_TABLE_PLANS, type Database } from '../database/connect';
 import type { NoticeKind } from '../gateways/messages/notices';
 import { HIGH_FRAUD_SCORE } from '../identity/fraud';
 import { users } from '../store/tables/identity';
 import { auditEvents } from '../store/tables/ledger';
 import { notices } from '../store/tables/notices';
-import { contradictions, earlyCallbacks, offers, returns, transfers } from '../store/tables/transfers';
+import { contradictions, earlyCallbacks, incomingTransfers, returns, transfers } from '../store/tables/transfers';
 import { before } from '../support/time';
-import { claimOf } from '../transfers/final-status';
+import { reportedOutcome } from '../transfers/final-status';
+import { findOldDebts } from '../transfers/old-debts';
 import { sentOverNetwork } from '../transfers/sent';
 import { reviewDirectory } from './directory-review';
 import { printTable, say } from './terminal';
@@ -38,11 +39,15 @@ async function pendingOut(db: Database, until: Date): Promise<Line[]> {
 
 async function pendingIn(db: Database, until: Date): Promise<Line[]> {
   const rows = await db
-    .select({ message: offers.message, createdAt: offers.createdAt, customerNo: users.customerNo })
-    .from(offers)
-    .innerJoin(users, eq(users.id, offers.userId))
-    .where(and(isNotNull(offers.dueAt), lte(offers.createdAt, until)))
-    .orderBy(offers.createdAt);
+    .select({
+      message: incomingTransfers.message,
+      createdAt: incomingTransfers.createdAt,
+      customerNo: users.customerNo,
+    })
+    .from(incomingTransfers)
+    .innerJoin(users, eq(users.id, incomingTransfers.userId))
+    .where(and(isNotNull(incomingTransfers.dueAt), lte(incomingTransfers.createdAt, until)))
+    .orderBy(incomingTransfers.createdAt);
   return rows.map(({ message, createdAt, customerNo }) => ({
     'Since (UTC)': utc(createdAt),
     Reference: message.endToEndId,
@@ -79,10 +84,19 @@ async function contradicted(db: Database): Promise<Line[]> {
     .where(isNull(contradictions.resolvedAt))
     .orderBy(contradictions.createdAt);
   return rows.map(({ createdAt, endToEndId, recorded, claimed }) => ({
-    'Heard (UTC)': utc(createdAt),
+    'Received (UTC)': utc(createdAt),
     Reference: endToEndId,
     'The books say': recorded,
     'The network says': claimed,
+  }));
+}
+
+async function oldDebts(db: Database): Promise<Line[]> {
+  return (await findOldDebts(db)).map(({ transfer, customerNo, owed }) => ({
+    'Since (UTC)': utc(transfer.createdAt),
+    Reference: transfer.endToEndId,
+    Customer: customerNo,
+    Owed: formatXof(owed),
   }));
 }
 
@@ -93,9 +107,9 @@ async function unmatchedCallbacks(db: Database, from: Date, until: Date): Promis
     .where(and(gte(earlyCallbacks.createdAt, from), lte(earlyCallbacks.createdAt, until)))
     .orderBy(earlyCallbacks.createdAt);
   return rows.map(({ createdAt, endToEndId, message }) => ({
-    'Heard (UTC)': utc(createdAt),
+    'Received (UTC)': utc(createdAt),
     Reference: endToEndId,
-    'The network says': claimOf(message),
+    'The network says': reportedOutcome(message),
   }));
 }
 
@@ -110,7 +124,7 @@ async function kept(db: Database, from: Date, kinds: NoticeKind[]): Promise<Line
     .groupBy(kind, path, reference, summary)
     .orderBy(last);
   return rows.map((row) => ({
-    'Heard (UTC)': utc(row.last),
+    'Received (UTC)': utc(row.last),
     Times: String(row.times),
     Path: row.path,
     Reference: row.reference ?? '',
@@ -148,6 +162,7 @@ export async function review(
     'Incoming transfers still pending': await pendingIn(tx, until),
     'Returns with no final status': await pendingReturns(tx, until),
     Contradictions: await contradicted(tx),
+    'Old debts to apply or dismiss': await oldDebts(tx),
     'Callbacks that match no finished transfer': await unmatchedCallbacks(tx, from, until),
     'Callbacks that could not be read or applied': await kept(tx, from, ['unreadable', 'unapplied']),
     'Messages that the network refused or lost': await kept(tx, from, ['failure']),
@@ -160,5 +175,5 @@ export async function review(
     say(`${title}: ${lines.length || 'none'}`);
     if (lines[0]) printTable([Object.keys(lines[0]), ...lines.map((line) => Object.values(line))]);
   }
-  await inSnapshot(pool, (tx) => reviewDirectory(tx, until, all));
+  await inSnapshot(pool, (tx) => reviewDirectory(tx, until, all), WHOLE_TABLE_PLANS);
 }

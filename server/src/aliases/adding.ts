@@ -16,7 +16,15 @@ import { transact } from '../store/transact';
 import { sha256 } from '../support/crypto';
 import { isRefused, refuse, type Outcome } from '../support/refusal';
 import { updateDirectorySoon } from './directory/sending';
-import { ALIAS_READERS, announceAlias, currentAliases, isReserved, isTaken, MOST_ALIASES, presentAlias } from './rules';
+import {
+  ALIAS_READERS,
+  currentAliases,
+  isReserved,
+  isTaken,
+  MOST_ALIASES,
+  notifyAliasOwner,
+  presentAlias,
+} from './rules';
 
 /** A phone or e-mail alias proves itself. A custom one is confirmed from the phone on record. */
 async function sendAliasCode(context: Context, alias: AliasRow, connection: Connection): Promise<Outcome<Challenge>> {
@@ -46,14 +54,14 @@ export const addAlias: Handlers['addAlias'] = async (context, call, connection) 
     context,
     call,
     { type: 'addAlias', accountId, value: call.input.value },
-    async (books, tx) => {
-      const restricted = recoveryRestriction(books.users.get(userId), books.now);
+    async (work, tx) => {
+      const restricted = recoveryRestriction(work.users.get(userId), work.now);
       if (restricted) return restricted;
-      if (await isTaken(tx, { userId, value }, books.now)) return refuse('ALIAS_TAKEN');
+      if (await isTaken(tx, { userId, value }, work.now)) return refuse('ALIAS_TAKEN');
       await tx
         .delete(aliases)
         .where(and(eq(aliases.userId, userId), eq(aliases.value, value), isNull(aliases.verifiedAt)));
-      if ((await currentAliases(tx, books.now, userId)).length >= MOST_ALIASES) return refuse('ALIAS_LIMIT');
+      if ((await currentAliases(tx, work.now, userId)).length >= MOST_ALIASES) return refuse('ALIAS_LIMIT');
 
       const row: AliasRow = {
         id: randomUUID(),
@@ -65,7 +73,7 @@ export const addAlias: Handlers['addAlias'] = async (context, call, connection) 
         status: 'pending',
         verifiedAt: null,
         removedAt: null,
-        createdAt: books.now,
+        createdAt: work.now,
       };
       await tx.insert(aliases).values(row);
       return row;
@@ -83,23 +91,23 @@ export const resendAliasCode: Handlers['resendAliasCode'] = async (context, { ca
 };
 
 const claim = (context: Context, { id, userId, value }: AliasRow) =>
-  transact(context, { users: [userId] }, async (books, tx) => {
+  transact(context, { users: [userId] }, async (work, tx) => {
     // Two customers may verify the same alias at once, and neither holds the other's lock.
     await tx.execute(sql`select pg_advisory_xact_lock(hashtextextended(${value}, 0))`);
-    const [alias] = await currentAliases(tx, books.now, userId, id);
+    const [alias] = await currentAliases(tx, work.now, userId, id);
     if (!alias) return refuse('NOT_FOUND');
     if (alias.verifiedAt) return null;
-    const restricted = recoveryRestriction(books.users.get(userId), books.now);
+    const restricted = recoveryRestriction(work.users.get(userId), work.now);
     if (restricted) return restricted;
 
     const change = (values: Partial<AliasRow>) => tx.update(aliases).set(values).where(eq(aliases.id, id));
-    if (await isTaken(tx, alias, books.now)) await change({ status: 'removed' });
+    if (await isTaken(tx, alias, work.now)) await change({ status: 'removed' });
     else if (alias.type === 'phone') {
-      await change({ verifiedAt: books.now });
-      await wantPhoneAlias(tx, alias, books.now);
+      await change({ verifiedAt: work.now });
+      await wantPhoneAlias(tx, alias, work.now);
     } else {
-      await change({ verifiedAt: books.now, status: 'active' });
-      announceAlias(books, alias, 'alias_added');
+      await change({ verifiedAt: work.now, status: 'active' });
+      notifyAliasOwner(work, alias, 'alias_added');
     }
     return null;
   });

@@ -6,7 +6,7 @@ import { recoveryRestriction } from '../identity/recovery';
 import { aliases } from '../store/tables/aliases';
 import { refuse } from '../support/refusal';
 import { addAlias, resendAliasCode, verifyAlias } from './adding';
-import { announceAlias, currentAliases, presentAlias } from './rules';
+import { currentAliases, notifyAliasOwner, presentAlias } from './rules';
 
 export const aliasRoutes = {
   addAlias,
@@ -18,15 +18,15 @@ export const aliasRoutes = {
   }),
 
   removeAlias: (context, call) =>
-    authorised(context, call, { type: 'removeAlias', id: call.id }, async (books, tx) => {
-      const [alias] = await currentAliases(tx, books.now, call.caller.userId, call.id);
+    authorised(context, call, { type: 'removeAlias', id: call.id }, async (work, tx) => {
+      const [alias] = await currentAliases(tx, work.now, call.caller.userId, call.id);
       if (!alias) return refuse('NOT_FOUND');
-      const restricted = recoveryRestriction(books.users.get(alias.userId), books.now);
+      const restricted = recoveryRestriction(work.users.get(alias.userId), work.now);
       if (restricted) return restricted;
 
-      await tx.update(aliases).set({ status: 'removed', removedAt: books.now }).where(eq(aliases.id, alias.id));
-      if (alias.type === 'phone') await withdrawPhoneAlias(tx, alias.id, books.now);
-      if (alias.status === 'active') announceAlias(books, alias, 'alias_removed');
+      await tx.update(aliases).set({ status: 'removed', removedAt: work.now }).where(eq(aliases.id, alias.id));
+      if (alias.type === 'phone') await withdrawPhoneAlias(tx, alias.id, work.now);
+      if (alias.status === 'active') notifyAliasOwner(work, alias, 'alias_removed');
       return {};
     }),
 } satisfies Routes;

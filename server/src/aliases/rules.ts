@@ -13,7 +13,7 @@ import type { Alias } from '@kinkeli/core/api';
 import { and, eq, gt, isNotNull, ne, or } from 'drizzle-orm';
 import type { Database } from '../database/connect';
 import { aliases, type AliasRow } from '../store/tables/aliases';
-import type { Books } from '../store/unit-of-work';
+import type { UnitOfWork } from '../store/unit-of-work';
 import { before } from '../support/time';
 
 export const PENDING_ALIAS_LIFETIME = 30 * MINUTE;
@@ -80,12 +80,12 @@ export async function isTaken(
   );
 }
 
-export function announceAlias(
-  books: Books,
+export function notifyAliasOwner(
+  work: UnitOfWork,
   { id, userId, value }: AliasRow,
   event: 'alias_added' | 'alias_refused' | 'alias_removed' | 'record_incomplete',
 ): void {
-  books.notify(userId, { type: 'security', event, payloadId: id, name: value });
+  work.notify(userId, { type: 'security', event, payloadId: id, name: value });
 }
 
 export const presentAlias = ({

@@ -69,7 +69,7 @@ describe('a callback that cannot be read or applied', () => {
         `create or replace function fail() returns trigger language plpgsql as $$ begin raise ${code}; end $$`,
       );
     await failWith('check_violation');
-    await bank.query('create trigger fail before insert on offers execute function fail()');
+    await bank.query('create trigger fail before insert on incoming_transfers execute function fail()');
     expect(await traces('/transferts', offer)).toMatchObject({
       kept: [{ kind: 'unapplied', reference: offer.endToEndId, body: JSON.stringify(offer) }],
       warned: ['/transferts'],

@@ -10,45 +10,46 @@ import { participantsListed } from '../membership/participants';
 import { keepNotice, type Callback } from '../notices/keep';
 import { lookupAnswered } from '../recipients/directory';
 import { paymentRequested, requestRefused } from '../requests/from-network';
-import { hearFinalWord } from '../transfers/final-status';
-import { transferOffered } from '../transfers/incoming';
+import { finalStatusReceived } from '../transfers/final-status';
+import { transferReceived } from '../transfers/incoming';
 import { moneyReturned } from '../transfers/returns';
 
-async function hear(context: Context, callback: Callback, message: InboundMessage): Promise<unknown> {
-  switch (message.type) {
-    case 'lookupAnswered':
-      return lookupAnswered(context, message);
-    case 'ibanChecked':
-      return answerIbanCheck(context, message);
-    case 'transferOffered':
-      return transferOffered(context, message);
-    case 'transferEnded':
-      if (!(await hearFinalWord(context, message))) context.log.warn({ path: callback.path }, 'callback unmatched');
-      return;
-    case 'moneyReturned':
-      return moneyReturned(context, message);
-    case 'aliasCreated':
-      return aliasCreated(context, message);
-    case 'aliasModified':
-    case 'aliasRemoved':
-      return aliasChanged(context, message);
-    case 'aliasChangeRefused':
-      return aliasChangeRefused(context, message);
-    case 'paymentRequested':
-      return paymentRequested(context, message);
-    case 'requestRefused':
-      return requestRefused(context, message);
-    case 'availabilityTested':
-      return availabilityTested(context, message);
-    case 'participantsListed':
-      return participantsListed(context, message);
-    case 'notice':
-      for (const outcome of message.outcomes ?? []) await hear(context, callback, outcome);
-      return keepNotice(context, callback, message);
-    case 'noNews':
-      return;
-  }
-}
+type CallbackHandlers = {
+  [Type in InboundMessage['type']]: (
+    context: Context,
+    message: InboundMessage & { type: Type },
+    callback: Callback,
+  ) => unknown;
+};
+
+const HANDLERS: CallbackHandlers = {
+  lookupAnswered,
+  ibanChecked: answerIbanCheck,
+  transferReceived,
+  moneyReturned,
+  aliasCreated,
+  aliasModified: aliasChanged,
+  aliasRemoved: aliasChanged,
+  aliasChangeRefused,
+  paymentRequested,
+  requestRefused,
+  availabilityTested,
+  participantsListed,
+  async transferEnded(context, status, { path }) {
+    if (!(await finalStatusReceived(context, status))) context.log.warn({ path }, 'callback unmatched');
+  },
+  async notice(context, notice, callback) {
+    for (const outcome of notice.outcomes ?? []) await handle(context, outcome, callback);
+    await keepNotice(context, callback, notice);
+  },
+  noEffect: () => {},
+};
+
+const handle = <Type extends InboundMessage['type']>(
+  context: Context,
+  message: InboundMessage & { type: Type },
+  callback: Callback,
+) => HANDLERS[message.type as Type](context, message, callback);
 
 /** A page of a report is the largest. */
 const readBytes = express.raw({ type: () => true, limit: '64mb' });
@@ -80,7 +81,7 @@ async function applyOrKeep(context: Context, callback: Callback): Promise<unknow
     return keepNotice(context, callback, { kind: 'unreadable', summary });
   }
   try {
-    return await hear(context, callback, message);
+    return await handle(context, message, callback);
   } catch (error) {
     if (isOutage(error)) throw error;
     context.log.error({ path: callback.path, failure: describeFailure(error) }, 'callback failed');

@@ -23,6 +23,6 @@ export async function cleanUp({ db, clock }: Context): Promise<void> {
   await db.delete(availabilityTests).where(lte(availabilityTests.createdAt, before(now, AVAILABILITY_TEST_LIFETIME)));
   // These stay a day longer, so that a customer who comes back to one is told that it expired.
   for (const table of [lookups, quotes]) await db.delete(table).where(lte(table.expiresAt, before(now, DAY)));
-  // A word about nothing known has been before the operator for long enough.
+  // A status that matches nothing has been listed for the operator for long enough.
   await db.delete(earlyCallbacks).where(lte(earlyCallbacks.createdAt, before(now, 30 * DAY)));
 }

@@ -1,7 +1,7 @@
 import { and, eq, gt, sql } from 'drizzle-orm';
 import { listAccounts } from '../accounts/list';
 import { isComplete } from '../accounts/record';
-import { inSnapshot } from '../database/connect';
+import { INDEX_PLANS_ONLY, inSnapshot } from '../database/connect';
 import { prepared } from '../database/statements';
 import type { Handlers } from '../http/handlers';
 import { listBeneficiaries } from '../recipients/beneficiaries';
@@ -35,37 +35,41 @@ const maskCustomerNo = (number: string): string =>
   `•••• ${number.slice(Math.max(number.length - 3, (number.length + 1) >> 1))}`;
 
 export const getOverview: Handlers['getOverview'] = ({ pool, clock, settings }, { caller: { userId, biometricKey } }) =>
-  inSnapshot(pool, async (tx) => {
-    const now = clock.now();
-    const [[found], accounts, transfers, beneficiaries] = await Promise.all([
-      readCustomer(tx).execute({ userId, now: now.toISOString() }),
-      listAccounts(tx, userId),
-      recentTransfers(tx, userId),
-      listBeneficiaries(tx, userId),
-    ]);
-    if (!found) throw new Error("A device's customer is missing");
-    const { user, openRequests } = found;
-    return {
-      user: {
-        id: user.id,
-        customerNo: maskCustomerNo(user.customerNo),
-        name: user.name,
-        country: user.country,
-        phone: user.phone,
-        email: user.email,
-        language: user.language,
-        recordIncomplete: !isComplete(user),
-        biometricsEnabled: biometricKey !== null,
-        createdAt: user.createdAt.toISOString(),
-      },
-      bank: settings.bank,
-      accounts,
-      limits: limitsOf(settings, user, now),
-      transfers,
-      beneficiaries,
-      openRequests,
-      unread: user.unread,
-      sequence: user.sequence,
-      serverTime: now.toISOString(),
-    };
-  });
+  inSnapshot(
+    pool,
+    async (tx) => {
+      const now = clock.now();
+      const [[found], accounts, transfers, beneficiaries] = await Promise.all([
+        readCustomer(tx).execute({ userId, now: now.toISOString() }),
+        listAccounts(tx, userId),
+        recentTransfers(tx, userId),
+        listBeneficiaries(tx, userId),
+      ]);
+      if (!found) throw new Error("A device's customer is missing");
+      const { user, openRequests } = found;
+      return {
+        user: {
+          id: user.id,
+          customerNo: maskCustomerNo(user.customerNo),
+          name: user.name,
+          country: user.country,
+          phone: user.phone,
+          email: user.email,
+          language: user.language,
+          recordIncomplete: !isComplete(user),
+          biometricsEnabled: biometricKey !== null,
+          createdAt: user.createdAt.toISOString(),
+        },
+        bank: settings.bank,
+        accounts,
+        limits: limitsOf(settings, user, now),
+        transfers,
+        beneficiaries,
+        openRequests,
+        unread: user.unread,
+        sequence: user.sequence,
+        serverTime: now.toISOString(),
+      };
+    },
+    INDEX_PLANS_ONLY,
+  );

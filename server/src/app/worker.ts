@@ -7,7 +7,7 @@ import { expireRequests } from '../requests/expiry';
 import { sendRefusals } from '../requests/refusals';
 import { runSchedules } from '../schedules/runs';
 import { applyEarlyCallbacks } from '../transfers/final-status';
-import { askAboutOffers, askAboutTransfers, sendUnclaimed } from '../transfers/sending';
+import { askAboutIncoming, askAboutTransfers, sendUnclaimed } from '../transfers/sending';
 import { cleanUp } from './cleanup';
 
 /** Any number of processes may run these at once. */
@@ -15,7 +15,7 @@ const JOBS: Record<string, (context: Context) => Promise<void>> = {
   sendUnclaimed,
   applyEarlyCallbacks,
   askAboutTransfers,
-  askAboutOffers,
+  askAboutIncoming,
   runSchedules,
   expireRequests,
   sendRefusals,

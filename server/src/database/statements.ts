@@ -1,12 +1,18 @@
 import { getTableColumns, getTableName, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn, PgTable, PgUpdateSetSource } from 'drizzle-orm/pg-core';
-import { batched, batchedRead } from '../support/batched';
+import { batched } from '../support/batched';
 import { oncePer } from '../support/once-per';
 import type { Database } from './connect';
 import { isOutage } from './failures';
 
 /** A statement that is built and planned once for each Database that runs it. */
 export const prepared = <Statement>(build: (db: Database) => Statement) => oncePer(build);
+
+/**
+ * The name of a statement that is built once and planned at each run. A named one that matches a list of keys would
+ * keep the whole-table plan that it got while its table was small.
+ */
+export const UNNAMED = '';
 
 /** Calls one of PostgreSQL's functions for its effect. */
 export const preparedCall = (name: string, call: SQL) =>
@@ -31,13 +37,13 @@ export function givenRows(columns: Record<string, PgColumn>): SQL {
 
 export const selectGiven = (table: PgTable): SQL => sql`select * from ${givenRows(getTableColumns(table))}`;
 
-export type BulkWrite<Row> = (db: Database, rows: Row[]) => Promise<unknown> | undefined;
+export type BulkWrite<Row> = (db: Database, rows: Row[]) => Promise<unknown>;
 
 export function bulkWrite<Row>(
   build: (db: Database) => { execute(values: { rows: string }): Promise<unknown> },
 ): BulkWrite<Row> {
   const statement = prepared(build);
-  return (db, rows) => (rows.length > 0 ? statement(db).execute({ rows: JSON.stringify(rows) }) : undefined);
+  return async (db, rows) => (rows.length > 0 ? statement(db).execute({ rows: JSON.stringify(rows) }) : undefined);
 }
 
 /** Inserts any number of rows in one statement. A missing field is null: columns' defaults do not apply. */
@@ -88,35 +94,8 @@ export function batchedInsert<Table extends PgTable>(table: Table) {
         await insert(db, rows);
         return rows;
       },
-      { blamesItem: (error) => !isOutage(error) },
+      { isItemFault: (error) => !isOutage(error) },
     ),
   );
   return (db: Database, row: Row) => writer(db)(row);
 }
-
-type Reader<Row> = (db: Database, key: string) => Promise<Row | undefined>;
-
-/** Reads one row, in one statement with the others that are waiting. The statement takes the placeholder `keys`. */
-export function keyedReader<Row>(
-  build: (db: Database) => { execute(values: { keys: string[] }): Promise<Row[]> },
-  keyOf: (row: Row) => string,
-): Reader<Row> {
-  const reader = prepared((db) => {
-    const statement = build(db);
-    return batchedRead((keys) => statement.execute({ keys }), keyOf);
-  });
-  return (db, key) => reader(db)(key);
-}
-
-export const batchedReadById = <Table extends PgTable & { id: PgColumn }>(
-  table: Table,
-): Reader<Table['$inferSelect']> =>
-  keyedReader(
-    (db) =>
-      db
-        .select()
-        .from<PgTable>(table)
-        .where(isAnyOf(table.id, 'keys'))
-        .prepare(`read_${getTableName(table)}`),
-    ({ id }) => String(id),
-  );

@@ -7,7 +7,7 @@ import type { RequestIn, RequestOut } from './messages/requests';
 import type { SettlementIn, SettlementOut } from './messages/settlement';
 
 export { PLAIN_ORDER, REQUEST_CHANNELS } from './messages/orders';
-export type { Carriage, Channel, PaidRequest, RequestChannel } from './messages/orders';
+export type { Channel, ChannelDetails, PaidRequest, RequestChannel } from './messages/orders';
 export type { ForeignParty, OwnParty } from './messages/parties';
 
 /** `from` is this bank's member code, and `inReplyTo` the `messageId` of the network's message. */
@@ -21,7 +21,7 @@ export type InboundMessage =
   | MembershipIn
   | NoticeIn<InboundMessage>
   /** Well formed, but it changes nothing and needs nobody: a status of "in progress", or a ping. */
-  | { type: 'noNews' };
+  | { type: 'noEffect' };
 
 export type Outbound<Type extends OutboundMessage['type']> = Extract<OutboundMessage, { type: Type }>;
 export type Inbound<Type extends InboundMessage['type']> = Extract<InboundMessage, { type: Type }>;

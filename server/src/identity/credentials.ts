@@ -11,12 +11,12 @@ export const changePin: Handlers['changePin'] = async (context, call) => {
   const { userId, deviceId } = call.caller;
   if (authorisation.method !== 'pin') return refuse('PIN_REQUIRED');
 
-  return authorised(context, call, { type: 'changePin', pin, pinKey }, async (books, tx) => {
-    const weak = await setPin(books, tx, userId, pin);
+  return authorised(context, call, { type: 'changePin', pin, pinKey }, async (work, tx) => {
+    const weak = await setPin(work, tx, userId, pin);
     if (weak) return weak;
-    await revokeDevices(books, tx, userId, 'SESSION_REVOKED', deviceId);
-    books.notify(userId, { type: 'security', event: 'pin_changed', payloadId: deviceId });
-    return changeDevice(tx, call.caller, { pinKey: sealKey(books.settings.secrets, deviceId, pinKey) });
+    await revokeDevices(work, tx, userId, 'SESSION_REVOKED', deviceId);
+    work.notify(userId, { type: 'security', event: 'pin_changed', payloadId: deviceId });
+    return changeDevice(tx, call.caller, { pinKey: sealKey(work.settings.secrets, deviceId, pinKey) });
   });
 };
 
@@ -24,15 +24,15 @@ export const enableBiometrics: Handlers['enableBiometrics'] = async (context, ca
   const { biometricKey, authorisation } = call.input;
   if (authorisation.method !== 'pin') return refuse('PIN_REQUIRED');
 
-  return authorised(context, call, { type: 'enableBiometrics', biometricKey }, (books, tx) =>
+  return authorised(context, call, { type: 'enableBiometrics', biometricKey }, (work, tx) =>
     changeDevice(tx, call.caller, {
-      biometricKey: sealKey(books.settings.secrets, call.caller.deviceId, biometricKey),
+      biometricKey: sealKey(work.settings.secrets, call.caller.deviceId, biometricKey),
     }),
   );
 };
 
 export const disableBiometrics: Handlers['disableBiometrics'] = (context, { caller }) =>
-  transact(context, { users: [caller.userId] }, (books, tx) => {
-    books.audit({ userId: caller.userId, deviceId: caller.deviceId, action: 'disableBiometrics' });
+  transact(context, { users: [caller.userId] }, (work, tx) => {
+    work.audit({ userId: caller.userId, deviceId: caller.deviceId, action: 'disableBiometrics' });
     return changeDevice(tx, caller, { biometricKey: null });
   });

@@ -1,6 +1,6 @@
 import { eq, or } from 'drizzle-orm';
 import type { Database } from '../database/connect';
-import { batchedReadById } from '../database/statements';
+import { batchedReadById } from '../database/loaders';
 import { users, type UserRow } from '../store/tables/identity';
 
 const readUser = batchedReadById(users);

@@ -3,7 +3,7 @@ import type { Database } from '../database/connect';
 import type { Caller, Handlers } from '../http/handlers';
 import { devices, type DeviceRow, type Revocation } from '../store/tables/identity';
 import { transact } from '../store/transact';
-import type { Books } from '../store/unit-of-work';
+import type { UnitOfWork } from '../store/unit-of-work';
 import { refuse } from '../support/refusal';
 import { authorised } from './proofs';
 import { newSession } from './sessions';
@@ -25,25 +25,25 @@ export async function changeDevice(
 }
 
 export async function revokeDevices(
-  books: Books,
+  work: UnitOfWork,
   tx: Database,
   userId: string,
   why: Revocation,
   except?: string,
 ): Promise<void> {
-  for (const { id } of await signedIn(tx, userId)) if (id !== except) books.revoke(userId, id, why);
+  for (const { id } of await signedIn(tx, userId)) if (id !== except) work.revoke(userId, id, why);
 }
 
 export const unlock: Handlers['unlock'] = (context, call) =>
-  authorised(context, call, { type: 'unlock' }, async (books, tx) => {
+  authorised(context, call, { type: 'unlock' }, async (work, tx) => {
     const { sessionToken, sessionHash } = newSession(call.caller.bearer);
-    await changeDevice(tx, call.caller, { sessionHash, lastSeenAt: books.now });
+    await changeDevice(tx, call.caller, { sessionHash, lastSeenAt: work.now });
     return { sessionToken };
   });
 
 export const signOut: Handlers['signOut'] = (context, { caller: { userId, deviceId } }) =>
-  transact(context, { users: [userId], devices: [deviceId] }, (books) => {
-    books.revoke(userId, deviceId, 'SESSION_REVOKED');
+  transact(context, { users: [userId], devices: [deviceId] }, (work) => {
+    work.revoke(userId, deviceId, 'SESSION_REVOKED');
     return {};
   });
 
@@ -60,11 +60,11 @@ export const listDevices: Handlers['listDevices'] = async ({ db }, { caller }) =
 });
 
 export const revokeDevice: Handlers['revokeDevice'] = (context, call) =>
-  authorised(context, call, { type: 'revokeDevice', id: call.id }, async (books, tx) => {
+  authorised(context, call, { type: 'revokeDevice', id: call.id }, async (work, tx) => {
     const { userId } = call.caller;
     const device = (await signedIn(tx, userId)).find(({ id }) => id === call.id);
     if (!device) return refuse('NOT_FOUND');
-    books.revoke(userId, device.id, 'SESSION_REVOKED');
-    books.notify(userId, { type: 'security', event: 'device_revoked', payloadId: device.id, name: device.model });
+    work.revoke(userId, device.id, 'SESSION_REVOKED');
+    work.notify(userId, { type: 'security', event: 'device_revoked', payloadId: device.id, name: device.model });
     return {};
   });

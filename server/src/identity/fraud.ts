@@ -1,6 +1,6 @@
 import { DAY, HOUR } from '@kinkeli/core';
 import type { Position } from '@kinkeli/core/api';
-import type { Books, Standing } from '../store/unit-of-work';
+import type { LockedUser, UnitOfWork } from '../store/unit-of-work';
 
 export const HIGH_FRAUD_SCORE = 60;
 const POINTS = { newDevice: 25, newPayee: 20, unusualAmount: 35, impossibleTravel: 60 };
@@ -27,13 +27,13 @@ interface Circumstances {
 
 /** Scores a sign-in or a transfer, and keeps its position for the next one. A score never stops the action. */
 export function scoreFraud(
-  books: Books,
-  user: Standing,
+  work: UnitOfWork,
+  user: LockedUser,
   { registeredAt, position, newPayee, unusualAmount }: Circumstances,
 ) {
-  const now = books.now.getTime();
+  const now = work.now.getTime();
   const last = user.lastPosition;
-  if (position) books.users.change(user, { lastPosition: { ...position, at: now } });
+  if (position) work.users.change(user, { lastPosition: { ...position, at: now } });
 
   const rules: (keyof typeof POINTS)[] = [];
   if (now - registeredAt.getTime() < DAY) rules.push('newDevice');

@@ -4,7 +4,7 @@ import { eq } from 'drizzle-orm';
 import type { Database } from '../database/connect';
 import type { Settings } from '../settings';
 import { users } from '../store/tables/identity';
-import type { Books, Standing } from '../store/unit-of-work';
+import type { LockedUser, UnitOfWork } from '../store/unit-of-work';
 import { refuse, refuseUntil, type Refused } from '../support/refusal';
 import { after } from '../support/time';
 
@@ -14,13 +14,13 @@ const DELAY_GROWTH = 4;
 const peppered = ({ secrets }: Settings) => ({ secret: Buffer.from(secrets.pinPepper) });
 
 /** Refuses a PIN that is easy to guess. The hash has the library's defaults: argon2id, 19 MiB, two passes. */
-export async function setPin(books: Books, tx: Database, userId: string, pin: string): Promise<Refused | null> {
+export async function setPin(work: UnitOfWork, tx: Database, userId: string, pin: string): Promise<Refused | null> {
   const [user] = await tx.select({ birthDate: users.birthDate }).from(users).where(eq(users.id, userId));
   const weakness = checkNewPin(pin, user?.birthDate);
   if (weakness) return refuse(weakness);
   await tx
     .update(users)
-    .set({ pinHash: await hash(pin, peppered(books.settings)) })
+    .set({ pinHash: await hash(pin, peppered(work.settings)) })
     .where(eq(users.id, userId));
   return null;
 }
@@ -29,22 +29,22 @@ export const isRightPin = (settings: Settings, pinHash: string, pin: string): Pr
   verify(pinHash, pin, peppered(settings));
 
 /** While this refuses, no PIN is checked. */
-export const pinDelay = ({ now }: Books, { pinRetryAt }: Standing): Refused | null =>
+export const pinDelay = ({ now }: UnitOfWork, { pinRetryAt }: LockedUser): Refused | null =>
   pinRetryAt && pinRetryAt > now ? refuseUntil('PIN_DELAYED', pinRetryAt, now) : null;
 
-export function clearWrongPins(books: Books, user: Standing): void {
-  if (user.wrongPins > 0) books.users.change(user, { wrongPins: 0, pinRetryAt: null });
+export function clearWrongPins(work: UnitOfWork, user: LockedUser): void {
+  if (user.wrongPins > 0) work.users.change(user, { wrongPins: 0, pinRetryAt: null });
 }
 
 /** From the fifth on, each wrong PIN revokes the device that sent it and lengthens the wait for the next try. */
-export function countWrongPin(books: Books, user: Standing, deviceId: string | null): Refused {
+export function countWrongPin(work: UnitOfWork, user: LockedUser, deviceId: string | null): Refused {
   const wrongPins = user.wrongPins + 1;
-  books.users.change(user, { wrongPins });
-  books.audit({ userId: user.id, deviceId, action: 'wrongPin' });
+  work.users.change(user, { wrongPins });
+  work.audit({ userId: user.id, deviceId, action: 'wrongPin' });
   if (wrongPins < PIN_TRIES) return refuse('PIN_WRONG', { triesLeft: PIN_TRIES - wrongPins });
 
   const delay = Math.min(FIRST_DELAY * DELAY_GROWTH ** (wrongPins - PIN_TRIES), DAY);
-  books.users.change(user, { pinRetryAt: after(books.now, delay) });
-  if (deviceId) books.revoke(user.id, deviceId, 'PIN_TRIES_EXHAUSTED');
+  work.users.change(user, { pinRetryAt: after(work.now, delay) });
+  if (deviceId) work.revoke(user.id, deviceId, 'PIN_TRIES_EXHAUSTED');
   return refuse('PIN_TRIES_EXHAUSTED');
 }

@@ -5,31 +5,37 @@ import type { Context } from '../context';
 import type { Database } from '../database/connect';
 import type { Caller } from '../http/handlers';
 import { spendKey } from '../store/idempotency';
-import type { Needs } from '../store/load';
+import type { RowsToLock } from '../store/tracked-tables';
 import { transact } from '../store/transact';
-import type { Books } from '../store/unit-of-work';
+import type { UnitOfWork } from '../store/unit-of-work';
 import { equalDigests, openKey } from '../support/crypto';
 import { isRefused, refuse, type Outcome, type Refused } from '../support/refusal';
 import { clearWrongPins, countWrongPin, pinDelay } from './pins';
 
-/** Checks a proof and counts a wrong PIN, in one step under the customer's lock. The books must hold the device. */
-export function checkProof(books: Books, caller: Caller, action: Action, once: string, proof: Proof): Refused | null {
-  const revoked = books.revokedDevices.find(caller.deviceId)?.revoked;
+/** Checks a proof and counts a wrong PIN, in one step under the customer's lock. The device must be loaded. */
+export function checkProof(
+  work: UnitOfWork,
+  caller: Caller,
+  action: Action,
+  once: string,
+  proof: Proof,
+): Refused | null {
+  const revoked = work.revokedDevices.find(caller.deviceId)?.revoked;
   if (revoked) return refuse(revoked);
 
   const isMadeWith = (sealedKey: string) => {
-    const key = openKey(books.settings.secrets, caller.deviceId, sealedKey);
+    const key = openKey(work.settings.secrets, caller.deviceId, sealedKey);
     return equalDigests(createHmac('sha256', key).update(proofMessage(action, once)).digest('hex'), proof.mac);
   };
   // A biometric key cannot be guessed, so a wrong one is a stale one and costs no try.
   if (proof.method === 'biometric')
     return caller.biometricKey && isMadeWith(caller.biometricKey) ? null : refuse('PIN_REQUIRED');
 
-  const user = books.users.get(caller.userId);
-  const delayed = pinDelay(books, user);
+  const user = work.users.get(caller.userId);
+  const delayed = pinDelay(work, user);
   if (delayed) return delayed;
-  if (!isMadeWith(caller.pinKey)) return countWrongPin(books, user, caller.deviceId);
-  clearWrongPins(books, user);
+  if (!isMadeWith(caller.pinKey)) return countWrongPin(work, user, caller.deviceId);
+  clearWrongPins(work, user);
   return null;
 }
 
@@ -38,20 +44,20 @@ export function authorised<Result>(
   context: Context,
   { caller, input: { authorisation } }: { caller: Caller; input: { authorisation: Authorisation } },
   action: Action,
-  work: (books: Books, tx: Database) => Outcome<Result> | Promise<Outcome<Result>>,
-  needs?: Omit<Needs, 'users' | 'devices' | 'keys'>,
+  act: (work: UnitOfWork, tx: Database) => Outcome<Result> | Promise<Outcome<Result>>,
+  toLock?: Omit<RowsToLock, 'users' | 'devices' | 'keys'>,
 ): Promise<Outcome<Result>> {
   const { userId, deviceId } = caller;
   const { nonce, method } = authorisation;
-  return transact(context, { ...needs, users: [userId], devices: [deviceId], keys: [nonce] }, async (books, tx) => {
-    if (books.usedKey(userId, nonce)) return refuse('PROOF_USED');
-    const denied = checkProof(books, caller, action, nonce, authorisation);
+  return transact(context, { ...toLock, users: [userId], devices: [deviceId], keys: [nonce] }, async (work, tx) => {
+    if (work.usedKey(userId, nonce)) return refuse('PROOF_USED');
+    const denied = checkProof(work, caller, action, nonce, authorisation);
     if (denied) return denied;
 
-    spendKey(books, { userId, key: nonce, content: action.type }, null);
-    const outcome = await work(books, tx);
+    spendKey(work, { userId, key: nonce, content: action.type }, null);
+    const outcome = await act(work, tx);
     const note = isRefused(outcome) ? `${method} ${outcome.body.errorCode}` : method;
-    books.audit({ userId, deviceId, action: action.type, subjectId: 'id' in action ? action.id : null, note });
+    work.audit({ userId, deviceId, action: action.type, subjectId: 'id' in action ? action.id : null, note });
     return outcome;
   });
 }

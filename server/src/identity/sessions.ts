@@ -3,7 +3,8 @@ import { sql } from 'drizzle-orm';
 import type { EventEmitter } from 'node:events';
 import type { Context } from '../context';
 import { columnsOf } from '../database/columns';
-import { isAnyOf, keyedReader } from '../database/statements';
+import { keyedReader } from '../database/loaders';
+import { isAnyOf, UNNAMED } from '../database/statements';
 import type { Caller } from '../http/handlers';
 import { devices } from '../store/tables/identity';
 import { batched } from '../support/batched';
@@ -27,7 +28,7 @@ const sessionColumns = columnsOf(devices, [
 ]);
 
 const deviceReader = keyedReader(
-  (db) => db.select(sessionColumns).from(devices).where(isAnyOf(devices.tokenHash, 'keys')).prepare('devices_by_token'),
+  (db) => db.select(sessionColumns).from(devices).where(isAnyOf(devices.tokenHash, 'keys')),
   (device) => device.tokenHash,
 );
 
@@ -38,7 +39,7 @@ const activityWriter = oncePer(({ db, clock }: Context) => {
     .where(
       sql`${devices.id} = any(array(select id from ${devices} where ${isAnyOf(devices.id, 'ids')} for no key update skip locked))`,
     )
-    .prepare('note_activity');
+    .prepare(UNNAMED);
   return batched((ids: string[]) => statement.execute({ ids, now: clock.now() }).then(() => ids), { inFlight: 1 });
 });
 
@@ -81,7 +82,7 @@ interface Awaited<T> {
 }
 
 /** Reads again at each change of the customer's data. A device that is revoked meanwhile learns only that. */
-export function awaitNews<T>(
+export function awaitChange<T>(
   context: Context,
   caller: Caller,
   { seconds, events, read, until }: Awaited<T>,

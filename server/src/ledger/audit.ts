@@ -1,18 +1,28 @@
 import { sql, type SQL } from 'drizzle-orm';
 import type { Pool } from 'pg';
-import { allowWholeTablePlans, inSnapshot } from '../database/connect';
+import { inSnapshot, WHOLE_TABLE_PLANS } from '../database/connect';
+import { transferHasSettled } from '../store/tables/transfers';
 
 const live = sql`status in ('initiated', 'pending', 'settled')`;
 
 /** Each query lists the ids that break its rule. */
 const INVARIANTS: Record<string, SQL> = {
-  'the entries of a movement sum to zero': sql`select movement_id from entries group by 1 having sum(amount) <> 0`,
+  'the entries of a movement sum to zero in each country': sql`
+    select movement_id from entries group by movement_id, country having sum(amount) <> 0`,
 
   'a balance equals its entries': sql`
     select id from accounts
     left join (select account_id as id, sum(amount) as total from entries group by 1) booked using (id)
     where balance <> coalesce(total, 0)`,
 
+  "an account's lines are numbered without a gap, and each has the balance after it": sql`
+    select account_id from (
+      select account_id, sequence, balance_after, row_number() over lines as place, sum(amount) over lines as total
+      from entries where account_id is not null window lines as (partition by account_id order by batch, line)
+    ) numbered where sequence <> place or balance_after <> total
+    union select id from accounts
+    left join (select account_id as id, count(*) as total from entries group by 1) counted using (id)
+    where last_sequence <> coalesce(total, 0)`,
   'a balance equals its opening balance and its history': sql`
     select id from (
       select id, -balance as amount from accounts
@@ -20,7 +30,7 @@ const INVARIANTS: Record<string, SQL> = {
       union all select account_id, case direction when 'in' then amount else -amount - fee end
         from transfers where status = 'settled'
       union all select transfers.account_id, -entries.amount
-        from entries join transfers on transfers.id = movement_id where book = 'receivable'
+        from entries join transfers on transfers.id = movement_id where book = 'receivable' and entries.kind <> 'debt'
     ) lines group by 1 having sum(amount) <> 0`,
 
   'a hold equals its pending transfers': sql`
@@ -30,7 +40,9 @@ const INVARIANTS: Record<string, SQL> = {
     ) pending using (id)
     where held <> coalesce(total, 0)`,
 
-  'no account is overdrawn': sql`select id from accounts where balance < held or held < 0`,
+  'only a correction overdraws an account': sql`
+    select id from accounts where balance < held
+    except select account_id from entries where kind = 'correction' and amount < 0`,
 
   'no daily limit is passed': sql`
     select user_id from transfers where limit_day is not null and ${live}
@@ -44,27 +56,27 @@ const INVARIANTS: Record<string, SQL> = {
 
   'a submitted transfer has exactly one key': sql`
     select id from transfers left join used_keys on result_id = id
-    where direction = 'out' and method <> 'scheduled' group by 1 having count(key) <> 1`,
+    where direction = 'out' and kind = 'payment' and method <> 'scheduled' group by 1 having count(key) <> 1`,
 
   'a transfer inside the bank has two equal sides': sql`
     select end_to_end_id from transfers where not over_network
     group by 1 having count(*) <> 2 or min(amount) <> max(amount)`,
 
   'an incoming transfer is credited when it has settled, and only then': sql`
-    select offers.id from offers
-    left join transfers on end_to_end_id = offers.id and direction = 'in' and transfers.status = 'settled'
-    where (offers.status = 'settled') <> (transfers.id is not null)`,
+    select incoming.id from incoming_transfers incoming
+    left join transfers on end_to_end_id = incoming.id and direction = 'in' and kind = 'payment' and ${transferHasSettled}
+    where (incoming.status = 'settled') <> (transfers.id is not null)`,
 
   'a return is credited when it has settled, and only then': sql`
     select coalesce(returns.id, line.id::text) from (select * from returns where status = 'settled') returns
-    full join (select * from transfers where kind = 'return' and status = 'settled') line on line.id = line_id
+    full join (select * from transfers where kind = 'return' and ${transferHasSettled}) line on line.id = transfer_id
     where returns.amount is distinct from line.amount`,
 
   'the returns of a transfer never pass its amount': sql`
     select end_to_end_id from (
       select end_to_end_id, sum(amount) as total from returns where status = 'settled' group by 1
     ) returned
-    left join (select * from transfers where kind = 'payment' and status = 'settled') paid using (end_to_end_id)
+    left join (select * from transfers where kind = 'payment' and ${transferHasSettled}) paid using (end_to_end_id)
     where total > coalesce(paid.amount, 0)`,
 
   'a request is paid at most once': sql`
@@ -90,14 +102,17 @@ export interface Finding {
 
 /** Checks every invariant against one snapshot, so it may run while the bank is at work. One finding for each rule. */
 export const auditLedger = (pool: Pool): Promise<Finding[]> =>
-  inSnapshot(pool, async (tx) => {
-    await allowWholeTablePlans(tx);
-    const findings: Finding[] = [];
-    for (const [rule, offenders] of Object.entries(INVARIANTS)) {
-      const { rows } = await tx.execute<{ id: string; total: string }>(
-        sql`select id::text, count(*) over () as total from (${offenders}) offenders(id) limit ${EXAMPLES}`,
-      );
-      findings.push({ rule, violations: Number(rows[0]?.total ?? 0), examples: rows.map(({ id }) => id) });
-    }
-    return findings;
-  });
+  inSnapshot(
+    pool,
+    async (tx) => {
+      const findings: Finding[] = [];
+      for (const [rule, offenders] of Object.entries(INVARIANTS)) {
+        const { rows } = await tx.execute<{ id: string; total: string }>(
+          sql`select id::text, count(*) over () as total from (${offenders}) offenders(id) limit ${EXAMPLES}`,
+        );
+        findings.push({ rule, violations: Number(rows[0]?.total ?? 0), examples: rows.map(({ id }) => id) });
+      }
+      return findings;
+    },
+    WHOLE_TABLE_PLANS,
+  );

@@ -5,7 +5,7 @@ import type { Database } from '../database/connect';
 import { prepared } from '../database/statements';
 import type { Routes } from '../http/handlers';
 import { customerOf } from '../identity/customers';
-import { awaitNews } from '../identity/sessions';
+import { awaitChange } from '../identity/sessions';
 import { notifications } from '../store/tables/notifications';
 import { transact } from '../store/transact';
 
@@ -33,7 +33,7 @@ export const notificationRoutes = {
   },
 
   awaitNotifications: (context, { caller, input: { after, wait } }, { events }) =>
-    awaitNews(context, caller, {
+    awaitChange(context, caller, {
       seconds: wait,
       events,
       async read() {
@@ -47,13 +47,13 @@ export const notificationRoutes = {
     }),
 
   markNotificationsRead: (context, { caller: { userId }, input }) =>
-    transact(context, { users: [userId] }, async (books, tx) => {
+    transact(context, { users: [userId] }, async (work, tx) => {
       const { rowCount } = await tx
         .update(notifications)
         .set({ read: true })
         .where(and(inRange, eq(notifications.read, false)))
         .execute({ userId, ...input });
-      const user = books.users.get(userId);
-      return { unread: books.users.change(user, { unread: user.unread - (rowCount ?? 0) }).unread };
+      const user = work.users.get(userId);
+      return { unread: work.users.change(user, { unread: user.unread - (rowCount ?? 0) }).unread };
     }),
 } satisfies Routes;

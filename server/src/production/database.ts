@@ -3,12 +3,12 @@ import pg from 'pg';
 import { openPool } from '../database/connect';
 import { migrationsFolder } from '../database/migrate';
 import type { Deployment } from './deployment';
-import { Complaint, reasonOf } from './operator-error';
+import { OperatorError, reasonOf } from './operator-error';
 
 const NO_SUCH_TABLE = '42P01';
 
-export const databaseComplaint = (error: unknown): Complaint =>
-  new Complaint(`The database at DATABASE_URL failed: ${reasonOf(error)}`);
+export const databaseError = (error: unknown): OperatorError =>
+  new OperatorError(`The database at DATABASE_URL failed: ${reasonOf(error)}`);
 
 /** Without a timeout, a connection to a database that has vanished would hold its queries until TCP gives up. */
 export function openServerPool({ url, poolSize, timeout }: Deployment['database']): pg.Pool {
@@ -23,10 +23,10 @@ export async function demandMigrated(pool: pg.Pool): Promise<void> {
     .query<{ latest: string | null }>('select max(created_at) as latest from drizzle.__drizzle_migrations')
     .catch((error: unknown) => {
       if (error instanceof pg.DatabaseError && error.code === NO_SUCH_TABLE) return { rows: [] };
-      throw databaseComplaint(error);
+      throw databaseError(error);
     });
   const latest = Number(rows[0]?.latest ?? 0);
   if (readMigrationFiles({ migrationsFolder }).some(({ folderMillis }) => folderMillis > latest)) {
-    throw new Complaint('The database is not migrated to this version. Run: npm run admin -- migrate');
+    throw new OperatorError('The database is not migrated to this version. Run: npm run admin -- migrate');
   }
 }

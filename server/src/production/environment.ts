@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 import { oncePer } from '../support/once-per';
-import { Complaint } from './operator-error';
+import { OperatorError } from './operator-error';
 
 export type Environment = Record<string, string | undefined>;
 
@@ -9,7 +9,9 @@ export type Reader<T> = (environment: Environment) => T;
 export type Readers<T> = { [Key in keyof T]: Reader<T[Key]> };
 
 const wrongSettings = (points: string[]) =>
-  new Complaint('These settings are missing or wrong. server/.env.example explains each one.', [...new Set(points)]);
+  new OperatorError('These settings are missing or wrong. server/.env.example explains each one.', [
+    ...new Set(points),
+  ]);
 
 /** An empty variable counts as not set. */
 export const variable =
@@ -31,7 +33,7 @@ export const group =
       try {
         values[key] = readers[key](environment);
       } catch (error) {
-        if (!(error instanceof Complaint)) throw error;
+        if (!(error instanceof OperatorError)) throw error;
         points.push(...error.points);
       }
     }

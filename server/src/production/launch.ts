@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { Complaint } from './operator-error';
+import { OperatorError } from './operator-error';
 
 /** Runs a program in the folder where its command was typed, with that folder's `.env` under the environment. */
 export async function launch(program: () => Promise<unknown>): Promise<void> {
@@ -9,7 +9,7 @@ export async function launch(program: () => Promise<unknown>): Promise<void> {
   try {
     await program();
   } catch (error) {
-    if (!(error instanceof Complaint)) throw error;
+    if (!(error instanceof OperatorError)) throw error;
     console.error(error.message);
     process.exitCode = 1;
   }

@@ -9,7 +9,7 @@ import type { Logger } from 'pino';
 import { messageClassesFor } from '../http/message-classes';
 import { oncePer } from '../support/once-per';
 import type { Deployment, Identity } from './deployment';
-import { Complaint, reasonOf } from './operator-error';
+import { OperatorError, reasonOf } from './operator-error';
 
 /** Idle connections outlast a proxy's usual 60 seconds, so that it never reuses one that is being closed. */
 const TIMEOUTS = { keepAliveTimeout: 75 * SECOND, requestTimeout: 30 * SECOND };
@@ -72,7 +72,7 @@ export function createCallbackListener(callbacks: Express, network: Deployment['
 /** Returns the port. `name` starts the names of the settings that gave the address. */
 export async function listen(listener: Server, address: ListenOptions, name: string): Promise<number> {
   await once(listener.listen(address), 'listening').catch((error: unknown) => {
-    throw new Complaint(`The server cannot listen at ${name}_HOST and ${name}_PORT: ${reasonOf(error)}`);
+    throw new OperatorError(`The server cannot listen at ${name}_HOST and ${name}_PORT: ${reasonOf(error)}`);
   });
   return (listener.address() as AddressInfo).port;
 }

@@ -1,7 +1,7 @@
 import { tidy } from '@kinkeli/core';
 
 /** Something that the operator can put right. It is printed as it is, with no stack trace. */
-export class Complaint extends Error {
+export class OperatorError extends Error {
   constructor(
     headline: string,
     readonly points: string[] = [],

@@ -1,6 +1,6 @@
 import { compact } from '@kinkeli/core';
 import { MEMBER_CODE } from '../gateways/pi-spi/identifiers';
-import { Complaint, quoted } from './operator-error';
+import { OperatorError, quoted } from './operator-error';
 import { openSpreadsheet } from './spreadsheet';
 
 /** The names of the network's institutions, by member code. */
@@ -19,7 +19,7 @@ export function readParticipants(path: string): Map<string, string> {
   });
 
   const faults = sheet.faults();
-  if (faults.length > 0) throw new Complaint('The file has errors:', faults);
-  if (names.size === 0) throw new Complaint('The file lists no institution.');
+  if (faults.length > 0) throw new OperatorError('The file has errors:', faults);
+  if (names.size === 0) throw new OperatorError('The file lists no institution.');
   return names;
 }

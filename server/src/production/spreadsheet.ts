@@ -2,7 +2,7 @@ import { fold, tidy } from '@kinkeli/core';
 import { CsvError, parse, type Options } from 'csv-parse/sync';
 import { isUtf8 } from 'node:buffer';
 import { readFileSync, statSync } from 'node:fs';
-import { Complaint, quoted, reasonOf } from './operator-error';
+import { OperatorError, quoted, reasonOf } from './operator-error';
 
 export interface Column {
   /** The headings that it may have. Messages use the first. */
@@ -46,11 +46,12 @@ function readUtf8(path: string): Buffer {
   try {
     bytes = statSync(path).size <= MAX_MEGABYTES * 1e6 && readFileSync(path);
   } catch (error) {
-    throw new Complaint(`The file cannot be read: ${reasonOf(error)}`);
+    throw new OperatorError(`The file cannot be read: ${reasonOf(error)}`);
   }
-  if (!bytes) throw new Complaint(`The file is over ${MAX_MEGABYTES} MB. Split it.`);
-  if (!isUtf8(bytes)) throw new Complaint('The file is not UTF-8 text. Save it as "CSV UTF-8".');
-  if (bytes.includes(0)) throw new Complaint('The file is not UTF-8 text. It holds a NUL character, as UTF-16 does.');
+  if (!bytes) throw new OperatorError(`The file is over ${MAX_MEGABYTES} MB. Split it.`);
+  if (!isUtf8(bytes)) throw new OperatorError('The file is not UTF-8 text. Save it as "CSV UTF-8".');
+  if (bytes.includes(0))
+    throw new OperatorError('The file is not UTF-8 text. It holds a NUL character, as UTF-16 does.');
   return bytes;
 }
 
@@ -84,7 +85,10 @@ export function openSpreadsheet<Field extends string>(
     return places.length > 0 || mayBeAbsent ? [] : `no column ${headings.slice(0, 2).map(quoted).join(' or ')}`;
   });
   if (unclear.length > 0) {
-    throw new Complaint(header.row ? `The header in row ${header.row} is wrong:` : 'The file has no header:', unclear);
+    throw new OperatorError(
+      header.row ? `The header in row ${header.row} is wrong:` : 'The file has no header:',
+      unclear,
+    );
   }
 
   const faults: { row: number; index: number; fault: string }[] = [];

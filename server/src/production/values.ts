@@ -1,10 +1,9 @@
-import { compact, parseAmount, parseEmail, parseIban, type Parsed } from '@kinkeli/core';
+import { compact, countryOf, parseAmount, parseEmail, parseIban, type Parsed } from '@kinkeli/core';
 import { createPrivateKey, X509Certificate } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { z } from 'zod';
-import { countryOf } from '../accounts/present';
 import { MEMBER_CODE } from '../gateways/pi-spi/identifiers';
-import { Complaint, reasonOf } from './operator-error';
+import { OperatorError, reasonOf } from './operator-error';
 
 const SHORTEST_SECRET = 32;
 const LOOPBACK = ['localhost', '127.0.0.1', '[::1]'];
@@ -17,7 +16,7 @@ export const readWith = <T>(read: (text: string) => T) =>
     try {
       return read(written);
     } catch (error) {
-      const points = error instanceof Complaint && error.points.length > 0 ? error.points : [reasonOf(error)];
+      const points = error instanceof OperatorError && error.points.length > 0 ? error.points : [reasonOf(error)];
       points.forEach((point) => context.addIssue(point));
       return z.NEVER;
     }

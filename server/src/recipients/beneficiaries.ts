@@ -6,7 +6,7 @@ import { prepared } from '../database/statements';
 import type { Handlers } from '../http/handlers';
 import { beneficiaries, type BeneficiaryRow, type KnownPayee } from '../store/tables/recipients';
 import { transact } from '../store/transact';
-import type { Books } from '../store/unit-of-work';
+import type { UnitOfWork } from '../store/unit-of-work';
 import { refuse } from '../support/refusal';
 
 const MOST_LISTED = 50;
@@ -54,8 +54,11 @@ const rowFor = (userId: string, known: KnownPayee) => ({
   known,
 });
 
-export function rememberPayee(books: Books, userId: string, known: KnownPayee): void {
-  books.beneficiaries.set(userId + known.handle.value, { ...rowFor(userId, known), lastUsedAt: books.now });
+export function rememberPayee(work: UnitOfWork, userId: string, known: KnownPayee): void {
+  // One statement cannot upsert the same row twice.
+  const paidInThisBatch = work.beneficiaries.find(userId + known.handle.value);
+  if (paidInThisBatch) work.beneficiaries.change(paidInThisBatch, { known });
+  else work.beneficiaries.add({ ...rowFor(userId, known), lastUsedAt: work.now });
 }
 
 /** The id of the payee's beneficiary. One made here is not listed until a transfer to it settles. */
@@ -70,7 +73,7 @@ export async function beneficiaryIdFor(tx: Database, userId: string, known: Know
 }
 
 export const removeBeneficiary: Handlers['removeBeneficiary'] = (context, { caller: { userId }, id }) =>
-  transact(context, { users: [userId] }, async (_books, tx) => {
+  transact(context, { users: [userId] }, async (_work, tx) => {
     const beneficiary = await findBeneficiary(tx, userId, id);
     if (!beneficiary) return refuse('NOT_FOUND');
     await tx

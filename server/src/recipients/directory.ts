@@ -1,12 +1,12 @@
-import { MINUTE, nameKey, type Country } from '@kinkeli/core';
+import { countryOf, MINUTE, nameKey, type Country } from '@kinkeli/core';
 import { and, eq, sql } from 'drizzle-orm';
 import { findHolderOfIban, holderOf, memberCodeOf, type Holder } from '../accounts/holders';
 import { isOwnCode, memberCode, newEndToEndId, ownCodeOfIban } from '../accounts/member-codes';
-import { countryOf } from '../accounts/present';
 import type { Context } from '../context';
 import { inTransaction, type Database } from '../database/connect';
+import { keyedReader } from '../database/loaders';
 import { signal } from '../database/signals';
-import { isAnyOf, keyedReader } from '../database/statements';
+import { isAnyOf } from '../database/statements';
 import type { ForeignParty, Inbound, Outbound } from '../gateways/network';
 import {
   institutionName,
@@ -37,8 +37,7 @@ const readAlias = keyedReader(
     db
       .select({ key: aliases.value, accountId: aliases.accountId })
       .from(aliases)
-      .where(and(isAnyOf(aliases.value, 'keys'), eq(aliases.status, 'active')))
-      .prepare('accounts_by_alias'),
+      .where(and(isAnyOf(aliases.value, 'keys'), eq(aliases.status, 'active'))),
   ({ key }) => key,
 );
 
@@ -47,13 +46,12 @@ const readAddress = keyedReader(
     db
       .select({ key: sql<string>`${accounts.paymentAddress}`, accountId: accounts.id })
       .from(accounts)
-      .where(isAnyOf(accounts.paymentAddress, 'keys'))
-      .prepare('accounts_by_address'),
+      .where(isAnyOf(accounts.paymentAddress, 'keys')),
   ({ key }) => key,
 );
 
 const readAnswer = keyedReader(
-  (db) => db.select().from(lookupAnswers).where(isAnyOf(lookupAnswers.endToEndId, 'keys')).prepare('lookup_answers'),
+  (db) => db.select().from(lookupAnswers).where(isAnyOf(lookupAnswers.endToEndId, 'keys')),
   ({ endToEndId }) => endToEndId,
 );
 

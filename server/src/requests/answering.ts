@@ -3,15 +3,15 @@ import type { Context } from '../context';
 import type { Call, Handlers } from '../http/handlers';
 import { storeLookup } from '../recipients/lookups';
 import type { RequestRow } from '../store/tables/requests';
-import { enter } from '../store/transact';
-import type { Books } from '../store/unit-of-work';
+import { transactBatched } from '../store/transact';
+import type { UnitOfWork } from '../store/unit-of-work';
 import { isRefused, refuse } from '../support/refusal';
 import { whyNotOpen } from '../transfers/linked-requests';
 import { quote } from '../transfers/quotes';
 import { findPayable, paymentOf } from './paying';
 import { presentDetails, presentRequest } from './present';
 import { findRequest } from './reading';
-import { markDeclined, needsOfRequest } from './rules';
+import { markDeclined, rowsForRequest } from './rules';
 
 export const acceptRequest: Handlers['acceptRequest'] = async (context, { caller: { userId }, id, input }) => {
   const request = await findPayable(context, userId, id);
@@ -33,25 +33,25 @@ async function close(
   context: Context,
   { caller: { userId }, id }: Call<'cancelRequest'>,
   status: 'declined' | 'cancelled',
-  mark: (books: Books, request: RequestRow) => void,
+  mark: (work: UnitOfWork, request: RequestRow) => void,
 ) {
   const found = await findRequest(context, userId, id, status === 'declined' ? 'received' : 'sent');
   if (!found) return refuse('NOT_FOUND');
-  return enter(context, needsOfRequest(found), (books) => {
-    const request = books.requests.get(id);
+  return transactBatched(context, rowsForRequest(found), (work) => {
+    const request = work.requests.get(id);
     if (request.status !== status) {
-      const refused = whyNotOpen(request, books.now);
+      const refused = whyNotOpen(request, work.now);
       if (refused) return refused;
-      mark(books, request);
+      mark(work, request);
     }
-    return presentRequest(books.settings, request, userId);
+    return presentRequest(work.settings, request, userId);
   });
 }
 
 export const declineRequest: Handlers['declineRequest'] = (context, call) =>
-  close(context, call, 'declined', (books, request) =>
-    markDeclined(books, request, call.input?.reason ?? DEFAULT_DECLINE_REASON),
+  close(context, call, 'declined', (work, request) =>
+    markDeclined(work, request, call.input?.reason ?? DEFAULT_DECLINE_REASON),
   );
 
 export const cancelRequest: Handlers['cancelRequest'] = (context, call) =>
-  close(context, call, 'cancelled', (books, request) => books.requests.change(request, { status: 'cancelled' }));
+  close(context, call, 'cancelled', (work, request) => work.requests.change(request, { status: 'cancelled' }));

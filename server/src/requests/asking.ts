@@ -11,11 +11,11 @@ import { customerWith } from '../identity/customers';
 import { spendQuota } from '../identity/quotas';
 import { findRecipient } from '../recipients/directory';
 import { readTarget } from '../recipients/targets';
-import { replay, spendKey } from '../store/idempotency';
+import { Replay, replay, spendKey } from '../store/idempotency';
 import type { Recipient } from '../store/tables/recipients';
 import { requests, type RequestRow } from '../store/tables/requests';
-import { enter } from '../store/transact';
-import type { Books } from '../store/unit-of-work';
+import { transactBatched } from '../store/transact';
+import type { UnitOfWork } from '../store/unit-of-work';
 import { fingerprint, randomToken } from '../support/crypto';
 import { isRefused, refuse, Refused, type Outcome } from '../support/refusal';
 import { after } from '../support/time';
@@ -59,12 +59,12 @@ async function draft(context: Context, userId: string, input: Input<'createReque
 }
 
 function open(
-  books: Books,
+  work: UnitOfWork,
   { holder: { user, account }, payerAlias, payer, payerUserId, payerKey, reason }: Draft,
   input: Input<'createRequest'>,
 ): RequestRow {
   const inBank = payerUserId !== null;
-  return openRequest(books, {
+  return openRequest(work, {
     id: timeOrderedId(),
     endToEndId: payer?.endToEndId ?? null,
     reference: randomReference(REFERENCE_LENGTH),
@@ -81,7 +81,7 @@ function open(
     payerKey,
     delivered: inBank || null,
     shareToken: inBank ? null : randomToken(),
-    expiresAt: after(books.now, (input.expiresInDays ?? REQUEST_EXPIRY_DAYS.usual) * DAY),
+    expiresAt: after(work.now, (input.expiresInDays ?? REQUEST_EXPIRY_DAYS.usual) * DAY),
   });
 }
 
@@ -106,24 +106,25 @@ async function sendToNetwork(
 export const createRequest: Handlers['createRequest'] = async (context, { caller, key, input }) => {
   const { userId } = caller;
   const content = `request ${fingerprint(input)}`;
-  const answer = (id: Outcome<string>) => (isRefused(id) ? id : getRequest(context, { caller, id }));
+  const repeat = (earlier: Outcome<Replay>) =>
+    isRefused(earlier) ? earlier : getRequest(context, { caller, id: earlier.resultId });
 
-  const earlier = await enter(context, { keys: [key] }, (books) => books.usedKey(userId, key));
-  if (earlier) return answer(replay(earlier, content));
+  const earlier = await transactBatched(context, { keys: [key] }, (work) => work.usedKey(userId, key));
+  if (earlier) return repeat(replay(earlier, content));
 
   const drafted = await draft(context, userId, input);
   const payerUserId = isRefused(drafted) ? null : drafted.payerUserId;
-  const made = await enter(context, { users: [userId, payerUserId], keys: [key] }, (books) => {
-    const raced = books.usedKey(userId, key);
+  const made = await transactBatched(context, { users: [userId, payerUserId], keys: [key] }, (work) => {
+    const raced = work.usedKey(userId, key);
     if (raced) return replay(raced, content);
-    const request = isRefused(drafted) ? drafted : open(books, drafted, input);
-    spendKey(books, { userId, key, content }, request);
+    const request = isRefused(drafted) ? drafted : open(work, drafted, input);
+    spendKey(work, { userId, key, content }, request);
     return request;
   });
-  if (isRefused(made) || typeof made === 'string') return answer(made);
+  if (isRefused(made) || made instanceof Replay) return repeat(made);
 
   if (!isRefused(drafted) && drafted.payer?.route.via === 'network') {
     await sendToNetwork(context, made, drafted.holder, drafted.payer.endToEndId, drafted.payer.route.party);
   }
-  return answer(made.id);
+  return getRequest(context, { caller, id: made.id });
 };

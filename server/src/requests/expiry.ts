@@ -1,20 +1,18 @@
 import { and, eq, lte } from 'drizzle-orm';
 import type { Context } from '../context';
 import { requests, type RequestRow } from '../store/tables/requests';
-import { enter } from '../store/transact';
+import { transactBatched } from '../store/transact';
 import { hasLapsed } from '../transfers/linked-requests';
-import { needsOfRequest } from './rules';
+import { rowsForRequest } from './rules';
 
 const EXPIRED_PER_ROUND = 2000;
 
 /** The request as it is now. Expiry is committed before anyone is told of it, so that no payment can still win. */
 export async function expireIfLapsed(context: Context, request: RequestRow): Promise<RequestRow> {
   if (!hasLapsed(request, context.clock.now())) return request;
-  return enter(context, needsOfRequest(request), (books) => {
-    const locked = books.requests.get(request.id);
-    return hasLapsed(locked, books.now)
-      ? books.requests.change(locked, { status: 'expired', requester: null })
-      : locked;
+  return transactBatched(context, rowsForRequest(request), (work) => {
+    const locked = work.requests.get(request.id);
+    return hasLapsed(locked, work.now) ? work.requests.change(locked, { status: 'expired', requester: null }) : locked;
   });
 }
 

@@ -15,7 +15,7 @@ import { tellRequester, whyNotOpen } from '../transfers/linked-requests';
 import { findPayee } from '../transfers/payee';
 import { accountKeysOf } from '../transfers/plain-orders';
 import { sendRefusals } from './refusals';
-import { markDeclined, needsOfRequest, openRequest } from './rules';
+import { markDeclined, openRequest, rowsForRequest } from './rules';
 
 type Requested = Inbound<'paymentRequested'>;
 
@@ -92,9 +92,9 @@ export async function paymentRequested(context: Context, message: Requested): Pr
   }
 
   const { id: payerUserId, name: payerName } = holder.user;
-  await transact(context, { users: [payerUserId] }, async (books, tx) => {
+  await transact(context, { users: [payerUserId] }, async (work, tx) => {
     if (await tx.$count(requests, eq(requests.endToEndId, message.endToEndId))) return;
-    openRequest(books, { ...particulars, payerUserId, payerName, delivered: true, requester: message.requester });
+    openRequest(work, { ...particulars, payerUserId, payerName, delivered: true, requester: message.requester });
   });
 }
 
@@ -111,14 +111,14 @@ export async function requestRefused(
   const [found] = await context.db.select().from(requests).where(sentOut);
   if (!found) return;
 
-  await transact(context, needsOfRequest(found), async (books, tx) => {
-    const request = books.requests.get(found.id);
-    if (whyNotOpen(request, books.now)) return;
-    if (cause === 'declined') return markDeclined(books, request, null);
+  await transact(context, rowsForRequest(found), async (work, tx) => {
+    const request = work.requests.get(found.id);
+    if (whyNotOpen(request, work.now)) return;
+    if (cause === 'declined') return markDeclined(work, request, null);
     const { rowCount } = await tx
       .update(requests)
       .set({ delivered: false })
       .where(and(sentOut, sql`${requests.delivered} is not false`));
-    if (rowCount) tellRequester(books, request, 'request_declined', 'failed');
+    if (rowCount) tellRequester(work, request, 'request_declined', 'failed');
   });
 }

@@ -1,11 +1,11 @@
 import type { RefusalReason } from '../gateways/messages/requests';
 import type { PaidRequest } from '../gateways/network';
-import type { Needs } from '../store/load';
 import type { RequestRow } from '../store/tables/requests';
-import type { Books } from '../store/unit-of-work';
+import type { RowsToLock } from '../store/tracked-tables';
+import type { UnitOfWork } from '../store/unit-of-work';
 import { tellRequester } from '../transfers/linked-requests';
 
-export const needsOfRequest = ({ id, requesterId, payerUserId }: RequestRow): Needs => ({
+export const rowsForRequest = ({ id, requesterId, payerUserId }: RequestRow): RowsToLock => ({
   users: [requesterId, payerUserId],
   requests: [id],
 });
@@ -30,15 +30,15 @@ const AT_FIRST = {
 type Particulars = Omit<RequestRow, keyof typeof AT_FIRST | 'createdAt'> &
   Partial<Pick<RequestRow, 'messageId' | 'received' | 'requester'>>;
 
-export function openRequest(books: Books, particulars: Particulars): RequestRow {
+export function openRequest(work: UnitOfWork, particulars: Particulars): RequestRow {
   const { id, payerUserId, requesterName, amount } = particulars;
-  if (payerUserId) books.notify(payerUserId, { type: 'request_received', payloadId: id, name: requesterName, amount });
-  return books.requests.add({ ...AT_FIRST, ...particulars, createdAt: books.now });
+  if (payerUserId) work.notify(payerUserId, { type: 'request_received', payloadId: id, name: requesterName, amount });
+  return work.requests.add({ ...AT_FIRST, ...particulars, createdAt: work.now });
 }
 
 /** The reason is null when the payer is at another institution. */
-export function markDeclined(books: Books, request: RequestRow, refusalReason: RefusalReason | null): void {
-  const refusalDueAt = request.messageId ? books.now : null;
-  books.requests.change(request, { status: 'declined', requester: null, refusalReason, refusalDueAt });
-  tellRequester(books, request, 'request_declined');
+export function markDeclined(work: UnitOfWork, request: RequestRow, refusalReason: RefusalReason | null): void {
+  const refusalDueAt = request.messageId ? work.now : null;
+  work.requests.change(request, { status: 'declined', requester: null, refusalReason, refusalDueAt });
+  tellRequester(work, request, 'request_declined');
 }

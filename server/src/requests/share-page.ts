@@ -1,11 +1,10 @@
-import { encodeQr, formatXof, LANGUAGES, utcOffset, type Language } from '@kinkeli/core';
+import { countryOf, encodeQr, formatXof, LANGUAGES, utcOffset, type Language } from '@kinkeli/core';
 import { values } from '@kinkeli/core/api';
 import { eq } from 'drizzle-orm';
 import escape from 'escape-html';
 import type { RequestHandler } from 'express';
 import { toString as drawQr } from 'qrcode';
 import { holderOf, type Holder } from '../accounts/holders';
-import { countryOf } from '../accounts/present';
 import type { Context } from '../context';
 import { requests, type RequestRow } from '../store/tables/requests';
 import { expireIfLapsed } from './expiry';

@@ -4,40 +4,40 @@ import { v7 as timeOrderedId } from 'uuid';
 import type { Handlers } from '../http/handlers';
 import { recoveryRestriction } from '../identity/recovery';
 import { beneficiaryIdFor } from '../recipients/beneficiaries';
-import { spendKey } from '../store/idempotency';
+import { Replay, spendKey } from '../store/idempotency';
 import { schedules, type ScheduleRow } from '../store/tables/schedules';
 import type { QuoteRow } from '../store/tables/transfers';
 import { transact } from '../store/transact';
-import type { Books } from '../store/unit-of-work';
+import type { UnitOfWork } from '../store/unit-of-work';
 import { isRefused, refuse, type Outcome } from '../support/refusal';
 import { readConfirmation } from '../transfers/confirm';
 import { corridorOf } from '../transfers/fees';
 import { presentSchedule } from './rules';
 
 function addSchedule(
-  books: Books,
+  work: UnitOfWork,
   { lookupId, order, schedule: timing }: QuoteRow,
   beneficiaryId?: string,
 ): Outcome<ScheduleRow> {
   if (!timing || !beneficiaryId) return refuse('NOT_FOUND');
   const { userId, accountId, recipient, terms, amount, fee, reason } = order;
-  const user = books.users.get(userId);
-  const fault = books.usedKey(userId, lookupId)
+  const user = work.users.get(userId);
+  const fault = work.usedKey(userId, lookupId)
     ? 'QUOTE_USED'
-    : checkRunDate(timing.date, localDay(books.now, user.country));
-  const refused = fault ? refuse(fault) : recoveryRestriction(user, books.now);
+    : checkRunDate(timing.date, localDay(work.now, user.country));
+  const refused = fault ? refuse(fault) : recoveryRestriction(user, work.now);
   if (refused) return refused;
 
   // No transfer marks this lookup as used, so its id is spent like a key.
-  spendKey(books, { userId, key: lookupId, content: 'lookup' }, null);
-  return books.schedules.add({
+  spendKey(work, { userId, key: lookupId, content: 'lookup' }, null);
+  return work.schedules.add({
     id: timeOrderedId(),
     userId,
     accountId,
     beneficiaryId,
     known: recipient.known,
     terms,
-    corridor: corridorOf(books.accounts.get(accountId), recipient),
+    corridor: corridorOf(work.accounts.get(accountId), recipient),
     amount,
     fee,
     reason,
@@ -50,23 +50,23 @@ function addSchedule(
     errorCode: null,
     lastTransferId: null,
     dueAt: runInstant(timing.date, user.country),
-    createdAt: books.now,
+    createdAt: work.now,
   });
 }
 
 export const createSchedule: Handlers['createSchedule'] = async (context, call) => {
   const { userId, deviceId } = call.caller;
-  const { quote, needs, decide } = await readConfirmation(context, call, 'schedule');
+  const { quote, toLock, decide } = await readConfirmation(context, call, 'schedule');
 
-  return transact(context, [needs, { keys: [quote?.lookupId] }], async (books, tx) => {
+  return transact(context, [toLock, { keys: [quote?.lookupId] }], async (work, tx) => {
     const beneficiaryId = quote && (await beneficiaryIdFor(tx, userId, quote.order.recipient.known));
-    const made = decide(books, (confirmed) => addSchedule(books, confirmed, beneficiaryId));
+    const made = decide(work, (confirmed) => addSchedule(work, confirmed, beneficiaryId));
     if (isRefused(made)) return made;
-    if (typeof made === 'string') {
-      const [earlier] = await tx.select().from(schedules).where(eq(schedules.id, made));
-      return earlier ? presentSchedule(earlier, books.now) : refuse('NOT_FOUND');
+    if (made instanceof Replay) {
+      const [earlier] = await tx.select().from(schedules).where(eq(schedules.id, made.resultId));
+      return earlier ? presentSchedule(earlier, work.now) : refuse('NOT_FOUND');
     }
-    books.audit({ userId, deviceId, action: 'createSchedule', subjectId: made.id, note: call.input.proof.method });
-    return presentSchedule(made, books.now);
+    work.audit({ userId, deviceId, action: 'createSchedule', subjectId: made.id, note: call.input.proof.method });
+    return presentSchedule(made, work.now);
   });
 };

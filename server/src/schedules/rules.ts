@@ -1,10 +1,10 @@
 import { nextRunDate, runInstant } from '@kinkeli/core';
 import type { ScheduledPayment } from '@kinkeli/core/api';
 import type { ScheduleRow } from '../store/tables/schedules';
-import type { Books } from '../store/unit-of-work';
+import type { UnitOfWork } from '../store/unit-of-work';
 
-export const activate = (books: Books, schedule: ScheduleRow, nextRunOn: string): ScheduleRow =>
-  books.schedules.change(schedule, {
+export const activate = (work: UnitOfWork, schedule: ScheduleRow, nextRunOn: string): ScheduleRow =>
+  work.schedules.change(schedule, {
     status: 'active',
     errorCode: null,
     nextRunOn,

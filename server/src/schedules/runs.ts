@@ -6,13 +6,13 @@ import { isSameHolder } from '../recipients/recipient';
 import type { Recipient } from '../store/tables/recipients';
 import { schedules, type ScheduleRow } from '../store/tables/schedules';
 import type { Order, TransferRow } from '../store/tables/transfers';
-import { enter } from '../store/transact';
-import type { Books } from '../store/unit-of-work';
+import { transactBatched } from '../store/transact';
+import type { UnitOfWork } from '../store/unit-of-work';
 import { isRefused, refuse, type Outcome } from '../support/refusal';
 import { after } from '../support/time';
 import { corridorOf, feeFor } from '../transfers/fees';
 import { markFailed } from '../transfers/linked-schedules';
-import { needsOf, pay } from '../transfers/pay';
+import { pay, rowsForOrder } from '../transfers/pay';
 import { sendSoon } from '../transfers/sending';
 import { activate } from './rules';
 
@@ -28,27 +28,27 @@ const orderOf = ({ userId, accountId, amount, fee, reason, terms }: ScheduleRow,
   reason,
 });
 
-function attempt(books: Books, schedule: ScheduleRow, recipient: Outcome<Recipient>): Outcome<TransferRow> {
-  if (localDay(books.now, schedule.country) > schedule.nextRunOn) return refuse('SCHEDULE_MISSED');
+function attempt(work: UnitOfWork, schedule: ScheduleRow, recipient: Outcome<Recipient>): Outcome<TransferRow> {
+  if (localDay(work.now, schedule.country) > schedule.nextRunOn) return refuse('SCHEDULE_MISSED');
   if (isRefused(recipient)) return recipient;
   if (!isSameHolder(schedule.known, recipient.known)) return refuse('HOLDER_CHANGED');
 
-  const corridor = corridorOf(books.accounts.get(schedule.accountId), recipient);
-  const fee = Math.min(schedule.fee, feeFor(books.settings.tariff, corridor, schedule.amount));
-  return pay(books, { ...orderOf(schedule, recipient), fee }, { scheduleId: schedule.id });
+  const corridor = corridorOf(work.accounts.get(schedule.accountId), recipient);
+  const fee = Math.min(schedule.fee, feeFor(work.settings.tariff, corridor, schedule.amount));
+  return pay(work, { ...orderOf(schedule, recipient), fee }, { scheduleId: schedule.id });
 }
 
 /** One commit checks the schedule again, makes the transfer and advances the date, so that a date is run once. */
-function run(books: Books, claimed: ScheduleRow, recipient: Outcome<Recipient>): TransferRow | null {
-  const schedule = books.schedules.find(claimed.id);
+function run(work: UnitOfWork, claimed: ScheduleRow, recipient: Outcome<Recipient>): TransferRow | null {
+  const schedule = work.schedules.find(claimed.id);
   if (schedule?.status !== 'active' || schedule.nextRunOn !== claimed.nextRunOn) return null;
 
   const { id, userId, accountId, amount, known, nextRunOn, repeat, anchorDay } = schedule;
-  const transfer = attempt(books, schedule, recipient);
-  books.schedules.change(schedule, { lastRunOn: nextRunOn });
+  const transfer = attempt(work, schedule, recipient);
+  work.schedules.change(schedule, { lastRunOn: nextRunOn });
   if (isRefused(transfer)) {
-    markFailed(books, schedule, transfer.body.errorCode);
-    books.notify(userId, {
+    markFailed(work, schedule, transfer.body.errorCode);
+    work.notify(userId, {
       type: 'scheduled_run',
       event: 'failed',
       payloadId: id,
@@ -60,9 +60,9 @@ function run(books: Books, claimed: ScheduleRow, recipient: Outcome<Recipient>):
   }
 
   const next = nextRunDate(nextRunOn, repeat, anchorDay);
-  books.schedules.change(schedule, { lastTransferId: transfer.id });
-  if (next) activate(books, schedule, next);
-  else books.schedules.change(schedule, { status: 'completed', dueAt: null });
+  work.schedules.change(schedule, { lastTransferId: transfer.id });
+  if (next) activate(work, schedule, next);
+  else work.schedules.change(schedule, { status: 'completed', dueAt: null });
   return transfer;
 }
 
@@ -79,8 +79,10 @@ export function runSchedules(context: Context): Promise<void> {
     async (schedule) => {
       const { id, userId, country, known } = schedule;
       const recipient = await findRecipient(context, country, known.handle, known.shownAs);
-      const needs = isRefused(recipient) ? { users: [userId] } : needsOf(orderOf(schedule, recipient));
-      const transfer = await enter(context, { ...needs, schedules: [id] }, (books) => run(books, schedule, recipient));
+      const toLock = isRefused(recipient) ? { users: [userId] } : rowsForOrder(orderOf(schedule, recipient));
+      const transfer = await transactBatched(context, { ...toLock, schedules: [id] }, (work) =>
+        run(work, schedule, recipient),
+      );
       if (transfer) sendSoon(context, transfer);
     },
   );

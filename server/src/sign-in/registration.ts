@@ -14,7 +14,7 @@ import { restrictAfterRecovery } from '../identity/recovery';
 import { newSession } from '../identity/sessions';
 import { devices, users, type SignInRow, type UserRow } from '../store/tables/identity';
 import { transact } from '../store/transact';
-import type { Books } from '../store/unit-of-work';
+import type { UnitOfWork } from '../store/unit-of-work';
 import { randomToken, sealKey, sha256 } from '../support/crypto';
 import { isRefused, refuse, type Refused } from '../support/refusal';
 import { endSignIn, signInAt } from './tickets';
@@ -22,37 +22,37 @@ import { endSignIn, signInAt } from './tickets';
 /** At `recovery` the second code is still missing, but a PIN that came back to mind will do. */
 const STAGES: SignInRow['stage'][] = ['first_pin', 'pin', 'recovery', 'new_pin'];
 
-async function checkExistingPin(books: Books, user: UserRow, pin: string): Promise<Refused | null> {
-  const standing = books.users.get(user.id);
-  const delayed = pinDelay(books, standing);
+async function checkExistingPin(work: UnitOfWork, user: UserRow, pin: string): Promise<Refused | null> {
+  const lockedUser = work.users.get(user.id);
+  const delayed = pinDelay(work, lockedUser);
   if (delayed) return delayed;
-  return user.pinHash && (await isRightPin(books.settings, user.pinHash, pin))
+  return user.pinHash && (await isRightPin(work.settings, user.pinHash, pin))
     ? null
-    : countWrongPin(books, standing, null);
+    : countWrongPin(work, lockedUser, null);
 }
 
 async function settlePin(
-  books: Books,
+  work: UnitOfWork,
   tx: Database,
   signIn: SignInRow,
   user: UserRow,
   pin: string,
 ): Promise<Refused | null> {
-  if (signIn.stage === 'pin' || signIn.stage === 'recovery') return checkExistingPin(books, user, pin);
+  if (signIn.stage === 'pin' || signIn.stage === 'recovery') return checkExistingPin(work, user, pin);
   // Another sign-in has set the first PIN since this one was matched.
   if (signIn.stage === 'first_pin' && user.pinHash) return refuse('SIGN_IN_EXPIRED');
 
-  const weak = await setPin(books, tx, user.id, pin);
+  const weak = await setPin(work, tx, user.id, pin);
   if (weak) return weak;
   if (signIn.stage === 'new_pin') {
-    await revokeDevices(books, tx, user.id, 'SESSION_REVOKED');
-    restrictAfterRecovery(books, books.users.get(user.id));
+    await revokeDevices(work, tx, user.id, 'SESSION_REVOKED');
+    restrictAfterRecovery(work, work.users.get(user.id));
   }
   return null;
 }
 
 async function addDevice(
-  books: Books,
+  work: UnitOfWork,
   tx: Database,
   userId: string,
   input: Input<'registerDevice'>,
@@ -65,29 +65,29 @@ async function addDevice(
     userId,
     tokenHash: sha256(deviceToken),
     sessionHash,
-    pinKey: sealKey(books.settings.secrets, deviceId, input.pinKey),
+    pinKey: sealKey(work.settings.secrets, deviceId, input.pinKey),
     platform: input.platform,
     model: tidy(input.model),
-    lastSeenAt: books.now,
-    createdAt: books.now,
+    lastSeenAt: work.now,
+    createdAt: work.now,
   });
   return { userId, deviceId, deviceToken, sessionToken };
 }
 
 function report(
-  books: Books,
+  work: UnitOfWork,
   { stage }: SignInRow,
   { userId, deviceId }: Output<'registerDevice'>,
   input: Input<'registerDevice'>,
 ): void {
-  const fraud = scoreFraud(books, books.users.get(userId), { registeredAt: books.now, position: input.position });
+  const fraud = scoreFraud(work, work.users.get(userId), { registeredAt: work.now, position: input.position });
   const action = stage === 'first_pin' ? 'firstSignIn' : stage === 'new_pin' ? 'pinReset' : 'signIn';
-  books.audit({ userId, deviceId, action, fraudScore: fraud.score, note: fraud.rules.join(' ') });
+  work.audit({ userId, deviceId, action, fraudScore: fraud.score, note: fraud.rules.join(' ') });
 
   const notice = { type: 'security', payloadId: deviceId, name: tidy(input.model) } as const;
-  if (stage === 'new_pin') books.notify(userId, { ...notice, event: 'pin_reset' });
-  if (fraud.high) books.notify(userId, { ...notice, event: 'unusual_sign_in' });
-  else if (action === 'signIn') books.notify(userId, { ...notice, event: 'new_device' });
+  if (stage === 'new_pin') work.notify(userId, { ...notice, event: 'pin_reset' });
+  if (fraud.high) work.notify(userId, { ...notice, event: 'unusual_sign_in' });
+  else if (action === 'signIn') work.notify(userId, { ...notice, event: 'new_device' });
 }
 
 export const registerDevice: Handlers['registerDevice'] = async (context, { input }) => {
@@ -95,22 +95,22 @@ export const registerDevice: Handlers['registerDevice'] = async (context, { inpu
   if (isRefused(started) || !started.userId) return refuse('SIGN_IN_EXPIRED');
   const { userId } = started;
 
-  const outcome = await transact(context, { users: [userId] }, async (books, tx) => {
+  const outcome = await transact(context, { users: [userId] }, async (work, tx) => {
     // Read again under the lock: a ticket registers one device, for the record as it is now.
-    const signIn = await signInAt(tx, input.ticket, STAGES, books.now);
+    const signIn = await signInAt(tx, input.ticket, STAGES, work.now);
     const [user] = await tx.select().from(users).where(eq(users.id, userId));
     if (isRefused(signIn) || !user || !contactsOf(user).includes(signIn.contact)) return refuse('SIGN_IN_EXPIRED');
     if (user.blockedAt) return refuse('CUSTOMER_BLOCKED');
 
-    const refused = await settlePin(books, tx, signIn, user, input.pin);
+    const refused = await settlePin(work, tx, signIn, user, input.pin);
     if (!refused || refused.body.errorCode === 'PIN_TRIES_EXHAUSTED') await endSignIn(tx, signIn);
     if (refused) return refused;
 
-    clearWrongPins(books, books.users.get(userId));
+    clearWrongPins(work, work.users.get(userId));
     await tx.update(users).set({ language: input.language }).where(eq(users.id, userId));
-    await wantAddresses(tx, userId, books.now);
-    const registered = await addDevice(books, tx, userId, input);
-    report(books, signIn, registered, input);
+    await wantAddresses(tx, userId, work.now);
+    const registered = await addDevice(work, tx, userId, input);
+    report(work, signIn, registered, input);
     return { registered, stage: signIn.stage, contacts: contactsOf(user) };
   });
   if (isRefused(outcome)) return outcome;

@@ -1,6 +1,6 @@
 import { isRefused, refuse, Refused, type Outcome } from '../support/refusal';
 import type { KeyRow } from './tables/ledger';
-import type { Books } from './unit-of-work';
+import type { UnitOfWork } from './unit-of-work';
 
 export interface KeyUse {
   userId: string;
@@ -8,22 +8,28 @@ export interface KeyUse {
   content: string;
 }
 
-/** What a key that was used before answers now: the id of what it made, or the same refusal. */
-export function replay(earlier: KeyRow, content: string): Outcome<string> {
+/** The call was made before under the same key. `resultId` is the id of what it made then. */
+export class Replay {
+  constructor(readonly resultId: string) {}
+}
+
+/** The answer to a key that was used before. */
+export function replay(earlier: KeyRow, content: string): Outcome<Replay> {
   if (earlier.content === null) return refuse('KEY_CLOSED');
   if (earlier.content !== content) return refuse('KEY_REUSED');
-  return earlier.refusal ? new Refused(earlier.refusal) : (earlier.resultId ?? refuse('KEY_REUSED'));
+  if (earlier.refusal) return new Refused(earlier.refusal);
+  return earlier.resultId ? new Replay(earlier.resultId) : refuse('KEY_REUSED');
 }
 
 export function spendKey(
-  books: Books,
+  work: UnitOfWork,
   { userId, key, content }: KeyUse,
   outcome: Outcome<{ id: string } | null>,
 ): void {
   const refusal = isRefused(outcome) ? outcome.body : null;
-  books.keys.add({ key, userId, content, resultId: isRefused(outcome) ? null : (outcome?.id ?? null), refusal });
+  work.keys.add({ key, userId, content, resultId: isRefused(outcome) ? null : (outcome?.id ?? null), refusal });
 }
 
 /** No call that arrives later can use it. */
-export const closeKey = (books: Books, userId: string, key: string): KeyRow =>
-  books.keys.add({ key, userId, content: null, resultId: null, refusal: null });
+export const closeKey = (work: UnitOfWork, userId: string, key: string): KeyRow =>
+  work.keys.add({ key, userId, content: null, resultId: null, refusal: null });

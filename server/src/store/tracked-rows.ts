@@ -1,14 +1,19 @@
-/** Rows of one table held in memory, which remembers those that were added or changed. */
-export class Sheet<Row extends object, Changeable extends keyof Row = never> {
-  readonly added: Row[] = [];
+/** One table's rows in a unit of work. It remembers which were added or changed, so that only those are saved. */
+export class TrackedRows<Row extends object, Changeable extends keyof Row = never> {
+  readonly added = new Set<Row>();
   readonly changed = new Set<Row>();
   private readonly rows = new Map<string, Row>();
 
+  /** Without `keyOf`, rows can only be added. */
   constructor(
     loaded: Row[],
-    private readonly keyOf: (row: Row) => string,
+    private readonly keyOf?: (row: Row) => string,
   ) {
-    for (const row of loaded) this.rows.set(keyOf(row), row);
+    for (const row of loaded) this.index(row);
+  }
+
+  private index(row: Row): void {
+    if (this.keyOf) this.rows.set(this.keyOf(row), row);
   }
 
   find(key: string | null | undefined): Row | undefined {
@@ -17,7 +22,7 @@ export class Sheet<Row extends object, Changeable extends keyof Row = never> {
 
   get(key: string): Row {
     const row = this.rows.get(key);
-    if (!row) throw new Error('A row was used that the instruction did not ask for');
+    if (!row) throw new Error('A row was used that is not among the rows to lock');
     return row;
   }
 
@@ -26,13 +31,14 @@ export class Sheet<Row extends object, Changeable extends keyof Row = never> {
   }
 
   add(row: Row): Row {
-    this.rows.set(this.keyOf(row), row);
-    this.added.push(row);
+    this.index(row);
+    this.added.add(row);
     return row;
   }
 
   change(row: Row, values: Partial<Pick<Row, Changeable>>): Row {
-    this.changed.add(row);
+    // A new row is inserted with its final values.
+    if (!this.added.has(row)) this.changed.add(row);
     return Object.assign(row, values);
   }
 }

@@ -1,71 +1,77 @@
 import { SECOND } from '@kinkeli/core';
 import type { Context, Store } from '../context';
-import { inTransaction, openDatabase, type Database } from '../database/connect';
+import { INDEX_PLANS_ONLY, inTransaction, openDatabase, type Database } from '../database/connect';
 import { isLockTimeout, isOutage } from '../database/failures';
+import { signal } from '../database/signals';
 import { batched } from '../support/batched';
 import { oncePer } from '../support/once-per';
-import { Stamp } from '../support/time';
-import { becomeFree, lockAndLoad, type Needs } from './load';
-import { save } from './save';
-import { Books } from './unit-of-work';
+import { waitUntilUnlocked } from './locks';
+import { lockAndLoad, save, type RowsToLock } from './tracked-tables';
+import { createUnitOfWork, type UnitOfWork } from './unit-of-work';
 
-/** How long anything waits for a lock, and how long a batch does before its instructions wait apart. */
-const PATIENCE = 10 * SECOND;
-const BATCH_PATIENCE = SECOND / 2;
+const LOCK_TIMEOUT = 10 * SECOND;
+/** Short, so that one locked customer does not delay the rest of a batch. */
+const BATCH_LOCK_TIMEOUT = SECOND / 2;
 
-/** The one transaction in which money, or anything else under a customer's lock, changes. Resolves once committed. */
+/**
+ * The one transaction in which money, or anything else under a customer's lock, changes: lock, load, decide, save.
+ * It resolves once committed.
+ */
 export async function transact<Result>(
   store: Store | Context,
-  needs: Needs | Needs[],
-  work: (books: Books, tx: Database) => Result | Promise<Result>,
-  patience = PATIENCE,
+  toLock: RowsToLock | RowsToLock[],
+  decide: (work: UnitOfWork, tx: Database) => Result | Promise<Result>,
+  lockTimeout = LOCK_TIMEOUT,
 ): Promise<Result> {
-  const { books, result } = await inTransaction(
+  const { result, notifications } = await inTransaction(
     store.pool,
     async (tx) => {
-      const books = new Books(
-        await lockAndLoad(tx, [needs].flat(), patience),
-        new Stamp(store.clock.now()),
-        store.settings,
-      );
-      return { books, result: await work(books, tx) };
+      const work = createUnitOfWork(await lockAndLoad(tx, [toLock].flat()), store.clock.now(), store.settings);
+      const result = await decide(work, tx);
+      const notifications = [...work.notifications.added];
+      await Promise.all([save(tx, work), signal(tx, [...work.woken])]);
+      return { result, notifications };
     },
-    { finish: (tx, { books }) => save(tx, books) },
+    { settings: { ...INDEX_PLANS_ONLY, lock_timeout: lockTimeout } },
   );
-  if ('onNotified' in store) store.onNotified(books.notifications);
+  if ('onNotified' in store) store.onNotified(notifications);
   return result;
 }
 
-interface Instruction {
-  needs: Needs;
-  decide: (books: Books) => unknown;
+interface BatchItem {
+  toLock: RowsToLock;
+  decide: (work: UnitOfWork) => unknown;
 }
 
 const queueOf = oncePer((store: Store) =>
   batched(
-    (batch: Instruction[]) =>
+    (batch: BatchItem[]) =>
       transact(
         store,
-        batch.map(({ needs }) => needs),
-        (books) => batch.map(({ decide }) => decide(books)),
-        BATCH_PATIENCE,
+        batch.map(({ toLock }) => toLock),
+        (work) => batch.map(({ decide }) => decide(work)),
+        BATCH_LOCK_TIMEOUT,
       ),
-    { blamesItem: (error) => !isOutage(error) },
+    { isItemFault: (error) => !isOutage(error) },
   ),
 );
 
 /**
  * Like `transact`, in one transaction with whatever else is waiting, so that a busy account is locked once a batch.
- * `decide` changes nothing but the books: it runs again if its batch is rolled back.
+ * `decide` must change nothing but the unit of work, since it runs again if its batch is rolled back.
  */
-export async function enter<Result>(store: Store, needs: Needs, decide: (books: Books) => Result): Promise<Result> {
-  const deadline = performance.now() + PATIENCE;
+export async function transactBatched<Result>(
+  store: Store,
+  toLock: RowsToLock,
+  decide: (work: UnitOfWork) => Result,
+): Promise<Result> {
+  const deadline = performance.now() + LOCK_TIMEOUT;
   for (;;) {
     try {
-      return (await queueOf(store)({ needs, decide })) as Result;
+      return (await queueOf(store)({ toLock, decide })) as Result;
     } catch (error) {
-      // A customer who stays locked, as during an import, holds up only the instructions that name them.
-      if (!isLockTimeout(error) || !(await becomeFree(openDatabase(store.pool), needs, deadline))) throw error;
+      // A customer who stays locked, as during an import, delays only the items that name them.
+      if (!isLockTimeout(error) || !(await waitUntilUnlocked(openDatabase(store.pool), toLock, deadline))) throw error;
     }
   }
 }

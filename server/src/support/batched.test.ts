@@ -10,7 +10,7 @@ test('each caller gets its own result, and only the items at fault are rejected'
           if (batch.some((item) => item < 0)) throw new RangeError('negative');
           return batch.map((item) => item * 2);
         },
-        { blamesItem: () => true },
+        { isItemFault: () => true },
       );
       const results = await Promise.all(items.map((item) => double(item).catch(() => 'rejected')));
       expect(results).toEqual(items.map((item) => (item < 0 ? 'rejected' : item * 2)));
@@ -20,7 +20,7 @@ test('each caller gets its own result, and only the items at fault are rejected'
 
 test("an error that is no item's fault fails the batch without running it again", async () => {
   let runs = 0;
-  const call = batched(() => Promise.reject(new Error(`run ${++runs}`)), { blamesItem: () => false });
+  const call = batched(() => Promise.reject(new Error(`run ${++runs}`)), { isItemFault: () => false });
   expect(await Promise.all([1, 2, 3].map((item) => call(item).catch(({ message }) => message)))).toEqual([
     'run 1',
     'run 1',

@@ -7,7 +7,7 @@ interface Waiting<Item, Result> {
 interface Options {
   inFlight?: number;
   /** Whether an error may be the fault of one item. The batch is then run again in halves, to fail that item alone. */
-  blamesItem?: (error: unknown) => boolean;
+  isItemFault?: (error: unknown) => boolean;
 }
 
 const MAX_BATCH = 500;
@@ -18,7 +18,7 @@ const MAX_BATCH = 500;
  */
 export function batched<Item, Result>(
   run: (items: Item[]) => Promise<Result[]>,
-  { inFlight = 2, blamesItem }: Options = {},
+  { inFlight = 2, isItemFault }: Options = {},
 ): (item: Item) => Promise<Result> {
   const queue: Waiting<Item, Result>[] = [];
   let running = 0;
@@ -29,7 +29,7 @@ export function batched<Item, Result>(
       const results = await run(batch.map(({ item }) => item));
       batch.forEach(({ resolve }, index) => resolve(results[index] as Result));
     } catch (error) {
-      if (batch.length === 1 || !blamesItem?.(error)) return batch.forEach(({ reject }) => reject(error));
+      if (batch.length === 1 || !isItemFault?.(error)) return batch.forEach(({ reject }) => reject(error));
       await settle(batch.slice(0, batch.length >> 1));
       await settle(batch.slice(batch.length >> 1));
     }
@@ -55,18 +55,4 @@ export function batched<Item, Result>(
       queue.push({ item, resolve, reject });
       startNext();
     });
-}
-
-/** Reads one row by its key, sharing the query with whoever else is reading. */
-export function batchedRead<Row>(
-  read: (keys: string[]) => Promise<Row[]>,
-  keyOf: (row: Row) => string,
-): (key: string) => Promise<Row | undefined> {
-  return batched(
-    async (keys: string[]) => {
-      const rows = new Map((await read(keys)).map((row) => [keyOf(row), row]));
-      return keys.map((key) => rows.get(key));
-    },
-    { inFlight: 1 },
-  );
 }

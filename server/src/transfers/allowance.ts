@@ -3,10 +3,10 @@ import type { Limits } from '@kinkeli/core/api';
 import { runningRecovery } from '../identity/recovery';
 import type { Settings } from '../settings';
 import type { TransferRow } from '../store/tables/transfers';
-import type { Books, Standing } from '../store/unit-of-work';
+import type { LockedUser, UnitOfWork } from '../store/unit-of-work';
 
 export const SPENDING = ['country', 'limitDay', 'limitUsed', 'recovery'] as const;
-export type Spending = Pick<Standing, (typeof SPENDING)[number]>;
+export type Spending = Pick<LockedUser, (typeof SPENDING)[number]>;
 
 export function limitsOf({ limits }: Settings, user: Spending, now: Date): Limits {
   // Around midnight, a process whose clock is behind must not reopen the day that another has closed.
@@ -25,14 +25,14 @@ export function limitsOf({ limits }: Settings, user: Spending, now: Date): Limit
 }
 
 /** Counts a transfer against its payer's limits or, with `-1`, gives that back to the period that it came from. */
-export function countAgainstLimits(books: Books, transfer: TransferRow, sign: 1 | -1): void {
-  const user = books.users.get(transfer.userId);
+export function countAgainstLimits(work: UnitOfWork, transfer: TransferRow, sign: 1 | -1): void {
+  const user = work.users.get(transfer.userId);
   const amount = sign * transfer.amount;
-  if (user.limitDay === transfer.limitDay) books.users.change(user, { limitUsed: user.limitUsed + amount });
-  else if (sign > 0) books.users.change(user, { limitDay: transfer.limitDay, limitUsed: amount });
+  if (user.limitDay === transfer.limitDay) work.users.change(user, { limitUsed: user.limitUsed + amount });
+  else if (sign > 0) work.users.change(user, { limitDay: transfer.limitDay, limitUsed: amount });
 
   const recovery = runningRecovery(user, transfer.createdAt);
   if (recovery && transfer.method !== 'scheduled' && (sign > 0 || recovery.from <= transfer.createdAt.getTime())) {
-    books.users.change(user, { recovery: { ...recovery, used: Math.max(0, recovery.used + amount) } });
+    work.users.change(user, { recovery: { ...recovery, used: Math.max(0, recovery.used + amount) } });
   }
 }

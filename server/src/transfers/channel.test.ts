@@ -2,12 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { merchantCode } from '../../../core/test/qr-codes';
 import { setUpBank } from '../../test/bank';
-import { carriageFor } from './channel';
+import { chooseChannel } from './channel';
 
 const bank = setUpBank();
 const position = { latitude: 14.69, longitude: -17.45 };
 const channelsOf = (terms, from) =>
-  [...'PCBG'].map((typeClient) => carriageFor(terms, { details: { typeClient } }, from).channel).join(' ');
+  [...'PCBG'].map((typeClient) => chooseChannel(terms, { details: { typeClient } }, from).channel).join(' ');
 
 async function send(payer, to, from?) {
   const state = await payer.confirm(await payer.quote(to, 1000), { position: from });

@@ -1,17 +1,18 @@
 import type { TransferError } from '@kinkeli/core';
 import { isComplete } from '../accounts/record';
+import { post, releaseHold } from '../ledger/post';
 import { rememberPayee } from '../recipients/beneficiaries';
-import type { Needs } from '../store/load';
 import type { TransferRow } from '../store/tables/transfers';
-import type { Books } from '../store/unit-of-work';
+import type { RowsToLock } from '../store/tracked-tables';
+import type { UnitOfWork } from '../store/unit-of-work';
 import { countAgainstLimits } from './allowance';
-import { announce } from './history-rows';
+import { notifyOwner } from './history-rows';
 import { markAccepted, markUnpaid } from './linked-requests';
 import { markFailed } from './linked-schedules';
 
 export const LINKS = ['userId', 'accountId', 'endToEndId', 'requestId', 'scheduleId'] as const;
 
-export const needsOfTransfer = (transfer: Pick<TransferRow, (typeof LINKS)[number]>): Needs => ({
+export const rowsForTransfer = (transfer: Pick<TransferRow, (typeof LINKS)[number]>): RowsToLock => ({
   users: [transfer.userId],
   accounts: [transfer.accountId],
   endToEndIds: [transfer.endToEndId],
@@ -20,33 +21,32 @@ export const needsOfTransfer = (transfer: Pick<TransferRow, (typeof LINKS)[numbe
 });
 
 /** Posts what an outgoing transfer held. */
-export function settle(books: Books, transfer: TransferRow): void {
-  const { id, userId, accountId, amount, fee, routing, requestId } = transfer;
-  const account = books.accounts.get(accountId);
-  books.hold(account, -amount - fee);
-  books.post(id, [account, -amount - fee], ['settlement', amount], ['fees', fee]);
-  books.transfers.change(transfer, { status: 'settled', settledAt: books.now, routing: null, dueAt: null });
-  announce(books, transfer, 'settled');
-  if (routing) rememberPayee(books, userId, routing.known);
-  if (requestId) markAccepted(books, books.requests.get(requestId), { debit: transfer });
+export function settle(work: UnitOfWork, transfer: TransferRow): void {
+  const { userId, routing, requestId } = transfer;
+  releaseHold(work, transfer);
+  post(work, transfer, 'settlement');
+  work.transfers.change(transfer, { status: 'settled', settledAt: work.now, routing: null, dueAt: null });
+  notifyOwner(work, transfer, 'settled');
+  if (routing) rememberPayee(work, userId, routing.known);
+  if (requestId) markAccepted(work, work.requests.get(requestId), { debit: transfer });
 }
 
 /** Gives back all that an outgoing transfer held: the money, the allowance, and its request or single-use code. */
 export function release(
-  books: Books,
+  work: UnitOfWork,
   transfer: TransferRow,
   status: 'rejected' | 'failed',
   cause: TransferError,
 ): void {
   // The network has no reason code for a missing fact, so a refusal that names no other cause is put down to it.
   const errorCode =
-    cause === 'TRANSFER_DECLINED' && !isComplete(books.users.get(transfer.userId)) ? 'RECORD_INCOMPLETE' : cause;
-  const { id, accountId, amount, fee, requestId, scheduleId } = transfer;
-  books.hold(books.accounts.get(accountId), -amount - fee);
-  countAgainstLimits(books, transfer, -1);
-  books.transfers.change(transfer, { status, errorCode, saleKey: null, routing: null, dueAt: null });
-  announce(books, transfer, status);
-  if (requestId) markUnpaid(books, books.requests.get(requestId), transfer);
-  const schedule = books.schedules.find(scheduleId);
-  if (schedule?.lastTransferId === id) markFailed(books, schedule, errorCode);
+    cause === 'TRANSFER_DECLINED' && !isComplete(work.users.get(transfer.userId)) ? 'RECORD_INCOMPLETE' : cause;
+  const { id, requestId, scheduleId } = transfer;
+  releaseHold(work, transfer);
+  countAgainstLimits(work, transfer, -1);
+  work.transfers.change(transfer, { status, errorCode, saleKey: null, routing: null, dueAt: null });
+  notifyOwner(work, transfer, status);
+  if (requestId) markUnpaid(work, work.requests.get(requestId), transfer);
+  const schedule = work.schedules.find(scheduleId);
+  if (schedule?.lastTransferId === id) markFailed(work, schedule, errorCode);
 }

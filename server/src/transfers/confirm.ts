@@ -3,12 +3,12 @@ import type { Position, Proof } from '@kinkeli/core/api';
 import type { Context } from '../context';
 import type { Caller } from '../http/handlers';
 import { checkProof } from '../identity/proofs';
-import { replay, spendKey } from '../store/idempotency';
-import type { Needs } from '../store/load';
+import { Replay, replay, spendKey } from '../store/idempotency';
 import type { QuoteRow } from '../store/tables/transfers';
-import type { Books } from '../store/unit-of-work';
+import type { RowsToLock } from '../store/tracked-tables';
+import type { UnitOfWork } from '../store/unit-of-work';
 import { isRefused, refuse, type Outcome } from '../support/refusal';
-import { needsOf } from './pay';
+import { rowsForOrder } from './pay';
 import { withoutPosition } from './plain-orders';
 import { findQuote } from './quotes';
 
@@ -20,12 +20,15 @@ interface Confirmed {
 
 interface Confirmation {
   quote: QuoteRow | undefined;
-  needs: Needs;
+  toLock: RowsToLock;
   /**
    * Looks the key up first, then checks the proof, then acts on the quote and stores the outcome under the key.
-   * A key used before gives the id of what it made. A proof that fails does not use the key up.
+   * A proof that fails does not use the key up.
    */
-  decide<Made extends { id: string }>(books: Books, act: (quote: QuoteRow) => Outcome<Made>): Outcome<Made | string>;
+  decide<Made extends { id: string }>(
+    work: UnitOfWork,
+    act: (quote: QuoteRow) => Outcome<Made>,
+  ): Outcome<Made | Replay>;
 }
 
 const paymentOf = ({ id, schedule, order: { amount, fee, recipient } }: QuoteRow): Action => ({
@@ -45,20 +48,20 @@ export async function readConfirmation(
   const content = `${purpose} ${quoteId}`;
   return {
     quote,
-    needs: { ...(isRefused(order) ? { users: [userId] } : needsOf(order)), devices: [deviceId], keys: [key] },
-    decide(books, act) {
-      const earlier = books.usedKey(userId, key);
+    toLock: { ...(isRefused(order) ? { users: [userId] } : rowsForOrder(order)), devices: [deviceId], keys: [key] },
+    decide(work, act) {
+      const earlier = work.usedKey(userId, key);
       if (earlier) return replay(earlier, content);
-      const denied = quote && checkProof(books, caller, paymentOf(quote), key, proof);
+      const denied = quote && checkProof(work, caller, paymentOf(quote), key, proof);
       if (denied) return denied;
 
-      const live = quote && quote.expiresAt > books.now;
+      const live = quote && quote.expiresAt > work.now;
       const outcome = !live
         ? refuse(quote ? 'QUOTE_EXPIRED' : 'NOT_FOUND')
         : isRefused(order)
           ? order
           : act({ ...quote, order });
-      spendKey(books, { userId, key, content }, outcome);
+      spendKey(work, { userId, key, content }, outcome);
       return outcome;
     },
   };

@@ -1,4 +1,4 @@
-import { countryOf } from '../accounts/present';
+import { countryOf } from '@kinkeli/core';
 import type { Corridor, Settings } from '../settings';
 import type { AccountRow } from '../store/tables/accounts';
 import type { Recipient } from '../store/tables/recipients';

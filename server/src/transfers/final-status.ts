@@ -1,80 +1,87 @@
+import { hasSettled } from '@kinkeli/core';
 import { and, eq, exists, isNull, or, sql } from 'drizzle-orm';
 import { v7 as timeOrderedId } from 'uuid';
 import type { Context } from '../context';
 import type { Database } from '../database/connect';
-import { batchedReadById } from '../database/statements';
+import { batchedReadById } from '../database/loaders';
 import { endAvailabilityTest } from '../membership/availability';
-import type { Needs } from '../store/load';
 import { availabilityTests } from '../store/tables/membership';
 import {
   earlyCallbacks,
-  offers,
+  incomingTransfers,
   returns,
+  transferHasSettled,
   transfers,
-  type FinalWord,
-  type OfferRow,
+  type FinalStatus,
+  type IncomingTransferRow,
   type TransferRow,
 } from '../store/tables/transfers';
-import { enter } from '../store/transact';
-import type { Books } from '../store/unit-of-work';
-import { needsOfTransfer, release, settle } from './conclude';
-import { creditOffer, dropOffer, needsOfOffer } from './incoming';
-import { endReturn, needsOfReturn } from './returns';
-import { findSent, sentOverNetwork } from './sent';
+import type { RowsToLock } from '../store/tracked-tables';
+import { transactBatched } from '../store/transact';
+import type { UnitOfWork } from '../store/unit-of-work';
+import { release, rowsForTransfer, settle } from './conclude';
+import { creditIncoming, rejectIncoming, rowsForIncoming } from './incoming';
+import { endReturn, rowsForReturn } from './returns';
+import { findSent, recordedStatus, sentOverNetwork } from './sent';
 
-const readOffer = batchedReadById(offers);
+const readIncoming = batchedReadById(incomingTransfers);
 
-/** What to lock for a word about a network transfer in either direction. Undefined if there is no such transfer. */
-export async function needsOfReference(db: Database, endToEndId: string, about?: string): Promise<Needs | undefined> {
+/** What to lock for a status of a network transfer in either direction. Undefined if there is no such transfer. */
+export async function rowsForReference(
+  db: Database,
+  endToEndId: string,
+  about?: string,
+): Promise<RowsToLock | undefined> {
   const sent = await findSent(db, endToEndId);
-  const offer = sent ? undefined : await readOffer(db, endToEndId);
-  const needs = sent ? needsOfTransfer(sent) : offer && needsOfOffer(offer);
-  const mayBeReturn = needs && about && about !== offer?.message.messageId;
-  return mayBeReturn ? { ...needs, ...needsOfReturn(about, endToEndId) } : needs;
+  const incoming = sent ? undefined : await readIncoming(db, endToEndId);
+  const toLock = sent ? rowsForTransfer(sent) : incoming && rowsForIncoming(incoming);
+  const mayBeReturn = toLock && about && about !== incoming?.message.messageId;
+  return mayBeReturn ? { ...toLock, ...rowsForReturn(about, endToEndId) } : toLock;
 }
 
-export const claimOf = (word: FinalWord) => (word.errorCode ? 'rejected' : 'settled');
+export const reportedOutcome = (status: FinalStatus) => (status.errorCode ? 'rejected' : 'settled');
 
-function endTransfer(books: Books, transfer: TransferRow, word: FinalWord): void {
+function endTransfer(work: UnitOfWork, transfer: TransferRow, status: FinalStatus): void {
   if (transfer.status === 'pending')
-    return word.errorCode ? release(books, transfer, 'rejected', word.errorCode) : settle(books, transfer);
-  const agrees = word.errorCode ? transfer.errorCode !== null : transfer.status === 'settled';
-  if (!agrees) books.contradict(word.endToEndId, transfer.status, claimOf(word));
+    return status.errorCode ? release(work, transfer, 'rejected', status.errorCode) : settle(work, transfer);
+  const agrees = hasSettled(transfer) === (status.errorCode === null);
+  if (!agrees) work.contradict(status.endToEndId, recordedStatus(transfer), reportedOutcome(status));
 }
 
-function endOffer(books: Books, offer: OfferRow, word: FinalWord): void {
-  if (word.about && offer.refusedIds?.includes(word.about)) {
-    if (!word.errorCode) books.contradict(offer.id, `refused ${word.about}`, 'settled');
+function endIncoming(work: UnitOfWork, incoming: IncomingTransferRow, status: FinalStatus): void {
+  if (status.about && incoming.refusedIds?.includes(status.about)) {
+    if (!status.errorCode) work.contradict(incoming.id, `refused ${status.about}`, 'settled');
     return;
   }
-  if (offer.status === 'pending' && offer.accountId)
-    return word.errorCode ? dropOffer(books, offer) : creditOffer(books, offer, offer.accountId);
-  if (offer.status !== claimOf(word)) books.contradict(offer.id, offer.status, claimOf(word));
+  if (incoming.status === 'pending' && incoming.accountId)
+    return status.errorCode ? rejectIncoming(work, incoming) : creditIncoming(work, incoming, incoming.accountId);
+  if (incoming.status !== reportedOutcome(status))
+    work.contradict(incoming.id, incoming.status, reportedOutcome(status));
 }
 
-/** The first word moves the money. The same word again does nothing, and another is recorded as a contradiction. */
-export function applyWord(books: Books, word: FinalWord): 'applied' | 'too_early' {
-  const { endToEndId, about } = word;
-  const sent = books.transfer('out', endToEndId);
+/** The first final status moves the money. The same one again does nothing, and another is recorded as a contradiction. */
+export function applyFinalStatus(work: UnitOfWork, status: FinalStatus): 'applied' | 'too_early' {
+  const { endToEndId, about } = status;
+  const sent = work.transfer('out', endToEndId);
   // Of a transfer that the bank sent, the only message that it receives is a return.
-  if (about && (sent || books.returns.find(about)?.endToEndId === endToEndId)) {
-    const returned = books.returns.find(about);
-    return returned?.endToEndId === endToEndId ? endReturn(books, returned, claimOf(word)) : 'too_early';
+  if (about && (sent || work.returns.find(about)?.endToEndId === endToEndId)) {
+    const returned = work.returns.find(about);
+    return returned?.endToEndId === endToEndId ? endReturn(work, returned, reportedOutcome(status)) : 'too_early';
   }
-  if (sent) endTransfer(books, sent, word);
-  else endOffer(books, books.offers.get(endToEndId), word);
+  if (sent) endTransfer(work, sent, status);
+  else endIncoming(work, work.incomingTransfers.get(endToEndId), status);
   return 'applied';
 }
 
-async function tryWord(context: Context, word: FinalWord): Promise<boolean> {
-  const needs = await needsOfReference(context.db, word.endToEndId, word.about);
-  if (!needs) return endAvailabilityTest(context, word);
-  return (await enter(context, needs, (books) => applyWord(books, word))) === 'applied';
+async function tryFinalStatus(context: Context, status: FinalStatus): Promise<boolean> {
+  const toLock = await rowsForReference(context.db, status.endToEndId, status.about);
+  if (!toLock) return endAvailabilityTest(context, status);
+  return (await transactBatched(context, toLock, (work) => applyFinalStatus(work, status))) === 'applied';
 }
 
 /** False if it cannot be applied yet, and is stored. */
-export async function hearFinalWord(context: Context, message: FinalWord): Promise<boolean> {
-  if (await tryWord(context, message)) return true;
+export async function finalStatusReceived(context: Context, message: FinalStatus): Promise<boolean> {
+  if (await tryFinalStatus(context, message)) return true;
   await context.db
     .insert(earlyCallbacks)
     .values({ id: timeOrderedId(), endToEndId: message.endToEndId, message, createdAt: context.clock.now() })
@@ -84,20 +91,20 @@ export async function hearFinalWord(context: Context, message: FinalWord): Promi
 
 export async function applyEarlyCallbacks(context: Context): Promise<void> {
   const { db } = context;
-  const offered = db.select().from(offers).where(eq(offers.id, earlyCallbacks.endToEndId));
+  const received = db.select().from(incomingTransfers).where(eq(incomingTransfers.id, earlyCallbacks.endToEndId));
   const tested = db.select().from(availabilityTests).where(eq(availabilityTests.endToEndId, earlyCallbacks.endToEndId));
   const settled = db
     .select()
     .from(transfers)
-    .where(and(eq(transfers.endToEndId, earlyCallbacks.endToEndId), sentOverNetwork, eq(transfers.status, 'settled')));
+    .where(and(eq(transfers.endToEndId, earlyCallbacks.endToEndId), sentOverNetwork, transferHasSettled));
   const about = sql`${earlyCallbacks.message} ->> 'about'`;
   const returned = db.select().from(returns).where(eq(returns.id, about));
   const ready = await db
     .select()
     .from(earlyCallbacks)
-    .where(or(exists(offered), exists(tested), and(exists(settled), or(isNull(about), exists(returned)))))
+    .where(or(exists(received), exists(tested), and(exists(settled), or(isNull(about), exists(returned)))))
     .orderBy(earlyCallbacks.createdAt, earlyCallbacks.id);
   for (const { id, message } of ready) {
-    if (await tryWord(context, message)) await db.delete(earlyCallbacks).where(eq(earlyCallbacks.id, id));
+    if (await tryFinalStatus(context, message)) await db.delete(earlyCallbacks).where(eq(earlyCallbacks.id, id));
   }
 }

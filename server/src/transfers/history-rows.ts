@@ -3,7 +3,7 @@ import { v7 as timeOrderedId } from 'uuid';
 import type { AccountRow } from '../store/tables/accounts';
 import type { NotificationRow } from '../store/tables/notifications';
 import type { TransferRow } from '../store/tables/transfers';
-import type { Books } from '../store/unit-of-work';
+import type { UnitOfWork } from '../store/unit-of-work';
 
 type Particulars = Pick<
   TransferRow,
@@ -18,14 +18,14 @@ type Particulars = Pick<
   | 'institution'
 >;
 
-/** Adds a line to an account's history: a settled payment with no fee, unless `rest` says otherwise. */
-export const addLine = (
-  books: Books,
+/** Adds a row to an account's history: a settled payment with no fee, unless `rest` says otherwise. */
+export const addHistoryRow = (
+  work: UnitOfWork,
   account: AccountRow,
   particulars: Particulars,
   rest?: Partial<TransferRow>,
 ): TransferRow =>
-  books.transfers.add({
+  work.transfers.add({
     id: timeOrderedId(),
     userId: account.userId,
     accountId: account.id,
@@ -34,8 +34,10 @@ export const addLine = (
     errorCode: null,
     fee: 0,
     searchName: fold(particulars.counterpartyName),
-    createdAt: books.now,
-    settledAt: books.now,
+    createdAt: work.now,
+    settledAt: work.now,
+    originalId: null,
+    correctionId: null,
     payeeKey: null,
     limitDay: null,
     dailyLimit: null,
@@ -48,14 +50,28 @@ export const addLine = (
     ...rest,
   });
 
-/** Tells a line's owner what became of it. */
-export function announce(books: Books, line: TransferRow, event: NotificationRow['event']): void {
-  books.notify(line.userId, {
-    type: line.scheduleId ? 'scheduled_run' : `transfer_${line.direction}`,
-    payloadId: line.scheduleId ?? line.id,
+/** Adds a return or a correction, which has the reference and the counterparty of the transfer that it is about. */
+export function addRowAbout(
+  work: UnitOfWork,
+  original: TransferRow,
+  { kind, direction, amount, fee = 0 }: Pick<TransferRow, 'kind' | 'direction' | 'amount'> & { fee?: number },
+): TransferRow {
+  const { method, endToEndId, overNetwork, reason, counterpartyName, counterpartyId, institution } = original;
+  return addHistoryRow(
+    work,
+    work.accounts.get(original.accountId),
+    { direction, amount, method, endToEndId, overNetwork, reason, counterpartyName, counterpartyId, institution },
+    { kind, fee, originalId: original.id },
+  );
+}
+
+export function notifyOwner(work: UnitOfWork, transfer: TransferRow, event: NotificationRow['event']): void {
+  work.notify(transfer.userId, {
+    type: transfer.scheduleId ? 'scheduled_run' : `transfer_${transfer.direction}`,
+    payloadId: transfer.scheduleId ?? transfer.id,
     event,
-    name: line.counterpartyName,
-    amount: line.amount,
-    accountId: line.accountId,
+    name: transfer.counterpartyName,
+    amount: transfer.amount,
+    accountId: transfer.accountId,
   });
 }

@@ -14,7 +14,7 @@ import { presentTransfer, shownColumns } from './present';
 const RECENT_COUNT = 10;
 const inFlight = sql`${transfers.status} in ('initiated', 'pending')`;
 
-/** The ids of an account's newest lines. Its index keeps the two directions apart, so each is read and they are merged. */
+/** The ids of an account's newest rows. Its index keeps the two directions apart, so each is read and they are merged. */
 function newestIds(account: SQLWrapper | string, count: number, direction?: Transfer['direction'], filter?: SQL): SQL {
   const newest = sql.raw(`order by created_at desc, id desc limit ${count}`);
   const reads = (direction ? [direction] : transferDirection.enumValues).map(
@@ -24,7 +24,7 @@ function newestIds(account: SQLWrapper | string, count: number, direction?: Tran
   return sql`(select id from (${sql.join(reads, sql` union all `)}) lines ${newest})`;
 }
 
-const linesWith = (db: Database, ids: SQL) =>
+const rowsWith = (db: Database, ids: SQL) =>
   db
     .select(shownColumns)
     .from(transfers)
@@ -32,7 +32,7 @@ const linesWith = (db: Database, ids: SQL) =>
     .orderBy(desc(transfers.createdAt), desc(transfers.id));
 
 const recent = prepared((db) =>
-  linesWith(
+  rowsWith(
     db,
     sql`select shown.id from ${accounts}, lateral (
           ${newestIds(accounts.id, RECENT_COUNT)}
@@ -61,6 +61,6 @@ function filterOf(
 export const listTransfers: Handlers['listTransfers'] = async ({ db }, { caller, id, input }) => {
   const holder = await findOwnAccount(db, caller.userId, id);
   if (!holder) return refuse('NOT_FOUND');
-  const rows = await linesWith(db, newestIds(id, ROWS_PER_READ, input.direction, filterOf(input, holder.user.country)));
+  const rows = await rowsWith(db, newestIds(id, ROWS_PER_READ, input.direction, filterOf(input, holder.user.country)));
   return toPage(rows, presentTransfer);
 };

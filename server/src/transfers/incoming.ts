@@ -3,36 +3,37 @@ import { answeringCode } from '../accounts/member-codes';
 import type { Context } from '../context';
 import type { Payer } from '../gateways/messages/settlement';
 import { SEND_TIMEOUT, type Inbound, type Outbound } from '../gateways/network';
+import { post } from '../ledger/post';
 import { institutionName, readParticipants } from '../membership/participants';
 import { accountKeyOf } from '../recipients/directory';
-import type { Needs } from '../store/load';
 import type { RequestRow } from '../store/tables/requests';
-import type { OfferRow } from '../store/tables/transfers';
-import { enter } from '../store/transact';
-import type { Books } from '../store/unit-of-work';
+import type { IncomingTransferRow } from '../store/tables/transfers';
+import type { RowsToLock } from '../store/tracked-tables';
+import { transactBatched } from '../store/transact';
+import type { UnitOfWork } from '../store/unit-of-work';
 import { after } from '../support/time';
-import { addLine, announce } from './history-rows';
+import { addHistoryRow, notifyOwner } from './history-rows';
 import { findNamedRequest, markAccepted, matchingRequest, whyNotOpen } from './linked-requests';
 import { findPayee } from './payee';
 import { FIRST_QUESTION_AFTER } from './sending';
 
-export const needsOfOffer = ({
+export const rowsForIncoming = ({
   id,
   userId,
   accountId,
   requestId,
-}: Pick<OfferRow, 'id' | 'userId' | 'accountId' | 'requestId'>): Needs => ({
+}: Pick<IncomingTransferRow, 'id' | 'userId' | 'accountId' | 'requestId'>): RowsToLock => ({
   users: [userId],
   accounts: [accountId],
-  offers: [id],
+  incomingTransfers: [id],
   endToEndIds: [id],
   requests: [requestId],
   openRequestsTo: [accountId],
 });
 
-type Offer = Inbound<'transferOffered'>;
+type Received = Inbound<'transferReceived'>;
 
-const isSameOffer = (first: Offer, again: Offer): boolean =>
+const isSameTransfer = (first: Received, again: Received): boolean =>
   first.amount === again.amount &&
   first.reference === again.reference &&
   accountKeyOf(first.payer) === accountKeyOf(again.payer) &&
@@ -40,40 +41,44 @@ const isSameOffer = (first: Offer, again: Offer): boolean =>
     ? first.payeeIban === again.payeeIban
     : first.payeeNumber === again.payeeNumber && first.payeeAlias === again.payeeAlias);
 
-const describe = ({ amount, payeeIban, payeeNumber, payeeAlias }: Offer): string =>
+const describe = ({ amount, payeeIban, payeeNumber, payeeAlias }: Received): string =>
   `${amount} to ${payeeIban ?? payeeNumber ?? payeeAlias ?? 'nobody'}`;
 
-/** The same content gets the same answer. Other content is refused and reported, and the first offer stands. */
-function answerAgain(books: Books, offer: OfferRow, message: Offer): Outbound<'answerTransfer'>['refusal'] {
-  if (isSameOffer(offer.message, message)) return offer.refusal;
-  books.contradict(offer.id, describe(offer.message), `another transfer, ${describe(message)}`);
-  if (message.messageId !== offer.message.messageId)
-    books.offers.change(offer, { refusedIds: [...new Set(offer.refusedIds).add(message.messageId)] });
+/** The same content gets the same answer. Other content is refused and reported, and the first transfer stands. */
+function answerAgain(
+  work: UnitOfWork,
+  incoming: IncomingTransferRow,
+  message: Received,
+): Outbound<'answerTransfer'>['refusal'] {
+  if (isSameTransfer(incoming.message, message)) return incoming.refusal;
+  work.contradict(incoming.id, describe(incoming.message), `another transfer, ${describe(message)}`);
+  if (message.messageId !== incoming.message.messageId)
+    work.incomingTransfers.change(incoming, { refusedIds: [...new Set(incoming.refusedIds).add(message.messageId)] });
   return 'duplicate';
 }
 
-/** Accepts or refuses a transfer from another institution. No money moves until the network's final word. */
-export async function transferOffered(context: Context, message: Offer): Promise<void> {
+/** Accepts or refuses a transfer from another institution. No money moves until the network's final status. */
+export async function transferReceived(context: Context, message: Received): Promise<void> {
   const { endToEndId: id, messageId, amount } = message;
   const [holder, participants] = await Promise.all([findPayee(context.db, message), readParticipants(context)]);
   const payeeIban = message.payeeIban ?? holder?.account.iban ?? null;
   const owner = { id, userId: holder?.user.id ?? null, accountId: holder?.account.id ?? null };
   const requestId = await findNamedRequest(context, owner.accountId, message);
 
-  const refusal = await enter(context, needsOfOffer({ ...owner, requestId }), (books) => {
-    const repeated = books.offers.find(id);
-    if (repeated) return answerAgain(books, repeated, message);
-    const sent = books.transfer('out', id);
+  const refusal = await transactBatched(context, rowsForIncoming({ ...owner, requestId }), (work) => {
+    const repeated = work.incomingTransfers.find(id);
+    if (repeated) return answerAgain(work, repeated, message);
+    const sent = work.transfer('out', id);
     if (sent) {
-      books.contradict(id, `sent ${sent.amount}`, `another transfer, ${describe(message)}`);
+      work.contradict(id, `sent ${sent.amount}`, `another transfer, ${describe(message)}`);
       return 'duplicate';
     }
 
-    const request = books.requests.find(requestId);
-    const refusal = !holder ? 'no_account' : request && whyNotOpen(request, books.now) ? 'request_closed' : null;
+    const request = work.requests.find(requestId);
+    const refusal = !holder ? 'no_account' : request && whyNotOpen(request, work.now) ? 'request_closed' : null;
     const paysRequest = !refusal && request?.amount === amount;
-    if (paysRequest) books.requests.change(request, { beingPaid: true });
-    books.offers.add({
+    if (paysRequest) work.requests.change(request, { beingPaid: true });
+    work.incomingTransfers.add({
       ...owner,
       message: { ...message, payeeIban },
       refusedIds: null,
@@ -81,8 +86,8 @@ export async function transferOffered(context: Context, message: Offer): Promise
       requestId: paysRequest ? requestId : null,
       refusal,
       status: refusal ? 'rejected' : 'pending',
-      createdAt: books.now,
-      dueAt: refusal ? null : after(books.now, FIRST_QUESTION_AFTER),
+      createdAt: work.now,
+      dueAt: refusal ? null : after(work.now, FIRST_QUESTION_AFTER),
     });
     return refusal;
   });
@@ -98,11 +103,11 @@ const isAskedOf = (payer: Payer) => (request: RequestRow) =>
   request.payerUserId === null &&
   (request.payerKey === accountKeyOf(payer) || [payer.alias, payer.account].includes(request.payerAlias));
 
-export function creditOffer(books: Books, offer: OfferRow, accountId: string): void {
-  const { endToEndId, method, amount, reason, payer } = offer.message;
-  const account = books.accounts.get(accountId);
-  const institution = offer.institution ?? books.settings.participants.get(payer.participant) ?? payer.participant;
-  const credit = addLine(books, account, {
+export function creditIncoming(work: UnitOfWork, incoming: IncomingTransferRow, accountId: string): void {
+  const { endToEndId, method, amount, reason, payer } = incoming.message;
+  const account = work.accounts.get(accountId);
+  const institution = incoming.institution ?? work.settings.participants.get(payer.participant) ?? payer.participant;
+  const credit = addHistoryRow(work, account, {
     direction: 'in',
     method,
     endToEndId,
@@ -113,15 +118,15 @@ export function creditOffer(books: Books, offer: OfferRow, accountId: string): v
     counterpartyId: payer.account && maskIban(payer.account),
     institution,
   });
-  books.post(credit.id, [account, amount], ['settlement', -amount]);
-  books.offers.change(offer, { status: 'settled', dueAt: null });
-  announce(books, credit, 'settled');
+  post(work, credit, 'settlement');
+  work.incomingTransfers.change(incoming, { status: 'settled', dueAt: null });
+  notifyOwner(work, credit, 'settled');
 
-  const request = books.requests.find(offer.requestId) ?? matchingRequest(books, credit, isAskedOf(payer));
-  if (request) markAccepted(books, request, { credit });
+  const request = work.requests.find(incoming.requestId) ?? matchingRequest(work, credit, isAskedOf(payer));
+  if (request) markAccepted(work, request, { credit });
 }
 
-export function dropOffer(books: Books, offer: OfferRow): void {
-  if (offer.requestId) books.requests.change(books.requests.get(offer.requestId), { beingPaid: false });
-  books.offers.change(offer, { status: 'rejected', requestId: null, dueAt: null });
+export function rejectIncoming(work: UnitOfWork, incoming: IncomingTransferRow): void {
+  if (incoming.requestId) work.requests.change(work.requests.get(incoming.requestId), { beingPaid: false });
+  work.incomingTransfers.change(incoming, { status: 'rejected', requestId: null, dueAt: null });
 }

@@ -3,7 +3,7 @@ import { isOwnCode } from '../accounts/member-codes';
 import type { Context } from '../context';
 import { requests, type RequestRow } from '../store/tables/requests';
 import type { TransferRow } from '../store/tables/transfers';
-import type { Books } from '../store/unit-of-work';
+import type { UnitOfWork } from '../store/unit-of-work';
 import { refuse, Refused } from '../support/refusal';
 
 // What a transfer does to the request that it pays. Both change in one commit.
@@ -24,14 +24,14 @@ export function whyNotPayable(request: RequestRow, now: Date): Refused | null {
 }
 
 export function tellRequester(
-  books: Books,
+  work: UnitOfWork,
   request: RequestRow,
   type: 'request_accepted' | 'request_declined',
   event?: 'failed',
 ): void {
   const { id, requesterId, payerName, payerAlias, amount, toAccountId } = request;
   if (requesterId)
-    books.notify(requesterId, {
+    work.notify(requesterId, {
       type,
       event,
       payloadId: id,
@@ -42,11 +42,11 @@ export function tellRequester(
 }
 
 export function markAccepted(
-  books: Books,
+  work: UnitOfWork,
   request: RequestRow,
   { credit, debit }: { credit?: TransferRow; debit?: TransferRow },
 ): void {
-  books.requests.change(request, {
+  work.requests.change(request, {
     status: 'accepted',
     beingPaid: false,
     creditId: credit?.id ?? null,
@@ -55,30 +55,30 @@ export function markAccepted(
   });
   // The network does not tie a plain order to the request, and would keep it open.
   if (request.messageId && debit?.endToEndId !== request.endToEndId)
-    books.requests.change(request, { refusalReason: 'already_paid', refusalDueAt: books.now });
-  tellRequester(books, request, 'request_accepted');
+    work.requests.change(request, { refusalReason: 'already_paid', refusalDueAt: work.now });
+  tellRequester(work, request, 'request_accepted');
 }
 
-export function markBeingPaid(books: Books, request: RequestRow, debit: TransferRow): void {
-  books.requests.change(request, { beingPaid: true, debitId: debit.id, attempts: request.attempts + 1 });
+export function markBeingPaid(work: UnitOfWork, request: RequestRow, debit: TransferRow): void {
+  work.requests.change(request, { beingPaid: true, debitId: debit.id, attempts: request.attempts + 1 });
 }
 
 /** A request's end-to-end id enters the network once, so only a transfer that never got there leaves it usable. */
-export function markUnpaid(books: Books, request: RequestRow, { status, endToEndId }: TransferRow): void {
+export function markUnpaid(work: UnitOfWork, request: RequestRow, { status, endToEndId }: TransferRow): void {
   const spent = status === 'rejected' && endToEndId === request.endToEndId;
-  books.requests.change(request, { beingPaid: false, debitId: null, requester: spent ? null : request.requester });
+  work.requests.change(request, { beingPaid: false, debitId: null, requester: spent ? null : request.requester });
 }
 
 /** The oldest open request that a credit pays without naming it: same account, exact amount, and from its payer. */
 export function matchingRequest(
-  books: Books,
+  work: UnitOfWork,
   credit: TransferRow,
   isFromPayer: (request: RequestRow) => boolean,
 ): RequestRow | undefined {
-  return books.requests
+  return work.requests
     .all()
     .filter(({ toAccountId, amount }) => toAccountId === credit.accountId && amount === credit.amount)
-    .filter((request) => isFromPayer(request) && !whyNotOpen(request, books.now))
+    .filter((request) => isFromPayer(request) && !whyNotOpen(request, work.now))
     .sort((one, other) => one.createdAt.getTime() - other.createdAt.getTime())[0];
 }
 

@@ -130,8 +130,8 @@ describe('an incoming transfer', () => {
   });
 });
 
-describe("an operator's ruling", () => {
-  test('ends a stuck transfer, and the same ruling again changes nothing', async () => {
+describe('a status that an operator enters', () => {
+  test('ends a stuck transfer, and the same status again changes nothing', async () => {
     const { payer, endToEndId } = await sentOut();
     expect([await resolve(endToEndId, 'settled'), await resolve(endToEndId, 'settled')]).toEqual([
       'entered',
@@ -151,13 +151,53 @@ describe("an operator's ruling", () => {
     expect(await contradictionsOf(endToEndId)).toEqual([]);
   });
 
-  test('never overdraws: what was spent since a wrong rejection is booked as owed', async () => {
+  test('adds a history row for a correction, links it both ways, and leaves the first row as it was told', async () => {
     const { payer, state, endToEndId } = await sentOut();
+    const { id } = state.transfer;
+    await bank.end(state);
+    await resolve(endToEndId, 'rejected');
+    const [correction, original] = (await payer.overview()).transfers;
+    expect(correction).toMatchObject({
+      kind: 'correction',
+      direction: 'in',
+      amount: 10_050,
+      originalId: id,
+      reference: endToEndId,
+    });
+    expect(original).toMatchObject({ id, status: 'settled', amount: 10_000, correctionId: correction.id });
+
     await bank.end(state, 'TRANSFER_DECLINED');
-    await payer.send(await bank.register(), 46_000);
+    expect(await contradictionsOf(endToEndId)).toEqual([]);
+    await bank.end(state);
+    expect(await contradictionsOf(endToEndId)).toEqual([{ recorded: 'rejected', claimed: 'settled' }]);
+
     await resolve(endToEndId, 'settled');
-    expect(await payer.balances()).toEqual([[0, 0]]);
-    expect(await bank.query("select amount::int from entries where book = 'receivable'")).toEqual([{ amount: -6050 }]);
+    expect((await payer.overview()).transfers).toMatchObject([
+      { kind: 'correction', direction: 'out', amount: 10_000, fee: 50, originalId: id },
+      correction,
+      { id, correctionId: null },
+    ]);
+    expect(
+      await bank.query('select book, sum(amount)::int from entries where reference = $1 group by 1 order by 1', [
+        endToEndId,
+      ]),
+    ).toEqual([
+      { book: 'customer', sum: -10_050 },
+      { book: 'fees', sum: 50 },
+      { book: 'settlement', sum: 10_000 },
+    ]);
+  });
+
+  test('overdraws an account whose money was spent, which then pays nothing until that is covered', async () => {
+    const { payer, state, endToEndId } = await sentOut();
+    const friend = await bank.customer();
+    await bank.end(state, 'TRANSFER_DECLINED');
+    await payer.send(friend, 46_000);
+    await resolve(endToEndId, 'settled');
+    expect(await payer.balances()).toEqual([[-6050, -6050]]);
+    expect(await payer.send(friend, 100)).toMatchObject({ errorCode: 'INSUFFICIENT_FUNDS' });
+    await friend.send(payer, 6150);
+    expect((await payer.send(friend, 100)).account.balance).toBe(0);
   });
 
   test('corrects an incoming transfer in either direction', async () => {
@@ -174,7 +214,7 @@ describe("an operator's ruling", () => {
     }
   });
 
-  test('that is undone clears what was owed, instead of crediting it again', async () => {
+  test('that is undone leaves the balance as it was', async () => {
     const payee = await bank.customer({ balances: [0] });
     const { endToEndId } = await bank.offer(payee, { amount: 1000 });
     await ended(endToEndId);

@@ -1,19 +1,20 @@
 import { checkFunds, checkLimits, maskIban, type Refusal } from '@kinkeli/core';
 import type { Limits, Position } from '@kinkeli/core/api';
 import { available } from '../accounts/present';
+import { hold, postInBank } from '../ledger/post';
 import { rememberPayee } from '../recipients/beneficiaries';
 import { saleAlreadyPaid } from '../recipients/targets';
-import type { Needs } from '../store/load';
 import type { AccountRow } from '../store/tables/accounts';
 import type { Order, TransferRow } from '../store/tables/transfers';
-import type { Books } from '../store/unit-of-work';
+import type { RowsToLock } from '../store/tracked-tables';
+import type { UnitOfWork } from '../store/unit-of-work';
 import { refuse, Refused, type Outcome } from '../support/refusal';
 import { countAgainstLimits, limitsOf } from './allowance';
-import { carriageFor } from './channel';
-import { addLine, announce } from './history-rows';
+import { chooseChannel } from './channel';
+import { addHistoryRow, notifyOwner } from './history-rows';
 import { markAccepted, markBeingPaid, matchingRequest, whyNotPayable } from './linked-requests';
 
-export function needsOf({ userId, accountId, recipient: { route, endToEndId }, terms }: Order): Needs {
+export function rowsForOrder({ userId, accountId, recipient: { route, endToEndId }, terms }: Order): RowsToLock {
   const payee = route.via === 'bank' ? route : undefined;
   return {
     users: [userId, payee?.userId],
@@ -36,73 +37,73 @@ export function checkAffordable({ amount, fee, terms }: Order, limits: Limits, a
 
 /** A lookup, a single-use code and a request are each paid once. */
 function checkUnpaid(
-  books: Books,
+  work: UnitOfWork,
   { recipient, terms: { saleKey, requestId, earlierAttempts } }: Order,
 ): Refused | null {
   // Its quotes may share one end-to-end id, or change it at submit, so the count tells whether one has served.
   if (requestId && earlierAttempts !== undefined) {
-    const request = books.requests.get(requestId);
-    return whyNotPayable(request, books.now) ?? (request.attempts > earlierAttempts ? refuse('QUOTE_USED') : null);
+    const request = work.requests.get(requestId);
+    return whyNotPayable(request, work.now) ?? (request.attempts > earlierAttempts ? refuse('QUOTE_USED') : null);
   }
-  const earlier = books.transfer('out', recipient.endToEndId);
+  const earlier = work.transfer('out', recipient.endToEndId);
   if (earlier) return refuse('QUOTE_USED', { transferId: earlier.id });
-  const sale = saleKey && books.transfers.all().find((transfer) => transfer.saleKey === saleKey);
+  const sale = saleKey && work.transfers.all().find((transfer) => transfer.saleKey === saleKey);
   if (sale) return saleAlreadyPaid(sale);
-  return requestId ? whyNotPayable(books.requests.get(requestId), books.now) : null;
+  return requestId ? whyNotPayable(work.requests.get(requestId), work.now) : null;
 }
 
 /** A request's end-to-end id serves again after a transfer that never left. That one takes a numbered reference. */
-function freeEndToEndId(books: Books, { recipient: { endToEndId }, terms }: Order): void {
-  const unsent = books.transfer('out', endToEndId);
+function freeEndToEndId(work: UnitOfWork, { recipient: { endToEndId }, terms }: Order): void {
+  const unsent = work.transfer('out', endToEndId);
   if (unsent?.status === 'failed')
-    books.transfers.change(unsent, { endToEndId: `${endToEndId}-${terms.earlierAttempts}` });
+    work.transfers.change(unsent, { endToEndId: `${endToEndId}-${terms.earlierAttempts}` });
 }
 
-function settleInBank(books: Books, debit: TransferRow, from: AccountRow, to: AccountRow): void {
-  const { method, endToEndId, amount, fee, reason } = debit;
-  const credit = addLine(books, to, {
+function settleInBank(work: UnitOfWork, debit: TransferRow, from: AccountRow, to: AccountRow): void {
+  const { method, endToEndId, amount, reason } = debit;
+  const credit = addHistoryRow(work, to, {
     direction: 'in',
     method,
     endToEndId,
     overNetwork: false,
     amount,
     reason,
-    counterpartyName: books.users.get(from.userId).name,
+    counterpartyName: work.users.get(from.userId).name,
     counterpartyId: maskIban(from.iban),
-    institution: books.settings.bank.name,
+    institution: work.settings.bank.name,
   });
-  books.post(debit.id, [from, -amount - fee], [to, amount], ['fees', fee]);
-  announce(books, debit, 'settled');
-  announce(books, credit, 'settled');
+  postInBank(work, debit, credit);
+  notifyOwner(work, debit, 'settled');
+  notifyOwner(work, credit, 'settled');
 
   const request =
-    books.requests.find(debit.requestId) ??
-    matchingRequest(books, credit, ({ payerUserId, payerKey }) => (payerUserId ?? payerKey) === from.userId);
-  if (request) markAccepted(books, request, { credit, debit });
+    work.requests.find(debit.requestId) ??
+    matchingRequest(work, credit, ({ payerUserId, payerKey }) => (payerUserId ?? payerKey) === from.userId);
+  if (request) markAccepted(work, request, { credit, debit });
 }
 
-/** Makes the transfer: settled if the payee is in the bank, and otherwise held until the network's word. */
+/** Makes the transfer: settled if the payee is in the bank, and otherwise held until its final status. */
 export function pay(
-  books: Books,
+  work: UnitOfWork,
   order: Order,
   { scheduleId, position }: { scheduleId?: string; position?: Position },
 ): Outcome<TransferRow> {
   const { recipient, terms, amount, fee, reason } = order;
   const { endToEndId, known, route } = recipient;
-  const user = books.users.get(order.userId);
-  const account = books.accounts.get(order.accountId);
-  const limits = limitsOf(books.settings, user, books.now);
+  const user = work.users.get(order.userId);
+  const account = work.accounts.get(order.accountId);
+  const limits = limitsOf(work.settings, user, work.now);
 
   if (user.blockedAt) return refuse('CUSTOMER_BLOCKED');
   if (isToSameAccount(order)) return refuse('SAME_ACCOUNT');
-  const paid = checkUnpaid(books, order);
+  const paid = checkUnpaid(work, order);
   if (paid) return paid;
   const unaffordable = checkAffordable(order, limits, account);
   if (unaffordable) return new Refused(unaffordable);
 
-  freeEndToEndId(books, order);
-  const debit = addLine(
-    books,
+  freeEndToEndId(work, order);
+  const debit = addHistoryRow(
+    work,
     account,
     {
       direction: 'out',
@@ -126,19 +127,19 @@ export function pay(
       ...(route.via === 'network' && {
         status: 'initiated',
         settledAt: null,
-        dueAt: books.now,
-        routing: { party: route.party, known, ...carriageFor(terms, route.party, position) },
+        dueAt: work.now,
+        routing: { party: route.party, known, ...chooseChannel(terms, route.party, position) },
       }),
     },
   );
-  countAgainstLimits(books, debit, 1);
+  countAgainstLimits(work, debit, 1);
 
   if (route.via === 'bank') {
-    settleInBank(books, debit, account, books.accounts.get(route.accountId));
-    rememberPayee(books, user.id, known);
+    settleInBank(work, debit, account, work.accounts.get(route.accountId));
+    rememberPayee(work, user.id, known);
   } else {
-    books.hold(account, amount + fee);
-    if (terms.requestId) markBeingPaid(books, books.requests.get(terms.requestId), debit);
+    hold(work, debit);
+    if (terms.requestId) markBeingPaid(work, work.requests.get(terms.requestId), debit);
   }
   return debit;
 }

@@ -18,7 +18,7 @@ export async function findPayee(
     payeeIban,
     payeeNumber = '',
     payeeAlias,
-  }: Pick<Inbound<'transferOffered'>, 'payeeIban' | 'payeeNumber' | 'payeeAlias'>,
+  }: Pick<Inbound<'transferReceived'>, 'payeeIban' | 'payeeNumber' | 'payeeAlias'>,
 ): Promise<Holder | undefined> {
   if (payeeIban) return findByNumber(db, payeeIban);
   return (await findByNumber(db, payeeNumber)) ?? (await findByAlias(db, payeeAlias ?? payeeNumber));

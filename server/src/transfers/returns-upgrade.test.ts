@@ -34,8 +34,8 @@ test('the returns of database format 1 stay credited, or wait for the operator, 
   for (const statement of [...statements, 'commit']) await client.query(statement);
 
   expect((await client.query('select * from returns order by end_to_end_id')).rows).toMatchObject([
-    { end_to_end_id: 'E1', amount: '400', status: 'settled', line_id: ID, id_known: false },
-    { end_to_end_id: 'E2', amount: '900', status: 'pending', line_id: null, id_known: false },
+    { end_to_end_id: 'E1', amount: '400', status: 'settled', transfer_id: ID, id_known: false },
+    { end_to_end_id: 'E2', amount: '900', status: 'pending', transfer_id: null, id_known: false },
   ]);
   expect((await client.query('select end_to_end_id from early_callbacks')).rows).toEqual([{ end_to_end_id: 'E3' }]);
 });

@@ -1,75 +1,81 @@
+import { hasSettled, isFinal } from '@kinkeli/core';
 import { memberCodeOf } from '../accounts/holders';
 import { memberCode } from '../accounts/member-codes';
 import type { Context } from '../context';
 import { SEND_TIMEOUT, type Inbound, type Outbound } from '../gateways/network';
-import type { Needs } from '../store/load';
+import { post } from '../ledger/post';
 import type { ReturnRow, TransferRow } from '../store/tables/transfers';
-import { enter } from '../store/transact';
-import type { Books } from '../store/unit-of-work';
-import { needsOfTransfer } from './conclude';
-import { addLine, announce } from './history-rows';
-import { findSent } from './sent';
+import type { RowsToLock } from '../store/tracked-tables';
+import { transactBatched } from '../store/transact';
+import type { UnitOfWork } from '../store/unit-of-work';
+import { rowsForTransfer } from './conclude';
+import { addRowAbout, notifyOwner } from './history-rows';
+import { findSent, recordedStatus } from './sent';
 
 /** To add to the needs of the transfer that it returns. */
-export const needsOfReturn = (id: string, endToEndId: string): Needs => ({ returns: [id], returnsOf: [endToEndId] });
+export const rowsForReturn = (id: string, endToEndId: string): RowsToLock => ({
+  returns: [id],
+  returnsOf: [endToEndId],
+});
 
-const returnsOf = (books: Books, endToEndId: string): ReturnRow[] =>
-  books.returns.all().filter((one) => one.direction === 'in' && one.endToEndId === endToEndId);
+const returnsOf = (work: UnitOfWork, endToEndId: string): ReturnRow[] =>
+  work.returns.all().filter((one) => one.direction === 'in' && one.endToEndId === endToEndId);
 
 const total = (returns: ReturnRow[]): number => returns.reduce((sum, { amount }) => sum + amount, 0);
 
-export const amountReturned = (books: Books, { endToEndId }: TransferRow): number =>
-  total(returnsOf(books, endToEndId).filter(({ status }) => status === 'settled'));
+export const amountReturned = (work: UnitOfWork, { endToEndId }: TransferRow): number =>
+  total(returnsOf(work, endToEndId).filter(({ status }) => status === 'settled'));
 
-export const fits = (books: Books, { amount }: ReturnRow, sent: TransferRow): boolean =>
-  amountReturned(books, sent) + amount <= sent.amount;
+export const fits = (work: UnitOfWork, { amount }: ReturnRow, sent: TransferRow): boolean =>
+  amountReturned(work, sent) + amount <= sent.amount;
 
 /** Nothing tells a second return from the repeat of an equal one whose message id was not kept. */
-const mayBeRepeat = (books: Books, { endToEndId, amount }: ReturnRow): boolean =>
-  returnsOf(books, endToEndId).some((one) => !one.idKnown && one.amount === amount && one.status !== 'rejected');
+const mayBeRepeat = (work: UnitOfWork, { endToEndId, amount }: ReturnRow): boolean =>
+  returnsOf(work, endToEndId).some((one) => !one.idKnown && one.amount === amount && one.status !== 'rejected');
 
-function refusalOf(books: Books, sent: TransferRow | undefined, amount: number): ReturnRow['refusal'] {
+function refusalOf(work: UnitOfWork, sent: TransferRow | undefined, amount: number): ReturnRow['refusal'] {
   if (!sent) return 'no_account';
-  const awaited = returnsOf(books, sent.endToEndId).filter(({ status, refusal }) => status === 'pending' && !refusal);
-  return amountReturned(books, sent) + total(awaited) + amount > sent.amount ? 'too_much' : null;
+  const awaited = returnsOf(work, sent.endToEndId).filter(({ status, refusal }) => status === 'pending' && !refusal);
+  return amountReturned(work, sent) + total(awaited) + amount > sent.amount ? 'too_much' : null;
 }
 
 function receive(
-  books: Books,
+  work: UnitOfWork,
   sent: TransferRow | undefined,
   { messageId: id, endToEndId, amount, reasonCode }: Inbound<'moneyReturned'>,
 ): Outbound<'answerTransfer'>['refusal'] {
-  const earlier = books.returns.find(id);
+  const earlier = work.returns.find(id);
   if (earlier?.endToEndId === endToEndId && earlier.amount === amount) return earlier.refusal;
   if (earlier) {
-    books.contradict(id, `returns ${earlier.amount} of ${earlier.endToEndId}`, `returns ${amount} of ${endToEndId}`);
+    work.contradict(id, `returns ${earlier.amount} of ${earlier.endToEndId}`, `returns ${amount} of ${endToEndId}`);
     return 'duplicate';
   }
 
-  if (sent?.errorCode) books.contradict(endToEndId, sent.status, `returned ${amount}`);
-  return books.returns.add({
+  if (sent && isFinal(sent) && !hasSettled(sent))
+    work.contradict(endToEndId, recordedStatus(sent), `returned ${amount}`);
+  return work.returns.add({
     id,
     idKnown: true,
     direction: 'in',
     endToEndId,
     amount,
     reasonCode,
-    refusal: refusalOf(books, sent, amount),
+    refusal: refusalOf(work, sent, amount),
     status: 'pending',
-    lineId: null,
-    createdAt: books.now,
+    transferId: null,
+    createdAt: work.now,
   }).refusal;
 }
 
-/** Accepts or refuses money that comes back. It is credited only on the network's final word about this return. */
+/** Accepts or refuses money that comes back. It is credited only on the network's final status of this return. */
 export async function moneyReturned(context: Context, message: Inbound<'moneyReturned'>): Promise<void> {
   const { db, settings, network } = context;
   const { messageId, endToEndId } = message;
   const links = await findSent(db, endToEndId);
-  const needs = { ...(links && needsOfTransfer(links)), ...needsOfReturn(messageId, endToEndId) };
-  const answer = await enter(context, needs, (books) => ({
-    refusal: receive(books, links && books.transfer('out', endToEndId), message),
-    from: links ? memberCodeOf(settings, { account: books.accounts.get(links.accountId) }) : memberCode(settings),
+  const toLock = { ...(links && rowsForTransfer(links)), ...rowsForReturn(messageId, endToEndId) };
+  const answer = await transactBatched(context, toLock, (work) => ({
+    refusal: receive(work, links && work.transfer('out', endToEndId), message),
+    from: links ? memberCodeOf(settings, { account: work.accounts.get(links.accountId) }) : memberCode(settings),
   }));
   context.tasks.run(
     'answerReturn',
@@ -77,30 +83,30 @@ export async function moneyReturned(context: Context, message: Inbound<'moneyRet
   );
 }
 
-export function creditReturn(books: Books, returned: ReturnRow, sent: TransferRow): void {
-  const { amount } = returned;
-  const { method, endToEndId, reason, counterpartyName, counterpartyId, institution } = sent;
-  const account = books.accounts.get(sent.accountId);
-  const particulars = { method, endToEndId, amount, reason, counterpartyName, counterpartyId, institution };
-  const credit = addLine(books, account, { ...particulars, direction: 'in', overNetwork: true }, { kind: 'return' });
-  books.post(credit.id, [account, amount], ['settlement', -amount]);
-  books.returns.change(returned, { status: 'settled', lineId: credit.id });
-  announce(books, credit, 'returned');
+export function creditReturn(work: UnitOfWork, returned: ReturnRow, sent: TransferRow): void {
+  const credit = addRowAbout(work, sent, { kind: 'return', direction: 'in', amount: returned.amount });
+  post(work, credit, 'settlement');
+  work.returns.change(returned, { status: 'settled', transferId: credit.id });
+  notifyOwner(work, credit, 'returned');
 }
 
-/** Applies the network's final word on a return. */
-export function endReturn(books: Books, returned: ReturnRow, outcome: 'settled' | 'rejected'): 'applied' | 'too_early' {
+/** Applies the network's final status of a return. */
+export function endReturn(
+  work: UnitOfWork,
+  returned: ReturnRow,
+  outcome: 'settled' | 'rejected',
+): 'applied' | 'too_early' {
   const { id, status, endToEndId } = returned;
-  const sent = books.transfer('out', endToEndId);
+  const sent = work.transfer('out', endToEndId);
   if (status === outcome) return 'applied';
 
-  if (status !== 'pending') books.contradict(id, status, outcome);
-  else if (mayBeRepeat(books, returned)) books.contradict(id, 'may repeat an earlier return', outcome);
-  else if (outcome === 'rejected') books.returns.change(returned, { status: 'rejected' });
-  else if (!sent) books.contradict(id, 'no such transfer', outcome);
+  if (status !== 'pending') work.contradict(id, status, outcome);
+  else if (mayBeRepeat(work, returned)) work.contradict(id, 'may repeat an earlier return', outcome);
+  else if (outcome === 'rejected') work.returns.change(returned, { status: 'rejected' });
+  else if (!sent) work.contradict(id, 'no such transfer', outcome);
   // It waits for the transfer's settlement, which for one that has ended otherwise only an operator can enter.
-  else if (sent.status !== 'settled') return 'too_early';
-  else if (fits(books, returned, sent)) creditReturn(books, returned, sent);
-  else books.contradict(id, `only ${sent.amount - amountReturned(books, sent)} left to return`, outcome);
+  else if (!hasSettled(sent)) return 'too_early';
+  else if (fits(work, returned, sent)) creditReturn(work, returned, sent);
+  else work.contradict(id, `only ${sent.amount - amountReturned(work, sent)} left to return`, outcome);
   return 'applied';
 }

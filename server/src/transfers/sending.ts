@@ -7,17 +7,17 @@ import type { Context } from '../context';
 import { someDue, workThrough } from '../database/claims';
 import { columnsOf } from '../database/columns';
 import type { Database } from '../database/connect';
-import { isAnyOf } from '../database/statements';
+import { batchedRead } from '../database/loaders';
+import { isAnyOf, UNNAMED } from '../database/statements';
 import { SEND_TIMEOUT } from '../gateways/network';
 import { accounts } from '../store/tables/accounts';
 import { users } from '../store/tables/identity';
-import { offers, transfers, type TransferRow } from '../store/tables/transfers';
-import { enter } from '../store/transact';
-import { batchedRead } from '../support/batched';
+import { incomingTransfers, transfers, type TransferRow } from '../store/tables/transfers';
+import { transactBatched } from '../store/transact';
 import { oncePer } from '../support/once-per';
 import { after } from '../support/time';
-import { carriageFor } from './channel';
-import { LINKS, needsOfTransfer, release } from './conclude';
+import { chooseChannel } from './channel';
+import { LINKS, release, rowsForTransfer } from './conclude';
 
 /** A send is over within `SEND_TIMEOUT` of its claim, so a question this much later cannot overtake it. */
 export const FIRST_QUESTION_AFTER = 60 * SECOND;
@@ -52,7 +52,7 @@ async function sendClaimed(context: Context, { transfer, ...holder }: Claimed): 
     payer,
     payee,
     // A transfer that an earlier release stored has its natural channel and no position.
-    ...carriageFor(routing, payee, position),
+    ...chooseChannel(routing, payee, position),
     reason,
     scheduled,
     acceptedAt: transfer.createdAt,
@@ -60,16 +60,16 @@ async function sendClaimed(context: Context, { transfer, ...holder }: Claimed): 
   const delivery = timeLeft > 0 ? await network.send({ type: 'transfer', ...message }, timeLeft) : 'unreachable';
   if (delivery === 'taken' || delivery === 'unknown') return;
 
-  await enter(context, needsOfTransfer(transfer), (books) => {
-    const unsent = books.transfer('out', endToEndId);
+  await transactBatched(context, rowsForTransfer(transfer), (work) => {
+    const unsent = work.transfer('out', endToEndId);
     if (unsent?.status === 'pending')
-      release(books, unsent, 'failed', delivery === 'unsendable' ? 'PAYEE_NOT_FOUND' : 'NETWORK_UNAVAILABLE');
+      release(work, unsent, 'failed', delivery === 'unsendable' ? 'PAYEE_NOT_FOUND' : 'NETWORK_UNAVAILABLE');
   });
 }
 
 const claimer = oncePer(({ db, clock }: Context) => {
   const named = sql`select id from ${transfers} where ${and(isAnyOf(transfers.id, 'ids'), unclaimed)} for no key update skip locked`;
-  const statement = claim(db, sql`${transfers.id} = any(array(${named}))`).prepare('claim_transfers');
+  const statement = claim(db, sql`${transfers.id} = any(array(${named}))`).prepare(UNNAMED);
   return batchedRead(
     (ids) => statement.execute({ ids, dueAt: after(clock.now(), FIRST_QUESTION_AFTER) }),
     ({ transfer }) => transfer.id,
@@ -117,14 +117,14 @@ export const askAboutTransfers = ({ db, clock, settings, network, stopping }: Co
       ),
   );
 
-export const askAboutOffers = ({ db, clock, settings, network, stopping }: Context): Promise<void> =>
+export const askAboutIncoming = ({ db, clock, settings, network, stopping }: Context): Promise<void> =>
   workThrough(
     stopping,
     () =>
       db
-        .update(offers)
-        .set({ dueAt: nextQuestion(offers.createdAt, clock.now()) })
-        .where(someDue(offers.id, offers.dueAt, clock.now()))
+        .update(incomingTransfers)
+        .set({ dueAt: nextQuestion(incomingTransfers.createdAt, clock.now()) })
+        .where(someDue(incomingTransfers.id, incomingTransfers.dueAt, clock.now()))
         .returning(),
     ({ id, message }) =>
       network.send(

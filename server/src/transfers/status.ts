@@ -3,9 +3,10 @@ import type { TransferState } from '@kinkeli/core/api';
 import { eq } from 'drizzle-orm';
 import type { Context } from '../context';
 import { columnsOf } from '../database/columns';
-import { isAnyOf, keyedReader } from '../database/statements';
+import { keyedReader } from '../database/loaders';
+import { isAnyOf } from '../database/statements';
 import type { Handlers } from '../http/handlers';
-import { awaitNews } from '../identity/sessions';
+import { awaitChange } from '../identity/sessions';
 import { accounts } from '../store/tables/accounts';
 import { users } from '../store/tables/identity';
 import { transfers } from '../store/tables/transfers';
@@ -20,8 +21,7 @@ const stateReader = keyedReader(
       .from(transfers)
       .innerJoin(accounts, eq(accounts.id, transfers.accountId))
       .innerJoin(users, eq(users.id, transfers.userId))
-      .where(isAnyOf(transfers.id, 'keys'))
-      .prepare('transfer_states'),
+      .where(isAnyOf(transfers.id, 'keys')),
   ({ transfer }) => transfer.id,
 );
 
@@ -35,7 +35,7 @@ export async function readState(
 }
 
 export const getTransfer: Handlers['getTransfer'] = (context, { caller, id, input }, { events }) =>
-  awaitNews(context, caller, {
+  awaitChange(context, caller, {
     seconds: input.wait,
     events,
     read: () => readState(context, caller.userId, id),

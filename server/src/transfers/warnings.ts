@@ -1,6 +1,6 @@
 import { MINUTE } from '@kinkeli/core';
 import type { Quote } from '@kinkeli/core/api';
-import { and, desc, eq, isNull, sql } from 'drizzle-orm';
+import { and, desc, eq, sql } from 'drizzle-orm';
 import type { Database } from '../database/connect';
 import { prepared } from '../database/statements';
 import { schedules } from '../store/tables/schedules';
@@ -20,7 +20,7 @@ const latestPayments = prepared((db) =>
       and(
         eq(transfers.userId, sql.placeholder('userId')),
         eq(transfers.payeeKey, sql.placeholder('payeeKey')),
-        isNull(transfers.errorCode),
+        sql`(${transfers.errorCode} is null) = (${transfers.correctionId} is null)`,
       ),
     )
     .orderBy(desc(transfers.createdAt))

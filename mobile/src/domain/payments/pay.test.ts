@@ -1,8 +1,8 @@
+import { phone } from '../../../test/phone';
 import { MINUTE, proofMessage, SECOND } from '@kinkeli/core';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createHmac } from 'node:crypto';
 import { bank, noReply, refusal } from '../../../test/bank';
-import { phone } from '../../../test/phone';
 import { notification, PIN, quote, transferState } from '../../../test/samples';
 import { launchStore, pass, signedInStore } from '../../../test/store';
 import { createSigner } from '../../services/signer';

@@ -2,7 +2,7 @@ import { formatXof, groupDigits } from '@kinkeli/core';
 import { registerCustomers } from '../../accounts/register';
 import type { Store } from '../../context';
 import { openDatabase } from '../../database/connect';
-import { Complaint, quoted } from '../../production/operator-error';
+import { OperatorError, quoted } from '../../production/operator-error';
 import { openSpreadsheet } from '../../production/spreadsheet';
 import { printIncompleteRecords } from '../directory-review';
 import { printTable, progress, say } from '../terminal';
@@ -24,8 +24,8 @@ export async function importCustomers(store: Store, path: string): Promise<void>
   await checkConflicts(openDatabase(store.pool), rows, sheet.blame);
 
   const faults = sheet.faults();
-  if (faults.length > 0) throw new Complaint(`Nothing was imported. Errors: ${groupDigits(faults.length)}`, faults);
-  if (rows.length === 0) throw new Complaint('The file has no row under its header.');
+  if (faults.length > 0) throw new OperatorError(`Nothing was imported. Errors: ${groupDigits(faults.length)}`, faults);
+  if (rows.length === 0) throw new OperatorError('The file has no row under its header.');
 
   // With no fault, every row is whole.
   const done = await registerCustomers(store, toRecords(rows as Values[]), (written, total) =>

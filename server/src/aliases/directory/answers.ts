@@ -20,7 +20,7 @@ const findEntry = async ({ db }: Context, condition: SQL | undefined): Promise<D
 const awaiting = (alias: string, ...changes: ('modify' | 'remove')[]) =>
   and(eq(entries.value, readAlias(alias) ?? alias), inArray(entries.change, changes));
 
-async function hearRefusal(context: Context, entry: DirectoryEntry, refusal = NO_CAUSE, quoted: string | null = null) {
+async function applyRefusal(context: Context, entry: DirectoryEntry, refusal = NO_CAUSE, quoted: string | null = null) {
   const value = entry.value ?? quoted;
   // Such a refusal may only mean that the change had been made already, which one search settles.
   const mayBeMade = entry.change === 'remove' || (entry.change === 'create' && (entry.repeated || quoted !== null));
@@ -35,7 +35,7 @@ async function hearRefusal(context: Context, entry: DirectoryEntry, refusal = NO
 export async function aliasCreated(context: Context, answer: Inbound<'aliasCreated'>): Promise<void> {
   const entry = values.id.safeParse(answer.id).success && (await findEntry(context, eq(entries.changeId, answer.id)));
   if (!entry || entry.change !== 'create') return;
-  if (answer.alias === null) return hearRefusal(context, entry, answer.cause, readAlias(answer.quotedAddress));
+  if (answer.alias === null) return applyRefusal(context, entry, answer.cause, readAlias(answer.quotedAddress));
 
   const value = entry.kind === 'phone' ? entry.value : readAlias(answer.alias);
   if (value) await changeMade(context, entry, { value, holds: entry.sent });
@@ -52,5 +52,5 @@ export async function aliasChanged(context: Context, answer: Inbound<'aliasModif
 
 export async function aliasChangeRefused(context: Context, answer: Inbound<'aliasChangeRefused'>): Promise<void> {
   const entry = await findEntry(context, awaiting(answer.alias, 'modify', 'remove'));
-  if (entry) await hearRefusal(context, entry, answer.cause);
+  if (entry) await applyRefusal(context, entry, answer.cause);
 }

@@ -26,7 +26,7 @@ export interface PaidRequest {
 }
 
 /** How a transfer goes over the network. */
-export interface Carriage {
+export interface ChannelDetails {
   channel: Channel;
   /** Where the payer was. A plain order has none. */
   position?: Position;
@@ -36,7 +36,7 @@ export interface Carriage {
   request?: PaidRequest;
 }
 
-export type OrderOut = Carriage & {
+export type OrderOut = ChannelDetails & {
   type: 'transfer';
   endToEndId: string;
   amount: number;

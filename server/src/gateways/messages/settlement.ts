@@ -16,7 +16,7 @@ export type SettlementOut =
 export type Payer = Pick<ForeignParty, 'name' | 'participant' | 'account' | 'alias'>;
 
 export type SettlementIn =
-  /** The network's final word on a transfer in either direction, or on a return. `errorCode` is null when it settled. */
+  /** The network's final status of a transfer in either direction, or of a return. `errorCode` is null when it settled. */
   | {
       type: 'transferEnded';
       endToEndId: string;
@@ -25,7 +25,7 @@ export type SettlementIn =
       about?: string;
     }
   | {
-      type: 'transferOffered';
+      type: 'transferReceived';
       messageId: string;
       endToEndId: string;
       amount: number;

@@ -9,7 +9,7 @@ export type Writers = { [Type in OutboundMessage['type']]: (message: Outbound<Ty
 
 export type Reader = (body: unknown) => InboundMessage | null;
 
-export const NO_NEWS: InboundMessage = { type: 'noNews' };
+export const NO_EFFECT: InboundMessage = { type: 'noEffect' };
 
 /** Fields beyond `shape` reach `interpret` unchecked, for the readers of parties. */
 export function reader<Shape extends z.ZodRawShape>(

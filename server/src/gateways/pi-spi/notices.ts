@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { NoticeKind } from '../messages/notices';
-import { NO_NEWS, reader, type Reader } from './codec';
+import { NO_EFFECT, reader, type Reader } from './codec';
 import { optional, text } from './fields';
 
 /** The network writes numbers and booleans with or without quotes. */
@@ -27,12 +27,12 @@ const noticeOf = (kind: NoticeKind, referenceField: string, fields: string[]): R
 
 const event = reader({ evenement: scalar, evenementDescription: scalar, msgId: scalar }, (body) => {
   const { evenement: name, evenementDescription: description } = body;
-  if (name === 'PING') return NO_NEWS;
+  if (name === 'PING') return NO_EFFECT;
   const kind = description?.startsWith('REVENDICATION-') ? 'claim' : name === 'WARN' ? 'warning' : 'information';
   return { type: 'notice', kind, reference: body.msgId, summary: [name, description].filter(Boolean).join(': ') };
 });
 
-const ping = reader({ evenement: scalar }, (body) => (body.evenement ? event(body) : NO_NEWS));
+const ping = reader({ evenement: scalar }, (body) => (body.evenement ? event(body) : NO_EFFECT));
 
 const listOf = (kind: NoticeKind, listField: string, fields: string[]): Reader =>
   reader({ msgId: scalar }, (body) => {

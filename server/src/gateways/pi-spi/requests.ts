@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { RefusalReason } from '../messages/requests';
 import { REQUEST_CHANNELS, type Outbound } from '../network';
 import { requestRefusalCause } from './assumptions';
-import { NO_NEWS, reader, type Written } from './codec';
+import { NO_EFFECT, reader, type Written } from './codec';
 import { endToEndId, francs, memberCode, messageId, optional, text, verbatim } from './fields';
 import { messageIdAbout, NETWORK_IBAN } from './identifiers';
 import { partyOnSide } from './parties';
@@ -114,7 +114,7 @@ const incomingRequest = reader(
 const requestAnswer = reader({ endToEndId, statut: text, codeRaison: optional(text) }, (body) =>
   body.statut === 'RJCT'
     ? { type: 'requestRefused', endToEndId: body.endToEndId, cause: requestRefusalCause(body.codeRaison) }
-    : NO_NEWS,
+    : NO_EFFECT,
 );
 
 export const requestWriters = { requestPayment, refuseRequest };

@@ -21,7 +21,7 @@ test.each([
 });
 
 test('a status that is not final ends nothing', () => {
-  expect(status('ACSP')).toEqual({ type: 'noNews' });
+  expect(status('ACSP')).toEqual({ type: 'noEffect' });
   expect(status('PDNG')).toBeNull();
 });
 

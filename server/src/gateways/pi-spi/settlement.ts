@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { REQUEST_CHANNELS, type Outbound } from '../network';
 import { receivedMessageNamed, REFERENCE_FIELD, REFUSAL_CODES } from './assumptions';
-import { NO_NEWS, reader, type Written } from './codec';
+import { NO_EFFECT, reader, type Written } from './codec';
 import { endToEndId, francs, memberCode, messageId, optional, text } from './fields';
 import { messageIdAbout } from './identifiers';
 import { transferErrorFor } from './reasons';
@@ -36,7 +36,7 @@ const transferStatus = reader(
     codeRaison: optional(text),
   },
   ({ endToEndId, msgIdDemande, statutTransaction: status, codeRaison }) => {
-    if (status === 'ACSP') return NO_NEWS;
+    if (status === 'ACSP') return NO_EFFECT;
     return {
       type: 'transferEnded',
       endToEndId,
@@ -71,7 +71,7 @@ const incomingTransfer = reader(
     motif: optional(text),
   },
   (body) => ({
-    type: 'transferOffered',
+    type: 'transferReceived',
     messageId: body.msgId,
     endToEndId: body.endToEndId,
     amount: body.montant,

@@ -6,6 +6,7 @@ import {
   check,
   date,
   index,
+  integer,
   jsonb,
   pgEnum,
   pgTable,
@@ -31,8 +32,10 @@ export const accounts = pgTable(
     isDefault: boolean().notNull(),
     openedOn: date().notNull(),
     balance: francs().notNull(),
-    /** Amounts and fees of the transfers that await the network's word. */
+    /** Amounts and fees of the transfers that await their final status. */
     held: francs().notNull(),
+    /** The number of its latest line in the journal. */
+    lastSequence: integer().notNull().default(0),
     version: bigint({ mode: 'number' }).notNull(),
     updatedAt: instant().notNull(),
     /** These three are copied from the account's directory entries. */
@@ -42,7 +45,7 @@ export const accounts = pgTable(
     listedAs: jsonb().$type<ListedIdentity>(),
   },
   (table) => [
-    check('accounts_no_overdraft', sql`${table.held} between 0 and ${table.balance}`),
+    check('accounts_held', sql`${table.held} >= 0`),
     index('accounts_user').on(table.userId),
     uniqueIndex('accounts_one_default')
       .on(table.userId)

@@ -1,34 +1,80 @@
 import type { Refusal } from '@kinkeli/core';
 import { sql } from 'drizzle-orm';
-import { check, index, jsonb, pgEnum, pgTable, primaryKey, smallint, text, uuid } from 'drizzle-orm/pg-core';
-import { francs, instant } from '../../database/columns';
+import {
+  bigint,
+  check,
+  index,
+  integer,
+  jsonb,
+  pgEnum,
+  pgSequence,
+  pgTable,
+  primaryKey,
+  smallint,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { country, francs, instant } from '../../database/columns';
 import { accounts } from './accounts';
+import { transferKind } from './transfers';
 
 /**
- * `customer` is the customers' accounts. The others are the bank's own: fees earned, its position at the
- * network, imported balances, and what a correction could not take back from a customer.
- * These keep no running balance, so transfers do not queue on them.
+ * `customer` is the customers' accounts. The others are the bank's own: fees earned, its position at the network,
+ * imported balances, the debts that corrections left in database format 1, what its member codes owe each other, and
+ * the old debts that were dismissed. They keep no running balance, so transfers do not queue on them.
  */
-export const book = pgEnum('book', ['customer', 'fees', 'settlement', 'opening', 'receivable']);
+export const book = pgEnum('book', [
+  'customer',
+  'fees',
+  'settlement',
+  'opening',
+  'receivable',
+  'intercompany',
+  'cleared_debts',
+]);
 
-/** Append only. The entries of one movement sum to zero, and a credit is positive. */
+export const journalKind = pgEnum('entry_kind', ['opening', 'fee', 'debt', ...transferKind.enumValues]);
+
+export const entryBatches = pgSequence('entry_batches');
+
+/** The journal, append only. A credit is positive, and the entries of one movement sum to zero in each country. */
 export const entries = pgTable(
   'entries',
   {
-    /** The transfer, the payer's side of it inside the bank, or the account for its opening balance. */
-    movementId: uuid().notNull(),
+    /** The statement that wrote it, numbered while its accounts were locked, and its place in that statement. */
+    batch: bigint({ mode: 'number' }).notNull(),
+    line: integer().notNull(),
     book: book().notNull(),
-    accountId: uuid().references(() => accounts.id),
+    /** The history row, the payer's one inside the bank, or the account for its opening balance. */
+    movementId: uuid().notNull(),
+    kind: journalKind().notNull(),
+    reference: text().notNull(),
+    /** Whose books it is in: the bank has one member code in each of its countries. */
+    country: country().notNull(),
     amount: francs().notNull(),
     createdAt: instant().notNull(),
+
+    // The rest is for lines on a customer's account.
+    accountId: uuid().references(() => accounts.id),
+    /** Counts the account's lines from 1, with no gap. */
+    sequence: integer(),
+    balanceAfter: francs(),
+    /** The account's own history row. An opening balance has none. */
+    transferId: uuid(),
   },
   (table) => [
+    primaryKey({ name: 'entries_id', columns: [table.batch, table.line] }),
+    uniqueIndex('entries_of_account')
+      .on(table.accountId, table.sequence)
+      .where(sql`${table.accountId} is not null`),
+    index('entries_time').using('brin', table.createdAt),
     index('entries_receivable')
       .on(table.movementId)
       .where(sql`${table.book} = 'receivable'`),
     check(
       'entries_well_formed',
-      sql`${table.amount} <> 0 and (${table.book} = 'customer') = (${table.accountId} is not null)`,
+      sql`${table.amount} <> 0 and num_nonnulls(${table.accountId}, ${table.sequence}, ${table.balanceAfter}) = case ${table.book} when 'customer' then 3 else 0 end`,
     ),
   ],
 );

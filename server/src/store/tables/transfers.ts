@@ -16,7 +16,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { francs, identifier, instant, valuesOf } from '../../database/columns';
-import type { Carriage, ForeignParty, Inbound } from '../../gateways/network';
+import type { ChannelDetails, ForeignParty, Inbound } from '../../gateways/network';
 import { accounts } from './accounts';
 import { users } from './identity';
 import type { KnownPayee, Recipient, Terms } from './recipients';
@@ -27,7 +27,7 @@ export const transferKind = pgEnum('transfer_kind', valuesOf(shape.kind));
 export const transferMethod = pgEnum('transfer_method', valuesOf(shape.method));
 export const transferStatus = pgEnum('transfer_status', valuesOf(shape.status));
 export const transferError = pgEnum('transfer_error', TRANSFER_ERRORS);
-export const offerStatus = pgEnum('offer_status', ['pending', 'settled', 'rejected']);
+export const settlementStatus = pgEnum('settlement_status', ['pending', 'settled', 'rejected']);
 
 /** A payment with everything fixed: what a quote holds, and what the ledger is asked to pay. */
 export interface Order {
@@ -53,7 +53,7 @@ export const quotes = pgTable(
   (table) => [index('quotes_expiry').on(table.expiresAt)],
 );
 
-/** A line of an account's history. A transfer inside the bank makes two, with one end-to-end id. */
+/** A row of an account's history. A transfer inside the bank makes two, with one end-to-end id. */
 export const transfers = pgTable(
   'transfers',
   {
@@ -78,6 +78,10 @@ export const transfers = pgTable(
     searchName: text().notNull(),
     createdAt: instant().notNull(),
     settledAt: instant(),
+    /** For a return or a correction, the row that it is about. */
+    originalId: uuid(),
+    /** The correction that has overturned its status. */
+    correctionId: uuid(),
 
     // The rest is for outgoing transfers.
     payeeKey: identifier(),
@@ -89,7 +93,7 @@ export const transfers = pgTable(
     requestId: uuid(),
     scheduleId: uuid(),
     /** What sending and settling it take. Cleared once it is final. */
-    routing: json().$type<Carriage & { party: ForeignParty; known: KnownPayee }>(),
+    routing: json().$type<ChannelDetails & { party: ForeignParty; known: KnownPayee }>(),
     /** When the worker is to send it, or to ask about it. */
     dueAt: instant(),
   },
@@ -100,7 +104,7 @@ export const transfers = pgTable(
       'transfers_never_stranded',
       sql`(${table.status} in ('initiated', 'pending')) = (${table.dueAt} is not null)`,
     ),
-    // Nulls never collide, so each return of a transfer can have a line, and this index still finds them all.
+    // Nulls never collide, so each return and correction of a transfer can have a row, and this index still finds them all.
     uniqueIndex('transfers_one_payment').on(
       table.endToEndId,
       table.direction,
@@ -128,30 +132,33 @@ export const transfers = pgTable(
   ],
 );
 
+/** `hasSettled`, in SQL. */
+export const transferHasSettled = sql`(${transfers.status} = 'settled') = (${transfers.correctionId} is null)`;
+
 /** A transfer from another institution. It enters an account's history only when the network says that it settled. */
-export const offers = pgTable(
-  'offers',
+export const incomingTransfers = pgTable(
+  'incoming_transfers',
   {
     /** The end-to-end id. */
     id: identifier().primaryKey(),
-    message: jsonb().$type<Inbound<'transferOffered'>>().notNull(),
+    message: jsonb().$type<Inbound<'transferReceived'>>().notNull(),
     userId: uuid().references(() => users.id),
     accountId: uuid().references(() => accounts.id),
     /** The name of the payer's institution. */
     institution: text(),
     /** The request that it names, and has locked. */
     requestId: uuid(),
-    /** This bank's answer. A repeated offer gets the same one. */
+    /** This bank's answer. A repeated message gets the same one. */
     refusal: text({ enum: ['no_account', 'request_closed'] }),
-    /** Later messages that had this end-to-end id and other content. A final word on one of them ends nothing. */
+    /** Later messages that had this end-to-end id and other content. A final status of one of them ends nothing. */
     refusedIds: jsonb().$type<string[]>(),
-    status: offerStatus().notNull(),
+    status: settlementStatus().notNull(),
     createdAt: instant().notNull(),
     dueAt: instant(),
   },
   (table) => [
-    check('offers_never_stranded', sql`(${table.status} = 'pending') = (${table.dueAt} is not null)`),
-    index('offers_due')
+    check('incoming_transfers_never_stranded', sql`(${table.status} = 'pending') = (${table.dueAt} is not null)`),
+    index('incoming_transfers_due')
       .on(table.dueAt)
       .where(sql`${table.dueAt} is not null`),
   ],
@@ -171,23 +178,23 @@ export const returns = pgTable(
     reasonCode: text(),
     /** This bank's answer. Refused or not, a return is pending until the network or the operator ends it. */
     refusal: text({ enum: ['no_account', 'too_much'] }),
-    status: offerStatus().notNull(),
-    /** Its line in the account's history. */
-    lineId: uuid().references(() => transfers.id),
+    status: settlementStatus().notNull(),
+    /** Its row in the account's history. */
+    transferId: uuid().references(() => transfers.id),
     createdAt: instant().notNull(),
   },
   (table) => [check('returns_amount', sql`${table.amount} > 0`), index('returns_of_transfer').on(table.endToEndId)],
 );
 
-export type FinalWord = Inbound<'transferEnded'>;
+export type FinalStatus = Inbound<'transferEnded'>;
 
-/** Final words that cannot be applied yet: one before its offer or return, or a return's before its transfer's. */
+/** Final statuses that cannot be applied yet: one before its transfer or return, or a return's before its transfer's. */
 export const earlyCallbacks = pgTable(
   'early_callbacks',
   {
     id: uuid().primaryKey(),
     endToEndId: identifier().notNull(),
-    message: jsonb().$type<FinalWord>().notNull(),
+    message: jsonb().$type<FinalStatus>().notNull(),
     createdAt: instant().notNull(),
   },
   (table) => [unique('early_callbacks_once').on(table.endToEndId, table.message)],
@@ -210,5 +217,5 @@ export const contradictions = pgTable(
 
 export type QuoteRow = typeof quotes.$inferSelect;
 export type TransferRow = typeof transfers.$inferSelect;
-export type OfferRow = typeof offers.$inferSelect;
+export type IncomingTransferRow = typeof incomingTransfers.$inferSelect;
 export type ReturnRow = typeof returns.$inferSelect;

@@ -1,0 +1,108 @@
+import type fr from '../fr/notifications';
+
+export default {
+  notifications: {
+    title: 'Notifications',
+    unread_one: 'Notifications: {{count}} unread',
+    unread_other: 'Notifications: {{count}} unread',
+    new: 'New',
+    empty: {
+      title: 'No notifications',
+      text: 'Payments, requests and security alerts will show here.',
+    },
+    kinds: {
+      received: {
+        title: 'Money received',
+        text: '{{name}} sent you {{amount}}.',
+      },
+      returned: {
+        title: 'Money returned',
+        text: 'The {{amount}} sent to {{name}} came back.',
+      },
+      sent: {
+        title: 'Money sent',
+        text: '{{name}} received {{amount}}.',
+      },
+      unpaid: {
+        title: 'Transfer not made',
+        text: 'The {{amount}} for {{name}} stays in your account.',
+      },
+      corrected: {
+        title: 'Transfer corrected',
+        text: 'The bank corrected the outcome of a transfer of {{amount}} ({{name}}).',
+      },
+      request_received: {
+        title: 'Request received',
+        text: '{{name}} asks you for {{amount}}.',
+      },
+      request_accepted: {
+        title: 'Request accepted',
+        text: '{{name}} paid you {{amount}}.',
+      },
+      request_declined: {
+        title: 'Request declined',
+        text: '{{name}} declined your request for {{amount}}.',
+      },
+      request_undelivered: {
+        title: 'Request not delivered',
+        text: 'Your request for {{amount}} did not get through. Share its link.',
+      },
+      run: {
+        title: 'Scheduled payment made',
+        text: '{{name}} received {{amount}}.',
+      },
+      run_failed: {
+        title: 'Scheduled payment failed',
+        text: 'The {{amount}} for {{name}} was not sent.',
+      },
+      new_device: {
+        title: 'New device signed in',
+        text: '{{name}}. If this was not you, sign it out and call the bank.',
+      },
+      device_revoked: {
+        title: 'Device signed out',
+        text: '{{name}} no longer has access to your accounts.',
+      },
+      pin_changed: {
+        title: 'PIN changed',
+        text: 'If this was not you, call the bank at once.',
+      },
+      pin_reset: {
+        title: 'PIN reset',
+        text: 'You have a lower limit for 24 hours.',
+      },
+      unusual_sign_in: {
+        title: 'Unusual sign-in',
+        text: 'Check your devices. If this was not you, call the bank.',
+      },
+      unusual_transfer: {
+        title: 'Unusual transfer',
+        text: '{{amount}} to {{name}}. If this was not you, call the bank.',
+      },
+      security: {
+        title: 'Security alert',
+        text: 'Check the devices that are signed in.',
+      },
+      alias_added: {
+        title: 'Alias active',
+        text: 'You can now be paid at {{name}}.',
+      },
+      alias_removed: {
+        title: 'Alias removed',
+        text: '{{name}} no longer leads to your account.',
+      },
+      record_incomplete: {
+        title: 'Alias not added',
+        text: 'To add {{name}}, have your record completed at the bank.',
+      },
+      address_changed: {
+        title: 'Your QR code is new',
+        text: 'The old code and address of account {{name}} no longer work. Replace those you printed or shared.',
+      },
+      alias_refused: {
+        title: 'Alias refused',
+        text: '{{name}} is already taken on the payment network.',
+      },
+    },
+  },
+} satisfies typeof fr;

@@ -1,0 +1,56 @@
+export default {
+  history: {
+    search: 'Rechercher un nom',
+    all: 'Tout',
+    direction: 'Sens',
+    directions: {
+      in: 'Entrées',
+      out: 'Sorties',
+    },
+    period: 'Période',
+    from: 'Du',
+    to: 'Au',
+    show: 'Voir les opérations',
+    clearFilters: 'Effacer les filtres',
+    cached:
+      'Voici les opérations enregistrées sur ce téléphone {{when}}. La recherche et les filtres nécessitent une connexion.',
+    empty: {
+      title: 'Aucune opération pour le moment',
+      text: 'Envoyez de l’argent, ou montrez votre code QR pour en recevoir.',
+    },
+    noMatch: {
+      title: 'Aucun résultat',
+      text: 'Aucune opération de ce compte ne correspond à vos critères.',
+    },
+  },
+  transfer: {
+    title: 'Détail de l’opération',
+    status: {
+      settled: 'Effectué',
+      pending: 'En attente',
+      rejected: 'Rejeté',
+      failed: 'Échoué',
+    },
+    kinds: {
+      payment: 'Virement instantané',
+      return: 'Retour de fonds',
+    },
+    received: {
+      payment: 'Argent reçu',
+      return: 'Argent restitué',
+    },
+    methods: {
+      alias: 'Alias',
+      iban: 'IBAN',
+      qr: 'Code QR',
+      request: 'Demande de paiement',
+      scheduled: 'Paiement programmé',
+    },
+    incomingPending: 'Cet argent n’est pas encore sur votre compte.',
+  },
+  receipt: {
+    title: 'Reçu de virement',
+    share: 'Partager le reçu',
+    footer: 'Émis par Kinkeli. Pour toute question\u00a0: {{phone}} ou {{email}}.',
+  },
+};

@@ -1,0 +1,78 @@
+export default {
+  welcome: {
+    promise: 'Envoyez et recevez de l’argent en un instant dans toute l’UEMOA, jour et nuit.',
+    signIn: 'Connexion',
+    sendCode: 'Recevoir un code',
+    useEmail: 'Utiliser mon adresse e-mail',
+    usePhone: 'Utiliser mon numéro de mobile',
+    contactBank: 'Besoin d’aide\u00a0? Contactez la banque\u00a0: {{phone}} ou {{email}}.',
+  },
+  code: {
+    header: 'Vérification',
+    title: 'Saisissez le code',
+    label: 'Code à 6 chiffres',
+    sentTo: 'Code valable 5 minutes, envoyé à\u00a0: {{contact}}',
+    sentEarlier: 'Utilisez le dernier code reçu, ou demandez-en un nouveau.',
+    resend: 'Renvoyer le code',
+    resendIn: 'Nouveau code possible dans {{seconds}} s',
+    neverShare: 'Ne communiquez ce code à personne. La banque ne vous le demandera jamais.',
+  },
+  identity: {
+    header: 'Première connexion',
+    title: 'Confirmez votre identité',
+    text: 'Votre numéro client figure sur vos relevés de compte.',
+    customerNo: 'Numéro client',
+    birthDate: 'Date de naissance',
+    datePattern: 'JJ/MM/AAAA',
+  },
+  recovery: {
+    header: 'Code PIN oublié',
+    title: 'Créez un nouveau code PIN',
+    text: 'Il vous faudra un code envoyé à chacune de vos coordonnées, votre numéro client et votre date de naissance.',
+    consequences:
+      'Vos autres appareils seront déconnectés. Pendant 24 heures, vos envois seront plafonnés, et vos alias et paiements programmés ne pourront pas être modifiés.',
+  },
+  pin: {
+    authorisation: 'Autorisation',
+    enter: 'Saisissez votre code PIN',
+    existing: 'Celui que vous utilisez déjà dans Kinkeli.',
+    choose: {
+      title: 'Choisissez un code PIN',
+      text: 'Six chiffres, ni une suite ni votre date de naissance.',
+    },
+    repeat: {
+      title: 'Confirmez ce code PIN',
+      text: 'Saisissez-le une seconde fois.',
+    },
+    present: {
+      title: 'Votre code PIN actuel',
+      text: 'Le changer déconnecte vos autres appareils.',
+    },
+    change: 'Changer le code PIN',
+    forgot: 'Code PIN oublié\u00a0?',
+    erase: 'Effacer un chiffre',
+    progress: 'Chiffres saisis\u00a0: {{filled}} sur {{total}}',
+  },
+  unlock: {
+    title: 'Heureux de vous revoir',
+    text: 'Saisissez votre code PIN pour continuer.',
+    prompt: 'Déverrouiller Kinkeli',
+  },
+  biometrics: {
+    title: 'Biométrie',
+    enable: 'Activer la biométrie',
+    later: 'Plus tard',
+    offer: {
+      fingerprint: 'Allez plus vite avec votre empreinte',
+      face: 'Allez plus vite avec votre visage',
+      text: 'Ouvrez Kinkeli et validez vos paiements sans saisir votre code PIN.',
+    },
+    use: {
+      fingerprint: 'Utiliser l’empreinte',
+      face: 'Utiliser la reconnaissance faciale',
+    },
+    warning: 'Toute empreinte ou tout visage enregistré sur ce téléphone permettra de payer avec vos comptes.',
+    suspended: 'La biométrie de ce téléphone a changé. Saisissez votre code PIN.',
+    unavailable: 'Non configurée sur ce téléphone',
+  },
+};

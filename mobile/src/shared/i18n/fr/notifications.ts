@@ -1,0 +1,106 @@
+export default {
+  notifications: {
+    title: 'Notifications',
+    unread_one: 'Notifications\u00a0: {{count}} non lue',
+    unread_other: 'Notifications\u00a0: {{count}} non lues',
+    new: 'Nouveau',
+    empty: {
+      title: 'Aucune notification',
+      text: 'Vos paiements, demandes et alertes de sécurité s’afficheront ici.',
+    },
+    kinds: {
+      received: {
+        title: 'Argent reçu',
+        text: '{{name}} vous a envoyé {{amount}}.',
+      },
+      returned: {
+        title: 'Argent restitué',
+        text: 'Les {{amount}} envoyés à {{name}} vous sont revenus.',
+      },
+      sent: {
+        title: 'Argent envoyé',
+        text: '{{name}} a reçu {{amount}}.',
+      },
+      unpaid: {
+        title: 'Virement non effectué',
+        text: 'Les {{amount}} destinés à {{name}} restent sur votre compte.',
+      },
+      corrected: {
+        title: 'Virement rectifié',
+        text: 'La banque a rectifié l’issue d’un virement de {{amount}} ({{name}}).',
+      },
+      request_received: {
+        title: 'Demande reçue',
+        text: '{{name}} vous demande {{amount}}.',
+      },
+      request_accepted: {
+        title: 'Demande acceptée',
+        text: '{{name}} vous a payé {{amount}}.',
+      },
+      request_declined: {
+        title: 'Demande refusée',
+        text: '{{name}} a refusé votre demande de {{amount}}.',
+      },
+      request_undelivered: {
+        title: 'Demande non remise',
+        text: 'Votre demande de {{amount}} n’est pas arrivée. Partagez son lien.',
+      },
+      run: {
+        title: 'Paiement programmé effectué',
+        text: '{{name}} a reçu {{amount}}.',
+      },
+      run_failed: {
+        title: 'Échec d’un paiement programmé',
+        text: 'Les {{amount}} destinés à {{name}} n’ont pas été envoyés.',
+      },
+      new_device: {
+        title: 'Nouvel appareil connecté',
+        text: '{{name}}. Si ce n’est pas vous, déconnectez-le et appelez la banque.',
+      },
+      device_revoked: {
+        title: 'Appareil déconnecté',
+        text: '{{name}} n’a plus accès à vos comptes.',
+      },
+      pin_changed: {
+        title: 'Code PIN modifié',
+        text: 'Si ce n’est pas vous, appelez la banque sans attendre.',
+      },
+      pin_reset: {
+        title: 'Code PIN réinitialisé',
+        text: 'Vos envois sont plafonnés pendant 24 heures.',
+      },
+      unusual_sign_in: {
+        title: 'Connexion inhabituelle',
+        text: 'Vérifiez vos appareils. Si ce n’est pas vous, appelez la banque.',
+      },
+      unusual_transfer: {
+        title: 'Virement inhabituel',
+        text: '{{amount}} à {{name}}. Si ce n’est pas vous, appelez la banque.',
+      },
+      security: {
+        title: 'Alerte de sécurité',
+        text: 'Vérifiez les appareils connectés à vos comptes.',
+      },
+      alias_added: {
+        title: 'Alias activé',
+        text: 'On peut maintenant vous payer avec {{name}}.',
+      },
+      alias_removed: {
+        title: 'Alias retiré',
+        text: '{{name}} ne mène plus à votre compte.',
+      },
+      record_incomplete: {
+        title: 'Alias non ajouté',
+        text: 'Pour ajouter {{name}}, faites compléter votre dossier à la banque.',
+      },
+      address_changed: {
+        title: 'Votre code QR a changé',
+        text: 'L’ancien code et l’ancienne adresse du compte {{name}} ne fonctionnent plus. Remplacez ceux que vous avez imprimés ou partagés.',
+      },
+      alias_refused: {
+        title: 'Alias refusé',
+        text: '{{name}} est déjà pris sur le réseau de paiement.',
+      },
+    },
+  },
+};

@@ -1,0 +1,80 @@
+export default {
+  newRequest: {
+    title: 'Demander de l’argent',
+    send: 'Envoyer la demande',
+    expiry: 'Durée de validité',
+    days_one: '{{count}} jour',
+    days_other: '{{count}} jours',
+    shorter: 'Un jour de moins',
+    longer: 'Un jour de plus',
+  },
+  requests: {
+    one: 'Demande de paiement',
+    awaiting_one: 'Demandes\u00a0: {{count}} à traiter',
+    awaiting_other: 'Demandes\u00a0: {{count}} à traiter',
+    received: {
+      tab: 'Reçues',
+      empty: 'Aucune demande reçue',
+      emptyText: 'Quand on vous demandera de l’argent, vous pourrez accepter ou refuser ici.',
+    },
+    sent: {
+      tab: 'Envoyées',
+      empty: 'Aucune demande envoyée',
+      emptyText: 'Touchez + pour demander de l’argent à quelqu’un.',
+    },
+    status: {
+      pending: 'En attente',
+      accepted: 'Acceptée',
+      declined: 'Refusée',
+      cancelled: 'Annulée',
+      expired: 'Expirée',
+    },
+    reason: '«\u00a0{{reason}}\u00a0»',
+    expires: 'Expire {{when}}',
+    youWillPay: 'Vous paierez {{amount}} à {{name}}.',
+    beingPaid: 'Le paiement est en cours.',
+    accept: 'Accepter',
+    keep: 'Garder la demande',
+    decline: {
+      action: 'Refuser',
+      title: 'Refuser cette demande\u00a0?',
+      text: '{{name}} saura que vous ne payez pas ces {{amount}}.',
+      confirm: 'Refuser la demande',
+      why: 'Pourquoi refusez-vous\u00a0?',
+      reasons: {
+        unknown_sender: 'Je ne connais pas le demandeur',
+        wrong_amount: 'Le montant est incorrect',
+        already_paid: 'J’ai déjà payé',
+        fraud: 'Cela ressemble à une fraude',
+      },
+    },
+    details: {
+      documentNumber: 'N° de document',
+      purchase: 'Achat',
+      cashBack: 'Retrait d’espèces',
+      cashBackFee: 'Frais du commerçant',
+    },
+    location: {
+      title: 'Autoriser la localisation\u00a0?',
+      text: 'Le réseau de paiement a besoin de votre position approximative pour rattacher votre paiement à cette demande de {{name}}.',
+      cashBackText:
+        'Le réseau de paiement n’autorise un retrait d’espèces qu’avec votre position approximative. Sinon, {{name}} doit vous envoyer une demande sans retrait.',
+      allow: 'Autoriser la localisation',
+      skip: 'Payer sans localisation',
+      unavailable:
+        'Votre position reste indisponible. Activez la localisation, autorisez-la pour Kinkeli dans les réglages du téléphone, puis revenez.',
+    },
+    mayShowUnpaid:
+      'Ce paiement part comme un virement ordinaire\u00a0: il peut rester affiché comme impayé chez {{name}}. Gardez votre reçu.',
+    cancel: {
+      action: 'Annuler',
+      title: 'Annuler cette demande\u00a0?',
+      text: '{{name}} ne pourra plus payer cette demande de {{amount}}.',
+      confirm: 'Annuler la demande',
+    },
+    unreachable: 'Le réseau de paiement ne peut pas lui remettre la demande. Envoyez-lui le lien.',
+    shareLink: 'Partager le lien',
+    shareText: 'Je vous demande {{amount}} avec Kinkeli\u00a0: {{url}}',
+    linkCopied: 'Lien copié',
+  },
+};

@@ -1,0 +1,46 @@
+export default {
+  schedule: {
+    title: 'Paiement programmé',
+    listTitle: 'Paiements programmés',
+    seeAll: 'Voir les paiements programmés',
+    date: 'Date du paiement',
+    runsAt: 'Le paiement part à 08:00, heure locale.',
+    repeat: 'Fréquence',
+    repeats: {
+      none: 'Une fois',
+      weekly: 'Hebdomadaire',
+      monthly: 'Mensuel',
+    },
+    status: {
+      active: 'Actif',
+      paused: 'Suspendu',
+      completed: 'Terminé',
+      failed: 'Échoué',
+    },
+    empty: {
+      title: 'Aucun paiement programmé',
+      text: 'Loyer, scolarité, tontine\u00a0: payez à la date choisie, chaque semaine ou chaque mois.',
+    },
+    add: 'Programmer un paiement',
+    created: {
+      title: 'C’est programmé',
+      text: 'Rien n’est débité avant la date du paiement.',
+    },
+    failed: 'Le paiement du {{date}} a échoué.',
+    stopped: 'Il ne sera pas retenté, et aucun autre ne partira sans votre accord.',
+    mayExist: 'Votre paiement a peut-être déjà été programmé. Ne recommencez que s’il ne figure pas dans cette liste.',
+    needsDate: 'Choisissez une nouvelle date pour le relancer.',
+    pause: 'Suspendre',
+    resumeOn: 'Reprendre le {{date}}',
+    review: 'Confirmer la modification',
+    lastTransfer: 'Voir le dernier virement',
+    deleteTitle: 'Supprimer ce paiement\u00a0?',
+    deleteText: 'Il ne partira plus. Les virements déjà faits restent dans l’historique.',
+    done: {
+      saved: 'Modification enregistrée',
+      paused: 'Paiement suspendu',
+      resumed: 'Paiement réactivé',
+      deleted: 'Paiement programmé supprimé',
+    },
+  },
+};

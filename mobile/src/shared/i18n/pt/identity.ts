@@ -1,0 +1,80 @@
+import type fr from '../fr/identity';
+
+export default {
+  welcome: {
+    promise: 'Envie e receba dinheiro num instante em toda a UEMOA, de dia e de noite.',
+    signIn: 'Iniciar sessão',
+    sendCode: 'Receber um código',
+    useEmail: 'Usar o meu e-mail',
+    usePhone: 'Usar o meu telemóvel',
+    contactBank: 'Precisa de ajuda? Contacte o banco: {{phone}} ou {{email}}.',
+  },
+  code: {
+    header: 'Verificação',
+    title: 'Introduza o código',
+    label: 'Código de 6 dígitos',
+    sentTo: 'Foi enviado para {{contact}} um código válido por 5 minutos.',
+    sentEarlier: 'Use o último código que recebeu ou peça um novo.',
+    resend: 'Reenviar o código',
+    resendIn: 'Novo código dentro de {{seconds}} s',
+    neverShare: 'Não dê este código a ninguém. O banco nunca lho pedirá.',
+  },
+  identity: {
+    header: 'Primeiro acesso',
+    title: 'Confirme a sua identidade',
+    text: 'O número de cliente consta dos seus extratos de conta.',
+    customerNo: 'Número de cliente',
+    birthDate: 'Data de nascimento',
+    datePattern: 'DD/MM/AAAA',
+  },
+  recovery: {
+    header: 'PIN esquecido',
+    title: 'Crie um novo PIN',
+    text: 'Vai precisar de um código em cada contacto registado no banco, do número de cliente e da data de nascimento.',
+    consequences:
+      'A sessão termina nos outros dispositivos. Durante 24 horas terá um limite mais baixo e não poderá criar nem alterar aliases ou agendamentos.',
+  },
+  pin: {
+    authorisation: 'Autorização',
+    enter: 'Introduza o seu PIN',
+    existing: 'O mesmo que já usa no Kinkeli.',
+    choose: {
+      title: 'Escolha um PIN',
+      text: 'Seis dígitos, sem sequências nem a data de nascimento.',
+    },
+    repeat: {
+      title: 'Confirme o PIN',
+      text: 'Introduza-o mais uma vez.',
+    },
+    present: {
+      title: 'O seu PIN atual',
+      text: 'Alterá-lo termina a sessão nos outros dispositivos.',
+    },
+    change: 'Alterar o PIN',
+    forgot: 'Esqueceu-se do PIN?',
+    erase: 'Apagar um dígito',
+    progress: 'Dígitos introduzidos: {{filled}} de {{total}}',
+  },
+  unlock: {
+    title: 'Olá de novo',
+    text: 'Introduza o seu PIN para continuar.',
+    prompt: 'Desbloquear o Kinkeli',
+  },
+  biometrics: {
+    title: 'Biometria',
+    enable: 'Ativar a biometria',
+    later: 'Agora não',
+    offer: {
+      fingerprint: 'Mais rápido com a impressão digital',
+      face: 'Mais rápido com o seu rosto',
+      text: 'Abra o Kinkeli e autorize pagamentos sem introduzir o PIN.',
+    },
+    use: {
+      fingerprint: 'Usar a impressão digital',
+      face: 'Usar o reconhecimento facial',
+    },
+    warning: 'Qualquer impressão digital ou rosto registado neste telemóvel permitirá pagar com as suas contas.',
+    suspended: 'A biometria deste telemóvel mudou. Introduza o seu PIN.',
+    unavailable: 'Não configurada neste telemóvel',
+  },
+} satisfies typeof fr;

@@ -1,0 +1,108 @@
+import type fr from '../fr/notifications';
+
+export default {
+  notifications: {
+    title: 'Notificações',
+    unread_one: 'Notificações: {{count}} por ler',
+    unread_other: 'Notificações: {{count}} por ler',
+    new: 'Nova',
+    empty: {
+      title: 'Sem notificações',
+      text: 'Os pagamentos, pedidos e alertas de segurança aparecem aqui.',
+    },
+    kinds: {
+      received: {
+        title: 'Dinheiro recebido',
+        text: '{{name}} enviou-lhe {{amount}}.',
+      },
+      returned: {
+        title: 'Dinheiro devolvido',
+        text: 'Os {{amount}} enviados a {{name}} foram devolvidos.',
+      },
+      sent: {
+        title: 'Dinheiro enviado',
+        text: '{{name}} recebeu {{amount}}.',
+      },
+      unpaid: {
+        title: 'Transferência não efetuada',
+        text: 'Os {{amount}} para {{name}} continuam na sua conta.',
+      },
+      corrected: {
+        title: 'Transferência corrigida',
+        text: 'O banco corrigiu o resultado de uma transferência de {{amount}} ({{name}}).',
+      },
+      request_received: {
+        title: 'Pedido recebido',
+        text: '{{name}} pede-lhe {{amount}}.',
+      },
+      request_accepted: {
+        title: 'Pedido aceite',
+        text: '{{name}} pagou-lhe {{amount}}.',
+      },
+      request_declined: {
+        title: 'Pedido recusado',
+        text: '{{name}} recusou o seu pedido de {{amount}}.',
+      },
+      request_undelivered: {
+        title: 'Pedido não entregue',
+        text: 'O seu pedido de {{amount}} não chegou. Partilhe o link.',
+      },
+      run: {
+        title: 'Pagamento agendado efetuado',
+        text: '{{name}} recebeu {{amount}}.',
+      },
+      run_failed: {
+        title: 'Pagamento agendado falhou',
+        text: 'Os {{amount}} para {{name}} não foram enviados.',
+      },
+      new_device: {
+        title: 'Sessão num novo dispositivo',
+        text: '{{name}}. Se não o reconhece, termine a sessão nesse dispositivo e ligue ao banco.',
+      },
+      device_revoked: {
+        title: 'Sessão terminada',
+        text: '{{name}} já não tem acesso às suas contas.',
+      },
+      pin_changed: {
+        title: 'PIN alterado',
+        text: 'Se não fez esta alteração, ligue já ao banco.',
+      },
+      pin_reset: {
+        title: 'PIN reposto',
+        text: 'Tem um limite mais baixo durante 24 horas.',
+      },
+      unusual_sign_in: {
+        title: 'Acesso invulgar',
+        text: 'Verifique os seus dispositivos. Se não o reconhece, ligue ao banco.',
+      },
+      unusual_transfer: {
+        title: 'Transferência invulgar',
+        text: '{{amount}} para {{name}}. Se não a reconhece, ligue ao banco.',
+      },
+      security: {
+        title: 'Alerta de segurança',
+        text: 'Verifique os dispositivos com sessão iniciada.',
+      },
+      alias_added: {
+        title: 'Alias ativado',
+        text: 'Já pode receber através de {{name}}.',
+      },
+      alias_removed: {
+        title: 'Alias removido',
+        text: '{{name}} já não está associado à sua conta.',
+      },
+      record_incomplete: {
+        title: 'Alias não adicionado',
+        text: 'Para adicionar {{name}}, peça ao banco que complete a sua ficha.',
+      },
+      address_changed: {
+        title: 'O seu código QR mudou',
+        text: 'O código e o endereço antigos da conta {{name}} deixaram de funcionar. Substitua os que imprimiu ou partilhou.',
+      },
+      alias_refused: {
+        title: 'Alias recusado',
+        text: '{{name}} já está a ser usado na rede de pagamentos.',
+      },
+    },
+  },
+} satisfies typeof fr;

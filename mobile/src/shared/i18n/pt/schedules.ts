@@ -1,0 +1,48 @@
+import type fr from '../fr/schedules';
+
+export default {
+  schedule: {
+    title: 'Pagamento agendado',
+    listTitle: 'Pagamentos agendados',
+    seeAll: 'Ver agendamentos',
+    date: 'Data do pagamento',
+    runsAt: 'O pagamento sai às 08:00, hora local.',
+    repeat: 'Frequência',
+    repeats: {
+      none: 'Uma vez',
+      weekly: 'Semanal',
+      monthly: 'Mensal',
+    },
+    status: {
+      active: 'Ativo',
+      paused: 'Suspenso',
+      completed: 'Terminado',
+      failed: 'Falhou',
+    },
+    empty: {
+      title: 'Sem pagamentos agendados',
+      text: 'Renda, propinas, poupança: pague na data escolhida, todas as semanas ou todos os meses.',
+    },
+    add: 'Agendar um pagamento',
+    created: {
+      title: 'Ficou agendado',
+      text: 'Nada é debitado antes da data do pagamento.',
+    },
+    failed: 'O pagamento de {{date}} falhou.',
+    stopped: 'Não será repetido e nenhum outro sairá sem a sua autorização.',
+    mayExist: 'O seu pagamento pode já ter ficado agendado. Só o repita se não constar desta lista.',
+    needsDate: 'Escolha uma nova data para o retomar.',
+    pause: 'Suspender',
+    resumeOn: 'Retomar a {{date}}',
+    review: 'Confirmar a alteração',
+    lastTransfer: 'Ver a última transferência',
+    deleteTitle: 'Eliminar este pagamento?',
+    deleteText: 'Não voltará a sair. As transferências já feitas ficam no histórico.',
+    done: {
+      saved: 'Alteração guardada',
+      paused: 'Pagamento suspenso',
+      resumed: 'Pagamento retomado',
+      deleted: 'Pagamento agendado eliminado',
+    },
+  },
+} satisfies typeof fr;

@@ -1,0 +1,189 @@
+import { isNotNull, sql } from 'drizzle-orm';
+import { columnsOf } from '../database/columns';
+import type { Database } from '../database/connect';
+import { bulkUpdate, bulkWrite, givenRows, selectGiven } from '../database/statements';
+import { accounts } from './tables/accounts';
+import { CIVIL_STATUS, devices, users } from './tables/identity';
+import { auditEvents, entries, entryBatches, usedKeys } from './tables/ledger';
+import { notifications } from './tables/notifications';
+import { beneficiaries } from './tables/recipients';
+import { requests } from './tables/requests';
+import { schedules } from './tables/schedules';
+import { contradictions, incomingTransfers, returns, transfers } from './tables/transfers';
+import { track } from './track';
+
+const byId = ({ id }: { id: string }) => id;
+
+const USER_STATE = [
+  'wrongPins',
+  'pinRetryAt',
+  'blockedAt',
+  'recovery',
+  'limitDay',
+  'limitUsed',
+  'lastPosition',
+  'sequence',
+  'unread',
+] as const;
+
+/** All but the id, which the database gives, in the table's order. */
+const ENTRY_FIELDS = [
+  'book',
+  'movementId',
+  'kind',
+  'reference',
+  'country',
+  'amount',
+  'createdAt',
+  'accountId',
+  'sequence',
+  'balanceAfter',
+  'transferId',
+] as const;
+
+/**
+ * The tables that a unit of work loads and saves, in that order. Customers and then accounts are locked first, so
+ * that no two transactions deadlock, and the later reads see all that the locks' last holders committed.
+ * A table must come after those that its foreign keys point at.
+ */
+const TRACKED = {
+  users: track(users, {
+    columns: ['id', 'name', 'country', ...CIVIL_STATUS, ...USER_STATE],
+    changeable: USER_STATE,
+    keyOf: byId,
+    loads: { users: { by: users.id, lock: true } },
+  }),
+  accounts: track(accounts, {
+    changeable: ['balance', 'held', 'lastSequence', 'version', 'updatedAt'],
+    keyOf: byId,
+    loads: { accounts: { by: accounts.id, lock: true } },
+  }),
+  revokedDevices: track(devices, {
+    columns: ['id', 'revoked'],
+    keyOf: byId,
+    loads: { devices: { by: devices.id, where: isNotNull(devices.revoked) } },
+    saveAdded: bulkUpdate(devices, ['revoked']),
+  }),
+  keys: track(usedKeys, { keyOf: ({ userId, key }) => userId + key, loads: { keys: { by: usedKeys.key } } }),
+  transfers: track(transfers, {
+    changeable: [
+      'status',
+      'errorCode',
+      'endToEndId',
+      'settledAt',
+      'correctionId',
+      'limitDay',
+      'saleKey',
+      'routing',
+      'dueAt',
+    ],
+    // A payment's returns and corrections share its end-to-end id, so they go by their own ids.
+    keyOf: ({ id, kind, direction, endToEndId }) => (kind === 'payment' ? direction + endToEndId : id),
+    loads: { endToEndIds: { by: transfers.endToEndId }, sales: { by: transfers.saleKey } },
+  }),
+  incomingTransfers: track(incomingTransfers, {
+    changeable: ['status', 'requestId', 'dueAt', 'refusedIds'],
+    keyOf: byId,
+    loads: { incomingTransfers: { by: incomingTransfers.id } },
+  }),
+  returns: track(returns, {
+    changeable: ['status', 'transferId'],
+    keyOf: byId,
+    loads: { returns: { by: returns.id }, returnsOf: { by: returns.endToEndId } },
+  }),
+  requests: track(requests, {
+    changeable: [
+      'status',
+      'beingPaid',
+      'creditId',
+      'debitId',
+      'requester',
+      'attempts',
+      'refusalReason',
+      'refusalDueAt',
+    ],
+    keyOf: byId,
+    loads: {
+      requests: { by: requests.id },
+      openRequestsTo: { by: requests.toAccountId, where: sql`${requests.status} = 'pending'` },
+    },
+  }),
+  schedules: track(schedules, {
+    changeable: [
+      'amount',
+      'fee',
+      'anchorDay',
+      'nextRunOn',
+      'lastRunOn',
+      'status',
+      'errorCode',
+      'lastTransferId',
+      'dueAt',
+    ],
+    keyOf: byId,
+    loads: { schedules: { by: schedules.id } },
+  }),
+  entries: track(entries, {
+    columns: ENTRY_FIELDS,
+    saveAdded: bulkWrite((db) =>
+      db
+        .insert(entries)
+        .select(
+          sql`select (select nextval(${entryBatches.seqName})), row_number() over (), * from ${givenRows(columnsOf(entries, ENTRY_FIELDS))}`,
+        )
+        .prepare('insert_entries'),
+    ),
+  }),
+  notifications: track(notifications),
+  auditEvents: track(auditEvents),
+  contradictions: track(contradictions, {
+    saveAdded: bulkWrite((db) =>
+      db
+        .insert(contradictions)
+        .select(selectGiven(contradictions))
+        .onConflictDoNothing()
+        .prepare('insert_contradictions'),
+    ),
+  }),
+  beneficiaries: track(beneficiaries, {
+    changeable: ['known'],
+    keyOf: ({ userId, aliasOrIban }) => userId + aliasOrIban,
+    saveAdded: bulkWrite((db) =>
+      db
+        .insert(beneficiaries)
+        .select(selectGiven(beneficiaries))
+        .onConflictDoUpdate({
+          target: [beneficiaries.userId, beneficiaries.aliasOrIban],
+          set: { known: sql`excluded.known`, lastUsedAt: sql`excluded.last_used_at` },
+        })
+        .prepare('upsert_beneficiaries'),
+    ),
+  }),
+};
+
+type Tracked = typeof TRACKED;
+type LoadName<Table = Tracked[keyof Tracked]> = Table extends Tracked[keyof Tracked]
+  ? Parameters<Parameters<Table['load']>[1]>[0]
+  : never;
+
+/** The rows that a unit of work reads or changes. A customer's lock covers their rows, so each owner must be listed. */
+export type RowsToLock = Partial<Record<LoadName, (string | null | undefined)[]>>;
+
+export type LoadedTables = { [Name in keyof Tracked]: Awaited<ReturnType<Tracked[Name]['load']>> };
+
+const NAMES = Object.keys(TRACKED) as (keyof Tracked)[];
+
+/** The statements of both functions are sent in one round trip, and run in order. */
+export async function lockAndLoad(tx: Database, toLock: RowsToLock[]): Promise<LoadedTables> {
+  function idsFor(name: LoadName): string[] {
+    const ids = new Set<string>();
+    for (const rows of toLock) rows[name]?.forEach((id) => id && ids.add(id));
+    return [...ids];
+  }
+  const tables = await Promise.all(NAMES.map(async (name) => [name, await TRACKED[name].load(tx, idsFor)]));
+  return Object.fromEntries(tables) as LoadedTables;
+}
+
+/** Saves what was added or changed since the last save. */
+export const save = (tx: Database, tables: LoadedTables): Promise<unknown> =>
+  Promise.all(NAMES.map((name) => TRACKED[name].save(tx, tables[name])));
