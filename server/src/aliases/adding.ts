@@ -34,6 +34,7 @@ async function sendAliasCode(context: Context, alias: AliasRow, connection: Conn
     purpose: 'alias',
     subject: alias.id,
     to,
+    userId: alias.userId,
     language,
     clientAddress: connection.address(),
   });

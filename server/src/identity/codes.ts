@@ -7,6 +7,7 @@ import { codes } from '../store/tables/identity';
 import { equalDigests, keyedHash } from '../support/crypto';
 import { refuse, refuseUntil, type Outcome } from '../support/refusal';
 import { after, before } from '../support/time';
+import { recordCodeDelivery } from './code-deliveries';
 import { codeMessage, deliver, logUndelivered, type CodePurpose } from './messages';
 import { refundQuota, spendQuota } from './quotas';
 
@@ -18,6 +19,7 @@ interface CodeOrder {
   purpose: CodePurpose;
   subject: string;
   to: string;
+  userId: string | undefined;
   language: Language;
   clientAddress: string;
 }
@@ -30,7 +32,7 @@ export function maskContact(contact: string): string {
 /** Sends a new code, which replaces any earlier one for the same purpose and subject. */
 export async function sendCode(
   context: Context,
-  { purpose, subject, to, language, clientAddress }: CodeOrder,
+  { purpose, subject, to, userId, language, clientAddress }: CodeOrder,
 ): Promise<Outcome<Challenge>> {
   const { db, clock, settings } = context;
   const now = clock.now();
@@ -59,15 +61,20 @@ export async function sendCode(
     });
   if (stored.rowCount === 0) return refuse('RATE_LIMITED', { retryAfter: RESEND_AFTER / SECOND });
 
+  const channel = to.includes('@') ? 'email' : 'sms';
+  const record = (outcome: 'taken' | 'refused') =>
+    userId && recordCodeDelivery(db, { userId, purpose, channel, outcome, createdAt: now });
   try {
     await deliver(context, to, codeMessage(language, purpose, code));
   } catch (error) {
     logUndelivered(context, error);
+    await record('refused');
     // An outage of the gateway costs the customer neither the code that they already have nor their quota.
     await (earlier ? db.update(codes).set(earlier) : db.delete(codes)).where(eq(codes.id, id));
     await refundQuota(context, 'codesPerContact', to);
     return refuse('CODE_NOT_SENT');
   }
+  await record('taken');
   return { id, sentTo: to, resendAfter: RESEND_AFTER / SECOND };
 }
 

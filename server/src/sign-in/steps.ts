@@ -39,6 +39,7 @@ export const sendSignInCode: Handlers['sendCode'] = async (context, { input }, c
     purpose: 'sign_in',
     subject: to,
     to,
+    userId: (await customerWith(context.db, to))?.id,
     language: input.language,
     clientAddress: connection.address(),
   });
@@ -76,6 +77,7 @@ export const startRecovery: Handlers['startRecovery'] = async (context, { input 
     purpose: 'recovery',
     subject: signIn.ticketHash,
     to,
+    userId: user.id,
     language: user.language,
     clientAddress: connection.address(),
   });

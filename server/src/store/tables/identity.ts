@@ -1,7 +1,20 @@
 import { LANGUAGES } from '@kinkeli/core';
 import { entities, type Position } from '@kinkeli/core/api';
 import { sql } from 'drizzle-orm';
-import { check, date, index, integer, jsonb, pgEnum, pgTable, smallint, text, unique, uuid } from 'drizzle-orm/pg-core';
+import {
+  bigint,
+  check,
+  date,
+  index,
+  integer,
+  jsonb,
+  pgEnum,
+  pgTable,
+  smallint,
+  text,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { country, francs, identifier, instant, valuesOf } from '../../database/columns';
 
 export const language = pgEnum('language', LANGUAGES);
@@ -86,6 +99,23 @@ export const codes = pgTable(
   (table) => [unique('codes_subject').on(table.purpose, table.subject)],
 );
 
+/** What became of a customer's last codes. It holds neither the code nor the address. */
+export const codeDeliveries = pgTable(
+  'code_deliveries',
+  {
+    id: bigint({ mode: 'number' }).primaryKey().generatedAlwaysAsIdentity(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    purpose: codePurpose().notNull(),
+    channel: text({ enum: ['sms', 'email'] }).notNull(),
+    /** The gateway's answer. `unanswered` may have been delivered all the same. */
+    outcome: text({ enum: ['taken', 'refused', 'unanswered'] }).notNull(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [index('code_deliveries_user').on(table.userId)],
+);
+
 /** A sign-in between its verified code and its registered device. */
 export const signIns = pgTable('sign_ins', {
   ticketHash: text().primaryKey(),
@@ -108,6 +138,7 @@ export const quotaUse = pgTable(
 export type UserRow = typeof users.$inferSelect;
 export type DeviceRow = typeof devices.$inferSelect;
 export type Revocation = NonNullable<DeviceRow['revoked']>;
+export type CodeDeliveryRow = typeof codeDeliveries.$inferSelect;
 export type SignInRow = typeof signIns.$inferSelect;
 
 /** The facts that the network demands and a record may lack. */
