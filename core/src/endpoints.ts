@@ -5,7 +5,7 @@ export interface Endpoint {
   token?: 'none' | 'device';
   /** It takes an idempotency key. */
   keyed?: true;
-  /** It may wait for news, and never counts as activity. */
+  /** A long poll: it may wait for a change, and does not keep the session alive. */
   waits?: true;
 }
 

@@ -118,7 +118,7 @@ export interface Refusal {
   triesLeft?: number;
   /** In seconds. */
   retryAfter?: number;
-  /** The payment that stands in the way. */
+  /** The earlier payment that is the cause of the refusal. */
   transferId?: string;
   /** Whether that payment has yet to settle. */
   pending?: boolean;

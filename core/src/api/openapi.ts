@@ -13,7 +13,7 @@ const bearer = (description: string) => ({ type: 'http', scheme: 'bearer', descr
 const converter =
   (named: Record<string, JsonSchema>): Convert =>
   (schema, io = 'input') => {
-    // At the root, one with an id would be written out in place.
+    // zod inlines a root schema even if it has an id. Inside an array it becomes a reference.
     const wrapped = JSON.stringify(z.toJSONSchema(z.array(schema), { io }));
     const { items, $defs } = JSON.parse(wrapped.replaceAll('#/$defs/', '#/components/schemas/')) as JsonSchema;
     Object.assign(named, $defs);

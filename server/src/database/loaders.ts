@@ -13,7 +13,7 @@ export function batchedRead<Row>(
       const rows = new Map((await read(keys)).map((row) => [keyOf(row), row]));
       return keys.map((key) => rows.get(key));
     },
-    // The loader lives as long as the process, so it must remember nothing.
+    // The loader lives as long as the process, so a cache would serve stale rows.
     { cache: false, maxBatchSize: 500, batchScheduleFn: setImmediate },
   );
   return (key) => loader.load(key);

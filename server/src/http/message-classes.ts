@@ -3,7 +3,7 @@ import { IncomingMessage, ServerResponse } from 'node:http';
 
 /**
  * Options for `createServer`. Express gives each request and response a new prototype, which makes V8 drop its
- * fast paths through Node's HTTP code. These are born with that prototype, so Express has nothing to change.
+ * fast paths through Node's HTTP code. These classes already have that prototype, so Express changes nothing.
  */
 export function messageClassesFor(app: Express) {
   class Request extends IncomingMessage {}

@@ -15,7 +15,7 @@ export function sendRefusal(response: Response, { body }: Refused): void {
   response.status(HTTP_STATUS[body.errorCode]).json(body);
 }
 
-/** One line a request. It names the route and not the address, whose ids and query are the customer's. */
+/** Logs one line a request, with the route's pattern. The URL is left out, since its ids and query are personal data. */
 export const logRequests =
   (log: Logger): RequestHandler =>
   (request, response, next) => {

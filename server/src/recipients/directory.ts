@@ -130,7 +130,7 @@ export async function findRecipient(
     const question = questionFor(context, participants, handle, from, endToEndId) ?? notFound(handle);
     const party = isRefused(question) ? question : await askNetwork(context, handle, question);
     if (isRefused(party)) return party;
-    // For this bank's own aliases, its records are ahead of the network's.
+    // The directory may still list an alias that this bank has removed, so the bank's own records decide.
     if (isOwnCode(settings, party.participant)) return notFound(handle);
     return foreignRecipient(participants, party, { endToEndId, handle, shownAs });
   }

@@ -28,7 +28,7 @@ export const acceptRequest: Handlers['acceptRequest'] = async (context, { caller
   return isRefused(quoted) ? quoted : { ...quoted, request: presentDetails(request) };
 };
 
-/** Asking again for the state that it is already in succeeds, so a lost reply can be retried. */
+/** Idempotent: declining or cancelling twice succeeds, so a call whose reply was lost can be repeated. */
 async function close(
   context: Context,
   { caller: { userId }, id }: Call<'cancelRequest'>,

@@ -35,7 +35,7 @@ function whyRefused(
   return amount < limits.minimum ? 'wrong_amount' : null;
 }
 
-/** All but its payer. */
+/** The fields of the request's row, apart from those that name the payer. */
 async function particularsOf(context: Context, message: Requested, holder: Holder | undefined) {
   const { settings, clock } = context;
   const { messageId, endToEndId, channel, request, amount, reason, requester, payer, expiresAt } = message;

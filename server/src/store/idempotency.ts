@@ -30,6 +30,6 @@ export function spendKey(
   work.keys.add({ key, userId, content, resultId: isRefused(outcome) ? null : (outcome?.id ?? null), refusal });
 }
 
-/** No call that arrives later can use it. */
+/** Marks an unused key as spent, so that a submit that arrives late is refused. */
 export const closeKey = (work: UnitOfWork, userId: string, key: string): KeyRow =>
   work.keys.add({ key, userId, content: null, resultId: null, refusal: null });

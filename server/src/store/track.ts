@@ -20,7 +20,7 @@ interface Tracking<Row, Selected, Changeable, LoadName extends string> {
   keyOf?: (row: Row) => string;
   /** The ways of loading rows. Each name is a key of `RowsToLock`. */
   loads?: Record<LoadName, Load>;
-  /** In place of a plain insert. */
+  /** How new rows are saved, where a plain insert will not do. */
   saveAdded?: BulkWrite<Row>;
 }
 

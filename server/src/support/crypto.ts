@@ -25,7 +25,7 @@ export const randomToken = (): string => randomBytes(24).toString('base64url');
 
 export const sha256 = (text: string): string => hash('sha256', text, 'hex');
 
-/** A short, fixed-size stand for a list of values, to compare them by. */
+/** A short hash of a list of values, so that they can be compared without being stored. */
 export const fingerprint = (...values: unknown[]): string =>
   hash('sha256', JSON.stringify(values), 'base64url').slice(0, 22);
 

@@ -63,7 +63,7 @@ function endIncoming(work: UnitOfWork, incoming: IncomingTransferRow, status: Fi
 export function applyFinalStatus(work: UnitOfWork, status: FinalStatus): 'applied' | 'too_early' {
   const { endToEndId, about } = status;
   const sent = work.transfer('out', endToEndId);
-  // Of a transfer that the bank sent, the only message that it receives is a return.
+  // `about` names a message that the bank received. For an outgoing transfer, that can only be a return.
   if (about && (sent || work.returns.find(about)?.endToEndId === endToEndId)) {
     const returned = work.returns.find(about);
     return returned?.endToEndId === endToEndId ? endReturn(work, returned, reportedOutcome(status)) : 'too_early';

@@ -8,7 +8,7 @@ import { refuse, Refused } from '../support/refusal';
 
 // What a transfer does to the request that it pays. Both change in one commit.
 
-/** Its time is up, and the row has yet to say so. */
+/** It is past its expiry, but the worker has not marked it expired yet. */
 export const hasLapsed = ({ status, beingPaid, expiresAt }: RequestRow, now: Date): boolean =>
   status === 'pending' && !beingPaid && expiresAt <= now;
 
@@ -17,7 +17,7 @@ export function whyNotOpen(request: RequestRow, now: Date): Refused | null {
   return request.status !== 'pending' || hasLapsed(request, now) ? refuse('REQUEST_CLOSED') : null;
 }
 
-/** For the payer, who may have paid it from another device. */
+/** Like `whyNotOpen`, and names the transfer, since the payer may have made it from another device. */
 export function whyNotPayable(request: RequestRow, now: Date): Refused | null {
   const refused = whyNotOpen(request, now);
   return refused && refuse(refused.body.errorCode, { transferId: request.debitId ?? undefined });

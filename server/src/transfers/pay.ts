@@ -29,7 +29,7 @@ export function rowsForOrder({ userId, accountId, recipient: { route, endToEndId
 export const isToSameAccount = ({ accountId, recipient: { route } }: Order): boolean =>
   route.via === 'bank' && route.accountId === accountId;
 
-/** A limit comes before funds. The allowance after a PIN reset does not apply to schedules made before it. */
+/** Limits are checked before funds. The allowance after a PIN reset does not apply to schedules made before it. */
 export function checkAffordable({ amount, fee, terms }: Order, limits: Limits, account: AccountRow): Refusal | null {
   const allowance = terms.method === 'scheduled' ? { ...limits, recoveryLeft: null } : limits;
   return checkLimits(amount, allowance) ?? checkFunds(amount + fee, available(account));
@@ -40,7 +40,7 @@ function checkUnpaid(
   work: UnitOfWork,
   { recipient, terms: { saleKey, requestId, earlierAttempts } }: Order,
 ): Refused | null {
-  // Its quotes may share one end-to-end id, or change it at submit, so the count tells whether one has served.
+  // A network request's quotes have no end-to-end id of their own, so the count of attempts shows if one was used.
   if (requestId && earlierAttempts !== undefined) {
     const request = work.requests.get(requestId);
     return whyNotPayable(request, work.now) ?? (request.attempts > earlierAttempts ? refuse('QUOTE_USED') : null);
@@ -52,7 +52,7 @@ function checkUnpaid(
   return requestId ? whyNotPayable(work.requests.get(requestId), work.now) : null;
 }
 
-/** A request's end-to-end id serves again after a transfer that never left. That one takes a numbered reference. */
+/** A request's end-to-end id can be used again if its transfer never left. That transfer's reference gets a suffix. */
 function freeEndToEndId(work: UnitOfWork, { recipient: { endToEndId }, terms }: Order): void {
   const unsent = work.transfer('out', endToEndId);
   if (unsent?.status === 'failed')

@@ -11,7 +11,7 @@ async function findByAlias(db: Database, written = ''): Promise<Holder | undefin
   return alias.ok && ['phone', 'address'].includes(alias.value.type) ? findInBank(db, alias.value) : undefined;
 }
 
-/** Whom an incoming transfer or request is for. An IBAN decides alone: beside a wrong one, an alias is not believed. */
+/** Whom an incoming transfer or request is for. If it gives an IBAN, the alias is ignored, even if the IBAN is unknown. */
 export async function findPayee(
   db: Database,
   {

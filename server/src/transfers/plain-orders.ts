@@ -15,7 +15,7 @@ import { whyNotPayable } from './linked-requests';
 export const accountKeysOf = ({ participant, account, details }: ForeignParty): string[] =>
   [...new Set([account, details.otherClient ?? account])].map((one) => accountKeyOf({ participant, account: one }));
 
-/** The requester's alias may since have moved to another account, which the payer never agreed to pay. */
+/** Refuses if the requester's alias has moved to another account, since the payer never agreed to pay that one. */
 export async function lookUpRequester(
   context: Context,
   userId: string,

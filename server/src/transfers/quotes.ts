@@ -29,7 +29,7 @@ export async function findQuote(db: Database, userId: string, id: string): Promi
   return quote?.order.userId === userId ? quote : undefined;
 }
 
-/** What would stop the payment as things stand. For a schedule, funds and the day's limit are a matter for each run. */
+/** Why the payment would be refused now, if it would. A schedule's funds and daily limit are checked at each run. */
 function checkOrder(
   { settings }: Context,
   order: Order,

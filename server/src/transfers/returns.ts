@@ -12,7 +12,7 @@ import { rowsForTransfer } from './conclude';
 import { addRowAbout, notifyOwner } from './history-rows';
 import { findSent, recordedStatus } from './sent';
 
-/** To add to the needs of the transfer that it returns. */
+/** The rows that a return needs, besides those of the transfer that it returns. */
 export const rowsForReturn = (id: string, endToEndId: string): RowsToLock => ({
   returns: [id],
   returnsOf: [endToEndId],
@@ -29,7 +29,7 @@ export const amountReturned = (work: UnitOfWork, { endToEndId }: TransferRow): n
 export const fits = (work: UnitOfWork, { amount }: ReturnRow, sent: TransferRow): boolean =>
   amountReturned(work, sent) + amount <= sent.amount;
 
-/** Nothing tells a second return from the repeat of an equal one whose message id was not kept. */
+/** Database format 1 kept no message ids, so a return of the same amount may be a repeat of one stored then. */
 const mayBeRepeat = (work: UnitOfWork, { endToEndId, amount }: ReturnRow): boolean =>
   returnsOf(work, endToEndId).some((one) => !one.idKnown && one.amount === amount && one.status !== 'rejected');
 
@@ -104,7 +104,7 @@ export function endReturn(
   else if (mayBeRepeat(work, returned)) work.contradict(id, 'may repeat an earlier return', outcome);
   else if (outcome === 'rejected') work.returns.change(returned, { status: 'rejected' });
   else if (!sent) work.contradict(id, 'no such transfer', outcome);
-  // It waits for the transfer's settlement, which for one that has ended otherwise only an operator can enter.
+  // The transfer must settle first. If it is recorded as rejected or failed, an operator has to overturn that.
   else if (!hasSettled(sent)) return 'too_early';
   else if (fits(work, returned, sent)) creditReturn(work, returned, sent);
   else work.contradict(id, `only ${sent.amount - amountReturned(work, sent)} left to return`, outcome);

@@ -27,7 +27,7 @@ type Claimed = PartyRows & { transfer: Pick<TransferRow, (typeof SENT)[number]> 
 
 const unclaimed = sql`${transfers.status} = 'initiated'`;
 
-/** A transfer leaves `initiated` once, and only the process that sees that commit may send it. */
+/** Only the process whose UPDATE moves a transfer out of `initiated` sends it, so it is never sent twice. */
 const claim = (db: Database, which: SQL) =>
   db
     .update(transfers)

@@ -46,7 +46,7 @@ export async function warningsFor(
   return warnings;
 }
 
-/** What a schedule may repeat is another schedule, and not a payment just made. */
+/** A new schedule is checked for duplicates against the other schedules, and not against recent payments. */
 export async function warningsForSchedule(
   db: Database,
   order: Order,

@@ -82,7 +82,7 @@ export const directoryEntries = pgTable(
     sent: jsonb().$type<ListedIdentity>(),
     /** The change may have reached the network more than once. */
     repeated: boolean().notNull(),
-    /** The network's reason. While the entry is still due, a search has yet to bear the refusal out. */
+    /** The network's reason for refusing the change. The entry stays due until a search has confirmed the refusal. */
     refusal: text(),
     since: instant().notNull(),
     dueAt: instant(),

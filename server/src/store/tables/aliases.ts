@@ -28,7 +28,7 @@ export const aliases = pgTable(
     createdAt: instant().notNull(),
   },
   (table) => [
-    // An alias that nobody has verified blocks no one.
+    // Only verified aliases are unique, so that nobody can reserve another person's number.
     uniqueIndex('aliases_one_owner')
       .on(table.value)
       .where(sql`${table.verifiedAt} is not null and ${table.status} <> 'removed'`),

@@ -51,7 +51,7 @@ export const users = pgTable(
     blockedAt: instant(),
     /** The allowance after a PIN reset. Times are in milliseconds. */
     recovery: jsonb().$type<{ from: number; until: number; used: number }>(),
-    /** What was sent on the latest day on which anything was. */
+    /** For the daily limit: the last day on which the customer sent money, and that day's total. */
     limitDay: date(),
     limitUsed: francs().notNull(),
     lastPosition: jsonb().$type<Position & { at: number }>(),

@@ -2,7 +2,7 @@ import { boolean, index, json, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { identifier, instant } from '../../database/columns';
 import type { Participant } from '../../gateways/messages/membership';
 
-/** Work that one process does for all, at intervals. */
+/** Periodic jobs that only one of the processes is to run each time. */
 export const periodicTasks = pgTable('periodic_tasks', {
   name: text().primaryKey(),
   dueAt: instant().notNull(),
@@ -16,7 +16,7 @@ export const participantList = pgTable('participant_list', {
   participants: json().$type<Participant[]>().notNull(),
 });
 
-/** Recent availability tests, the bank's and others'. Their statuses look like those of payments. */
+/** Recent availability tests, the bank's and others'. They are kept to tell their statuses from those of payments. */
 export const availabilityTests = pgTable(
   'availability_tests',
   {

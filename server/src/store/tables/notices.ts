@@ -12,7 +12,7 @@ export const notices = pgTable(
     path: text().notNull(),
     reference: identifier(),
     summary: text().notNull(),
-    /** As it came. Null if it could not be received, or may describe a holder from the directory. */
+    /** The raw body. Null if it could not be received, or may hold directory data, which the bank must not keep. */
     body: text(),
     /** When it last came. */
     receivedAt: instant().notNull(),

@@ -26,10 +26,10 @@ export interface Recipient {
   route: { via: 'bank'; userId: string; accountId: string } | { via: 'network'; party: ForeignParty };
 }
 
-/** What the way of choosing a payee adds to the payment. */
+/** The conditions that follow from how the payee was chosen: typed, scanned or named by a request. */
 export interface Terms {
   method: Transfer['method'];
-  /** The natural one. At submit the transfer may become a plain order. */
+  /** The channel that fits the method. At submit the transfer may fall back to a plain order. */
   channel: Channel;
   lockedAmount?: number;
   reference?: string;

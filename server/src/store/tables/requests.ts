@@ -44,14 +44,14 @@ export const requests = pgTable(
   {
     id: uuid().primaryKey(),
     endToEndId: text().unique('requests_once'),
-    /** What a transfer carries to name it. */
+    /** A transfer that pays the request carries this. */
     reference: text().notNull(),
     amount: francs().notNull(),
     reason: text(),
     status: requestStatus().notNull(),
     beingPaid: boolean().notNull(),
     refusalReason: text().$type<RefusalReason>(),
-    /** The other side's, when that is not this bank. */
+    /** The other party's institution, when that is not this bank. */
     institution: text(),
 
     requesterId: uuid().references(() => users.id),
@@ -70,11 +70,11 @@ export const requests = pgTable(
     delivered: boolean(),
     shareToken: text().unique('requests_share_token'),
 
-    // These are for one from the network.
+    // The next five are set only for a request that came from the network.
     messageId: text(),
     /** Null too for one stored in database format 1, which kept too little to pay it under its own id. */
     received: json().$type<Received>(),
-    /** Their identity, kept only while the request can be paid under its own end-to-end id. */
+    /** The requester's identity, kept only while the request can be paid under its own end-to-end id. */
     requester: json().$type<ForeignParty>(),
     /** How many transfers have been made for it. */
     attempts: integer().notNull().default(0),

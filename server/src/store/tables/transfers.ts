@@ -92,7 +92,7 @@ export const transfers = pgTable(
     saleKey: text(),
     requestId: uuid(),
     scheduleId: uuid(),
-    /** What sending and settling it take. Cleared once it is final. */
+    /** The channel and payee needed to send and settle it. Cleared once it is final. */
     routing: json().$type<ChannelDetails & { party: ForeignParty; known: KnownPayee }>(),
     /** When the worker is to send it, or to ask about it. */
     dueAt: instant(),
@@ -200,7 +200,7 @@ export const earlyCallbacks = pgTable(
   (table) => [unique('early_callbacks_once').on(table.endToEndId, table.message)],
 );
 
-/** What the network said against what the books already hold. No money moves on it until an operator decides. */
+/** A message of the network's that disagrees with the bank's records. No money moves until an operator decides. */
 export const contradictions = pgTable(
   'contradictions',
   {
