@@ -70,7 +70,7 @@ test('an incomplete record is sent to the bank, gets its code once complete, and
     const first = await address.innerText();
 
     await change({ name: 'Fatou Sarr Diallo' });
-    await reregister(store, customerNo, 'Married');
+    await reregister(store, customerNo, { actor: 'khady', reason: 'Married' });
     await expect(phone.toast()).toContainText(t('notifications.kinds.address_changed.title'));
     await expect(address).toHaveText(new RegExp(`^(?!${first})`));
   } finally {

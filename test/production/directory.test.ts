@@ -142,10 +142,11 @@ describe('a changed record', () => {
     expect(await reviewOf(owner)).toEqual([]);
 
     expect(await admin('reregister', owner.record.customerNo)).toContain('Nothing was changed');
-    const trail = await bank.query(`select note from audit_events where user_id = $1 and action = 'reregister'`, [
-      owner.userId,
-    ]);
-    expect(trail).toEqual([{ note: 'Married (by khady)' }]);
+    const trail = await bank.query(
+      `select note, actor from audit_events where user_id = $1 and action = 'reregister'`,
+      [owner.userId],
+    );
+    expect(trail).toEqual([{ note: 'Married', actor: 'khady' }]);
   });
 
   test('of which nobody knows what was sent is read back from the directory', async () => {

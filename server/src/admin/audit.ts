@@ -1,6 +1,7 @@
 import type { Store } from '../context';
 import { auditLedger } from '../ledger/audit';
 import { OperatorError } from '../production/operator-error';
+import type { DeclareCommand } from './command';
 import { printTable, say } from './terminal';
 
 export async function audit({ pool }: Store): Promise<void> {
@@ -12,3 +13,9 @@ export async function audit({ pool }: Store): Promise<void> {
   if (broken.length > 0) throw new OperatorError('The ledger is not sound:', broken);
   say('The ledger is sound.');
 }
+
+export const auditCommand: DeclareCommand = (program, { withStore }) =>
+  program
+    .command('audit')
+    .description("check the ledger's invariants, and exit with 1 if any is broken")
+    .action(() => withStore(audit));

@@ -5,15 +5,17 @@ import { OperatorError } from '../production/operator-error';
 import { signIns } from '../store/tables/identity';
 import { schedules } from '../store/tables/schedules';
 import { transact } from '../store/transact';
-import { findCustomer, nameOf } from './customers';
+import type { Author } from '../store/unit-of-work';
+import { REASON_OPTION, type DeclareCommand } from './command';
+import { CUSTOMER_HELP, findCustomer, nameOf } from './customers';
 import { say } from './terminal';
 
-export async function block(store: Store, customer: string, note: string): Promise<void> {
+export async function block(store: Store, customer: string, author: Author): Promise<void> {
   const user = await findCustomer(store, customer);
   await transact(store, { users: [user.id] }, async (work, tx) => {
     const lockedUser = work.users.get(user.id);
     work.users.change(lockedUser, { blockedAt: lockedUser.blockedAt ?? work.now });
-    work.audit({ userId: user.id, action: 'block', note });
+    work.audit({ userId: user.id, action: 'block', ...author });
     await revokeDevices(work, tx, user.id, 'CUSTOMER_BLOCKED');
     // Whoever had the phone may have made some, so the customer resumes those that are theirs.
     await tx
@@ -26,15 +28,35 @@ export async function block(store: Store, customer: string, note: string): Promi
   );
 }
 
-export async function unblock(store: Store, customer: string, note: string): Promise<void> {
+export async function unblock(store: Store, customer: string, author: Author): Promise<void> {
   const user = await findCustomer(store, customer);
   await transact(store, { users: [user.id] }, async (work, tx) => {
     const lockedUser = work.users.get(user.id);
     if (!lockedUser.blockedAt) throw new OperatorError(`${nameOf(user)} is not blocked.`);
     work.users.change(lockedUser, { blockedAt: null });
-    work.audit({ userId: user.id, action: 'unblock', note });
+    work.audit({ userId: user.id, action: 'unblock', ...author });
     // Whoever had the phone may have begun a sign-in with it.
     await tx.delete(signIns).where(eq(signIns.userId, user.id));
   });
   say(`${nameOf(user)} is unblocked, and can sign in again.`);
 }
+
+export const blockCommand: DeclareCommand = (program, { withStore, author }) =>
+  program
+    .command('block')
+    .description('sign a customer out everywhere and stop their payments, as for a stolen phone')
+    .argument('<customer...>', CUSTOMER_HELP)
+    .option(...REASON_OPTION)
+    .action((words: string[], { reason }: { reason?: string }) =>
+      withStore((store) => block(store, words.join(' '), author(reason))),
+    );
+
+export const unblockCommand: DeclareCommand = (program, { withStore, author }) =>
+  program
+    .command('unblock')
+    .description('let a blocked customer sign in again')
+    .argument('<customer...>', CUSTOMER_HELP)
+    .option(...REASON_OPTION)
+    .action((words: string[], { reason }: { reason?: string }) =>
+      withStore((store) => unblock(store, words.join(' '), author(reason))),
+    );

@@ -5,6 +5,8 @@ import { openDatabase } from '../database/connect';
 import { OperatorError, quoted } from '../production/operator-error';
 import { users, type UserRow } from '../store/tables/identity';
 
+export const CUSTOMER_HELP = 'customer number, e-mail address, or phone number with its calling code';
+
 export const nameOf = ({ name, customerNo }: UserRow): string => `${name} (${customerNo})`;
 
 /** Someone whose phone was just stolen may know its number and not their customer number. */

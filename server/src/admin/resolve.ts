@@ -1,6 +1,10 @@
+import { tidyIdentifier } from '@kinkeli/core';
+import { z } from 'zod';
 import type { Store } from '../context';
 import { OperatorError } from '../production/operator-error';
+import { text } from '../production/values';
 import { resolveTransfer, type ManualStatus } from '../transfers/resolve';
+import { as, REASON_OPTION, type DeclareCommand } from './command';
 import { say } from './terminal';
 
 export async function resolve(store: Store, manualStatus: ManualStatus): Promise<void> {
@@ -29,3 +33,18 @@ export async function resolve(store: Store, manualStatus: ManualStatus): Promise
       throw unchanged('is for an account that the bank does not have');
   }
 }
+
+const outcomes = text.toLowerCase().pipe(z.enum(['settled', 'rejected'], 'must be settled or rejected'));
+
+export const resolveCommand: DeclareCommand = (program, { withStore, author }) =>
+  program
+    .command('resolve')
+    .description(
+      "enter the true outcome of a transfer or return, from the network's report; crediting one needs PARTICIPANTS_FILE",
+    )
+    .argument('<reference>', "a transfer's end-to-end id, or a return's message id", tidyIdentifier)
+    .argument('<outcome>', 'settled or rejected', as(outcomes))
+    .requiredOption(...REASON_OPTION)
+    .action((reference: string, outcome: ManualStatus['outcome'], { reason }: { reason: string }) =>
+      withStore((store) => resolve(store, { reference, outcome, ...author(reason) })),
+    );

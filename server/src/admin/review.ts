@@ -4,6 +4,7 @@ import type { Store } from '../context';
 import { inSnapshot, WHOLE_TABLE_PLANS, type Database } from '../database/connect';
 import type { NoticeKind } from '../gateways/messages/notices';
 import { HIGH_FRAUD_SCORE } from '../identity/fraud';
+import { whole } from '../production/values';
 import { users } from '../store/tables/identity';
 import { auditEvents } from '../store/tables/ledger';
 import { notices } from '../store/tables/notices';
@@ -12,6 +13,7 @@ import { before } from '../support/time';
 import { reportedOutcome } from '../transfers/final-status';
 import { findOldDebts } from '../transfers/old-debts';
 import { sentOverNetwork } from '../transfers/sent';
+import { as, type DeclareCommand } from './command';
 import { reviewDirectory } from './directory-review';
 import { printTable, say } from './terminal';
 
@@ -177,3 +179,14 @@ export async function review(
   }
   await inSnapshot(pool, (tx) => reviewDirectory(tx, until, all), WHOLE_TABLE_PLANS);
 }
+
+export const reviewCommand: DeclareCommand = (program, { withStore }) =>
+  program
+    .command('review')
+    .description(
+      'list what needs a person: pending transfers and returns, contradictions, kept callbacks, fraud scores',
+    )
+    .option('--minutes <n>', 'how long a transfer or callback has waited', as(whole(0, 1_000_000)), 5)
+    .option('--days <n>', 'how far back to list callbacks and scores', as(whole(1, 10_000)), 7)
+    .option('--all', 'name every customer on the lists of records and directory entries, not only the first')
+    .action((window: { minutes: number; days: number; all?: boolean }) => withStore((store) => review(store, window)));

@@ -185,6 +185,6 @@ test('a run that the operator finds settled no longer shows as failed', async ()
 
 test("blocking a customer pauses their schedules, which may be a thief's", async () => {
   const { payer, id } = await scheduled('2027-01-13', 'none');
-  await block(bank.context, payer.record.phone, 'Stolen phone');
+  await block(bank.context, payer.record.phone, { actor: 'khady', reason: 'Stolen phone' });
   expect(await bank.query('select status from schedules where id = $1', [id])).toEqual([{ status: 'paused' }]);
 });

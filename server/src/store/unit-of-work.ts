@@ -10,7 +10,14 @@ export type LockedUser = ReturnType<LoadedTables['users']['get']>;
 
 type NewNotification = Pick<NotificationRow, 'type' | 'payloadId'> &
   Partial<Pick<NotificationRow, 'event' | 'name' | 'amount' | 'accountId'>>;
-type AuditEvent = Pick<AuditRow, 'userId' | 'action'> & Partial<Omit<AuditRow, 'createdAt'>>;
+
+/** An operator or one of the bank's systems, and why they act. */
+export interface Author {
+  actor: string;
+  reason?: string;
+}
+
+type AuditEvent = Pick<AuditRow, 'action'> & Partial<Omit<AuditRow, 'createdAt'>> & Pick<Author, 'reason'>;
 
 /** The locked rows of one transaction, and everything decided about them. Nothing here touches the database. */
 export interface UnitOfWork extends LoadedTables {
@@ -56,8 +63,9 @@ export const createUnitOfWork = (tables: LoadedTables, now: Date, settings: Sett
     this.woken.add(userId);
   },
 
-  audit({ userId, action, deviceId = null, subjectId = null, note = null, fraudScore = null }) {
-    this.auditEvents.add({ createdAt: now, userId, deviceId, action, subjectId, note, fraudScore });
+  audit({ action, userId = null, deviceId = null, subjectId = null, fraudScore = null, actor = null, ...said }) {
+    const note = [said.note, said.reason].filter(Boolean).join(': ') || null;
+    this.auditEvents.add({ createdAt: now, userId, deviceId, action, subjectId, note, fraudScore, actor });
   },
 
   contradict(endToEndId, recorded, claimed) {

@@ -6,7 +6,7 @@ import { users } from '../store/tables/identity';
 import { entries } from '../store/tables/ledger';
 import { transfers, type TransferRow } from '../store/tables/transfers';
 import { transact } from '../store/transact';
-import type { UnitOfWork } from '../store/unit-of-work';
+import type { Author, UnitOfWork } from '../store/unit-of-work';
 import { addRowAbout, notifyOwner } from './history-rows';
 
 // In database format 1 a correction could not overdraw, and put what the customer had spent in the `receivable` book.
@@ -41,21 +41,20 @@ export async function applyOldDebt(work: UnitOfWork, tx: Database, original: Tra
   return amount;
 }
 
-export interface DebtDecision {
+export interface DebtDecision extends Author {
   reference: string;
   action: 'apply' | 'dismiss';
-  reason: string;
 }
 
 /** Debits a transfer's old debt from the customer's account, or drops it. Returns its amount, or zero if there is none. */
-export async function decideOldDebt(store: Store, { reference, action, reason }: DebtDecision): Promise<number> {
+export async function decideOldDebt(store: Store, { reference, action, ...author }: DebtDecision): Promise<number> {
   const [debt] = await findOldDebts(openDatabase(store.pool), eq(transfers.endToEndId, reference));
   if (!debt) return 0;
   const { id, userId, accountId } = debt.transfer;
   return transact(store, { users: [userId], accounts: [accountId] }, async (work, tx) => {
     const amount = await (action === 'apply' ? applyOldDebt : clearOldDebt)(work, tx, debt.transfer);
     if (amount > 0)
-      work.audit({ userId, action: 'debt', subjectId: id, note: `${reference} ${action} ${amount}: ${reason}` });
+      work.audit({ userId, action: 'debt', subjectId: id, note: `${reference} ${action} ${amount}`, ...author });
     return amount;
   });
 }

@@ -10,17 +10,16 @@ import {
   type TransferRow,
 } from '../store/tables/transfers';
 import { transact } from '../store/transact';
-import type { UnitOfWork } from '../store/unit-of-work';
+import type { Author, UnitOfWork } from '../store/unit-of-work';
 import { overturn } from './corrections';
 import { applyFinalStatus, rowsForReference } from './final-status';
 import { creditIncoming } from './incoming';
 import { amountReturned, creditReturn, fits, rowsForReturn } from './returns';
 
-export interface ManualStatus {
+export interface ManualStatus extends Author {
   /** A transfer's end-to-end id, or a return's message id. */
   reference: string;
   outcome: 'settled' | 'rejected';
-  reason: string;
 }
 
 /**
@@ -122,7 +121,7 @@ const ACCEPTED: Resolution[] = ['entered', 'corrected', 'confirmed', 'dropped'];
 
 /** Enters the true outcome of a network transfer or of a return, as an operator reads it in the network's report. */
 export async function resolveTransfer(store: Store, manualStatus: ManualStatus): Promise<Resolution> {
-  const { reference, outcome, reason } = manualStatus;
+  const { reference, outcome, actor, reason } = manualStatus;
   const db = openDatabase(store.pool);
   const [returned] = await db.select().from(returns).where(eq(returns.id, reference));
   const endToEndId = returned?.endToEndId ?? reference;
@@ -139,8 +138,7 @@ export async function resolveTransfer(store: Store, manualStatus: ManualStatus):
       .update(contradictions)
       .set({ resolvedAt: work.now, reason })
       .where(and(eq(contradictions.endToEndId, reference), isNull(contradictions.resolvedAt)));
-    if (userId)
-      work.audit({ userId, action: 'resolve', subjectId: transferId, note: `${reference} ${outcome}: ${reason}` });
+    work.audit({ userId, action: 'resolve', subjectId: transferId, note: `${reference} ${outcome}`, actor, reason });
     return resolution;
   });
 }

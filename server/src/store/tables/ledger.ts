@@ -98,13 +98,16 @@ export const auditEvents = pgTable(
   'audit_events',
   {
     createdAt: instant().notNull(),
-    userId: uuid().notNull(),
+    /** Null for an act that concerns no one customer. */
+    userId: uuid(),
     deviceId: uuid(),
     action: text().notNull(),
     subjectId: uuid(),
-    /** The method of a proof, the rules behind a score, or an operator's reason. */
+    /** The method of a proof, the rules behind a score, or what an operator did and why. */
     note: text(),
     fraudScore: smallint(),
+    /** The operator, or the bank's system, that acted. Null for the customer and for the server itself. */
+    actor: text(),
   },
   (table) => [index('audit_events_time').using('brin', table.createdAt)],
 );
