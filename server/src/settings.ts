@@ -25,6 +25,8 @@ export const DEFAULT_QUOTAS = {
   matchesPerContact: { count: 5, seconds: 86_400 },
   lookupsPerUser: { count: 100, seconds: 3600 },
   requestsPerUser: { count: 30, seconds: 86_400 },
+  /** The whole bank's ceiling, which bounds its bill. */
+  sms: { count: 20_000, seconds: 3600 },
 } satisfies Record<string, Quota>;
 
 export interface Settings {

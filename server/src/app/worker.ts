@@ -3,6 +3,7 @@ import { updateDirectory } from '../aliases/directory/sending';
 import type { Context } from '../context';
 import { testAvailability } from '../membership/availability';
 import { askForParticipants } from '../membership/participants';
+import { sendQueuedMail, sendQueuedSms } from '../messaging/sending';
 import { expireRequests } from '../requests/expiry';
 import { sendRefusals } from '../requests/refusals';
 import { runSchedules } from '../schedules/runs';
@@ -22,6 +23,8 @@ const JOBS: Record<string, (context: Context) => Promise<void>> = {
   updateDirectory,
   testAvailability,
   askForParticipants,
+  sendQueuedSms,
+  sendQueuedMail,
   cleanUp,
 };
 

@@ -68,6 +68,7 @@ export const SETTINGS: Readers<Settings> = {
     matchesPerContact: variable('QUOTA_MATCHES_PER_CONTACT', quota.default(DEFAULT_QUOTAS.matchesPerContact)),
     lookupsPerUser: variable('QUOTA_LOOKUPS_PER_CUSTOMER', quota.default(DEFAULT_QUOTAS.lookupsPerUser)),
     requestsPerUser: variable('QUOTA_REQUESTS_PER_CUSTOMER', quota.default(DEFAULT_QUOTAS.requestsPerUser)),
+    sms: variable('QUOTA_SMS', quota.default(DEFAULT_QUOTAS.sms)),
   }),
   lookupTimeout: variable('LOOKUP_TIMEOUT_MS', whole(100, 15 * SECOND).default(8 * SECOND)),
   maxCallsInFlight: variable('MAX_CALLS_IN_FLIGHT', whole(1, 100_000).default(1000)),

@@ -1,0 +1,79 @@
+import { MINUTE } from '@kinkeli/core';
+import { and, eq, inArray, lte, sql } from 'drizzle-orm';
+import type { Context } from '../context';
+import { outbox, type OutboxRow } from '../store/tables/outbox';
+import { after } from '../support/time';
+import { CeilingReached, codeOf, wasUnanswered } from './failures';
+import { sendSms } from './sms';
+
+/** Few, so that a backlog leaves the gateway free for the codes that customers are waiting for. */
+const SENT_AT_ONCE = 10;
+/** Longer than any try lasts, so no other process takes a message that is being sent. */
+const RETRY_AFTER = MINUTE;
+
+function claim({ db, clock }: Context, channel: OutboxRow['channel']): Promise<OutboxRow[]> {
+  const now = clock.now();
+  const due = db
+    .select({ id: outbox.id })
+    .from(outbox)
+    .where(and(eq(outbox.channel, channel), lte(outbox.dueAt, now)))
+    .orderBy(outbox.rank, outbox.dueAt)
+    .limit(SENT_AT_ONCE)
+    .for('update', { skipLocked: true });
+  return db
+    .update(outbox)
+    .set({ dueAt: after(now, RETRY_AFTER) })
+    .where(sql`${outbox.id} = any(array(${due}))`)
+    .returning();
+}
+
+interface Attempt {
+  id: string;
+  outcome: 'sent' | 'dropped' | 'expired' | 'given_up' | 'refused' | 'unanswered';
+  cause?: unknown;
+}
+
+async function attempt(context: Context, message: OutboxRow): Promise<Attempt> {
+  const { id, channel, rank, to, subject, text } = message;
+  if (message.expiresAt < context.clock.now()) return { id, outcome: 'expired', cause: 'EXPIRED' };
+  try {
+    await (channel === 'sms' ? sendSms(context, { to, text }, rank) : context.mail.send({ to, subject, text }));
+    return { id, outcome: 'sent' };
+  } catch (error) {
+    const cause = codeOf(error);
+    if (error instanceof CeilingReached && rank === 'alert') return { id, outcome: 'dropped' };
+    if (!wasUnanswered(error)) return { id, outcome: 'refused', cause };
+    // It may have arrived. Only a security notice is worth the risk of a duplicate, and only once.
+    return { id, outcome: rank === 'essential' && !message.unanswered ? 'unanswered' : 'given_up', cause };
+  }
+}
+
+async function sendQueued(context: Context, channel: OutboxRow['channel']): Promise<void> {
+  const { db, log, stopping } = context;
+  for (;;) {
+    const attempts = await Promise.all((await claim(context, channel)).map((message) => attempt(context, message)));
+    const ended = (...outcomes: Attempt['outcome'][]) =>
+      attempts.filter(({ outcome }) => outcomes.includes(outcome)).map(({ id }) => id);
+
+    const over = ended('sent', 'dropped', 'expired', 'given_up');
+    if (over.length > 0) await db.delete(outbox).where(inArray(outbox.id, over));
+    const unanswered = ended('unanswered');
+    if (unanswered.length > 0) await db.update(outbox).set({ unanswered: true }).where(inArray(outbox.id, unanswered));
+
+    const count = attempts.length - ended('sent', 'dropped').length;
+    const cause = attempts.find((one) => one.cause !== undefined)?.cause;
+    if (count > 0) log.warn({ channel, count, cause }, 'queued messages not delivered');
+    // While the gateway refuses everything, the rest waits for the worker's next round.
+    if (attempts.length < SENT_AT_ONCE || over.length === 0 || stopping.aborted) return;
+  }
+}
+
+// Two jobs, so that one gateway's outage does not hold up the other's messages.
+export const sendQueuedSms = (context: Context): Promise<void> => sendQueued(context, 'sms');
+export const sendQueuedMail = (context: Context): Promise<void> => sendQueued(context, 'mail');
+
+/** Sends what a commit has just queued, without waiting for the worker's next round. */
+export function sendQueuedSoon(context: Context): void {
+  context.tasks.run('sendQueuedSms', sendQueuedSms(context));
+  context.tasks.run('sendQueuedMail', sendQueuedMail(context));
+}
