@@ -44,7 +44,11 @@ export const account = z
     balance: francs,
     availableBalance: francs.describe('The balance less what pending transfers hold.'),
     updatedAt: instant.describe('When either balance last changed.'),
-    version: z.int().describe('Grows with each change of a balance, so that a late reply can be told from a new one.'),
+    version: z
+      .int()
+      .describe(
+        'Grows with each change of a balance or of the status, so that a late reply can be told from a new one.',
+      ),
     isDefault: z.boolean(),
     country,
     paymentAddress: z.string().nullable().describe('Null until the network has given one.'),
@@ -86,7 +90,9 @@ export const transfer = z
     id,
     fromAccountId: id.describe("The customer's own account, in either direction."),
     direction: z.enum(['out', 'in']),
-    kind: z.enum(['payment', 'return', 'correction']),
+    kind: z
+      .enum(['payment', 'return', 'correction', 'posting'])
+      .describe("A posting is the bank's own debit or credit, and has its label as `counterpartyName`."),
     originalId: id.nullable().describe('For a return or a correction, the transfer that it is about.'),
     correctionId: id
       .nullable()
@@ -228,6 +234,7 @@ export const notification = z
         'failed',
         'returned',
         'corrected',
+        'posted',
         'new_device',
         'device_revoked',
         'pin_changed',

@@ -40,9 +40,11 @@ const INVARIANTS: Record<string, SQL> = {
     ) pending using (id)
     where held <> coalesce(total, 0)`,
 
-  'only a correction overdraws an account': sql`
+  'only a correction, a forced posting or an opening balance overdraws an account': sql`
     select id from accounts where balance < held
-    except select account_id from entries where kind = 'correction' and amount < 0`,
+    except select account_id from entries where kind in ('correction', 'opening') and amount < 0
+    except select account_id from entries join postings on postings.id = reference
+      where kind = 'posting' and amount < 0 and forced`,
 
   'no daily limit is passed': sql`
     select user_id from transfers where limit_day is not null and ${live}
@@ -59,7 +61,7 @@ const INVARIANTS: Record<string, SQL> = {
     where direction = 'out' and kind = 'payment' and method <> 'scheduled' group by 1 having count(key) <> 1`,
 
   'a transfer inside the bank has two equal sides': sql`
-    select end_to_end_id from transfers where not over_network
+    select end_to_end_id from transfers where not over_network and kind <> 'posting'
     group by 1 having count(*) <> 2 or min(amount) <> max(amount)`,
 
   'an incoming transfer is credited when it has settled, and only then': sql`
@@ -78,6 +80,13 @@ const INVARIANTS: Record<string, SQL> = {
     ) returned
     left join (select * from transfers where kind = 'payment' and ${transferHasSettled}) paid using (end_to_end_id)
     where total > coalesce(paid.amount, 0)`,
+
+  'a posting has one line if it was accepted, and none if it was refused': sql`
+    select coalesce(accepted.id, reference) from (select id from postings where outcome ->> 'errorCode' is null) accepted
+    full join (
+      select reference, count(*) as total from entries where kind = 'posting' and book = 'customer' group by 1
+    ) booked on reference = accepted.id
+    where accepted.id is null or total is distinct from 1`,
 
   'a request is paid at most once': sql`
     select request_id from transfers where request_id is not null and limit_day is not null and ${live}

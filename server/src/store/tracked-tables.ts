@@ -3,6 +3,7 @@ import { columnsOf } from '../database/columns';
 import type { Database } from '../database/connect';
 import { bulkUpdate, bulkWrite, givenRows, selectGiven } from '../database/statements';
 import { accounts } from './tables/accounts';
+import { feedBatches, postings } from './tables/bank';
 import { CIVIL_STATUS, devices, users } from './tables/identity';
 import { auditEvents, entries, entryBatches, usedKeys } from './tables/ledger';
 import { notifications } from './tables/notifications';
@@ -125,15 +126,23 @@ const TRACKED = {
   }),
   entries: track(entries, {
     columns: ENTRY_FIELDS,
-    saveAdded: bulkWrite((db) =>
-      db
+    saveAdded: bulkWrite((db) => {
+      const batch = db.$with('batch').as(
+        db
+          .insert(feedBatches)
+          .values({ batch: sql`nextval(${entryBatches.seqName})` })
+          .returning({ batch: feedBatches.batch }),
+      );
+      return db
+        .with(batch)
         .insert(entries)
         .select(
-          sql`select (select nextval(${entryBatches.seqName})), row_number() over (), * from ${givenRows(columnsOf(entries, ENTRY_FIELDS))}`,
+          sql`select (select batch from batch), row_number() over (), * from ${givenRows(columnsOf(entries, ENTRY_FIELDS))}`,
         )
-        .prepare('insert_entries'),
-    ),
+        .prepare('insert_entries');
+    }),
   }),
+  postings: track(postings, { keyOf: byId, loads: { postings: { by: postings.id } } }),
   notifications: track(notifications),
   auditEvents: track(auditEvents),
   contradictions: track(contradictions, {

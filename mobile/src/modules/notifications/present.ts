@@ -11,6 +11,7 @@ const ALIAS = { icon: 'at', tone: 'primary', subject: 'Aliases' } as const;
 const KINDS = {
   received: { icon: 'arrow-down', tone: 'success', subject: 'Transaction' },
   returned: { icon: 'arrow-undo-outline', tone: 'success', subject: 'Transaction' },
+  posted: { icon: 'business-outline', tone: 'success', subject: 'Transaction' },
   sent: { icon: 'arrow-up', tone: 'primary', subject: 'Transaction' },
   unpaid: { icon: 'close', tone: 'error', subject: 'Transaction' },
   corrected: { icon: 'construct-outline', tone: 'warning', subject: 'Transaction' },

@@ -21,8 +21,9 @@ import { transferKind } from './transfers';
 
 /**
  * `customer` is the customers' accounts. The others are the bank's own: fees earned, its position at the network,
- * imported balances, the debts that corrections left in database format 1, what its member codes owe each other, and
- * the old debts that were dismissed. They keep no running balance, so transfers do not queue on them.
+ * imported balances, the debts that corrections left in database format 1, what its member codes owe each other, the
+ * old debts that were dismissed, and what its other systems have posted.
+ * They keep no running balance, so transfers do not queue on them.
  */
 export const book = pgEnum('book', [
   'customer',
@@ -32,6 +33,7 @@ export const book = pgEnum('book', [
   'receivable',
   'intercompany',
   'cleared_debts',
+  'postings',
 ]);
 
 export const journalKind = pgEnum('entry_kind', ['opening', 'fee', 'debt', ...transferKind.enumValues]);

@@ -72,6 +72,8 @@ export default {
     INSUFFICIENT_FUNDS: "This account's balance does not cover the amount and the fee.",
     AMOUNT_LOCKED: 'The amount of this payment cannot be changed.',
     SAME_ACCOUNT: 'This is also the receiving account. Choose another.',
+    ACCOUNT_FROZEN: 'This account is frozen: it can receive money, but not pay. Contact the bank.',
+    ACCOUNT_CLOSED: 'This account is closed.',
     ALIAS_NOT_FOUND: 'No account has this alias. Check it, or ask for the IBAN.',
     CONTACT_NOT_FOUND: 'This contact has no alias at this bank.',
     LOOKUP_EXPIRED: 'Too much time has passed. Choose the recipient again.',

@@ -19,6 +19,10 @@ export default {
         title: 'Money returned',
         text: 'The {{amount}} sent to {{name}} came back.',
       },
+      posted: {
+        title: 'Account credited',
+        text: '{{amount}}: {{name}}',
+      },
       sent: {
         title: 'Money sent',
         text: '{{name}} received {{amount}}.',

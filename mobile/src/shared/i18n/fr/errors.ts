@@ -75,6 +75,8 @@ export default {
     INSUFFICIENT_FUNDS: 'Le solde de ce compte ne couvre pas le montant et les frais.',
     AMOUNT_LOCKED: 'Le montant de ce paiement ne peut pas être modifié.',
     SAME_ACCOUNT: 'Ce compte est aussi celui qui reçoit. Choisissez-en un autre.',
+    ACCOUNT_FROZEN: 'Ce compte est gelé\u00a0: il peut recevoir de l’argent, mais pas payer. Contactez la banque.',
+    ACCOUNT_CLOSED: 'Ce compte est clôturé.',
     ALIAS_NOT_FOUND: 'Aucun compte ne porte cet alias. Vérifiez-le, ou demandez l’IBAN.',
     CONTACT_NOT_FOUND: 'Ce contact n’a pas d’alias dans notre banque.',
     LOOKUP_EXPIRED: 'Trop de temps s’est écoulé. Choisissez de nouveau le bénéficiaire.',

@@ -17,6 +17,10 @@ export default {
         title: 'Argent restitué',
         text: 'Les {{amount}} envoyés à {{name}} vous sont revenus.',
       },
+      posted: {
+        title: 'Compte crédité',
+        text: '{{amount}}\u00a0: {{name}}',
+      },
       sent: {
         title: 'Argent envoyé',
         text: '{{name}} a reçu {{amount}}.',

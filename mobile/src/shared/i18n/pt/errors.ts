@@ -72,6 +72,8 @@ export default {
     INSUFFICIENT_FUNDS: 'O saldo desta conta não cobre o montante e a comissão.',
     AMOUNT_LOCKED: 'O montante deste pagamento não pode ser alterado.',
     SAME_ACCOUNT: 'Esta é também a conta de destino. Escolha outra.',
+    ACCOUNT_FROZEN: 'Esta conta está congelada: pode receber dinheiro, mas não pagar. Contacte o banco.',
+    ACCOUNT_CLOSED: 'Esta conta está encerrada.',
     ALIAS_NOT_FOUND: 'Nenhuma conta tem este alias. Verifique-o ou peça o IBAN.',
     CONTACT_NOT_FOUND: 'Este contacto não tem alias neste banco.',
     LOOKUP_EXPIRED: 'Passou demasiado tempo. Escolha de novo o beneficiário.',

@@ -19,6 +19,10 @@ export default {
         title: 'Dinheiro devolvido',
         text: 'Os {{amount}} enviados a {{name}} foram devolvidos.',
       },
+      posted: {
+        title: 'Conta creditada',
+        text: '{{amount}}: {{name}}',
+      },
       sent: {
         title: 'Dinheiro enviado',
         text: '{{name}} recebeu {{amount}}.',
