@@ -2,6 +2,7 @@ import { checkBounds, decodeQr, isSingleUse, parseAlias, parseIban } from '@kink
 import type { Input } from '@kinkeli/core/api';
 import { and, eq } from 'drizzle-orm';
 import type { Context } from '../context';
+import { limitsFor } from '../identity/limits';
 import { aliases } from '../store/tables/aliases';
 import type { UserRow } from '../store/tables/identity';
 import type { Handle, KnownPayee, Terms } from '../store/tables/recipients';
@@ -26,19 +27,19 @@ const plain = (handle: Handle): Target => ({
 export const saleAlreadyPaid = ({ id, status }: Pick<TransferRow, 'id' | 'status'>): Refused =>
   refuse('QR_ALREADY_PAID', { transferId: id, pending: status !== 'settled' });
 
-async function scanned({ db, settings }: Context, userId: string, raw: string): Promise<Outcome<Target>> {
+async function scanned({ db, settings }: Context, user: UserRow, raw: string): Promise<Outcome<Target>> {
   const code = decodeQr(raw);
   const address = parseAlias(code.ok ? code.value.address : '');
   if (!code.ok || !address.ok) return refuse('QR_UNSUPPORTED');
 
   const { channel, amount, reference } = code.value;
-  const outOfBounds = amount !== undefined && checkBounds(amount, settings.limits);
+  const outOfBounds = amount !== undefined && checkBounds(amount, limitsFor(settings, user));
   if (outOfBounds) return new Refused(outOfBounds);
 
   const terms: Terms = { method: 'qr', channel, lockedAmount: amount, reference };
   // Without a reference nothing tells one sale from the next, so such a code can be paid again.
   if (isSingleUse(channel) && reference) {
-    terms.saleKey = fingerprint(userId, address.value.value, reference, amount);
+    terms.saleKey = fingerprint(user.id, address.value.value, reference, amount);
     const [paid] = await db
       .select({ id: transfers.id, status: transfers.status })
       .from(transfers)
@@ -70,6 +71,6 @@ export async function readTarget(context: Context, user: UserRow, input: Input<'
       return beneficiary ? { ...plain(beneficiary.known.handle), saved: beneficiary.known } : refuse('NOT_FOUND');
     }
     case 'qr':
-      return scanned(context, user.id, input.raw);
+      return scanned(context, user, input.raw);
   }
 }

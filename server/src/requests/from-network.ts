@@ -6,6 +6,7 @@ import { answeringCode, isOwnCode } from '../accounts/member-codes';
 import type { Context } from '../context';
 import type { RefusalReason } from '../gateways/messages/requests';
 import type { Inbound } from '../gateways/network';
+import { limitsFor } from '../identity/limits';
 import { institutionName, readParticipants } from '../membership/participants';
 import type { Handle } from '../store/tables/recipients';
 import { requests } from '../store/tables/requests';
@@ -23,14 +24,11 @@ const LONGEST_OPEN = 90 * DAY;
 
 const handleOf = (alias: string): Handle => ({ type: alias.startsWith('+') ? 'phone' : 'address', value: alias });
 
-function whyRefused(
-  { settings: { limits } }: Context,
-  holder: Holder | undefined,
-  amount: number,
-): RefusalReason | null {
+function whyRefused({ settings }: Context, holder: Holder | undefined, amount: number): RefusalReason | null {
   if (!holder) return 'account_closed';
   // A customer who has never signed in would never see it.
   if (holder.user.blockedAt || !holder.user.pinHash) return 'account_blocked';
+  const limits = limitsFor(settings, holder.user);
   if (amount > limits.perTransfer) return 'over_limit';
   return amount < limits.minimum ? 'wrong_amount' : null;
 }

@@ -1,6 +1,7 @@
 import { checkBounds, checkRunDate, dayOfMonth, localDay } from '@kinkeli/core';
 import { eq } from 'drizzle-orm';
 import type { Call, Handlers } from '../http/handlers';
+import { limitsFor } from '../identity/limits';
 import { authorised } from '../identity/proofs';
 import { recoveryRestriction } from '../identity/recovery';
 import { schedules, type ScheduleRow } from '../store/tables/schedules';
@@ -36,7 +37,7 @@ export const editSchedule: Handlers['editSchedule'] = (context, call) => {
     if (seenNextRunAt && seenNextRunAt !== presentSchedule(schedule, work.now).nextRunAt)
       return refuse('SCHEDULE_CHANGED');
     if (amount !== (schedule.terms.lockedAmount ?? amount)) return refuse('AMOUNT_LOCKED');
-    const outOfBounds = checkBounds(amount, work.settings.limits);
+    const outOfBounds = checkBounds(amount, limitsFor(work.settings, work.users.get(schedule.userId)));
     if (outOfBounds) return new Refused(outOfBounds);
     if (fee !== feeFor(work.settings.tariff, schedule.corridor, amount)) return refuse('FEE_CHANGED');
 

@@ -1,6 +1,8 @@
 import { checkBounds } from '@kinkeli/core';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Routes } from '../http/handlers';
+import { customerOf } from '../identity/customers';
+import { limitsFor } from '../identity/limits';
 import { schedules } from '../store/tables/schedules';
 import { refuse, Refused } from '../support/refusal';
 import { feeFor } from '../transfers/fees';
@@ -30,7 +32,7 @@ export const scheduleRoutes = {
       .from(schedules)
       .where(and(eq(schedules.id, id), eq(schedules.userId, caller.userId)));
     if (!schedule) return refuse('NOT_FOUND');
-    const outOfBounds = checkBounds(amount, settings.limits);
+    const outOfBounds = checkBounds(amount, limitsFor(settings, await customerOf(db, caller.userId)));
     return outOfBounds ? new Refused(outOfBounds) : { fee: feeFor(settings.tariff, schedule.corridor, amount) };
   },
 } satisfies Routes;

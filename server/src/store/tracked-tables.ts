@@ -49,7 +49,7 @@ const ENTRY_FIELDS = [
  */
 const TRACKED = {
   users: track(users, {
-    columns: ['id', 'name', 'country', ...CIVIL_STATUS, ...USER_STATE],
+    columns: ['id', 'name', 'country', 'ownLimits', ...CIVIL_STATUS, ...USER_STATE],
     changeable: USER_STATE,
     keyOf: byId,
     loads: { users: { by: users.id, lock: true } },
@@ -76,6 +76,9 @@ const TRACKED = {
       'limitDay',
       'saleKey',
       'routing',
+      'payeeAccount',
+      'releasedAt',
+      'reasonCode',
       'dueAt',
     ],
     // A payment's returns and corrections share its end-to-end id, so they go by their own ids.
@@ -83,7 +86,7 @@ const TRACKED = {
     loads: { endToEndIds: { by: transfers.endToEndId }, sales: { by: transfers.saleKey } },
   }),
   incomingTransfers: track(incomingTransfers, {
-    changeable: ['status', 'requestId', 'dueAt', 'refusedIds'],
+    changeable: ['status', 'requestId', 'dueAt', 'refusedIds', 'rejectedAt', 'reasonCode'],
     keyOf: byId,
     loads: { incomingTransfers: { by: incomingTransfers.id } },
   }),

@@ -1,14 +1,16 @@
 import { localDay } from '@kinkeli/core';
 import type { Limits } from '@kinkeli/core/api';
+import { limitsFor } from '../identity/limits';
 import { runningRecovery } from '../identity/recovery';
 import type { Settings } from '../settings';
 import type { TransferRow } from '../store/tables/transfers';
 import type { LockedUser, UnitOfWork } from '../store/unit-of-work';
 
-export const SPENDING = ['country', 'limitDay', 'limitUsed', 'recovery'] as const;
+export const SPENDING = ['country', 'limitDay', 'limitUsed', 'ownLimits', 'recovery'] as const;
 export type Spending = Pick<LockedUser, (typeof SPENDING)[number]>;
 
-export function limitsOf({ limits }: Settings, user: Spending, now: Date): Limits {
+export function limitsOf(settings: Settings, user: Spending, now: Date): Limits {
+  const limits = limitsFor(settings, user);
   // Around midnight, a process whose clock is behind must not reopen the day that another has closed.
   const today = localDay(now, user.country);
   const day = user.limitDay && user.limitDay > today ? user.limitDay : today;

@@ -20,12 +20,19 @@ export const rowsForTransfer = (transfer: Pick<TransferRow, (typeof LINKS)[numbe
   schedules: [transfer.scheduleId],
 });
 
+/** Of all that sending it took, a final transfer keeps only the payee's account. */
+const concluded = ({ routing }: TransferRow) => ({
+  payeeAccount: routing?.party.account ?? null,
+  routing: null,
+  dueAt: null,
+});
+
 /** Posts what an outgoing transfer held. */
 export function settle(work: UnitOfWork, transfer: TransferRow): void {
   const { userId, routing, requestId } = transfer;
   releaseHold(work, transfer);
   post(work, transfer, 'settlement');
-  work.transfers.change(transfer, { status: 'settled', settledAt: work.now, routing: null, dueAt: null });
+  work.transfers.change(transfer, { status: 'settled', settledAt: work.now, ...concluded(transfer) });
   notifyOwner(work, transfer, 'settled');
   if (routing) rememberPayee(work, userId, routing.known);
   if (requestId) markAccepted(work, work.requests.get(requestId), { debit: transfer });
@@ -37,6 +44,7 @@ export function release(
   transfer: TransferRow,
   status: 'rejected' | 'failed',
   cause: TransferError,
+  reasonCode: string | null = null,
 ): void {
   // The network has no reason code for a missing fact, so a refusal that names no other cause is put down to it.
   const errorCode =
@@ -44,7 +52,14 @@ export function release(
   const { id, requestId, scheduleId } = transfer;
   releaseHold(work, transfer);
   countAgainstLimits(work, transfer, -1);
-  work.transfers.change(transfer, { status, errorCode, saleKey: null, routing: null, dueAt: null });
+  work.transfers.change(transfer, {
+    status,
+    errorCode,
+    reasonCode,
+    releasedAt: work.now,
+    saleKey: null,
+    ...concluded(transfer),
+  });
   notifyOwner(work, transfer, status);
   if (requestId) markUnpaid(work, work.requests.get(requestId), transfer);
   const schedule = work.schedules.find(scheduleId);

@@ -43,7 +43,9 @@ export const reportedOutcome = (status: FinalStatus) => (status.errorCode ? 'rej
 
 function endTransfer(work: UnitOfWork, transfer: TransferRow, status: FinalStatus): void {
   if (transfer.status === 'pending')
-    return status.errorCode ? release(work, transfer, 'rejected', status.errorCode) : settle(work, transfer);
+    return status.errorCode
+      ? release(work, transfer, 'rejected', status.errorCode, status.reasonCode)
+      : settle(work, transfer);
   const agrees = hasSettled(transfer) === (status.errorCode === null);
   if (!agrees) work.contradict(status.endToEndId, recordedStatus(transfer), reportedOutcome(status));
 }
@@ -54,7 +56,9 @@ function endIncoming(work: UnitOfWork, incoming: IncomingTransferRow, status: Fi
     return;
   }
   if (incoming.status === 'pending' && incoming.accountId)
-    return status.errorCode ? rejectIncoming(work, incoming) : creditIncoming(work, incoming, incoming.accountId);
+    return status.errorCode
+      ? rejectIncoming(work, incoming, status.reasonCode)
+      : creditIncoming(work, incoming, incoming.accountId);
   if (incoming.status !== reportedOutcome(status))
     work.contradict(incoming.id, incoming.status, reportedOutcome(status));
 }

@@ -46,6 +46,10 @@ export const addHistoryRow = (
     scheduleId: null,
     routing: null,
     dueAt: null,
+    payeeAccount: null,
+    sentAt: null,
+    releasedAt: null,
+    reasonCode: null,
     ...particulars,
     ...rest,
   });

@@ -82,6 +82,8 @@ export async function transferReceived(context: Context, message: Received): Pro
       ...owner,
       message: { ...message, payeeIban },
       refusedIds: null,
+      rejectedAt: null,
+      reasonCode: null,
       institution: institutionName(participants, message.payer.participant),
       requestId: paysRequest ? requestId : null,
       refusal,
@@ -126,7 +128,17 @@ export function creditIncoming(work: UnitOfWork, incoming: IncomingTransferRow, 
   if (request) markAccepted(work, request, { credit });
 }
 
-export function rejectIncoming(work: UnitOfWork, incoming: IncomingTransferRow): void {
+export function rejectIncoming(
+  work: UnitOfWork,
+  incoming: IncomingTransferRow,
+  reasonCode: string | null = null,
+): void {
   if (incoming.requestId) work.requests.change(work.requests.get(incoming.requestId), { beingPaid: false });
-  work.incomingTransfers.change(incoming, { status: 'rejected', requestId: null, dueAt: null });
+  work.incomingTransfers.change(incoming, {
+    status: 'rejected',
+    rejectedAt: work.now,
+    reasonCode,
+    requestId: null,
+    dueAt: null,
+  });
 }

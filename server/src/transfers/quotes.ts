@@ -8,6 +8,7 @@ import type { Database } from '../database/connect';
 import { batchedReadById } from '../database/loaders';
 import { batchedInsert } from '../database/statements';
 import type { Handlers } from '../http/handlers';
+import { limitsFor } from '../identity/limits';
 import { recoveryRestriction } from '../identity/recovery';
 import { findLookup, isSchedulable } from '../recipients/lookups';
 import type { LookupRow } from '../store/tables/recipients';
@@ -42,7 +43,7 @@ function checkOrder(
   if (amount !== (terms.lockedAmount ?? amount)) return refuse('AMOUNT_LOCKED');
 
   const refusal = schedule
-    ? checkBounds(amount, settings.limits)
+    ? checkBounds(amount, limitsFor(settings, user))
     : checkAffordable(order, limitsOf(settings, user, now), account);
   if (refusal) return new Refused(refusal);
   if (!schedule) return null;

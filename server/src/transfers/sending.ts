@@ -31,11 +31,13 @@ const unclaimed = sql`${transfers.status} = 'initiated'`;
 const claim = (db: Database, which: SQL) =>
   db
     .update(transfers)
-    .set({ status: 'pending', dueAt: sql`${sql.placeholder('dueAt')}` })
+    .set({ status: 'pending', sentAt: sql`${sql.placeholder('sentAt')}`, dueAt: sql`${sql.placeholder('dueAt')}` })
     .from(accounts)
     .innerJoin(users, eq(users.id, accounts.userId))
     .where(and(which, eq(accounts.id, transfers.accountId)))
     .returning({ transfer: columnsOf(transfers, SENT), ...partyColumns });
+
+const claimTimes = (now: Date) => ({ sentAt: now, dueAt: after(now, FIRST_QUESTION_AFTER) });
 
 async function sendClaimed(context: Context, { transfer, ...holder }: Claimed): Promise<void> {
   const { clock, settings, network } = context;
@@ -71,7 +73,7 @@ const claimer = oncePer(({ db, clock }: Context) => {
   const named = sql`select id from ${transfers} where ${and(isAnyOf(transfers.id, 'ids'), unclaimed)} for no key update skip locked`;
   const statement = claim(db, sql`${transfers.id} = any(array(${named}))`).prepare(UNNAMED);
   return batchedRead(
-    (ids) => statement.execute({ ids, dueAt: after(clock.now(), FIRST_QUESTION_AFTER) }),
+    (ids) => statement.execute({ ids, ...claimTimes(clock.now()) }),
     ({ transfer }) => transfer.id,
   );
 });
@@ -90,9 +92,7 @@ export const sendUnclaimed = (context: Context): Promise<void> =>
     context.stopping,
     () => {
       const now = context.clock.now();
-      return claim(context.db, someDue(transfers.id, transfers.dueAt, now, unclaimed)).execute({
-        dueAt: after(now, FIRST_QUESTION_AFTER),
-      });
+      return claim(context.db, someDue(transfers.id, transfers.dueAt, now, unclaimed)).execute(claimTimes(now));
     },
     (transfer) => sendClaimed(context, transfer),
   );

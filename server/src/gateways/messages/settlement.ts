@@ -21,6 +21,8 @@ export type SettlementIn =
       type: 'transferEnded';
       endToEndId: string;
       errorCode: TransferError | null;
+      /** The network's own code for a rejection. */
+      reasonCode?: string;
       /** The id of the message that it ends, if that is one that the bank received. */
       about?: string;
     }

@@ -49,7 +49,7 @@ function endingOf({ kind, endToEndId }: Subject, body: Failure, certain: boolean
   if (kind === 'accountCheck') return [endLookup(endToEndId, body)];
   if (!certain) return [];
   if (kind === 'transfer' || kind === 'availabilityTest')
-    return [{ type: 'transferEnded', endToEndId, errorCode: transferErrorFor(codeOf(body)) }];
+    return [{ type: 'transferEnded', endToEndId, errorCode: transferErrorFor(codeOf(body)), reasonCode: codeOf(body) }];
   return kind === 'request' ? [{ type: 'requestRefused', endToEndId, cause: 'undeliverable' }] : [];
 }
 

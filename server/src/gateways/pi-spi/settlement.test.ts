@@ -17,7 +17,12 @@ test.each([
   ['RJCT', 'FR01', 'TRANSFER_DECLINED'],
   ['RJCT', null, 'TRANSFER_DECLINED'],
 ])('%s with reason %s ends the transfer with error %s', (state, code, errorCode) => {
-  expect(status(state, code)).toEqual({ type: 'transferEnded', endToEndId, errorCode });
+  expect(status(state, code)).toEqual({
+    type: 'transferEnded',
+    endToEndId,
+    errorCode,
+    reasonCode: (errorCode && code) ?? undefined,
+  });
 });
 
 test('a status that is not final ends nothing', () => {

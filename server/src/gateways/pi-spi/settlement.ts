@@ -41,6 +41,7 @@ const transferStatus = reader(
       type: 'transferEnded',
       endToEndId,
       errorCode: status === 'RJCT' ? transferErrorFor(codeRaison) : null,
+      reasonCode: status === 'RJCT' ? codeRaison : undefined,
       about: receivedMessageNamed(msgIdDemande, endToEndId),
     };
   },

@@ -54,6 +54,8 @@ export const users = pgTable(
     /** For the daily limit: the last day on which the customer sent money, and that day's total. */
     limitDay: date(),
     limitUsed: francs().notNull(),
+    /** Set by the operator, in place of the bank's. */
+    ownLimits: jsonb().$type<{ perTransfer?: number; daily?: number }>(),
     lastPosition: jsonb().$type<Position & { at: number }>(),
     /** The number of the latest notification. */
     sequence: integer().notNull(),

@@ -96,6 +96,15 @@ export const transfers = pgTable(
     routing: json().$type<ChannelDetails & { party: ForeignParty; known: KnownPayee }>(),
     /** When the worker is to send it, or to ask about it. */
     dueAt: instant(),
+
+    // For the operator, of transfers sent over the network. Database format 1 kept none of these.
+    /** An IBAN or a wallet's number. It is in `routing` until the transfer is final. */
+    payeeAccount: text(),
+    sentAt: instant(),
+    /** When it was rejected or failed. */
+    releasedAt: instant(),
+    /** The network's own code for a rejection. */
+    reasonCode: text(),
   },
   (table) => [
     check('transfers_amounts', sql`${table.amount} > 0 and ${table.fee} >= 0`),
@@ -155,6 +164,9 @@ export const incomingTransfers = pgTable(
     status: settlementStatus().notNull(),
     createdAt: instant().notNull(),
     dueAt: instant(),
+    /** When and why the network rejected one that the bank had accepted. */
+    rejectedAt: instant(),
+    reasonCode: text(),
   },
   (table) => [
     check('incoming_transfers_never_stranded', sql`(${table.status} = 'pending') = (${table.dueAt} is not null)`),
