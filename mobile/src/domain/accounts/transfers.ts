@@ -1,11 +1,26 @@
-import { isFinal } from '@kinkeli/core';
+import { hasSettled, isFinal } from '@kinkeli/core';
 import type { Transfer } from '@kinkeli/core/api';
 
 export const RECENT_COUNT = 10;
 export const CACHED_PER_ACCOUNT = 120;
 
-/** To a customer, a transfer that the network has yet to be given is pending too. */
-export const shownStatus = ({ status }: Transfer) => (status === 'initiated' ? 'pending' : status);
+/** Unlike `isFinal`, false for a status from a newer server, which may mean anything. */
+export const hasOutcome = ({ status }: Transfer) =>
+  status === 'settled' || status === 'rejected' || status === 'failed';
+
+export type ShownStatus =
+  Exclude<Transfer['status'], 'initiated'> | 'corrected_settled' | 'corrected_unpaid' | 'unknown';
+
+/** The status as a customer reads it. A transfer that the network has yet to be given is pending too. */
+export function shownStatus(transfer: Transfer): ShownStatus {
+  const { status, correctionId } = transfer;
+  if (status === 'initiated' || status === 'pending') return 'pending';
+  if (!hasOutcome(transfer)) return 'unknown';
+  if (!correctionId) return status;
+  return hasSettled(transfer) ? 'corrected_settled' : 'corrected_unpaid';
+}
+
+export const isPaid = (transfer: Transfer) => hasOutcome(transfer) && hasSettled(transfer);
 
 /** The server's order. */
 export function newestFirst(one: Transfer, other: Transfer): number {

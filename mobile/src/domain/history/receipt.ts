@@ -3,6 +3,7 @@ import type { Account, Bank, Transfer, User } from '@kinkeli/core/api';
 import escapeHtml from 'escape-html';
 import type { TFunction } from 'i18next';
 import type { Dates } from '../../shared/i18n/dates';
+import { formatFee } from '../../shared/money';
 import { shortIdentifier } from '../../shared/names';
 import { palettes } from '../../shared/theme';
 
@@ -38,11 +39,11 @@ export function receiptHtml({ transfer, user, bank, account }: Facts, { t, dates
   const [payer, payee] = transfer.direction === 'out' ? [customer, counterparty] : [counterparty, customer];
 
   const rows: [string, string | null][] = [
-    [t('facts.operation'), t(`transfer.kinds.${transfer.kind}`)],
+    [t('facts.operation'), t(`transfer.kinds.${transfer.kind}.name`)],
     [t('facts.date'), dates.exact(transfer.settledAt ?? transfer.createdAt)],
     [t('facts.payer'), payer.join('\n')],
     [t('facts.payee'), payee.join('\n')],
-    [t('facts.fee'), formatXof(transfer.fee)],
+    [t('facts.fee'), formatFee(t, transfer.fee)],
     [t('facts.total'), transfer.fee > 0 ? formatXof(transfer.amount + transfer.fee) : null],
     [t('facts.reason'), transfer.reason],
     [t('facts.reference'), transfer.reference],

@@ -6,6 +6,7 @@ import { useAppSelector, useServices } from '../store/hooks';
 import { statusOf } from '../store/listing';
 import { reads } from '../store/reads';
 import { useTask } from '../store/useTask';
+import { hasReceipt } from './kinds';
 import { receiptHtml } from './receipt';
 
 /** The cache holds every pending transfer and is kept current, so the status is live. */
@@ -15,7 +16,7 @@ export function useTransaction(id: string, listed?: Transfer) {
   return { ...statusOf(read), transfer: cached ?? read.currentData?.transfer ?? listed };
 }
 
-/** `share` is null unless the transfer has settled: nothing else has a receipt. */
+/** `share` is null for a transfer that has no receipt. */
 export function useReceipt(transfer: Transfer | undefined) {
   const { t, i18n } = useTranslation();
   const { device } = useServices();
@@ -23,7 +24,7 @@ export function useReceipt(transfer: Transfer | undefined) {
   const { user, bank, items } = useAppSelector((state) => state.accounts);
   const { run, busy, problem } = useTask();
   const account = items.find(({ id }) => id === transfer?.fromAccountId);
-  if (transfer?.status !== 'settled' || !user || !bank || !account) return { share: null, busy, problem };
+  if (!transfer || !hasReceipt(transfer) || !user || !bank || !account) return { share: null, busy, problem };
 
   const share = () =>
     run(() => {

@@ -1,11 +1,11 @@
 import { useEffect, useRef } from 'react';
-import { shownStatus } from '../accounts/transfers';
+import { isPaid, shownStatus, type ShownStatus } from '../accounts/transfers';
 import { useOnScreen } from '../session/useOnScreen';
 import { useAppDispatch, useAppSelector, useServices } from '../store/hooks';
 import { setAttended } from './pay';
 import type { Payment } from './slice';
 
-type Outcome = 'checking' | 'sending' | 'pending' | 'settled' | 'rejected' | 'failed' | 'refused' | 'not_sent';
+type Outcome = 'checking' | 'sending' | 'refused' | 'not_sent' | ShownStatus;
 
 function outcomeOf(payment: Payment | undefined): Outcome {
   if (payment?.state === 'refused' || payment?.state === 'not_sent') return payment.state;
@@ -21,7 +21,8 @@ export function useResult(key: string) {
   const payment = useAppSelector((state) => state.payments.byKey[key]);
   const transfer = payment?.transfer;
   const outcome = outcomeOf(payment);
-  const known = outcome !== 'checking' && outcome !== 'sending' && outcome !== 'pending';
+  const known = outcome !== 'checking' && outcome !== 'sending' && outcome !== 'pending' && outcome !== 'unknown';
+  const paid = transfer !== undefined && isPaid(transfer);
 
   // An outcome that comes while the app is away or locked has not been seen.
   const seen = useRef(false);
@@ -33,9 +34,9 @@ export function useResult(key: string) {
   }, [dispatch, key, known, onScreen]);
 
   useEffect(() => {
-    if (known) device.vibrate(outcome === 'settled' ? 'success' : 'error');
-  }, [device, known, outcome]);
+    if (known) device.vibrate(paid ? 'success' : 'error');
+  }, [device, known, paid]);
 
-  const cause = transfer?.errorCode ? { errorCode: transfer.errorCode } : payment?.refusal;
-  return { payment, transfer, outcome, known, cause };
+  const cause = transfer?.errorCode && known && !paid ? { errorCode: transfer.errorCode } : payment?.refusal;
+  return { payment, transfer, outcome, known, unpaid: known && !paid, cause };
 }

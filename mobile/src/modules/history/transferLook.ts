@@ -1,12 +1,31 @@
 import { formatXof } from '@kinkeli/core';
 import type { Transfer } from '@kinkeli/core/api';
+import { shownStatus, type ShownStatus } from '../../domain/accounts/transfers';
+import { kindOf, KINDS } from '../../domain/history/kinds';
+import { UNKNOWN_LOOK, type Look } from '../common/looks';
 
-export const STATUS_LOOKS = {
+export const STATUS_LOOKS: Record<ShownStatus, Look> = {
   settled: { icon: 'checkmark', tone: 'success' },
   pending: { icon: 'hourglass-outline', tone: 'warning' },
   rejected: { icon: 'close', tone: 'error' },
   failed: { icon: 'alert', tone: 'error' },
-} as const;
+  corrected_settled: { icon: 'checkmark', tone: 'success' },
+  corrected_unpaid: { icon: 'construct-outline', tone: 'warning' },
+  unknown: UNKNOWN_LOOK,
+};
+
+const DIRECTION_LOOKS: Record<Transfer['direction'], Look> = {
+  in: { icon: 'arrow-down', tone: 'success' },
+  out: { icon: 'arrow-up', tone: 'primary' },
+};
+
+/** A settled row shows its kind and direction, and any other its status. */
+export function rowLook(transfer: Transfer): Look {
+  const status = shownStatus(transfer);
+  if (status !== 'settled') return STATUS_LOOKS[status];
+  const { icon, tone } = DIRECTION_LOOKS[transfer.direction];
+  return { icon: KINDS[kindOf(transfer)].icon ?? icon, tone };
+}
 
 export const didNotMove = ({ status }: Transfer) => status === 'rejected' || status === 'failed';
 

@@ -35,7 +35,7 @@ export function Flag({ country, height = 18 }: { country: Country; height?: numb
   return (
     <View aria-hidden style={useStyles().flag}>
       <Svg width={height * 1.5} height={height} viewBox="0 0 30 20">
-        {FLAGS[country].map(([fill, d]) => (
+        {FLAGS[country]?.map(([fill, d]) => (
           <Path key={d} fill={fill} d={d} />
         ))}
       </Svg>

@@ -1,23 +1,31 @@
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, tint, useCramped, type Tone } from '../theme';
+import { IconButton } from './Button';
 import { Group } from './Card';
 import { Text } from './Text';
 
-type Fact = [label: string, value: string | null | undefined | false];
+export type Fact = [
+  label: string,
+  value: string | null | undefined | false,
+  action?: ComponentProps<typeof IconButton>,
+];
 
 /** Facts with no value are left out. Its children are rows that go above them. */
 export function Summary({ facts, children }: { facts: Fact[]; children?: ReactNode }) {
   return (
     <Group>
       {children}
-      {facts.map(([label, value]) =>
+      {facts.map(([label, value, action]) =>
         value ? (
-          <View key={label} accessible style={styles.fact}>
-            <Text tone="muted">{label}</Text>
-            <Text selectable variant="strong" style={styles.value}>
-              {value}
-            </Text>
+          <View key={label} style={styles.line}>
+            <View accessible style={styles.fact}>
+              <Text tone="muted">{label}</Text>
+              <Text selectable variant="strong" style={styles.value}>
+                {value}
+              </Text>
+            </View>
+            {action && <IconButton {...action} />}
           </View>
         ) : null,
       )}
@@ -39,7 +47,9 @@ export function AmountBox({ label, amount, tone = 'primary' }: { label: string; 
 }
 
 const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center' },
   fact: {
+    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',

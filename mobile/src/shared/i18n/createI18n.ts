@@ -21,13 +21,18 @@ export const languageOf = ({ language }: Pick<i18n, 'language'>): Language =>
   isLanguage(language) ? language : FALLBACK;
 
 export function createI18n(deviceLanguages: string[]): i18n {
-  const instance = createInstance({
+  const instance: i18n = createInstance({
     lng: deviceLanguages.find(isLanguage) ?? FALLBACK,
     fallbackLng: FALLBACK,
     resources: { fr: { translation: fr }, en: { translation: en }, pt: { translation: pt } },
     // React draws strings as text, and the receipt escapes its own.
     interpolation: { escapeValue: false },
     initAsync: false,
+    // tsc checks every key, so a missing one ends in a value from a newer server. It takes its group's general words.
+    parseMissingKeyHandler(key) {
+      const general = key.replace(/[^.]*$/, 'unknown');
+      return instance.t(instance.exists(general) ? (general as 'common.unknown') : 'common.unknown');
+    },
   });
   void instance.init();
   return instance;

@@ -1,5 +1,5 @@
-import { formatXof } from '@kinkeli/core';
 import type { TFunction } from 'i18next';
+import { formatBalance } from '../money';
 import type { Problem } from '../problem';
 
 function waitText(t: TFunction, seconds: number): string {
@@ -23,7 +23,7 @@ function causeOf(t: TFunction, { errorCode, institution, pending }: Problem): st
 export const describeProblem = (t: TFunction, { limit, triesLeft, retryAfter, ...problem }: Problem): string =>
   [
     causeOf(t, problem),
-    limit !== undefined && t(`figures.${FIGURES[problem.errorCode] ?? 'left'}`, { amount: formatXof(limit) }),
+    limit !== undefined && t(`figures.${FIGURES[problem.errorCode] ?? 'left'}`, { amount: formatBalance(limit) }),
     triesLeft && t('figures.tries', { count: triesLeft }),
     retryAfter && waitText(t, retryAfter),
   ]

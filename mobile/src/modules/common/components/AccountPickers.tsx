@@ -1,4 +1,5 @@
-import { formatXof, maskIban } from '@kinkeli/core';
+import { maskIban } from '@kinkeli/core';
+import type { Account } from '@kinkeli/core/api';
 import { useState } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -7,8 +8,11 @@ import type { Bound } from '../../../shared/components/FormField';
 import { Section } from '../../../shared/components/Card';
 import { IconCircle } from '../../../shared/components/Icon';
 import { Choices, ChoiceSheet, type Choice } from '../../../shared/components/Sheet';
+import { formatBalance } from '../../../shared/money';
 
-export const ACCOUNT_ICONS = { current: 'card-outline', savings: 'leaf-outline', wallet: 'wallet-outline' } as const;
+const ACCOUNT_ICONS = { current: 'card-outline', savings: 'leaf-outline', wallet: 'wallet-outline' } as const;
+
+export const iconOf = ({ type }: Account) => ACCOUNT_ICONS[type] ?? ACCOUNT_ICONS.current;
 
 function useAccountChoices(withBalance: boolean): Choice<string>[] {
   const { accounts, nameOf } = useAccounts();
@@ -16,9 +20,9 @@ function useAccountChoices(withBalance: boolean): Choice<string>[] {
     value: account.id,
     title: nameOf(account),
     subtitle: withBalance
-      ? `•••• ${account.iban.slice(-4)} · ${formatXof(account.availableBalance)}`
+      ? `•••• ${account.iban.slice(-4)} · ${formatBalance(account.availableBalance)}`
       : maskIban(account.iban),
-    leading: <IconCircle name={ACCOUNT_ICONS[account.type]} />,
+    leading: <IconCircle name={iconOf(account)} />,
   }));
 }
 

@@ -10,6 +10,8 @@ interface Props {
   tone: Tone;
   name: string;
   detail: string;
+  /** A last line, which is never cut short. */
+  note?: string;
   amount: string;
   amountTone?: Tone;
   /** The money did not move. */
@@ -19,7 +21,7 @@ interface Props {
 }
 
 /** The row of a transfer, a request or a scheduled payment. On a narrow phone the name gets a line of its own. */
-export function MoneyRow({ icon, tone, name, detail, amount, amountTone, struck, badge, onPress }: Props) {
+export function MoneyRow({ icon, tone, name, detail, note, amount, amountTone, struck, badge, onPress }: Props) {
   const { narrow } = useCramped();
   const figure = (
     <Text variant="figure" tone={struck ? 'muted' : amountTone} style={struck && styles.struck}>
@@ -47,6 +49,11 @@ export function MoneyRow({ icon, tone, name, detail, amount, amountTone, struck,
             {figure}
             <Badge {...badge} />
           </View>
+        )}
+        {!!note && (
+          <Text variant="caption" tone="muted">
+            {note}
+          </Text>
         )}
       </View>
     </>

@@ -1,32 +1,34 @@
+import { formatXof } from '@kinkeli/core';
 import type { Transfer } from '@kinkeli/core/api';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shownStatus } from '../../../domain/accounts/transfers';
 import { useDates } from '../../../domain/accounts/useDates';
+import { kindOf } from '../../../domain/history/kinds';
 import { MoneyRow } from '../../common/components/MoneyRow';
 import { useAppNavigation } from '../../routes';
-import { didNotMove, signedAmount, STATUS_LOOKS } from '../transferLook';
-
-const SETTLED_LOOKS = {
-  in: { icon: 'arrow-down', tone: 'success', amountTone: 'success' },
-  out: { icon: 'arrow-up', tone: 'primary' },
-  return: { icon: 'arrow-undo-outline', tone: 'success', amountTone: 'success' },
-} as const;
+import { didNotMove, rowLook, signedAmount, STATUS_LOOKS } from '../transferLook';
 
 export const TransferRow = memo(function TransferRow({ transfer, withDay }: { transfer: Transfer; withDay?: boolean }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const dates = useDates();
-  const { id, kind, direction, createdAt, reason } = transfer;
+  const { id, direction, createdAt, reason, amount, fee } = transfer;
   const status = shownStatus(transfer);
-  const returned = kind === 'return' && direction === 'in';
-  const about = returned ? t('transfer.kinds.return') : (reason ?? transfer.institution);
+  const kind = kindOf(transfer);
+  const kindName = kind !== 'payment' && t(`transfer.kinds.${kind}.name`);
+  const details = withDay
+    ? [kindName, dates.moment(createdAt)]
+    : [dates.time(createdAt), kindName || (reason ?? transfer.institution)];
+  const charged = fee > 0 && direction === 'out' && !didNotMove(transfer);
 
   return (
     <MoneyRow
-      {...(status === 'settled' ? SETTLED_LOOKS[returned ? 'return' : direction] : STATUS_LOOKS[status])}
+      {...rowLook(transfer)}
+      amountTone={status === 'settled' && direction === 'in' ? 'success' : undefined}
       name={transfer.counterpartyName}
-      detail={withDay ? dates.moment(createdAt) : `${dates.time(createdAt)} · ${about}`}
+      detail={details.filter(Boolean).join(' · ')}
+      note={charged ? t('transfer.withFee', { fee: formatXof(fee), total: formatXof(amount + fee) }) : undefined}
       amount={signedAmount(transfer)}
       struck={didNotMove(transfer)}
       badge={{ label: t(`transfer.status.${status}`), tone: STATUS_LOOKS[status].tone }}

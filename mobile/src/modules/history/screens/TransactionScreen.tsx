@@ -1,60 +1,86 @@
-import { formatXof } from '@kinkeli/core';
 import type { Transfer } from '@kinkeli/core/api';
 import { useTranslation } from 'react-i18next';
-import { shownStatus } from '../../../domain/accounts/transfers';
+import { hasOutcome, isPaid, shownStatus } from '../../../domain/accounts/transfers';
 import { useAccounts } from '../../../domain/accounts/useAccounts';
 import { useDates } from '../../../domain/accounts/useDates';
+import { hasReceipt, kindOf, KINDS } from '../../../domain/history/kinds';
 import { useReceipt, useTransaction } from '../../../domain/history/useTransaction';
 import { Button } from '../../../shared/components/Button';
 import { Hero } from '../../../shared/components/Hero';
 import { ProblemNotice } from '../../../shared/components/Notice';
 import { Placeholder } from '../../../shared/components/Placeholder';
 import { AmountBox, Summary } from '../../../shared/components/Summary';
+import { formatFee } from '../../../shared/money';
 import { shortIdentifier } from '../../../shared/names';
 import { PayeeRow } from '../../common/components/PayeeRow';
 import { Screen } from '../../common/components/Screen';
-import type { ScreenProps } from '../../routes';
-import { didNotMove, signedAmount, STATUS_LOOKS } from '../transferLook';
+import { useCopyable } from '../../common/useCopyable';
+import { useAppNavigation, type ScreenProps } from '../../routes';
+import { didNotMove, rowLook, signedAmount, STATUS_LOOKS } from '../transferLook';
+
+function Outcome({ transfer }: { transfer: Transfer }) {
+  const { t } = useTranslation();
+  const { direction, errorCode } = transfer;
+  const status = shownStatus(transfer);
+  const kind = kindOf(transfer);
+  const outgoing = direction === 'out';
+
+  if (status === 'settled') {
+    return (
+      <Hero
+        {...(hasReceipt(transfer) ? STATUS_LOOKS.settled : rowLook(transfer))}
+        title={t(`transfer.kinds.${kind}.${direction}`)}
+        text={kind === 'correction' ? t('transfer.aboutCorrection') : undefined}
+      />
+    );
+  }
+  const explanation =
+    status === 'rejected' || status === 'failed'
+      ? [errorCode && t(`errors.${errorCode}`), outgoing && t('result.nothingLeft')]
+      : [t(status === 'pending' && !outgoing ? 'transfer.incomingPending' : `result.${status}.text`)];
+  return (
+    <Hero {...STATUS_LOOKS[status]} title={t(`result.${status}.title`)} text={explanation.filter(Boolean).join(' ')} />
+  );
+}
+
+function LinkTo({ id, label }: { id: string | null; label: string }) {
+  const navigation = useAppNavigation();
+  return id && <Button small kind="secondary" label={label} onPress={() => navigation.push('Transaction', { id })} />;
+}
 
 function Details({ transfer }: { transfer: Transfer }) {
   const { t } = useTranslation();
   const dates = useDates();
+  const copyable = useCopyable();
   const { labelOf } = useAccounts();
-  const { direction, kind, errorCode, settledAt } = transfer;
-  const status = shownStatus(transfer);
   const ordered = dates.moment(transfer.createdAt);
-  const completed = settledAt && dates.moment(settledAt);
-  const outgoing = direction === 'out';
-
-  const explanation = [
-    errorCode && t(`errors.${errorCode}`),
-    outgoing && didNotMove(transfer) && t('result.nothingLeft'),
-    status === 'pending' && t(outgoing ? 'result.pending.text' : 'transfer.incomingPending'),
-  ];
+  const completed = transfer.settledAt && isPaid(transfer) && dates.moment(transfer.settledAt);
+  const outgoing = transfer.direction === 'out';
+  // A correction or a posting has no payer, payee or method of its own.
+  const betweenHolders = KINDS[kindOf(transfer)].receipt;
+  const charged = outgoing && !didNotMove(transfer) && (betweenHolders || transfer.fee > 0);
 
   return (
     <>
-      <Hero
-        {...STATUS_LOOKS[status]}
-        title={status === 'settled' && !outgoing ? t(`transfer.received.${kind}`) : t(`result.${status}.title`)}
-        text={explanation.filter(Boolean).join(' ')}
-      />
+      <Outcome transfer={transfer} />
       <AmountBox
-        label={t(`transfer.kinds.${kind}`)}
+        label={t(`transfer.kinds.${kindOf(transfer)}.name`)}
         amount={signedAmount(transfer)}
-        tone={didNotMove(transfer) ? 'muted' : 'primary'}
+        tone={hasOutcome(transfer) && !isPaid(transfer) ? 'muted' : 'primary'}
       />
+      <LinkTo id={transfer.correctionId} label={t('transfer.seeCorrection')} />
+      <LinkTo id={transfer.originalId} label={t('transfer.seeOriginal')} />
       <Summary
         facts={[
-          [t('facts.status'), t(`transfer.status.${status}`)],
-          [t(outgoing ? 'facts.payee' : 'facts.payer'), shortIdentifier(transfer.counterpartyId)],
+          [t('facts.status'), t(`transfer.status.${shownStatus(transfer)}`)],
+          [t(outgoing ? 'facts.payee' : 'facts.payer'), betweenHolders && shortIdentifier(transfer.counterpartyId)],
           [t('facts.yourAccount'), labelOf(transfer.fromAccountId)],
-          [t('facts.fee'), outgoing && !didNotMove(transfer) && formatXof(transfer.fee)],
+          [t('facts.fee'), charged && formatFee(t, transfer.fee)],
           [t('facts.reason'), transfer.reason],
-          [t('facts.method'), t(`transfer.methods.${transfer.method}`)],
+          [t('facts.method'), betweenHolders && t(`transfer.methods.${transfer.method}`)],
           [t('facts.createdAt'), ordered !== completed && ordered],
           [t('facts.settledAt'), completed],
-          [t('facts.reference'), transfer.reference],
+          copyable(t('facts.reference'), transfer.reference),
         ]}
       >
         <PayeeRow name={transfer.counterpartyName} institution={transfer.institution} />

@@ -1,4 +1,4 @@
-import { formatXof, groupDigits, maskIban } from '@kinkeli/core';
+import { formatXof, maskIban } from '@kinkeli/core';
 import type { Account } from '@kinkeli/core/api';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,8 +8,9 @@ import { IconButton } from '../../../shared/components/Button';
 import { IconCircle } from '../../../shared/components/Icon';
 import { Leaf } from '../../../shared/components/Leaf';
 import { Text } from '../../../shared/components/Text';
+import { balanceDigits } from '../../../shared/money';
 import { brand, GUTTER, radius, shadow, TOUCH, useCramped } from '../../../shared/theme';
-import { ACCOUNT_ICONS } from '../../common/components/AccountPickers';
+import { iconOf } from '../../common/components/AccountPickers';
 
 const VEIL = '••••••';
 
@@ -28,7 +29,7 @@ export function AccountCard({ account, checkedAt, hidden, onToggle }: Props) {
   const { narrow, short } = useCramped();
   const { availableBalance, balance, updatedAt, currency } = account;
   const held = balance - availableBalance;
-  const figure = hidden ? VEIL : groupDigits(availableBalance);
+  const figure = hidden ? VEIL : balanceDigits(availableBalance);
 
   return (
     <View style={styles.shadow}>
@@ -37,7 +38,7 @@ export function AccountCard({ account, checkedAt, hidden, onToggle }: Props) {
           <Leaf size={190} color={brand.onFill} />
         </View>
         <View style={styles.top}>
-          {!narrow && <IconCircle name={ACCOUNT_ICONS[account.type]} tone="onFill" />}
+          {!narrow && <IconCircle name={iconOf(account)} tone="onFill" />}
           <View style={styles.names}>
             <Text variant="strong" tone="onFill" numberOfLines={1}>
               {nameOf(account)}
@@ -65,6 +66,11 @@ export function AccountCard({ account, checkedAt, hidden, onToggle }: Props) {
             {figure}
             <Text variant="figure" tone="mutedOnFill">{`\u00a0${currency}`}</Text>
           </Text>
+          {availableBalance < 0 && !hidden && (
+            <Text variant="small" tone="onFill">
+              {t('home.overdrawn')}
+            </Text>
+          )}
           {held > 0 && (
             <Text variant="small" tone="onFill">
               {t('home.held', { amount: hidden ? VEIL : formatXof(held) })}

@@ -15,6 +15,7 @@ import { Text } from '../../../shared/components/Text';
 import { showToast } from '../../../shared/components/Toasts';
 import { IncompleteRecordNotice } from '../../common/components/AskTheBank';
 import { MoneyRow } from '../../common/components/MoneyRow';
+import { lookOf } from '../../common/looks';
 import { requestFacts } from '../../common/requestFacts';
 import { useAppNavigation } from '../../routes';
 import { DeclineSheet } from './DeclineSheet';
@@ -96,10 +97,10 @@ export function RequestCard({ request }: { request: PaymentRequest }) {
   return (
     <Card>
       <MoneyRow
-        {...LOOKS[status]}
+        {...lookOf(LOOKS, status)}
         {...terms}
         detail={[dates.time(request.createdAt), about].filter(Boolean).join(' · ')}
-        badge={{ label: t(`requests.status.${status}`), tone: LOOKS[status].tone }}
+        badge={{ label: t(`requests.status.${status}`), tone: lookOf(LOOKS, status).tone }}
         onPress={transferId ? () => navigation.navigate('Transaction', { id: transferId }) : undefined}
       />
       {pending && (

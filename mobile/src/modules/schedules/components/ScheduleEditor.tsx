@@ -11,6 +11,7 @@ import { Notice, ProblemNotice } from '../../../shared/components/Notice';
 import { Question } from '../../../shared/components/Sheet';
 import { Summary } from '../../../shared/components/Summary';
 import { showToast } from '../../../shared/components/Toasts';
+import { formatFee } from '../../../shared/money';
 import { RunDateField } from '../../common/components/DateField';
 import { LeaveGuard } from '../../common/components/LeaveGuard';
 import { AmountField } from '../../common/components/MoneyFields';
@@ -61,7 +62,7 @@ export function ScheduleEditor({ schedule }: { schedule: ScheduledPayment }) {
           [t('facts.amount'), completed && formatXof(schedule.amount)],
           [t('schedule.date'), completed && dates.long(nextRunAt)],
           [t('schedule.repeat'), t(`schedule.repeats.${schedule.repeat}`)],
-          [t('facts.fee'), formatXof(schedule.fee)],
+          [t('facts.fee'), formatFee(t, schedule.fee)],
           [t('facts.from'), labelOf(schedule.fromAccountId)],
           [t('facts.reason'), schedule.reason],
         ]}
@@ -120,7 +121,7 @@ export function ScheduleEditor({ schedule }: { schedule: ScheduledPayment }) {
           <Summary
             facts={[
               [t('facts.amount'), formatXof(change.amount)],
-              [t('facts.fee'), formatXof(change.fee)],
+              [t('facts.fee'), formatFee(t, change.fee)],
               [t('schedule.date'), dates.long(change.date)],
             ]}
           />

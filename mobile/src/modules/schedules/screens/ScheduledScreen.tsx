@@ -5,6 +5,7 @@ import { useDates } from '../../../domain/accounts/useDates';
 import { Button } from '../../../shared/components/Button';
 import { Hero } from '../../../shared/components/Hero';
 import { AmountBox, Summary } from '../../../shared/components/Summary';
+import { formatFee } from '../../../shared/money';
 import { PayeeRow } from '../../common/components/PayeeRow';
 import { Screen } from '../../common/components/Screen';
 import type { ScreenProps } from '../../routes';
@@ -27,7 +28,7 @@ export function ScheduledScreen({ navigation, route }: ScreenProps<'Scheduled'>)
         facts={[
           [t('schedule.date'), dates.long(nextRunAt)],
           [t('schedule.repeat'), t(`schedule.repeats.${repeat}`)],
-          [t('facts.fee'), formatXof(fee)],
+          [t('facts.fee'), formatFee(t, fee)],
           [t('facts.from'), labelOf(fromAccountId)],
         ]}
       >

@@ -9,6 +9,7 @@ import { DayList } from '../../common/components/DayList';
 import { MoneyRow } from '../../common/components/MoneyRow';
 import { SubmitButton } from '../../common/components/Offline';
 import { Screen } from '../../common/components/Screen';
+import { lookOf } from '../../common/looks';
 import type { ScreenProps } from '../../routes';
 
 const LOOKS = {
@@ -43,13 +44,13 @@ export function SchedulesScreen({ navigation, route }: ScreenProps<'Schedules'>)
         renderItem={({ id, payee, amount, status, repeat, nextRunAt }) => (
           <Card>
             <MoneyRow
-              {...LOOKS[status]}
+              {...lookOf(LOOKS, status)}
               name={payee.name}
               detail={[status !== 'paused' && dates.relative(nextRunAt), t(`schedule.repeats.${repeat}`)]
                 .filter(Boolean)
                 .join(' · ')}
               amount={formatXof(amount)}
-              badge={{ label: t(`schedule.status.${status}`), tone: LOOKS[status].tone }}
+              badge={{ label: t(`schedule.status.${status}`), tone: lookOf(LOOKS, status).tone }}
               onPress={() => navigation.navigate('Schedule', { id })}
             />
           </Card>

@@ -3,12 +3,14 @@ import { CommonActions } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useAccounts } from '../../../domain/accounts/useAccounts';
 import { useDates } from '../../../domain/accounts/useDates';
+import { useBalanceAfter } from '../../../domain/payments/useBalanceAfter';
 import { useConfirm, type Confirmation } from '../../../domain/payments/useConfirm';
 import { useCaptureBlock } from '../../../domain/session/useCaptureBlock';
 import { Button } from '../../../shared/components/Button';
 import { Notice } from '../../../shared/components/Notice';
 import { AmountBox, Summary } from '../../../shared/components/Summary';
 import { Text } from '../../../shared/components/Text';
+import { formatBalance, formatFee } from '../../../shared/money';
 import { useAccountSheet } from '../../common/components/AccountPickers';
 import { useHoldBack } from '../../common/components/LeaveGuard';
 import { SubmitButton } from '../../common/components/Offline';
@@ -41,6 +43,7 @@ export function ConfirmScreen({ navigation, route }: ScreenProps<'Confirm'>) {
     showResult,
   );
   const { amount, fee, schedule } = quote;
+  const balanceAfter = useBalanceAfter(quote, busy);
   const accountSheet = useAccountSheet(quote.fromAccountId, (id) => changeAccount?.(id), true);
   useCaptureBlock();
   useHoldBack(busy);
@@ -67,10 +70,10 @@ export function ConfirmScreen({ navigation, route }: ScreenProps<'Confirm'>) {
           [t('schedule.date'), schedule && dates.long(schedule.date)],
           [t('schedule.repeat'), schedule && t(`schedule.repeats.${schedule.repeat}`)],
           ...requestFacts(t, quote.request),
-          [t('facts.fee'), fee > 0 ? formatXof(fee) : t('facts.free')],
+          [t('facts.fee'), formatFee(t, fee)],
           [t('facts.total'), fee > 0 && formatXof(amount + fee)],
           [t('facts.from'), labelOf(quote.fromAccountId)],
-          [t('facts.balanceAfter'), !schedule && formatXof(quote.balanceAfter)],
+          [t('facts.balanceAfter'), !schedule && formatBalance(balanceAfter)],
           [t('facts.reason'), quote.reason],
         ]}
       >

@@ -9,8 +9,10 @@ import { Hero } from '../../../shared/components/Hero';
 import { Notice, ProblemNotice } from '../../../shared/components/Notice';
 import { AmountBox, Summary } from '../../../shared/components/Summary';
 import { describeProblem } from '../../../shared/i18n/describe';
+import { formatFee } from '../../../shared/money';
 import { PayeeRow } from '../../common/components/PayeeRow';
 import { Screen } from '../../common/components/Screen';
+import { useCopyable } from '../../common/useCopyable';
 import { STATUS_LOOKS } from '../../history/transferLook';
 import type { ScreenProps } from '../../routes';
 
@@ -26,11 +28,11 @@ export function ResultScreen({ navigation, route }: ScreenProps<'Result'>) {
   const { t } = useTranslation();
   const dates = useDates();
   const { labelOf } = useAccounts();
-  const { payment, transfer, outcome, known, cause } = useResult(route.params.paymentKey);
+  const { payment, transfer, outcome, known, unpaid, cause } = useResult(route.params.paymentKey);
+  const copyable = useCopyable();
   const receipt = useReceipt(transfer);
   if (!payment) return null;
 
-  const unpaid = known && outcome !== 'settled';
   const earlierId = payment.refusal?.transferId;
 
   const footer = (
@@ -51,7 +53,7 @@ export function ResultScreen({ navigation, route }: ScreenProps<'Result'>) {
         title={t(`result.${outcome}.title`)}
         text={cause ? describeProblem(t, cause) : t(`result.${outcome}.text`)}
       />
-      {unpaid && (
+      {unpaid && outcome !== 'corrected_unpaid' && (
         <Notice
           icon="shield-checkmark-outline"
           text={t(earlierId ? 'result.notPaidTwice' : 'result.nothingLeft')}
@@ -65,10 +67,10 @@ export function ResultScreen({ navigation, route }: ScreenProps<'Result'>) {
       <AmountBox label={t('facts.amount')} amount={formatXof(payment.amount)} tone={unpaid ? 'muted' : 'primary'} />
       <Summary
         facts={[
-          [t('facts.fee'), transfer && !unpaid && formatXof(transfer.fee)],
+          [t('facts.fee'), transfer && !unpaid && formatFee(t, transfer.fee)],
           [t('facts.from'), !unpaid && labelOf(payment.fromAccountId)],
           [t('facts.date'), transfer && dates.moment(transfer.settledAt ?? transfer.createdAt)],
-          [t('facts.reference'), transfer?.reference],
+          copyable(t('facts.reference'), transfer?.reference),
         ]}
       >
         <PayeeRow {...payment.payee} />

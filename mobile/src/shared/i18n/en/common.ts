@@ -2,6 +2,9 @@ import type fr from '../fr/common';
 
 export default {
   common: {
+    copy: 'Copy: {{label}}',
+    copied: 'Copied',
+    unknown: 'Other',
     back: 'Back',
     cancel: 'Cancel',
     clear: 'Clear',

@@ -2,6 +2,7 @@ import type fr from '../fr/errors';
 
 export default {
   errors: {
+    unknown: 'Update Kinkeli to see the reason that the bank gave, or contact the bank.',
     AMOUNT_REQUIRED: 'Enter an amount.',
     AMOUNT_INVALID: 'Write the amount in digits, such as 10\u00a0000.',
     AMOUNT_NOT_WHOLE: 'The amount must be in whole francs.',

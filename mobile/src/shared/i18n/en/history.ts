@@ -27,19 +27,25 @@ export default {
   transfer: {
     title: 'Transaction detail',
     status: {
+      corrected_settled: 'Corrected',
+      corrected_unpaid: 'Corrected',
+      unknown: 'Other status',
       settled: 'Settled',
       pending: 'Pending',
       rejected: 'Rejected',
       failed: 'Failed',
     },
     kinds: {
-      payment: 'Instant transfer',
-      return: 'Returned money',
+      posting: { name: 'Bank operation', in: 'Account credited', out: 'Account debited' },
+      payment: { name: 'Instant transfer', in: 'Money received', out: 'Money sent' },
+      return: { name: 'Returned money', in: 'Money returned', out: 'Money sent back' },
+      correction: { name: 'Correction', in: 'Account credited', out: 'Account debited' },
+      unknown: { name: 'Transaction', in: 'Account credited', out: 'Account debited' },
     },
-    received: {
-      payment: 'Money received',
-      return: 'Money returned',
-    },
+    aboutCorrection: 'The bank corrected the outcome of an earlier transfer.',
+    seeCorrection: 'See the correction',
+    seeOriginal: 'See the original transfer',
+    withFee: 'Fee {{fee}} · total {{total}}',
     methods: {
       alias: 'Alias',
       iban: 'IBAN',

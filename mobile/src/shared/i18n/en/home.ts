@@ -3,6 +3,7 @@ import type fr from '../fr/home';
 export default {
   account: {
     types: {
+      unknown: 'Account',
       current: 'Current account',
       savings: 'Savings account',
       wallet: 'Wallet',
@@ -11,6 +12,7 @@ export default {
     switch: 'Switch account',
   },
   home: {
+    overdrawn: 'Overdrawn: add money to pay from this account.',
     greeting: {
       morning: 'Good morning',
       afternoon: 'Good afternoon',

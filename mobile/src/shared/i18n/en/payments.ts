@@ -17,6 +17,7 @@ export default {
     final: 'An instant transfer cannot be cancelled.',
     renewed: 'This summary had expired and nothing was sent. Check it, then confirm again.',
     warnings: {
+      unknown: 'The bank asks you to check this payment carefully before you confirm.',
       first_payment: 'Your first payment to this recipient. Check the name.',
       possible_duplicate: 'You sent them this same amount less than 10 minutes ago.',
       duplicate_schedule: 'This same payment is already scheduled for that date.',
@@ -25,6 +26,18 @@ export default {
     },
   },
   result: {
+    corrected_settled: {
+      title: 'Transfer corrected',
+      text: 'It went through after all. A correction has entered it on your account.',
+    },
+    corrected_unpaid: {
+      title: 'Transfer corrected',
+      text: 'It did not go through after all. A correction has reversed it on your account.',
+    },
+    unknown: {
+      title: 'Status to be checked',
+      text: 'Update Kinkeli to see this status, or ask the bank. Until then, do not make this payment again.',
+    },
     header: 'Your payment',
     home: 'Back to Home',
     newPayment: 'Make a new payment',

@@ -1,5 +1,8 @@
 export default {
   common: {
+    copy: 'Copier\u00a0: {{label}}',
+    copied: 'Copié',
+    unknown: 'Autre',
     back: 'Retour',
     cancel: 'Annuler',
     clear: 'Effacer',

@@ -26,19 +26,25 @@ export default {
   transfer: {
     title: 'Détail de l’opération',
     status: {
+      corrected_settled: 'Corrigé',
+      corrected_unpaid: 'Corrigé',
+      unknown: 'Autre statut',
       settled: 'Effectué',
       pending: 'En attente',
       rejected: 'Rejeté',
       failed: 'Échoué',
     },
     kinds: {
-      payment: 'Virement instantané',
-      return: 'Retour de fonds',
+      posting: { name: 'Opération de la banque', in: 'Compte crédité', out: 'Compte débité' },
+      payment: { name: 'Virement instantané', in: 'Argent reçu', out: 'Argent envoyé' },
+      return: { name: 'Retour de fonds', in: 'Argent restitué', out: 'Argent renvoyé' },
+      correction: { name: 'Correction', in: 'Compte crédité', out: 'Compte débité' },
+      unknown: { name: 'Opération', in: 'Compte crédité', out: 'Compte débité' },
     },
-    received: {
-      payment: 'Argent reçu',
-      return: 'Argent restitué',
-    },
+    aboutCorrection: 'La banque a corrigé le résultat d’un virement antérieur.',
+    seeCorrection: 'Voir la correction',
+    seeOriginal: 'Voir le virement d’origine',
+    withFee: 'Frais {{fee}} · total {{total}}',
     methods: {
       alias: 'Alias',
       iban: 'IBAN',

@@ -1,6 +1,7 @@
 export default {
   account: {
     types: {
+      unknown: 'Compte',
       current: 'Compte courant',
       savings: 'Compte épargne',
       wallet: 'Porte-monnaie',
@@ -9,6 +10,7 @@ export default {
     switch: 'Changer de compte',
   },
   home: {
+    overdrawn: 'À découvert\u00a0: approvisionnez ce compte pour payer.',
     greeting: {
       morning: 'Bonjour',
       afternoon: 'Bonjour',

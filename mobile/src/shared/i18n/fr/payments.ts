@@ -15,6 +15,7 @@ export default {
     final: 'Un virement instantané ne peut pas être annulé.',
     renewed: 'Ce récapitulatif avait expiré et rien n’a été envoyé. Vérifiez-le, puis confirmez de nouveau.',
     warnings: {
+      unknown: 'La banque vous invite à bien vérifier ce paiement avant de confirmer.',
       first_payment: 'C’est votre premier paiement à ce bénéficiaire. Vérifiez bien son nom.',
       possible_duplicate: 'Vous lui avez déjà envoyé ce montant il y a moins de 10 minutes.',
       duplicate_schedule: 'Ce même paiement est déjà programmé à cette date.',
@@ -24,6 +25,18 @@ export default {
     },
   },
   result: {
+    corrected_settled: {
+      title: 'Virement corrigé',
+      text: 'Il a finalement abouti. Une correction a porté son montant au compte.',
+    },
+    corrected_unpaid: {
+      title: 'Virement corrigé',
+      text: 'Il n’a finalement pas abouti. Une correction l’a annulé sur votre compte.',
+    },
+    unknown: {
+      title: 'Statut à vérifier',
+      text: 'Mettez Kinkeli à jour pour voir ce statut, ou contactez la banque. D’ici là, ne refaites pas ce paiement.',
+    },
     header: 'Votre paiement',
     home: 'Retour à l’accueil',
     newPayment: 'Faire un nouveau paiement',

@@ -2,6 +2,9 @@ import type fr from '../fr/common';
 
 export default {
   common: {
+    copy: 'Copiar: {{label}}',
+    copied: 'Copiado',
+    unknown: 'Outro',
     back: 'Voltar',
     cancel: 'Cancelar',
     clear: 'Limpar',

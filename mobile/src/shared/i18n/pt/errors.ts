@@ -2,6 +2,7 @@ import type fr from '../fr/errors';
 
 export default {
   errors: {
+    unknown: 'Atualize o Kinkeli para ver o motivo indicado pelo banco, ou contacte-o.',
     AMOUNT_REQUIRED: 'Introduza um montante.',
     AMOUNT_INVALID: 'Escreva o montante em algarismos, por exemplo 10\u00a0000.',
     AMOUNT_NOT_WHOLE: 'O montante tem de ser em francos inteiros.',

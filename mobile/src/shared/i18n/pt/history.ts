@@ -27,19 +27,25 @@ export default {
   transfer: {
     title: 'Detalhe do movimento',
     status: {
+      corrected_settled: 'Corrigida',
+      corrected_unpaid: 'Corrigida',
+      unknown: 'Outro estado',
       settled: 'Concluída',
       pending: 'Pendente',
       rejected: 'Rejeitada',
       failed: 'Falhou',
     },
     kinds: {
-      payment: 'Transferência imediata',
-      return: 'Devolução de fundos',
+      posting: { name: 'Operação do banco', in: 'Conta creditada', out: 'Conta debitada' },
+      payment: { name: 'Transferência imediata', in: 'Dinheiro recebido', out: 'Dinheiro enviado' },
+      return: { name: 'Devolução de fundos', in: 'Dinheiro devolvido', out: 'Devolução enviada' },
+      correction: { name: 'Correção', in: 'Conta creditada', out: 'Conta debitada' },
+      unknown: { name: 'Movimento', in: 'Conta creditada', out: 'Conta debitada' },
     },
-    received: {
-      payment: 'Dinheiro recebido',
-      return: 'Dinheiro devolvido',
-    },
+    aboutCorrection: 'O banco corrigiu o resultado de uma transferência anterior.',
+    seeCorrection: 'Ver a correção',
+    seeOriginal: 'Ver a transferência original',
+    withFee: 'Comissão {{fee}} · total {{total}}',
     methods: {
       alias: 'Alias',
       iban: 'IBAN',

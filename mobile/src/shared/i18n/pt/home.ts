@@ -3,6 +3,7 @@ import type fr from '../fr/home';
 export default {
   account: {
     types: {
+      unknown: 'Conta',
       current: 'Conta à ordem',
       savings: 'Conta poupança',
       wallet: 'Carteira',
@@ -11,6 +12,7 @@ export default {
     switch: 'Mudar de conta',
   },
   home: {
+    overdrawn: 'A descoberto: reforce esta conta para poder pagar.',
     greeting: {
       morning: 'Bom dia',
       afternoon: 'Boa tarde',

@@ -17,6 +17,7 @@ export default {
     final: 'Uma transferência imediata não pode ser anulada.',
     renewed: 'Este resumo tinha expirado e nada foi enviado. Reveja-o e confirme de novo.',
     warnings: {
+      unknown: 'O banco pede-lhe que verifique bem este pagamento antes de confirmar.',
       first_payment: 'Primeiro pagamento a este beneficiário. Verifique o nome.',
       possible_duplicate: 'Já enviou este montante a este beneficiário há menos de 10 minutos.',
       duplicate_schedule: 'Este mesmo pagamento já está agendado para essa data.',
@@ -25,6 +26,18 @@ export default {
     },
   },
   result: {
+    corrected_settled: {
+      title: 'Transferência corrigida',
+      text: 'Afinal foi concluída. Uma correção lançou-a na sua conta.',
+    },
+    corrected_unpaid: {
+      title: 'Transferência corrigida',
+      text: 'Afinal não foi concluída. Uma correção anulou-a na sua conta.',
+    },
+    unknown: {
+      title: 'Estado por confirmar',
+      text: 'Atualize o Kinkeli para ver este estado ou contacte o banco. Até lá, não repita este pagamento.',
+    },
     header: 'O seu pagamento',
     home: 'Voltar ao início',
     newPayment: 'Fazer um novo pagamento',

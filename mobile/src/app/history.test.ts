@@ -1,0 +1,89 @@
+import '../../test/phone';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { beAway, enterPin, openConfirm, openHome, press, wait } from '../../test/app';
+import { bank } from '../../test/bank';
+import { account, overview, transfer, transferState } from '../../test/samples';
+import { device } from '../device';
+
+const sees = (text) => expect(screen.getByText(text)).toBeOnTheScreen();
+const seesNo = (text) => expect(screen.queryByText(text)).toBeNull();
+
+async function openHomeWith(changes) {
+  bank.answers.getOverview = overview(changes);
+  await openHome();
+}
+
+test.each([
+  ['settled', 'in', /did not go through after all/, 0],
+  ['rejected', 'out', /It went through after all/, 1],
+])(
+  'a %s transfer that was overturned reads as corrected, and links both ways',
+  async (status, direction, words, receipts) => {
+    await openHomeWith({
+      transfers: [
+        transfer({ id: 'undo', kind: 'correction', direction, originalId: 'transfer' }),
+        transfer({ status, correctionId: 'undo' }),
+      ],
+    });
+    await press('Corrected');
+    sees(words);
+    seesNo(/No money left/);
+    expect(screen.queryAllByText('Share receipt')).toHaveLength(receipts);
+
+    await press('See the correction');
+    sees(/The bank corrected the outcome/);
+    seesNo('Share receipt');
+    await press('See the original transfer');
+    sees(words);
+  },
+);
+
+test('an overdrawn account, a fee and a zero fee each read plainly, and a reference can be copied', async () => {
+  const copyText = jest.spyOn(device, 'copyText').mockResolvedValue();
+  await openHomeWith({
+    accounts: [account({ balance: -100_500, availableBalance: -100_500 })],
+    transfers: [transfer({ id: 'charged', amount: 10_000, fee: 50 }), transfer()],
+  });
+  sees('−100 500 XOF');
+  sees(/Overdrawn/);
+  sees('Fee 50 XOF · total 10 050 XOF');
+
+  await press('−5 000 XOF');
+  sees('Free');
+  await press('Copy: Reference');
+  expect(copyText.mock.calls).toEqual([['ESNB001REFERENCE']]);
+});
+
+test("a newer server's kind, status, warning and error code get general words, and never an outcome", async () => {
+  const strange = { kind: 'loan', status: 'frozen', method: 'card', errorCode: 'NEW_CAUSE' };
+  await openHomeWith({ accounts: [account({ type: 'deposit' })], transfers: [transfer({ ...strange, id: 'old' })] });
+  await press('Other status');
+  sees('Transaction');
+  seesNo(/Share receipt|No money left|\w\.\w+\.\w/);
+  await press('Back');
+
+  bank.answers.submitTransfer = transferState(strange);
+  await openConfirm({ warnings: ['new_warning'] });
+  sees(/check this payment carefully/);
+  await press('Confirm and pay');
+  await enterPin();
+  sees('Status to be checked');
+  seesNo(/Share receipt|No money left|Make a new payment/);
+});
+
+test('"Balance after" follows the account, except while the payment itself is under way', async () => {
+  const hold = async (version, balance) => {
+    bank.answers.getOverview = overview({ accounts: [account({ version, balance, availableBalance: balance })] });
+    await beAway(1);
+  };
+  await openHome('Turn on biometrics');
+  await openConfirm({ balanceAfter: 68_500 });
+  sees('68 500 XOF');
+  await hold(2, 80_000);
+  sees('75 000 XOF');
+
+  fireEvent.press(screen.getByLabelText('Confirm and pay'));
+  await wait();
+  await hold(3, 75_000);
+  sees('75 000 XOF');
+});
