@@ -115,13 +115,16 @@ test('a run fails if someone else now holds the alias', async () => {
   });
 });
 
-test('a schedule made before a PIN reset runs outside the allowance that follows it', async () => {
-  const { payer } = await scheduled('2027-01-13', 'none', { amount: 300_000, balances: [400_000] });
+test.each([
+  [60_000, { balance: 340_000, recoveryLeft: 40_000 }],
+  [300_000, { balance: 400_000, recoveryLeft: 100_000 }],
+])('a run of %i is held to the allowance that follows a PIN reset', async (amount, { balance, recoveryLeft }) => {
+  const { payer } = await scheduled('2027-01-13', 'none', { amount, balances: [400_000] });
   const phone = await bank.resetPin(payer.record, '739154');
   bank.setTime('2027-01-13T08:00:00Z');
   await bank.runDue();
   await phone.unlock();
-  expect(await phone.overview()).toMatchObject({ accounts: [{ balance: 100_000 }], limits: { recoveryLeft: 100_000 } });
+  expect(await phone.overview()).toMatchObject({ accounts: [{ balance }], limits: { recoveryLeft } });
 });
 
 test('a quote with a date starts tomorrow at the earliest, makes one schedule, and is never paid at once', async () => {

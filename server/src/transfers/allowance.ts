@@ -34,7 +34,7 @@ export function countAgainstLimits(work: UnitOfWork, transfer: TransferRow, sign
   else if (sign > 0) work.users.change(user, { limitDay: transfer.limitDay, limitUsed: amount });
 
   const recovery = runningRecovery(user, transfer.createdAt);
-  if (recovery && transfer.method !== 'scheduled' && (sign > 0 || recovery.from <= transfer.createdAt.getTime())) {
+  if (recovery && (sign > 0 || recovery.from <= transfer.createdAt.getTime())) {
     work.users.change(user, { recovery: { ...recovery, used: Math.max(0, recovery.used + amount) } });
   }
 }

@@ -29,10 +29,9 @@ export function rowsForOrder({ userId, accountId, recipient: { route, endToEndId
 export const isToSameAccount = ({ accountId, recipient: { route } }: Order): boolean =>
   route.via === 'bank' && route.accountId === accountId;
 
-/** Limits are checked before funds. The allowance after a PIN reset does not apply to schedules made before it. */
-export function checkAffordable({ amount, fee, terms }: Order, limits: Limits, account: AccountRow): Refusal | null {
-  const allowance = terms.method === 'scheduled' ? { ...limits, recoveryLeft: null } : limits;
-  return checkLimits(amount, allowance) ?? checkFunds(amount + fee, available(account));
+/** Limits are checked before funds. */
+export function checkAffordable({ amount, fee }: Order, limits: Limits, account: AccountRow): Refusal | null {
+  return checkLimits(amount, limits) ?? checkFunds(amount + fee, available(account));
 }
 
 /** A lookup, a single-use code and a request are each paid once. */
