@@ -21,7 +21,8 @@ export const DEFAULT_LIMITS = { minimum: 100, perTransfer: 2_000_000, daily: 5_0
 /** Mobile carriers put many customers behind one address, so the quotas per address are generous. */
 export const DEFAULT_QUOTAS = {
   codesPerContact: { count: 10, seconds: 86_400 },
-  codesPerAddress: { count: 5000, seconds: 86_400 },
+  codesPerAddress: { count: 500, seconds: 300 },
+  aliasCodesPerUser: { count: 20, seconds: 86_400 },
   matchesPerContact: { count: 5, seconds: 86_400 },
   lookupsPerUser: { count: 100, seconds: 3600 },
   requestsPerUser: { count: 30, seconds: 86_400 },

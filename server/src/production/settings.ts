@@ -65,6 +65,7 @@ export const SETTINGS: Readers<Settings> = {
   quotas: group({
     codesPerContact: variable('QUOTA_CODES_PER_CONTACT', quota.default(DEFAULT_QUOTAS.codesPerContact)),
     codesPerAddress: variable('QUOTA_CODES_PER_ADDRESS', quota.default(DEFAULT_QUOTAS.codesPerAddress)),
+    aliasCodesPerUser: variable('QUOTA_ALIAS_CODES_PER_CUSTOMER', quota.default(DEFAULT_QUOTAS.aliasCodesPerUser)),
     matchesPerContact: variable('QUOTA_MATCHES_PER_CONTACT', quota.default(DEFAULT_QUOTAS.matchesPerContact)),
     lookupsPerUser: variable('QUOTA_LOOKUPS_PER_CUSTOMER', quota.default(DEFAULT_QUOTAS.lookupsPerUser)),
     requestsPerUser: variable('QUOTA_REQUESTS_PER_CUSTOMER', quota.default(DEFAULT_QUOTAS.requestsPerUser)),
