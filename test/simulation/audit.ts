@@ -1,7 +1,10 @@
-import { localDay } from '@kinkeli/core';
 import { PAYEES } from '@kinkeli/dev/network/directory';
 import { NO_FAULT } from '@kinkeli/dev/network/failures';
 import { auditLedger, type Finding } from '@kinkeli/server/ledger/audit';
+import type { Area } from './areas/area';
+import { dayAt } from './model/calendar';
+import { DAILY_LIMIT, sum } from './model/funds';
+import { compare, createModel } from './model/model';
 import { SETTINGS } from './population';
 import type { Stage } from './stage';
 
@@ -36,7 +39,7 @@ export async function unfinished(stage: Stage): Promise<string[]> {
 }
 
 async function readBank(stage: Stage) {
-  const [transfers, requests, aliases, contradictions, returns, holders, unread, [{ position }]] = await Promise.all(
+  const [transfers, requests, aliases, contradictions, returns, holders, unread, settlement] = await Promise.all(
     [
       `select t.*, amount::int, fee::int, iban, country
        from transfers t join accounts a on a.id = account_id join users u on u.id = a.user_id`,
@@ -46,10 +49,10 @@ async function readBank(stage: Stage) {
       'select id, transfer_id from returns',
       'select iban, payment_address, city, id_kind, id_number from accounts join users u on u.id = user_id',
       `select path, summary from notices where kind in ('unreadable', 'unapplied')`,
-      `select coalesce(sum(amount), 0)::float8 as position from entries where book = 'settlement'`,
+      `select movement_id, amount::int from entries where book = 'settlement'`,
     ].map((query) => rowsOf(stage, query)),
   );
-  return { transfers, requests, aliases, contradictions, returns, holders, unread, position };
+  return { transfers, requests, aliases, contradictions, returns, holders, unread, settlement };
 }
 
 type Bank = Awaited<ReturnType<typeof readBank>>;
@@ -62,16 +65,22 @@ function differences(sides: Record<string, string[]>): string[] {
   );
 }
 
-function againstNetwork(bank: Bank, { network, customers, contradicted, relisted }: Stage) {
-  const booked = [...network.books.transfers.values()];
-  const settled = booked.filter(({ status }) => status === 'settled');
-  const settledAtBank = bank.transfers.filter((it) => it.over_network && it.status === 'settled');
-  const sent = settled.filter(({ direction }) => direction === 'out');
-  const returned = [...network.books.returns.values()].filter(({ status }) => status === 'settled');
-  const owed = [...settled, ...returned].reduce(
-    (sum, it) => sum + (it.direction === 'out' ? it.amount : -it.amount),
-    0,
+function againstNetwork(bank: Bank, { network, customers, contradicted, relisted, overruled }: Stage) {
+  const returnOf = (row) => bank.returns.find((it) => it.transfer_id === row.id)?.id;
+  // Where the operator has overruled the network, only the model knows what the books should hold.
+  const rows = bank.transfers.filter(
+    (it) => it.kind !== 'correction' && !overruled.has(it.kind === 'return' ? returnOf(it) : it.end_to_end_id),
   );
+  const compared = new Set(rows.map(({ id }) => id));
+  const position = sum(bank.settlement.filter((it) => compared.has(it.movement_id)).map((it) => it.amount));
+  const booked = [...network.books.transfers.values()];
+  const settled = booked.filter((it) => it.status === 'settled' && !overruled.has(it.endToEndId));
+  const settledAtBank = rows.filter((it) => it.over_network && it.status === 'settled');
+  const sent = settled.filter(({ direction }) => direction === 'out');
+  const returned = [...network.books.returns.values()].filter(
+    (it) => it.status === 'settled' && !overruled.has(it.msgId),
+  );
+  const owed = sum([...settled, ...returned].map((it) => (it.direction === 'out' ? it.amount : -it.amount)));
   const refusals = [...network.books.refusals.values()];
   const turnedAway = new Set(refusals.filter(({ path }) => path === '/transferts').map((it) => it.endToEndId));
   // A message can cross a change to its customer's entry in the directory, and is then rightly refused.
@@ -82,7 +91,6 @@ function againstNetwork(bank: Bank, { network, customers, contradicted, relisted
   );
   const isExcused = (fault, endToEndId) =>
     fault === NO_FAULT || (fault.endsWith('the directory') && mayHaveCrossed.has(endToEndId));
-  const returnOf = (line) => bank.returns.find((it) => it.transfer_id === line.id)?.id;
   const ownerOf = (iban) => customers.find(({ accounts }) => accounts.some((account) => account.iban === iban)).name;
   const bookingOf = (transfer) => network.books.transfers.get(transfer.end_to_end_id);
 
@@ -103,9 +111,8 @@ function againstNetwork(bank: Bank, { network, customers, contradicted, relisted
         (it) => `${it.msgId} ${it.endToEndId} ${it.amount} ${network.books.transfers.get(it.endToEndId).iban}`,
       ),
     }),
-    "the settlement book equals the network's position":
-      bank.position === owed ? [] : [`${bank.position} against ${owed}`],
-    'the network refused each rejected transfer': bank.transfers
+    "the settlement book equals the network's position": position === owed ? [] : [`${position} against ${owed}`],
+    'the network refused each rejected transfer': rows
       .filter(
         (it) => it.status === 'rejected' && bookingOf(it)?.status !== 'rejected' && !turnedAway.has(it.end_to_end_id),
       )
@@ -150,8 +157,8 @@ function againstNetwork(bank: Bank, { network, customers, contradicted, relisted
       })
       .map(({ alias, city, idNumber }) => `${alias} has ${city} and ${idNumber}`),
     'each contradiction is recorded, and nothing else as one': differences({
-      'the bank': bank.contradictions.map((it) => it.end_to_end_id),
-      'the network': contradicted,
+      'the bank': bank.contradictions.map((it) => it.end_to_end_id).filter((id) => !overruled.has(id)),
+      'the network': contradicted.filter((id) => !overruled.has(id)),
     }),
     'the bank acknowledges every callback': network.unreadable.map(({ path }) => path),
     'the bank reads and applies every callback': bank.unread.map(({ path, summary }) => `${path}: ${summary}`),
@@ -160,12 +167,12 @@ function againstNetwork(bank: Bank, { network, customers, contradicted, relisted
 
 const isRefusal = (answer: string) => /^[A-Z_]+$/.test(answer);
 
-function againstClients(bank: Bank, { witness }: Stage) {
-  const outgoing = bank.transfers.filter(({ direction }) => direction === 'out');
+function againstClients(bank: Bank, { witness, overruled }: Stage) {
+  const outgoing = bank.transfers.filter(({ direction, kind }) => direction === 'out' && kind === 'payment');
   const settledAmounts = new Map(
     bank.transfers.filter((it) => it.status === 'settled').map((it) => [it.id, it.amount]),
   );
-  const dayOf = (transfer) => localDay(transfer.created_at, transfer.country);
+  const dayOf = (transfer) => dayAt(transfer.created_at.getTime(), transfer.country);
   // Once its schedule is deleted, a key answers NOT_FOUND.
   const leftNothing = (answer: string) => answer === 'NOT_FOUND' || witness.deletedSchedules.has(answer);
   const disagree = (answers: string[]) =>
@@ -198,8 +205,8 @@ function againstClients(bank: Bank, { witness }: Stage) {
       .filter((it) => it.status === 'accepted' && settledAmounts.get(it.credit_id ?? it.debit_id) !== Number(it.amount))
       .map(({ id }) => id),
     "nobody sends more than the limit in a day of their country's": above(
-      SETTINGS.limits.daily,
-      outgoing.filter(({ status }) => status === 'settled'),
+      DAILY_LIMIT,
+      outgoing.filter((it) => it.status === 'settled' && !overruled.has(it.end_to_end_id)),
       (it) => `${it.user_id} on ${dayOf(it)}`,
       ({ amount }) => amount,
     ),
@@ -215,13 +222,22 @@ function againstClients(bank: Bank, { witness }: Stage) {
   };
 }
 
-/** One finding for each rule: the ledger's own, then those that need the network's books or the clients' word. */
-export async function audit(stage: Stage): Promise<Finding[]> {
+async function againstModel(stage: Stage, areas: Area[]) {
+  const model = await createModel(stage);
+  for (const area of areas) area.predict?.(model);
+  const fees = await rowsOf(stage, `select amount::int from entries where book = 'fees'`);
+  compare(model, sum(fees.map(({ amount }) => amount)));
+  return model.offenders;
+}
+
+/** One finding for each rule: the ledger's own, then those against the network's books, the clients' answers and the model. */
+export async function audit(stage: Stage, areas: Area[]): Promise<Finding[]> {
   const bank = await readBank(stage);
   const offenders = {
     ...againstNetwork(bank, stage),
     ...againstClients(bank, stage),
     'nothing is left pending': await unfinished(stage),
+    ...(await againstModel(stage, areas)),
   };
   return [
     ...(await auditLedger(stage.store.pool)),

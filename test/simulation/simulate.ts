@@ -3,10 +3,11 @@ import { DAY, HOUR, MINUTE, SECOND } from '@kinkeli/core';
 import { holderOf } from '@kinkeli/dev/network/holders';
 import { newEndToEndId, newMessageId } from '@kinkeli/dev/network/messages';
 import { Refused } from '@kinkeli/dev/server/client';
+import { AREAS } from './areas';
+import type { Area } from './areas/area';
 import { audit, unfinished } from './audit';
 import { createDice, type Dice } from './dice';
 import { Lost, Tally } from './faults';
-import { OPERATIONS } from './operations';
 import { buildStage, type LoggedMessage, type Stage } from './stage';
 
 export interface Simulation {
@@ -20,7 +21,6 @@ const AT_ONCE = 48;
 const WORKER_INTERVAL = 400;
 const SETTLING_ROUNDS = 10;
 const MODE_AFTER = { 'network silent': 'silent', 'network slow': 'slow', 'network rejecting': 'reject' } as const;
-const KINDS = Object.entries(OPERATIONS).flatMap(([kind, [weight]]) => Array<string>(weight).fill(kind));
 
 /** Past a status question, a quote's life, a session's, a request's, or to the hour at which schedules run. */
 function aJump(dice: Dice, now: Date): number {
@@ -57,10 +57,11 @@ async function disturb({ faults, network, clock, witness, contradicted }: Stage,
 }
 
 /** With the faults over, lets hours pass until nothing is left to do, or it is clear that something never will be done. */
-async function settle(stage: Stage) {
+async function settle(stage: Stage, areas: Area[]) {
   await stage.faults.cease();
   await stage.network.setMode('settle');
   await stage.idle();
+  for (const area of areas) await area.windDown?.(stage);
   for (let round = 0; round < SETTLING_ROUNDS; round++) {
     await stage.faults.jump(2 * HOUR);
     await Promise.all([stage.network.runDue(), stage.runDue()]);
@@ -75,14 +76,17 @@ async function settle(stage: Stage) {
  */
 export async function simulate({ seed, operations, onMessage }: Simulation) {
   const stage = await buildStage(seed, onMessage);
-  const kinds = new Tally();
+  const areas = AREAS.map((create) => create());
+  const available: Area['operations'] = Object.assign({}, ...areas.map((area) => area.operations));
+  const weighted = Object.entries(available).flatMap(([kind, [weight]]) => Array<string>(weight).fill(kind));
+  const kinds = new Tally(Object.keys(available).map((kind) => [kind, 0]));
   const outcomes = new Tally();
   let started = 0;
 
   async function operate(number: number) {
     await disturb(stage, createDice(seed, 'before', number));
     const dice = createDice(seed, 'operation', number);
-    const [, run, customers] = OPERATIONS[kinds.count(dice.pick(KINDS))];
+    const [, run, customers] = available[kinds.count(dice.pick(weighted))];
     const customer = dice.pick(stage.customers.slice(0, customers));
     const call = customer.over(stage.faults.onLink(stage.link, createDice(seed, 'link', number)));
     try {
@@ -105,9 +109,9 @@ export async function simulate({ seed, operations, onMessage }: Simulation) {
   try {
     stage.faults.active = true;
     await Promise.all([keepWorking(), ...Array.from({ length: AT_ONCE }, keepOperating)]);
-    await settle(stage);
+    await settle(stage, areas);
     const { rows } = await stage.store.pool.query(
-      `select concat_ws(' ', direction, case kind when 'return' then 'return' else method::text end, status) as kind, count(*)::int
+      `select concat_ws(' ', direction, case kind when 'payment' then method::text else kind::text end, status) as kind, count(*)::int
        from transfers group by 1`,
     );
     const transfers = new Tally(rows.map(({ kind, count }) => [kind, count]));
@@ -121,7 +125,7 @@ export async function simulate({ seed, operations, onMessage }: Simulation) {
       transfers,
       channels,
       faults: stage.faults.tally,
-      findings: await audit(stage),
+      findings: await audit(stage, areas),
     };
   } finally {
     started = operations;

@@ -5,6 +5,7 @@ import { createClock } from '@kinkeli/dev/server/clock';
 import { createInbox } from '@kinkeli/dev/server/inbox';
 import { createPiSpi } from '@kinkeli/server/gateways/pi-spi/adapter';
 import { Faults, Lost } from './faults';
+import { TARIFF } from './model/tariff';
 import { startMortalServer, type MortalServer } from './mortal-server';
 import { createBankDatabase, enrol, SETTINGS, type Customer } from './population';
 import { Witness } from './witness';
@@ -25,7 +26,7 @@ export async function buildStage(seed: number, onMessage?: (message: LoggedMessa
   const clock = createClock();
   clock.advance(START - Date.now());
   const faults = new Faults(seed, clock);
-  const witness = new Witness();
+  const witness = new Witness(clock);
   const inbox = createInbox();
   const network = await startNetwork({
     clock,
@@ -36,7 +37,7 @@ export async function buildStage(seed: number, onMessage?: (message: LoggedMessa
   });
   const adapter = createPiSpi({ url: network.url });
   const outside = {
-    settings: { ...SETTINGS, lookupTimeout: 1000 },
+    settings: { ...SETTINGS, tariff: TARIFF, lookupTimeout: 1000 },
     clock,
     network: faults.onWire(adapter),
     sms: inbox.sms,
@@ -49,7 +50,7 @@ export async function buildStage(seed: number, onMessage?: (message: LoggedMessa
     const birth = startMortalServer(outside, database.url, {
       aroundCommit: (...args) => faults.aroundCommit(...args),
       onError: (line) => witness.internalErrors.push(line.trim()),
-      onDeath: () => void launch(place),
+      onDeath: () => void witness.time(witness.outages, () => launch(place)),
     });
     births.push(birth);
     servers[place] = await birth;
@@ -81,10 +82,12 @@ export async function buildStage(seed: number, onMessage?: (message: LoggedMessa
     ...{ store, clock, faults, witness, inbox, network, link, customers },
     /** The transfers about which the network has said the opposite of its books. */
     contradicted: [] as string[],
+    /** The transfers and returns for which the operator has entered what the network did not say. */
+    overruled: new Set<string>(),
     /** The ids of the customers whose identity or address in the directory has been changed. */
     relisted: new Set<string>(),
     /** What the servers' workers do each second. */
-    runDue: () => Promise.all(servers.map((server) => server.runDue())),
+    runDue: () => witness.time(witness.rounds, () => Promise.all(servers.map((server) => server.runDue()))),
     async idle() {
       do await Promise.all(births.map(async (birth) => (await birth).idle()));
       while (await network.idle());

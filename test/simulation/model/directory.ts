@@ -1,0 +1,44 @@
+import { PAYEES } from '@kinkeli/dev/network/directory';
+import { paymentAddressOf } from '@kinkeli/dev/network/holders';
+import type { Stage } from '../stage';
+
+/** An account. Only those of this bank have an `iban` here, and a `userId`. */
+export interface Party {
+  holder: string;
+  country: string;
+  iban?: string;
+  userId?: string;
+}
+
+/** Who is behind each alias, IBAN and code: from the customers' records, the aliases they asked for, and the network. */
+export function createDirectory({ customers, network, witness }: Stage) {
+  const accounts = new Map<string, Party>();
+  const handles: [string, Party][] = [];
+
+  for (const { name, institution, phone, iban, address } of Object.values(PAYEES)) {
+    for (const handle of [phone, iban, address])
+      if (handle) handles.push([handle, { holder: name, country: institution.country }]);
+  }
+  for (const { name, country, userId, accounts: own } of customers) {
+    for (const { id, iban } of own) {
+      const party = { holder: name, country, iban, userId };
+      accounts.set(id, party);
+      handles.push([iban, party]);
+      for (let former = 0; former <= (network.books.formerAddresses.get(iban) ?? 0); former++)
+        handles.push([paymentAddressOf(iban, former), party]);
+    }
+  }
+  for (const { input } of witness.calls('addAlias')) handles.push([input.value, accounts.get(input.accountId)]);
+
+  return {
+    accounts,
+    /**
+     * The account behind what was typed or scanned. An alias may have passed between the customers who asked for it,
+     * so the name that the payer confirmed chooses among them. Undefined if it is the name of none.
+     */
+    find(given: string, name: string): Party | undefined {
+      const isNamed = ({ holder }: Party) => name === holder || name.startsWith(`${holder} Renamed`);
+      return handles.find(([handle, party]) => isNamed(party) && given.includes(handle))?.[1];
+    },
+  };
+}
