@@ -6,7 +6,7 @@ import { columnsOf } from '../database/columns';
 import type { Database } from '../database/connect';
 import { accounts, directoryEntries as entries } from '../store/tables/accounts';
 import { CIVIL_STATUS, IDENTITY, users, type Identity } from '../store/tables/identity';
-import { COLUMNS } from './import/columns';
+import { COLUMNS } from '../accounts/records/columns';
 import { printTable, say } from './terminal';
 
 /** A bank that has never given a fact has every customer on a list, which would bury all else. */
@@ -15,7 +15,7 @@ const total = sql`count(*) over ()`.mapWith(Number);
 const limitFor = (all: boolean) => (all ? Number.MAX_SAFE_INTEGER : SHOWN);
 
 export const headingsOf = (facts: (keyof Identity)[]): string =>
-  facts.map((fact) => COLUMNS[fact].headings[0]).join(', ');
+  facts.map((fact) => COLUMNS[fact].spellings[0]).join(', ');
 
 function printList(title: string, count: number, headings: string[], lines: string[][]): void {
   say(`${title}: ${count ? groupDigits(count) : 'none'}`);

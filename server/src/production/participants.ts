@@ -6,8 +6,8 @@ import { openSpreadsheet } from './spreadsheet';
 /** The names of the network's institutions, by member code. */
 export function readParticipants(path: string): Map<string, string> {
   const sheet = openSpreadsheet(path, {
-    code: { headings: ['Member code', 'Code membre', 'Code'] },
-    name: { headings: ['Name', 'Nom'] },
+    code: { spellings: ['Member code', 'Code membre', 'Code'] },
+    name: { spellings: ['Name', 'Nom'] },
   });
   const names = new Map<string, string>();
   sheet.eachRow((row, cell) => {

@@ -1,22 +1,31 @@
-import { fold, tidy } from '@kinkeli/core';
+import { tidy } from '@kinkeli/core';
 import { CsvError, parse, type Options } from 'csv-parse/sync';
 import { isUtf8 } from 'node:buffer';
+import { createHash } from 'node:crypto';
 import { readFileSync, statSync } from 'node:fs';
-import { OperatorError, quoted, reasonOf } from './operator-error';
+import { headerReader, letterOf, type ChosenColumns, type Column } from './headings';
+import { OperatorError, reasonOf } from './operator-error';
 
-export interface Column {
-  /** The headings that it may have. Messages use the first. */
-  headings: [string, ...string[]];
-  mayBeAbsent?: true;
+export interface Fault {
+  row: number;
+  /** The column's place, from 0. */
+  index: number;
+  cause: string;
 }
 
+/** Rows are numbered as a spreadsheet shows them. Empty ones, and repeats of the header, are left out. */
 export interface Spreadsheet<Field> {
+  sha256(): string;
+  delimiter: string;
+  headings: string[];
   /** Headings that name no field. */
   ignored: string[];
-  /** Rows are numbered as a spreadsheet shows them. Empty ones are left out. */
-  eachRow(take: (row: number, cell: (field: Field) => string) => void): void;
-  blame(row: number, field: Field, fault: string): void;
-  /** All that was blamed, in the order of the file. */
+  eachRecord(take: (row: number, cells: string[]) => void): void;
+  /** Gives the rows whose cells can be told apart, and blames the others. False if it could not read to the end. */
+  eachRow(take: (row: number, cell: (field: Field) => string, cells: string[]) => void): boolean;
+  blame(row: number, field: Field, cause: string): void;
+  blamed: readonly Fault[];
+  /** All that was blamed, in words and in the order of the file. */
   faults(): string[];
 }
 
@@ -31,15 +40,8 @@ const FORMAT: Options = {
   ltrim: true,
 };
 
-/** The same for two spellings that differ only in case, accents, punctuation, "N°" for "numéro" or a final "(XOF)". */
-export const wordKey = (text: string): string =>
-  fold(text)
-    .replace(/n[°º]|numero|number/, 'no')
-    .replace(/[^a-z\d]/g, '')
-    .replace(/(xof|f?cfa)$/, '');
-
-const letterOf = (index: number): string =>
-  (index >= 26 ? letterOf(Math.floor(index / 26) - 1) : '') + String.fromCharCode(65 + (index % 26));
+/** Exports put an apostrophe before what a spreadsheet would take for a formula or a number. */
+const readCell = (text: string): string => tidy(text).replace(/^'(?=[=+@\d＝＋－＠-])/, '');
 
 function readUtf8(path: string): Buffer {
   let bytes;
@@ -72,57 +74,67 @@ function findHeader(bytes: Buffer, isKnown: (heading: string) => boolean) {
 export function openSpreadsheet<Field extends string>(
   path: string,
   columns: Record<Field, Column>,
+  chosen?: ChosenColumns<NoInfer<Field>>,
 ): Spreadsheet<Field> {
   const bytes = readUtf8(path);
-  const wanted = Object.entries<Column>(columns);
-  const fieldOf = new Map(wanted.flatMap(([field, { headings }]) => headings.map((text) => [wordKey(text), field])));
-  const header = findHeader(bytes, (heading) => fieldOf.has(wordKey(heading)));
-  const fields = header.headings.map((heading) => fieldOf.get(wordKey(heading)));
-
-  const unclear = wanted.flatMap(([field, { headings, mayBeAbsent }]) => {
-    const places = fields.flatMap((found, index) => (found === field ? letterOf(index) : []));
-    if (places.length > 1) return `columns ${places.join(' and ')} each give ${quoted(headings[0])}`;
-    return places.length > 0 || mayBeAbsent ? [] : `no column ${headings.slice(0, 2).map(quoted).join(' or ')}`;
-  });
+  const reader = headerReader(columns, chosen);
+  const { row: headerRow, headings, delimiter } = findHeader(bytes, reader.isKnown);
+  const { places, unclear } = reader.place(headings);
   if (unclear.length > 0) {
+    const wrong = headerRow ? `The header in row ${headerRow} is wrong` : 'The file has no header';
     throw new OperatorError(
-      header.row ? `The header in row ${header.row} is wrong:` : 'The file has no header:',
+      `${wrong}${chosen ? '. To say what a column holds, add --column "Heading=Field"' : ''}:`,
       unclear,
     );
   }
 
-  const faults: { row: number; index: number; fault: string }[] = [];
+  const blamed: Fault[] = [];
+  const read = new Set(places.values());
+
+  /** Returns the fault that stopped it, if one did. */
+  function scan(take: (row: number, cells: string[]) => void): Fault | null {
+    let row = 0;
+    function onRecord(record: string[]): null {
+      const cells = record.map(readCell);
+      if (++row > headerRow && cells.some((cell, index) => cell !== '' && cell !== headings[index])) take(row, cells);
+      return null;
+    }
+    try {
+      parse(bytes, { ...FORMAT, delimiter, on_record: onRecord });
+      return null;
+    } catch (error) {
+      if (!(error instanceof CsvError) || error.code !== 'CSV_QUOTE_NOT_CLOSED') throw error;
+      return { row: row + 1, index: Number(error.index), cause: 'a quotation mark is never closed' };
+    }
+  }
+
   return {
-    ignored: header.headings.filter((heading, index) => heading && !fields[index]),
+    sha256: () => createHash('sha256').update(bytes).digest('hex'),
+    delimiter,
+    headings,
+    ignored: headings.filter((heading, index) => heading && !read.has(index)),
+    blamed,
+
+    eachRecord: scan,
 
     eachRow(take) {
-      let row = 0;
-      function onRecord(record: string[]): null {
-        const cells = record.map(tidy);
-        if (++row <= header.row || cells.every((cell) => cell === '')) return null;
-        if (cells.length <= fields.length) take(row, (field) => cells[fields.indexOf(field)] ?? '');
-        else {
-          const fault = `the row is longer than the header: put quotes around a value that holds "${header.delimiter}"`;
-          faults.push({ row, index: fields.length, fault });
-        }
-        return null;
-      }
-      try {
-        parse(bytes, { ...FORMAT, delimiter: header.delimiter, on_record: onRecord });
-      } catch (error) {
-        if (!(error instanceof CsvError) || error.code !== 'CSV_QUOTE_NOT_CLOSED') throw error;
-        faults.push({ row: row + 1, index: Number(error.index), fault: 'a quotation mark is never closed' });
-      }
+      const tooLong = `the row is longer than the header: put quotes around a value that holds "${delimiter}"`;
+      const fatal = scan((row, cells) => {
+        if (cells.length > headings.length) blamed.push({ row, index: headings.length, cause: tooLong });
+        else take(row, (field) => cells[places.get(field) ?? cells.length] ?? '', cells);
+      });
+      if (fatal) blamed.push(fatal);
+      return !fatal;
     },
 
-    blame: (row, field, fault) => void faults.push({ row, index: fields.indexOf(field), fault }),
+    blame: (row, field, cause) => void blamed.push({ row, index: places.get(field) ?? headings.length, cause }),
 
     faults: () =>
-      faults
+      blamed
         .sort((one, other) => one.row - other.row || one.index - other.index)
-        .map(({ row, index, fault }) => {
-          const heading = header.headings[index];
-          return `row ${row}, column ${letterOf(index)}${heading ? ` (${heading})` : ''}: ${fault}`;
+        .map(({ row, index, cause }) => {
+          const heading = headings[index];
+          return `row ${row}, column ${letterOf(index)}${heading ? ` (${heading})` : ''}: ${cause}`;
         }),
   };
 }

@@ -1,44 +1,73 @@
-import { formatXof, groupDigits } from '@kinkeli/core';
-import { registerCustomers } from '../../accounts/register';
+import { groupDigits, tidy } from '@kinkeli/core';
+import { randomUUID } from 'node:crypto';
+import { basename } from 'node:path';
+import { COLUMNS, type Field } from '../../accounts/records/columns';
 import type { Store } from '../../context';
 import { openDatabase } from '../../database/connect';
+import type { ChosenColumns } from '../../production/headings';
 import { OperatorError, quoted } from '../../production/operator-error';
 import { openSpreadsheet } from '../../production/spreadsheet';
+import { transact } from '../../store/transact';
+import type { Author } from '../../store/unit-of-work';
 import { printIncompleteRecords } from '../directory-review';
-import { printTable, progress, say } from '../terminal';
-import { COLUMNS, type Values } from './columns';
-import { checkConflicts } from './conflicts';
-import { readRow, toRecords, type Row } from './rows';
+import { printTable, say } from '../terminal';
+import { listChanges, writeChanges } from './apply';
+import { checkFile } from './check';
+import { ADDED_HEADINGS, writeRejected } from './rejected';
 
-const ROWS_PER_REPORT = 10_000;
+export interface ImportOptions {
+  dryRun?: boolean;
+  column?: ChosenColumns<Field>;
+  /** Where to write the rejected rows. */
+  rejected?: string;
+  skipRejected?: boolean;
+}
 
-export async function importCustomers(store: Store, path: string): Promise<void> {
-  const sheet = openSpreadsheet(path, COLUMNS);
-  const now = store.clock.now();
-  const rows: Row[] = [];
-  sheet.eachRow((number, cell) => {
-    const { row, faults } = readRow(number, cell, store.settings, now);
-    for (const [field, fault] of faults) sheet.blame(number, field, fault);
-    if (rows.push(row) % ROWS_PER_REPORT === 0) progress(`Read ${groupDigits(rows.length)} rows`);
-  });
-  await checkConflicts(openDatabase(store.pool), rows, sheet.blame);
+export async function importCustomers(
+  store: Store,
+  path: string,
+  options: ImportOptions,
+  author: Author,
+): Promise<void> {
+  const { dryRun, column = [], rejected, skipRejected } = options;
+  const sheet = openSpreadsheet(path, COLUMNS, column);
+  const file = await checkFile(store, sheet);
 
   const faults = sheet.faults();
-  if (faults.length > 0) throw new OperatorError(`Nothing was imported. Errors: ${groupDigits(faults.length)}`, faults);
-  if (rows.length === 0) throw new OperatorError('The file has no row under its header.');
+  const refusal = (outcome: string) => {
+    const where = rejected
+      ? `The rejected rows are in ${rejected}.`
+      : 'Add --rejected FILE to get the rejected rows as a file.';
+    return new OperatorError(`${outcome} ${file.readToEnd ? where : ''} Errors: ${groupDigits(faults.length)}`, faults);
+  };
+  if (faults.length > 0) {
+    // The rows after an unclosed quotation mark would be neither imported nor among the rejected ones.
+    if (rejected && file.readToEnd) writeRejected(rejected, sheet, file.heldBack);
+    if (!skipRejected || !file.readToEnd || file.accepted.size === 0) throw refusal('Nothing was imported.');
+  }
+  if (file.accepted.size === 0) throw new OperatorError('The file has no row under its header.');
 
-  // With no fault, every row is whole.
-  const done = await registerCustomers(store, toRecords(rows as Values[]), (written, total) =>
-    progress(`Wrote ${groupDigits(written)} of ${groupDigits(total)} customers`),
-  );
-  say('Imported.');
-  printTable([
-    ['New customers', groupDigits(done.newCustomers)],
-    ['Updated customers', groupDigits(done.updatedCustomers)],
-    ['New accounts', groupDigits(done.newAccounts)],
-    ['Credited to them', formatXof(done.credited)],
-    ['Known accounts, left as they are', groupDigits(rows.length - done.newAccounts)],
-  ]);
-  if (sheet.ignored.length > 0) say(`Columns that were not read: ${sheet.ignored.map(quoted).join(', ')}`);
-  await printIncompleteRecords(openDatabase(store.pool));
+  let accounts = 0;
+  for (const rows of file.accepted.values()) accounts += rows.length;
+
+  if (dryRun) {
+    const tally = await listChanges(store, file);
+    say('Dry run: nothing was changed. The import would give:');
+    printTable(tally.lines(accounts));
+  } else {
+    const subjectId = randomUUID();
+    const audit = (action: string, note: string) =>
+      transact(store, {}, (work) => work.audit({ action, subjectId, note: tidy(note), ...author }));
+    await audit('import', `${basename(path)}, SHA-256 ${sheet.sha256()}`);
+    const lines = (await writeChanges(store, file, author)).lines(accounts);
+    await audit('importFinished', lines.map((line) => line.join(' ')).join('; '));
+    say('Imported.');
+    printTable(lines);
+  }
+
+  const unread = sheet.ignored.filter((heading) => !ADDED_HEADINGS.includes(heading));
+  if (unread.length > 0) say(`Columns that were not read: ${unread.map(quoted).join(', ')}`);
+  if (file.totalRows.length > 0) say(`Rows left out as totals: ${file.totalRows.join(', ')}`);
+  if (!dryRun) await printIncompleteRecords(openDatabase(store.pool));
+  if (faults.length > 0) throw refusal('Some rows were left out.');
 }

@@ -2,16 +2,24 @@ import { sameName } from '@kinkeli/core';
 import { eq } from 'drizzle-orm';
 import type { Database } from '../../database/connect';
 import { isAnyOf } from '../../database/statements';
-import type { Spreadsheet } from '../../production/spreadsheet';
 import { accounts } from '../../store/tables/accounts';
 import { CIVIL_STATUS, users } from '../../store/tables/identity';
+import { CONTACTS, type Contact } from '../contact-changes';
 import type { Field } from './columns';
 import type { Row } from './rows';
 
-type Blame = Spreadsheet<Field>['blame'];
+/** `other` is the row that it is at odds with, which may as well be the wrong one. */
+export type Blame = (row: Row, field: Field, cause: string, other?: Row) => void;
+
+/** A phone number or an e-mail address that passes from one of the listed customers to another, by their numbers. */
+export interface Handover {
+  contact: Contact;
+  from: string;
+  to: string;
+}
 
 const OF_THE_CUSTOMER = ['name', 'birthDate', 'country', 'phone', 'email', 'city', 'idKind', 'idNumber'] as const;
-const OF_ONE_OWNER = ['phone', 'email', 'iban'] as const;
+const ROWS_PER_READ = 1000;
 
 const valuesIn = (rows: Row[], field: Field) => ({ values: rows.map((row) => row[field]).filter(Boolean) });
 
@@ -25,11 +33,15 @@ function eachRepeat(rows: Row[], field: Field, compare: (row: Row, first: Row) =
   }
 }
 
-function checkWithinFile(rows: Row[], blame: Blame): void {
+const withCustomer = (rows: Row[]) => rows.filter(({ customerNo }) => customerNo);
+
+/** Blames each cell that is right by itself, but at odds with an earlier row. */
+export function checkAgainstEachOther(all: Row[], blame: Blame, placeOf = ({ row }: Row) => `row ${row}`): void {
+  const rows = withCustomer(all);
   function compare(field: (typeof OF_THE_CUSTOMER | typeof CIVIL_STATUS)[number], row: Row, first: Row): void {
     const [here, there] = [row[field], first[field]];
     if (here !== undefined && there !== undefined && here?.toLowerCase() !== there?.toLowerCase())
-      blame(row.row, field, `differs from row ${first.row}, which has the same customer number`);
+      blame(row, field, `differs from ${placeOf(first)}, which has the same customer number`);
   }
   eachRepeat(rows, 'customerNo', (row, first) => OF_THE_CUSTOMER.forEach((field) => compare(field, row, first)));
   // These may stand on only one of a customer's rows.
@@ -37,33 +49,34 @@ function checkWithinFile(rows: Row[], blame: Blame): void {
     const giving = rows.filter((row) => row[field]);
     eachRepeat(giving, 'customerNo', (row, first) => compare(field, row, first));
   }
-  eachRepeat(rows, 'iban', (row, first) => blame(row.row, 'iban', `${row.iban} is also in row ${first.row}`));
-  for (const field of ['phone', 'email'] as const) {
+  eachRepeat(rows, 'iban', (row, first) => blame(row, 'iban', `${row.iban} is also in ${placeOf(first)}`, first));
+  for (const field of CONTACTS) {
     eachRepeat(rows, field, (row, first) => {
       if (row.customerNo !== first.customerNo)
-        blame(row.row, field, `${row[field]} is also given to customer ${first.customerNo}, in row ${first.row}`);
+        blame(row, field, `${row[field]} is also given to customer ${first.customerNo}, in ${placeOf(first)}`, first);
     });
   }
 }
 
-async function checkOwners(db: Database, rows: Row[], blame: Blame): Promise<void> {
-  const listed = new Set(rows.map(({ customerNo }) => customerNo));
-  for (const field of OF_ONE_OWNER) {
+async function checkOwners(db: Database, rows: Row[], listed: Set<unknown>, blame: Blame): Promise<Handover[]> {
+  const handovers: Handover[] = [];
+  for (const field of [...CONTACTS, 'iban'] as const) {
     const column = field === 'iban' ? accounts.iban : users[field];
-    const held = await db
-      .select({ value: column, customerNo: users.customerNo })
-      .from(users)
-      .leftJoin(accounts, eq(accounts.userId, users.id))
+    const owners = db.select({ value: column, customerNo: users.customerNo }).from(users).$dynamic();
+    const held = await (field === 'iban' ? owners.innerJoin(accounts, eq(accounts.userId, users.id)) : owners)
       .where(isAnyOf(column, 'values'))
       .execute(valuesIn(rows, field));
     const ownerOf = new Map<unknown, string>(held.map(({ value, customerNo }) => [value, customerNo]));
     for (const row of rows) {
-      const owner = ownerOf.get(row[field]);
-      // The file replaces the contacts of the customers that it lists, which frees their old ones.
-      if (owner && owner !== row.customerNo && (field === 'iban' || !listed.has(owner)))
-        blame(row.row, field, `${row[field]} belongs to customer ${owner}`);
+      const { customerNo = '', [field]: value } = row;
+      const owner = ownerOf.get(value);
+      if (!owner || owner === customerNo) continue;
+      // The contacts of the listed customers are replaced, which frees their old ones.
+      if (field !== 'iban' && listed.has(owner)) handovers.push({ contact: field, from: owner, to: customerNo });
+      else blame(row, field, `${value} belongs to customer ${owner}`);
     }
   }
+  return handovers;
 }
 
 async function checkKnownCustomers(db: Database, rows: Row[], blame: Blame): Promise<void> {
@@ -80,7 +93,8 @@ async function checkKnownCustomers(db: Database, rows: Row[], blame: Blame): Pro
     .where(isAnyOf(users.customerNo, 'values'))
     .execute(valuesIn(rows, 'customerNo'));
   const recordOf = new Map(held.map((record) => [record.customerNo, record]));
-  for (const { row, customerNo = '', name, birthDate, country, idNumber, phone } of rows) {
+  for (const row of rows) {
+    const { customerNo = '', name, birthDate, country, idNumber, phone } = row;
     const known = recordOf.get(customerNo);
     if (!known) continue;
     // A mistyped number would otherwise hand one customer's accounts to another's phone.
@@ -94,10 +108,15 @@ async function checkKnownCustomers(db: Database, rows: Row[], blame: Blame): Pro
   }
 }
 
-/** Blames each cell that is right by itself, but at odds with another row or with the bank's records. */
-export async function checkConflicts(db: Database, all: Row[], blame: Blame): Promise<void> {
-  const rows = all.filter(({ customerNo }) => customerNo);
-  checkWithinFile(rows, blame);
-  await checkOwners(db, rows, blame);
-  await checkKnownCustomers(db, rows, blame);
+/** Blames each cell that is right by itself, but at odds with the bank's records. */
+export async function checkAgainstRecords(db: Database, all: Row[], blame: Blame): Promise<Handover[]> {
+  const rows = withCustomer(all);
+  const listed = new Set(rows.map(({ customerNo }) => customerNo));
+  const handovers: Handover[] = [];
+  for (let start = 0; start < rows.length; start += ROWS_PER_READ) {
+    const part = rows.slice(start, start + ROWS_PER_READ);
+    handovers.push(...(await checkOwners(db, part, listed, blame)));
+    await checkKnownCustomers(db, part, blame);
+  }
+  return handovers;
 }

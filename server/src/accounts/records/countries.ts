@@ -1,5 +1,5 @@
 import world from 'world-countries';
-import { wordKey } from '../../production/spreadsheet';
+import { wordKey } from '../../support/vocabulary';
 
 /** Both Congos go by this name, and exports write the three codes for "not available" or its like in French. */
 const UNCLEAR: Record<string, string> = {

@@ -1,21 +1,23 @@
 import { fold, localDay } from '@kinkeli/core';
-import { ownCodeOfIban } from '../../accounts/member-codes';
-import type { CustomerRecord } from '../../accounts/register';
-import { quoted } from '../../production/operator-error';
 import type { Settings } from '../../settings';
-import { COLUMNS, Unreadable, type Field, type Values } from './columns';
+import { ownCodeOfIban } from '../member-codes';
+import type { CustomerRecord } from '../record-changes';
+import { COLUMNS, FIELDS, type Field, type Values } from './columns';
+import { Unreadable } from './readers';
 
 /** A row without the cells that could not be read, so that the others can still be checked. */
 export interface Row extends Partial<Values> {
   row: number;
 }
 
-const FIELDS = Object.keys(COLUMNS) as Field[];
+/** An object that gets this many fields one by one becomes a hash table, at several times the memory. */
+const BLANK: Row = { row: 0, ...Object.fromEntries(FIELDS.map((field) => [field, undefined])) };
+
 /** What a spreadsheet leaves of a long number, of a formula that failed, and of text that it misread. */
 const DAMAGE: [RegExp, string][] = [
   [/^\d([.,]\d+)?E\+\d+$/i, 'was rounded by the spreadsheet: format the column as text and fill it again'],
   [/^(##+|#[A-Z\d/]+[!?]|#?N\/A|NULL|NaN)$/, 'stands for a missing value'],
-  [/\ufffd|Ã[\u00a1-\u00bf]/, 'has garbled letters: export it again as UTF-8'],
+  [/\ufffd|Ã[\u00a1-\u00bf]|\p{Surrogate}/u, 'has garbled letters: export it again as UTF-8'],
 ];
 
 /** Beside a column of first names, the name may be the family name alone. */
@@ -25,25 +27,34 @@ function fullName(name: string, firstName = ''): string {
 }
 
 /** Returns the row's values, and what is wrong with each of the other cells. */
-export function readRow(number: number, cell: (field: Field) => string, settings: Settings, now: Date) {
-  const row: Row = { row: number };
+export function readRow(
+  number: number,
+  cell: (field: Field) => string,
+  settings: Settings,
+  now: Date,
+  fields = FIELDS,
+) {
+  const row: Row = { ...BLANK, row: number };
   const values: Partial<Values> = row;
   const faults: [Field, string][] = [];
-  const blame = (field: Field, cause: string) => faults.push([field, `${quoted(cell(field))} ${cause}`]);
+  const blame = (field: Field, cause: string) => faults.push([field, cause]);
 
   function readCell<Key extends Field>(field: Key): void {
     const { read, ifEmpty } = COLUMNS[field];
     const text = cell(field);
     const damage = DAMAGE.find(([sign]) => sign.test(text));
     const value = damage ? new Unreadable(damage[1]) : text ? read(text, row.country) : ifEmpty;
-    if (value === undefined) faults.push([field, 'is empty']);
+    if (value === undefined) blame(field, 'is empty');
     else if (value instanceof Unreadable) blame(field, value.cause);
     else values[field] = value;
   }
-  FIELDS.forEach(readCell);
+  fields.forEach(readCell);
   row.name &&= fullName(row.name, row.firstName);
 
-  const { iban, country, birthDate, openedOn } = row;
+  const { iban, country, birthDate, openedOn, openingBalance = 0, side } = row;
+  if (side === 'debit' && openingBalance > 0) row.openingBalance = -openingBalance;
+  if (side === 'credit' && openingBalance < 0) blame('side', 'stands beside an overdrawn balance');
+
   const today = country && localDay(now, country);
   if (iban && !ownCodeOfIban(settings, iban)) blame('iban', "is not one of this bank's, going by MEMBER_CODES");
   if (today && birthDate && birthDate > today) blame('birthDate', 'is in the future');
@@ -52,10 +63,10 @@ export function readRow(number: number, cell: (field: Field) => string, settings
   return { row, faults };
 }
 
-/** Joins the accounts of each customer, in the order of the file. */
-export function toRecords(rows: Values[]): CustomerRecord[] {
+/** Joins the accounts of each customer, in the order of the rows, none of which may have a fault. */
+export function toRecords(rows: Row[]): CustomerRecord[] {
   const records = new Map<string, CustomerRecord>();
-  for (const row of rows) {
+  for (const row of rows as Values[]) {
     const { iban, label, type, openedOn, openingBalance } = row;
     const { customerNo, name, birthDate, country, phone, email, city, idKind, idNumber } = row;
     const customer = { customerNo, name, birthDate, country, phone, email, city, idKind, idNumber };
@@ -64,7 +75,7 @@ export function toRecords(rows: Values[]): CustomerRecord[] {
     record.nationality ??= row.nationality;
     record.birthplace ??= row.birthplace;
     record.birthCountry ??= row.birthCountry;
-    record.accounts.push({ iban, label, type, openedOn, openingBalance });
+    if (iban) record.accounts.push({ iban, label, type, openedOn, openingBalance });
     records.set(record.customerNo, record);
   }
   return [...records.values()];
