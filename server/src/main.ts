@@ -1,4 +1,5 @@
 import { SECOND } from '@kinkeli/core';
+import type { Server as Listener } from 'node:http';
 import type { Logger } from 'pino';
 import { startServer, type Server } from './app/server';
 import { systemClock } from './gateways/clock';
@@ -9,20 +10,28 @@ import { demandMigrated, openServerPool } from './production/database';
 import { readDeployment, type Deployment } from './production/deployment';
 import { launch } from './production/launch';
 import { close, createApiListener, createCallbackListener, listen, mutualTls } from './production/listeners';
-import { openLog, withFailuresLogged } from './production/log';
+import { openLog } from './production/log';
+import { createMetrics } from './production/metrics';
+import { demandSameSecrets } from './production/secrets';
 
 /** Whatever is cut short after this long is a row that another process, or the next one, takes up. */
 const STOP_WITHIN = 25 * SECOND;
 
-async function serveUntilSignal(server: Server, deployment: Deployment, log: Logger): Promise<void> {
+async function serveUntilSignal(
+  server: Server,
+  deployment: Deployment,
+  log: Logger,
+  metrics?: Listener,
+): Promise<void> {
   const signalled = new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
   const api = createApiListener(server.api, deployment.api);
   const callbacks = createCallbackListener(server.callbacks, deployment.network, log);
   try {
+    const metricsPort = metrics && (await listen(metrics, deployment.metrics, 'METRICS'));
     const callbackPort = await listen(callbacks, deployment.network.callbackAddress, 'CALLBACK');
     const apiPort = await listen(api, deployment.api.address, 'API');
     server.startWorker();
-    log.info({ apiPort, callbackPort }, 'listening');
+    log.info({ apiPort, callbackPort, metricsPort }, 'listening');
     log.info({ signal: await signalled }, 'stopping');
   } finally {
     setTimeout(() => {
@@ -35,23 +44,27 @@ async function serveUntilSignal(server: Server, deployment: Deployment, log: Log
     await server.stop();
     await close(callbacks);
     await server.context.tasks.finished();
+    if (metrics) await close(metrics);
   }
 }
 
 await launch(async () => {
   const deployment = readDeployment(process.env);
-  const log = openLog(deployment.logLevel);
+  const { log, flushRepeats } = openLog(deployment.logLevel);
   const pool = openServerPool(deployment.database);
-  const adapter = createPiSpi({ url: deployment.network.url, tls: mutualTls(deployment.network) });
-  const network = withFailuresLogged(adapter, log);
+  const network = createPiSpi({ url: deployment.network.url, tls: mutualTls(deployment.network) });
   const mail = createSmtpMail(deployment.mail);
   const sms = createHttpSms(deployment.sms);
+  const metrics = deployment.metrics.port === undefined ? undefined : createMetrics(deployment, pool);
   try {
     await demandMigrated(pool);
     const outside = { settings: deployment.settings, pool, clock: systemClock, log, network, mail, sms };
-    await serveUntilSignal(await startServer(outside), deployment, log);
+    await demandSameSecrets(outside, log);
+    const server = await startServer({ ...outside, meter: metrics?.meter });
+    await serveUntilSignal(server, deployment, log, metrics?.listener);
+    flushRepeats();
     log.info('stopped');
   } finally {
-    await Promise.all([adapter.close(), pool.end()]);
+    await Promise.all([network.close(), pool.end()]);
   }
 });

@@ -35,7 +35,7 @@ async function hold(statement: string) {
     release: () => client.query('commit').finally(() => client.release()),
   };
 }
-const holdCustomer = ({ userId }) => hold(`select from users where id = '${userId}' for no key update`);
+const holdAuditTrail = () => hold('lock table audit_events in exclusive mode');
 
 test.each(['main', 'admin'])('the %s bundle holds the source of server and core, and nothing else', (program) => {
   const dist = join(ROOT, 'server/dist');
@@ -139,7 +139,7 @@ describe('the built server', () => {
     const { sequence } = await aissatou.overview();
     const waiting = aissatou.call('awaitNotifications', { input: { after: sequence, wait: 30 } });
     const quote = await ousmane.quote(OUTSIDER, 1000);
-    const locks = [await holdCustomer(ousmane), await hold('select from quota_use for update')];
+    const locks = [await holdAuditTrail(), await hold('select from quota_use for update')];
     const submitting = ousmane.confirm(quote);
     const lookingUp = ousmane.call('lookUp', { input: OUTSIDER });
     await Promise.all(locks.map((lock) => lock.awaited()));
@@ -214,7 +214,7 @@ describe('behind a proxy, with little room and a database that fails', () => {
   });
 
   test('answers 503 at once when it is full, and serves again when there is room', async () => {
-    const lock = await holdCustomer(phone);
+    const lock = await holdAuditTrail();
     const stuck = phone.call('disableBiometrics');
     await lock.awaited();
     const refused = await fetch(`${strained.url}/v1/bank`);

@@ -1,12 +1,11 @@
 import { endpoints, type Endpoint, type EndpointName } from '@kinkeli/core';
-import { sql } from 'drizzle-orm';
-import express, { type Express, type RequestHandler } from 'express';
+import express, { type Express, type Request, type RequestHandler, type Response } from 'express';
 import helmet from 'helmet';
 import { accountRoutes } from '../accounts/routes';
 import { aliasRoutes } from '../aliases/routes';
 import type { Context } from '../context';
 import type { Connection, Handlers } from '../http/handlers';
-import { answerErrors, logRequests, sendRefusal, UNAVAILABLE } from '../http/replies';
+import { answerErrors, logRequests, refusalFor, sendRefusal, UNAVAILABLE } from '../http/replies';
 import { identityRoutes } from '../identity/routes';
 import { notificationRoutes } from '../notifications/routes';
 import { recipientRoutes } from '../recipients/routes';
@@ -19,10 +18,14 @@ import { isRefused, refuse } from '../support/refusal';
 import { transferRoutes } from '../transfers/routes';
 import { readCall, type AnyCall } from './calls';
 import { getOverview } from './overview';
+import { serveReadiness } from './readiness';
 
 const BODY_LIMIT = '16kb';
 /** A call that waits costs a socket and little else. */
 const WAITS_PER_CALL = 20;
+/** These are the last to be refused: they still get in when other calls have used up the room. */
+const CONFIRMED_PAYMENT: EndpointName[] = ['submitTransfer', 'findOutcome'];
+const PAYMENTS_PER_CALL = 2;
 
 const handlers: Handlers = {
   getOverview,
@@ -37,27 +40,36 @@ const handlers: Handlers = {
   ...notificationRoutes,
 };
 
-function serve(context: Context, name: EndpointName, room: { left: number }): RequestHandler {
+function serve(context: Context, name: EndpointName, inFlight: { calls: number }, limit: number): RequestHandler {
   // `readCall` has checked the call against this endpoint's schemas.
   const handle = handlers[name] as (context: Context, call: AnyCall, connection: Connection) => Promise<unknown>;
-  return async (request, response) => {
-    if (room.left === 0) return sendRefusal(response, UNAVAILABLE);
-    room.left -= 1;
+
+  async function answer(request: Request, response: Response): Promise<unknown> {
+    if (inFlight.calls >= limit) return UNAVAILABLE;
+    inFlight.calls += 1;
     try {
       const call = await readCall(context, name, request);
       const connection = { address: () => request.ip ?? '', events: response };
-      const outcome = isRefused(call) ? call : await handle(context, call, connection);
-      if (isRefused(outcome)) sendRefusal(response, outcome);
-      else response.json(outcome);
+      return isRefused(call) ? call : await handle(context, call, connection);
+    } catch (error) {
+      return refusalFor(error, context.log, response);
     } finally {
-      room.left += 1;
+      inFlight.calls -= 1;
     }
+  }
+
+  return async (request, response) => {
+    const started = performance.now();
+    const outcome = await answer(request, response);
+    if (isRefused(outcome)) sendRefusal(response, outcome);
+    else response.json(outcome);
+    context.meter?.callAnswered(name, isRefused(outcome) ? outcome.body.errorCode : 'ok', performance.now() - started);
   };
 }
 
 /** What customers reach: the contract's calls, the share page and the health checks. */
 export function createApi(context: Context): Express {
-  const { settings, log, db } = context;
+  const { settings, log } = context;
   const app = express().set('etag', false).set('x-powered-by', false).set('trust proxy', settings.trustedProxies);
   app.use(logRequests(log), helmet(), (_request, response, next) => {
     response.setHeader('Cache-Control', 'no-store');
@@ -65,19 +77,16 @@ export function createApi(context: Context): Express {
   });
 
   const readJson = express.json({ limit: BODY_LIMIT });
-  const working = { left: settings.maxCallsInFlight };
-  const waiting = { left: settings.maxCallsInFlight * WAITS_PER_CALL };
+  const [working, waiting] = [{ calls: 0 }, { calls: 0 }];
   for (const name of Object.keys(endpoints) as EndpointName[]) {
     const { method, path, waits }: Endpoint = endpoints[name];
-    app[method](path, readJson, serve(context, name, waits ? waiting : working));
+    const room = waits ? WAITS_PER_CALL : CONFIRMED_PAYMENT.includes(name) ? PAYMENTS_PER_CALL : 1;
+    app[method](path, readJson, serve(context, name, waits ? waiting : working, room * settings.maxCallsInFlight));
   }
 
   app.get(`${SHARE_PATH}:token`, serveSharePage(context));
   app.get('/health', (_request, response) => response.json({ status: 'ok' }));
-  app.get('/ready', async (_request, response) => {
-    await db.execute(sql`select 1`);
-    response.json({ status: 'ok' });
-  });
+  app.get('/ready', serveReadiness(context));
   app.use((_request, response) => sendRefusal(response, refuse('NOT_FOUND')));
   return app.use(answerErrors(log));
 }

@@ -9,7 +9,7 @@ import { availabilityTested } from '../membership/availability';
 import { participantsListed } from '../membership/participants';
 import { keepNotice, type Callback } from '../notices/keep';
 import { lookupAnswered } from '../recipients/directory';
-import { paymentRequested, requestRefused } from '../requests/from-network';
+import { hasOddDeadline, paymentRequested, requestRefused } from '../requests/from-network';
 import { finalStatusReceived } from '../transfers/final-status';
 import { transferReceived } from '../transfers/incoming';
 import { moneyReturned } from '../transfers/returns';
@@ -31,7 +31,12 @@ const HANDLERS: CallbackHandlers = {
   aliasModified: aliasChanged,
   aliasRemoved: aliasChanged,
   aliasChangeRefused,
-  paymentRequested,
+  async paymentRequested(context, message, callback) {
+    await paymentRequested(context, message);
+    if (!hasOddDeadline(message)) return;
+    const summary = `A request has the deadline ${message.expiresAt?.slice(0, 10)}`;
+    await keepNotice(context, callback, { kind: 'warning', reference: message.endToEndId, summary });
+  },
   requestRefused,
   availabilityTested,
   participantsListed,

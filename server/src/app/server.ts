@@ -7,6 +7,7 @@ import { pushNotifications } from '../notifications/push';
 import type { Outside } from '../outside';
 import { createApi } from './api';
 import { createCallbacks } from './callbacks';
+import { guardGateways } from './gateways';
 import { createTasks } from './tasks';
 import { runDue, startWorker } from './worker';
 
@@ -26,6 +27,7 @@ export async function startServer(outside: Outside): Promise<Server> {
   const shutdown = new AbortController();
   const context: Context = {
     ...outside,
+    ...guardGateways(outside),
     db: openDatabase(outside.pool),
     signals: await listenForSignals(outside.pool, shutdown.signal),
     tasks: createTasks(outside.log),

@@ -1,8 +1,10 @@
+import { SECOND } from '@kinkeli/core';
 import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import type { PgDatabase } from 'drizzle-orm/pg-core';
 import { userInfo } from 'node:os';
 import pg from 'pg';
 import { oncePer } from '../support/once-per';
+import { DatabaseUnavailable, isReadOnly } from './failures';
 
 export type Database = PgDatabase<NodePgQueryResultHKT>;
 
@@ -10,7 +12,7 @@ export type Database = PgDatabase<NodePgQueryResultHKT>;
 pg.defaults.user ||= userInfo().username;
 
 /** It sends no setting when it connects, since a pooler such as PgBouncer would refuse one. */
-export function openPool(url: string, max = 10): pg.Pool {
+export function openPool(url: string, max = 10, options?: pg.PoolConfig): pg.Pool {
   const pool = new pg.Pool({
     connectionString: url,
     max,
@@ -18,6 +20,7 @@ export function openPool(url: string, max = 10): pg.Pool {
     keepAlive: true,
     // Statements issued together travel together, and still run one after the other.
     pipeline: true,
+    ...options,
   });
   // A lost connection fails its own queries and leaves the pool. Node exits on an 'error' event that has no listener.
   pool.on('error', () => {});
@@ -29,7 +32,18 @@ export const openDatabase = oncePer((client: pg.Pool | pg.PoolClient): Database 
   drizzle({ client, casing: 'snake_case' }),
 );
 
-type TransactionSettings = Record<string, number | 'off'>;
+export const PING_TIMEOUT = 2 * SECOND;
+
+/** A statement that waits for nothing. If its answer is late the connection has gone silent, and the driver closes it. */
+export const ping = (text: string) => ({ text, query_timeout: PING_TIMEOUT });
+
+/** After a failover the address may still lead to the former primary, which answers but takes no payment. */
+export async function demandWritable(client: pg.ClientBase): Promise<void> {
+  const { rows } = await client.query<{ transaction_read_only: string }>(ping('show transaction_read_only'));
+  if (rows[0]?.transaction_read_only === 'on') throw new DatabaseUnavailable('it is read-only');
+}
+
+export type TransactionSettings = Record<string, number | 'off'>;
 
 /**
  * For a transaction of prepared statements that find every row by an index. Such a statement keeps the plan that it
@@ -60,18 +74,20 @@ export async function inTransaction<T>(
 ): Promise<T> {
   const setUp = Object.entries({ ...IDLE_TIMEOUT, ...settings }).map(([name, value]) => `set local ${name} = ${value}`);
   const client = await pool.connect();
+  let reconnect = false;
   try {
-    await client.query([`begin ${mode}`, ...setUp].join(';'));
+    await client.query(ping([`begin ${mode}`, ...setUp].join(';')));
     const result = await work(openDatabase(client));
     // After a statement has failed, PostgreSQL answers COMMIT with ROLLBACK and no error.
     const { command } = await client.query('commit');
     if (command !== 'COMMIT') throw new Error('A statement failed, so the transaction was rolled back');
     return result;
   } catch (error) {
+    reconnect = isReadOnly(error);
     await client.query('rollback');
     throw error;
   } finally {
-    client.release();
+    client.release(reconnect);
   }
 }
 

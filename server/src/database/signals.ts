@@ -1,8 +1,8 @@
 import { sql } from 'drizzle-orm';
-import { EventEmitter } from 'node:events';
+import { EventEmitter, once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Pool } from 'pg';
-import type { Database } from './connect';
+import { demandWritable, ping, type Database } from './connect';
 import { preparedCall } from './statements';
 
 const CHANNEL = 'kinkeli';
@@ -35,26 +35,31 @@ interface Watch<T> {
 export interface Signals {
   /** Reads now and at each signal, until the value is the awaited one or time is up. Returns the last value read. */
   watch<T>(watch: Watch<T>): Promise<T>;
+  /** Resolves once signals are being received, and rejects if that takes more than `timeout` milliseconds. */
+  connected(timeout: number): Promise<unknown>;
   close(): Promise<void>;
 }
 
 export async function listenForSignals(pool: Pool, stopping: AbortSignal): Promise<Signals> {
   const topics = new EventEmitter().setMaxListeners(0);
+  const connection = Object.assign(new EventEmitter(), { live: false });
   const closing = new AbortController();
   const wakeEveryone = () => topics.eventNames().forEach((topic) => topics.emit(topic));
   stopping.addEventListener('abort', wakeEveryone);
 
   async function listenUntilLost(): Promise<void> {
     const client = await pool.connect();
-    const listen = () => client.query(`listen ${CHANNEL}`);
     try {
       client.on('notification', ({ payload }) => payload?.split(',').forEach((topic) => topics.emit(topic)));
-      await listen();
+      await client.query(ping(`listen ${CHANNEL}`));
+      connection.live = true;
+      connection.emit('live');
       // Signals sent while nobody listened are gone.
       wakeEveryone();
-      // A connection that nothing is written on can fall silent unnoticed.
-      for (;;) await sleep(HEARTBEAT, null, { signal: closing.signal }).then(listen);
+      // A connection that nothing is written on can fall silent, or stay with a former primary, unnoticed.
+      for (;;) await sleep(HEARTBEAT, null, { signal: closing.signal }).then(() => demandWritable(client));
     } finally {
+      connection.live = false;
       client.release(true);
     }
   }
@@ -96,6 +101,7 @@ export async function listenForSignals(pool: Pool, stopping: AbortSignal): Promi
         caller?.off('close', giveUp);
       }
     },
+    connected: async (timeout) => connection.live || once(connection, 'live', { signal: AbortSignal.timeout(timeout) }),
     async close() {
       closing.abort();
       await listening;

@@ -41,12 +41,17 @@ export const logRequests =
 /** Express and its body parser mark what is the client's fault with a 4xx `status`. */
 const statusOf = (error: unknown): number => (error instanceof Error && 'status' in error ? Number(error.status) : 500);
 
+/** Logs the server's own failure, and gives what the caller is told of it. */
+export function refusalFor(error: unknown, log: Logger, response: Response): Refused {
+  log.error({ requestId: response.getHeader(REQUEST_ID), failure: describeFailure(error) }, 'request failed');
+  return isOutage(error) ? UNAVAILABLE : refuse('INTERNAL_ERROR');
+}
+
 export const answerErrors =
   (log: Logger): ErrorRequestHandler =>
   (error: unknown, _request, response, next) => {
     if (response.headersSent) return next(error);
     const status = statusOf(error);
     if (status < 500) return sendRefusal(response, refuse(status === 413 ? 'BODY_TOO_LARGE' : 'INVALID_REQUEST'));
-    log.error({ requestId: response.getHeader(REQUEST_ID), failure: describeFailure(error) }, 'request failed');
-    sendRefusal(response, isOutage(error) ? UNAVAILABLE : refuse('INTERNAL_ERROR'));
+    sendRefusal(response, refusalFor(error, log, response));
   };

@@ -1,6 +1,6 @@
 import { readMigrationFiles } from 'drizzle-orm/migrator';
 import pg from 'pg';
-import { openPool } from '../database/connect';
+import { demandWritable, openPool } from '../database/connect';
 import { migrationsFolder } from '../database/migrate';
 import type { Deployment } from './deployment';
 import { OperatorError, reasonOf } from './operator-error';
@@ -11,11 +11,8 @@ export const databaseError = (error: unknown): OperatorError =>
   new OperatorError(`The database at DATABASE_URL failed: ${reasonOf(error)}`);
 
 /** Without a timeout, a connection to a database that has vanished would hold its queries until TCP gives up. */
-export function openServerPool({ url, poolSize, timeout }: Deployment['database']): pg.Pool {
-  const timed = new URL(url);
-  timed.searchParams.set('query_timeout', String(timeout));
-  return openPool(timed.href, poolSize);
-}
+export const openServerPool = ({ url, poolSize, timeout }: Deployment['database']): pg.Pool =>
+  openPool(url, poolSize, { query_timeout: timeout, onConnect: demandWritable });
 
 /** A database that is ahead passes, so that the last version can still start during an upgrade. */
 export async function demandMigrated(pool: pg.Pool): Promise<void> {

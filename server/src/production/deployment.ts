@@ -1,15 +1,9 @@
 import { SECOND } from '@kinkeli/core';
-import type { KeyObject, X509Certificate } from 'node:crypto';
 import { z } from 'zod';
+import { faultOfIdentity, whyIssuerLapsed, type Identity } from './certificates';
 import { group, variable } from './environment';
 import { SETTINGS } from './settings';
 import { certificatesFile, databaseUrl, httpsUrl, keyFile, smsUrl, smtpUrl, text, whole } from './values';
-
-/** A certificate, followed by its chain, and its key. */
-export interface Identity {
-  chain: X509Certificate[];
-  key: KeyObject;
-}
 
 const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'silent'];
 
@@ -18,12 +12,6 @@ const address = (listener: string, port: number) =>
     host: variable(`${listener}_HOST`, text.optional()),
     port: variable(`${listener}_PORT`, whole(0, 65_535).default(port)),
   });
-
-function faultOfIdentity(owner: string, { chain, key }: Partial<Identity>) {
-  if (!chain) return key && `${owner}_CERT_FILE: not set, though ${owner}_KEY_FILE is`;
-  if (!key) return `${owner}_KEY_FILE: not set, though ${owner}_CERT_FILE is`;
-  return !chain[0]?.checkPrivateKey(key) && `${owner}_KEY_FILE: is not the key of ${owner}_CERT_FILE`;
-}
 
 export const readDatabaseUrl = variable('DATABASE_URL', databaseUrl);
 
@@ -45,18 +33,24 @@ export const readDeployment = group({
     },
     (api) =>
       faultOfIdentity('API', api) ??
-      (api.proxies.length === 0 && 'API_CERT_FILE and API_KEY_FILE, or TRUSTED_PROXIES: not set'),
+      (!api.chain && api.proxies.length === 0 && 'API_CERT_FILE and API_KEY_FILE, or TRUSTED_PROXIES: not set'),
   ),
-  network: group({
-    url: variable('NETWORK_URL', httpsUrl),
-    authorities: variable('NETWORK_CA_FILE', certificatesFile),
-    pinned: variable('NETWORK_CERT_FILE', certificatesFile),
-    bank: group<Identity>(
-      { chain: variable('BANK_CERT_FILE', certificatesFile), key: variable('BANK_KEY_FILE', keyFile) },
-      (bank) => faultOfIdentity('BANK', bank),
-    ),
-    callbackAddress: address('CALLBACK', 9443),
-  }),
+  network: group(
+    {
+      url: variable('NETWORK_URL', httpsUrl),
+      authorities: variable('NETWORK_CA_FILE', certificatesFile),
+      pinned: variable('NETWORK_CERT_FILE', certificatesFile),
+      bank: group<Identity>(
+        { chain: variable('BANK_CERT_FILE', certificatesFile), key: variable('BANK_KEY_FILE', keyFile) },
+        (bank) => faultOfIdentity('BANK', bank),
+      ),
+      callbackAddress: address('CALLBACK', 9443),
+    },
+    ({ pinned, authorities }) => {
+      const lapse = whyIssuerLapsed(pinned, authorities);
+      return lapse && `NETWORK_CA_FILE: the authority of NETWORK_CERT_FILE ${lapse}`;
+    },
+  ),
   mail: group({
     url: variable('SMTP_URL', smtpUrl),
     from: variable('MAIL_FROM', text.regex(/\S@\S/, 'must hold an e-mail address')),
@@ -64,6 +58,10 @@ export const readDeployment = group({
   sms: group({
     url: variable('SMS_URL', smsUrl),
     token: variable('SMS_TOKEN', text.regex(/^[!-~]+$/, 'must be ASCII with no space')),
+  }),
+  metrics: group({
+    host: variable('METRICS_HOST', text.default('127.0.0.1')),
+    port: variable('METRICS_PORT', whole(0, 65_535).optional()),
   }),
   logLevel: variable(
     'LOG_LEVEL',

@@ -8,7 +8,7 @@ export type Environment = Record<string, string | undefined>;
 export type Reader<T> = (environment: Environment) => T;
 export type Readers<T> = { [Key in keyof T]: Reader<T[Key]> };
 
-const wrongSettings = (points: string[]) =>
+export const wrongSettings = (points: string[]) =>
   new OperatorError('These settings are missing or wrong. server/.env.example explains each one.', [
     ...new Set(points),
   ]);

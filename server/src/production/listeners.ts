@@ -8,7 +8,8 @@ import { TLSSocket } from 'node:tls';
 import type { Logger } from 'pino';
 import { messageClassesFor } from '../http/message-classes';
 import { oncePer } from '../support/once-per';
-import type { Deployment, Identity } from './deployment';
+import { chainToShow, type Identity } from './certificates';
+import type { Deployment } from './deployment';
 import { OperatorError, reasonOf } from './operator-error';
 
 /** Idle connections outlast a proxy's usual 60 seconds, so that it never reuses one that is being closed. */
@@ -16,9 +17,9 @@ const TIMEOUTS = { keepAliveTimeout: 75 * SECOND, requestTimeout: 30 * SECOND };
 const HEALTH_CHECKS = ['/health', '/ready'];
 const SWEEP_INTERVAL = 50;
 
-const inPem = ({ chain, key }: Identity) => ({
-  cert: chain.join(''),
-  key: key.export({ type: 'pkcs8', format: 'pem' }),
+const inPem = (identity: Identity) => ({
+  cert: chainToShow(identity).join(''),
+  key: identity.key.export({ type: 'pkcs8', format: 'pem' }),
 });
 
 /** The bank shows the same certificate, and trusts the same authority, whichever side calls. */

@@ -1,12 +1,13 @@
 import { subscribe } from 'node:diagnostics_channel';
 import { destination, pino, stdTimeFunctions, type Logger } from 'pino';
 import { describeFailure } from '../database/failures';
-import type { PaymentNetwork } from '../gateways/network';
+import { countRepeats } from './repeats';
 
-/** One JSON object a line, on standard output. */
-export function openLog(level: string): Logger {
+/** One JSON object a line, on standard output. Call `flushRepeats` before the last line. */
+export function openLog(level: string): { log: Logger; flushRepeats(): void } {
   const options = { level, timestamp: stdTimeFunctions.isoTime, formatters: { level: (level: string) => ({ level }) } };
-  const log = pino(options, destination({ sync: false }));
+  const { hooks, flush: flushRepeats } = countRepeats();
+  const log = pino({ ...options, hooks }, destination({ sync: false }));
 
   // Node's own report would print the error's message, which may quote a customer's data.
   process.on('uncaughtException', (error) => {
@@ -19,14 +20,5 @@ export function openLog(level: string): Logger {
     const { connectParams, error } = message as { connectParams: { host: string }; error: NodeJS.ErrnoException };
     log.warn({ host: connectParams.host, cause: error.code }, 'connection failed');
   });
-  return log;
+  return { log, flushRepeats };
 }
-
-export const withFailuresLogged = (network: PaymentNetwork, log: Logger): PaymentNetwork => ({
-  read: network.read,
-  async send(message, timeout) {
-    const delivery = await network.send(message, timeout);
-    if (delivery !== 'taken') log.warn({ type: message.type, delivery }, 'network message not taken');
-    return delivery;
-  },
-});

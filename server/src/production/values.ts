@@ -3,6 +3,7 @@ import { createPrivateKey, X509Certificate } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { z } from 'zod';
 import { MEMBER_CODE } from '../gateways/pi-spi/identifiers';
+import { whyLapsed } from './certificates';
 import { OperatorError, reasonOf } from './operator-error';
 
 const SHORTEST_SECRET = 32;
@@ -102,8 +103,13 @@ const pemFile = <T>(expected: string, decode: (pem: string) => T) =>
 
 export const keyFile = pemFile('a private key with no passphrase', createPrivateKey);
 
+/** At least one of the file's certificates must be valid now. The others may be those that it renews, or that renew it. */
 export const certificatesFile = pemFile('a certificate', (pem) =>
   (pem.match(/-----BEGIN CERTIFICATE-----[^-]+-----END CERTIFICATE-----/g) ?? [pem]).map(
     (one) => new X509Certificate(one),
   ),
-);
+).transform((certificates, context) => {
+  const lapse = whyLapsed(certificates);
+  if (lapse) context.addIssue(`the certificate ${lapse}`);
+  return certificates;
+});

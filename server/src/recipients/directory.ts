@@ -22,6 +22,7 @@ import { batched } from '../support/batched';
 import { fingerprint } from '../support/crypto';
 import { oncePer } from '../support/once-per';
 import { isRefused, refuse, type Outcome } from '../support/refusal';
+import { withinShare } from '../support/shares';
 import { after } from '../support/time';
 
 export const accountKeyOf = ({ participant, account }: Pick<ForeignParty, 'participant' | 'account'>): string =>
@@ -96,6 +97,14 @@ export async function askNetwork(context: Context, handle: Handle, question: Que
   return handle.type === 'iban' ? answer : { alias: handle.value, ...answer };
 }
 
+const askWithinShare: typeof askNetwork = (context, handle, question) =>
+  withinShare(
+    context,
+    'network',
+    () => askNetwork(context, handle, question),
+    () => refuse('NETWORK_UNAVAILABLE'),
+  );
+
 /** A payee at another institution, from what the network said of them. */
 export function foreignRecipient(
   participants: Participants,
@@ -113,12 +122,16 @@ export function foreignRecipient(
   return { endToEndId, known, route: { via: 'network', party } };
 }
 
-/** Asks this bank's records, and then the network, who is behind a handle. `country` is the asking customer's. */
+/**
+ * Asks this bank's records, and then the network, who is behind a handle. `country` is the asking customer's.
+ * Background work passes `askNetwork` as `ask`, so that it neither needs nor takes the calls' share.
+ */
 export async function findRecipient(
   context: Context,
   country: Country,
   handle: Handle,
   shownAs = handle.value,
+  ask = askWithinShare,
 ): Promise<Outcome<Recipient>> {
   const { db, settings, clock } = context;
   const from = memberCode(settings, country);
@@ -128,7 +141,7 @@ export async function findRecipient(
   if (!holder) {
     const participants = await readParticipants(context);
     const question = questionFor(context, participants, handle, from, endToEndId) ?? notFound(handle);
-    const party = isRefused(question) ? question : await askNetwork(context, handle, question);
+    const party = isRefused(question) ? question : await ask(context, handle, question);
     if (isRefused(party)) return party;
     // The directory may still list an alias that this bank has removed, so the bank's own records decide.
     if (isOwnCode(settings, party.participant)) return notFound(handle);

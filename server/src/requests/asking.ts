@@ -18,6 +18,7 @@ import { transactBatched } from '../store/transact';
 import type { UnitOfWork } from '../store/unit-of-work';
 import { fingerprint, randomToken } from '../support/crypto';
 import { isRefused, refuse, Refused, type Outcome } from '../support/refusal';
+import { withinShare } from '../support/shares';
 import { after } from '../support/time';
 import { getRequest } from './reading';
 import { openRequest } from './rules';
@@ -87,15 +88,17 @@ function open(
 
 /** It is sent once. Unless the network is known to have taken it, the requester is offered the link. */
 async function sendToNetwork(
-  { db, network, settings }: Context,
+  context: Context,
   request: RequestRow,
   holder: Holder,
   endToEndId: string,
   payer: ForeignParty,
 ): Promise<void> {
+  const { db, network, settings } = context;
   const { id, reference, amount, reason } = request;
   const message = { endToEndId, reference, amount, reason, requester: asParty(settings, holder), payer };
-  const delivery = await network.send({ type: 'requestPayment', ...message }, settings.lookupTimeout);
+  const send = () => network.send({ type: 'requestPayment', ...message }, settings.lookupTimeout);
+  const delivery = await withinShare(context, 'network', send, () => 'unreachable');
   if (delivery === 'taken')
     await db
       .update(requests)

@@ -24,6 +24,15 @@ const LONGEST_OPEN = 90 * DAY;
 
 const handleOf = (alias: string): Handle => ({ type: alias.startsWith('+') ? 'phone' : 'address', value: alias });
 
+/** Between now and the longest that a request stays open. The calendar's first years do not survive being stored. */
+function expiryOf(deadline: string | null, now: Date): Date {
+  const left = deadline ? Date.parse(deadline) - now.getTime() : LONGEST_OPEN;
+  return after(now, Math.min(Math.max(left, 0), LONGEST_OPEN));
+}
+
+/** The first or last year of some system's calendar, which may be its way to say that there is no deadline. */
+export const hasOddDeadline = ({ expiresAt }: Requested): boolean => expiresAt?.startsWith('2') === false;
+
 function whyRefused({ settings }: Context, holder: Holder | undefined, amount: number): RefusalReason | null {
   if (!holder) return 'account_closed';
   // A customer who has never signed in would never see it.
@@ -41,7 +50,6 @@ async function particularsOf(context: Context, message: Requested, holder: Holde
   const memberCode = isOwnCode(settings, participant)
     ? participant
     : answeringCode(settings, holder?.account.iban ?? payer.iban ?? null);
-  const latest = after(clock.now(), LONGEST_OPEN);
   const requesterHandle: Handle = requester.alias
     ? handleOf(requester.alias)
     : { type: 'iban', value: requester.account };
@@ -61,7 +69,7 @@ async function particularsOf(context: Context, message: Requested, holder: Holde
     shareToken: null,
     messageId,
     received: { channel, request, memberCode, accountKeys: accountKeysOf(requester) },
-    expiresAt: expiresAt && new Date(expiresAt) < latest ? new Date(expiresAt) : latest,
+    expiresAt: expiryOf(expiresAt, clock.now()),
   };
 }
 

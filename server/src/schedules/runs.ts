@@ -1,8 +1,9 @@
 import { localDay, MINUTE, nextRunDate } from '@kinkeli/core';
 import type { Context } from '../context';
 import { someDue, workThrough } from '../database/claims';
-import { findRecipient } from '../recipients/directory';
+import { askNetwork, findRecipient } from '../recipients/directory';
 import { isSameHolder } from '../recipients/recipient';
+import { notHeldAfterRestore } from '../store/restores';
 import type { Recipient } from '../store/tables/recipients';
 import { schedules, type ScheduleRow } from '../store/tables/schedules';
 import type { Order, TransferRow } from '../store/tables/transfers';
@@ -74,11 +75,11 @@ export function runSchedules(context: Context): Promise<void> {
       db
         .update(schedules)
         .set({ dueAt: after(clock.now(), CLAIM_LIFETIME) })
-        .where(someDue(schedules.id, schedules.dueAt, clock.now()))
+        .where(someDue(schedules.id, schedules.dueAt, clock.now(), notHeldAfterRestore))
         .returning(),
     async (schedule) => {
       const { id, userId, country, known } = schedule;
-      const recipient = await findRecipient(context, country, known.handle, known.shownAs);
+      const recipient = await findRecipient(context, country, known.handle, known.shownAs, askNetwork);
       const toLock = isRefused(recipient) ? { users: [userId] } : rowsForOrder(orderOf(schedule, recipient));
       const transfer = await transactBatched(context, { ...toLock, schedules: [id] }, (work) =>
         run(work, schedule, recipient),

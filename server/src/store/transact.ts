@@ -1,41 +1,74 @@
-import { SECOND } from '@kinkeli/core';
+import { isFinal, SECOND } from '@kinkeli/core';
+import { sql } from 'drizzle-orm';
 import type { Context, Store } from '../context';
-import { INDEX_PLANS_ONLY, inTransaction, openDatabase, type Database } from '../database/connect';
+import { INDEX_PLANS_ONLY, inTransaction, type Database, type TransactionSettings } from '../database/connect';
 import { isLockTimeout, isOutage } from '../database/failures';
 import { signal } from '../database/signals';
 import { batched } from '../support/batched';
 import { oncePer } from '../support/once-per';
-import { waitUntilUnlocked } from './locks';
-import { lockAndLoad, save, type RowsToLock } from './tracked-tables';
+import { LOCK_TIMEOUT, LOCKED, QUEUE_FOR_LOCK, startSkipping, whenUnlocked, withoutLocked } from './locks';
+import { lockAndLoad, save, type LoadedTables, type RowsToLock } from './tracked-tables';
 import { createUnitOfWork, type UnitOfWork } from './unit-of-work';
 
-const LOCK_TIMEOUT = 10 * SECOND;
-/** Short, so that one locked customer does not delay the rest of a batch. */
-const BATCH_LOCK_TIMEOUT = SECOND / 2;
+/** A batch never pauses between statements, so this long a pause is a silent connection, whose locks must be freed. */
+const BATCH_SETTINGS = { idle_in_transaction_session_timeout: 5 * SECOND };
+
+async function commitWork<Result>(
+  store: Store | Context,
+  load: (tx: Database) => Promise<LoadedTables>,
+  decide: (work: UnitOfWork, tx: Database) => Result | Promise<Result>,
+  settings?: TransactionSettings,
+): Promise<Result> {
+  const { result, notifications, ended } = await inTransaction(
+    store.pool,
+    async (tx) => {
+      const work = createUnitOfWork(await load(tx), store.clock.now(), store.settings);
+      const open = work.transfers.all().filter((transfer) => !isFinal(transfer));
+      const result = await decide(work, tx);
+      const notifications = [...work.notifications.added];
+      const ended = [...open, ...work.transfers.added].filter(isFinal);
+      await Promise.all([save(tx, work), signal(tx, [...work.woken])]);
+      return { result, notifications, ended };
+    },
+    { settings: { ...INDEX_PLANS_ONLY, lock_timeout: QUEUE_FOR_LOCK, ...settings } },
+  );
+  if ('onNotified' in store) {
+    store.onNotified(notifications);
+    store.meter?.transfersEnded(ended);
+  }
+  return result;
+}
 
 /**
  * The one transaction in which money, or anything else under a customer's lock, changes: lock, load, decide, save.
- * It resolves once committed.
+ * It resolves once committed. `decide` runs once at most.
  */
-export async function transact<Result>(
+export function transact<Result>(
   store: Store | Context,
   toLock: RowsToLock | RowsToLock[],
   decide: (work: UnitOfWork, tx: Database) => Result | Promise<Result>,
-  lockTimeout = LOCK_TIMEOUT,
 ): Promise<Result> {
-  const { result, notifications } = await inTransaction(
-    store.pool,
-    async (tx) => {
-      const work = createUnitOfWork(await lockAndLoad(tx, [toLock].flat()), store.clock.now(), store.settings);
-      const result = await decide(work, tx);
-      const notifications = [...work.notifications.added];
-      await Promise.all([save(tx, work), signal(tx, [...work.woken])]);
-      return { result, notifications };
-    },
-    { settings: { ...INDEX_PLANS_ONLY, lock_timeout: lockTimeout } },
+  const rows = [toLock].flat();
+  const parts = rows.map((toLock) => ({ toLock }));
+  let hasLocks = false;
+
+  async function load(tx: Database): Promise<LoadedTables> {
+    const free = (await withoutLocked(store, tx, parts)).length === parts.length;
+    const tables = await lockAndLoad(tx, free ? rows : []);
+    hasLocks = free;
+    return tables;
+  }
+
+  return whenUnlocked<Result>(store, () =>
+    commitWork<Result | typeof LOCKED>(store, load, async (work, tx) => {
+      if (!hasLocks) return LOCKED;
+      await tx.execute(sql.raw(`set local lock_timeout = ${LOCK_TIMEOUT}`));
+      return decide(work, tx);
+    }).catch((error: unknown) => {
+      if (hasLocks || !isLockTimeout(error)) throw error;
+      return startSkipping(store);
+    }),
   );
-  if ('onNotified' in store) store.onNotified(notifications);
-  return result;
 }
 
 interface BatchItem {
@@ -43,35 +76,34 @@ interface BatchItem {
   decide: (work: UnitOfWork) => unknown;
 }
 
+async function runBatch(store: Store, batch: BatchItem[]): Promise<unknown[]> {
+  let free = new Set<BatchItem>();
+
+  async function load(tx: Database): Promise<LoadedTables> {
+    free = new Set(await withoutLocked(store, tx, batch));
+    const rows = Array.from(free, ({ toLock }) => toLock);
+    return lockAndLoad(tx, rows);
+  }
+
+  try {
+    const decide = (work: UnitOfWork) => batch.map((item) => (free.has(item) ? item.decide(work) : LOCKED));
+    return await commitWork(store, load, decide, BATCH_SETTINGS);
+  } catch (error) {
+    if (!isLockTimeout(error)) throw error;
+    return batch.map(() => startSkipping(store));
+  }
+}
+
 const queueOf = oncePer((store: Store) =>
-  batched(
-    (batch: BatchItem[]) =>
-      transact(
-        store,
-        batch.map(({ toLock }) => toLock),
-        (work) => batch.map(({ decide }) => decide(work)),
-        BATCH_LOCK_TIMEOUT,
-      ),
-    { isItemFault: (error) => !isOutage(error) },
-  ),
+  batched((batch: BatchItem[]) => runBatch(store, batch), { isItemFault: (error) => !isOutage(error) }),
 );
 
 /**
  * Like `transact`, in one transaction with whatever else is waiting, so that a busy account is locked once a batch.
  * `decide` must change nothing but the unit of work, since it runs again if its batch is rolled back.
  */
-export async function transactBatched<Result>(
+export const transactBatched = <Result>(
   store: Store,
   toLock: RowsToLock,
   decide: (work: UnitOfWork) => Result,
-): Promise<Result> {
-  const deadline = performance.now() + LOCK_TIMEOUT;
-  for (;;) {
-    try {
-      return (await queueOf(store)({ toLock, decide })) as Result;
-    } catch (error) {
-      // A customer who stays locked, as during an import, delays only the items that name them.
-      if (!isLockTimeout(error) || !(await waitUntilUnlocked(openDatabase(store.pool), toLock, deadline))) throw error;
-    }
-  }
-}
+): Promise<Result> => whenUnlocked(store, () => queueOf(store)({ toLock, decide }) as Promise<Result | typeof LOCKED>);

@@ -1,3 +1,6 @@
+import { SECOND } from '@kinkeli/core';
+import { within } from './time';
+
 interface Waiting<Item, Result> {
   item: Item;
   resolve: (result: Result) => void;
@@ -11,6 +14,8 @@ interface Options {
 }
 
 const MAX_BATCH = 500;
+/** A batch that takes this long, as on a silent connection, no longer keeps the next one waiting. */
+const STALLED_AFTER = SECOND;
 
 /**
  * Turns a function over many items, which returns a result for each in order, into a function over one.
@@ -44,7 +49,7 @@ export function batched<Item, Result>(
       starting = false;
       running += 1;
       startNext();
-      await settle(batch);
+      await within(STALLED_AFTER, settle(batch)).catch(() => {});
       running -= 1;
       startNext();
     });

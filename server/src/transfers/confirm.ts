@@ -2,8 +2,10 @@ import type { Action } from '@kinkeli/core';
 import type { Position, Proof } from '@kinkeli/core/api';
 import type { Context } from '../context';
 import type { Caller } from '../http/handlers';
+import { UNAVAILABLE } from '../http/replies';
 import { checkProof } from '../identity/proofs';
 import { Replay, replay, spendKey } from '../store/idempotency';
+import { isHeldAfterRestore } from '../store/restores';
 import type { QuoteRow } from '../store/tables/transfers';
 import type { RowsToLock } from '../store/tracked-tables';
 import type { UnitOfWork } from '../store/unit-of-work';
@@ -45,6 +47,8 @@ export async function readConfirmation(
   const { userId, deviceId } = caller;
   const quote = await findQuote(context.db, userId, quoteId);
   const order = !quote ? refuse('NOT_FOUND') : position ? quote.order : await withoutPosition(context, quote.order);
+  // It may repeat a submit that a restore has lost, with its quote, so it must not be told that nothing was paid.
+  const mayBeLost = !quote && (await isHeldAfterRestore(context.db));
   const content = `${purpose} ${quoteId}`;
   return {
     quote,
@@ -52,6 +56,7 @@ export async function readConfirmation(
     decide(work, act) {
       const earlier = work.usedKey(userId, key);
       if (earlier) return replay(earlier, content);
+      if (mayBeLost) return UNAVAILABLE;
       const denied = quote && checkProof(work, caller, paymentOf(quote), key, proof);
       if (denied) return denied;
 

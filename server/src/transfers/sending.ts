@@ -10,6 +10,7 @@ import type { Database } from '../database/connect';
 import { batchedRead } from '../database/loaders';
 import { isAnyOf, UNNAMED } from '../database/statements';
 import { SEND_TIMEOUT } from '../gateways/network';
+import { notHeldAfterRestore } from '../store/restores';
 import { accounts } from '../store/tables/accounts';
 import { users } from '../store/tables/identity';
 import { incomingTransfers, transfers, type TransferRow } from '../store/tables/transfers';
@@ -34,7 +35,7 @@ const claim = (db: Database, which: SQL) =>
     .set({ status: 'pending', sentAt: sql`${sql.placeholder('sentAt')}`, dueAt: sql`${sql.placeholder('dueAt')}` })
     .from(accounts)
     .innerJoin(users, eq(users.id, accounts.userId))
-    .where(and(which, eq(accounts.id, transfers.accountId)))
+    .where(and(which, eq(accounts.id, transfers.accountId), notHeldAfterRestore))
     .returning({ transfer: columnsOf(transfers, SENT), ...partyColumns });
 
 const claimTimes = (now: Date) => ({ sentAt: now, dueAt: after(now, FIRST_QUESTION_AFTER) });

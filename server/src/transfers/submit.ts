@@ -1,6 +1,8 @@
 import type { Call, Handlers } from '../http/handlers';
+import { UNAVAILABLE } from '../http/replies';
 import { scoreFraud } from '../identity/fraud';
 import { closeKey, Replay } from '../store/idempotency';
+import { isHeldAfterRestore } from '../store/restores';
 import type { QuoteRow, TransferRow } from '../store/tables/transfers';
 import { transactBatched } from '../store/transact';
 import type { UnitOfWork } from '../store/unit-of-work';
@@ -56,11 +58,15 @@ export const submitTransfer: Handlers['submitTransfer'] = async (context, call) 
 };
 
 export const findOutcome: Handlers['findOutcome'] = async (context, { caller: { userId }, key }) => {
-  const { resultId, refusal } = await transactBatched(
+  const held = await isHeldAfterRestore(context.db);
+  const used = await transactBatched(
     context,
     { users: [userId], keys: [key] },
-    (work) => work.usedKey(userId, key) ?? closeKey(work, userId, key),
+    (work) => work.usedKey(userId, key) ?? (held ? null : closeKey(work, userId, key)),
   );
+  // Its payment may be among those that the restore lost. After a 5xx the app goes on checking.
+  if (!used) return UNAVAILABLE;
+  const { resultId, refusal } = used;
   if (refusal) return { outcome: 'refused', refusal };
   if (!resultId) return { outcome: 'not_sent' };
   const state = await readState(context, userId, resultId);

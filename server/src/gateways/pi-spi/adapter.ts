@@ -1,5 +1,6 @@
 import { Pool } from 'undici';
 import type { Delivery, PaymentNetwork } from '../network';
+import { movesMoney } from '../priority';
 import { readCallback } from './read';
 import { writeMessage } from './write';
 
@@ -12,7 +13,7 @@ export interface PiSpiOptions {
 
 export interface PiSpi extends PaymentNetwork {
   /** Lets the sends in flight finish. Later ones are `unreachable`. */
-  close(): Promise<void>;
+  close(): Promise<unknown>;
 }
 
 const CONNECTIONS = 64;
@@ -60,13 +61,15 @@ function post(pool: Pool, path: string, body: string, timeout: number): Promise<
 export function createPiSpi({ url, tls }: PiSpiOptions): PiSpi {
   const { origin, pathname } = new URL(url);
   const prefix = pathname.replace(/\/$/, '');
-  const pool = new Pool(origin, { connections: CONNECTIONS, connect: tls });
+  const openPool = () => new Pool(origin, { connections: CONNECTIONS, connect: tls });
+  const [forMoney, forTheRest] = [openPool(), openPool()];
   return {
     async send(message, timeout) {
       const written = writeMessage(message);
+      const pool = movesMoney(message) ? forMoney : forTheRest;
       return written ? post(pool, prefix + written.path, JSON.stringify(written.body), timeout) : 'unsendable';
     },
     read: readCallback,
-    close: () => pool.close(),
+    close: () => Promise.all([forMoney.close(), forTheRest.close()]),
   };
 }

@@ -123,7 +123,8 @@ export const signIns = pgTable('sign_ins', {
   ticketHash: text().primaryKey(),
   contact: text().notNull(),
   stage: signInStage().notNull(),
-  userId: uuid().references(() => users.id),
+  /** No foreign key: checking one would keep a connection waiting while the customer is locked. */
+  userId: uuid(),
   expiresAt: instant().notNull(),
 });
 

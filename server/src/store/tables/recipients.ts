@@ -46,9 +46,8 @@ export const lookups = pgTable(
   'lookups',
   {
     id: uuid().primaryKey(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id),
+    /** No foreign key: checking one would make a whole batch of lookups wait for one locked customer. */
+    userId: uuid().notNull(),
     recipient: json().$type<Recipient>().notNull(),
     terms: json().$type<Terms>().notNull(),
     expiresAt: instant().notNull(),

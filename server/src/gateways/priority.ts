@@ -1,0 +1,4 @@
+import type { OutboundMessage } from './network';
+
+/** A confirmed payment, or the answer on which one depends. It is always tried, and waits behind no other message. */
+export const movesMoney = ({ type }: OutboundMessage): boolean => type === 'transfer' || type === 'answerTransfer';

@@ -1,0 +1,12 @@
+import { isNull, sql } from 'drizzle-orm';
+import type { Database } from '../database/connect';
+import { restores } from './tables/operations';
+
+// A restored database has forgotten its last minutes. Until the operator has made up for them, nothing leaves the bank,
+// and the lack of a row proves nothing.
+
+export const isHeldAfterRestore = async (db: Database): Promise<boolean> =>
+  (await db.$count(restores, isNull(restores.liftedAt))) > 0;
+
+/** A condition for the statements that claim work, so that a hold costs them no round trip. */
+export const notHeldAfterRestore = sql`not exists (select from ${restores} where ${isNull(restores.liftedAt)})`;

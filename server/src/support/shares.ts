@@ -1,0 +1,27 @@
+import type { Settings } from '../settings';
+import { oncePer } from './once-per';
+
+/**
+ * How many calls may wait for one thing: the network, SMS, mail, or locked customers. If all four hang, there is still
+ * room for the calls that need none of them.
+ */
+export const shareOf = ({ maxCallsInFlight }: Settings): number => Math.ceil(maxCallsInFlight / 5);
+
+const waitingFor = oncePer((_server: object) => ({ network: 0, sms: 0, mail: 0 }));
+
+/** A bulkhead around a call's wait for an outside service. Background work keeps no call waiting, and needs none. */
+export async function withinShare<T>(
+  server: { settings: Settings },
+  service: keyof ReturnType<typeof waitingFor>,
+  wait: () => Promise<T>,
+  whenFull: () => T | Promise<T>,
+): Promise<T> {
+  const waiting = waitingFor(server);
+  if (waiting[service] >= shareOf(server.settings)) return whenFull();
+  waiting[service] += 1;
+  try {
+    return await wait();
+  } finally {
+    waiting[service] -= 1;
+  }
+}
