@@ -1,22 +1,28 @@
 import { generate } from 'selfsigned';
 
-async function issue(name: string, extensions, ca?) {
+export async function issue(name: string, extensions, ca?, validity?) {
   const issued = await generate([{ name: 'commonName', value: name }], {
     keyType: 'ec',
     algorithm: 'sha256',
     extensions,
     ca,
+    ...validity,
   });
   return { cert: issued.cert, key: issued.private };
 }
 
-const authority = (name: string) =>
-  issue(name, [
-    { name: 'basicConstraints', cA: true },
-    { name: 'keyUsage', keyCertSign: true },
-  ]);
+export const authority = (name: string, validity?) =>
+  issue(
+    name,
+    [
+      { name: 'basicConstraints', cA: true },
+      { name: 'keyUsage', keyCertSign: true },
+    ],
+    undefined,
+    validity,
+  );
 
-const FOR_LOOPBACK = [
+export const FOR_LOOPBACK = [
   { name: 'extKeyUsage', serverAuth: true, clientAuth: true },
   { name: 'subjectAltName', altNames: [{ type: 7, ip: '127.0.0.1' }] },
 ];

@@ -7,9 +7,12 @@ import { LOOPBACK } from '@kinkeli/dev/network/listen';
 export async function startRelay(to: { host: string; port: number }, { accept, dial } = {}) {
   const sockets = new Set<Socket>();
   let open = true;
+  let hung = false;
+  let watch;
 
   function join(near: Socket) {
     if (!open) return near.destroy();
+    if (hung) return sockets.add(near.on('error', () => {}));
     const far = dial ? connectTls({ ...to, ...dial }) : connect(to);
     for (const [socket, other] of [
       [near, far],
@@ -19,6 +22,7 @@ export async function startRelay(to: { host: string; port: number }, { accept, d
       socket.setNoDelay().pipe(other);
       socket.on('error', () => other.destroy()).on('close', () => sockets.delete(socket));
     }
+    near.on('data', (bytes) => watch?.(bytes, [near, far]));
   }
 
   const server = (accept ? createTlsServer(accept, join) : createServer(join)).listen(0, LOOPBACK);
@@ -41,6 +45,25 @@ export async function startRelay(to: { host: string; port: number }, { accept, d
       server.on('connection', (socket) => socket.on('data', (bytes) => (sent += bytes)));
       return () => sent;
     },
+    /** Every connection, open or new, gets no answer until the returned function is called. */
+    hang() {
+      hung = true;
+      sockets.forEach((socket) => socket.unpipe());
+      return () => {
+        hung = false;
+        sockets.forEach((socket) => socket.destroy());
+      };
+    },
+    /** The next connection to send this text then falls silent. */
+    silenceAfter: (text: string) =>
+      new Promise<void>((resolve) => {
+        watch = (bytes, ends) => {
+          if (!bytes.includes(text)) return;
+          ends.forEach((socket) => socket.unpipe());
+          watch = undefined;
+          resolve();
+        };
+      }),
     close() {
       cut();
       server.close();

@@ -59,6 +59,7 @@ async function spawnServer(env, cwd: string, logFile: string) {
   return {
     url: `${env.API_CERT_FILE ? 'https' : 'http'}://${LOOPBACK}:${ports.apiPort}`,
     callbackUrl: `https://${LOOPBACK}:${ports.callbackPort}`,
+    metricsUrl: `http://${LOOPBACK}:${ports.metricsPort}/metrics`,
     pid: child.pid,
     logs,
     exited,
@@ -92,6 +93,7 @@ export async function openSite(settings = {}, networkOptions = {}) {
     promisify(execFile)(process.execPath, ['--import', 'tsx', 'server/build.ts'], { cwd: ROOT }),
   ]);
   const front = await startRelay(addressOf(network.url), { accept: { ...AS_NETWORK, requestCert: true } });
+  const smsFront = await startRelay(addressOf(sms.url));
   const pool = openPool(database.url, 4);
   await migrateDatabase(pool);
   setGlobalDispatcher(new Agent({ connect: { ca: publicAuthority.cert } }));
@@ -120,7 +122,7 @@ export async function openSite(settings = {}, networkOptions = {}) {
     CALLBACK_PORT: '0',
     SMTP_URL: mail.url,
     MAIL_FROM: 'Kinkeli <codes@bank.example>',
-    SMS_URL: sms.url,
+    SMS_URL: `http://${smsFront.host}`,
     SMS_TOKEN: smsToken,
     ...settings,
   };
@@ -137,6 +139,9 @@ export async function openSite(settings = {}, networkOptions = {}) {
     ...{ env, folder, write, inbox, network, pool },
     /** For the server's own functions, such as `registerCustomers`. */
     store: { pool, clock: systemClock, settings: readDeployment(env).settings },
+
+    /** The service answers nothing until the returned function is called. */
+    hang: (service: 'network' | 'sms') => (service === 'sms' ? smsFront : front).hang(),
 
     /** Runs `main` or `admin` to its end. */
     run: (program: 'main' | 'admin', args: string[], more = {}) =>
@@ -166,6 +171,7 @@ export async function openSite(settings = {}, networkOptions = {}) {
     async close() {
       await Promise.all([...running.keys()].map((server) => server.stop('SIGKILL')));
       front.close();
+      smsFront.close();
       await Promise.all([network.stop(), mail.stop(), sms.close(), pool.end()]);
       await database.drop();
       rmSync(folder, { recursive: true });
