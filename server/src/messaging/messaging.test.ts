@@ -39,7 +39,7 @@ test('a message goes by its own channel, and only if its transaction commits', a
 test('workers that run at once send each message once', async () => {
   const all = Array.from({ length: 45 }, (_, index) => `text ${index}`).sort();
   await queue(...all.map((text) => message(text)));
-  await Promise.all([1, 2, 3].map(() => sendQueuedSms(bank.context)));
+  await Promise.all([1, 2, 3].map(() => sendQueuedSms({ ...bank.context })));
   await later(2 * MINUTE);
   expect(texts()).toEqual(all);
 });

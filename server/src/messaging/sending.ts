@@ -2,6 +2,8 @@ import { MINUTE } from '@kinkeli/core';
 import { and, eq, inArray, lte, sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import { outbox, type OutboxRow } from '../store/tables/outbox';
+import { batched } from '../support/batched';
+import { oncePer } from '../support/once-per';
 import { after } from '../support/time';
 import { CeilingReached, codeOf, wasUnanswered } from './failures';
 import { sendSms } from './sms';
@@ -68,9 +70,17 @@ async function sendQueued(context: Context, channel: OutboxRow['channel']): Prom
   }
 }
 
+/** A process makes one pass over a channel at a time. Calls that come during a pass share the next one. */
+function senderFor(channel: OutboxRow['channel']): (context: Context) => Promise<void> {
+  const passes = oncePer((context: Context) =>
+    batched((calls: void[]) => sendQueued(context, channel).then(() => calls), { inFlight: 1 }),
+  );
+  return (context) => passes(context)();
+}
+
 // Two jobs, so that one gateway's outage does not hold up the other's messages.
-export const sendQueuedSms = (context: Context): Promise<void> => sendQueued(context, 'sms');
-export const sendQueuedMail = (context: Context): Promise<void> => sendQueued(context, 'mail');
+export const sendQueuedSms = senderFor('sms');
+export const sendQueuedMail = senderFor('mail');
 
 /** Sends what a commit has just queued, without waiting for the worker's next round. */
 export function sendQueuedSoon(context: Context): void {

@@ -2,6 +2,7 @@ import { isNotNull, sql } from 'drizzle-orm';
 import { columnsOf } from '../database/columns';
 import type { Database } from '../database/connect';
 import { bulkUpdate, bulkWrite, givenRows, selectGiven } from '../database/statements';
+import { saveNotifications } from './save-notifications';
 import { accounts } from './tables/accounts';
 import { feedBatches, postings } from './tables/bank';
 import { CIVIL_STATUS, devices, users } from './tables/identity';
@@ -146,7 +147,7 @@ const TRACKED = {
     }),
   }),
   postings: track(postings, { keyOf: byId, loads: { postings: { by: postings.id } } }),
-  notifications: track(notifications),
+  notifications: track(notifications, { saveAdded: saveNotifications }),
   auditEvents: track(auditEvents),
   contradictions: track(contradictions, {
     saveAdded: bulkWrite((db) =>
