@@ -42,17 +42,21 @@ export const TRANSFER_ERRORS = [
   'RECORD_INCOMPLETE',
 ] as const;
 
-export const ERROR_CODES = [
-  ...INPUT_ERRORS,
-  ...TRANSFER_ERRORS,
-
-  // Any call
+/** Any call may get one of these. */
+export const GENERAL_ERRORS = [
   'INVALID_REQUEST',
   'BODY_TOO_LARGE',
   'NOT_FOUND',
   'RATE_LIMITED',
   'SERVICE_UNAVAILABLE',
   'INTERNAL_ERROR',
+  'UPDATE_REQUIRED',
+] as const;
+
+export const ERROR_CODES = [
+  ...INPUT_ERRORS,
+  ...TRANSFER_ERRORS,
+  ...GENERAL_ERRORS,
 
   // Sign-in and sessions. The first three are the only ones sent as a 401.
   'SESSION_REVOKED',

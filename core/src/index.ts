@@ -15,3 +15,4 @@ export * from './requests';
 export * from './result';
 export * from './status';
 export * from './text';
+export * from './versions';

@@ -1,9 +1,11 @@
 // Scripted answers under the real axios client, on a clock that the test moves. The real server's are in the browser tests.
-import { endpoints } from '@kinkeli/core';
+import { endpoints, VERSION } from '@kinkeli/core';
 import axios from 'axios';
 import { NOW, overview } from './samples';
 
 export const refusal = (status, errorCode, more = {}) => ({ status, data: { errorCode, ...more } });
+/** From something between the phone and the server. */
+export const foreign = (status, data) => ({ status, data, headers: {} });
 export const noReply = () => Promise.reject(new Error('Network Error'));
 
 const usualAnswers = () => ({
@@ -56,7 +58,11 @@ axios.defaults.adapter = (config) =>
     const answer = bank.answers[call.name];
     if (!answer) return;
     Promise.resolve(typeof answer === 'function' ? answer(call) : answer).then(
-      (given) => resolve('data' in given ? given : { status: 200, data: given }),
+      (given) =>
+        resolve({
+          headers: { 'kinkeli-version': VERSION },
+          ...('data' in given ? given : { status: 200, data: given }),
+        }),
       reject,
     );
   });

@@ -1,4 +1,4 @@
-import type { PushMessage } from '@kinkeli/core/api';
+import type { Notification } from '@kinkeli/core/api';
 import type { Database } from './database/connect';
 import type { Signals } from './database/signals';
 import type { Outside } from './outside';
@@ -18,7 +18,7 @@ export interface Context extends Outside {
   signals: Signals;
   tasks: Tasks;
   /** Called with the notifications of each commit, to tell their customers' phones. */
-  onNotified(notifications: (PushMessage & { userId: string })[]): void;
+  onNotified(notifications: Pick<Notification, 'userId' | 'sequence' | 'type' | 'event' | 'payloadId'>[]): void;
   /** Aborted when the process begins to shut down. */
   stopping: AbortSignal;
 }

@@ -47,6 +47,8 @@ export interface Settings {
   participants: ReadonlyMap<string, string>;
   /** A corridor with no rate is free. */
   tariff: Partial<Record<Corridor, Rate>>;
+  /** An older app, or one that states no version, is told to update. */
+  minAppVersion?: string;
   limits: typeof DEFAULT_LIMITS;
   quotas: typeof DEFAULT_QUOTAS;
   /** How long a lookup waits for the network's answer, in milliseconds. */

@@ -1,4 +1,4 @@
-import { endpoints, IDEMPOTENCY_HEADER, proofMessage } from '@kinkeli/core';
+import { endpoints, IDEMPOTENCY_HEADER, proofMessage, VERSION, VERSION_HEADER } from '@kinkeli/core';
 import { contract, values } from '@kinkeli/core/api';
 import { deepStrictEqual } from 'node:assert';
 import { createHmac, randomBytes, randomUUID } from 'node:crypto';
@@ -12,6 +12,7 @@ export async function call(url, name, { id, key, input, bearer, headers } = {}) 
     headers: {
       'Content-Type': 'application/json',
       Authorization: `Bearer ${bearer}`,
+      [VERSION_HEADER]: VERSION,
       ...(key && { [IDEMPOTENCY_HEADER]: key }),
       ...headers,
     },

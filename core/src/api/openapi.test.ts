@@ -26,11 +26,12 @@ test('a call has its token, key, query and body', () => {
   expect(paths['/v1/session'].post.security).toEqual([{ device: [] }]);
   expect(paths['/v1/transfers'].post).toMatchObject({
     security: [{ session: [] }],
-    parameters: [{ $ref: '#/components/parameters/Key' }],
+    parameters: [{ $ref: '#/components/parameters/Key' }, { $ref: '#/components/parameters/Version' }],
     requestBody: { content: { 'application/json': { schema: { required: ['quoteId', 'proof'] } } } },
   });
   expect(paths['/v1/notifications/next'].get.parameters).toMatchObject([
     { name: 'after', in: 'query', required: true, schema: { type: 'integer', minimum: 0 } },
     { name: 'wait', in: 'query', required: false, schema: { maximum: 30 } },
+    { $ref: '#/components/parameters/Version' },
   ]);
 });

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { BACKGROUND_HEADER, endpoints, IDEMPOTENCY_HEADER, type Endpoint, type EndpointName } from '../endpoints';
+import { VERSION, VERSION_HEADER } from '../versions';
 import { contract, values, type CallSchemas } from './index';
 
 type JsonSchema = z.core.JSONSchema.JSONSchema;
@@ -41,6 +42,7 @@ function operation(name: EndpointName, convert: Convert) {
       ...Object.entries(shared).flatMap(([parameter, taken]) => (taken ? component('parameters', parameter) : [])),
       // A query's numbers are coerced from text, so their bounds are those of the result.
       ...(input && isRead ? inQuery(convert(input, 'output')) : []),
+      component('parameters', 'Version'),
     ],
     requestBody:
       input && !isRead ? { required: !input.safeParse(undefined).success, content: asJson(convert(input)) } : undefined,
@@ -82,6 +84,14 @@ export function describeApi() {
           required: true,
           description: 'Made and saved before the call. The same key and content give the same answer, for good.',
           schema: convert(values.id),
+        },
+        Version: {
+          name: VERSION_HEADER,
+          in: 'header',
+          description:
+            'The version of the app, which replies are fitted to. With none it is 1.0.0, and is refused if a minimum is set.',
+          schema: { type: 'string' },
+          example: VERSION,
         },
         Background: {
           name: BACKGROUND_HEADER,

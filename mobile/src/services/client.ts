@@ -9,6 +9,7 @@ export interface ClientEvents {
   reachable(reachable: boolean): void;
   revoked(problem: Problem): void;
   expired(): void;
+  outdated(): void;
   /** The phone accepted the PIN or the biometrics, and the server then did not. */
   unlockRefused(problem: Problem, signer: Signer): void;
 }
@@ -44,6 +45,7 @@ export function createClient(apiUrl: string, vault: Vault, presence: Presence, e
         if (answered || !('waits' in endpoints[name])) events.reachable(answered);
         if (hasCode(error, 'SESSION_REVOKED', 'PIN_TRIES_EXHAUSTED', 'CUSTOMER_BLOCKED'))
           events.revoked(problemOf(error));
+        if (hasCode(error, 'UPDATE_REQUIRED')) events.outdated();
         throw error;
       }
     }

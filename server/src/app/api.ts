@@ -1,4 +1,4 @@
-import { endpoints, type Endpoint, type EndpointName } from '@kinkeli/core';
+import { endpoints, FIRST_VERSION, VERSION, VERSION_HEADER, type Endpoint, type EndpointName } from '@kinkeli/core';
 import express, { type Express, type Request, type RequestHandler, type Response } from 'express';
 import helmet from 'helmet';
 import { accountRoutes } from '../accounts/routes';
@@ -18,6 +18,7 @@ import { isRefused, refuse } from '../support/refusal';
 import { transferRoutes } from '../transfers/routes';
 import { readCall, type AnyCall } from './calls';
 import { getOverview } from './overview';
+import { fitTo, statedVersion } from './versions';
 import { serveReadiness } from './readiness';
 
 const BODY_LIMIT = '16kb';
@@ -49,7 +50,8 @@ function serve(context: Context, name: EndpointName, inFlight: { calls: number }
     inFlight.calls += 1;
     try {
       const call = await readCall(context, name, request);
-      const connection = { address: () => request.ip ?? '', events: response };
+      const version = statedVersion(request) ?? FIRST_VERSION;
+      const connection = { version, address: () => request.ip ?? '', events: response };
       return isRefused(call) ? call : await handle(context, call, connection);
     } catch (error) {
       return refusalFor(error, context.log, response);
@@ -62,7 +64,7 @@ function serve(context: Context, name: EndpointName, inFlight: { calls: number }
     const started = performance.now();
     const outcome = await answer(request, response);
     if (isRefused(outcome)) sendRefusal(response, outcome);
-    else response.json(outcome);
+    else response.json(fitTo(version, outcome));
     context.meter?.callAnswered(name, isRefused(outcome) ? outcome.body.errorCode : 'ok', performance.now() - started);
   };
 }
@@ -73,6 +75,7 @@ export function createApi(context: Context): Express {
   const app = express().set('etag', false).set('x-powered-by', false).set('trust proxy', settings.trustedProxies);
   app.use(logRequests(log), helmet(), (_request, response, next) => {
     response.setHeader('Cache-Control', 'no-store');
+    response.setHeader(VERSION_HEADER, VERSION);
     next();
   });
 

@@ -5,6 +5,7 @@ import type { Context } from '../context';
 import type { Caller } from '../http/handlers';
 import { authenticate } from '../identity/sessions';
 import { isRefused, refuse, type Outcome } from '../support/refusal';
+import { mustUpdate } from './versions';
 
 export interface AnyCall {
   caller?: Caller;
@@ -36,6 +37,7 @@ export async function readCall(context: Context, name: EndpointName, request: Re
     call.key = asId(request.get(IDEMPOTENCY_HEADER));
     if (!call.key) return refuse('KEY_REQUIRED');
   }
+  if (await mustUpdate(context, name, request, call)) return refuse('UPDATE_REQUIRED');
   if (schemas.input) {
     const { data, error } = schemas.input.safeParse(endpoint.method === 'get' ? request.query : request.body);
     if (error) return refuse('INVALID_REQUEST', { field: error.issues[0]?.path.join('.') || undefined });

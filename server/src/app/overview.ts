@@ -4,6 +4,7 @@ import { isComplete } from '../accounts/record';
 import { INDEX_PLANS_ONLY, inSnapshot } from '../database/connect';
 import { prepared } from '../database/statements';
 import type { Handlers } from '../http/handlers';
+import { readerOf, unreadFor } from '../notifications/reading';
 import { listBeneficiaries } from '../recipients/beneficiaries';
 import { users } from '../store/tables/identity';
 import { requests } from '../store/tables/requests';
@@ -34,10 +35,11 @@ const readCustomer = prepared((db) =>
 const maskCustomerNo = (number: string): string =>
   `•••• ${number.slice(Math.max(number.length - 3, (number.length + 1) >> 1))}`;
 
-export const getOverview: Handlers['getOverview'] = ({ pool, clock, settings }, { caller: { userId, biometricKey } }) =>
+export const getOverview: Handlers['getOverview'] = ({ pool, clock, settings }, { caller }, { version }) =>
   inSnapshot(
     pool,
     async (tx) => {
+      const { userId, biometricKey } = caller;
       const now = clock.now();
       const [[found], accounts, transfers, beneficiaries] = await Promise.all([
         readCustomer(tx).execute({ userId, now: now.toISOString() }),
@@ -66,7 +68,7 @@ export const getOverview: Handlers['getOverview'] = ({ pool, clock, settings }, 
         transfers,
         beneficiaries,
         openRequests,
-        unread: user.unread,
+        unread: await unreadFor(tx, readerOf(caller, version), user),
         sequence: user.sequence,
         serverTime: now.toISOString(),
       };

@@ -19,6 +19,8 @@ export type Call<Name extends EndpointName> = CallArguments<Name> &
   ((typeof endpoints)[Name] extends { token: 'none' } ? unknown : { caller: Caller });
 
 export interface Connection {
+  /** Of the app that calls. */
+  version: string;
   /** The client's network address. */
   address(): string;
   /** Emits `close` when the client has gone. */

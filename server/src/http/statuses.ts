@@ -12,6 +12,8 @@ export const HTTP_STATUS: Record<ErrorCode, number> = {
   PIN_TRIES_EXHAUSTED: 401,
   CUSTOMER_BLOCKED: 401,
 
+  // Not a 401, on which every app wipes itself.
+  UPDATE_REQUIRED: 403,
   SESSION_EXPIRED: 403,
   SIGN_IN_EXPIRED: 403,
   CODE_WRONG: 403,

@@ -1,59 +1,55 @@
 import { PAGE_SIZE } from '@kinkeli/core';
-import type { Notification } from '@kinkeli/core/api';
-import { and, between, eq, sql } from 'drizzle-orm';
-import type { Database } from '../database/connect';
-import { prepared } from '../database/statements';
+import { and, not } from 'drizzle-orm';
 import type { Routes } from '../http/handlers';
 import { customerOf } from '../identity/customers';
 import { awaitChange } from '../identity/sessions';
 import { notifications } from '../store/tables/notifications';
 import { transact } from '../store/transact';
-
-const inRange = and(
-  eq(notifications.userId, sql.placeholder('userId')),
-  between(notifications.sequence, sql.placeholder('from'), sql.placeholder('to')),
-);
-
-const rangeReader = prepared((db) =>
-  db.select().from(notifications).where(inRange).orderBy(notifications.sequence).prepare('notifications_in_range'),
-);
-
-/** Numbers have no gaps, so a page is a range of them. */
-async function readRange(db: Database, userId: string, from: number, to: number): Promise<Notification[]> {
-  const rows = from <= to ? await rangeReader(db).execute({ userId, from, to }) : [];
-  return rows.map((row) => ({ ...row, id: String(row.sequence), createdAt: row.createdAt.toISOString() }));
-}
+import { inRange, isUnknown, readerOf, readNewest, readOldest, unreadFor } from './reading';
 
 export const notificationRoutes = {
-  async listNotifications({ db }, { caller: { userId }, input: { before = Infinity } }) {
-    const { sequence, unread } = await customerOf(db, userId);
-    const to = Math.min(sequence, before - 1);
-    const items = await readRange(db, userId, to - PAGE_SIZE + 1, to);
-    return { items: items.reverse(), unread, more: to > PAGE_SIZE };
+  async listNotifications({ db }, { caller, input: { before = Infinity } }, { version }) {
+    const reader = readerOf(caller, version);
+    const user = await customerOf(db, caller.userId);
+    const [rows, unread] = await Promise.all([
+      readNewest(db, reader, 1, Math.min(user.sequence, before - 1)),
+      unreadFor(db, reader, user),
+    ]);
+    return { items: rows.slice(0, PAGE_SIZE), unread, more: rows.length > PAGE_SIZE };
   },
 
-  awaitNotifications: (context, { caller, input: { after, wait } }, { events }) =>
-    awaitChange(context, caller, {
+  awaitNotifications(context, { caller, input: { after, wait } }, { events, version }) {
+    const { db } = context;
+    const reader = readerOf(caller, version);
+    return awaitChange(context, caller, {
       seconds: wait,
       events,
       async read() {
-        const { sequence, unread } = await customerOf(context.db, caller.userId);
-        return {
-          items: await readRange(context.db, caller.userId, after + 1, Math.min(sequence, after + PAGE_SIZE)),
-          unread,
-        };
+        const user = await customerOf(db, caller.userId);
+        const [items, unread] = await Promise.all([
+          readOldest(db, reader, after + 1, user.sequence),
+          unreadFor(db, reader, user),
+        ]);
+        return { items, unread };
       },
       until: ({ items }) => items.length > 0,
-    }),
+    });
+  },
 
-  markNotificationsRead: (context, { caller: { userId }, input }) =>
-    transact(context, { users: [userId] }, async (work, tx) => {
+  markNotificationsRead: (context, { caller, input }, { version }) =>
+    transact(context, { users: [caller.userId] }, async (work, tx) => {
+      const reader = readerOf(caller, version);
       const { rowCount } = await tx
         .update(notifications)
         .set({ read: true })
-        .where(and(inRange, eq(notifications.read, false)))
-        .execute({ userId, ...input });
-      const user = work.users.get(userId);
-      return { unread: work.users.change(user, { unread: user.unread - (rowCount ?? 0) }).unread };
+        .where(and(inRange, not(notifications.read), not(isUnknown)))
+        .execute({ ...reader, ...input });
+      const user = work.users.get(caller.userId);
+      if (rowCount) {
+        work.users.change(user, { unread: user.unread - rowCount });
+        // A waiting read would otherwise end with the count from before.
+        work.woken.add(user.id);
+      }
+      return { unread: await unreadFor(tx, reader, user) };
     }),
 } satisfies Routes;

@@ -1,4 +1,4 @@
-import { SECOND } from '@kinkeli/core';
+import { isVersion, SECOND } from '@kinkeli/core';
 import { ownCodeOfIban } from '../accounts/member-codes';
 import { DEFAULT_LIMITS, DEFAULT_QUOTAS, type Rate, type Settings } from '../settings';
 import { group, variable, type Readers } from './environment';
@@ -71,6 +71,7 @@ export const SETTINGS: Readers<Settings> = {
     requestsPerUser: variable('QUOTA_REQUESTS_PER_CUSTOMER', quota.default(DEFAULT_QUOTAS.requestsPerUser)),
     sms: variable('QUOTA_SMS', quota.default(DEFAULT_QUOTAS.sms)),
   }),
+  minAppVersion: variable('MIN_APP_VERSION', text.refine(isVersion, 'must be a version such as 1.1.0').optional()),
   lookupTimeout: variable('LOOKUP_TIMEOUT_MS', whole(100, 15 * SECOND).default(8 * SECOND)),
   maxCallsInFlight: variable('MAX_CALLS_IN_FLIGHT', whole(1, 100_000).default(1000)),
   trustedProxies: variable('TRUSTED_PROXIES', subnets.default([])),

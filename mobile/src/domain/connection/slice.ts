@@ -7,6 +7,8 @@ interface Connection {
   reachable: boolean;
   outages: number;
   foreground: boolean;
+  /** The server no longer serves this version of the app. */
+  outdated: boolean;
   /** Why the last read of the overview failed. */
   syncProblem: Problem | null;
 }
@@ -17,7 +19,14 @@ declare module '../store/state' {
   }
 }
 
-const initialState: Connection = { connected: true, reachable: true, outages: 0, foreground: true, syncProblem: null };
+const initialState: Connection = {
+  connected: true,
+  reachable: true,
+  outages: 0,
+  foreground: true,
+  outdated: false,
+  syncProblem: null,
+};
 
 export const connectionSlice = createSlice({
   name: 'connection',
@@ -35,8 +44,13 @@ export const connectionSlice = createSlice({
     },
     syncEnded(state, { payload }: PayloadAction<Problem | null>) {
       state.syncProblem = payload;
+      if (!payload) state.outdated = false;
+    },
+    updateRequired(state) {
+      state.outdated = true;
     },
   },
 });
 
-export const { connectivityChanged, reachabilityChanged, foregroundChanged, syncEnded } = connectionSlice.actions;
+export const { connectivityChanged, reachabilityChanged, foregroundChanged, syncEnded, updateRequired } =
+  connectionSlice.actions;

@@ -3,7 +3,7 @@ import { PERSIST, persistReducer, persistStore, REHYDRATE } from 'redux-persist'
 import { createServices } from '../../services/createServices';
 import type { Outside } from '../../services/outside';
 import { SEALED_ITEMS } from '../../services/sealedStorage';
-import { reachabilityChanged } from '../connection/slice';
+import { reachabilityChanged, updateRequired } from '../connection/slice';
 import { endSession, lock } from '../session/lifecycle';
 import { undoUnlock } from '../session/unlock';
 import type { Dispatch } from '../store/hooks';
@@ -20,6 +20,7 @@ export function createStore(outside: Outside) {
     reachable: (reachable) => void dispatch(reachabilityChanged(reachable)),
     revoked: (problem) => void dispatch(endSession(problem)),
     expired: () => dispatch(lock()),
+    outdated: () => void dispatch(updateRequired()),
     unlockRefused: (problem, signer) => dispatch(undoUnlock(problem, signer)),
   });
 

@@ -1,10 +1,14 @@
 import { entities } from '@kinkeli/core/api';
-import { boolean, integer, pgEnum, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { sql } from 'drizzle-orm';
+import { boolean, index, integer, pgEnum, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { francs, instant, valuesOf } from '../../database/columns';
 
 const { shape } = entities.notification;
 export const notificationType = pgEnum('notification_type', valuesOf(shape.type));
 export const notificationEvent = pgEnum('notification_event', valuesOf(shape.event.unwrap()));
+
+/** The unread rows that some device may leave out of its count. No payment's is among them, so payments skip the index. */
+export const mayNotCount = sql`not read and not (type in ('transfer_in', 'transfer_out') and event = 'settled')`;
 
 export const notifications = pgTable(
   'notifications',
@@ -20,7 +24,10 @@ export const notifications = pgTable(
     read: boolean().notNull(),
     createdAt: instant().notNull(),
   },
-  (table) => [primaryKey({ name: 'notifications_in_order', columns: [table.userId, table.sequence] })],
+  (table) => [
+    primaryKey({ name: 'notifications_in_order', columns: [table.userId, table.sequence] }),
+    index('notifications_uncounted').on(table.userId, table.sequence).where(mayNotCount),
+  ],
 );
 
 export type NotificationRow = typeof notifications.$inferSelect;

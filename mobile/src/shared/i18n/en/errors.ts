@@ -2,6 +2,7 @@ import type fr from '../fr/errors';
 
 export default {
   errors: {
+    UPDATE_REQUIRED: 'This version of Kinkeli is too old. Update it to go on.',
     unknown: 'Update Kinkeli to see the reason that the bank gave, or contact the bank.',
     AMOUNT_REQUIRED: 'Enter an amount.',
     AMOUNT_INVALID: 'Write the amount in digits, such as 10\u00a0000.',

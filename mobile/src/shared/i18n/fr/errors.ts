@@ -1,5 +1,6 @@
 export default {
   errors: {
+    UPDATE_REQUIRED: 'Cette version de Kinkeli est trop ancienne. Mettez-la à jour pour continuer.',
     unknown: 'Mettez Kinkeli à jour pour voir le motif donné par la banque, ou contactez-la.',
     AMOUNT_REQUIRED: 'Saisissez un montant.',
     AMOUNT_INVALID: 'Écrivez le montant en chiffres, par exemple 10\u00a0000.',

@@ -2,6 +2,7 @@ import type fr from '../fr/errors';
 
 export default {
   errors: {
+    UPDATE_REQUIRED: 'Esta versão do Kinkeli é demasiado antiga. Atualize-a para continuar.',
     unknown: 'Atualize o Kinkeli para ver o motivo indicado pelo banco, ou contacte-o.',
     AMOUNT_REQUIRED: 'Introduza um montante.',
     AMOUNT_INVALID: 'Escreva o montante em algarismos, por exemplo 10\u00a0000.',

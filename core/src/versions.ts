@@ -1,0 +1,104 @@
+import type { Notification, Transfer } from './api';
+import type { EndpointName } from './endpoints';
+import type { ErrorCode, TransferError } from './errors';
+
+export const VERSION = '1.1.0';
+/** Its app states no version, so a client that states none is answered as that app. */
+export const FIRST_VERSION = '1.0.0';
+/** The client's version in a call, and the server's in a reply. */
+export const VERSION_HEADER = 'Kinkeli-Version';
+
+/** An app below the minimum version can still ask about a payment, reach the bank and sign out. */
+export const OPEN_TO_ANY_VERSION: readonly EndpointName[] = [
+  'unlock',
+  'findOutcome',
+  'getTransfer',
+  'getBank',
+  'signOut',
+];
+
+export const isVersion = (text: string): boolean => /^\d{1,6}\.\d{1,6}\.\d{1,6}$/.test(text);
+
+export function isAtLeast(version: string, minimum: string): boolean {
+  const wanted = minimum.split('.');
+  const differences = version.split('.').map((part, index) => Number(part) - Number(wanted[index]));
+  return (differences.find(Boolean) ?? 0) >= 0;
+}
+
+type Release = typeof FIRST_VERSION | '1.1.0';
+type Event = NonNullable<Notification['event']>;
+/** For a value whose row cannot be left out: an earlier app is given `before` in its place. */
+type Replaceable<Value> = typeof FIRST_VERSION | { since: Release; before: Value };
+
+/** The first version of the app that can read each value. A notification that an app cannot read is not sent to it. */
+const KNOWN_SINCE: {
+  type: Record<Notification['type'], Release>;
+  event: Record<Event, Release>;
+  kind: Record<Transfer['kind'], Replaceable<Transfer['kind']>>;
+  /** Those that a transfer, a schedule or a key's outcome may hold. Every app copes with any code in a refusal. */
+  errorCode: Record<TransferError, Replaceable<ErrorCode>> & Partial<Record<ErrorCode, Replaceable<ErrorCode>>>;
+} = {
+  type: {
+    transfer_in: '1.0.0',
+    transfer_out: '1.0.0',
+    request_received: '1.0.0',
+    request_accepted: '1.0.0',
+    request_declined: '1.0.0',
+    scheduled_run: '1.0.0',
+    security: '1.0.0',
+  },
+  event: {
+    settled: '1.0.0',
+    rejected: '1.0.0',
+    failed: '1.0.0',
+    returned: '1.0.0',
+    corrected: '1.0.0',
+    new_device: '1.0.0',
+    device_revoked: '1.0.0',
+    pin_changed: '1.0.0',
+    pin_reset: '1.0.0',
+    alias_added: '1.0.0',
+    alias_refused: '1.0.0',
+    alias_removed: '1.0.0',
+    unusual_sign_in: '1.0.0',
+    unusual_transfer: '1.0.0',
+    record_incomplete: '1.1.0',
+    address_changed: '1.1.0',
+    posted: '1.1.0',
+  },
+  kind: {
+    payment: '1.0.0',
+    return: '1.0.0',
+    correction: { since: '1.1.0', before: 'return' },
+    posting: { since: '1.1.0', before: 'payment' },
+  },
+  errorCode: {
+    PAYEE_NOT_FOUND: '1.0.0',
+    PAYEE_BLOCKED: '1.0.0',
+    PAYEE_LIMIT: '1.0.0',
+    INSTITUTION_UNAVAILABLE: '1.0.0',
+    NETWORK_UNAVAILABLE: '1.0.0',
+    TRANSFER_DECLINED: '1.0.0',
+    RECORD_INCOMPLETE: { since: '1.1.0', before: 'TRANSFER_DECLINED' },
+    REQUEST_NOT_PAYABLE: { since: '1.1.0', before: 'TRANSFER_DECLINED' },
+    LOCATION_REQUIRED: { since: '1.1.0', before: 'TRANSFER_DECLINED' },
+    ACCOUNT_FROZEN: { since: '1.1.0', before: 'TRANSFER_DECLINED' },
+    ACCOUNT_CLOSED: { since: '1.1.0', before: 'TRANSFER_DECLINED' },
+  },
+};
+
+export const canRead = (version: string, { type, event }: Pick<Notification, 'type' | 'event'>): boolean =>
+  isAtLeast(version, KNOWN_SINCE.type[type]) && (!event || isAtLeast(version, KNOWN_SINCE.event[event]));
+
+/** The notification types or events that a version cannot read. */
+export const unknownTo = (version: string, field: 'type' | 'event'): string[] =>
+  Object.entries(KNOWN_SINCE[field]).flatMap(([value, since]) => (isAtLeast(version, since) ? [] : value));
+
+/** The value itself, or the nearest one that a version can read. */
+export function nearestKnown(version: string, field: 'kind' | 'errorCode', value: string): string {
+  const values: Partial<Record<string, Replaceable<string>>> = KNOWN_SINCE[field];
+  const known = values[value];
+  return typeof known === 'object' && !isAtLeast(version, known.since)
+    ? nearestKnown(version, field, known.before)
+    : value;
+}
