@@ -27,6 +27,8 @@ export const endpoints = {
 
   unlock: { method: 'post', path: '/v1/session', token: 'device' },
   signOut: { method: 'delete', path: '/v1/session', token: 'device' },
+  reportSignOut: { method: 'post', path: '/v1/sign-out', token: 'none' },
+  findProofOutcome: { method: 'post', path: '/v1/proofs/outcome', token: 'device' },
   setLanguage: { method: 'put', path: '/v1/me/language' },
   changePin: { method: 'put', path: '/v1/me/pin' },
   enableBiometrics: { method: 'put', path: '/v1/me/device/biometrics' },

@@ -4,6 +4,7 @@ import type { ErrorCode } from './errors';
 export const PIN_LENGTH = 6;
 export const PIN_TRIES = 5;
 export const CODE_LENGTH = 6;
+export const CODE_LIFETIME = 5 * MINUTE;
 export const IDLE_LIMIT = 15 * MINUTE;
 export const BACKGROUND_LIMIT = 5 * MINUTE;
 

@@ -129,7 +129,9 @@ describe('the built server', () => {
   });
 
   test('says when to come back after a rate limit', async () => {
-    await askForCode('+221770000003');
+    const { id } = await (await askForCode('+221770000003')).json();
+    for (let count = 0; count < 5; count++)
+      await call(server.url, 'verifyCode', { input: { challengeId: id, code: '000000' } });
     const refused = await askForCode('+221770000003');
     expect(refused.status).toBe(429);
     expect(refused.headers.get('retry-after')).toBe(String((await refused.json()).retryAfter));
@@ -209,7 +211,7 @@ describe('behind a proxy, with little room and a database that fails', () => {
   });
 
   test('tells the customer, and the log, when the SMS gateway refuses', async () => {
-    expect(await sendCode('+221770000004', '198.51.100.4')).toEqual({ errorCode: 'CODE_NOT_SENT' });
+    expect(await sendCode(OUSMANE.contact, '198.51.100.4')).toEqual({ errorCode: 'CODE_NOT_SENT' });
     await eventually(() => expect(strained.logs()).toContainEqual(expect.objectContaining({ cause: 'HTTP_401' })));
   });
 

@@ -32,12 +32,17 @@ let site, server, walker, other, untouched, tickets;
 /** Right calls to each route that takes anything. `own` holds the ids that belong to a customer. */
 const CALLS = {
   sendCode: () => ({ input: { contact: '+221770000009', language: 'fr' } }),
-  verifyCode: () => ({ input: { challengeId: randomUUID(), code: '123456' } }),
+  verifyCode: () => [
+    { input: { challengeId: randomUUID(), code: '123456' } },
+    { input: { contact: '+221770000009', code: '123456', nonce: randomUUID() } },
+  ],
   matchCustomer: () => ({ input: { ...MAHOUGNON, ticket: tickets.match } }),
   startRecovery: () => ({ input: { ...MAHOUGNON, ticket: tickets.pin } }),
   verifyRecovery: () => ({ input: { ticket: tickets.pin, challengeId: randomUUID(), code: '123456' } }),
   registerDevice: () => ({ input: { ticket: tickets.pin, ...deviceDetails(PIN), position: POSITION } }),
   unlock: () => ({ input: {} }),
+  reportSignOut: () => ({ input: { tokenHash: randomKey() } }),
+  findProofOutcome: () => ({ input: { nonce: randomUUID() } }),
   setLanguage: () => ({ input: { language: 'pt' } }),
   changePin: () => ({ input: { pin: PIN, pinKey: walker.pinKey } }),
   enableBiometrics: () => ({ input: { biometricKey: randomKey() } }),
@@ -137,7 +142,7 @@ beforeAll(async () => {
   [server] = await Promise.all([site.start(), site.run('admin', ['import', SAMPLE])]);
   [walker, other] = await Promise.all([furnish(OUSMANE), furnish(AISSATOU), signIn(site, server, MAHOUGNON)]);
   tickets = {
-    match: (await verifyContact(site, server, '+221770000008')).ticket,
+    match: (await verifyContact(site, server, 'affoue.ndri@example.com')).ticket,
     pin: (await verifyContact(site, server, MAHOUGNON.contact)).ticket,
   };
   untouched = await everythingOf(other);

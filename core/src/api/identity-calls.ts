@@ -8,13 +8,22 @@ const authorised = z.object({ authorisation });
 
 export const identityCalls = {
   sendCode: {
-    summary: 'Send a sign-in code to a phone number or an e-mail address, known to the bank or not.',
+    summary:
+      "Send a sign-in code to a phone number or an e-mail address on the bank's records. Any other gets the same " +
+      'reply, and no message. Too soon for a new code, it gives the challenge of the live one.',
     input: z.object({ contact: text(300), language }),
     output: challenge,
   },
   verifyCode: {
     summary: 'Exchange the code for a ticket that carries the rest of the sign-in.',
-    input: z.object({ challengeId: id, code: sixDigits }),
+    input: z
+      .object({
+        challengeId: id.optional(),
+        contact: text(300).optional().describe('In place of `challengeId`: the contact that the code went to.'),
+        code: sixDigits,
+        nonce: id.optional().describe('Random. With one, the same call can be repeated, and gives the same ticket.'),
+      })
+      .refine(({ challengeId, contact }) => challengeId ?? contact, { path: ['challengeId'] }),
     output: z.object({ ticket: token, next: z.enum(['match', 'pin']) }),
   },
   matchCustomer: {
@@ -26,20 +35,29 @@ export const identityCalls = {
     summary:
       'Start the reset of a forgotten PIN. A code goes to the other contact on record; call again to resend it. ' +
       'With no other contact the ticket can set a PIN at once.',
-    input: identity,
+    input: identity.extend({ language: language.optional().describe("The code's. By default, the customer's.") }),
     output: z.object({ challenge: challenge.nullable() }),
   },
   verifyRecovery: {
     summary: 'Verify the second code of a PIN reset. The ticket can then set a PIN.',
-    input: z.object({ ticket: token, challengeId: id, code: sixDigits }),
+    input: z.object({ ticket: token, code: sixDigits }),
     output: done,
   },
   registerDevice: {
-    summary: 'End the sign-in with the existing PIN, or with a new one if the ticket allows it.',
+    summary:
+      'End the sign-in with the existing PIN, or with a new one if the ticket allows it. ' +
+      'A repeat with the same `deviceToken`, or else the same `pinKey`, gives the same device.',
     input: z.object({
       ticket: token,
       pin: sixDigits,
+      newPin: z
+        .boolean()
+        .optional()
+        .describe('Whether `pin` is to be set or checked. By default it is set if the ticket allows.'),
       pinKey: bytes32,
+      deviceToken: bytes32
+        .optional()
+        .describe('Random. A client that makes its own can sign the device out even if no reply comes.'),
       platform: device.shape.platform,
       model: text(100),
       language,
@@ -51,6 +69,16 @@ export const identityCalls = {
 
   unlock: { summary: 'Start a new session.', input: authorised, output: z.object({ sessionToken: token }) },
   signOut: { summary: 'Revoke this device.', output: done },
+  reportSignOut: {
+    summary: 'Revoke a device that has wiped its token. The answer is the same whether or not it was signed in.',
+    input: z.object({ tokenHash: bytes32.describe("The SHA-256 of the device's token.") }),
+    output: done,
+  },
+  findProofOutcome: {
+    summary: 'Whether the action authorised with this nonce was done. If it has not arrived, it no longer can be.',
+    input: z.object({ nonce: id }),
+    output: z.object({ done: z.boolean() }),
+  },
   setLanguage: { summary: 'Set the language of SMS and e-mail.', input: z.object({ language }), output: done },
   changePin: {
     summary: 'Set a new PIN, authorised by the present one, and sign the other devices out.',
@@ -73,7 +101,7 @@ export const identityCalls = {
 
   listAliases: { summary: 'Pending and active aliases.', output: listOf(alias) },
   addAlias: {
-    summary: 'Add a pending alias and send its code.',
+    summary: 'Add a pending alias and send its code. Adding it again gives the same alias.',
     input: authorised.extend({ accountId: id, type: alias.shape.type, value: text(300) }),
     output: z.object({ alias, challenge }),
   },

@@ -11,6 +11,7 @@ import { onDemand, type Environment } from '../production/environment';
 import { SETTINGS } from '../production/settings';
 import { auditCommand } from './audit';
 import { blockCommand, unblockCommand } from './blocking';
+import { clearWaitsCommand } from './clear-waits';
 import type { CommandContext, DeclareCommand } from './command';
 import { debtCommand } from './debt';
 import { importCommand } from './import/command';
@@ -30,6 +31,7 @@ const COMMANDS: DeclareCommand[] = [
   reregisterCommand,
   blockCommand,
   unblockCommand,
+  clearWaitsCommand,
 ];
 
 export function createCommands(environment: Environment): Command {

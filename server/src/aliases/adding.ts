@@ -59,13 +59,15 @@ export const addAlias: Handlers['addAlias'] = async (context, call, connection) 
       const restricted = recoveryRestriction(work.users.get(userId), work.now);
       if (restricted) return restricted;
       if (await isTaken(tx, { userId, value }, work.now)) return refuse('ALIAS_TAKEN');
-      await tx
+      // An alias that is added again keeps its id, and so the code that was already sent for it.
+      const [earlier] = await tx
         .delete(aliases)
-        .where(and(eq(aliases.userId, userId), eq(aliases.value, value), isNull(aliases.verifiedAt)));
+        .where(and(eq(aliases.userId, userId), eq(aliases.value, value), isNull(aliases.verifiedAt)))
+        .returning();
       if ((await currentAliases(tx, work.now, userId)).length >= MOST_ALIASES) return refuse('ALIAS_LIMIT');
 
       const row: AliasRow = {
-        id: randomUUID(),
+        id: earlier?.id ?? randomUUID(),
         userId,
         accountId,
         type,

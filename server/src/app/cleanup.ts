@@ -1,8 +1,8 @@
-import { DAY } from '@kinkeli/core';
+import { CODE_LIFETIME, DAY } from '@kinkeli/core';
 import { and, isNull, lte } from 'drizzle-orm';
 import { PENDING_ALIAS_LIFETIME } from '../aliases/rules';
 import type { Context } from '../context';
-import { CODE_LIFETIME } from '../identity/codes';
+import { eraseRevokedKeys } from '../identity/devices';
 import { AVAILABILITY_TEST_LIFETIME } from '../membership/availability';
 import { aliases } from '../store/tables/aliases';
 import { codes, quotaUse, signIns } from '../store/tables/identity';
@@ -14,6 +14,7 @@ import { before } from '../support/time';
 
 export async function cleanUp({ db, clock }: Context): Promise<void> {
   const now = clock.now();
+  await eraseRevokedKeys(db);
   await db.delete(codes).where(lte(codes.createdAt, before(now, CODE_LIFETIME)));
   await db
     .delete(aliases)

@@ -1,27 +1,25 @@
-import { CODE_LENGTH, MINUTE, SECOND, type Language } from '@kinkeli/core';
+import { CODE_LENGTH, CODE_LIFETIME, SECOND, type Language } from '@kinkeli/core';
 import type { Challenge } from '@kinkeli/core/api';
-import { and, eq, gt, lte, sql } from 'drizzle-orm';
+import { and, desc, eq, gt, inArray, lt, sql } from 'drizzle-orm';
 import { randomInt, randomUUID } from 'node:crypto';
 import type { Context } from '../context';
-import { codes } from '../store/tables/identity';
+import type { Database } from '../database/connect';
+import { codes, type CodeRow } from '../store/tables/identity';
 import { equalDigests, keyedHash } from '../support/crypto';
 import { refuse, refuseUntil, type Outcome } from '../support/refusal';
-import { after, before } from '../support/time';
-import { recordCodeDelivery } from './code-deliveries';
-import { codeMessage, deliver, logUndelivered, type CodePurpose } from './messages';
-import { refundQuota, spendQuota } from './quotas';
+import { withinShare } from '../support/shares';
+import { before } from '../support/time';
+import { channelOf, deliverCode, imitateDelivery, type DeliveryOutcome } from './code-deliveries';
+import { contactWait, countAgainstContact, refundAskersQuota, spendAskersQuota, type CodeRequest } from './code-limits';
+import { codeMessage } from './messages';
 
-export const CODE_LIFETIME = 5 * MINUTE;
 const RESEND_AFTER = 60 * SECOND;
 const TRIES = 5;
 
-interface CodeOrder {
-  purpose: CodePurpose;
-  subject: string;
-  to: string;
-  userId: string | undefined;
+type CodeSubject = Pick<CodeRow, 'purpose' | 'subject'>;
+
+interface CodeOrder extends CodeRequest, CodeSubject {
   language: Language;
-  clientAddress: string;
 }
 
 export function maskContact(contact: string): string {
@@ -29,78 +27,99 @@ export function maskContact(contact: string): string {
   return at < 0 ? `${contact.slice(0, 4)} ••• ${contact.slice(-2)}` : `${contact[0]}•••${contact.slice(at)}`;
 }
 
-/** Sends a new code, which replaces any earlier one for the same purpose and subject. */
-export async function sendCode(
-  context: Context,
-  { purpose, subject, to, userId, language, clientAddress }: CodeOrder,
-): Promise<Outcome<Challenge>> {
-  const { db, clock, settings } = context;
-  const now = clock.now();
-  const resendable = before(now, RESEND_AFTER);
-  const [earlier] = await db
-    .select()
-    .from(codes)
-    .where(and(eq(codes.purpose, purpose), eq(codes.subject, subject)));
-  if (earlier && earlier.createdAt > resendable)
-    return refuseUntil('RATE_LIMITED', after(earlier.createdAt, RESEND_AFTER), now);
+const issuedFor = ({ purpose, subject }: CodeSubject) => and(eq(codes.purpose, purpose), eq(codes.subject, subject));
 
-  const spent =
-    (await spendQuota(context, 'codesPerAddress', clientAddress)) ?? (await spendQuota(context, 'codesPerContact', to));
+const resendTime = (latest: CodeRow | undefined, waitEnds: number) =>
+  new Date(Math.max(latest ? latest.createdAt.getTime() + RESEND_AFTER : 0, waitEnds));
+
+const challengeOf = (code: CodeRow, sentTo: string, waitEnds: number, now: Date): Challenge => ({
+  id: code.id,
+  sentTo,
+  resendAfter: Math.max(0, Math.ceil((resendTime(code, waitEnds).getTime() - now.getTime()) / SECOND)),
+});
+
+/** Sends a code that is already stored, so that it works as soon as it arrives, whenever the gateway answers. */
+async function dispatch(context: Context, order: CodeOrder, row: CodeRow, code: string): Promise<Outcome<Challenge>> {
+  const { db, clock } = context;
+  const { purpose, to, userId, language } = order;
+  const outcome = await withinShare<DeliveryOutcome>(
+    context,
+    channelOf(to) === 'sms' ? 'sms' : 'mail',
+    () =>
+      userId
+        ? deliverCode(context, { userId, purpose, to }, codeMessage(language, purpose, code))
+        : imitateDelivery(context, to),
+    () => 'failed',
+  );
+
+  // Before sign-in, saying that the gateway refused this one address would show that it is a customer's.
+  if (outcome === 'failed' || (outcome === 'refused' && purpose !== 'sign_in')) {
+    // An outage costs no quota. A code that was guessed at meanwhile does, or guesses would be free.
+    const { rowCount } = await db.delete(codes).where(and(eq(codes.id, row.id), eq(codes.triesLeft, TRIES)));
+    await (rowCount === 1 ? refundAskersQuota(context, order) : countAgainstContact(context, order));
+    return refuse('CODE_NOT_SENT');
+  }
+  // With no answer from the gateway, the last code to have arrived may be this one or an earlier one.
+  if (outcome !== 'unanswered') await db.delete(codes).where(and(issuedFor(order), lt(codes.number, row.number)));
+  return challengeOf(row, to, await countAgainstContact(context, order), clock.now());
+}
+
+/** Sends a new code in place of any earlier one. If it is too soon for that, gives the challenge of the live one. */
+export async function sendCode(context: Context, order: CodeOrder): Promise<Outcome<Challenge>> {
+  const { db, clock, settings } = context;
+  const { purpose, subject, to } = order;
+  const now = clock.now();
+  const [[latest], waitEnds] = await Promise.all([
+    db.select().from(codes).where(issuedFor(order)).orderBy(desc(codes.number)).limit(1),
+    contactWait(context, order),
+  ]);
+  if (resendTime(latest, waitEnds) > now) {
+    const isLive = latest && latest.triesLeft > 0 && latest.createdAt > before(now, CODE_LIFETIME);
+    return isLive
+      ? challengeOf(latest, to, waitEnds, now)
+      : refuseUntil('RATE_LIMITED', resendTime(latest, waitEnds), now);
+  }
+  const spent = await spendAskersQuota(context, order);
   if (spent) return spent;
 
   const id = randomUUID();
   const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
-  const fresh = { id, hash: keyedHash(settings.secrets, id + code), triesLeft: TRIES, createdAt: now };
-  const stored = await db
-    .insert(codes)
-    .values({ ...fresh, purpose, subject })
-    .onConflictDoUpdate({
-      target: [codes.purpose, codes.subject],
-      set: fresh,
-      setWhere: lte(codes.createdAt, resendable),
-    });
-  if (stored.rowCount === 0) return refuse('RATE_LIMITED', { retryAfter: RESEND_AFTER / SECOND });
+  const hash = keyedHash(settings.secrets, id + code);
+  const row = { id, purpose, subject, number: (latest?.number ?? 0) + 1, hash, triesLeft: TRIES, createdAt: now };
+  const { rowCount } = await db.insert(codes).values(row).onConflictDoNothing();
+  if (rowCount === 1) return dispatch(context, order, row, code);
 
-  const channel = to.includes('@') ? 'email' : 'sms';
-  const record = (outcome: 'taken' | 'refused') =>
-    userId && recordCodeDelivery(db, { userId, purpose, channel, outcome, createdAt: now });
-  try {
-    await deliver(context, to, codeMessage(language, purpose, code));
-  } catch (error) {
-    logUndelivered(context, error);
-    await record('refused');
-    // An outage of the gateway costs the customer neither the code that they already have nor their quota.
-    await (earlier ? db.update(codes).set(earlier) : db.delete(codes)).where(eq(codes.id, id));
-    await refundQuota(context, 'codesPerContact', to);
-    return refuse('CODE_NOT_SENT');
-  }
-  await record('taken');
-  return { id, sentTo: to, resendAfter: RESEND_AFTER / SECOND };
+  // Another call took that number first, and its code is now the live one.
+  await refundAskersQuota(context, order);
+  return sendCode(context, order);
 }
 
-/** Uses a code up, and returns its subject. The try is counted first, so guesses sent together gain nothing. */
+/** The contact that a sign-in's challenge went to. */
+export async function contactChallenged(db: Database, challengeId: string): Promise<string | undefined> {
+  const [code] = await db
+    .select()
+    .from(codes)
+    .where(and(eq(codes.id, challengeId), eq(codes.purpose, 'sign_in')));
+  return code?.subject;
+}
+
+/** Uses a code up. The try is counted first, so guesses sent together gain nothing. */
 export async function redeemCode(
-  { db, clock, settings }: Context,
-  which: { purpose: CodePurpose } & ({ id: string; subject?: string } | { id?: string; subject: string }),
+  { db, clock, settings }: Pick<Context, 'db' | 'clock' | 'settings'>,
+  subject: CodeSubject,
   code: string,
-): Promise<Outcome<string>> {
-  const [issued] = await db
+): Promise<Outcome<null>> {
+  const live = await db
     .update(codes)
     .set({ triesLeft: sql`${codes.triesLeft} - 1` })
-    .where(
-      and(
-        eq(codes.purpose, which.purpose),
-        which.id === undefined ? undefined : eq(codes.id, which.id),
-        which.subject === undefined ? undefined : eq(codes.subject, which.subject),
-        gt(codes.triesLeft, 0),
-        gt(codes.createdAt, before(clock.now(), CODE_LIFETIME)),
-      ),
-    )
+    .where(and(issuedFor(subject), gt(codes.triesLeft, 0), gt(codes.createdAt, before(clock.now(), CODE_LIFETIME))))
     .returning();
-  if (!issued) return refuse('CODE_EXPIRED');
-  if (!equalDigests(issued.hash, keyedHash(settings.secrets, issued.id + code))) {
-    return issued.triesLeft > 0 ? refuse('CODE_WRONG', { triesLeft: issued.triesLeft }) : refuse('CODE_EXPIRED');
+  const right = live.find(({ id, hash }) => equalDigests(hash, keyedHash(settings.secrets, id + code)));
+  if (!right) {
+    const triesLeft = Math.max(0, ...live.map((row) => row.triesLeft));
+    return triesLeft > 0 ? refuse('CODE_WRONG', { triesLeft }) : refuse('CODE_EXPIRED');
   }
-  const { rowCount } = await db.delete(codes).where(eq(codes.id, issued.id));
-  return rowCount === 1 ? issued.subject : refuse('CODE_EXPIRED');
+  const ids = live.map(({ id }) => id);
+  const used = await db.delete(codes).where(inArray(codes.id, ids)).returning();
+  return used.some(({ id }) => id === right.id) ? null : refuse('CODE_EXPIRED');
 }

@@ -1,12 +1,16 @@
-import { and, desc, eq, isNull } from 'drizzle-orm';
+import { and, desc, eq, isNotNull, isNull, sql } from 'drizzle-orm';
+import type { Context } from '../context';
 import type { Database } from '../database/connect';
 import type { Caller, Handlers } from '../http/handlers';
 import { devices, type DeviceRow, type Revocation } from '../store/tables/identity';
+import { usedKeys } from '../store/tables/ledger';
 import { transact } from '../store/transact';
 import type { UnitOfWork } from '../store/unit-of-work';
 import { refuse } from '../support/refusal';
 import { authorised } from './proofs';
 import { newSession } from './sessions';
+
+const ERASED_AT_ONCE = 100;
 
 const signedIn = (db: Database, userId: string) =>
   db
@@ -34,6 +38,27 @@ export async function revokeDevices(
   for (const { id } of await signedIn(tx, userId)) if (id !== except) work.revoke(userId, id, why);
 }
 
+/** With its keys gone, no proof of a revoked device can be checked, so its nonces need not be remembered either. */
+export async function eraseRevokedKeys(db: Database): Promise<void> {
+  const revoked = db
+    .select({ id: devices.id })
+    .from(devices)
+    .where(and(isNotNull(devices.revoked), isNotNull(devices.pinKey)))
+    .limit(ERASED_AT_ONCE)
+    .for('no key update', { skipLocked: true });
+  const erased = db.$with('erased').as(
+    db
+      .update(devices)
+      .set({ pinKey: null, biometricKey: null, pushToken: null })
+      .where(sql`${devices.id} = any(array(${revoked}))`)
+      .returning({ id: devices.id }),
+  );
+  await db
+    .with(erased)
+    .delete(usedKeys)
+    .where(sql`${usedKeys.deviceId} = any(array(select id from ${erased}))`);
+}
+
 export const unlock: Handlers['unlock'] = (context, call) =>
   authorised(context, call, { type: 'unlock' }, async (work, tx) => {
     const { sessionToken, sessionHash } = newSession(call.caller.bearer);
@@ -41,11 +66,18 @@ export const unlock: Handlers['unlock'] = (context, call) =>
     return { sessionToken };
   });
 
-export const signOut: Handlers['signOut'] = (context, { caller: { userId, deviceId } }) =>
+const endDevice = (context: Context, userId: string, deviceId: string) =>
   transact(context, { users: [userId], devices: [deviceId] }, (work) => {
     work.revoke(userId, deviceId, 'SESSION_REVOKED');
     return {};
   });
+
+export const signOut: Handlers['signOut'] = (context, { caller }) => endDevice(context, caller.userId, caller.deviceId);
+
+export const reportSignOut: Handlers['reportSignOut'] = async (context, { input }) => {
+  const [device] = await context.db.select().from(devices).where(eq(devices.tokenHash, input.tokenHash));
+  return device && !device.revoked ? endDevice(context, device.userId, device.id) : {};
+};
 
 export const listDevices: Handlers['listDevices'] = async ({ db }, { caller }) => ({
   items: (await signedIn(db, caller.userId)).map(({ id, userId, platform, model, lastSeenAt, revoked }) => ({

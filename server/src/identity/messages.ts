@@ -1,6 +1,8 @@
 import type { Language } from '@kinkeli/core';
-import type { Context } from '../context';
+import type { Database } from '../database/connect';
+import { queueMessages } from '../messaging/outbox';
 import type { UserRow } from '../store/tables/identity';
+import type { UnitOfWork } from '../store/unit-of-work';
 
 export type CodePurpose = 'sign_in' | 'recovery' | 'alias';
 type Alert = 'first_sign_in' | 'pin_reset';
@@ -62,25 +64,22 @@ export function codeMessage(language: Language, purpose: CodePurpose, code: stri
   return { subject: wording.codeSubject, text: wording.code(code, wording.purposes[purpose]) };
 }
 
-export const deliver = ({ mail, sms }: Context, to: string, { subject, text }: Message): Promise<void> =>
-  to.includes('@') ? mail.send({ to, subject, text }) : sms.send({ to, text });
-
-/** A gateway's error may quote the address, so only its code is logged. */
-export function logUndelivered({ log }: Context, error: unknown): void {
-  log.error({ cause: error instanceof Error && 'code' in error ? error.code : undefined }, 'message not delivered');
-}
-
 export const contactsOf = ({ phone, email }: Pick<UserRow, 'phone' | 'email'>): string[] =>
   email ? [phone, email] : [phone];
 
-export function alertContacts(context: Context, contacts: string[], language: Language, alert: Alert): void {
+/** Queued in the transaction that it reports, so that an outage of a gateway cannot hide it. */
+export function alertContacts(
+  work: UnitOfWork,
+  tx: Database,
+  contacts: string[],
+  language: Language,
+  alert: Alert,
+): Promise<unknown> {
   const { alertSubject, alerts, notYou } = WORDING[language];
-  const { name, supportPhone } = context.settings.bank;
-  const message = { subject: alertSubject, text: `${alerts[alert]} ${notYou(name, supportPhone)}` };
-  for (const to of contacts) {
-    context.tasks.run(
-      'alert',
-      deliver(context, to, message).catch((error: unknown) => logUndelivered(context, error)),
-    );
-  }
+  const { name, supportPhone } = work.settings.bank;
+  const text = `${alerts[alert]} ${notYou(name, supportPhone)}`;
+  return queueMessages(
+    tx,
+    contacts.map((to) => ({ to, subject: alertSubject, text, rank: 'essential', at: work.now })),
+  );
 }

@@ -1,9 +1,4 @@
-import { checkNewPin, DAY, PIN_TRIES, SECOND } from '@kinkeli/core';
-import { hash, verify } from '@node-rs/argon2';
-import { eq } from 'drizzle-orm';
-import type { Database } from '../database/connect';
-import type { Settings } from '../settings';
-import { users } from '../store/tables/identity';
+import { DAY, PIN_TRIES, SECOND } from '@kinkeli/core';
 import type { LockedUser, UnitOfWork } from '../store/unit-of-work';
 import { refuse, refuseUntil, type Refused } from '../support/refusal';
 import { after } from '../support/time';
@@ -11,25 +6,8 @@ import { after } from '../support/time';
 const FIRST_DELAY = 30 * SECOND;
 const DELAY_GROWTH = 4;
 
-const peppered = ({ secrets }: Settings) => ({ secret: Buffer.from(secrets.pinPepper) });
-
-/** Refuses a PIN that is easy to guess. The hash has the library's defaults: argon2id, 19 MiB, two passes. */
-export async function setPin(work: UnitOfWork, tx: Database, userId: string, pin: string): Promise<Refused | null> {
-  const [user] = await tx.select({ birthDate: users.birthDate }).from(users).where(eq(users.id, userId));
-  const weakness = checkNewPin(pin, user?.birthDate);
-  if (weakness) return refuse(weakness);
-  await tx
-    .update(users)
-    .set({ pinHash: await hash(pin, peppered(work.settings)) })
-    .where(eq(users.id, userId));
-  return null;
-}
-
-export const isRightPin = (settings: Settings, pinHash: string, pin: string): Promise<boolean> =>
-  verify(pinHash, pin, peppered(settings));
-
 /** While this refuses, no PIN is checked. */
-export const pinDelay = ({ now }: UnitOfWork, { pinRetryAt }: LockedUser): Refused | null =>
+export const pinDelay = ({ pinRetryAt }: Pick<LockedUser, 'pinRetryAt'>, now: Date): Refused | null =>
   pinRetryAt && pinRetryAt > now ? refuseUntil('PIN_DELAYED', pinRetryAt, now) : null;
 
 export function clearWrongPins(work: UnitOfWork, user: LockedUser): void {

@@ -3,8 +3,7 @@ import type { Authorisation, Proof } from '@kinkeli/core/api';
 import { createHmac } from 'node:crypto';
 import type { Context } from '../context';
 import type { Database } from '../database/connect';
-import type { Caller } from '../http/handlers';
-import { spendKey } from '../store/idempotency';
+import type { Caller, Handlers } from '../http/handlers';
 import type { RowsToLock } from '../store/tracked-tables';
 import { transact } from '../store/transact';
 import type { UnitOfWork } from '../store/unit-of-work';
@@ -27,12 +26,16 @@ export function checkProof(
     const key = openKey(work.settings.secrets, caller.deviceId, sealedKey);
     return equalDigests(createHmac('sha256', key).update(proofMessage(action, once)).digest('hex'), proof.mac);
   };
-  // A biometric key cannot be guessed, so a wrong one is a stale one and costs no try.
-  if (proof.method === 'biometric')
-    return caller.biometricKey && isMadeWith(caller.biometricKey) ? null : refuse('PIN_REQUIRED');
-
   const user = work.users.get(caller.userId);
-  const delayed = pinDelay(work, user);
+  if (proof.method === 'biometric') {
+    // A biometric key cannot be guessed, so a wrong one is a stale one and costs no try.
+    if (!caller.biometricKey || !isMadeWith(caller.biometricKey)) return refuse('PIN_REQUIRED');
+    // Otherwise the typos of someone who seldom types the PIN would add up over months.
+    if (action.type === 'unlock') clearWrongPins(work, user);
+    return null;
+  }
+
+  const delayed = pinDelay(user, work.now);
   if (delayed) return delayed;
   if (!isMadeWith(caller.pinKey)) return countWrongPin(work, user, caller.deviceId);
   clearWrongPins(work, user);
@@ -54,10 +57,25 @@ export function authorised<Result>(
     const denied = checkProof(work, caller, action, nonce, authorisation);
     if (denied) return denied;
 
-    spendKey(work, { userId, key: nonce, content: action.type }, null);
     const outcome = await act(work, tx);
-    const note = isRefused(outcome) ? `${method} ${outcome.body.errorCode}` : method;
+    const refusal = isRefused(outcome) ? outcome.body : null;
+    work.keys.add({ key: nonce, userId, deviceId, content: action.type, resultId: null, refusal });
+    const note = refusal ? `${method} ${refusal.errorCode}` : method;
     work.audit({ userId, deviceId, action: action.type, subjectId: 'id' in action ? action.id : null, note });
     return outcome;
   });
 }
+
+/** A nonce that was never seen is used up in the same step, so that "not done" stays true if its call arrives late. */
+export const findProofOutcome: Handlers['findProofOutcome'] = (
+  context,
+  { caller: { userId, deviceId }, input: { nonce } },
+) =>
+  transact(context, { users: [userId], devices: [deviceId], keys: [nonce] }, (work) => {
+    const revoked = work.revokedDevices.find(deviceId)?.revoked;
+    if (revoked) return refuse(revoked);
+    const { content, refusal } =
+      work.usedKey(userId, nonce) ??
+      work.keys.add({ key: nonce, userId, deviceId, content: null, resultId: null, refusal: null });
+    return { done: content !== null && !refusal };
+  });

@@ -1,20 +1,25 @@
 import { eq } from 'drizzle-orm';
 import type { Routes } from '../http/handlers';
 import { users } from '../store/tables/identity';
+import { transact } from '../store/transact';
 import { changePin, disableBiometrics, enableBiometrics } from './credentials';
-import { changeDevice, listDevices, revokeDevice, signOut, unlock } from './devices';
+import { changeDevice, listDevices, reportSignOut, revokeDevice, signOut, unlock } from './devices';
+import { findProofOutcome } from './proofs';
 
 export const identityRoutes = {
   unlock,
   signOut,
+  reportSignOut,
+  findProofOutcome,
   changePin,
   enableBiometrics,
   disableBiometrics,
   listDevices,
   revokeDevice,
   setPushToken: ({ db }, { caller, input }) => changeDevice(db, caller, { pushToken: input.pushToken }),
-  async setLanguage({ db }, { caller, input }) {
-    await db.update(users).set({ language: input.language }).where(eq(users.id, caller.userId));
-    return {};
-  },
+  setLanguage: (context, { caller: { userId }, input: { language } }) =>
+    transact(context, { users: [userId] }, async (_, tx) => {
+      await tx.update(users).set({ language }).where(eq(users.id, userId));
+      return {};
+    }),
 } satisfies Routes;

@@ -25,7 +25,7 @@ async function opensDeviceKeys(db: Database, secrets: Settings['secrets']): Prom
     .limit(DEVICES_TRIED);
   const opened = sealed.filter(({ id, pinKey }) => {
     try {
-      return openKey(secrets, id, pinKey);
+      return pinKey && openKey(secrets, id, pinKey);
     } catch {
       return false;
     }

@@ -1,4 +1,5 @@
 import { BACKGROUND_HEADER, MINUTE, SECOND } from '@kinkeli/core';
+import { hash, randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { setUpBank } from '../../test/bank';
 import { randomKey } from '../../test/phone';
@@ -101,4 +102,60 @@ test("a revoked device's waiting reads end, and its next call gets a 401", async
   expect((await phone.call('listDevices')).items).toMatchObject([{ id: phone.deviceId, current: true }]);
   await phone.call('signOut');
   expect((await phone.unlock()).http).toBe(401);
+});
+
+test('a biometric unlock clears the count of wrong PINs, and a stale key does not', async () => {
+  const phone = await bank.customer();
+  const finger = { key: randomKey(), method: 'biometric' };
+  await phone.authorised('enableBiometrics', { input: { biometricKey: finger.key } });
+  await phone.unlock(wrongPin);
+  await phone.unlock({ ...finger, key: randomKey() });
+  expect((await phone.unlock(wrongPin)).triesLeft).toBe(3);
+  await phone.unlock(finger);
+  expect((await phone.unlock(wrongPin)).triesLeft).toBe(4);
+});
+
+test('a proof whose reply was lost can be asked about, and one that had not arrived no longer can', async () => {
+  const phone = await bank.customer();
+  const change = (pin, nonce = randomUUID()) => {
+    const content = { pin, pinKey: phone.pinKey };
+    const authorisation = phone.authorise({ type: 'changePin', ...content }, undefined, nonce);
+    return {
+      send: () => phone.call('changePin', { input: { ...content, authorisation } }),
+      ask: () => phone.call('findProofOutcome', { input: { nonce } }),
+    };
+  };
+  const [late, weak, made] = [change('158264'), change('345678'), change('739154')];
+  expect([await late.ask(), await late.send(), await late.ask()]).toEqual([
+    { done: false },
+    { errorCode: 'PROOF_USED' },
+    { done: false },
+  ]);
+  expect(await weak.send().then(weak.ask)).toEqual({ done: false });
+  expect(await made.send().then(made.ask)).toEqual({ done: true });
+});
+
+test("a wiped phone signs out by its token's hash, and its nonces go with its keys", async () => {
+  const [wiped, payee] = [await bank.customer(), await bank.register()];
+  const kept = await bank.signIn(wiped.record);
+  const input = { authorisation: kept.authorise({ type: 'unlock' }) };
+  await kept.call('unlock', { input });
+  await wiped.unlock();
+  await wiped.authorised('enableBiometrics', { input: { biometricKey: randomKey() } });
+  await wiped.send(payee, 500);
+
+  const tokenHash = hash('sha256', wiped.deviceToken);
+  for (const one of [tokenHash, tokenHash, randomKey()])
+    expect(await bank.call('reportSignOut', { tokenHash: one })).toEqual({});
+  await bank.runDue();
+  expect(await wiped.unlock()).toEqual({ errorCode: 'SESSION_REVOKED' });
+  expect(await bank.query('select pin_key, biometric_key from devices where id = $1', [wiped.deviceId])).toEqual([
+    { pin_key: null, biometric_key: null },
+  ]);
+  const left = await bank.query(
+    "select split_part(content, ' ', 1) as use from used_keys where user_id = $1 order by 1",
+    [kept.userId],
+  );
+  expect(left).toEqual([{ use: 'transfer' }, { use: 'unlock' }]);
+  expect(await kept.call('unlock', { input })).toEqual({ errorCode: 'PROOF_USED' });
 });

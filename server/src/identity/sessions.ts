@@ -47,8 +47,8 @@ const activityWriter = oncePer(({ db, clock }: Context) => {
  * A session's token is its device's token, a dot and a secret of its own.
  * An old session's token thus still names its device, and is told "expired" instead of "unknown".
  */
-export function newSession(bearer: string): { sessionToken: string; sessionHash: string } {
-  const sessionToken = `${deviceTokenOf(bearer)}.${randomToken()}`;
+export function newSession(bearer: string, secret = randomToken()): { sessionToken: string; sessionHash: string } {
+  const sessionToken = `${deviceTokenOf(bearer)}.${secret}`;
   return { sessionToken, sessionHash: sha256(sessionToken) };
 }
 
@@ -61,8 +61,8 @@ export async function authenticate(
   use: 'device' | 'polling' | 'activity',
 ): Promise<Outcome<Caller>> {
   const device = await deviceReader(context.db, sha256(deviceTokenOf(bearer)));
-  if (!device) return refuse('SESSION_REVOKED');
-  if (device.revoked) return refuse(device.revoked);
+  if (device?.revoked) return refuse(device.revoked);
+  if (!device?.pinKey) return refuse('SESSION_REVOKED');
 
   if (use !== 'device') {
     const idle = context.clock.now().getTime() - device.lastSeenAt.getTime();

@@ -1,15 +1,17 @@
 import { compact, MINUTE, parseContact } from '@kinkeli/core';
+import type { Input } from '@kinkeli/core/api';
 import type { Context } from '../context';
+import { inTransaction, type Database } from '../database/connect';
 import type { Handlers } from '../http/handlers';
-import { maskContact, redeemCode, sendCode } from '../identity/codes';
+import { contactChallenged, maskContact, redeemCode, sendCode } from '../identity/codes';
 import { customerWith } from '../identity/customers';
 import { contactsOf } from '../identity/messages';
-import { refundQuota, spendQuota } from '../identity/quotas';
+import { countUse, refundQuota } from '../identity/quotas';
 import { signIns, type SignInRow, type UserRow } from '../store/tables/identity';
-import { randomToken, sha256 } from '../support/crypto';
-import { isRefused, refuse, type Outcome } from '../support/refusal';
+import { keyedHash, randomToken, sha256 } from '../support/crypto';
+import { isRefused, refuse, refuseUntil, type Outcome } from '../support/refusal';
 import { after } from '../support/time';
-import { advanceSignIn, signInAt } from './tickets';
+import { advanceSignIn, findSignIn, signInAt } from './tickets';
 
 const SIGN_IN_LIFETIME = 15 * MINUTE;
 
@@ -21,12 +23,15 @@ async function match(
 ): Promise<Outcome<{ signIn: SignInRow; user: UserRow }>> {
   const signIn = await signInAt(context.db, claim.ticket, stages, context.clock.now());
   if (isRefused(signIn)) return signIn;
-  const spent = await spendQuota(context, 'matchesPerContact', signIn.contact);
-  if (spent) return spent;
+  const { left, renewsAt, refusal } = await countUse(context, 'matchesPerContact', signIn.contact);
+  if (refusal) return refusal;
 
   const user = await customerWith(context.db, signIn.contact);
   const matches = user?.customerNo === compact(claim.customerNo) && user.birthDate === claim.birthDate;
-  if (!matches) return refuse('MATCH_FAILED');
+  if (!matches)
+    return left > 0
+      ? refuse('MATCH_FAILED', { triesLeft: left })
+      : refuseUntil('MATCH_FAILED', renewsAt, context.clock.now());
   await refundQuota(context, 'matchesPerContact', signIn.contact);
   return { signIn, user };
 }
@@ -45,16 +50,31 @@ export const sendSignInCode: Handlers['sendCode'] = async (context, { input }, c
   });
 };
 
-export const verifyCode: Handlers['verifyCode'] = async (context, { input }) => {
-  const contact = await redeemCode(context, { purpose: 'sign_in', id: input.challengeId }, input.code);
-  if (isRefused(contact)) return contact;
+async function contactVerified(db: Database, { contact, challengeId }: Input<'verifyCode'>): Promise<Outcome<string>> {
+  if (contact === undefined)
+    return (challengeId && (await contactChallenged(db, challengeId))) || refuse('CODE_EXPIRED');
+  const parsed = parseContact(contact);
+  return parsed.ok ? parsed.value.value : refuse(parsed.error);
+}
 
-  const user = await customerWith(context.db, contact);
-  const stage = user?.pinHash ? 'pin' : 'match';
-  const ticket = randomToken();
-  const expiresAt = after(context.clock.now(), SIGN_IN_LIFETIME);
-  await context.db.insert(signIns).values({ ticketHash: sha256(ticket), contact, stage, userId: user?.id, expiresAt });
-  return { ticket, next: stage };
+export const verifyCode: Handlers['verifyCode'] = async ({ db, pool, clock, settings }, { input }) => {
+  // Derived from the call, so that a repeat finds the sign-in that the first one started.
+  const { nonce = randomToken(), code } = input;
+  const ticket = keyedHash(settings.secrets, `ticket:${nonce}:${input.contact ?? input.challengeId}:${code}`);
+  const started = await findSignIn(db, ticket, clock.now());
+  if (started) return { ticket, next: started.stage === 'match' || started.stage === 'first_pin' ? 'match' : 'pin' };
+
+  const contact = await contactVerified(db, input);
+  if (isRefused(contact)) return contact;
+  return inTransaction(pool, async (tx) => {
+    const refused = await redeemCode({ db: tx, clock, settings }, { purpose: 'sign_in', subject: contact }, code);
+    if (refused) return refused;
+    const user = await customerWith(tx, contact);
+    const stage = user?.pinHash ? 'pin' : 'match';
+    const expiresAt = after(clock.now(), SIGN_IN_LIFETIME);
+    await tx.insert(signIns).values({ ticketHash: sha256(ticket), contact, stage, userId: user?.id, expiresAt });
+    return { ticket, next: stage };
+  });
 };
 
 export const matchCustomer: Handlers['matchCustomer'] = async (context, { input }) => {
@@ -78,7 +98,7 @@ export const startRecovery: Handlers['startRecovery'] = async (context, { input 
     subject: signIn.ticketHash,
     to,
     userId: user.id,
-    language: user.language,
+    language: input.language ?? user.language,
     clientAddress: connection.address(),
   });
   return isRefused(sent) ? sent : { challenge: { ...sent, sentTo: maskContact(to) } };
@@ -89,11 +109,7 @@ export const verifyRecovery: Handlers['verifyRecovery'] = async (context, { inpu
   if (isRefused(signIn)) return signIn;
   if (signIn.stage === 'new_pin') return {};
 
-  const redeemed = await redeemCode(
-    context,
-    { purpose: 'recovery', id: input.challengeId, subject: signIn.ticketHash },
-    input.code,
-  );
+  const redeemed = await redeemCode(context, { purpose: 'recovery', subject: signIn.ticketHash }, input.code);
   if (isRefused(redeemed)) return redeemed;
   await advanceSignIn(context.db, signIn, { stage: 'new_pin', userId: signIn.userId });
   return {};

@@ -27,9 +27,16 @@ export function spendKey(
   outcome: Outcome<{ id: string } | null>,
 ): void {
   const refusal = isRefused(outcome) ? outcome.body : null;
-  work.keys.add({ key, userId, content, resultId: isRefused(outcome) ? null : (outcome?.id ?? null), refusal });
+  work.keys.add({
+    key,
+    userId,
+    deviceId: null,
+    content,
+    resultId: isRefused(outcome) ? null : (outcome?.id ?? null),
+    refusal,
+  });
 }
 
 /** Marks an unused key as spent, so that a submit that arrives late is refused. */
 export const closeKey = (work: UnitOfWork, userId: string, key: string): KeyRow =>
-  work.keys.add({ key, userId, content: null, resultId: null, refusal: null });
+  work.keys.add({ key, userId, deviceId: null, content: null, resultId: null, refusal: null });

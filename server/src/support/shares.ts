@@ -2,12 +2,12 @@ import type { Settings } from '../settings';
 import { oncePer } from './once-per';
 
 /**
- * How many calls may wait for one thing: the network, SMS, mail, or locked customers. If all four hang, there is still
- * room for the calls that need none of them.
+ * How many calls may wait for one thing: the network, SMS, mail, locked customers or argon2. If the first four hang,
+ * there is still room for the calls that need none of them.
  */
 export const shareOf = ({ maxCallsInFlight }: Settings): number => Math.ceil(maxCallsInFlight / 5);
 
-const waitingFor = oncePer((_server: object) => ({ network: 0, sms: 0, mail: 0 }));
+const waitingFor = oncePer((_server: object) => ({ network: 0, sms: 0, mail: 0, argon2: 0 }));
 
 /** A bulkhead around a call's wait for an outside service. Background work keeps no call waiting, and needs none. */
 export async function withinShare<T>(

@@ -65,7 +65,7 @@ export const users = pgTable(
   (table) => [check('users_counts', sql`${table.limitUsed} >= 0 and ${table.unread} >= 0`)],
 );
 
-/** A device has one session at a time. Its two keys are encrypted. */
+/** A device has one session at a time. Its two keys are encrypted, and erased once it is revoked. */
 export const devices = pgTable(
   'devices',
   {
@@ -75,7 +75,7 @@ export const devices = pgTable(
       .references(() => users.id),
     tokenHash: identifier().notNull().unique('devices_token'),
     sessionHash: text().notNull(),
-    pinKey: text().notNull(),
+    pinKey: text(),
     biometricKey: text(),
     pushToken: text(),
     platform: platform().notNull(),
@@ -84,7 +84,12 @@ export const devices = pgTable(
     lastSeenAt: instant().notNull(),
     createdAt: instant().notNull(),
   },
-  (table) => [index('devices_user').on(table.userId)],
+  (table) => [
+    index('devices_user').on(table.userId),
+    index('devices_to_erase')
+      .on(table.id)
+      .where(sql`${table.revoked} is not null and ${table.pinKey} is not null`),
+  ],
 );
 
 export const codes = pgTable(
@@ -94,11 +99,13 @@ export const codes = pgTable(
     purpose: codePurpose().notNull(),
     /** The contact, the sign-in or the alias that it is for. */
     subject: text().notNull(),
+    /** One more than the subject's last, so that of two calls made together only one issues a code. */
+    number: integer().notNull().default(1),
     hash: text().notNull(),
     triesLeft: smallint().notNull(),
     createdAt: instant().notNull(),
   },
-  (table) => [unique('codes_subject').on(table.purpose, table.subject)],
+  (table) => [unique('codes_number').on(table.purpose, table.subject, table.number)],
 );
 
 /** What became of a customer's last codes. It holds neither the code nor the address. */
@@ -106,25 +113,29 @@ export const codeDeliveries = pgTable(
   'code_deliveries',
   {
     id: bigint({ mode: 'number' }).primaryKey().generatedAlwaysAsIdentity(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id),
+    userId: uuid().notNull(),
     purpose: codePurpose().notNull(),
     channel: text({ enum: ['sms', 'email'] }).notNull(),
-    /** The gateway's answer. `unanswered` may have been delivered all the same. */
-    outcome: text({ enum: ['taken', 'refused', 'unanswered'] }).notNull(),
+    /** `refused` is of this one address, and `failed` of the gateway. `unanswered` may have been delivered. */
+    outcome: text({ enum: ['taken', 'refused', 'failed', 'unanswered'] }).notNull(),
+    milliseconds: integer().notNull().default(0),
     createdAt: instant().notNull(),
   },
-  (table) => [index('code_deliveries_user').on(table.userId)],
+  (table) => [
+    index('code_deliveries_user').on(table.userId),
+    index('code_deliveries_channel').on(table.channel, table.id),
+  ],
 );
 
-/** A sign-in between its verified code and its registered device. */
+/** A sign-in whose code has been verified. */
 export const signIns = pgTable('sign_ins', {
   ticketHash: text().primaryKey(),
   contact: text().notNull(),
   stage: signInStage().notNull(),
   /** No foreign key: checking one would keep a connection waiting while the customer is locked. */
   userId: uuid(),
+  /** The device that it registered, which may repeat that call. */
+  deviceId: uuid(),
   expiresAt: instant().notNull(),
 });
 
@@ -141,6 +152,7 @@ export const quotaUse = pgTable(
 export type UserRow = typeof users.$inferSelect;
 export type DeviceRow = typeof devices.$inferSelect;
 export type Revocation = NonNullable<DeviceRow['revoked']>;
+export type CodeRow = typeof codes.$inferSelect;
 export type CodeDeliveryRow = typeof codeDeliveries.$inferSelect;
 export type SignInRow = typeof signIns.$inferSelect;
 

@@ -81,7 +81,7 @@ export const entries = pgTable(
   ],
 );
 
-/** Idempotency keys, and the nonces of other proofs. They are kept for good. */
+/** Idempotency keys, which are kept for good, and the nonces of other proofs. */
 export const usedKeys = pgTable(
   'used_keys',
   {
@@ -91,8 +91,15 @@ export const usedKeys = pgTable(
     content: text(),
     resultId: uuid(),
     refusal: jsonb().$type<Refusal>(),
+    /** Set on a nonce, which is removed with this device's keys. */
+    deviceId: uuid(),
   },
-  (table) => [primaryKey({ name: 'used_keys_once', columns: [table.key, table.userId] })],
+  (table) => [
+    primaryKey({ name: 'used_keys_once', columns: [table.key, table.userId] }),
+    index('used_keys_device')
+      .on(table.deviceId)
+      .where(sql`${table.deviceId} is not null`),
+  ],
 );
 
 /** Append only: sign-ins, authorisations, security changes and operators' acts. */
