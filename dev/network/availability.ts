@@ -14,7 +14,7 @@ export interface IncomingTest {
 }
 
 /**
- * Availability tests, both ways, since the stand-in started. They stay out of the books. The real network switches off
+ * Availability tests, both ways, since the stand-in started. Only reports list them. The real network switches off
  * a member that misses one, but here the clock jumps, so a miss is only reported.
  */
 export function createAvailability({ books, clock, post }: Platform) {
@@ -32,6 +32,7 @@ export function createAvailability({ books, clock, post }: Platform) {
       const code = msgId.slice(1, 7);
       const { tests = 0, late = 0, last = start } = members.get(code) ?? {};
       members.set(code, { tests: tests + 1, late: late + Number(now() - last > LONGEST_GAP), last: now() });
+      books.otherLines.set(endToEndId, { endToEndId, holder: code, amount: 1, gain: 0, at: now() });
       return post('/transferts/reponses', {
         msgId: newMessageId(),
         msgIdDemande: msgId,

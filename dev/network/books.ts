@@ -64,6 +64,23 @@ export interface BookedReturn {
   at: number;
 }
 
+/** A member code's clearing period, by the clock. It ends before `to`. */
+export interface ReportPeriod {
+  code: string;
+  from: number;
+  to: number;
+}
+
+/** A line of a report that is no transfer or return: an availability test, or a planted difference. */
+export interface OtherLine {
+  endToEndId: string;
+  /** An IBAN or a member code of the bank. */
+  holder: string;
+  amount: number;
+  gain: number;
+  at: number;
+}
+
 /** A message of the bank's that the network did not take. */
 export interface Refusal {
   path: string;
@@ -103,6 +120,11 @@ export const openBooks = (store: Store) => ({
   refusals: store.table<Refusal>('refusals'),
   /** Phone numbers of the directory that have passed to someone else. */
   newHolders: store.table<PayeeKey>('newHolders'),
+  /** By id: the reports that are ready to be fetched. */
+  reports: store.table<ReportPeriod>('reports'),
+  otherLines: store.table<OtherLine>('otherLines'),
+  /** By endToEndId: the amount that reports give in place of the true one. Zero leaves the transfer out. */
+  misreported: store.table<number>('misreported'),
   modes: store.table<Mode>('modes'),
 });
 

@@ -14,6 +14,7 @@ import { createMembers } from './members';
 import type { Handler } from './messages';
 import { createNotices } from './notices';
 import { outgoingHandlers } from './outgoing';
+import { createReports } from './reports';
 import { createRequests } from './requests';
 import { createReturns } from './returns';
 import { memoryStore, type Store } from './store';
@@ -47,6 +48,7 @@ export async function startNetwork(options: NetworkOptions = {}) {
   const availability = createAvailability(platform);
   const incoming = createIncoming(platform, clearing, [returns.takeAnswer, availability.takeAnswer]);
   const requests = createRequests(platform, incoming);
+  const reports = createReports(platform);
   const handlers = new Map<string, Handler>(
     Object.entries({
       ...aliasHandlers(platform),
@@ -55,6 +57,7 @@ export async function startNetwork(options: NetworkOptions = {}) {
       ...members.handlers,
       ...incoming.handlers,
       ...requests.handlers,
+      ...reports.handlers,
     }),
   );
 
@@ -101,6 +104,7 @@ export async function startNetwork(options: NetworkOptions = {}) {
     announceMembers: members.announce,
     availability: availability.report,
     testAvailability: availability.test,
+    plantDifference: reports.plantDifference,
     notify: createNotices(platform),
     async stop() {
       clearInterval(ticker);

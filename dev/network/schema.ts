@@ -189,3 +189,15 @@ export const aliasRemoval = z.strictObject({
 });
 
 export const listRequest = z.strictObject({ msgId, requete: z.literal('ALLL') });
+
+/** The bank asks for no invoice, which is the third type. */
+export const reportRequest = z.strictObject({
+  msgId,
+  typeRapport: z.enum(['COMP', 'TRANS']),
+  dateDebutPeriode: z.iso.date(),
+  heureDebutPeriode: like('([01]\\d|2[0-3])(:[0-5]\\d){2}\\.\\d{3}Z'),
+});
+
+export type ReportRequest = z.output<typeof reportRequest>;
+
+export const reportDownload = z.strictObject({ id: text });

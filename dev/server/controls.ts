@@ -7,6 +7,7 @@ import { z } from 'zod';
 import { MEMBER_STATUSES, MODES, REQUEST_CHANNELS, RETURN_FATES } from '../network/books';
 import { PAYEES } from '../network/directory';
 import { NOTICES } from '../network/notices';
+import { DIFFERENCES } from '../network/reports';
 import { CUSTOMERS, type CustomerKey } from './customers';
 import type { Stack } from './stack';
 
@@ -108,6 +109,12 @@ export const createControls = (stack: () => Promise<Stack>) => ({
 
   notify: control(z.object({ kind: keyOf(NOTICES), text: z.string().max(1000).optional() }), async ({ kind, text }) =>
     (await stack()).network.notify(kind, text),
+  ),
+
+  /** Makes the network's later reports differ from what it told the bank, for `reconcile` to find. */
+  plantDifference: control(
+    z.object({ kind: z.enum(DIFFERENCES).default('extra'), endToEndId: z.string().optional() }),
+    async ({ kind, endToEndId }) => (await stack()).network.plantDifference(kind, endToEndId),
   ),
 
   /** Another institution's availability test. Gives the bank's answer, if there was one. */

@@ -45,6 +45,10 @@ export function CentralBank({ refusals, availability, members }: WorldState) {
     const test = await run('testAvailability', { to: 'awa' });
     setOutcome(test && `Availability test: the bank answered ${test.answer ?? 'nothing'}.`);
   }
+  async function plantDifference() {
+    const planted = await run('plantDifference', {});
+    setOutcome(planted && `Later reports list ${planted.endToEndId}, which the bank never heard of.`);
+  }
 
   return (
     <>
@@ -57,6 +61,9 @@ export function CentralBank({ refusals, availability, members }: WorldState) {
         ))}
         <button disabled={busy} onClick={testAvailability}>
           Availability test
+        </button>
+        <button disabled={busy} onClick={plantDifference}>
+          Plant a difference
         </button>
       </div>
       <Notice text={failure} />

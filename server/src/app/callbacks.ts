@@ -7,6 +7,7 @@ import type { InboundMessage } from '../gateways/network';
 import { answerErrors, logRequests } from '../http/replies';
 import { availabilityTested } from '../membership/availability';
 import { participantsListed } from '../membership/participants';
+import { reportReady } from '../membership/reports';
 import { keepNotice, type Callback } from '../notices/keep';
 import { lookupAnswered } from '../recipients/directory';
 import { hasOddDeadline, paymentRequested, requestRefused } from '../requests/from-network';
@@ -40,6 +41,7 @@ const HANDLERS: CallbackHandlers = {
   requestRefused,
   availabilityTested,
   participantsListed,
+  reportReady,
   async transferEnded(context, status, { path }) {
     if (!(await finalStatusReceived(context, status))) context.log.warn({ path }, 'callback unmatched');
   },

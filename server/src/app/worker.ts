@@ -1,8 +1,11 @@
-import { SECOND } from '@kinkeli/core';
+import { MINUTE, SECOND } from '@kinkeli/core';
 import { updateDirectory } from '../aliases/directory/sending';
 import type { Context } from '../context';
+import { totalJournal } from '../ledger/totals';
 import { testAvailability } from '../membership/availability';
 import { askForParticipants } from '../membership/participants';
+import { every } from '../membership/periodic';
+import { askForReports } from '../membership/reports';
 import { sendQueuedMail, sendQueuedSms } from '../messaging/sending';
 import { expireRequests } from '../requests/expiry';
 import { sendRefusals } from '../requests/refusals';
@@ -23,6 +26,8 @@ const JOBS: Record<string, (context: Context) => Promise<void>> = {
   updateDirectory,
   testAvailability,
   askForParticipants,
+  askForReports,
+  totalJournal: every(MINUTE, 'day totals', totalJournal),
   sendQueuedSms,
   sendQueuedMail,
   cleanUp,

@@ -3,6 +3,7 @@ import type { LookupIn, LookupOut } from './messages/lookups';
 import type { MembershipIn, MembershipOut } from './messages/membership';
 import type { NoticeIn } from './messages/notices';
 import type { OrderOut } from './messages/orders';
+import type { ReportIn, ReportOut } from './messages/reports';
 import type { RequestIn, RequestOut } from './messages/requests';
 import type { SettlementIn, SettlementOut } from './messages/settlement';
 
@@ -11,7 +12,8 @@ export type { Channel, ChannelDetails, PaidRequest, RequestChannel } from './mes
 export type { ForeignParty, OwnParty } from './messages/parties';
 
 /** `from` is this bank's member code, and `inReplyTo` the `messageId` of the network's message. */
-export type OutboundMessage = LookupOut | OrderOut | SettlementOut | DirectoryOut | RequestOut | MembershipOut;
+export type OutboundMessage =
+  LookupOut | OrderOut | SettlementOut | DirectoryOut | RequestOut | MembershipOut | ReportOut;
 
 export type InboundMessage =
   | LookupIn
@@ -19,6 +21,7 @@ export type InboundMessage =
   | DirectoryIn
   | RequestIn
   | MembershipIn
+  | ReportIn
   | NoticeIn<InboundMessage>
   /** Well formed, but it changes nothing and needs nobody: a status of "in progress", or a ping. */
   | { type: 'noEffect' };

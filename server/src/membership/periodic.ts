@@ -1,6 +1,8 @@
 import { and, eq, gt, inArray, lte } from 'drizzle-orm';
+import type { Context } from '../context';
 import type { Database } from '../database/connect';
 import { periodicTasks } from '../store/tables/membership';
+import { after } from '../support/time';
 
 /** Of these tasks, the ones that are due and that this process is to do. They fall due again at `nextAt`. */
 export async function claimPeriodic(db: Database, names: string[], now: Date, nextAt: Date): Promise<string[]> {
@@ -21,3 +23,11 @@ export async function claimPeriodic(db: Database, names: string[], now: Date, ne
 
 export const reschedulePeriodic = (db: Database, name: string, dueAt: Date) =>
   db.update(periodicTasks).set({ dueAt }).where(eq(periodicTasks.name, name));
+
+/** Makes a job into one that a single process runs, at most once in each interval. */
+export const every =
+  (interval: number, name: string, job: (context: Context) => Promise<void>) =>
+  async (context: Context): Promise<void> => {
+    const now = context.clock.now();
+    if ((await claimPeriodic(context.db, [name], now, after(now, interval))).length > 0) await job(context);
+  };

@@ -21,7 +21,15 @@ const lifetimeOf = (kind: NoticeKind): number => (ACCOUNTING.includes(kind) ? 55
 export async function keepNotice(
   { db, clock, log }: Context,
   { path, body }: Callback,
-  { kind, reference, summary, confidential }: Omit<Inbound<'notice'>, 'type'>,
+  {
+    kind,
+    reference,
+    summary,
+    confidential,
+    memberCode,
+    period,
+    routine = ROUTINE.includes(kind),
+  }: Omit<Inbound<'notice'>, 'type'>,
 ): Promise<void> {
   const receivedAt = clock.now();
   const times = { receivedAt, expiresAt: after(receivedAt, lifetimeOf(kind)) };
@@ -33,11 +41,15 @@ export async function keepNotice(
       path,
       reference,
       summary,
+      routine,
+      memberCode,
+      periodFrom: period && new Date(period.from),
+      periodTo: period && new Date(period.to),
       // PostgreSQL's text cannot hold a NUL. Nor can JSON, so this changes no readable body.
       body: confidential ? null : body?.replaceAll('\0', '\ufffd'),
       ...times,
     })
     .onConflictDoUpdate({ target: notices.id, set: times });
   // The summary and the reference may hold a customer's data.
-  log[ROUTINE.includes(kind) ? 'info' : 'warn']({ kind, path }, 'callback kept');
+  log[routine ? 'info' : 'warn']({ kind, path }, 'callback kept');
 }

@@ -1,3 +1,5 @@
+import type { ClearingPeriod } from './reports';
+
 export type NoticeKind =
   /** The path is unknown, or the body is not what the path carries. */
   | 'unreadable'
@@ -22,8 +24,13 @@ export interface NoticeIn<Outcome> {
   summary: string;
   /** The id of what it is about: a transfer, a claim, a report. */
   reference?: string;
+  /** Whose report it is, and the time that a report or the balances cover. */
+  memberCode?: string;
+  period?: ClearingPeriod;
+  /** It needs nobody, though others of its kind do. */
+  routine?: boolean;
   /** The body may describe a holder from the directory, of which a participant may keep no copy. */
   confidential?: boolean;
-  /** What it also means for a transfer, lookup, request or alias. */
+  /** What it also means for a transfer, lookup, request, alias or report. */
   outcomes?: Outcome[];
 }

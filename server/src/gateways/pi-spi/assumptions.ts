@@ -11,6 +11,9 @@
  * - A transfer named on a refusal path, `/messages-iso/echec-envoi` included, went no further.
  * - Any 28 letters and digits after the member code make a message id.
  * - A return awaits the bank's ACSP and gets a final status of its own. A transfer may have several.
+ * - A report or balance asked for from a member's local midnight covers that day, or what has passed of it.
+ * - A report has a line for each settled transfer and return, with `endToEndId` and `montant`. Its count and its total,
+ *   which is the net position, are of all its pages. An availability test may have a line, and moves no money.
  * - A ping needs no answer beyond its acknowledgement.
  * - A person may have an address for each account, and phone aliases beside them.
  * - The address that the network makes along with a phone alias is modified and removed with it.

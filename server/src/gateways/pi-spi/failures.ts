@@ -87,6 +87,8 @@ const failed = (certain: boolean): Reader =>
       kind: 'failure',
       reference: subject?.endToEndId ?? bare ?? ids[0],
       summary: [what, codeOf(body), descriptionOf(body), body.emplacementErreur].filter(Boolean).join(': '),
+      // A customer has mistyped an account.
+      routine: outcomes.some((outcome) => outcome.type === 'lookupAnswered' && outcome.answer === 'not_found'),
       outcomes,
     };
   });

@@ -4,6 +4,7 @@ import { directoryWriters } from './directory';
 import { lookupWriters } from './lookups';
 import { membershipWriters } from './membership';
 import { orderWriters } from './orders';
+import { reportWriters } from './reports';
 import { requestWriters } from './requests';
 import { settlementWriters } from './settlement';
 
@@ -14,6 +15,7 @@ const WRITERS: Writers = {
   ...directoryWriters,
   ...requestWriters,
   ...membershipWriters,
+  ...reportWriters,
 };
 
 export const writeMessage = <Type extends OutboundMessage['type']>(message: Outbound<Type> & { type: Type }): Written =>

@@ -1,4 +1,4 @@
-import { boolean, index, json, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, date, index, integer, json, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { identifier, instant } from '../../database/columns';
 import type { Participant } from '../../gateways/messages/membership';
 
@@ -26,4 +26,19 @@ export const availabilityTests = pgTable(
     createdAt: instant().notNull(),
   },
   (table) => [index('availability_tests_age').on(table.createdAt)],
+);
+
+/** The days whose report and balance are asked of the network. One is due until both have come. */
+export const reportRequests = pgTable(
+  'report_requests',
+  {
+    /** The member code and the day. */
+    id: identifier().primaryKey(),
+    memberCode: text().notNull(),
+    day: date().notNull(),
+    wantedAt: instant().notNull(),
+    tries: integer().notNull(),
+    dueAt: instant(),
+  },
+  (table) => [index('report_requests_due').on(table.dueAt)],
 );
