@@ -1,3 +1,4 @@
+import type { Account } from './api';
 import type { Refusal } from './errors';
 
 export interface Bounds {
@@ -33,3 +34,9 @@ export function checkLimits(amount: number, allowance: Allowance): Refusal | nul
 
 export const checkFunds = (total: number, availableBalance: number): Refusal | null =>
   total > availableBalance ? { errorCode: 'INSUFFICIENT_FUNDS', limit: availableBalance } : null;
+
+export const checkNotClosed = ({ status }: Pick<Account, 'status'>): Refusal | null =>
+  status === 'closed' ? { errorCode: 'ACCOUNT_CLOSED' } : null;
+
+export const checkDebitable = (account: Pick<Account, 'status'>): Refusal | null =>
+  account.status === 'frozen' ? { errorCode: 'ACCOUNT_FROZEN' } : checkNotClosed(account);

@@ -9,7 +9,14 @@ import { createSmtpMail } from './gateways/smtp';
 import { demandMigrated, openServerPool } from './production/database';
 import { readDeployment, type Deployment } from './production/deployment';
 import { launch } from './production/launch';
-import { close, createApiListener, createCallbackListener, listen, mutualTls } from './production/listeners';
+import {
+  close,
+  createApiListener,
+  createBankListener,
+  createCallbackListener,
+  listen,
+  mutualTls,
+} from './production/listeners';
 import { openLog } from './production/log';
 import { createMetrics } from './production/metrics';
 import { demandSameSecrets } from './production/secrets';
@@ -26,12 +33,14 @@ async function serveUntilSignal(
   const signalled = new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
   const api = createApiListener(server.api, deployment.api);
   const callbacks = createCallbackListener(server.callbacks, deployment.network, log);
+  const bankApi = createBankListener(server.context, deployment);
   try {
     const metricsPort = metrics && (await listen(metrics, deployment.metrics, 'METRICS'));
     const callbackPort = await listen(callbacks, deployment.network.callbackAddress, 'CALLBACK');
     const apiPort = await listen(api, deployment.api.address, 'API');
+    const bankApiPort = bankApi && (await listen(bankApi, deployment.bankApi.address, 'BANK_API'));
     server.startWorker();
-    log.info({ apiPort, callbackPort, metricsPort }, 'listening');
+    log.info({ apiPort, callbackPort, bankApiPort, metricsPort }, 'listening');
     log.info({ signal: await signalled }, 'stopping');
   } finally {
     setTimeout(() => {
@@ -40,7 +49,7 @@ async function serveUntilSignal(
     }, STOP_WITHIN).unref();
     // Calls and tasks in flight may await the network's answers, so its listener is the last to close.
     server.drain();
-    await close(api);
+    await Promise.all([close(api), bankApi && close(bankApi)]);
     await server.stop();
     await close(callbacks);
     await server.context.tasks.finished();

@@ -35,6 +35,8 @@ export const CERTIFICATES = {
   api: await issue('API', FOR_LOOPBACK, publicAuthority),
   bank: await issue('Bank', FOR_LOOPBACK, networkAuthority),
   network: await issue('Network', FOR_LOOPBACK, networkAuthority),
+  /** The bank's core system, signed by nobody but itself. */
+  core: await issue('Core', FOR_LOOPBACK),
   /** These two bear the network's name: one from its own authority, and one from another. */
   participant: await issue('Network', FOR_LOOPBACK, networkAuthority),
   stranger: await issue('Network', FOR_LOOPBACK, publicAuthority),

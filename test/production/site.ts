@@ -60,6 +60,7 @@ async function spawnServer(env, cwd: string, logFile: string) {
     url: `${env.API_CERT_FILE ? 'https' : 'http'}://${LOOPBACK}:${ports.apiPort}`,
     callbackUrl: `https://${LOOPBACK}:${ports.callbackPort}`,
     metricsUrl: `http://${LOOPBACK}:${ports.metricsPort}/metrics`,
+    bankUrl: ports.bankApiPort && `https://${LOOPBACK}:${ports.bankApiPort}`,
     pid: child.pid,
     logs,
     exited,
@@ -142,6 +143,13 @@ export async function openSite(settings = {}, networkOptions = {}) {
 
     /** The service answers nothing until the returned function is called. */
     hang: (service: 'network' | 'sms') => (service === 'sms' ? smsFront : front).hang(),
+
+    /** The settings that open the bank's API to `CERTIFICATES.core`. */
+    withBankApi: {
+      BANK_API_HOST: LOOPBACK,
+      BANK_API_PORT: '0',
+      BANK_API_CLIENTS_FILE: write('clients.crt', CERTIFICATES.core.cert),
+    },
 
     /** Runs `main` or `admin` to its end. */
     run: (program: 'main' | 'admin', args: string[], more = {}) =>

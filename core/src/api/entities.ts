@@ -40,6 +40,9 @@ export const account = z
     label: z.string().describe('Empty when the bank gave none: the app then names it by its type.'),
     iban: z.string(),
     type: z.enum(['current', 'savings', 'wallet']),
+    status: z
+      .enum(['open', 'frozen', 'closed'])
+      .describe('A frozen account receives and cannot pay. A closed one does neither, and keeps its history.'),
     currency: z.literal('XOF'),
     balance: francs,
     availableBalance: francs.describe('The balance less what pending transfers hold.'),

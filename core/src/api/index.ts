@@ -9,6 +9,7 @@ export type { Overview } from './account-calls';
 export type { CallSchemas } from './call';
 export type * from './entities';
 export * as entities from './entities';
+export * from './json-schema';
 export type { TransferState } from './payment-calls';
 export type { Statement, StatementLine } from './statement-calls';
 export type { Authorisation, Position, Proof } from './values';

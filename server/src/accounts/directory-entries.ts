@@ -1,4 +1,4 @@
-import { and, eq, isNotNull, isNull, or, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, ne, or, sql } from 'drizzle-orm';
 import type { Database } from '../database/connect';
 import { bulkInsert, isAnyOf } from '../database/statements';
 import { accounts, directoryEntries as entries, type DirectoryEntry } from '../store/tables/accounts';
@@ -38,7 +38,7 @@ export async function wantAddresses(tx: Database, userId: string, now: Date): Pr
   const lacking = await tx
     .select({ id: accounts.id, userId: accounts.userId })
     .from(accounts)
-    .where(and(eq(accounts.userId, userId), isNull(accounts.paymentAddress)));
+    .where(and(eq(accounts.userId, userId), isNull(accounts.paymentAddress), ne(accounts.status, 'closed')));
   if (lacking.length === 0) return;
   await tx
     .insert(entries)
@@ -56,7 +56,7 @@ export const wantPhoneAlias = (tx: Database, alias: Omit<Subject, 'kind'>, now: 
 /** A change that is under way is left alone: what comes next is decided when it ends. */
 const atRest = or(isNull(entries.change), isNull(entries.dueAt));
 
-const wake = (tx: Database, by: 'id' | 'userId', ids: string[], now: Date) =>
+const wake = (tx: Database, by: 'id' | 'userId' | 'accountId', ids: string[], now: Date) =>
   tx
     .update(entries)
     .set({ ...NO_CHANGE, since: now, dueAt: now })
@@ -66,6 +66,20 @@ const wake = (tx: Database, by: 'id' | 'userId', ids: string[], now: Date) =>
 export async function withdrawPhoneAlias(tx: Database, id: string, now: Date): Promise<void> {
   await tx.update(entries).set({ wanted: false }).where(eq(entries.id, id));
   await wake(tx, 'id', [id], now);
+}
+
+export async function withdrawAccount(tx: Database, accountId: string, now: Date): Promise<void> {
+  await tx.update(entries).set({ wanted: false, renew: false }).where(eq(entries.accountId, accountId));
+  await wake(tx, 'accountId', [accountId], now);
+}
+
+/** A reopened account keeps its address if the directory has yet to drop it, and otherwise gets a new one. */
+export async function restoreAddress(tx: Database, account: { id: string; userId: string }, now: Date): Promise<void> {
+  await tx
+    .insert(entries)
+    .values(addressEntry(account, now))
+    .onConflictDoUpdate({ target: entries.id, set: { wanted: true } });
+  await wake(tx, 'id', [account.id], now);
 }
 
 /** Payments and the app read what they need of an account's entries from the account itself. */

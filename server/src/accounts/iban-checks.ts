@@ -10,7 +10,7 @@ export async function answerIbanCheck(
   { messageId, endToEndId, iban, asker }: Inbound<'ibanChecked'>,
 ): Promise<void> {
   const found = await findByNumber(db, iban ?? '');
-  const holder = found ? asParty(settings, found) : null;
+  const holder = found && found.account.status !== 'closed' ? asParty(settings, found) : null;
   const from = answeringCode(settings, holder?.iban ?? iban);
   tasks.run(
     'answerIbanCheck',

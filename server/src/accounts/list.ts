@@ -9,7 +9,7 @@ const accountsOfCustomer = prepared((db) =>
     .select()
     .from(accounts)
     .where(eq(accounts.userId, sql.placeholder('userId')))
-    .orderBy(desc(accounts.isDefault), accounts.openedOn, accounts.iban)
+    .orderBy(desc(accounts.isDefault), sql`${accounts.status} = 'closed'`, accounts.openedOn, accounts.iban)
     .prepare('list_accounts'),
 );
 

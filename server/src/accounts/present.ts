@@ -2,7 +2,7 @@ import { countryOf } from '@kinkeli/core';
 import type { Account } from '@kinkeli/core/api';
 import type { AccountRow } from '../store/tables/accounts';
 
-export const available = (account: AccountRow): number => account.balance - account.held;
+export const available = (account: Pick<AccountRow, 'balance' | 'held'>): number => account.balance - account.held;
 
 export const presentAccount = (account: AccountRow): Account => ({
   id: account.id,
@@ -10,6 +10,7 @@ export const presentAccount = (account: AccountRow): Account => ({
   label: account.label,
   iban: account.iban,
   type: account.type,
+  status: account.status,
   currency: 'XOF',
   balance: account.balance,
   availableBalance: available(account),
@@ -17,6 +18,7 @@ export const presentAccount = (account: AccountRow): Account => ({
   version: account.version,
   isDefault: account.isDefault,
   country: countryOf(account.iban),
-  paymentAddress: account.paymentAddress,
+  // The directory may take a while to drop the address of a closed account.
+  paymentAddress: account.status === 'closed' ? null : account.paymentAddress,
   addressRefused: account.addressRefused,
 });

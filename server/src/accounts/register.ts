@@ -9,6 +9,7 @@ import { save } from '../store/tracked-tables';
 import { transact } from '../store/transact';
 import type { Author, UnitOfWork } from '../store/unit-of-work';
 import { contactsChanged, isPlaceholder, replacedContacts } from './contact-changes';
+import { replaceClosedDefaults } from './defaults';
 import { recordsChanged, wantAddressesOfNew } from './directory-entries';
 import { changesOf, RECORD_FIELDS, type CustomerRecord, type RecordChange } from './record-changes';
 import { lockRecords } from './record-locks';
@@ -68,6 +69,7 @@ const openAccounts = (work: UnitOfWork, { userId, before, newAccounts }: RecordC
       ...details,
       id: randomUUID(),
       userId,
+      status: 'open',
       isDefault: !before && index === 0,
       balance: 0,
       held: 0,
@@ -121,6 +123,7 @@ export async function writeRecords(
   await contactsChanged(work, tx, updated, options);
   // The directory's entries refer to the new accounts.
   await save(tx, work);
+  await replaceClosedDefaults(tx, idsOf(changes.filter(({ before, newAccounts }) => before && newAccounts.length > 0)));
 
   // Only customers who have signed in are in the network's directory.
   const isListed = ({ userId }: { userId: string }) => signedIn.has(userId);

@@ -2,7 +2,9 @@ import { and, eq } from 'drizzle-orm';
 import type { Store } from '../context';
 import { revokeDevices } from '../identity/devices';
 import { OperatorError } from '../production/operator-error';
+import { cancelOpenRequests } from '../requests/rules';
 import { signIns } from '../store/tables/identity';
+import { requests } from '../store/tables/requests';
 import { schedules } from '../store/tables/schedules';
 import { transact } from '../store/transact';
 import type { Author } from '../store/unit-of-work';
@@ -17,6 +19,7 @@ export async function block(store: Store, customer: string, author: Author): Pro
     work.users.change(lockedUser, { blockedAt: lockedUser.blockedAt ?? work.now });
     work.audit({ userId: user.id, action: 'block', ...author });
     await revokeDevices(work, tx, user.id, 'CUSTOMER_BLOCKED');
+    await cancelOpenRequests(tx, eq(requests.requesterId, user.id));
     // Whoever had the phone may have made some, so the customer resumes those that are theirs.
     await tx
       .update(schedules)
@@ -24,7 +27,7 @@ export async function block(store: Store, customer: string, author: Author): Pro
       .where(and(eq(schedules.userId, user.id), eq(schedules.status, 'active')));
   });
   say(
-    `${nameOf(user)} is blocked and signed out of every device. No payment can leave, and their schedules are paused.`,
+    `${nameOf(user)} is blocked and signed out of every device. No payment can leave, their schedules are paused, and their open requests are cancelled.`,
   );
 }
 

@@ -59,7 +59,11 @@ async function pendingIn(db: Database, until: Date): Promise<Line[]> {
   }));
 }
 
-const RETURN_ANSWERS = { no_account: 'refused: no such transfer', too_much: 'refused: too much' };
+const RETURN_ANSWERS = {
+  no_account: 'refused: no such transfer',
+  account_closed: 'refused: account closed',
+  too_much: 'refused: too much',
+};
 
 async function pendingReturns(db: Database, until: Date): Promise<Line[]> {
   const rows = await db

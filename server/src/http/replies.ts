@@ -9,11 +9,14 @@ const REQUEST_ID = 'Request-Id';
 
 export const UNAVAILABLE = refuse('SERVICE_UNAVAILABLE', { retryAfter: 1 });
 
-export function sendRefusal(response: Response, { body }: Refused): void {
+export function sendError(response: Response, status: number, body: { errorCode: string; retryAfter?: number }): void {
   response.locals.errorCode = body.errorCode;
   if (body.retryAfter !== undefined) response.set('Retry-After', String(body.retryAfter));
-  response.status(HTTP_STATUS[body.errorCode]).json(body);
+  response.status(status).json(body);
 }
+
+export const sendRefusal = (response: Response, { body }: Refused): void =>
+  sendError(response, HTTP_STATUS[body.errorCode], body);
 
 /** Logs one line a request, with the route's pattern. The URL is left out, since its ids and query are personal data. */
 export const logRequests =

@@ -11,6 +11,9 @@ export type OwnBook = Exclude<EntryRow['book'], 'customer'>;
 /** What the entries of one movement have in common. */
 type Movement = Pick<EntryRow, 'movementId' | 'reference' | 'kind'>;
 
+/** Only an operator's correction meets it: every other movement is refused before it comes to the journal. */
+export class ClosedAccountError extends Error {}
+
 function postToAccount(
   work: UnitOfWork,
   movement: Movement,
@@ -18,6 +21,7 @@ function postToAccount(
   amount: number,
   transferId: string | null,
 ): void {
+  if (account.status === 'closed') throw new ClosedAccountError(`${account.iban} is closed`);
   const { balance, lastSequence } = work.accounts.change(account, {
     balance: account.balance + amount,
     lastSequence: account.lastSequence + 1,

@@ -51,6 +51,10 @@ export const readDeployment = group({
       return lapse && `NETWORK_CA_FILE: the authority of NETWORK_CERT_FILE ${lapse}`;
     },
   ),
+  bankApi: group({
+    address: address('BANK_API', 7443),
+    clients: variable('BANK_API_CLIENTS_FILE', certificatesFile.optional()),
+  }),
   mail: group({
     url: variable('SMTP_URL', smtpUrl),
     from: variable('MAIL_FROM', text.regex(/\S@\S/, 'must hold an e-mail address')),

@@ -1,4 +1,4 @@
-import { SECOND } from '@kinkeli/core';
+import { SECOND, tidy } from '@kinkeli/core';
 import type { Express } from 'express';
 import { once } from 'node:events';
 import { createServer as createHttpServer, type Server, type ServerResponse } from 'node:http';
@@ -6,9 +6,11 @@ import { createServer as createHttpsServer } from 'node:https';
 import { BlockList, isIPv6, type AddressInfo, type ListenOptions, type Socket } from 'node:net';
 import { TLSSocket } from 'node:tls';
 import type { Logger } from 'pino';
+import { createBankApi } from '../bank/api';
+import type { Context } from '../context';
 import { messageClassesFor } from '../http/message-classes';
 import { oncePer } from '../support/once-per';
-import { chainToShow, type Identity } from './certificates';
+import { chainToShow, whyLapsed, type Identity } from './certificates';
 import type { Deployment } from './deployment';
 import { OperatorError, reasonOf } from './operator-error';
 
@@ -48,10 +50,13 @@ export function createApiListener(api: Express, { chain, key, proxies }: Deploym
   );
 }
 
+const fingerprintOfPeer = (socket: Socket): string | undefined =>
+  socket instanceof TLSSocket ? socket.getPeerCertificate()?.fingerprint256 : undefined;
+
 /** The authority also signs other participants' certificates, so the caller's must be one of the network's own. */
 export function createCallbackListener(callbacks: Express, network: Deployment['network'], log: Logger): Server {
   const isNetwork = oncePer((socket: Socket) => {
-    const fingerprint = socket instanceof TLSSocket ? socket.getPeerCertificate()?.fingerprint256 : undefined;
+    const fingerprint = fingerprintOfPeer(socket);
     const pinned = network.pinned.some(({ fingerprint256 }) => fingerprint256 === fingerprint);
     if (!pinned) log.warn({ fingerprint }, 'callback certificate refused');
     return pinned;
@@ -67,6 +72,30 @@ export function createCallbackListener(callbacks: Express, network: Deployment['
     (request, response) => (isNetwork(request.socket) ? callbacks(request, response) : turnAway(response)),
   ).on('tlsClientError', (error: NodeJS.ErrnoException, socket) =>
     log.warn({ cause: socket.authorizationError ?? error.code }, 'callback handshake failed'),
+  );
+}
+
+/**
+ * Undefined unless the settings name its callers. Their certificates are matched whole, so no authority is asked: the
+ * handshake still proves that a caller has the certificate's key.
+ */
+export function createBankListener(context: Context, { api, network, bankApi }: Deployment): Server | undefined {
+  const { clients } = bankApi;
+  if (!clients) return undefined;
+  /** Empty for a caller who is not let in. */
+  const actorOf = oncePer((socket: Socket) => {
+    const fingerprint = fingerprintOfPeer(socket);
+    const client = clients.find(({ fingerprint256 }) => fingerprint256 === fingerprint);
+    const cause = client ? whyLapsed([client]) : 'not listed';
+    if (client && !cause) return tidy(`${client.subject ?? ''} (${client.fingerprint256.slice(0, 11)})`);
+    context.log.warn({ fingerprint, cause }, 'bank certificate refused');
+    return '';
+  });
+  const app = createBankApi(context, actorOf);
+  const identity = api.chain && api.key ? { chain: api.chain, key: api.key } : network.bank;
+  return createHttpsServer(
+    { ...TIMEOUTS, ...messageClassesFor(app), ...inPem(identity), requestCert: true, rejectUnauthorized: false },
+    (request, response) => (actorOf(request.socket) ? app(request, response) : turnAway(response)),
   );
 }
 

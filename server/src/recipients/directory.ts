@@ -149,6 +149,7 @@ export async function findRecipient(
   }
 
   const { user, account } = holder;
+  if (account.status === 'closed') return refuse('PAYEE_BLOCKED');
   const payee = { name: user.name, institution: settings.bank.name, country: countryOf(account.iban) };
   const accountKey = accountKeyOf({ participant: memberCodeOf(settings, holder), account: account.iban });
   const known = { handle, shownAs, payee, accountKey, holderKey: fingerprint(user.id) };

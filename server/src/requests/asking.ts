@@ -63,7 +63,9 @@ function open(
   work: UnitOfWork,
   { holder: { user, account }, payerAlias, payer, payerUserId, payerKey, reason }: Draft,
   input: Input<'createRequest'>,
-): RequestRow {
+): Outcome<RequestRow> {
+  if (work.users.get(user.id).blockedAt) return refuse('CUSTOMER_BLOCKED');
+  if (work.accounts.get(account.id).status === 'closed') return refuse('ACCOUNT_CLOSED');
   const inBank = payerUserId !== null;
   return openRequest(work, {
     id: timeOrderedId(),
@@ -116,8 +118,10 @@ export const createRequest: Handlers['createRequest'] = async (context, { caller
   if (earlier) return repeat(replay(earlier, content));
 
   const drafted = await draft(context, userId, input);
-  const payerUserId = isRefused(drafted) ? null : drafted.payerUserId;
-  const made = await transactBatched(context, { users: [userId, payerUserId], keys: [key] }, (work) => {
+  const toLock = isRefused(drafted)
+    ? { users: [userId] }
+    : { users: [userId, drafted.payerUserId], accounts: [input.toAccountId] };
+  const made = await transactBatched(context, { ...toLock, keys: [key] }, (work) => {
     const raced = work.usedKey(userId, key);
     if (raced) return replay(raced, content);
     const request = isRefused(drafted) ? drafted : open(work, drafted, input);

@@ -34,7 +34,8 @@ function expiryOf(deadline: string | null, now: Date): Date {
 export const hasOddDeadline = ({ expiresAt }: Requested): boolean => expiresAt?.startsWith('2') === false;
 
 function whyRefused({ settings }: Context, holder: Holder | undefined, amount: number): RefusalReason | null {
-  if (!holder) return 'account_closed';
+  if (!holder || holder.account.status === 'closed') return 'account_closed';
+  if (holder.account.status === 'frozen') return 'account_blocked';
   // A customer who has never signed in would never see it.
   if (holder.user.blockedAt || !holder.user.pinHash) return 'account_blocked';
   const limits = limitsFor(settings, holder.user);

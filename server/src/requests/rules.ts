@@ -1,6 +1,8 @@
+import { and, not, sql, type SQL } from 'drizzle-orm';
+import type { Database } from '../database/connect';
 import type { RefusalReason } from '../gateways/messages/requests';
 import type { PaidRequest } from '../gateways/network';
-import type { RequestRow } from '../store/tables/requests';
+import { requests, type RequestRow } from '../store/tables/requests';
 import type { RowsToLock } from '../store/tracked-tables';
 import type { UnitOfWork } from '../store/unit-of-work';
 import { tellRequester } from '../transfers/linked-requests';
@@ -42,3 +44,10 @@ export function markDeclined(work: UnitOfWork, request: RequestRow, refusalReaso
   work.requests.change(request, { status: 'declined', requester: null, refusalReason, refusalDueAt });
   tellRequester(work, request, 'request_declined');
 }
+
+/** Spares those that are being paid. It needs the lock of their requester, which every payment of them takes too. */
+export const cancelOpenRequests = (tx: Database, which: SQL) =>
+  tx
+    .update(requests)
+    .set({ status: 'cancelled' })
+    .where(and(which, sql`${requests.status} = 'pending'`, not(requests.beingPaid)));

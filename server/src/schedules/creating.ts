@@ -1,4 +1,4 @@
-import { checkRunDate, dayOfMonth, localDay, runInstant } from '@kinkeli/core';
+import { checkDebitable, checkRunDate, dayOfMonth, localDay, runInstant } from '@kinkeli/core';
 import { eq } from 'drizzle-orm';
 import { v7 as timeOrderedId } from 'uuid';
 import type { Handlers } from '../http/handlers';
@@ -22,9 +22,10 @@ function addSchedule(
   if (!timing || !beneficiaryId) return refuse('NOT_FOUND');
   const { userId, accountId, recipient, terms, amount, fee, reason } = order;
   const user = work.users.get(userId);
+  const account = work.accounts.get(accountId);
   const fault = work.usedKey(userId, lookupId)
     ? 'QUOTE_USED'
-    : checkRunDate(timing.date, localDay(work.now, user.country));
+    : (checkDebitable(account)?.errorCode ?? checkRunDate(timing.date, localDay(work.now, user.country)));
   const refused = fault ? refuse(fault) : recoveryRestriction(user, work.now);
   if (refused) return refused;
 
@@ -37,7 +38,7 @@ function addSchedule(
     beneficiaryId,
     known: recipient.known,
     terms,
-    corridor: corridorOf(work.accounts.get(accountId), recipient),
+    corridor: corridorOf(account, recipient),
     amount,
     fee,
     reason,

@@ -27,7 +27,9 @@ async function commitWork<Result>(
       const result = await decide(work, tx);
       const notifications = [...work.notifications.added];
       const ended = [...open, ...work.transfers.added].filter(isFinal);
-      await Promise.all([save(tx, work), signal(tx, [...work.woken])]);
+      const sent = await Promise.allSettled([save(tx, work), signal(tx, [...work.woken])]);
+      // Only the first failure has the cause. The statements after it say that the transaction is aborted.
+      for (const statement of sent) if (statement.status === 'rejected') throw statement.reason;
       return { result, notifications, ended };
     },
     { settings: { ...INDEX_PLANS_ONLY, lock_timeout: QUEUE_FOR_LOCK, ...settings } },

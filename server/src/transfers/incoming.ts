@@ -6,6 +6,7 @@ import { SEND_TIMEOUT, type Inbound, type Outbound } from '../gateways/network';
 import { post } from '../ledger/post';
 import { institutionName, readParticipants } from '../membership/participants';
 import { accountKeyOf } from '../recipients/directory';
+import type { AccountRow } from '../store/tables/accounts';
 import type { RequestRow } from '../store/tables/requests';
 import type { IncomingTransferRow } from '../store/tables/transfers';
 import type { RowsToLock } from '../store/tracked-tables';
@@ -13,7 +14,7 @@ import { transactBatched } from '../store/transact';
 import type { UnitOfWork } from '../store/unit-of-work';
 import { after } from '../support/time';
 import { addHistoryRow, notifyOwner } from './history-rows';
-import { findNamedRequest, markAccepted, matchingRequest, whyNotOpen } from './linked-requests';
+import { findNamedRequest, markAccepted, markNotReceived, matchingRequest, whyNotOpen } from './linked-requests';
 import { findPayee } from './payee';
 import { FIRST_QUESTION_AFTER } from './sending';
 
@@ -57,6 +58,12 @@ function answerAgain(
   return 'duplicate';
 }
 
+function refusalOf(account: AccountRow | undefined, request: RequestRow | undefined, now: Date) {
+  if (!account) return 'no_account';
+  if (account.status === 'closed') return 'account_closed';
+  return request && whyNotOpen(request, now) ? 'request_closed' : null;
+}
+
 /** Accepts or refuses a transfer from another institution. No money moves until the network's final status. */
 export async function transferReceived(context: Context, message: Received): Promise<void> {
   const { endToEndId: id, messageId, amount } = message;
@@ -75,7 +82,7 @@ export async function transferReceived(context: Context, message: Received): Pro
     }
 
     const request = work.requests.find(requestId);
-    const refusal = !holder ? 'no_account' : request && whyNotOpen(request, work.now) ? 'request_closed' : null;
+    const refusal = refusalOf(work.accounts.find(owner.accountId), request, work.now);
     const paysRequest = !refusal && request?.amount === amount;
     if (paysRequest) work.requests.change(request, { beingPaid: true });
     work.incomingTransfers.add({
@@ -133,7 +140,7 @@ export function rejectIncoming(
   incoming: IncomingTransferRow,
   reasonCode: string | null = null,
 ): void {
-  if (incoming.requestId) work.requests.change(work.requests.get(incoming.requestId), { beingPaid: false });
+  if (incoming.requestId) markNotReceived(work, work.requests.get(incoming.requestId));
   work.incomingTransfers.change(incoming, {
     status: 'rejected',
     rejectedAt: work.now,

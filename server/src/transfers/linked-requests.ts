@@ -69,6 +69,12 @@ export function markUnpaid(work: UnitOfWork, request: RequestRow, { status, endT
   work.requests.change(request, { beingPaid: false, debitId: null, requester: spent ? null : request.requester });
 }
 
+/** Blocking its requester could not cancel it while its payment was in flight. */
+export function markNotReceived(work: UnitOfWork, request: RequestRow): void {
+  const blocked = work.users.find(request.requesterId)?.blockedAt;
+  work.requests.change(request, { beingPaid: false, status: blocked ? 'cancelled' : request.status });
+}
+
 /** The oldest open request that a credit pays without naming it: same account, exact amount, and from its payer. */
 export function matchingRequest(
   work: UnitOfWork,

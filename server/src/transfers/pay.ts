@@ -1,4 +1,4 @@
-import { checkFunds, checkLimits, maskIban, type Refusal } from '@kinkeli/core';
+import { checkDebitable, checkFunds, checkLimits, maskIban, type Refusal } from '@kinkeli/core';
 import type { Limits, Position } from '@kinkeli/core/api';
 import { available } from '../accounts/present';
 import { hold, postInBank } from '../ledger/post';
@@ -29,9 +29,9 @@ export function rowsForOrder({ userId, accountId, recipient: { route, endToEndId
 export const isToSameAccount = ({ accountId, recipient: { route } }: Order): boolean =>
   route.via === 'bank' && route.accountId === accountId;
 
-/** Limits are checked before funds. */
+/** The account's status is checked first, then the limits, then the funds. */
 export function checkAffordable({ amount, fee }: Order, limits: Limits, account: AccountRow): Refusal | null {
-  return checkLimits(amount, limits) ?? checkFunds(amount + fee, available(account));
+  return checkDebitable(account) ?? checkLimits(amount, limits) ?? checkFunds(amount + fee, available(account));
 }
 
 /** A lookup, a single-use code and a request are each paid once. */
@@ -97,6 +97,7 @@ export function pay(
   if (isToSameAccount(order)) return refuse('SAME_ACCOUNT');
   const paid = checkUnpaid(work, order);
   if (paid) return paid;
+  if (route.via === 'bank' && work.accounts.get(route.accountId).status === 'closed') return refuse('PAYEE_BLOCKED');
   const unaffordable = checkAffordable(order, limits, account);
   if (unaffordable) return new Refused(unaffordable);
 

@@ -1,4 +1,4 @@
-import { checkBounds, checkFunds, checkRunDate, localDay, MINUTE, parseReason } from '@kinkeli/core';
+import { checkBounds, checkDebitable, checkFunds, checkRunDate, localDay, MINUTE, parseReason } from '@kinkeli/core';
 import type { Input, Quote, Timing } from '@kinkeli/core/api';
 import { v7 as timeOrderedId } from 'uuid';
 import { findOwnAccount, type Holder } from '../accounts/holders';
@@ -43,7 +43,7 @@ function checkOrder(
   if (amount !== (terms.lockedAmount ?? amount)) return refuse('AMOUNT_LOCKED');
 
   const refusal = schedule
-    ? checkBounds(amount, limitsFor(settings, user))
+    ? (checkDebitable(account) ?? checkBounds(amount, limitsFor(settings, user)))
     : checkAffordable(order, limitsOf(settings, user, now), account);
   if (refusal) return new Refused(refusal);
   if (!schedule) return null;

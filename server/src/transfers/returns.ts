@@ -33,8 +33,12 @@ export const fits = (work: UnitOfWork, { amount }: ReturnRow, sent: TransferRow)
 const mayBeRepeat = (work: UnitOfWork, { endToEndId, amount }: ReturnRow): boolean =>
   returnsOf(work, endToEndId).some((one) => !one.idKnown && one.amount === amount && one.status !== 'rejected');
 
+const isFromClosedAccount = (work: UnitOfWork, { accountId }: TransferRow): boolean =>
+  work.accounts.get(accountId).status === 'closed';
+
 function refusalOf(work: UnitOfWork, sent: TransferRow | undefined, amount: number): ReturnRow['refusal'] {
   if (!sent) return 'no_account';
+  if (isFromClosedAccount(work, sent)) return 'account_closed';
   const awaited = returnsOf(work, sent.endToEndId).filter(({ status, refusal }) => status === 'pending' && !refusal);
   return amountReturned(work, sent) + total(awaited) + amount > sent.amount ? 'too_much' : null;
 }
@@ -106,6 +110,7 @@ export function endReturn(
   else if (!sent) work.contradict(id, 'no such transfer', outcome);
   // The transfer must settle first. If it is recorded as rejected or failed, an operator has to overturn that.
   else if (!hasSettled(sent)) return 'too_early';
+  else if (isFromClosedAccount(work, sent)) work.contradict(id, 'the account is closed', outcome);
   else if (fits(work, returned, sent)) creditReturn(work, returned, sent);
   else work.contradict(id, `only ${sent.amount - amountReturned(work, sent)} left to return`, outcome);
   return 'applied';

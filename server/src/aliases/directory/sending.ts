@@ -23,7 +23,8 @@ function messageFor({ settings }: Context, entry: DirectoryEntry, { user, accoun
   if (change === 'create' && changeId)
     return { type: 'createAlias', id: changeId, holder, phone: kind === 'phone' ? value : null };
   if (!value) throw new Error('A listed entry has no alias');
-  return change === 'modify' ? { type: 'modifyAlias', alias: value, holder } : { type: 'removeAlias', alias: value };
+  if (change === 'modify') return { type: 'modifyAlias', alias: value, holder };
+  return { type: 'removeAlias', alias: value, accountClosed: account.status === 'closed' };
 }
 
 async function send(context: Context, entry: DirectoryEntry, holder: Holder): Promise<void> {

@@ -5,7 +5,7 @@ export type DirectoryOut =
   | { type: 'createAlias'; id: string; holder: OwnParty; phone: string | null }
   /** Of the holder, it carries only the phone, the city and a passport's number. */
   | { type: 'modifyAlias'; alias: string; holder: OwnParty }
-  | { type: 'removeAlias'; alias: string };
+  | { type: 'removeAlias'; alias: string; accountClosed: boolean };
 
 /** A `cause` is in the network's words, for the operator. */
 export type DirectoryIn =

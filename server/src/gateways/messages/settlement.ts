@@ -9,7 +9,7 @@ export type SettlementOut =
       from: string;
       inReplyTo: string;
       endToEndId: string;
-      refusal: 'no_account' | 'request_closed' | 'too_much' | 'duplicate' | null;
+      refusal: 'no_account' | 'account_closed' | 'request_closed' | 'too_much' | 'duplicate' | null;
     };
 
 /** A field that the message lacks is empty. */

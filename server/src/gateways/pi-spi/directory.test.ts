@@ -43,3 +43,9 @@ test('a refusal gives its cause, and the address that it quotes', () => {
       cause: 'Forbidden',
     });
 });
+
+test('a removal says whether the account was closed', () => {
+  const reasonFor = (accountClosed) =>
+    onWire({ type: 'removeAlias', alias: 'a', accountClosed }).body.raisonSuppression;
+  expect([reasonFor(false), reasonFor(true)]).toEqual(['DEMANDE_CLIENT', 'FERMETURE_COMPTE_CLIENT']);
+});

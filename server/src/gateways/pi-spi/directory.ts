@@ -47,8 +47,9 @@ function modifyAlias({ alias, holder }: Outbound<'modifyAlias'>): Written {
   };
 }
 
-function removeAlias(message: Outbound<'removeAlias'>): Written {
-  return { path: '/alias/suppression', body: { alias: message.alias, raisonSuppression: 'DEMANDE_CLIENT' } };
+function removeAlias({ alias, accountClosed }: Outbound<'removeAlias'>): Written {
+  const raisonSuppression = accountClosed ? 'FERMETURE_COMPTE_CLIENT' : 'DEMANDE_CLIENT';
+  return { path: '/alias/suppression', body: { alias, raisonSuppression } };
 }
 
 const VERDICT = { statut: text, raisonRejet: optional(text) };

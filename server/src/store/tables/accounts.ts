@@ -18,6 +18,7 @@ import { francs, instant, valuesOf } from '../../database/columns';
 import { users, type ListedIdentity } from './identity';
 
 export const accountType = pgEnum('account_type', valuesOf(entities.account.shape.type));
+export const accountStatus = pgEnum('account_status', valuesOf(entities.account.shape.status));
 
 export const accounts = pgTable(
   'accounts',
@@ -29,6 +30,7 @@ export const accounts = pgTable(
     label: text().notNull(),
     iban: text().notNull().unique('accounts_iban'),
     type: accountType().notNull(),
+    status: accountStatus().notNull().default('open'),
     isDefault: boolean().notNull(),
     openedOn: date().notNull(),
     balance: francs().notNull(),
@@ -46,6 +48,7 @@ export const accounts = pgTable(
   },
   (table) => [
     check('accounts_held', sql`${table.held} >= 0`),
+    check('accounts_closed_empty', sql`${table.status} <> 'closed' or (${table.balance} = 0 and ${table.held} = 0)`),
     index('accounts_user').on(table.userId),
     uniqueIndex('accounts_one_default')
       .on(table.userId)

@@ -158,7 +158,7 @@ export const incomingTransfers = pgTable(
     /** The request that it names, and has locked. */
     requestId: uuid(),
     /** This bank's answer. A repeated message gets the same one. */
-    refusal: text({ enum: ['no_account', 'request_closed'] }),
+    refusal: text({ enum: ['no_account', 'account_closed', 'request_closed'] }),
     /** Later messages that had this end-to-end id and other content. A final status of one of them ends nothing. */
     refusedIds: jsonb().$type<string[]>(),
     status: settlementStatus().notNull(),
@@ -189,7 +189,7 @@ export const returns = pgTable(
     amount: francs().notNull(),
     reasonCode: text(),
     /** This bank's answer. Refused or not, a return is pending until the network or the operator ends it. */
-    refusal: text({ enum: ['no_account', 'too_much'] }),
+    refusal: text({ enum: ['no_account', 'account_closed', 'too_much'] }),
     status: settlementStatus().notNull(),
     /** Its row in the account's history. */
     transferId: uuid().references(() => transfers.id),

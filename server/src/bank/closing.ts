@@ -1,0 +1,49 @@
+import { and, eq, isNotNull, isNull, ne } from 'drizzle-orm';
+import { withdrawAccount } from '../accounts/directory-entries';
+import { notifyAliasOwner } from '../aliases/rules';
+import type { Database } from '../database/connect';
+import { cancelOpenRequests, markDeclined } from '../requests/rules';
+import { accounts, type AccountRow } from '../store/tables/accounts';
+import { aliases } from '../store/tables/aliases';
+import { requests } from '../store/tables/requests';
+import { schedules } from '../store/tables/schedules';
+import { incomingTransfers, returns, transfers } from '../store/tables/transfers';
+import type { UnitOfWork } from '../store/unit-of-work';
+import { whyNotOpen } from '../transfers/linked-requests';
+import type { BankRefusal } from './refusals';
+
+/** A transfer or a return that the bank has accepted, and that the network may yet settle. */
+async function awaitsMoney(tx: Database, { id }: AccountRow): Promise<boolean> {
+  const [incoming, returned] = await Promise.all([
+    tx.$count(incomingTransfers, and(isNotNull(incomingTransfers.dueAt), eq(incomingTransfers.accountId, id))),
+    tx
+      .select({ id: returns.id })
+      .from(returns)
+      .innerJoin(transfers, eq(transfers.endToEndId, returns.endToEndId))
+      .where(and(eq(transfers.accountId, id), eq(returns.status, 'pending'), isNull(returns.refusal))),
+  ]);
+  return incoming + returned.length > 0;
+}
+
+export async function checkClosable(tx: Database, account: AccountRow): Promise<BankRefusal | null> {
+  if (account.held > 0 || (await awaitsMoney(tx, account))) return { errorCode: 'PAYMENT_PENDING' };
+  return account.balance === 0 ? null : { errorCode: 'ACCOUNT_NOT_EMPTY', limit: account.balance };
+}
+
+/** Takes from a closed account its aliases, its payment address, its schedules and its requests. */
+export async function windDown(work: UnitOfWork, tx: Database, { id, userId }: AccountRow): Promise<void> {
+  const removed = await tx
+    .update(aliases)
+    .set({ status: 'removed', removedAt: work.now })
+    .where(and(eq(aliases.userId, userId), eq(aliases.accountId, id), ne(aliases.status, 'removed')))
+    .returning();
+  for (const alias of removed) if (alias.verifiedAt) notifyAliasOwner(work, alias, 'alias_removed');
+  await withdrawAccount(tx, id, work.now);
+  await tx.delete(schedules).where(and(eq(schedules.userId, userId), eq(schedules.accountId, id)));
+  await cancelOpenRequests(tx, eq(requests.toAccountId, id));
+
+  // A request that the customer has received can be paid from any account, so it ends only with their last.
+  if (await tx.$count(accounts, and(eq(accounts.userId, userId), ne(accounts.status, 'closed')))) return;
+  for (const request of work.requests.all())
+    if (!whyNotOpen(request, work.now)) markDeclined(work, request, 'account_closed');
+}
