@@ -8,6 +8,8 @@ import type { Documents } from '../services/device';
 import { createTemporaryFolder, removeFolder, removeTemporaryFiles } from './temporaryFiles';
 
 const A4_POINTS = { width: 595, height: 842 };
+/** Only iOS reads these. Android takes a page's margins from its `@page` rule. */
+const MARGINS = { top: 40, bottom: 40, left: 0, right: 0 };
 
 /** Android's share sheet closes before the chosen app has read the file: mail and Bluetooth read it much later. */
 const ANDROID_READING_TIME = 10 * MINUTE;
@@ -15,7 +17,7 @@ const ANDROID_READING_TIME = 10 * MINUTE;
 const writePng = (file: File, base64: string) => file.write(base64, { encoding: 'base64' });
 
 async function writePdf(file: File, html: string): Promise<void> {
-  const { uri } = await printToFileAsync({ html, ...A4_POINTS });
+  const { uri } = await printToFileAsync({ html, ...A4_POINTS, margins: MARGINS });
   await new File(uri).move(file);
 }
 

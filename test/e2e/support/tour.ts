@@ -125,7 +125,7 @@ async function settings({ phone, stop }: Tour) {
     await stop(name, shown);
     await phone.back();
   }
-  await phone.page.getByRole('switch').click();
+  await phone.page.getByRole('switch', { name: t('biometrics.title') }).click();
   await stop('biometrics-pin', 'biometrics.warning');
   await phone.back();
   await phone.open(t('aliases.title'));

@@ -17,6 +17,6 @@ export const KINDS: Record<Transfer['kind'] | 'unknown', Kind> = {
   unknown: { icon: 'swap-vertical', receipt: false },
 };
 
-export const kindOf = ({ kind }: Transfer): keyof typeof KINDS => (kind in KINDS ? kind : 'unknown');
+export const kindOf = ({ kind }: Pick<Transfer, 'kind'>): keyof typeof KINDS => (kind in KINDS ? kind : 'unknown');
 
 export const hasReceipt = (transfer: Transfer) => isPaid(transfer) && KINDS[kindOf(transfer)].receipt;

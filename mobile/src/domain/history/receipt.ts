@@ -1,11 +1,9 @@
-import { formatPhone, formatXof, maskIban } from '@kinkeli/core';
+import { formatXof, maskIban } from '@kinkeli/core';
 import type { Account, Bank, Transfer, User } from '@kinkeli/core/api';
-import escapeHtml from 'escape-html';
-import type { TFunction } from 'i18next';
-import type { Dates } from '../../shared/i18n/dates';
 import { formatFee } from '../../shared/money';
 import { shortIdentifier } from '../../shared/names';
 import { palettes } from '../../shared/theme';
+import { pageHtml, tag, type Wording } from './page';
 
 interface Facts {
   transfer: Transfer;
@@ -14,26 +12,18 @@ interface Facts {
   account: Account;
 }
 
-interface Wording {
-  t: TFunction;
-  dates: Dates;
-  language: string;
-}
-
-const { primary, text, muted, border, success } = palettes.light;
+const { muted, border, success } = palettes.light;
 const STYLE = `
-  body { font: 15px/1.5 -apple-system, Roboto, Helvetica, Arial, sans-serif; color: ${text}; max-width: 560px; margin: 48px auto; padding: 0 24px }
-  header { color: ${primary}; font-size: 22px; font-weight: 800; border-bottom: 3px solid; padding-bottom: 12px }
+  body { max-width: 560px; margin: 48px auto; padding: 0 24px }
   h1 { font-size: 17px; color: ${success}; margin: 28px 0 0 }
   h2 { font-size: 38px; margin: 0 0 20px }
-  table { width: 100%; border-collapse: collapse }
   th, td { padding: 10px 0; border-top: 1px solid ${border}; vertical-align: top }
   th { text-align: left; font-weight: 400; color: ${muted}; padding-right: 24px; white-space: nowrap }
-  td { text-align: right; font-weight: 600; overflow-wrap: anywhere; white-space: pre-line }
-  footer { color: ${muted}; font-size: 13px; margin-top: 28px }`;
+  td { text-align: right; font-weight: 600; overflow-wrap: anywhere; white-space: pre-line }`;
 
 /** A receipt is passed on to others, so it holds no balance and no whole IBAN. */
-export function receiptHtml({ transfer, user, bank, account }: Facts, { t, dates, language }: Wording): string {
+export function receiptHtml({ transfer, user, bank, account }: Facts, wording: Wording): string {
+  const { t, dates } = wording;
   const customer = [user.name, bank.name, maskIban(account.iban)];
   const counterparty = [transfer.counterpartyName, transfer.institution, shortIdentifier(transfer.counterpartyId)];
   const [payer, payee] = transfer.direction === 'out' ? [customer, counterparty] : [counterparty, customer];
@@ -48,19 +38,14 @@ export function receiptHtml({ transfer, user, bank, account }: Facts, { t, dates
     [t('facts.reason'), transfer.reason],
     [t('facts.reference'), transfer.reference],
   ];
-  const tag = (name: string, content: string) => `<${name}>${escapeHtml(content)}</${name}>`;
 
-  return [
-    `<!doctype html><html lang="${language}"><meta charset="utf-8">`,
-    tag('title', t('receipt.title')),
-    `<style>${STYLE}</style>`,
-    tag('header', bank.name),
-    tag('h1', `✓ ${t('receipt.title')}`),
+  const title = t('receipt.title');
+  const body = [
+    tag('h1', `✓ ${title}`),
     tag('h2', formatXof(transfer.amount)),
     '<table>',
     ...rows.map(([label, value]) => (value ? `<tr>${tag('th', label)}${tag('td', value)}</tr>` : '')),
     '</table>',
-    tag('footer', t('receipt.footer', { phone: formatPhone(bank.supportPhone), email: bank.supportEmail })),
-    '</html>',
-  ].join('');
+  ];
+  return pageHtml({ bank, title, style: STYLE, body }, wording);
 }

@@ -23,6 +23,8 @@ export function createDates(t: TFunction, language: Language, country: Country, 
   const short = (day: string) =>
     write(day, `${isOrdinal(day) ? 'do' : 'd'} MMM${day.slice(0, 4) === today.slice(0, 4) ? '' : ' y'}`);
   const long = (day: string) => write(day, isOrdinal(day) ? 'do MMMM y' : 'PPP');
+  const month = (day: string) =>
+    write(day, language === 'pt' ? "MMMM 'de' y" : 'MMMM y').replace(/^./, (letter) => letter.toUpperCase());
 
   const nearDays: Partial<Record<string, string>> = {
     [addDays(today, -1)]: t('dates.yesterday'),
@@ -41,6 +43,7 @@ export function createDates(t: TFunction, language: Language, country: Country, 
     time,
     short,
     long,
+    month,
     relative,
     moment: withTime(relative),
     when: withTime(inSentence),

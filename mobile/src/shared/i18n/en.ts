@@ -1,3 +1,4 @@
+import alerts from './en/alerts';
 import aliases from './en/aliases';
 import common from './en/common';
 import errors from './en/errors';
@@ -11,6 +12,7 @@ import recipients from './en/recipients';
 import requests from './en/requests';
 import schedules from './en/schedules';
 import settings from './en/settings';
+import statement from './en/statement';
 import type { fr } from './fr';
 
 export const en: typeof fr = {
@@ -18,6 +20,7 @@ export const en: typeof fr = {
   ...identity,
   ...home,
   ...history,
+  ...statement,
   ...recipients,
   ...payments,
   ...qr,
@@ -25,6 +28,7 @@ export const en: typeof fr = {
   ...schedules,
   ...notifications,
   ...settings,
+  ...alerts,
   ...aliases,
   ...errors,
 };

@@ -1,3 +1,4 @@
+import alerts from './fr/alerts';
 import aliases from './fr/aliases';
 import common from './fr/common';
 import errors from './fr/errors';
@@ -11,6 +12,7 @@ import recipients from './fr/recipients';
 import requests from './fr/requests';
 import schedules from './fr/schedules';
 import settings from './fr/settings';
+import statement from './fr/statement';
 
 /** The other languages must have exactly these keys. */
 export const fr = {
@@ -18,6 +20,7 @@ export const fr = {
   ...identity,
   ...home,
   ...history,
+  ...statement,
   ...recipients,
   ...payments,
   ...qr,
@@ -25,6 +28,7 @@ export const fr = {
   ...schedules,
   ...notifications,
   ...settings,
+  ...alerts,
   ...aliases,
   ...errors,
 };

@@ -1,3 +1,4 @@
+import alerts from './pt/alerts';
 import aliases from './pt/aliases';
 import common from './pt/common';
 import errors from './pt/errors';
@@ -11,6 +12,7 @@ import recipients from './pt/recipients';
 import requests from './pt/requests';
 import schedules from './pt/schedules';
 import settings from './pt/settings';
+import statement from './pt/statement';
 import type { fr } from './fr';
 
 /** European Portuguese. */
@@ -19,6 +21,7 @@ export const pt: typeof fr = {
   ...identity,
   ...home,
   ...history,
+  ...statement,
   ...recipients,
   ...payments,
   ...qr,
@@ -26,6 +29,7 @@ export const pt: typeof fr = {
   ...schedules,
   ...notifications,
   ...settings,
+  ...alerts,
   ...aliases,
   ...errors,
 };

@@ -1,0 +1,20 @@
+export default {
+  statement: {
+    title: 'Relevé de compte',
+    choosePeriod: 'Période',
+    otherDates: 'Autres dates',
+    period: 'Du {{from}} au {{to}}',
+    opening: 'Solde initial',
+    closing: 'Solde final',
+    fees: 'Frais',
+    count: 'Opérations',
+    debit: 'Débit',
+    credit: 'Crédit',
+    balance: 'Solde',
+    broughtIn: 'Reprise du solde',
+    empty: 'Aucune opération sur cette période.',
+    settledOnly: 'Les virements en attente ou non aboutis ne figurent pas sur le relevé.',
+    issued: 'Montants en XOF. Établi le {{when}}.',
+    share: 'Partager en PDF',
+  },
+};
