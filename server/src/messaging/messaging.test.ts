@@ -58,11 +58,13 @@ test('a refused message is tried again for an hour, and uses none of the ceiling
   expect(bank.logs.join()).not.toContain(PHONE);
 });
 
-test('when the gateway does not answer, an alert is not repeated, and a security notice only once', async () => {
+test('when the gateway does not answer, an alert is not repeated, and a security notice only twice', async () => {
   const gateway = vi.spyOn(bank.sender, 'send').mockRejectedValue(new DOMException('late', 'TimeoutError'));
   await queue(message('alert', 'alert'), message('notice'));
   for (let round = 0; round < 4; round++) await later(MINUTE);
-  expect(gateway.mock.calls.map(([{ text }]) => text).sort()).toEqual(['alert', 'notice', 'notice']);
+  expect(gateway).toHaveBeenCalledTimes(2);
+  for (let round = 0; round < 5; round++) await later(10 * MINUTE);
+  expect(gateway.mock.calls.map(([{ text }]) => text).sort()).toEqual(['alert', 'notice', 'notice', 'notice']);
 });
 
 test('the ceiling warns, then drops alerts, then refuses codes, and a security notice waits for the next hour', async () => {

@@ -28,7 +28,6 @@ function toRow({ to, subject = '', text, rank, at }: OutgoingMessage): OutboxRow
     to,
     subject,
     text: channel === 'sms' ? toGsm(text) : text,
-    unanswered: false,
     dueAt: at,
     expiresAt: after(at, MESSAGE_LIFETIME),
   };

@@ -6,12 +6,15 @@ import { batched } from '../support/batched';
 import { oncePer } from '../support/once-per';
 import { after } from '../support/time';
 import { CeilingReached, codeOf, wasUnanswered } from './failures';
+import { MESSAGE_LIFETIME } from './outbox';
 import { sendSms } from './sms';
 
 /** Few, so that a backlog leaves the gateway free for the codes that customers are waiting for. */
 const SENT_AT_ONCE = 10;
 /** Longer than any try lasts, so no other process takes a message that is being sent. */
 const RETRY_AFTER = MINUTE;
+/** The ages at which a security notice is sent again if a try got no answer. Few, since each may be a duplicate. */
+const REPEAT_AGES = [5 * MINUTE, 30 * MINUTE];
 
 function claim({ db, clock }: Context, channel: OutboxRow['channel']): Promise<OutboxRow[]> {
   const now = clock.now();
@@ -35,6 +38,9 @@ interface Attempt {
   cause?: unknown;
 }
 
+const nextRepeat = ({ expiresAt }: OutboxRow, now: Date): Date | undefined =>
+  REPEAT_AGES.map((age) => after(expiresAt, age - MESSAGE_LIFETIME)).find((time) => time > now);
+
 async function attempt(context: Context, message: OutboxRow): Promise<Attempt> {
   const { id, channel, rank, to, subject, text } = message;
   if (message.expiresAt < context.clock.now()) return { id, outcome: 'expired', cause: 'EXPIRED' };
@@ -45,8 +51,10 @@ async function attempt(context: Context, message: OutboxRow): Promise<Attempt> {
     const cause = codeOf(error);
     if (error instanceof CeilingReached && rank === 'alert') return { id, outcome: 'dropped' };
     if (!wasUnanswered(error)) return { id, outcome: 'refused', cause };
-    // It may have arrived. Only a security notice is worth the risk of a duplicate, and only once.
-    return { id, outcome: rank === 'essential' && !message.unanswered ? 'unanswered' : 'given_up', cause };
+    const dueAt = rank === 'essential' && nextRepeat(message, context.clock.now());
+    if (!dueAt) return { id, outcome: 'given_up', cause };
+    await context.db.update(outbox).set({ dueAt }).where(eq(outbox.id, id));
+    return { id, outcome: 'unanswered', cause };
   }
 }
 
@@ -59,8 +67,6 @@ async function sendQueued(context: Context, channel: OutboxRow['channel']): Prom
 
     const over = ended('sent', 'dropped', 'expired', 'given_up');
     if (over.length > 0) await db.delete(outbox).where(inArray(outbox.id, over));
-    const unanswered = ended('unanswered');
-    if (unanswered.length > 0) await db.update(outbox).set({ unanswered: true }).where(inArray(outbox.id, unanswered));
 
     const count = attempts.length - ended('sent', 'dropped').length;
     const cause = attempts.find((one) => one.cause !== undefined)?.cause;

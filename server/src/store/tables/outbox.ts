@@ -1,4 +1,4 @@
-import { boolean, index, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { index, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../../database/columns';
 
 export const messageChannel = pgEnum('message_channel', ['sms', 'mail']);
@@ -15,8 +15,6 @@ export const outbox = pgTable(
     to: text().notNull(),
     subject: text().notNull(),
     text: text().notNull(),
-    /** A try got no answer, so the message may have been delivered. */
-    unanswered: boolean().notNull(),
     dueAt: instant().notNull(),
     expiresAt: instant().notNull(),
   },
