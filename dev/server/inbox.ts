@@ -28,7 +28,8 @@ export function createInbox() {
   let messages: InboxMessage[] = [];
 
   function receive(message: Omit<InboxMessage, 'id' | 'code' | 'at'>) {
-    const code = /\b\d{6}\b/.exec(message.text)?.[0];
+    // A code opens its message. Digits further on may be an amount or a phone number.
+    const code = /^\d{6}\b/.exec(message.text)?.[0];
     messages = [{ ...message, id: randomUUID(), code, at: new Date().toISOString() }, ...messages].slice(0, KEPT);
     arrivals.emit('message');
   }
