@@ -16,6 +16,8 @@ import type { CommandContext, DeclareCommand } from './command';
 import { debtCommand } from './debt';
 import { importCommand } from './import/command';
 import { migrateCommand } from './migrate';
+import { reconcileCommand } from './reconcile/command';
+import { reportCommand } from './report';
 import { reregisterCommand } from './reregister';
 import { resolveCommand } from './resolve';
 import { reviewCommand } from './review';
@@ -25,6 +27,8 @@ const COMMANDS: DeclareCommand[] = [
   migrateCommand,
   importCommand,
   auditCommand,
+  reportCommand,
+  reconcileCommand,
   reviewCommand,
   resolveCommand,
   debtCommand,
