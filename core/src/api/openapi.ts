@@ -1,33 +1,9 @@
-import { z } from 'zod';
 import { BACKGROUND_HEADER, endpoints, IDEMPOTENCY_HEADER, type Endpoint, type EndpointName } from '../endpoints';
 import { VERSION, VERSION_HEADER } from '../versions';
 import { contract, values, type CallSchemas } from './index';
+import { asJson, component, converter, parametersIn, type Convert, type JsonSchema } from './json-schema';
 
-type JsonSchema = z.core.JSONSchema.JSONSchema;
-type Convert = (schema: z.ZodType, io?: 'input' | 'output') => JsonSchema;
-
-const asJson = (schema: JsonSchema) => ({ 'application/json': { schema } });
-const component = (kind: string, name: string) => ({ $ref: `#/components/${kind}/${name}` });
 const bearer = (description: string) => ({ type: 'http', scheme: 'bearer', description });
-
-/** Schemas that have an id are gathered in `named`, and referred to there. */
-const converter =
-  (named: Record<string, JsonSchema>): Convert =>
-  (schema, io = 'input') => {
-    // zod inlines a root schema even if it has an id. Inside an array it becomes a reference.
-    const wrapped = JSON.stringify(z.toJSONSchema(z.array(schema), { io }));
-    const { items, $defs } = JSON.parse(wrapped.replaceAll('#/$defs/', '#/components/schemas/')) as JsonSchema;
-    Object.assign(named, $defs);
-    return items as JsonSchema;
-  };
-
-const inQuery = ({ properties = {}, required = [] }: JsonSchema) =>
-  Object.entries(properties).map(([name, schema]) => ({
-    name,
-    in: 'query',
-    required: required.includes(name),
-    schema,
-  }));
 
 function operation(name: EndpointName, convert: Convert) {
   const { method, path, token, keyed, waits }: Endpoint = endpoints[name];
@@ -41,7 +17,7 @@ function operation(name: EndpointName, convert: Convert) {
     parameters: [
       ...Object.entries(shared).flatMap(([parameter, taken]) => (taken ? component('parameters', parameter) : [])),
       // A query's numbers are coerced from text, so their bounds are those of the result.
-      ...(input && isRead ? inQuery(convert(input, 'output')) : []),
+      ...(input && isRead ? parametersIn('query', convert(input, 'output')) : []),
       component('parameters', 'Version'),
     ],
     requestBody:

@@ -5,10 +5,13 @@ import pg from 'pg';
 import { openPool } from '../database/connect';
 import { isOutage } from '../database/failures';
 import { systemClock } from '../gateways/clock';
+import { ClosedAccountError } from '../ledger/post';
 import { databaseError, demandMigrated } from '../production/database';
 import { readDatabaseUrl } from '../production/deployment';
 import { onDemand, type Environment } from '../production/environment';
+import { OperatorError } from '../production/operator-error';
 import { SETTINGS } from '../production/settings';
+import { accountCommand } from './account';
 import { auditCommand } from './audit';
 import { blockCommand, unblockCommand } from './blocking';
 import { clearWaitsCommand } from './clear-waits';
@@ -16,6 +19,7 @@ import type { CommandContext, DeclareCommand } from './command';
 import { debtCommand } from './debt';
 import { importCommand } from './import/command';
 import { migrateCommand } from './migrate';
+import { postCommand } from './post';
 import { reconcileCommand } from './reconcile/command';
 import { reportCommand } from './report';
 import { reregisterCommand } from './reregister';
@@ -33,6 +37,8 @@ const COMMANDS: DeclareCommand[] = [
   resolveCommand,
   debtCommand,
   reregisterCommand,
+  postCommand,
+  accountCommand,
   blockCommand,
   unblockCommand,
   clearWaitsCommand,
@@ -44,6 +50,8 @@ export function createCommands(environment: Environment): Command {
     try {
       await work(pool);
     } catch (error) {
+      if (error instanceof ClosedAccountError)
+        throw new OperatorError(`Nothing was changed: ${error.message}. Reopen the account first.`);
       const failed = error instanceof pg.DatabaseError || error instanceof DrizzleQueryError || isOutage(error);
       throw failed ? databaseError(error) : error;
     } finally {

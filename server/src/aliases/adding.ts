@@ -58,6 +58,7 @@ export const addAlias: Handlers['addAlias'] = async (context, call, connection) 
     async (work, tx) => {
       const restricted = recoveryRestriction(work.users.get(userId), work.now);
       if (restricted) return restricted;
+      if (work.accounts.get(accountId).status === 'closed') return refuse('ACCOUNT_CLOSED');
       if (await isTaken(tx, { userId, value }, work.now)) return refuse('ALIAS_TAKEN');
       // An alias that is added again keeps its id, and so the code that was already sent for it.
       const [earlier] = await tx
@@ -81,6 +82,7 @@ export const addAlias: Handlers['addAlias'] = async (context, call, connection) 
       await tx.insert(aliases).values(row);
       return row;
     },
+    { accounts: [accountId] },
   );
   if (isRefused(alias)) return alias;
 

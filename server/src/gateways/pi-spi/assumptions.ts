@@ -20,7 +20,8 @@
  * - A request may be paid from any of the customer's accounts, and not only the one that it names.
  * - A request's amount is all that moves: its fee for cash back, its discount and a deferred debit are not applied.
  * - A plain order may carry a request's id and document, and the request may then be refused with APAR.
- * - A request for an unknown account is refused with AC04, and one for a customer who has never signed in with AC06.
+ * - A request for an unknown or closed account is refused with AC04. One for a frozen account, or for a customer who
+ *   has never signed in, is refused with AC06.
  */
 
 import { isOwnMessageAbout } from './identifiers';
@@ -44,6 +45,7 @@ export const OTHER_INSTITUTION_FIELD = 'codeMembreParticipant';
 /** The reason codes with which the bank refuses a transfer or a return. */
 export const REFUSAL_CODES = {
   no_account: 'AC03',
+  account_closed: 'AC07',
   request_closed: 'AG01',
   too_much: 'AM09',
   duplicate: 'AM05',
