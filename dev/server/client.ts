@@ -3,6 +3,8 @@ import {
   endpoints,
   IDEMPOTENCY_HEADER,
   proofMessage,
+  VERSION,
+  VERSION_HEADER,
   type Action,
   type Endpoint,
   type EndpointName,
@@ -43,6 +45,7 @@ export const linkTo =
         'content-type': 'application/json',
         authorization: bearer && `Bearer ${bearer}`,
         [IDEMPOTENCY_HEADER]: key,
+        [VERSION_HEADER]: VERSION,
       },
       ...(method === 'get' ? { query: input } : { body: JSON.stringify(input ?? {}) }),
     });

@@ -75,8 +75,9 @@ function newRecord({ balances = [50_000], country = 'SN', ...fields }) {
 /**
  * The real server on a database of its own, for the tests of one file. Its clock moves only when it is told to.
  * After each test the ledger is audited, and clock, network and settings are put back.
+ * `restore` may fill the database before it is migrated.
  */
-export function setUpBank(overrides = {}) {
+export function setUpBank(overrides = {}, restore?: (url: string) => Promise<void>) {
   let time = new Date(START);
   let stop;
   const bank = {
@@ -169,6 +170,7 @@ export function setUpBank(overrides = {}) {
 
   beforeAll(async () => {
     const database = await temporaryDatabase();
+    await restore?.(database.url);
     const pool = openPool(database.url);
     await migrateDatabase(pool);
     const { settings, network, sender, now } = bank;

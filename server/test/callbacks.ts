@@ -8,8 +8,8 @@ export const networkId = () => `MPIUMOA${randomBytes(14).toString('hex')}`;
 export const foreignEndToEndId = () => `ESNB81020270112100000${randomBytes(7).toString('hex')}`;
 
 /** A test bank that also takes callbacks in the network's own format. */
-export function setUpBankOnWire(overrides?) {
-  const bank = setUpBank(overrides);
+export function setUpBankOnWire(overrides?, restore?) {
+  const bank = setUpBank(overrides, restore);
   const scripted = bank.network.read;
   bank.network.read = (path, body) => (path === '/callback' ? scripted(path, body) : readCallback(path, body));
   return Object.assign(bank, {

@@ -12,7 +12,7 @@ export class DatabaseUnavailable extends Error {}
 
 const causeOf = (error: unknown): unknown => (error instanceof DrizzleQueryError ? error.cause : error);
 
-/** Whether the database could not serve, as against refusing a statement. */
+/** True if the database was unavailable, and false if it refused the statement itself. */
 export function isOutage(error: unknown): boolean {
   const cause = causeOf(error);
   if (cause instanceof pg.DatabaseError) return PASSING_STATES.test(cause.code ?? '');

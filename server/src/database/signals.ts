@@ -54,7 +54,7 @@ export async function listenForSignals(pool: Pool, stopping: AbortSignal): Promi
       await client.query(ping(`listen ${CHANNEL}`));
       connection.live = true;
       connection.emit('live');
-      // Signals sent while nobody listened are gone.
+      // PostgreSQL keeps no NOTIFY for a listener that was disconnected, so every waiter reads again.
       wakeEveryone();
       // A connection that nothing is written on can fall silent, or stay with a former primary, unnoticed.
       for (;;) await sleep(HEARTBEAT, null, { signal: closing.signal }).then(() => demandWritable(client));
@@ -92,7 +92,7 @@ export async function listenForSignals(pool: Pool, stopping: AbortSignal): Promi
           const value = await read();
           if (until(value) || over || (caller && stopping.aborted)) return value;
           if (!signalled) await new Promise<void>((resolve) => (resume = resolve));
-          // With nobody to ask again, one last read covers a signal that was lost.
+          // At the timeout a client will poll again. Any other waiter reads once more, in case a signal was lost.
           if (!signalled && caller) return value;
         }
       } finally {

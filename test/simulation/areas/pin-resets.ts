@@ -62,12 +62,11 @@ function predictFor(model: Model, { userId, customerNo }: Customer) {
   const corrected = new Set(history.filter(({ kind }) => kind === 'correction').map(({ originalId }) => originalId));
 
   for (const span of restrictedSpans(certain)) {
-    // Schedules that were made before the reset go on, and an overturned payment gives its allowance back.
+    // An overturned payment gives its allowance back.
     const counted = funds
       .get(userId)
       .paymentsLiveIn(span)
-      .filter((it) => it.at > span.from && it.at < span.to && it.status === 'settled')
-      .filter((it) => it.method !== 'scheduled' && !corrected.has(it.id));
+      .filter((it) => it.at > span.from && it.at < span.to && it.status === 'settled' && !corrected.has(it.id));
     const sent = sum(counted.map(({ amount }) => amount));
     if (sent > ALLOWANCE) overspent(`${customerNo} sent ${sent}`);
     for (const { name, answer, from, to } of own) {
