@@ -30,6 +30,7 @@ export const endpoints = {
   reportSignOut: { method: 'post', path: '/v1/sign-out', token: 'none' },
   findProofOutcome: { method: 'post', path: '/v1/proofs/outcome', token: 'device' },
   setLanguage: { method: 'put', path: '/v1/me/language' },
+  setSmsAlerts: { method: 'put', path: '/v1/me/sms-alerts' },
   changePin: { method: 'put', path: '/v1/me/pin' },
   enableBiometrics: { method: 'put', path: '/v1/me/device/biometrics' },
   disableBiometrics: { method: 'delete', path: '/v1/me/device/biometrics' },
@@ -39,6 +40,7 @@ export const endpoints = {
 
   getOverview: { method: 'get', path: '/v1/overview' },
   listAccounts: { method: 'get', path: '/v1/accounts' },
+  getStatement: { method: 'get', path: '/v1/accounts/:id/statement' },
 
   lookUp: { method: 'post', path: '/v1/lookups' },
   removeBeneficiary: { method: 'delete', path: '/v1/beneficiaries/:id' },

@@ -15,6 +15,8 @@ export interface Allowance extends Bounds {
 
 export const REQUEST_EXPIRY_DAYS = { minimum: 1, maximum: 7, usual: 2 } as const;
 export const PAGE_SIZE = 30;
+/** A phone has to download and print them all at once. */
+export const MAX_STATEMENT_LINES = 2000;
 
 export function checkBounds(amount: number, { minimum, perTransfer }: Bounds): Refusal | null {
   if (amount < minimum) return { errorCode: 'AMOUNT_BELOW_MINIMUM', limit: minimum };

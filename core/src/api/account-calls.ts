@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { listOf, type Calls } from './call';
+import { done, listOf, type Calls } from './call';
 import { account, bank, beneficiary, limits, notification, transfer, user } from './entities';
 import { instant, sequence, wait } from './values';
 
@@ -37,5 +37,10 @@ export const accountCalls = {
     summary: 'Mark a range of sequence numbers as read, both ends included.',
     input: z.object({ from: sequence, to: sequence }),
     output: z.object({ unread: z.int() }),
+  },
+  setSmsAlerts: {
+    summary: 'Whether news that no app has taken goes by SMS. Security notices always do.',
+    input: z.object({ smsAlerts: z.boolean() }),
+    output: done,
   },
 } satisfies Calls;

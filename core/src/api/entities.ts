@@ -16,6 +16,7 @@ export const user = z
     email: z.string().nullable(),
     language,
     recordIncomplete: z.boolean().describe("The bank's record lacks a fact that the network demands."),
+    smsAlerts: z.boolean(),
     biometricsEnabled: z.boolean().describe('On the device that asks.'),
     createdAt: instant,
   })

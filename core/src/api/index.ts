@@ -4,6 +4,7 @@ import { accountCalls } from './account-calls';
 import type { CallSchemas } from './call';
 import { identityCalls } from './identity-calls';
 import { paymentCalls } from './payment-calls';
+import { statementCalls } from './statement-calls';
 
 export type { Overview } from './account-calls';
 export type { CallSchemas } from './call';
@@ -15,7 +16,7 @@ export type { Statement, StatementLine } from './statement-calls';
 export type { Authorisation, Position, Proof } from './values';
 export * as values from './values';
 
-export const contract = { ...identityCalls, ...accountCalls, ...paymentCalls } satisfies Record<
+export const contract = { ...identityCalls, ...accountCalls, ...paymentCalls, ...statementCalls } satisfies Record<
   EndpointName,
   CallSchemas
 >;

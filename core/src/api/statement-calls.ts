@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { Calls } from './call';
 import { transfer } from './entities';
 import { day, francs, instant } from './values';
 
@@ -15,9 +16,22 @@ const line = z
   })
   .meta({ id: 'StatementLine' });
 
-export const statement = z
-  .object({ from: day, to: day, openingBalance: francs, lines: z.array(line), closingBalance: francs })
-  .meta({ id: 'Statement' });
+const statement = z.object({
+  from: day,
+  to: day,
+  openingBalance: francs,
+  lines: z.array(line),
+  closingBalance: francs,
+});
 
 export type StatementLine = z.infer<typeof line>;
 export type Statement = z.infer<typeof statement>;
+
+export const statementCalls = {
+  getStatement: {
+    summary:
+      'What an account has booked, oldest first, up to 2,000 lines. `from` and `to` are local days, both included.',
+    input: z.object({ from: day, to: day }),
+    output: statement.extend({ issuedAt: instant }),
+  },
+} satisfies Calls;

@@ -2,6 +2,7 @@ import { endpoints, FIRST_VERSION, VERSION, VERSION_HEADER, type Endpoint, type 
 import express, { type Express, type Request, type RequestHandler, type Response } from 'express';
 import helmet from 'helmet';
 import { accountRoutes } from '../accounts/routes';
+import { alertRoutes } from '../alerts/routes';
 import { aliasRoutes } from '../aliases/routes';
 import type { Context } from '../context';
 import type { Connection, Handlers } from '../http/handlers';
@@ -14,6 +15,7 @@ import { requestRoutes } from '../requests/routes';
 import { serveSharePage } from '../requests/share-page';
 import { scheduleRoutes } from '../schedules/routes';
 import { signInRoutes } from '../sign-in/routes';
+import { statementRoutes } from '../statements/routes';
 import { isRefused, refuse } from '../support/refusal';
 import { transferRoutes } from '../transfers/routes';
 import { readCall, type AnyCall } from './calls';
@@ -33,12 +35,14 @@ const handlers: Handlers = {
   ...signInRoutes,
   ...identityRoutes,
   ...accountRoutes,
+  ...statementRoutes,
   ...recipientRoutes,
   ...transferRoutes,
   ...requestRoutes,
   ...scheduleRoutes,
   ...aliasRoutes,
   ...notificationRoutes,
+  ...alertRoutes,
 };
 
 function serve(context: Context, name: EndpointName, inFlight: { calls: number }, limit: number): RequestHandler {

@@ -6,6 +6,7 @@ import { prepared } from '../database/statements';
 import type { Handlers } from '../http/handlers';
 import { readerOf, unreadFor } from '../notifications/reading';
 import { listBeneficiaries } from '../recipients/beneficiaries';
+import { alertOptOuts } from '../store/tables/alerts';
 import { users } from '../store/tables/identity';
 import { requests } from '../store/tables/requests';
 import { limitsOf } from '../transfers/allowance';
@@ -17,6 +18,7 @@ const readCustomer = prepared((db) =>
   db
     .select({
       user: users,
+      optOuts: db.$count(alertOptOuts, eq(alertOptOuts.userId, userId)),
       openRequests: db.$count(
         requests,
         and(
@@ -48,7 +50,7 @@ export const getOverview: Handlers['getOverview'] = ({ pool, clock, settings }, 
         listBeneficiaries(tx, userId),
       ]);
       if (!found) throw new Error("A device's customer is missing");
-      const { user, openRequests } = found;
+      const { user, optOuts, openRequests } = found;
       return {
         user: {
           id: user.id,
@@ -59,6 +61,7 @@ export const getOverview: Handlers['getOverview'] = ({ pool, clock, settings }, 
           email: user.email,
           language: user.language,
           recordIncomplete: !isComplete(user),
+          smsAlerts: optOuts === 0,
           biometricsEnabled: biometricKey !== null,
           createdAt: user.createdAt.toISOString(),
         },

@@ -1,4 +1,5 @@
 import { MINUTE, SECOND } from '@kinkeli/core';
+import { queueAlerts } from '../alerts/due';
 import { updateDirectory } from '../aliases/directory/sending';
 import type { Context } from '../context';
 import { totalJournal } from '../ledger/totals';
@@ -28,6 +29,7 @@ const JOBS: Record<string, (context: Context) => Promise<void>> = {
   askForParticipants,
   askForReports,
   totalJournal: every(MINUTE, 'day totals', totalJournal),
+  queueAlerts,
   sendQueuedSms,
   sendQueuedMail,
   cleanUp,

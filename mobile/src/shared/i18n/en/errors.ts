@@ -28,6 +28,8 @@ export default {
     DATE_SHORT_YEAR: 'Write the year with four digits.',
     DATE_TOO_EARLY: 'Choose tomorrow or a later date.',
     DATE_TOO_LATE: 'Choose a date within two years.',
+    STATEMENT_TOO_LONG:
+      'This period has more than 2\u00a0000 transactions, too many for one statement. Choose a shorter one, or ask the bank.',
     PIN_FORMAT: 'A PIN has six digits.',
     PIN_REPEATED: 'One repeated digit is too easy to guess.',
     PIN_RUN: 'A run of digits is too easy to guess.',

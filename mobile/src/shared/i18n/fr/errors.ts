@@ -27,6 +27,8 @@ export default {
     DATE_SHORT_YEAR: 'Écrivez l’année en quatre chiffres.',
     DATE_TOO_EARLY: 'Choisissez une date à partir de demain.',
     DATE_TOO_LATE: 'Choisissez une date dans les deux ans.',
+    STATEMENT_TOO_LONG:
+      'Cette période compte plus de 2\u00a0000 opérations, trop pour un seul relevé. Choisissez-en une plus courte, ou adressez-vous à la banque.',
     PIN_FORMAT: 'Un code PIN compte six chiffres.',
     PIN_REPEATED: 'Un même chiffre répété est trop facile à deviner.',
     PIN_RUN: 'Une suite de chiffres est trop facile à deviner.',

@@ -28,6 +28,8 @@ export default {
     DATE_SHORT_YEAR: 'Escreva o ano com quatro algarismos.',
     DATE_TOO_EARLY: 'Escolha uma data a partir de amanhã.',
     DATE_TOO_LATE: 'Escolha uma data nos próximos dois anos.',
+    STATEMENT_TOO_LONG:
+      'Este período tem mais de 2\u00a0000 movimentos, demasiados para um só extrato. Escolha um mais curto ou contacte o banco.',
     PIN_FORMAT: 'Um PIN tem seis dígitos.',
     PIN_REPEATED: 'Um só dígito repetido é fácil de adivinhar.',
     PIN_RUN: 'Uma sequência de dígitos é fácil de adivinhar.',
