@@ -45,8 +45,8 @@ export async function contactsChanged(
   await queueMessages(
     tx,
     replaced.map(({ contact, old, language }) => ({
-      ...contactChangedMessage(language, contact),
       to: old,
+      ...contactChangedMessage(language, contact),
       rank: 'essential',
       at: alertAt,
     })),

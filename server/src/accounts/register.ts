@@ -20,6 +20,7 @@ export interface WriteOptions {
   author?: Author;
   /** When the alerts to replaced contacts are due, if not at once. */
   alertAt?: Date;
+  /** How long to wait for a customer's lock, in milliseconds. */
   lockTimeout?: number;
 }
 
@@ -66,8 +67,8 @@ const releaseContacts = (tx: Database, changes: RecordChange[]) =>
 const openAccounts = (work: UnitOfWork, { userId, before, newAccounts }: RecordChange, author?: Author) =>
   newAccounts.map(({ openingBalance, ...details }, index) => {
     const account = work.accounts.add({
-      ...details,
       id: randomUUID(),
+      ...details,
       userId,
       status: 'open',
       isDefault: !before && index === 0,
@@ -112,9 +113,9 @@ export async function writeRecords(
   const opened = changes.flatMap((change) => openAccounts(work, change, author));
 
   const asRow = ({ userId, after }: RecordChange) => ({
+    id: userId,
     ...NEVER_SIGNED_IN,
     ...after,
-    id: userId,
     createdAt: work.now,
   });
   await releaseContacts(tx, updated);
@@ -142,9 +143,9 @@ export const registerCustomers = (
   records: CustomerRecord[],
   options: WriteOptions = {},
 ): Promise<RecordChange[]> =>
-  transact(
-    store,
-    {},
-    (work, tx) => lockRecords(tx).then(() => writeRecords(work, tx, records, options)),
-    options.lockTimeout,
-  );
+  transact(store, {}, async (work, tx) => {
+    await lockRecords(tx);
+    if (options.lockTimeout)
+      await tx.execute(sql`select set_config('lock_timeout', ${String(options.lockTimeout)}, true)`);
+    return writeRecords(work, tx, records, options);
+  });

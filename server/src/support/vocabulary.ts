@@ -43,7 +43,7 @@ const IN_FULL = new Map(
 
 /** The words that carry the meaning, in full and in the singular. */
 function wordsOf(text: string): string[] {
-  const written = fold(text.replace(/(\p{Ll})(\p{Lu})/gu, '$1 $2')).match(/\p{L}+|\d[\d/.-]*/gu) ?? [];
+  const written = fold(text.replace(/(\p{Ll})(\p{Lu})/gu, '$1 $2')).match(/\p{Ll}+|\d[\d/.-]*/gu) ?? [];
   return written
     .filter((word) => !PARTICLES.has(word))
     .map((word) => {

@@ -3,10 +3,10 @@ import { eq } from 'drizzle-orm';
 import type { Database } from '../../database/connect';
 import { isAnyOf } from '../../database/statements';
 import { accounts } from '../../store/tables/accounts';
-import { CIVIL_STATUS, users } from '../../store/tables/identity';
+import { CIVIL_STATUS, users, type CivilStatus } from '../../store/tables/identity';
 import { CONTACTS, type Contact } from '../contact-changes';
 import type { Field } from './columns';
-import type { Row } from './rows';
+import type { Row, Rows } from './rows';
 
 /** `other` is the row that it is at odds with, which may as well be the wrong one. */
 export type Blame = (row: Row, field: Field, cause: string, other?: Row) => void;
@@ -23,32 +23,32 @@ const ROWS_PER_READ = 1000;
 
 const valuesIn = (rows: Row[], field: Field) => ({ values: rows.map((row) => row[field]).filter(Boolean) });
 
-/** Calls `compare` for each row that has the same value in this field as an earlier one. */
-function eachRepeat(rows: Row[], field: Field, compare: (row: Row, first: Row) => void): void {
-  const firsts = new Map<unknown, Row>();
-  for (const row of rows) {
-    const first = firsts.get(row[field]);
+/** Calls `compare` for each row that has the same value in this field as an earlier one, among those that fill `giving`. */
+function eachRepeat(rows: Rows, field: Field, compare: (row: Row, first: Row) => void, giving = field): void {
+  const firsts = new Map<unknown, number>();
+  rows.forEach((row, index) => {
+    if (!row.customerNo || !row[giving]) return;
+    const place = firsts.get(row[field]);
+    const first = place === undefined ? undefined : rows.at(place);
     if (first) compare(row, first);
-    else if (row[field]) firsts.set(row[field], row);
-  }
+    else firsts.set(row[field], index);
+  });
 }
 
-const withCustomer = (rows: Row[]) => rows.filter(({ customerNo }) => customerNo);
-
 /** Blames each cell that is right by itself, but at odds with an earlier row. */
-export function checkAgainstEachOther(all: Row[], blame: Blame, placeOf = ({ row }: Row) => `row ${row}`): void {
-  const rows = withCustomer(all);
+export function checkAgainstEachOther(rows: Rows, blame: Blame, placeOf = ({ row }: Row) => `row ${row}`): void {
   function compare(field: (typeof OF_THE_CUSTOMER | typeof CIVIL_STATUS)[number], row: Row, first: Row): void {
     const [here, there] = [row[field], first[field]];
     if (here !== undefined && there !== undefined && here?.toLowerCase() !== there?.toLowerCase())
       blame(row, field, `differs from ${placeOf(first)}, which has the same customer number`);
   }
-  eachRepeat(rows, 'customerNo', (row, first) => OF_THE_CUSTOMER.forEach((field) => compare(field, row, first)));
-  // These may stand on only one of a customer's rows.
-  for (const field of CIVIL_STATUS) {
-    const giving = rows.filter((row) => row[field]);
-    eachRepeat(giving, 'customerNo', (row, first) => compare(field, row, first));
-  }
+  // These may stand on only some of a customer's rows, so each is compared with the first row that gives it.
+  const onLaterRows = new Set<keyof CivilStatus>();
+  eachRepeat(rows, 'customerNo', (row, first) => {
+    for (const field of OF_THE_CUSTOMER) compare(field, row, first);
+    for (const field of CIVIL_STATUS) if (row[field]) onLaterRows.add(field);
+  });
+  for (const field of onLaterRows) eachRepeat(rows, 'customerNo', (row, first) => compare(field, row, first), field);
   eachRepeat(rows, 'iban', (row, first) => blame(row, 'iban', `${row.iban} is also in ${placeOf(first)}`, first));
   for (const field of CONTACTS) {
     eachRepeat(rows, field, (row, first) => {
@@ -109,12 +109,12 @@ async function checkKnownCustomers(db: Database, rows: Row[], blame: Blame): Pro
 }
 
 /** Blames each cell that is right by itself, but at odds with the bank's records. */
-export async function checkAgainstRecords(db: Database, all: Row[], blame: Blame): Promise<Handover[]> {
-  const rows = withCustomer(all);
-  const listed = new Set(rows.map(({ customerNo }) => customerNo));
+export async function checkAgainstRecords(db: Database, rows: Rows, blame: Blame): Promise<Handover[]> {
+  const listed = new Set<unknown>();
+  rows.forEach(({ customerNo }) => listed.add(customerNo));
   const handovers: Handover[] = [];
   for (let start = 0; start < rows.length; start += ROWS_PER_READ) {
-    const part = rows.slice(start, start + ROWS_PER_READ);
+    const part = rows.slice(start, start + ROWS_PER_READ).filter(({ customerNo }) => customerNo);
     handovers.push(...(await checkOwners(db, part, listed, blame)));
     await checkKnownCustomers(db, part, blame);
   }

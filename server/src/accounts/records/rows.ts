@@ -10,8 +10,13 @@ export interface Row extends Partial<Values> {
   row: number;
 }
 
-/** An object that gets this many fields one by one becomes a hash table, at several times the memory. */
-const BLANK: Row = { row: 0, ...Object.fromEntries(FIELDS.map((field) => [field, undefined])) };
+/** As much of an array as the checks need. */
+export interface Rows {
+  readonly length: number;
+  at(index: number): Row | undefined;
+  forEach(take: (row: Row, index: number) => void): void;
+  slice(start: number, end: number): Row[];
+}
 
 /** What a spreadsheet leaves of a long number, of a formula that failed, and of text that it misread. */
 const DAMAGE: [RegExp, string][] = [
@@ -34,7 +39,7 @@ export function readRow(
   now: Date,
   fields = FIELDS,
 ) {
-  const row: Row = { ...BLANK, row: number };
+  const row: Row = { row: number };
   const values: Partial<Values> = row;
   const faults: [Field, string][] = [];
   const blame = (field: Field, cause: string) => faults.push([field, cause]);

@@ -22,9 +22,10 @@ const TRIES = 100;
 /** Thousands of alerts at once would use up the ceiling on SMS, which sign-in codes share. */
 const TIME_PER_ALERT = SECOND / 2;
 
-function* batchesOf({ accepted, handovers }: CheckedFile) {
+function* batchesOf({ rows, accepted, handovers }: CheckedFile) {
   for (const { customers, withheld } of planBatches(accepted.keys(), handovers, CUSTOMERS_PER_BATCH)) {
-    const records = toRecords(customers.flatMap((customerNo) => accepted.get(customerNo) ?? []));
+    const places = customers.flatMap((customerNo) => accepted.get(customerNo) ?? []);
+    const records = toRecords(places.map((index) => rows.at(index)));
     yield {
       records: records.map((record) => {
         const contacts = withheld.get(record.customerNo);

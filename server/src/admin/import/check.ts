@@ -6,20 +6,22 @@ import {
   type Blame,
   type Handover,
 } from '../../accounts/records/conflicts';
-import { readRow, type Row } from '../../accounts/records/rows';
+import { readRow } from '../../accounts/records/rows';
 import type { Store } from '../../context';
 import { INDEX_PLANS_ONLY, inSnapshot } from '../../database/connect';
 import { quoted } from '../../production/operator-error';
 import type { Spreadsheet } from '../../production/spreadsheet';
 import { groupBy } from '../../support/group-by';
 import { progress } from '../terminal';
+import { PackedRows } from './packed-rows';
 import { isTotal } from './totals';
 
 const ROWS_PER_REPORT = 10_000;
 
 export interface CheckedFile {
-  /** The rows of each customer who can be imported. */
-  accepted: Map<string, Row[]>;
+  rows: PackedRows;
+  /** The customers who can be imported, each with their places in `rows`. */
+  accepted: Map<string, number[]>;
   handovers: Handover[];
   /** Why rows that may have no fault of their own cannot be imported, by row number. */
   heldBack: Map<number, string>;
@@ -31,18 +33,21 @@ export interface CheckedFile {
  * A customer is imported whole or not at all, since their first account becomes the default one. A rejected customer
  * keeps their contacts, so whoever was to take one is rejected too.
  */
-function sortOut(rows: Row[], handovers: Handover[], faulty: Set<number>, heldBack: Map<number, string>) {
-  const accepted = groupBy(rows, ({ customerNo = '' }) => customerNo);
+function sortOut(rows: PackedRows, handovers: Handover[], faulty: Set<number>, heldBack: Map<number, string>) {
+  const accepted = groupBy(Array(rows.length).keys(), (index) => rows.at(index).customerNo ?? '');
   accepted.delete('');
   const rejected = new Map<string, string>();
-  for (const { row, customerNo } of rows) {
+  rows.forEach(({ row, customerNo }) => {
     if (customerNo && (faulty.has(row) || heldBack.has(row)))
       rejected.set(customerNo, `row ${row}, of the same customer, is rejected`);
-  }
+  });
   const givenBy = groupBy(handovers, ({ from }) => from);
   // A Map's iteration also visits what is added on the way.
   for (const [customerNo, cause] of rejected) {
-    for (const { row } of accepted.get(customerNo) ?? []) if (!heldBack.has(row)) heldBack.set(row, cause);
+    for (const index of accepted.get(customerNo) ?? []) {
+      const { row } = rows.at(index);
+      if (!heldBack.has(row)) heldBack.set(row, cause);
+    }
     accepted.delete(customerNo);
     for (const { to } of givenBy.get(customerNo) ?? [])
       if (!rejected.has(to)) rejected.set(to, `takes a contact of customer ${customerNo}, who is rejected`);
@@ -53,7 +58,7 @@ function sortOut(rows: Row[], handovers: Handover[], faulty: Set<number>, heldBa
 /** Reads and checks the whole file, and blames each fault on the sheet. It writes nothing. */
 export async function checkFile(store: Store, sheet: Spreadsheet<Field>): Promise<CheckedFile> {
   const now = store.clock.now();
-  const rows: Row[] = [];
+  const rows = new PackedRows();
   const totalRows: number[] = [];
   let sum = 0;
   const readToEnd = sheet.eachRow((number, cell, cells) => {
@@ -62,7 +67,8 @@ export async function checkFile(store: Store, sheet: Spreadsheet<Field>): Promis
     for (const [field, cause] of faults)
       sheet.blame(number, field, cell(field) ? `${quoted(cell(field))} ${cause}` : cause);
     sum += row.openingBalance ?? 0;
-    if (rows.push(row) % ROWS_PER_REPORT === 0) progress(`Read ${groupDigits(rows.length)} rows`);
+    rows.push(row);
+    if (rows.length % ROWS_PER_REPORT === 0) progress(`Read ${groupDigits(rows.length)} rows`);
   });
 
   const heldBack = new Map<number, string>();
@@ -73,5 +79,5 @@ export async function checkFile(store: Store, sheet: Spreadsheet<Field>): Promis
   checkAgainstEachOther(rows, blame);
   const handovers = await inSnapshot(store.pool, (tx) => checkAgainstRecords(tx, rows, blame), INDEX_PLANS_ONLY);
   const faulty = new Set(sheet.blamed.map(({ row }) => row));
-  return { ...sortOut(rows, handovers, faulty, heldBack), totalRows, readToEnd };
+  return { ...sortOut(rows, handovers, faulty, heldBack), rows, totalRows, readToEnd };
 }
