@@ -1,5 +1,4 @@
 import { sql } from 'drizzle-orm';
-import { columnsOf } from '../database/columns';
 import { bulkWrite, selectGiven } from '../database/statements';
 import { pendingAlerts } from './tables/alerts';
 import { notifications, type NotificationRow } from './tables/notifications';
@@ -16,7 +15,7 @@ export const saveNotifications = bulkWrite<NotificationRow>((db) => {
     db
       .insert(notifications)
       .select(selectGiven(notifications))
-      .returning(columnsOf(notifications, ['userId', 'sequence', 'type', 'event', 'createdAt'])),
+      .returning(),
   );
   return db
     .with(added)
