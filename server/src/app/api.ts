@@ -49,12 +49,11 @@ function serve(context: Context, name: EndpointName, inFlight: { calls: number }
   // `readCall` has checked the call against this endpoint's schemas.
   const handle = handlers[name] as (context: Context, call: AnyCall, connection: Connection) => Promise<unknown>;
 
-  async function answer(request: Request, response: Response): Promise<unknown> {
+  async function answer(request: Request, response: Response, version: string): Promise<unknown> {
     if (inFlight.calls >= limit) return UNAVAILABLE;
     inFlight.calls += 1;
     try {
       const call = await readCall(context, name, request);
-      const version = statedVersion(request) ?? FIRST_VERSION;
       const connection = { version, address: () => request.ip ?? '', events: response };
       return isRefused(call) ? call : await handle(context, call, connection);
     } catch (error) {
@@ -66,7 +65,8 @@ function serve(context: Context, name: EndpointName, inFlight: { calls: number }
 
   return async (request, response) => {
     const started = performance.now();
-    const outcome = await answer(request, response);
+    const version = statedVersion(request) ?? FIRST_VERSION;
+    const outcome = await answer(request, response, version);
     if (isRefused(outcome)) sendRefusal(response, outcome);
     else response.json(fitTo(version, outcome));
     context.meter?.callAnswered(name, isRefused(outcome) ? outcome.body.errorCode : 'ok', performance.now() - started);
