@@ -13,6 +13,7 @@ export * from './proof';
 export * from './qr';
 export * from './requests';
 export * from './result';
+export * from './search';
 export * from './status';
 export * from './text';
 export * from './versions';

@@ -46,6 +46,7 @@ const KNOWN_SINCE: {
     request_declined: '1.0.0',
     scheduled_run: '1.0.0',
     security: '1.0.0',
+    request_cancelled: '1.1.0',
   },
   event: {
     settled: '1.0.0',

@@ -35,7 +35,11 @@ export const accountCalls = {
   },
   markNotificationsRead: {
     summary: 'Mark a range of sequence numbers as read, both ends included.',
-    input: z.object({ from: sequence, to: sequence }),
+    input: z.object({
+      from: sequence,
+      to: sequence,
+      transferId: id.optional().describe("Marks only the notification of this outgoing transfer's outcome."),
+    }),
     output: z.object({ unread: z.int() }),
   },
   setSmsAlerts: {

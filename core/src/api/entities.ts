@@ -217,7 +217,9 @@ export const scheduledPayment = z
 export const notification = z
   .object({
     id: z.string(),
-    sequence: sequence.describe("Counts the customer's notifications from 1, with no gap."),
+    sequence: sequence.describe(
+      "Counts the customer's notifications from 1. Those that the app's version cannot read are left out.",
+    ),
     userId: id,
     type: z.enum([
       'transfer_in',
@@ -225,6 +227,7 @@ export const notification = z
       'request_received',
       'request_accepted',
       'request_declined',
+      'request_cancelled',
       'scheduled_run',
       'security',
     ]),
@@ -258,6 +261,7 @@ export const notification = z
     name: z.string().nullable().describe('The counterparty, device model, alias or masked IBAN.'),
     amount: francs.nullable(),
     accountId: id.nullable(),
+    transferId: id.nullable().describe('For `scheduled_run`, the transfer that the run made.'),
     read: z.boolean(),
     createdAt: instant,
   })

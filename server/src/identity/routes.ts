@@ -16,7 +16,8 @@ export const identityRoutes = {
   disableBiometrics,
   listDevices,
   revokeDevice,
-  setPushToken: ({ db }, { caller, input }) => changeDevice(db, caller, { pushToken: input.pushToken }),
+  setPushToken: ({ db }, { caller, input }, { version }) =>
+    changeDevice(db, caller, { pushToken: input.pushToken, appVersion: version }),
   setLanguage: (context, { caller: { userId }, input: { language } }) =>
     transact(context, { users: [userId] }, async (_, tx) => {
       await tx.update(users).set({ language }).where(eq(users.id, userId));

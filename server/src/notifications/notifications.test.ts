@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { expect, test, vi } from 'vitest';
 import { setUpBank } from '../../test/bank';
 
@@ -40,4 +41,42 @@ test("a push goes to the device's token, with a type and an id and nothing else"
   await bank.idle();
   const [{ payloadId }] = await payee.notifications();
   expect(bank.context.push.send.mock.calls).toEqual([['token-1', { type: 'transfer_in', payloadId }]]);
+});
+
+const unread = async (phone) => (await phone.overview()).unread;
+
+test("the bell counts one's own payment only if it ended late or badly, and until the app has shown it", async () => {
+  const payer = await bank.customer();
+  await payer.send(await bank.register(), 100);
+  await bank.end(await payer.send(bank.outsider(), 200));
+  expect(await unread(payer)).toBe(0);
+
+  const [late, rejected] = [await payer.send(bank.outsider(), 300), await payer.send(bank.outsider(), 400)];
+  await bank.end(rejected, 'PAYEE_LIMIT');
+  bank.advance(30_000);
+  await bank.end(late);
+  expect(await unread(payer)).toBe(2);
+  await payer.call('markNotificationsRead', { input: { from: 1, to: 99, transferId: late.transfer.id } });
+  expect((await payer.notifications()).filter(({ read }) => !read)).toMatchObject([{ amount: 400 }]);
+});
+
+test('a sign-in counts on the other phones, and not on the new one', async () => {
+  const first = await bank.customer();
+  bank.advance(61_000);
+  const second = await bank.signIn(first.record);
+  expect([await unread(first), await unread(second)]).toEqual([1, 0]);
+  expect(await second.notifications()).toMatchObject([{ event: 'new_device', read: true }]);
+});
+
+test('a paid request is one notification, and a cancelled one reaches its payer', async () => {
+  const [requester, payer] = await Promise.all([bank.customer(), bank.customer()]);
+  await bank.addAlias(payer, 'custom', 'le.payeur');
+  const input = { payer: { by: 'alias', alias: 'le.payeur' }, toAccountId: requester.accounts[0].id, amount: 700 };
+  const paid = await requester.call('createRequest', { key: randomUUID(), input });
+  await payer.send(requester, 700);
+  expect(await requester.notifications()).toMatchObject([{ type: 'request_accepted', payloadId: paid.id }]);
+
+  const { id } = await requester.call('createRequest', { key: randomUUID(), input });
+  await requester.call('cancelRequest', { id });
+  expect((await payer.notifications())[0]).toMatchObject({ type: 'request_cancelled', payloadId: id, amount: 700 });
 });

@@ -1,3 +1,4 @@
+import { canRead } from '@kinkeli/core';
 import { and, inArray, isNull } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { PushSender } from '../gateways/messaging';
@@ -7,7 +8,7 @@ type Notified = Parameters<Context['onNotified']>[0];
 
 async function pushTo({ db, tasks }: Context, push: PushSender, rows: Notified): Promise<void> {
   const listening = await db
-    .select({ userId: devices.userId, pushToken: devices.pushToken })
+    .select({ userId: devices.userId, pushToken: devices.pushToken, appVersion: devices.appVersion })
     .from(devices)
     .where(
       and(
@@ -18,9 +19,9 @@ async function pushTo({ db, tasks }: Context, push: PushSender, rows: Notified):
         isNull(devices.revoked),
       ),
     );
-  for (const { userId, pushToken } of listening) {
+  for (const { userId, pushToken, appVersion } of listening) {
     if (!pushToken) continue;
-    for (const { type, payloadId } of rows.filter((row) => row.userId === userId)) {
+    for (const { type, payloadId } of rows.filter((row) => row.userId === userId && canRead(appVersion, row))) {
       tasks.run('push', push.send(pushToken, { type, payloadId }));
     }
   }

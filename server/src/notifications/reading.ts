@@ -39,6 +39,7 @@ const shownColumns = {
     'name',
     'amount',
     'accountId',
+    'transferId',
     'createdAt',
   ]),
   read: sql<boolean>`${notifications.read} or ${isOwnAct}`,

@@ -1,11 +1,18 @@
 import { PAGE_SIZE } from '@kinkeli/core';
-import { and, not } from 'drizzle-orm';
+import { and, eq, ne, not } from 'drizzle-orm';
 import type { Routes } from '../http/handlers';
 import { customerOf } from '../identity/customers';
 import { awaitChange } from '../identity/sessions';
 import { notifications } from '../store/tables/notifications';
 import { transact } from '../store/transact';
 import { inRange, isUnknown, readerOf, readNewest, readOldest, unreadFor } from './reading';
+
+const isOutcomeOf = (transferId: string) =>
+  and(
+    eq(notifications.type, 'transfer_out'),
+    eq(notifications.payloadId, transferId),
+    ne(notifications.event, 'corrected'),
+  );
 
 export const notificationRoutes = {
   async listNotifications({ db }, { caller, input: { before = Infinity } }, { version }) {
@@ -42,7 +49,14 @@ export const notificationRoutes = {
       const { rowCount } = await tx
         .update(notifications)
         .set({ read: true })
-        .where(and(inRange, not(notifications.read), not(isUnknown)))
+        .where(
+          and(
+            inRange,
+            not(notifications.read),
+            not(isUnknown),
+            input.transferId ? isOutcomeOf(input.transferId) : undefined,
+          ),
+        )
         .execute({ ...reader, ...input });
       const user = work.users.get(caller.userId);
       if (rowCount) {

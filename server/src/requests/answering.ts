@@ -11,7 +11,7 @@ import { quote } from '../transfers/quotes';
 import { findPayable, paymentOf } from './paying';
 import { presentDetails, presentRequest } from './present';
 import { findRequest } from './reading';
-import { markDeclined, rowsForRequest } from './rules';
+import { markCancelled, markDeclined, rowsForRequest } from './rules';
 
 export const acceptRequest: Handlers['acceptRequest'] = async (context, { caller: { userId }, id, input }) => {
   const request = await findPayable(context, userId, id);
@@ -54,4 +54,4 @@ export const declineRequest: Handlers['declineRequest'] = (context, call) =>
   );
 
 export const cancelRequest: Handlers['cancelRequest'] = (context, call) =>
-  close(context, call, 'cancelled', (work, request) => work.requests.change(request, { status: 'cancelled' }));
+  close(context, call, 'cancelled', markCancelled);

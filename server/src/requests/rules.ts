@@ -51,3 +51,8 @@ export const cancelOpenRequests = (tx: Database, which: SQL) =>
     .update(requests)
     .set({ status: 'cancelled' })
     .where(and(which, sql`${requests.status} = 'pending'`, not(requests.beingPaid)));
+
+export function markCancelled(work: UnitOfWork, request: RequestRow): void {
+  const { id, payerUserId, requesterName, amount } = work.requests.change(request, { status: 'cancelled' });
+  if (payerUserId) work.notify(payerUserId, { type: 'request_cancelled', payloadId: id, name: requesterName, amount });
+}

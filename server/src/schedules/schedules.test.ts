@@ -27,7 +27,15 @@ test('runs once at 08:00 local time, which in Benin is 07:00 UTC', async () => {
   await at('2027-01-13T09:00:00Z');
   expect(await balance()).toBe(40_000);
   expect(await payer.overview()).toMatchObject({ transfers: [{ method: 'scheduled' }], limits: { usedToday: 10_000 } });
-  expect(await payer.notifications()).toMatchObject([{ type: 'scheduled_run', event: 'settled', payloadId: id }]);
+  expect(await payer.notifications()).toMatchObject([
+    {
+      type: 'scheduled_run',
+      event: 'settled',
+      payloadId: id,
+      read: false,
+      transferId: (await payer.overview()).transfers[0].id,
+    },
+  ]);
 });
 
 test('a monthly series keeps the day first chosen, also when its amount is edited in a short month', async () => {

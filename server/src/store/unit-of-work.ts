@@ -9,7 +9,7 @@ import type { LoadedTables } from './tracked-tables';
 export type LockedUser = ReturnType<LoadedTables['users']['get']>;
 
 type NewNotification = Pick<NotificationRow, 'type' | 'payloadId'> &
-  Partial<Pick<NotificationRow, 'event' | 'name' | 'amount' | 'accountId'>>;
+  Partial<Pick<NotificationRow, 'event' | 'name' | 'amount' | 'accountId' | 'transferId' | 'read'>>;
 
 /** An operator or one of the bank's systems, and why they act. */
 export interface Author {
@@ -45,9 +45,12 @@ export const createUnitOfWork = (tables: LoadedTables, now: Date, settings: Sett
 
   transfer: (direction, endToEndId) => tables.transfers.find(direction + endToEndId),
 
-  notify(userId, { type, payloadId, event = null, name = null, amount = null, accountId = null }) {
+  notify(
+    userId,
+    { type, payloadId, event = null, name = null, amount = null, accountId = null, transferId = null, read = false },
+  ) {
     const user = this.users.get(userId);
-    const { sequence } = this.users.change(user, { sequence: user.sequence + 1, unread: user.unread + 1 });
+    const { sequence } = this.users.change(user, { sequence: user.sequence + 1, unread: user.unread + (read ? 0 : 1) });
     this.notifications.add({
       userId,
       sequence,
@@ -57,7 +60,8 @@ export const createUnitOfWork = (tables: LoadedTables, now: Date, settings: Sett
       name,
       amount,
       accountId,
-      read: false,
+      transferId,
+      read,
       createdAt: now,
     });
     this.woken.add(userId);

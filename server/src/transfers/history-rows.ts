@@ -1,4 +1,4 @@
-import { fold } from '@kinkeli/core';
+import { searchText, settledPromptly } from '@kinkeli/core';
 import { v7 as timeOrderedId } from 'uuid';
 import type { AccountRow } from '../store/tables/accounts';
 import type { NotificationRow } from '../store/tables/notifications';
@@ -33,7 +33,7 @@ export const addHistoryRow = (
     status: 'settled',
     errorCode: null,
     fee: 0,
-    searchName: fold(particulars.counterpartyName),
+    searchName: searchText(particulars),
     createdAt: work.now,
     settledAt: work.now,
     originalId: null,
@@ -77,5 +77,8 @@ export function notifyOwner(work: UnitOfWork, transfer: TransferRow, event: Noti
     name: transfer.counterpartyName,
     amount: transfer.amount,
     accountId: transfer.accountId,
+    transferId: transfer.scheduleId ? transfer.id : null,
+    // The payer's app shows this outcome by itself, and would otherwise spend a call on each payment to mark it read.
+    read: !transfer.scheduleId && transfer.direction === 'out' && event === 'settled' && settledPromptly(transfer),
   });
 }

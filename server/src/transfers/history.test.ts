@@ -45,3 +45,11 @@ test('search is blind to case, accents and word order, and has no wildcards', as
   expect(await amounts(payer, { search: '%' })).toEqual([200]);
   for (const search of ['s%i', 's_n', '\\', "' or 1=1 --"]) expect(await amounts(payer, { search })).toEqual([]);
 });
+
+test('search finds a name with or without its punctuation, and a payee by their phone number', async () => {
+  const [payer, aya] = [await bank.customer(), bank.outsider('Marie Claire N’Guessan')];
+  await payer.send(aya, 100);
+  await payer.send(bank.outsider(), 200);
+  for (const search of ['nguessan', 'marie-claire', aya.alias.slice(4).replace(/../g, '$& ')])
+    expect(await amounts(payer, { search })).toEqual([100]);
+});

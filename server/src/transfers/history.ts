@@ -1,4 +1,4 @@
-import { addDays, fold, startOfLocalDay, type Country } from '@kinkeli/core';
+import { addDays, searchWords, startOfLocalDay, type Country } from '@kinkeli/core';
 import type { Input, Transfer } from '@kinkeli/core/api';
 import { and, desc, eq, gte, like, lt, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { findOwnAccount } from '../accounts/holders';
@@ -48,13 +48,12 @@ function filterOf(
   { cursor, status, from, to, search = '' }: Input<'listTransfers'>,
   country: Country,
 ): SQL | undefined {
-  const words = fold(search).split(' ').filter(Boolean);
   return and(
     olderThan(transfers, cursor),
     status && (status === 'pending' ? inFlight : eq(transfers.status, status)),
     from ? gte(transfers.createdAt, startOfLocalDay(from, country)) : undefined,
     to ? lt(transfers.createdAt, startOfLocalDay(addDays(to, 1), country)) : undefined,
-    ...words.map((word) => like(transfers.searchName, `%${word.replace(/[\\%_]/g, '\\$&')}%`)),
+    ...searchWords(search).map((word) => like(transfers.searchName, `%${word.replace(/[\\%_]/g, '\\$&')}%`)),
   );
 }
 

@@ -13,8 +13,8 @@ import type { RowsToLock } from '../store/tracked-tables';
 import { transactBatched } from '../store/transact';
 import type { UnitOfWork } from '../store/unit-of-work';
 import { after } from '../support/time';
-import { addHistoryRow, notifyOwner } from './history-rows';
-import { findNamedRequest, markAccepted, markNotReceived, matchingRequest, whyNotOpen } from './linked-requests';
+import { addHistoryRow } from './history-rows';
+import { announceCredit, findNamedRequest, markNotReceived, matchingRequest, whyNotOpen } from './linked-requests';
 import { findPayee } from './payee';
 import { FIRST_QUESTION_AFTER } from './sending';
 
@@ -129,10 +129,9 @@ export function creditIncoming(work: UnitOfWork, incoming: IncomingTransferRow, 
   });
   post(work, credit, 'settlement');
   work.incomingTransfers.change(incoming, { status: 'settled', dueAt: null });
-  notifyOwner(work, credit, 'settled');
 
   const request = work.requests.find(incoming.requestId) ?? matchingRequest(work, credit, isAskedOf(payer));
-  if (request) markAccepted(work, request, { credit });
+  announceCredit(work, request, { credit });
 }
 
 export function rejectIncoming(

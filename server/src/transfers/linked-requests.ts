@@ -5,6 +5,7 @@ import { requests, type RequestRow } from '../store/tables/requests';
 import type { TransferRow } from '../store/tables/transfers';
 import type { UnitOfWork } from '../store/unit-of-work';
 import { refuse, Refused } from '../support/refusal';
+import { notifyOwner } from './history-rows';
 
 // What a transfer does to the request that it pays. Both change in one commit.
 
@@ -57,6 +58,16 @@ export function markAccepted(
   if (request.messageId && debit?.endToEndId !== request.endToEndId)
     work.requests.change(request, { refusalReason: 'already_paid', refusalDueAt: work.now });
   tellRequester(work, request, 'request_accepted');
+}
+
+/** The payee is told once: of the request that the credit pays or, with none, of the credit. */
+export function announceCredit(
+  work: UnitOfWork,
+  request: RequestRow | undefined,
+  sides: { credit: TransferRow; debit?: TransferRow },
+): void {
+  if (request) markAccepted(work, request, sides);
+  if (!request?.requesterId) notifyOwner(work, sides.credit, 'settled');
 }
 
 export function markBeingPaid(work: UnitOfWork, request: RequestRow, debit: TransferRow): void {

@@ -12,7 +12,7 @@ import { refuse, Refused, type Outcome } from '../support/refusal';
 import { countAgainstLimits, limitsOf } from './allowance';
 import { chooseChannel } from './channel';
 import { addHistoryRow, notifyOwner } from './history-rows';
-import { markAccepted, markBeingPaid, matchingRequest, whyNotPayable } from './linked-requests';
+import { announceCredit, markBeingPaid, matchingRequest, whyNotPayable } from './linked-requests';
 
 export function rowsForOrder({ userId, accountId, recipient: { route, endToEndId }, terms }: Order): RowsToLock {
   const payee = route.via === 'bank' ? route : undefined;
@@ -73,12 +73,11 @@ function settleInBank(work: UnitOfWork, debit: TransferRow, from: AccountRow, to
   });
   postInBank(work, debit, credit);
   notifyOwner(work, debit, 'settled');
-  notifyOwner(work, credit, 'settled');
 
   const request =
     work.requests.find(debit.requestId) ??
     matchingRequest(work, credit, ({ payerUserId, payerKey }) => (payerUserId ?? payerKey) === from.userId);
-  if (request) markAccepted(work, request, { credit, debit });
+  announceCredit(work, request, { credit, debit });
 }
 
 /** Makes the transfer: settled if the payee is in the bank, and otherwise held until its final status. */

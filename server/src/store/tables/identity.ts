@@ -1,4 +1,4 @@
-import { LANGUAGES } from '@kinkeli/core';
+import { FIRST_VERSION, LANGUAGES } from '@kinkeli/core';
 import { entities, type Position } from '@kinkeli/core/api';
 import { sql } from 'drizzle-orm';
 import {
@@ -78,6 +78,8 @@ export const devices = pgTable(
     pinKey: text(),
     biometricKey: text(),
     pushToken: text(),
+    /** Of the app that gave the push token. */
+    appVersion: text().notNull().default(FIRST_VERSION),
     platform: platform().notNull(),
     model: text().notNull(),
     revoked: revocation(),

@@ -21,6 +21,7 @@ export const notifications = pgTable(
     name: text(),
     amount: francs(),
     accountId: uuid(),
+    transferId: uuid(),
     read: boolean().notNull(),
     createdAt: instant().notNull(),
   },
