@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAutoLock } from '../domain/session/useAutoLock';
 import { useAppSelector } from '../domain/store/hooks';
 import { useSync } from '../domain/sync/useSync';
+import { UpdateScreen } from '../modules/home/screens/UpdateScreen';
 import { BiometricsOfferScreen } from '../modules/unlock/screens/BiometricsOfferScreen';
 import { UnlockScreen } from '../modules/unlock/screens/UnlockScreen';
 import { Layers } from '../shared/components/Layers';
@@ -18,6 +19,9 @@ export function Gate() {
   const { bottom } = useSafeAreaInsets();
   const noteActivity = useAutoLock();
   useSync();
+
+  const outdated = useAppSelector((state) => state.connection.outdated);
+  const interlude = outdated ? <UpdateScreen /> : offeringBiometrics && <BiometricsOfferScreen />;
 
   function onTouch() {
     noteActivity();
@@ -35,7 +39,7 @@ export function Gate() {
       {status === 'signedOut' || status === 'recovering' ? (
         <SignInNavigator key={endings} recovering={status === 'recovering'} />
       ) : (
-        <Layers cover={status === 'locked' ? <UnlockScreen /> : offeringBiometrics && <BiometricsOfferScreen />}>
+        <Layers cover={status === 'locked' ? <UnlockScreen /> : interlude}>
           <CrashBoundary>{opened && <MainNavigator onActivity={noteActivity} />}</CrashBoundary>
         </Layers>
       )}

@@ -1,6 +1,6 @@
-import '../../test/phone';
-import { fireEvent, screen } from '@testing-library/react-native';
-import { beAway, enterPin, openConfirm, openHome, press, wait } from '../../test/app';
+import { setConnected } from '../../test/phone';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { beAway, enterPin, openConfirm, openHome, press, type, wait } from '../../test/app';
 import { bank } from '../../test/bank';
 import { account, overview, transfer, transferState } from '../../test/samples';
 import { device } from '../device';
@@ -86,4 +86,41 @@ test('"Balance after" follows the account, except while the payment itself is un
   await wait();
   await hold(3, 75_000);
   sees('75 000 XOF');
+});
+
+test('a searched or filtered History follows what happens, and can be searched offline', async () => {
+  const row = transfer({ counterpartyName: 'Aya N’Guessan', status: 'pending' });
+  async function become(changes) {
+    bank.answers.getOverview = overview({
+      transfers: [{ ...row, ...changes }, transfer({ id: 'other', counterpartyId: '' })],
+    });
+    await beAway(1);
+  }
+  async function search(text) {
+    await type('Search by name', text);
+    await wait(300);
+    await wait(100);
+  }
+  bank.answers.listTransfers = { items: [], nextCursor: null };
+  await openHome();
+  await press('History');
+  await search('nguessan');
+  sees('Nothing found');
+  await become({});
+  sees('Aya N’Guessan');
+  seesNo('Cheikh Fall');
+
+  await press('Status');
+  fireEvent.press(screen.getByRole('radio', { name: 'Pending' }));
+  await wait(500);
+  sees('Aya N’Guessan');
+  await become({ status: 'settled' });
+  await press('Clear filters');
+
+  act(() => setConnected(false));
+  await search('77 555 02 01');
+  sees('Aya N’Guessan');
+  seesNo('Cheikh Fall');
+  act(() => setConnected(true));
+  await wait();
 });

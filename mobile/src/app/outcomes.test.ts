@@ -5,6 +5,7 @@ import { AccessibilityInfo } from 'react-native';
 import { beAway, enterPin, openConfirm, openHome, press, relaunch, setAppState, wait } from '../../test/app';
 import { bank, noReply, refusal } from '../../test/bank';
 import { account, notification, overview, transfer, transferState } from '../../test/samples';
+import { outside } from '../../test/store';
 import { device } from '../device';
 
 const tenLater = Array.from({ length: 10 }, (_, index) =>
@@ -66,12 +67,12 @@ test('a location that was allowed for one time is asked for again on Confirm, an
 
 test("the operator's correction reaches a transfer that the overview no longer lists", async () => {
   await pay(transferState({ status: 'rejected' }));
-  bank.answers.getTransfer = transferState();
+  bank.answers.getTransfer = transferState({ status: 'rejected', correctionId: 'correction' });
   bank.hold('awaitNotifications')({ items: [notification({ type: 'transfer_out', event: 'corrected' })], unread: 1 });
   await beAway(MINUTE);
-  expect(screen.getByText('Money sent')).toBeOnTheScreen();
+  expect(screen.getByText(/It went through after all/)).toBeOnTheScreen();
   await press('Back to Home');
-  expect(screen.getByText('Settled')).toBeOnTheScreen();
+  expect(screen.getByText('Corrected')).toBeOnTheScreen();
 });
 
 test('History is read again after a failure or a flood of news, and not at each return to the app', async () => {
@@ -83,8 +84,7 @@ test('History is read again after a failure or a flood of news, and not at each 
   await beAway(1);
   expect(bank.callsTo('listTransfers')).toHaveLength(2);
 
-  const items = Array.from({ length: 12 }, (_, index) => notification({ sequence: index + 1 }));
-  bank.hold('awaitNotifications')({ items, unread: 12 });
+  bank.answers.getOverview = overview({ transfers: tenLater });
   await beAway(1);
   expect(bank.callsTo('listTransfers')).toHaveLength(3);
 });
@@ -117,4 +117,93 @@ test('My QR vibrates for a payment that has settled, and shows nothing for retur
   expect(screen.getByText('5 000 XOF')).toBeOnTheScreen();
   expect(vibrate.mock.calls).toEqual([['success']]);
   vibrate.mockRestore();
+});
+
+test.each([
+  ['settled', /to Cheikh Fall has arrived/],
+  ['rejected', /to Cheikh Fall was rejected/],
+])('a payment that is %s while the app is closed stays on Home until it is dismissed', async (status, words) => {
+  await pay(transferState({ status: 'pending' }));
+  bank.answers.getOverview = overview({ transfers: [transfer({ status })], unread: 1 });
+  for (let launches = 0; launches < 2; launches++) {
+    await relaunch();
+    await enterPin();
+    expect(screen.getByText(words)).toBeOnTheScreen();
+  }
+
+  await press('Dismiss');
+  bank.answers.markNotificationsRead = { unread: 0 };
+  await relaunch();
+  await enterPin();
+  expect(screen.queryByText(words)).toBeNull();
+  expect(screen.getByLabelText('Notifications')).toBeOnTheScreen();
+  expect(bank.callsTo('markNotificationsRead').at(-1).input.transferId).toBe('transfer');
+});
+
+test('an outdated app asks to be updated, follows its payment in doubt to the end, and keeps its data', async () => {
+  await pay(noReply);
+  bank.answers.getOverview = refusal(403, 'UPDATE_REQUIRED');
+  bank.answers.findOutcome = { outcome: 'sent', ...transferState({ status: 'pending' }) };
+  await relaunch();
+  await enterPin();
+  expect(screen.getByText('Update Kinkeli')).toBeOnTheScreen();
+  expect(screen.getByText(/is pending/)).toBeOnTheScreen();
+
+  bank.answers.getTransfer = transferState();
+  await relaunch();
+  await enterPin();
+  expect(screen.getByText(/has arrived/)).toBeOnTheScreen();
+
+  bank.answers.getOverview = undefined;
+  await relaunch();
+  await enterPin();
+  expect(screen.getByText('73 500 XOF')).toBeOnTheScreen();
+});
+
+test.each([
+  [[{ type: 'recall' }], 'Message from the bank'],
+  [[{ event: 'recalled' }], 'Message from the bank'],
+  [
+    [
+      { type: 'transfer_out', event: 'rejected' },
+      { type: 'transfer_out', sequence: 2 },
+    ],
+    'Transfer not made',
+  ],
+])('the toast for %j is "%s"', async (items, title) => {
+  const tell = bank.hold('awaitNotifications');
+  await openHome();
+  tell({ items: items.map(notification), unread: 1 });
+  await wait();
+  expect(screen.getByText(title)).toBeOnTheScreen();
+});
+
+test("opening the notifications clears them all, and a run's leads to its payment", async () => {
+  const run = notification({ sequence: 305, type: 'scheduled_run', payloadId: 'schedule', transferId: 'transfer' });
+  bank.hold('listNotifications')({ items: [run], unread: 305, more: true });
+  bank.answers.getTransfer = transferState();
+  await openHome();
+  await press('Notifications');
+  await wait(100);
+  expect(bank.callsTo('markNotificationsRead')).toMatchObject([{ input: { from: 1, to: 305 } }]);
+  await press('Scheduled payment made');
+  expect(screen.getByText('Share receipt')).toBeOnTheScreen();
+});
+
+test('45 pushes at once make two reads', async () => {
+  let onPush;
+  outside.push = {
+    register: async () => null,
+    unregister: async () => {},
+    onMessage: (handler) => {
+      onPush = handler;
+      return () => {};
+    },
+  };
+  await openHome();
+  delete outside.push;
+  bank.answers.awaitNotifications = { items: [], unread: 0 };
+  for (let count = 0; count < 45; count++) onPush();
+  await wait();
+  expect(bank.callsTo('awaitNotifications').filter(({ input }) => input.wait === 0)).toHaveLength(2);
 });

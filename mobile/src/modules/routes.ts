@@ -1,4 +1,4 @@
-import type { Alias, Challenge, PaymentRequest, ScheduledPayment, Transfer } from '@kinkeli/core/api';
+import type { Alias, Challenge, PaymentRequest, ScheduledPayment } from '@kinkeli/core/api';
 import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Identity } from '../domain/identity/useSignIn';
@@ -28,7 +28,7 @@ export type Routes = {
   Confirm: QuotedOrder;
   Result: { paymentKey: string };
   Scheduled: { schedule: ScheduledPayment };
-  Transaction: { id: string; listed?: Transfer };
+  Transaction: { id: string };
   MyQr: undefined;
   NewRequest: undefined;
   Request: { id: string };

@@ -10,7 +10,7 @@ type Reply = AxiosResponse<unknown>;
 
 const TRANSFER_STATE = ['transfer', 'account', 'limits'] as const;
 const CHALLENGE = ['id', 'sentTo'] as const;
-const QUOTE = ['id', 'lookupId', 'payee', 'fee'] as const;
+const QUOTE = ['id', 'payee', 'amount', 'fee'] as const;
 const REQUEST = ['id', 'payerAlias', 'status'] as const;
 const SCHEDULE = ['id', 'nextRunAt', 'status'] as const;
 const PAGE = ['items', 'nextCursor'] as const;

@@ -1,22 +1,35 @@
 import { isFinal } from '@kinkeli/core';
+import type { Transfer } from '@kinkeli/core/api';
 import { hasCode, ignore, problemOf } from '../../shared/problem';
 import { syncEnded } from '../connection/slice';
 import { readAgain } from '../store/reads';
 import type { Thunk } from '../store/state';
 import { overviewRead, transferRead } from './slice';
+import { gapsBefore } from './transfers';
+
+/** Reads each transfer that is held as pending, but for those `justRead`. */
+export const readPending =
+  (signal?: AbortSignal, justRead: Transfer[] = []): Thunk =>
+  async (dispatch, getState, { api }) => {
+    for (const held of Object.values(getState().transfers.entities)) {
+      if (isFinal(held) || justRead.some(({ id }) => id === held.id)) continue;
+      dispatch(transferRead(await api.transfers.read(held.id, 0, signal)));
+    }
+  };
 
 export const refreshOverview =
   (signal?: AbortSignal): Thunk =>
   async (dispatch, getState, { api }) => {
-    const pending = getState().accounts.transfers.filter((transfer) => !isFinal(transfer));
     try {
       const overview = await api.accounts.overview(signal);
+      const { accounts, transfers } = getState();
+      const missedSome = accounts.checkedAt && gapsBefore(overview.transfers, transfers.timeline).length > 0;
       dispatch(overviewRead({ ...overview, receivedAt: Date.now() }));
       dispatch(syncEnded(null));
+      if (missedSome) dispatch(readAgain('history'));
 
       // An overview lists every pending transfer, so one that it leaves out has ended, too long ago to be listed.
-      const ended = pending.filter(({ id }) => !overview.transfers.some((listed) => listed.id === id));
-      for (const { id } of ended) dispatch(transferRead(await api.transfers.read(id, 0, signal)));
+      await dispatch(readPending(signal, overview.transfers));
     } catch (error) {
       if (!hasCode(error, 'DROPPED')) dispatch(syncEnded(problemOf(error)));
       throw error;

@@ -2,7 +2,7 @@ import { isFinal, localDay, type Country } from '@kinkeli/core';
 import type { Limits } from '@kinkeli/core/api';
 import { createSelector } from '@reduxjs/toolkit';
 import type { State } from '../store/state';
-import { RECENT_COUNT } from './transfers';
+import { RECENT_COUNT, transfersWith } from './transfers';
 
 /** Proposed in the phone field until the customer is known. */
 const FIRST_COUNTRY: Country = 'SN';
@@ -17,12 +17,13 @@ export const selectToday = (state: State): string => localDay(serverNow(state), 
 export const selectAccount = ({ accounts: { items, selectedId } }: State) =>
   items.find(({ id }) => id === selectedId) ?? items[0];
 
-export const selectTransfer = ({ accounts }: State, id: string | undefined) =>
-  accounts.transfers.find((transfer) => transfer.id === id);
+export const selectTransfer = ({ transfers }: State, id: string | undefined) =>
+  id ? transfers.entities[id] : undefined;
 
-export const selectAccountTransfers = createSelector(
-  [(state: State) => state.accounts.transfers, (state: State) => selectAccount(state)?.id],
-  (transfers, accountId) => transfers.filter(({ fromAccountId }) => fromAccountId === accountId),
+const selectAccountTransfers = createSelector(
+  [(state: State) => state.transfers, (state: State) => selectAccount(state)?.id],
+  ({ entities, timeline }, accountId) =>
+    transfersWith(entities, timeline).filter(({ fromAccountId }) => fromAccountId === accountId),
 );
 
 export const selectRecentTransfers = createSelector([selectAccountTransfers], (transfers) => [

@@ -3,12 +3,15 @@ import fc from 'fast-check';
 import { account, limits, NOW, overview, transfer } from '../../../test/samples';
 import { reducer } from '../root/reducer';
 import { selectLimits, selectRecentTransfers, selectToday } from './selectors';
-import { historyRead, overviewRead, transferRead } from './slice';
+import { overviewRead, transferRead } from './slice';
 import { CACHED_PER_ACCOUNT } from './transfers';
+import { historyListed, pageRead } from './transfersSlice';
 
 const after = (...actions) => actions.reduce(reducer, undefined);
 const readOverview = (changes) => overviewRead({ ...overview(changes), receivedAt: Date.now() });
 const ids = (transfers) => transfers.map(({ id }) => id);
+
+const readHistory = (transfers) => [pageRead(transfers), historyListed(ids(transfers))];
 
 /** Newest first, one a minute. */
 const history = (count) =>
@@ -28,10 +31,9 @@ test('in whatever order the replies arrive, the latest balance, limits and statu
   });
   fc.assert(
     fc.property(fc.shuffledSubarray(replies, { minLength: replies.length }), (shuffled) => {
-      expect(after(readOverview(), ...shuffled).accounts).toMatchObject({
-        items: [{ balance: 2 }],
-        limits: { usedToday: 2 },
-        transfers: [{ status: 'rejected' }],
+      expect(after(readOverview(), ...shuffled)).toMatchObject({
+        accounts: { items: [{ balance: 2 }], limits: { usedToday: 2 } },
+        transfers: { timeline: ['transfer'], entities: { transfer: { status: 'rejected' } } },
       });
     }),
   );
@@ -42,18 +44,18 @@ test('the cached history is bounded and has no hole, however much happened betwe
   fc.assert(
     fc.property(fc.nat(25), fc.nat(200), (missed, known) => {
       const { transfers } = after(
-        historyRead(all.slice(missed, missed + known)),
+        ...readHistory(all.slice(missed, missed + known)),
         readOverview({ transfers: all.slice(0, 10) }),
-      ).accounts;
+      );
       const kept = missed < 10 ? Math.max(10, Math.min(missed + known, CACHED_PER_ACCOUNT)) : 10;
-      expect(ids(transfers)).toEqual(ids(all.slice(0, kept)));
+      expect(transfers.timeline).toEqual(ids(all.slice(0, kept)));
     }),
   );
 });
 
 test('a pending transfer stays cached and on top of Home, however old', () => {
   const stuck = transfer({ id: 'stuck', status: 'pending', createdAt: '2026-01-01T00:00:00.000Z' });
-  const state = after(readOverview({ transfers: [stuck] }), historyRead(history(200)));
+  const state = after(readOverview({ transfers: [stuck] }), ...readHistory(history(200)));
   expect(ids(selectRecentTransfers(state))).toEqual(['stuck', ...ids(history(10))]);
 });
 

@@ -1,14 +1,11 @@
-import type { Account, Bank, Beneficiary, Limits, Overview, Transfer, TransferState, User } from '@kinkeli/core/api';
-import { createSlice, current, type PayloadAction } from '@reduxjs/toolkit';
-import { reads } from '../store/reads';
-import { mergeTransfers, trimTransfers, withoutGaps } from './transfers';
+import type { Account, Bank, Beneficiary, Limits, Overview, TransferState, User } from '@kinkeli/core/api';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 interface Accounts {
   user: User | null;
   bank: Bank | null;
   limits: Limits | null;
   items: Account[];
-  transfers: Transfer[];
   beneficiaries: Beneficiary[];
   openRequests: number;
   unread: number;
@@ -31,7 +28,6 @@ const initialState: Accounts = {
   bank: null,
   limits: null,
   items: [],
-  transfers: [],
   beneficiaries: [],
   openRequests: 0,
   unread: 0,
@@ -48,34 +44,24 @@ function takeAccounts(state: Accounts, accounts: Account[]) {
   state.items = accounts.map((account) => newerThan(state, account) ?? account);
 }
 
-function takeTransfers(state: Accounts, transfers: Transfer[], held = current(state).transfers) {
-  state.transfers = trimTransfers(mergeTransfers(held, transfers));
-}
-
-function takeTransferState(state: Accounts, { payload }: PayloadAction<TransferState>) {
-  const { transfer, account, limits } = payload;
-  takeTransfers(state, [transfer]);
-  if (newerThan(state, account)) return;
-  state.items = state.items.map((held) => (held.id === account.id ? account : held));
-  state.limits = limits;
-}
-
 export const accountsSlice = createSlice({
   name: 'accounts',
   initialState,
   reducers: {
     overviewRead(state, { payload }: PayloadAction<Overview & { receivedAt: number }>) {
-      const { user, bank, beneficiaries, openRequests, unread, accounts, transfers, serverTime } = payload;
+      const { user, bank, beneficiaries, openRequests, unread, accounts, serverTime } = payload;
       if (!accounts.some((account) => newerThan(state, account))) state.limits = payload.limits;
-      takeTransfers(state, transfers, withoutGaps(current(state).transfers, transfers));
       takeAccounts(state, accounts);
       Object.assign(state, { user, bank, beneficiaries, openRequests, unread });
       state.checkedAt = serverTime;
       state.clockOffset = Date.parse(serverTime) - payload.receivedAt;
     },
     accountsRead: (state, { payload }: PayloadAction<Account[]>) => takeAccounts(state, payload),
-    historyRead: (state, { payload }: PayloadAction<Transfer[]>) => takeTransfers(state, payload),
-    transferRead: takeTransferState,
+    transferRead(state, { payload: { account, limits } }: PayloadAction<TransferState>) {
+      if (newerThan(state, account)) return;
+      state.items = state.items.map((held) => (held.id === account.id ? account : held));
+      state.limits = limits;
+    },
     unreadCounted(state, { payload }: PayloadAction<number>) {
       state.unread = payload;
     },
@@ -92,17 +78,11 @@ export const accountsSlice = createSlice({
       state.balancesHidden = !state.balancesHidden;
     },
   },
-  extraReducers: (builder) =>
-    builder.addMatcher(reads.endpoints.transfer.matchFulfilled, (state, action) => {
-      // One that is not held may be far older than the rest, and would leave a hole in the history.
-      if (state.transfers.some(({ id }) => id === action.payload.transfer.id)) takeTransferState(state, action);
-    }),
 });
 
 export const {
   overviewRead,
   accountsRead,
-  historyRead,
   transferRead,
   unreadCounted,
   beneficiaryRemoved,

@@ -28,17 +28,9 @@ export function newestFirst(one: Transfer, other: Transfer): number {
   return one.createdAt + one.id < other.createdAt + other.id ? 1 : -1;
 }
 
-/** Replies arrive in any order, and a late one must not turn a final transfer back into a pending one. */
-export function mergeTransfers(held: Transfer[], read: Transfer[]): Transfer[] {
-  const byId = new Map(held.map((transfer) => [transfer.id, transfer]));
-  for (const transfer of read) {
-    const known = byId.get(transfer.id);
-    // An unchanged one keeps its identity, so that its row is not drawn again.
-    if (known?.status === transfer.status) continue;
-    if (!known || isFinal(transfer) || !isFinal(known)) byId.set(transfer.id, transfer);
-  }
-  return [...byId.values()].sort(newestFirst);
-}
+/** Each once, newest first. */
+export const transfersWith = (entities: Record<string, Transfer>, ids: string[]): Transfer[] =>
+  [...new Set(ids)].flatMap((id) => entities[id] ?? []).sort(newestFirst);
 
 /** Bounds the cache. A pending transfer stays, however old. */
 export function trimTransfers(sorted: Transfer[]): Transfer[] {
@@ -50,14 +42,9 @@ export function trimTransfers(sorted: Transfer[]): Transfer[] {
   });
 }
 
-/**
- * What is still worth holding once an overview has given each account's latest transfers. If those do not reach back
- * to the held ones, some are missing in between, and the older ones would make a history with a hole in it.
- */
-export function withoutGaps(held: Transfer[], latest: Transfer[]): Transfer[] {
-  const heldIds = new Set(held.map(({ id }) => id));
-  return held.filter((transfer) => {
-    const oldest = latest.filter(({ fromAccountId }) => fromAccountId === transfer.fromAccountId)[RECENT_COUNT - 1];
-    return !oldest || heldIds.has(oldest.id) || newestFirst(transfer, oldest) < 0 || !isFinal(transfer);
-  });
+/** For each account whose latest transfers do not reach back to the held ones, the oldest of the latest. */
+export function gapsBefore(latest: Transfer[], heldIds: string[]): Transfer[] {
+  return [...new Set(latest.map(({ fromAccountId }) => fromAccountId))]
+    .flatMap((account) => latest.filter(({ fromAccountId }) => fromAccountId === account)[RECENT_COUNT - 1] ?? [])
+    .filter(({ id }) => !heldIds.includes(id));
 }

@@ -2,14 +2,15 @@ import { tidy } from '@kinkeli/core';
 import type { Transfer } from '@kinkeli/core/api';
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useEffect, useMemo, useState } from 'react';
-import { selectAccount, selectAccountTransfers } from '../accounts/selectors';
-import { historyRead } from '../accounts/slice';
-import { CACHED_PER_ACCOUNT, mergeTransfers, newestFirst } from '../accounts/transfers';
+import { selectAccount, selectCountry } from '../accounts/selectors';
+import { CACHED_PER_ACCOUNT, newestFirst, transfersWith } from '../accounts/transfers';
+import { historyListed } from '../accounts/transfersSlice';
 import { useOverviewStatus } from '../accounts/useAccounts';
 import { useOffline } from '../connection/useOffline';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { pagedListingOf, type Listing } from '../store/listing';
-import { reads, type HistoryFilter } from '../store/reads';
+import { matching, type HistoryFilter } from './filter';
+import { historyReads } from './reads';
 
 export type Criteria = Omit<HistoryFilter, 'search'>;
 
@@ -24,38 +25,37 @@ function useSettled(text: string): string {
   return text && settled;
 }
 
-/** The server's pages, brought up to date from the cache: news then shows at once, and no page is read again. */
-function withNews(pages: Transfer[], cached: Transfer[], filtered: boolean): Transfer[] {
-  const listed = new Set(pages.map(({ id }) => id));
-  const last = pages.at(-1);
-  const belongs = (transfer: Transfer) =>
-    filtered ? listed.has(transfer.id) : !last || newestFirst(transfer, last) <= 0;
-  return mergeTransfers(pages, cached.filter(belongs));
-}
-
 export function useHistory() {
   const dispatch = useAppDispatch();
   const offline = useOffline();
   const accountId = useAppSelector((state) => selectAccount(state)?.id);
-  const cached = useAppSelector(selectAccountTransfers);
+  const country = useAppSelector(selectCountry);
+  const { entities, ids, timeline } = useAppSelector((state) => state.transfers);
   const overviewStatus = useOverviewStatus();
   const [criteria, setCriteria] = useState<Criteria>({});
   const [search, setSearch] = useState('');
 
-  const filter = { ...criteria, search: useSettled(tidy(search)) || undefined };
-  // Only the server can filter, so offline the list is whatever is cached.
-  const filtered = !offline && Object.values(filter).some(Boolean);
-  const read = reads.useHistoryInfiniteQuery(accountId ? { accountId, filter: filtered ? filter : null } : skipToken);
-  const pages = useMemo(() => read.currentData?.pages.flatMap((page) => page.items), [read.currentData]);
+  const words = useSettled(tidy(search));
+  const filter = useMemo(() => ({ ...criteria, search: words || undefined }), [criteria, words]);
+  const filtered = Object.values(filter).some(Boolean);
+  const read = historyReads.useHistoryInfiniteQuery(
+    accountId ? { accountId, filter: filtered && !offline ? filter : null } : skipToken,
+  );
+  const { currentData, hasNextPage } = read;
+  const listed = useMemo(() => currentData?.pages.flatMap((page) => page.items), [currentData]);
 
   useEffect(() => {
-    if (pages && !filtered && pages.length <= CACHED_PER_ACCOUNT) dispatch(historyRead(pages));
-  }, [dispatch, pages, filtered]);
+    if (listed && !filtered && listed.length <= CACHED_PER_ACCOUNT) dispatch(historyListed(listed));
+  }, [dispatch, listed, filtered]);
 
+  // The pages say how far back the list is whole, and the store says what is in it now, so no page is read again.
   const items = useMemo(() => {
-    if (pages && !offline) return withNews(pages, cached, filtered);
-    return filtered ? undefined : mergeTransfers(pages ?? [], cached);
-  }, [pages, cached, filtered, offline]);
+    if (!listed && filtered && !offline) return undefined;
+    const last = !offline && hasNextPage && entities[listed?.at(-1) ?? ''];
+    return transfersWith(entities, filtered ? ids : [...timeline, ...(listed ?? [])])
+      .filter((transfer) => transfer.fromAccountId === accountId && (!last || newestFirst(transfer, last) <= 0))
+      .filter(matching(filter, country));
+  }, [listed, hasNextPage, entities, ids, timeline, accountId, filter, filtered, country, offline]);
 
   const listing: Listing<Transfer> = accountId
     ? { ...pagedListingOf(read), items }

@@ -4,16 +4,15 @@ import { selectTransfer } from '../accounts/selectors';
 import { useDates } from '../accounts/useDates';
 import { useAppSelector, useServices } from '../store/hooks';
 import { statusOf } from '../store/listing';
-import { reads } from '../store/reads';
 import { useTask } from '../store/useTask';
 import { hasReceipt } from './kinds';
+import { historyReads } from './reads';
 import { receiptHtml } from './receipt';
 
-/** The cache holds every pending transfer and is kept current, so the status is live. */
-export function useTransaction(id: string, listed?: Transfer) {
-  const read = reads.useTransferQuery(id);
-  const cached = useAppSelector((state) => selectTransfer(state, id));
-  return { ...statusOf(read), transfer: cached ?? read.currentData?.transfer ?? listed };
+/** The store is kept current, so the status is live. */
+export function useTransaction(id: string) {
+  const read = historyReads.useTransferQuery(id);
+  return { ...statusOf(read), transfer: useAppSelector((state) => selectTransfer(state, id)) };
 }
 
 /** `share` is null for a transfer that has no receipt. */

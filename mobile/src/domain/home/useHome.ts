@@ -2,7 +2,7 @@ import { utcOffset } from '@kinkeli/core';
 import { selectCountry, selectRecentTransfers, serverNow } from '../accounts/selectors';
 import { balancesToggled } from '../accounts/slice';
 import { useOverviewStatus } from '../accounts/useAccounts';
-import { selectUnreported } from '../payments/slice';
+import { markSeen, selectUnseen } from '../payments/outcomes';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import type { State } from '../store/state';
 
@@ -22,8 +22,12 @@ export function useHome() {
     balancesHidden,
     timeOfDay: useAppSelector(selectTimeOfDay),
     transfers: useAppSelector(selectRecentTransfers),
-    unreported: useAppSelector(selectUnreported),
     ...useOverviewStatus(),
     toggleBalances: () => dispatch(balancesToggled()),
   };
+}
+
+export function useUnseenPayments() {
+  const dispatch = useAppDispatch();
+  return { payments: useAppSelector(selectUnseen), dismiss: (key: string) => dispatch(markSeen(key)) };
 }

@@ -8,7 +8,8 @@ interface News {
   cursor: number | null;
   /** What the user is to be told of, the latest first. */
   items: Notification[];
-  announced: boolean;
+  /** The one for the next toast. */
+  unannounced: Notification | null;
 }
 
 declare module '../store/state' {
@@ -17,19 +18,22 @@ declare module '../store/state' {
   }
 }
 
-const initialState: News = { cursor: null, items: [], announced: true };
+const initialState: News = { cursor: null, items: [], unannounced: null };
+
+const isFailure = ({ event }: Notification) => event === 'rejected' || event === 'failed';
 
 export const newsSlice = createSlice({
   name: 'news',
   initialState,
   reducers: {
-    newsArrived(news, { payload }: PayloadAction<Omit<News, 'announced'>>) {
+    newsArrived(news, { payload }: PayloadAction<Omit<News, 'unannounced'>>) {
       news.cursor = payload.cursor;
       news.items = [...payload.items, ...news.items].slice(0, PAGE_SIZE);
-      news.announced &&= payload.items.length === 0;
+      const waiting = payload.items.concat(news.unannounced ?? []);
+      news.unannounced = waiting.find(isFailure) ?? waiting[0] ?? null;
     },
     newsAnnounced(news) {
-      news.announced = true;
+      news.unannounced = null;
     },
   },
   extraReducers: (builder) =>

@@ -1,12 +1,12 @@
-import { isFinal, MAX_WAIT_SECONDS, MINUTE, SECOND } from '@kinkeli/core';
+import { MAX_WAIT_SECONDS, MINUTE, SECOND, SLOW_AFTER } from '@kinkeli/core';
 import { ignore } from '../../shared/problem';
 import { selectTransfer } from '../accounts/selectors';
 import { transferRead } from '../accounts/slice';
+import { hasOutcome } from '../accounts/transfers';
 import { pause } from '../store/retry';
 import type { Thunk } from '../store/state';
 import { paymentChanged } from './slice';
 
-const SLOW_AFTER = 30 * SECOND;
 const POLL_EVERY = 10 * SECOND;
 const POLL_FOR = 5 * MINUTE;
 
@@ -16,7 +16,7 @@ export const followTransfer =
   async (dispatch, getState, { api }) => {
     const isPending = () => {
       const transfer = selectTransfer(getState(), id);
-      return transfer !== undefined && !isFinal(transfer);
+      return transfer !== undefined && !hasOutcome(transfer);
     };
     const read = (wait: number, signal?: AbortSignal) =>
       api.transfers.read(id, wait, signal).then((state) => dispatch(transferRead(state)), ignore);

@@ -9,7 +9,8 @@ import { createSigner } from '../../services/signer';
 import { refreshOverview } from '../accounts/refresh';
 import { unlockWithPin } from '../session/unlock';
 import { pollNotifications } from '../sync/pollNotifications';
-import { pay, setAttended } from './pay';
+import { markSeen, setAttended } from './outcomes';
+import { pay } from './pay';
 
 async function startPaying(app) {
   const paying = app.dispatch(pay(quote, createSigner(app.device.crypto, 'pin', app.vault.pinKey(PIN))));
@@ -60,6 +61,7 @@ test.each([
   ['a 503 from the server', refusal(503, 'SERVICE_UNAVAILABLE')],
   ['a 408 from a proxy', { status: 408, data: 'Request Timeout' }],
   ["a hotspot's page", { status: 200, data: '<html>Sign in to the Wi-Fi</html>' }],
+  ["a carrier's message", { status: 200, data: { message: 'Top up your data' } }],
 ])('after %s it asks by key until it is told, and never submits again', async (_, answer) => {
   const app = await signedInStore();
   bank.answers.submitTransfer = bank.answers.findOutcome = answer;
@@ -73,7 +75,7 @@ test.each([
 
   bank.answers.findOutcome = { outcome: 'sent', ...transferState() };
   await pass(10 * SECOND);
-  expect(payments(app)).toMatchObject([{ state: 'sent', transfer: { id: 'transfer' } }]);
+  expect(payments(app)).toMatchObject([{ state: 'sent', transferId: 'transfer' }]);
   expect([...new Set(bank.callsTo('findOutcome').map(keyOf))]).toEqual(bank.callsTo('submitTransfer').map(keyOf));
 });
 
@@ -87,7 +89,7 @@ test('an outcome that the user has not seen is found again at each launch, until
     await app.dispatch(unlockWithPin(PIN));
     await pass();
     expect(payments(app)).toMatchObject([{ key, state: 'not_sent', amount: 5000 }]);
-    if (seen) app.dispatch(setAttended(key, true));
+    if (seen) app.dispatch(markSeen(key));
     await pass();
   }
   expect(payments(await launchStore())).toEqual([]);
@@ -140,6 +142,6 @@ test("the notification of the user's own payment is news only if they left befor
   bank.answers.getTransfer = transferState();
   await Promise.all([hear(2), hear(2)]);
   expect(app.getState().news.items).toHaveLength(1);
-  expect(app.getState().accounts.transfers).toMatchObject([{ status: 'settled' }]);
+  expect(app.getState().transfers.entities.transfer.status).toBe('settled');
   expect(bank.callsTo('getOverview')).toHaveLength(2);
 });

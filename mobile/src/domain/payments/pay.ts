@@ -7,24 +7,14 @@ import { backOff } from '../store/retry';
 import type { Thunk } from '../store/state';
 import { followTransfer } from './follow';
 import { hasLapsed } from './order';
-import { restorePayments, savePayments } from './savedPayments';
-import { paymentAdded, paymentChanged, paymentWithdrawn, type Payment } from './slice';
-
-const record =
-  (key: string, change: Partial<Payment>): Thunk<void> =>
-  (dispatch) => {
-    dispatch(paymentChanged({ ...change, key }));
-    // If this write fails, the next launch asks about the key once more, which does no harm.
-    dispatch(savePayments()).catch(ignore);
-  };
-
-export const setAttended = (key: string, attended: boolean) => record(key, { unattended: !attended });
+import { recordChange, restorePayments, savePayments } from './savedPayments';
+import { paymentAdded, paymentWithdrawn } from './slice';
 
 const recordSent =
   (key: string, { transfer, account, limits }: TransferState): Thunk<void> =>
   (dispatch) => {
     dispatch(transferRead({ transfer, account, limits }));
-    dispatch(record(key, { state: 'sent', transfer }));
+    dispatch(recordChange(key, { state: 'sent', transferId: transfer.id }));
     void dispatch(followTransfer(key, transfer.id)).then(() => {
       if (transfer.method === 'request') dispatch(catchUpOnRequests());
     });
@@ -38,8 +28,8 @@ const findOutcome =
       try {
         const found = await api.transfers.findOutcome(key);
         if (found.outcome === 'sent') dispatch(recordSent(key, found));
-        else if (found.outcome === 'refused') dispatch(record(key, { state: 'refused', refusal: found.refusal }));
-        else dispatch(record(key, { state: 'not_sent' }));
+        else if (found.outcome === 'refused') dispatch(recordChange(key, { state: 'refused', refusal: found.refusal }));
+        else dispatch(recordChange(key, { state: 'not_sent' }));
       } catch {
         await backOff(failures);
       }
@@ -73,10 +63,10 @@ export const pay =
       dispatch(recordSent(key, await api.transfers.submit(key, quote, signer, position ?? undefined)));
     } catch (error) {
       if (!isRefusal(error)) {
-        dispatch(record(key, { state: 'checking' }));
+        dispatch(recordChange(key, { state: 'checking' }));
         void dispatch(findOutcome(key));
       } else if (asksForPin(error) || hasLapsed(error)) withdraw(error);
-      else dispatch(record(key, { state: 'refused', refusal: problemOf(error) }));
+      else dispatch(recordChange(key, { state: 'refused', refusal: problemOf(error) }));
     }
     return key;
   };

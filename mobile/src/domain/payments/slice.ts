@@ -1,9 +1,7 @@
-import type { Payee, Transfer } from '@kinkeli/core/api';
+import type { Payee } from '@kinkeli/core/api';
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Problem } from '../../shared/problem';
-import { historyRead, overviewRead, transferRead } from '../accounts/slice';
-import { mergeTransfers } from '../accounts/transfers';
-import { reads } from '../store/reads';
+import { overviewRead, transferRead } from '../accounts/slice';
 
 /** What the user confirmed, under its idempotency key. */
 export interface Confirmed {
@@ -16,18 +14,21 @@ export interface Confirmed {
 export interface Payment extends Confirmed {
   /** `checking`: the submit got no answer, and the server is being asked what became of it. */
   state: 'submitting' | 'checking' | 'sent' | 'refused' | 'not_sent';
-  /** Kept here as well as in the cache, which lets old transfers go. */
-  transfer?: Transfer;
+  transferId?: string;
   refusal?: Problem;
   /** Sent, and the network has not answered in time. */
   slow?: boolean;
   /** The user left before the outcome was known, and has yet to be told. */
   unattended?: boolean;
+  /** The user has seen its outcome, or dismissed it. */
+  seen?: boolean;
+  /** Seen, and its notification has yet to be marked as read. */
+  onBell?: boolean;
 }
 
 interface Payments {
   byKey: Record<string, Payment>;
-  /** A transfer has settled since the overview, so there may be a new beneficiary. */
+  /** A payment has been made or has settled since the overview, so there may be a new beneficiary. */
   beneficiariesStale: boolean;
 }
 
@@ -41,13 +42,6 @@ const initialState: Payments = { byKey: {}, beneficiariesStale: false };
 
 export const isInDoubt = ({ state }: Payment): boolean => state === 'submitting' || state === 'checking';
 
-function takeTransfers({ byKey }: Payments, read: Transfer[]) {
-  for (const payment of Object.values(byKey)) {
-    const own = read.filter(({ id }) => id === payment.transfer?.id);
-    if (payment.transfer) [payment.transfer] = mergeTransfers([payment.transfer], own);
-  }
-}
-
 export const paymentsSlice = createSlice({
   name: 'payments',
   initialState,
@@ -55,9 +49,10 @@ export const paymentsSlice = createSlice({
     paymentAdded({ byKey }, { payload }: PayloadAction<Payment>) {
       byKey[payload.key] = payload;
     },
-    paymentChanged({ byKey }, { payload }: PayloadAction<Pick<Payment, 'key'> & Partial<Payment>>) {
-      const payment = byKey[payload.key];
+    paymentChanged(state, { payload }: PayloadAction<Pick<Payment, 'key'> & Partial<Payment>>) {
+      const payment = state.byKey[payload.key];
       if (payment) Object.assign(payment, payload);
+      state.beneficiariesStale ||= payload.transferId !== undefined;
     },
     paymentWithdrawn({ byKey }, { payload: key }: PayloadAction<string>) {
       delete byKey[key];
@@ -65,18 +60,13 @@ export const paymentsSlice = createSlice({
   },
   extraReducers: (builder) =>
     builder
-      .addCase(transferRead, (state, { payload }) => {
-        takeTransfers(state, [payload.transfer]);
-        state.beneficiariesStale ||= payload.transfer.status === 'settled';
+      .addCase(transferRead, (state, { payload: { transfer } }) => {
+        const paidHere = Object.values(state.byKey).some(({ transferId }) => transferId === transfer.id);
+        state.beneficiariesStale ||= paidHere && transfer.status === 'settled';
       })
-      .addCase(overviewRead, (state, { payload }) => {
-        takeTransfers(state, payload.transfers);
+      .addCase(overviewRead, (state) => {
         state.beneficiariesStale = false;
-      })
-      .addCase(historyRead, (state, { payload }) => takeTransfers(state, payload))
-      .addMatcher(reads.endpoints.transfer.matchFulfilled, (state, { payload }) =>
-        takeTransfers(state, [payload.transfer]),
-      ),
+      }),
   selectors: {
     /** Payments that no transfer stands for, and whose outcome the user has not seen. */
     selectUnreported: createSelector([({ byKey }: Payments) => byKey], (byKey) =>

@@ -1,37 +1,28 @@
-import { useEffect, useRef } from 'react';
-import { isPaid, shownStatus, type ShownStatus } from '../accounts/transfers';
+import { useEffect } from 'react';
+import { selectTransfer } from '../accounts/selectors';
+import { isPaid } from '../accounts/transfers';
 import { useOnScreen } from '../session/useOnScreen';
 import { useAppDispatch, useAppSelector, useServices } from '../store/hooks';
-import { setAttended } from './pay';
-import type { Payment } from './slice';
+import { isKnown, markSeen, outcomeOf, setAttended } from './outcomes';
 
-type Outcome = 'checking' | 'sending' | 'refused' | 'not_sent' | ShownStatus;
-
-function outcomeOf(payment: Payment | undefined): Outcome {
-  if (payment?.state === 'refused' || payment?.state === 'not_sent') return payment.state;
-  if (!payment?.transfer) return 'checking';
-  const status = shownStatus(payment.transfer);
-  return status === 'pending' && !payment.slow ? 'sending' : status;
-}
-
-export function useResult(key: string) {
+export function useResult(key: string, inFront: boolean) {
   const dispatch = useAppDispatch();
   const { device } = useServices();
-  const onScreen = useOnScreen();
+  const onScreen = useOnScreen() && inFront;
   const payment = useAppSelector((state) => state.payments.byKey[key]);
-  const transfer = payment?.transfer;
-  const outcome = outcomeOf(payment);
-  const known = outcome !== 'checking' && outcome !== 'sending' && outcome !== 'pending' && outcome !== 'unknown';
+  const transfer = useAppSelector((state) => selectTransfer(state, payment?.transferId));
+  const outcome = outcomeOf(payment, transfer);
+  const known = isKnown(outcome);
   const paid = transfer !== undefined && isPaid(transfer);
 
-  // An outcome that comes while the app is away or locked has not been seen.
-  const seen = useRef(false);
+  // An outcome that comes while the app is away, locked or on another screen has not been seen.
+  const seen = payment?.seen;
   useEffect(() => {
-    if (seen.current) return;
-    seen.current = known && onScreen;
+    if (seen) return;
+    if (known && onScreen) return dispatch(markSeen(key));
     dispatch(setAttended(key, onScreen));
-    return seen.current ? undefined : () => dispatch(setAttended(key, false));
-  }, [dispatch, key, known, onScreen]);
+    return () => dispatch(setAttended(key, false));
+  }, [dispatch, key, known, onScreen, seen]);
 
   useEffect(() => {
     if (known) device.vibrate(paid ? 'success' : 'error');

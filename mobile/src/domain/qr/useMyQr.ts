@@ -4,6 +4,7 @@ import { ignore } from '../../shared/problem';
 import { refreshOverview } from '../accounts/refresh';
 import { useAccounts, useUser } from '../accounts/useAccounts';
 import { useOffline } from '../connection/useOffline';
+import { isPaymentIn } from '../notifications/isPaymentIn';
 import { useAppDispatch, useAppSelector, useServices } from '../store/hooks';
 
 const ASK_AGAIN_AFTER = 3 * SECOND;
@@ -18,8 +19,7 @@ function useArrivals() {
   const [opened] = useState(() => ({ at: Date.now(), sequence: news[0]?.sequence ?? 0 }));
   const since = opened.at + useAppSelector((state) => state.accounts.clockOffset);
   const arrivals = news.filter(
-    ({ sequence, createdAt, type, event }) =>
-      sequence > opened.sequence && Date.parse(createdAt) >= since && type === 'transfer_in' && event === 'settled',
+    (item) => item.sequence > opened.sequence && Date.parse(item.createdAt) >= since && isPaymentIn(item),
   );
 
   const latest = arrivals[0]?.sequence;

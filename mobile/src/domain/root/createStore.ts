@@ -2,17 +2,14 @@ import { configureStore } from '@reduxjs/toolkit';
 import { PERSIST, persistReducer, persistStore, REHYDRATE } from 'redux-persist';
 import { createServices } from '../../services/createServices';
 import type { Outside } from '../../services/outside';
-import { SEALED_ITEMS } from '../../services/sealedStorage';
 import { reachabilityChanged, updateRequired } from '../connection/slice';
 import { endSession, lock } from '../session/lifecycle';
 import { undoUnlock } from '../session/unlock';
 import type { Dispatch } from '../store/hooks';
 import { reads } from '../store/reads';
+import { cacheIn } from './cache';
 import { launch } from './launch';
 import { reducer } from './reducer';
-
-/** Raise it when a cached slice changes shape: a cache of another version is discarded. */
-const CACHE_VERSION = 1;
 
 /** Builds the store and its services, and starts reading what the device remembers. */
 export function createStore(outside: Outside) {
@@ -25,18 +22,7 @@ export function createStore(outside: Outside) {
   });
 
   const store = configureStore({
-    reducer: persistReducer(
-      {
-        key: SEALED_ITEMS.cache,
-        keyPrefix: '',
-        storage: services.sealed,
-        whitelist: ['accounts', 'savedLists'],
-        version: CACHE_VERSION,
-        migrate: async (cache) => (cache?._persist.version === CACHE_VERSION ? cache : undefined),
-        timeout: 0,
-      },
-      reducer,
-    ),
+    reducer: persistReducer(cacheIn(services.sealed), reducer),
     middleware: (defaults) =>
       defaults({
         thunk: { extraArgument: services },

@@ -1,5 +1,6 @@
 import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
 import { accountsSlice } from '../accounts/slice';
+import { transfersSlice } from '../accounts/transfersSlice';
 import { connectionSlice } from '../connection/slice';
 import { newsSlice } from '../notifications/slice';
 import { paymentsSlice } from '../payments/slice';
@@ -12,6 +13,7 @@ const slices = combineSlices(
   sessionSlice,
   connectionSlice,
   accountsSlice,
+  transfersSlice,
   paymentsSlice,
   newsSlice,
   savedListsSlice,

@@ -1,21 +1,23 @@
-import type { Input, Output, PaymentRequest } from '@kinkeli/core/api';
+import type { Output, PaymentRequest } from '@kinkeli/core/api';
+import type { Dispatch } from '@reduxjs/toolkit';
 import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
 import type { Api, Services } from '../../services/createServices';
 import { problemOf, type Problem } from '../../shared/problem';
-
-export type HistoryFilter = Omit<Input<'listTransfers'>, 'cursor'>;
 
 /** Read again at any news. History is not among them: it can be many pages long, and the cache keeps it current. */
 export const SMALL_READS = ['transfer', 'requests', 'schedules', 'notifications', 'aliases', 'devices'] as const;
 const TAGS = [...SMALL_READS, 'history', 'failedHistory'] as const;
 
-const baseQuery: BaseQueryFn<(api: Api) => Promise<unknown>, unknown, Problem> = (read, { extra }) =>
-  read((extra as Services).api).then(
+const baseQuery: BaseQueryFn<(api: Api, dispatch: Dispatch) => Promise<unknown>, unknown, Problem> = (
+  read,
+  { extra, dispatch },
+) =>
+  read((extra as Services).api, dispatch).then(
     (data) => ({ data }),
     (error: unknown) => ({ error: problemOf(error) }),
   );
 
-const byCursor = {
+export const byCursor = {
   initialPageParam: '',
   getNextPageParam: (page: { nextCursor: string | null }) => page.nextCursor,
 };
@@ -27,14 +29,6 @@ export const reads = createApi({
   tagTypes: TAGS,
   refetchOnMountOrArgChange: true,
   endpoints: (build) => ({
-    history: build.infiniteQuery<Output<'listTransfers'>, { accountId: string; filter: HistoryFilter | null }, string>({
-      query:
-        ({ queryArg: { accountId, filter }, pageParam }) =>
-        (api) =>
-          api.transfers.list(accountId, { ...filter, cursor: pageParam || undefined }),
-      infiniteQueryOptions: byCursor,
-      providesTags: (_, error) => [error ? 'failedHistory' : 'history'],
-    }),
     requests: build.infiniteQuery<Output<'listRequests'>, PaymentRequest['direction'], string>({
       query:
         ({ queryArg: direction, pageParam }) =>
@@ -53,10 +47,6 @@ export const reads = createApi({
         getNextPageParam: ({ items, more }) => (more ? items.at(-1)?.sequence : null),
       },
       providesTags: ['notifications'],
-    }),
-    transfer: build.query<Output<'getTransfer'>, string>({
-      query: (id) => (api) => api.transfers.read(id),
-      providesTags: ['transfer'],
     }),
     request: build.query<PaymentRequest, string>({
       query: (id) => (api) => api.requests.read(id),

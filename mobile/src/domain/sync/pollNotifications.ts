@@ -1,7 +1,6 @@
 import type { Notification } from '@kinkeli/core/api';
 import { refreshOverview } from '../accounts/refresh';
 import { transferRead, unreadCounted } from '../accounts/slice';
-import { RECENT_COUNT } from '../accounts/transfers';
 import { newsArrived } from '../notifications/slice';
 import { isInDoubt, type Payment } from '../payments/slice';
 import { readAgain, SMALL_READS } from '../store/reads';
@@ -11,11 +10,11 @@ import type { State, Thunk } from '../store/state';
 function watchedPayment({ payments }: State, news: Notification): Payment | undefined {
   if (news.type !== 'transfer_out' || news.event === 'corrected') return undefined;
   return Object.values(payments.byKey).find((payment) => {
-    const { unattended, transfer, fromAccountId, amount } = payment;
+    const { unattended, transferId, fromAccountId, amount } = payment;
     // The notification can overtake the reply that names the transfer.
     const same = isInDoubt(payment)
       ? fromAccountId === news.accountId && amount === news.amount
-      : transfer?.id === news.payloadId;
+      : transferId === news.payloadId;
     return same && !unattended;
   });
 }
@@ -39,11 +38,9 @@ export const pollNotifications =
     const isCovered = (payment?: Payment) => payment !== undefined && !payment.slow;
     if (fresh.every((news) => isCovered(watchedPayment(state, news)))) return;
     dispatch(readAgain(...SMALL_READS));
-    const corrections = fresh.filter(({ event }) => event === 'corrected');
-    // An overview brings only the latest transfers: a corrected one may be older, and a flood may be more.
-    if (corrections.length > 0 || fresh.length >= RECENT_COUNT) dispatch(readAgain('history'));
     await dispatch(refreshOverview(signal));
-    for (const { type, payloadId } of corrections) {
-      if (type !== 'scheduled_run') dispatch(transferRead(await api.transfers.read(payloadId, 0, signal)));
+    // An overview brings only the latest transfers, and a corrected one may be older.
+    for (const { event, payloadId } of fresh) {
+      if (event === 'corrected') dispatch(transferRead(await api.transfers.read(payloadId, 0, signal)));
     }
   };

@@ -1,13 +1,15 @@
 import { useEffect } from 'react';
-import { ignore } from '../../shared/problem';
-import { refreshOverview } from '../accounts/refresh';
+import { hasCode, ignore } from '../../shared/problem';
+import { readPending, refreshOverview } from '../accounts/refresh';
 import { connectivityChanged } from '../connection/slice';
 import { useOffline } from '../connection/useOffline';
+import { takeSeenOffBell } from '../payments/outcomes';
 import { tellLanguage } from '../session/language';
 import { useAppDispatch, useAppSelector, useServices } from '../store/hooks';
 import { readAgain, SMALL_READS } from '../store/reads';
 import { backOff } from '../store/retry';
 import type { Thunk } from '../store/state';
+import { coalesced } from './coalesced';
 import { pollNotifications } from './pollNotifications';
 
 /** Under the 30 seconds after which many mobile proxies cut a silent connection. */
@@ -22,11 +24,14 @@ const keepInSync =
         await dispatch(refreshOverview(signal));
         dispatch(readAgain(...SMALL_READS, 'failedHistory'));
         dispatch(tellLanguage()).catch(ignore);
+        dispatch(takeSeenOffBell()).catch(ignore);
         while (!signal.aborted) {
           await dispatch(pollNotifications(WAIT_SECONDS, signal));
           failures = 0;
         }
-      } catch {
+      } catch (error) {
+        // An outdated app gets no overview and no notifications, and may still read a transfer.
+        if (hasCode(error, 'UPDATE_REQUIRED')) await dispatch(readPending(signal)).catch(ignore);
         if (!signal.aborted) await backOff(failures);
       }
     }
@@ -44,7 +49,7 @@ function usePush(unlocked: boolean) {
       .register()
       .then((token) => (current ? api.identity.setPushToken(token) : undefined))
       .catch(ignore);
-    const stop = push.onMessage(() => void dispatch(pollNotifications(0)).catch(ignore));
+    const stop = push.onMessage(coalesced(() => dispatch(pollNotifications(0))));
     return () => {
       current = false;
       stop();

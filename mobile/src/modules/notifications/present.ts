@@ -19,6 +19,7 @@ const KINDS = {
   request_accepted: { icon: 'checkmark', tone: 'success', subject: 'Request' },
   request_declined: { icon: 'close', tone: 'error', subject: 'Request' },
   request_undelivered: { icon: 'link-outline', tone: 'warning', subject: 'Request' },
+  request_cancelled: { icon: 'ban-outline', tone: 'muted', subject: 'Request' },
   run: { icon: 'calendar-outline', tone: 'primary', subject: 'Schedule' },
   run_failed: { icon: 'calendar-outline', tone: 'error', subject: 'Schedule' },
   new_device: { ...SECURITY, subject: 'Devices' },
@@ -33,16 +34,37 @@ const KINDS = {
   alias_refused: { ...ALIAS, tone: 'error' },
   record_incomplete: { ...ALIAS, tone: 'warning', subject: 'Support' },
   address_changed: { icon: 'qr-code-outline', tone: 'warning', subject: 'MyQr' },
+  unknown: { icon: 'notifications-outline', tone: 'muted', subject: 'Support' },
 } as const satisfies Record<string, { icon: IconName; tone: Tone; subject: string }>;
 
-function kindOf({ type, event }: Notification): keyof typeof KINDS {
-  const settled = event === 'settled';
-  if (type === 'scheduled_run') return settled ? 'run' : 'run_failed';
-  if (type === 'request_declined' && event === 'failed') return 'request_undelivered';
-  if (event !== null && !settled && event !== 'rejected' && event !== 'failed' && event in KINDS) return event;
-  if (type === 'transfer_out') return settled ? 'sent' : 'unpaid';
-  return type === 'transfer_in' ? 'received' : type;
-}
+type Kind = keyof typeof KINDS;
+
+/** By type, then by event. A pair that is not here comes from a newer server, and could mean anything. */
+const KIND_OF: Record<Notification['type'], Partial<Record<NonNullable<Notification['event']> | 'none', Kind>>> = {
+  transfer_in: { settled: 'received', returned: 'returned', corrected: 'corrected', posted: 'posted' },
+  transfer_out: { settled: 'sent', rejected: 'unpaid', failed: 'unpaid', corrected: 'corrected' },
+  request_received: { none: 'request_received' },
+  request_accepted: { none: 'request_accepted' },
+  request_declined: { none: 'request_declined', failed: 'request_undelivered' },
+  request_cancelled: { none: 'request_cancelled' },
+  scheduled_run: { settled: 'run', rejected: 'run_failed', failed: 'run_failed' },
+  security: {
+    none: 'security',
+    new_device: 'new_device',
+    device_revoked: 'device_revoked',
+    pin_changed: 'pin_changed',
+    pin_reset: 'pin_reset',
+    unusual_sign_in: 'unusual_sign_in',
+    unusual_transfer: 'unusual_transfer',
+    alias_added: 'alias_added',
+    alias_removed: 'alias_removed',
+    alias_refused: 'alias_refused',
+    record_incomplete: 'record_incomplete',
+    address_changed: 'address_changed',
+  },
+};
+
+const kindOf = ({ type, event }: Notification): Kind => KIND_OF[type]?.[event ?? 'none'] ?? 'unknown';
 
 /** A notification as a row or a toast: what it says, and where a tap leads. */
 export function present(notification: Notification, t: TFunction, navigation: Pick<Navigation, 'navigate'>) {
@@ -55,7 +77,10 @@ export function present(notification: Notification, t: TFunction, navigation: Pi
     title: t(`notifications.kinds.${kind}.title`),
     subtitle: t(`notifications.kinds.${kind}.text`, facts),
     onPress() {
-      if (subject === 'Devices' || subject === 'Aliases' || subject === 'Support' || subject === 'MyQr')
+      // A run that failed leads to its schedule, which says why and can be resumed.
+      if (kind === 'run' && notification.transferId)
+        navigation.navigate('Transaction', { id: notification.transferId });
+      else if (subject === 'Devices' || subject === 'Aliases' || subject === 'Support' || subject === 'MyQr')
         navigation.navigate(subject);
       else navigation.navigate(subject, { id: notification.payloadId });
     },

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { describeProblem } from '../i18n/describe';
 import type { Problem } from '../problem';
 import { radius, tint, TOUCH } from '../theme';
+import { IconButton } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -10,6 +11,7 @@ import { useAnnounce } from './useAnnounce';
 
 const ICONS = {
   primary: 'information-circle-outline',
+  success: 'checkmark-circle-outline',
   warning: 'warning-outline',
   error: 'alert-circle-outline',
 } as const;
@@ -24,9 +26,11 @@ interface Props {
   tone?: keyof typeof ICONS;
   icon?: IconName;
   action?: Action;
+  onDismiss?: () => void;
 }
 
-export function Notice({ text, tone = 'primary', icon, action }: Props) {
+export function Notice({ text, tone = 'primary', icon, action, onDismiss }: Props) {
+  const { t } = useTranslation();
   useAnnounce(tone !== 'primary' && text);
   return (
     <View role={tone === 'primary' ? undefined : 'alert'} style={[styles.notice, { backgroundColor: tint(tone) }]}>
@@ -41,6 +45,11 @@ export function Notice({ text, tone = 'primary', icon, action }: Props) {
           </Touchable>
         )}
       </View>
+      {onDismiss && (
+        <View style={styles.dismiss}>
+          <IconButton icon="close" tone="muted" label={t('common.dismiss')} onPress={onDismiss} />
+        </View>
+      )}
     </View>
   );
 }
@@ -52,6 +61,7 @@ export function ProblemNotice({ problem, action }: { problem: Problem | null | u
 
 const styles = StyleSheet.create({
   notice: { flexDirection: 'row', gap: 8, padding: 12, borderRadius: radius.notice },
+  dismiss: { margin: -12, marginLeft: -8 },
   words: { flex: 1 },
   action: { minHeight: TOUCH, justifyContent: 'center', marginTop: -4, marginBottom: -12 },
 });

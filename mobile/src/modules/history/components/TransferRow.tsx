@@ -32,7 +32,7 @@ export const TransferRow = memo(function TransferRow({ transfer, withDay }: { tr
       amount={signedAmount(transfer)}
       struck={didNotMove(transfer)}
       badge={{ label: t(`transfer.status.${status}`), tone: STATUS_LOOKS[status].tone }}
-      onPress={() => navigation.navigate('Transaction', { id, listed: transfer })}
+      onPress={() => navigation.navigate('Transaction', { id })}
     />
   );
 });

@@ -53,11 +53,10 @@ export function HistoryScreen() {
           </Card>
         )}
         header={
-          offline && checkedAt ? (
-            <Notice text={t('history.cached', { when: dates.when(checkedAt) })} />
-          ) : (
+          <>
             <Filters {...filters} />
-          )
+            {offline && !!checkedAt && <Notice text={t('history.cached', { when: dates.when(checkedAt) })} />}
+          </>
         }
         empty={empty}
       />

@@ -91,7 +91,7 @@ function Details({ transfer }: { transfer: Transfer }) {
 
 export function TransactionScreen({ route }: ScreenProps<'Transaction'>) {
   const { t } = useTranslation();
-  const { transfer, ...status } = useTransaction(route.params.id, route.params.listed);
+  const { transfer, ...status } = useTransaction(route.params.id);
   const { share, busy, problem } = useReceipt(transfer);
 
   const footer = share && (

@@ -1,4 +1,3 @@
-import { formatXof } from '@kinkeli/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAccounts } from '../../../domain/accounts/useAccounts';
@@ -6,7 +5,7 @@ import { useOffline } from '../../../domain/connection/useOffline';
 import { useHome } from '../../../domain/home/useHome';
 import { CountBadge } from '../../../shared/components/Badge';
 import { IconButton } from '../../../shared/components/Button';
-import { Notice, ProblemNotice } from '../../../shared/components/Notice';
+import { ProblemNotice } from '../../../shared/components/Notice';
 import { Placeholder } from '../../../shared/components/Placeholder';
 import { usePullToRefresh } from '../../../shared/components/usePullToRefresh';
 import { firstName } from '../../../shared/names';
@@ -16,6 +15,7 @@ import { TabScreen } from '../../common/components/Screen';
 import { useAppNavigation } from '../../routes';
 import { AccountCard } from '../components/AccountCard';
 import { Carousel } from '../components/Carousel';
+import { PaymentNotices } from '../components/PaymentNotices';
 import { QuickActions } from '../components/QuickActions';
 import { RecentTransfers } from '../components/RecentTransfers';
 
@@ -24,7 +24,7 @@ export function HomeScreen() {
   const navigation = useAppNavigation();
   const offline = useOffline();
   const { accounts, selected, select } = useAccounts();
-  const { user, unread, transfers, unreported, problem, refresh, ...home } = useHome();
+  const { user, unread, transfers, problem, refresh, ...home } = useHome();
   const refreshControl = usePullToRefresh(refresh);
 
   const header = (
@@ -61,17 +61,7 @@ export function HomeScreen() {
   return (
     <TabScreen {...{ header, refreshControl }}>
       {!offline && <ProblemNotice problem={problem} />}
-      {unreported.map(({ key, state, amount, payee }) => (
-        <Notice
-          key={key}
-          tone="warning"
-          text={t(state === 'checking' ? 'home.checking' : 'home.notSent', {
-            amount: formatXof(amount),
-            name: payee.name,
-          })}
-          action={{ label: t('common.details'), onPress: () => navigation.navigate('Result', { paymentKey: key }) }}
-        />
-      ))}
+      <PaymentNotices onOpen={(paymentKey) => navigation.navigate('Result', { paymentKey })} />
       <Carousel
         index={accounts.indexOf(selected)}
         onIndex={(index) => select((accounts[index] ?? selected).id)}

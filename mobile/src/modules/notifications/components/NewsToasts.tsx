@@ -2,6 +2,7 @@ import type { Notification } from '@kinkeli/core/api';
 import type { NavigationContainerRef } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
+import { isPaymentIn } from '../../../domain/notifications/isPaymentIn';
 import { useUnannounced } from '../../../domain/notifications/useNotifications';
 import { showToast, Toasts } from '../../../shared/components/Toasts';
 import type { Routes } from '../../routes';
@@ -15,7 +16,7 @@ export function NewsToasts({ navigation }: { navigation: NavigationContainerRef<
   const announce = useEffectEvent((notification: Notification) => {
     markAnnounced();
     const front = navigation.isReady() && navigation.getCurrentRoute()?.name;
-    if (front === 'MyQr' && notification.type === 'transfer_in' && notification.event === 'settled') return;
+    if (front === 'MyQr' && isPaymentIn(notification)) return;
     const toast = present(notification, t, navigation);
     // A tap must not pull the user away from a payment that is being confirmed.
     showToast(front === 'Confirm' ? { ...toast, onPress: undefined } : toast);

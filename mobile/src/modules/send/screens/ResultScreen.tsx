@@ -1,4 +1,5 @@
 import { formatXof } from '@kinkeli/core';
+import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useAccounts } from '../../../domain/accounts/useAccounts';
 import { useDates } from '../../../domain/accounts/useDates';
@@ -28,7 +29,7 @@ export function ResultScreen({ navigation, route }: ScreenProps<'Result'>) {
   const { t } = useTranslation();
   const dates = useDates();
   const { labelOf } = useAccounts();
-  const { payment, transfer, outcome, known, unpaid, cause } = useResult(route.params.paymentKey);
+  const { payment, transfer, outcome, known, unpaid, cause } = useResult(route.params.paymentKey, useIsFocused());
   const copyable = useCopyable();
   const receipt = useReceipt(transfer);
   if (!payment) return null;

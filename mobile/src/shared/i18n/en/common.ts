@@ -2,6 +2,7 @@ import type fr from '../fr/common';
 
 export default {
   common: {
+    dismiss: 'Dismiss',
     copy: 'Copy: {{label}}',
     copied: 'Copied',
     unknown: 'Other',

@@ -14,7 +14,7 @@ export default {
     to: 'End date',
     show: 'Show transactions',
     clearFilters: 'Clear filters',
-    cached: 'These are the transactions saved on this phone {{when}}. Search and filters need a connection.',
+    cached: 'These are the transactions saved on this phone {{when}}. Older ones need a connection.',
     empty: {
       title: 'No transactions yet',
       text: 'Send money, or show your QR code to get paid.',

@@ -11,6 +11,12 @@ export default {
     choose: 'Choose an account',
     switch: 'Switch account',
   },
+  update: {
+    title: 'Update Kinkeli',
+    android: 'This version is too old. Install the new one from Google Play. Your data and your PIN stay as they are.',
+    ios: 'This version is too old. Install the new one from the App Store. Your data and your PIN stay as they are.',
+    help: 'Need help? Call {{phone}}.',
+  },
   home: {
     overdrawn: 'Overdrawn: add money to pay from this account.',
     greeting: {
@@ -32,6 +38,12 @@ export default {
     },
     recent: 'Recent transactions',
     checking: 'We are checking your payment of {{amount}} to {{name}}. Do not send it again.',
+    pending: 'Your payment of {{amount}} to {{name}} is pending. Do not send it again.',
+    unknown:
+      'Your payment of {{amount}} to {{name}} has a status that only a newer Kinkeli can show. Do not send it again.',
+    settled: 'Your payment of {{amount}} to {{name}} has arrived.',
+    rejected: 'Your payment of {{amount}} to {{name}} was rejected. The money is in your account.',
+    failed: 'Your payment of {{amount}} to {{name}} failed. The money is in your account.',
     notSent: 'Your payment of {{amount}} to {{name}} was not sent.',
   },
 } satisfies typeof fr;

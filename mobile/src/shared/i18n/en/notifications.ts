@@ -11,6 +11,14 @@ export default {
       text: 'Payments, requests and security alerts will show here.',
     },
     kinds: {
+      unknown: {
+        title: 'Message from the bank',
+        text: 'Update Kinkeli to read it, or contact the bank.',
+      },
+      request_cancelled: {
+        title: 'Request cancelled',
+        text: '{{name}} withdrew the request for {{amount}}.',
+      },
       received: {
         title: 'Money received',
         text: '{{name}} sent you {{amount}}.',

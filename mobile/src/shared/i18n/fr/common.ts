@@ -1,5 +1,6 @@
 export default {
   common: {
+    dismiss: 'Masquer cet avis',
     copy: 'Copier\u00a0: {{label}}',
     copied: 'Copié',
     unknown: 'Autre',

@@ -13,7 +13,7 @@ export default {
     show: 'Voir les opérations',
     clearFilters: 'Effacer les filtres',
     cached:
-      'Voici les opérations enregistrées sur ce téléphone {{when}}. La recherche et les filtres nécessitent une connexion.',
+      'Voici les opérations enregistrées sur ce téléphone {{when}}. Les plus anciennes nécessitent une connexion.',
     empty: {
       title: 'Aucune opération pour le moment',
       text: 'Envoyez de l’argent, ou montrez votre code QR pour en recevoir.',

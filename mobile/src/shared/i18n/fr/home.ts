@@ -9,6 +9,13 @@ export default {
     choose: 'Choisir un compte',
     switch: 'Changer de compte',
   },
+  update: {
+    title: 'Mettez Kinkeli à jour',
+    android:
+      'Cette version est trop ancienne. Installez la nouvelle depuis Google Play. Vos données et votre code PIN sont conservés.',
+    ios: 'Cette version est trop ancienne. Installez la nouvelle depuis l’App Store. Vos données et votre code PIN sont conservés.',
+    help: 'Besoin d’aide\u00a0? Appelez le {{phone}}.',
+  },
   home: {
     overdrawn: 'À découvert\u00a0: approvisionnez ce compte pour payer.',
     greeting: {
@@ -30,6 +37,12 @@ export default {
     },
     recent: 'Dernières opérations',
     checking: 'Nous vérifions votre paiement de {{amount}} à {{name}}. Ne le refaites pas.',
+    pending: 'Votre paiement de {{amount}} à {{name}} est en attente. Ne le refaites pas.',
+    unknown:
+      'Votre paiement de {{amount}} à {{name}} a un statut que seule une version plus récente de Kinkeli peut afficher. Ne le refaites pas.',
+    settled: 'Votre paiement de {{amount}} à {{name}} est bien arrivé.',
+    rejected: 'Votre paiement de {{amount}} à {{name}} a été rejeté. L’argent est sur votre compte.',
+    failed: 'Votre paiement de {{amount}} à {{name}} a échoué. L’argent est sur votre compte.',
     notSent: 'Votre paiement de {{amount}} à {{name}} n’a pas été envoyé.',
   },
 };

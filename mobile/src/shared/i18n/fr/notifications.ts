@@ -9,6 +9,14 @@ export default {
       text: 'Vos paiements, demandes et alertes de sécurité s’afficheront ici.',
     },
     kinds: {
+      unknown: {
+        title: 'Message de la banque',
+        text: 'Mettez Kinkeli à jour pour le lire, ou contactez la banque.',
+      },
+      request_cancelled: {
+        title: 'Demande annulée',
+        text: '{{name}} ne vous demande plus {{amount}}.',
+      },
       received: {
         title: 'Argent reçu',
         text: '{{name}} vous a envoyé {{amount}}.',

@@ -2,6 +2,7 @@ import type fr from '../fr/common';
 
 export default {
   common: {
+    dismiss: 'Dispensar',
     copy: 'Copiar: {{label}}',
     copied: 'Copiado',
     unknown: 'Outro',

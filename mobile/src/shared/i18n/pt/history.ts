@@ -14,7 +14,7 @@ export default {
     to: 'Até',
     show: 'Ver movimentos',
     clearFilters: 'Limpar filtros',
-    cached: 'Estes são os movimentos guardados neste telemóvel {{when}}. A pesquisa e os filtros precisam de ligação.',
+    cached: 'Estes são os movimentos guardados neste telemóvel {{when}}. Os mais antigos precisam de ligação.',
     empty: {
       title: 'Ainda sem movimentos',
       text: 'Envie dinheiro ou mostre o seu código QR para receber.',

@@ -11,6 +11,13 @@ export default {
     choose: 'Escolher uma conta',
     switch: 'Mudar de conta',
   },
+  update: {
+    title: 'Atualize o Kinkeli',
+    android:
+      'Esta versão é demasiado antiga. Instale a nova a partir do Google Play. Os seus dados e o seu PIN mantêm-se.',
+    ios: 'Esta versão é demasiado antiga. Instale a nova a partir da App Store. Os seus dados e o seu PIN mantêm-se.',
+    help: 'Precisa de ajuda? Ligue para {{phone}}.',
+  },
   home: {
     overdrawn: 'A descoberto: reforce esta conta para poder pagar.',
     greeting: {
@@ -32,6 +39,12 @@ export default {
     },
     recent: 'Últimos movimentos',
     checking: 'Estamos a verificar o seu pagamento de {{amount}} a {{name}}. Não o repita.',
+    pending: 'O seu pagamento de {{amount}} a {{name}} está pendente. Não o repita.',
+    unknown:
+      'O seu pagamento de {{amount}} a {{name}} tem um estado que só uma versão mais recente do Kinkeli pode mostrar. Não o repita.',
+    settled: 'O seu pagamento de {{amount}} a {{name}} chegou ao destino.',
+    rejected: 'O seu pagamento de {{amount}} a {{name}} foi rejeitado. O dinheiro está na sua conta.',
+    failed: 'O seu pagamento de {{amount}} a {{name}} falhou. O dinheiro está na sua conta.',
     notSent: 'O seu pagamento de {{amount}} a {{name}} não foi enviado.',
   },
 } satisfies typeof fr;

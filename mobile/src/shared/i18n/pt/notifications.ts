@@ -11,6 +11,14 @@ export default {
       text: 'Os pagamentos, pedidos e alertas de segurança aparecem aqui.',
     },
     kinds: {
+      unknown: {
+        title: 'Mensagem do banco',
+        text: 'Atualize o Kinkeli para a ler, ou contacte o banco.',
+      },
+      request_cancelled: {
+        title: 'Pedido cancelado',
+        text: '{{name}} retirou o pedido de {{amount}}.',
+      },
       received: {
         title: 'Dinheiro recebido',
         text: '{{name}} enviou-lhe {{amount}}.',
