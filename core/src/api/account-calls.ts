@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { done, listOf, type Calls } from './call';
 import { account, bank, beneficiary, limits, notification, transfer, user } from './entities';
-import { instant, sequence, wait } from './values';
+import { id, instant, sequence, wait } from './values';
 
 const overview = z.object({
   user,

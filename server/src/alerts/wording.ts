@@ -55,6 +55,7 @@ const TEXTS: Record<ReturnType<typeof topicOf>, Texts | null> = {
   transfer_out: null,
   scheduled_run: null,
   request_declined: null,
+  request_cancelled: null,
 
   // The reset itself alerts every contact on record.
   pin_reset: null,
