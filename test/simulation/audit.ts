@@ -44,7 +44,7 @@ async function readBank(stage: Stage) {
       `select t.*, amount::int, fee::int, iban, country
        from transfers t join accounts a on a.id = account_id join users u on u.id = a.user_id`,
       'select * from requests',
-      `select value, iban from aliases join accounts a on a.id = account_id where aliases.type = 'phone' and status = 'active'`,
+      `select value, iban from aliases join accounts a on a.id = account_id where aliases.type = 'phone' and aliases.status = 'active'`,
       'select distinct end_to_end_id from contradictions',
       'select id, transfer_id from returns',
       'select iban, payment_address, city, id_kind, id_number from accounts join users u on u.id = user_id',
@@ -224,7 +224,7 @@ function againstClients(bank: Bank, { witness, overruled }: Stage) {
 
 async function againstModel(stage: Stage, areas: Area[]) {
   const model = await createModel(stage);
-  for (const area of areas) area.predict?.(model);
+  for (const area of areas) await area.predict?.(model);
   const fees = await rowsOf(stage, `select amount::int from entries where book = 'fees'`);
   compare(model, sum(fees.map(({ amount }) => amount)));
   return model.offenders;

@@ -1,4 +1,5 @@
 import { listen } from '@kinkeli/dev/network/listen';
+import { createBankApi } from '@kinkeli/server/bank/api';
 import { openPool } from '@kinkeli/server/database/connect';
 import type { Outside } from '@kinkeli/server/outside';
 import { startServer } from '@kinkeli/server/app/server';
@@ -50,12 +51,14 @@ export async function startMortalServer(outside: Omit<Outside, 'pool' | 'log'>, 
     network: { read, send: async (message, timeout) => (dead ? 'unknown' : send(message, timeout)) },
   });
   const [api, callbacks] = [await listen(server.api), await listen(server.callbacks)];
+  const bank = await listen(createBankApi(server.context, () => 'Core'));
 
   let buried: Promise<unknown>;
   function stop() {
     dead = true;
     return (buried ??= Promise.all([
       api.close(),
+      bank.close(),
       callbacks.close(),
       server.stop(),
       ...[...clients].map((client) => client.end()),
@@ -69,6 +72,7 @@ export async function startMortalServer(outside: Omit<Outside, 'pool' | 'log'>, 
 
   return {
     apiUrl: api.url,
+    bankUrl: bank.url,
     callbackUrl: callbacks.url,
     runDue: () => server.runDue().catch((error) => dead || hooks.onError(`${error.cause ?? error.stack}`)),
     idle: () => server.context.tasks.finished(),

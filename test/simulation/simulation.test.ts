@@ -11,7 +11,13 @@ test('a short run of every operation, under faults, ends with no violation', { t
   );
   expect(transfers.get('out alias settled')).toBeGreaterThan(20);
   expect([...transfers.keys()]).toEqual(
-    expect.arrayContaining(['out scheduled settled', 'in correction settled', 'out correction settled']),
+    expect.arrayContaining([
+      'in posting settled',
+      'out posting settled',
+      'out scheduled settled',
+      'in correction settled',
+      'out correction settled',
+    ]),
   );
   expect([...channels.keys()]).toEqual(expect.arrayContaining(['633 to P', '999 to P', '999 to B']));
 });

@@ -80,6 +80,7 @@ export async function buildStage(seed: number, onMessage?: (message: LoggedMessa
 
   return {
     ...{ store, clock, faults, witness, inbox, network, link, customers },
+    bankUrl: () => servers[calls++ % SERVERS].bankUrl,
     /** The transfers about which the network has said the opposite of its books. */
     contradicted: [] as string[],
     /** The transfers and returns for which the operator has entered what the network did not say. */

@@ -43,6 +43,8 @@ export class Witness {
   readonly rounds: Span[] = [];
   /** From each server's death until its replacement was ready. */
   readonly outages: Span[] = [];
+  /** From each call to freeze an account until the answer to its reopening. */
+  readonly freezes: (Span & { accountId: string })[] = [];
   private readonly exchanges: Exchange[] = [];
   private readonly underKey = new Map<string, Exchange[]>();
   /** By session token. */
@@ -67,6 +69,10 @@ export class Witness {
     );
     const { answer, errorCode = answer?.refusal?.errorCode, to } = decisive ?? calls.at(-1) ?? {};
     return { from: calls[0]?.from, to, answer, errorCode };
+  }
+
+  mayBeFrozen(accountId: string, { from, to }: Span): boolean {
+    return this.freezes.some((freeze) => freeze.accountId === accountId && freeze.from <= to && freeze.to >= from);
   }
 
   /** Adds the time that some work takes to a list. */

@@ -9,5 +9,5 @@ export interface Area {
   /** Runs once the operations and the faults are over. */
   windDown?(stage: Stage): Promise<void>;
   /** Gives the model the movements that its operations must have made, and checks rules of its own. */
-  predict?(model: Model): void;
+  predict?(model: Model): void | Promise<void>;
 }

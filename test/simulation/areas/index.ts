@@ -1,4 +1,5 @@
 import type { Area } from './area';
+import { bank } from './bank';
 import { directory } from './directory';
 import { incoming } from './incoming';
 import { payments } from './payments';
@@ -8,4 +9,4 @@ import { resolutions } from './resolutions';
 import { schedules } from './schedules';
 
 /** They predict in this order, so an area sees the movements of those before it. */
-export const AREAS: (() => Area)[] = [payments, requests, schedules, directory, incoming, resolutions, pinResets];
+export const AREAS: (() => Area)[] = [payments, requests, schedules, directory, incoming, resolutions, pinResets, bank];

@@ -128,6 +128,8 @@ function mayFail(series: Series, model: Model, { day, amount }: State, cause: st
       const price = { amount, fee: feeOf(payer, payee, amount) };
       return model.funds.get(payer.userId).mayExplain(cause, accountId, price, { from: time, to: time });
     }
+    case 'ACCOUNT_FROZEN':
+      return model.witness.mayBeFrozen(accountId, { from: time, to: time });
     case 'RECOVERY_LIMIT_EXCEEDED':
       return mayBeRestricted(resetsOf(model, payer.userId), { from: time, to: time });
     case 'NETWORK_UNAVAILABLE':
