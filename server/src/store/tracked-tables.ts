@@ -5,7 +5,7 @@ import { bulkUpdate, bulkWrite, givenRows, selectGiven } from '../database/state
 import { saveNotifications } from './save-notifications';
 import { accounts } from './tables/accounts';
 import { feedBatches, postings } from './tables/bank';
-import { CIVIL_STATUS, devices, users } from './tables/identity';
+import { DEMANDED_FACTS, devices, users } from './tables/identity';
 import { auditEvents, entries, entryBatches, usedKeys } from './tables/ledger';
 import { notifications } from './tables/notifications';
 import { beneficiaries } from './tables/recipients';
@@ -50,7 +50,7 @@ const ENTRY_FIELDS = [
  */
 const TRACKED = {
   users: track(users, {
-    columns: ['id', 'name', 'country', 'ownLimits', ...CIVIL_STATUS, ...USER_STATE],
+    columns: ['id', 'name', 'country', 'ownLimits', ...DEMANDED_FACTS, ...USER_STATE],
     changeable: USER_STATE,
     keyOf: byId,
     loads: { users: { by: users.id, lock: true } },

@@ -30,7 +30,8 @@ export interface OwnParty {
   birthplace: string | null;
   birthCountry: string | null;
   phone: string;
-  idKind: 'national_id' | 'passport';
+  /** The network knows only the first two. Nothing of another document is sent. */
+  idKind: 'national_id' | 'passport' | 'consular_card' | 'residence_card';
   idNumber: string;
   iban: string;
   accountType: Account['type'];

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { customer, onWire } from '../../../test/wire';
+import { customer, onWire, transfer } from '../../../test/wire';
 import { readCallback } from './read';
 
 test('an alias with no phone number asks for a payment address', () => {
@@ -27,6 +27,23 @@ test("a modification carries a passport's number, and not an identity card's", (
   expect(modify('national_id')).toEqual({ alias: 'a', telephoneClient: customer.phone, villeClient: customer.city });
   expect(modify('passport').numeroPasseport).toBe('A01234567');
 });
+
+test.each(['consular_card', 'residence_card'])(
+  'a %s is not passed off as a document that the network knows',
+  (idKind) => {
+    const holder = { ...customer, idKind };
+    const about = (type) => onWire({ type, id: 'a', alias: 'a', holder, phone: null, inReplyTo: 'M', asker: 'TGE010' });
+    for (const { body } of [
+      ...['createAlias', 'modifyAlias', 'answerIbanCheck'].map(about),
+      transfer({ payer: holder }),
+    ]) {
+      expect(Object.values(body)).toContain(customer.city);
+      expect(
+        Object.keys(body).filter((name) => /identification|passeport/i.test(name) && !name.endsWith('Paye')),
+      ).toEqual([]);
+    }
+  },
+);
 
 test('a refusal gives its cause, and the address that it quotes', () => {
   const [id, address] = [crypto.randomUUID(), crypto.randomUUID()];

@@ -30,7 +30,8 @@ function createAlias({ id, holder, phone }: Outbound<'createAlias'>): Written {
       nationaliteClient: holder.nationality ?? undefined,
       villeNaissanceClient: holder.birthplace ? cutToFit(holder.birthplace) : undefined,
       paysNaissanceClient: holder.birthCountry ?? undefined,
-      [holder.idKind === 'passport' ? 'numeroPasseport' : 'identificationNationaleClient']: holder.idNumber,
+      identificationNationaleClient: holder.idKind === 'national_id' ? holder.idNumber : undefined,
+      numeroPasseport: holder.idKind === 'passport' ? holder.idNumber : undefined,
     },
   };
 }

@@ -4,7 +4,7 @@ import type { Side } from './parties';
 import { cutToFit, shortName } from '../short-names';
 
 export const ACCOUNT_TYPES = { current: 'CACC', savings: 'SVGS', wallet: 'TRAN' };
-export const ID_KINDS = { national_id: 'NIDN', passport: 'CCPT' };
+export const ID_KINDS: Partial<Record<OwnParty['idKind'], string>> = { national_id: 'NIDN', passport: 'CCPT' };
 export const PERSON = 'P';
 export const CURRENCY = 'XOF';
 
@@ -17,7 +17,7 @@ export const ownFields = (party: OwnParty): Fields => ({
   villeNaissanceClient: party.birthplace ? cutToFit(party.birthplace) : undefined,
   paysNaissanceClient: party.birthCountry ?? undefined,
   systemeIdentificationClient: ID_KINDS[party.idKind],
-  numeroIdentificationClient: party.idNumber,
+  numeroIdentificationClient: ID_KINDS[party.idKind] && party.idNumber,
   ibanClient: party.iban,
   typeCompteClient: ACCOUNT_TYPES[party.accountType],
   deviseCompteClient: CURRENCY,

@@ -18,7 +18,7 @@ import {
 import { country, francs, identifier, instant, valuesOf } from '../../database/columns';
 
 export const language = pgEnum('language', LANGUAGES);
-export const idKind = pgEnum('id_kind', ['national_id', 'passport']);
+export const idKind = pgEnum('id_kind', ['national_id', 'passport', 'consular_card', 'residence_card']);
 export const sex = pgEnum('sex', ['M', 'F']);
 export const platform = pgEnum('platform', valuesOf(entities.device.shape.platform));
 export const revocation = pgEnum('revocation', ['SESSION_REVOKED', 'PIN_TRIES_EXHAUSTED', 'CUSTOMER_BLOCKED']);
@@ -162,6 +162,11 @@ export type SignInRow = typeof signIns.$inferSelect;
 export const CIVIL_STATUS = ['sex', 'nationality', 'birthplace', 'birthCountry'] as const;
 
 export type CivilStatus = Pick<UserRow, (typeof CIVIL_STATUS)[number]>;
+
+/** All that decides whether the network takes a record. */
+export const DEMANDED_FACTS = ['idKind', ...CIVIL_STATUS] as const;
+
+export type DemandedFacts = Pick<UserRow, (typeof DEMANDED_FACTS)[number]>;
 
 /** The facts of a record that can change, and that the network's directory holds. */
 export const IDENTITY = ['name', 'birthDate', 'phone', 'city', 'idKind', 'idNumber', ...CIVIL_STATUS] as const;
