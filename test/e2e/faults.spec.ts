@@ -50,6 +50,17 @@ test('a dropped request is "checking" until the server has closed its key, and o
   await awa.seesNo('was not sent');
 });
 
+test("a carrier's answer in the server's place leaves the payment at checking", async ({ awa }) => {
+  const topUp = (route) => route.fulfill({ json: { message: 'Top up your data' } });
+  await awa.intercept('submitTransfer', (route) => route.fetch().then(() => topUp(route)));
+  const reconnect = await awa.intercept('findOutcome', topUp);
+  await awa.send(cheikh.phone, 5000);
+  await expect.poll(() => awa.callsTo('findOutcome').length).toBeGreaterThan(1);
+  await awa.sees('Checking your payment');
+  reconnect();
+  await expectPaidOnce(awa);
+});
+
 for (const [fault, answer] of [
   ['a dropped reply', (route) => route.abort()],
   ['a 502 after the commit', (route) => route.fulfill({ status: 502, body: '<h1>Bad Gateway</h1>' })],
@@ -131,6 +142,7 @@ test('a rejection says why, that no money left, and what to do', async ({ awa })
 
   await awa.tap('Back to Home');
   await expect(awa.balance()).toHaveText('50 000 XOF');
+  await expect(awa.button('Notifications')).toBeVisible();
   await awa.open('Boubacar Maïga');
   await expect(awa.fact('Status')).toHaveText('Rejected');
 });

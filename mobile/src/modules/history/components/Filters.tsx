@@ -41,7 +41,7 @@ export function Filters({ criteria, setCriteria, search, setSearch }: Props) {
         <Icon name="search" tone="muted" />
         <TextInput
           aria-label={t('history.search')}
-          placeholder={t('history.search')}
+          placeholder={t('history.searchHint')}
           placeholderTextColor={colors.muted}
           value={search}
           onChangeText={setSearch}

@@ -2,6 +2,7 @@ import type fr from '../fr/history';
 
 export default {
   history: {
+    searchHint: 'Name, number or alias',
     search: 'Search by name',
     all: 'All',
     direction: 'Direction',

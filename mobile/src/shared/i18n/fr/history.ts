@@ -1,5 +1,6 @@
 export default {
   history: {
+    searchHint: 'Nom, numéro ou alias',
     search: 'Rechercher un nom',
     all: 'Tout',
     direction: 'Sens',

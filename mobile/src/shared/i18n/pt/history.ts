@@ -2,6 +2,7 @@ import type fr from '../fr/history';
 
 export default {
   history: {
+    searchHint: 'Nome, número ou alias',
     search: 'Pesquisar por nome',
     all: 'Tudo',
     direction: 'Tipo',
