@@ -1,6 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { DAY, REASON_MAX_LENGTH } from '@kinkeli/core';
 import { entities } from '@kinkeli/core/api';
+import { putAccountStatus } from '@kinkeli/server/bank/account-status';
+import { BANK_CALLS } from '@kinkeli/server/bank/contract';
+import { putPosting } from '@kinkeli/server/bank/postings';
 import { devices, users } from '@kinkeli/server/store/tables/identity';
 import { and, eq, isNull } from 'drizzle-orm';
 import { z } from 'zod';
@@ -21,6 +24,8 @@ const fromOutside = z.object({
   amount: z.int().positive().max(1_000_000_000),
   reason: z.string().max(REASON_MAX_LENGTH).optional(),
 });
+
+const ofCustomer = fromOutside.pick({ to: true, account: true });
 
 function ibanOfCustomer(key: CustomerKey, index: number): string {
   const account = CUSTOMERS[key].accounts[index];
@@ -76,6 +81,25 @@ export const createControls = (stack: () => Promise<Stack>) => ({
       (await stack()).network.requestIn({ ...request, iban: ibanOfCustomer(to, account) }),
   ),
 
+  /** As the bank's core system would. A debit is negative. */
+  post: control(
+    ofCustomer.extend(BANK_CALLS.putPosting.input.omit({ iban: true }).shape),
+    async ({ to, account, ...posting }) => {
+      const order = {
+        ...posting,
+        id: `CORE-${randomUUID().slice(0, 8).toUpperCase()}`,
+        iban: ibanOfCustomer(to, account),
+      };
+      return putPosting((await stack()).server.context, order, 'console');
+    },
+  ),
+
+  setAccountStatus: control(
+    ofCustomer.extend({ status: entities.account.shape.status }),
+    async ({ to, account, status }) =>
+      putAccountStatus((await stack()).server.context, { iban: ibanOfCustomer(to, account), status }, 'console'),
+  ),
+
   /** `reference` is the one in the network's books. */
   answerRequest: control(
     z.object({
@@ -118,7 +142,7 @@ export const createControls = (stack: () => Promise<Stack>) => ({
   ),
 
   /** Another institution's availability test. Gives the bank's answer, if there was one. */
-  testAvailability: control(fromOutside.pick({ to: true, account: true }), async ({ to, account }) => {
+  testAvailability: control(ofCustomer, async ({ to, account }) => {
     const { network, catchUp } = await stack();
     const test = await network.testAvailability(ibanOfCustomer(to, account));
     await catchUp();

@@ -4,6 +4,7 @@ import type { AppStatus } from '../../launch/metro';
 import type { WorldState } from '../../server/state';
 import { CentralBank } from './CentralBank';
 import { ClockCard, ModeCard } from './Conditions';
+import { CoreSystem } from './CoreSystem';
 import { InboxCard } from './InboxCard';
 import { NetworkBooks } from './NetworkBooks';
 import { Choices, Notice } from './parts';
@@ -12,7 +13,7 @@ import { QrCodes } from './QrCodes';
 import { SendIn } from './SendIn';
 import { useControl, usePolled } from './server';
 
-const TABS = ['Logins', 'Payees', 'QR codes', 'Send in', 'Network', 'Central bank'] as const;
+const TABS = ['Logins', 'Payees', 'QR codes', 'Send in', 'Core system', 'Network', 'Central bank'] as const;
 
 function Building() {
   return (
@@ -79,6 +80,7 @@ export function Console() {
           {tab === 'Payees' && <Payees />}
           {tab === 'QR codes' && <QrCodes />}
           {tab === 'Send in' && <SendIn />}
+          {tab === 'Core system' && <CoreSystem />}
           {tab === 'Network' && <NetworkBooks {...state} />}
           {tab === 'Central bank' && <CentralBank {...state} />}
         </section>

@@ -1,8 +1,9 @@
-import { formatXof, parseAmount, REASON_MAX_LENGTH } from '@kinkeli/core';
+import { formatXof, REASON_MAX_LENGTH } from '@kinkeli/core';
 import { useState } from 'react';
 import type { REQUEST_CHANNELS } from '../../network/books';
 import { PAYEES, type PayeeKey } from '../../network/directory';
 import { CUSTOMERS, type CustomerKey } from '../../server/customers';
+import { AccountFields, AmountField, francsIn } from './fields';
 import { Notice, Select } from './parts';
 import { useControl } from './server';
 
@@ -14,11 +15,6 @@ const REQUESTS: Record<(typeof REQUEST_CHANNELS)[number], { name: string }> = {
   520: { name: 'An online shop, on delivery' },
   521: { name: 'An online shop, at once' },
   631: { name: 'A person’s request' },
-};
-
-const francsIn = (typed: string) => {
-  const parsed = parseAmount(typed);
-  return parsed.ok ? parsed.value : 0;
 };
 
 export function SendIn() {
@@ -35,8 +31,7 @@ export function SendIn() {
 
   const amount = francsIn(typedAmount);
   const order = { to, account, from, amount, reason: reason || undefined };
-  const { name, accounts } = CUSTOMERS[to];
-  const accountNames = Object.fromEntries(accounts.map(({ label, type }, index) => [index, { name: label || type }]));
+  const { name } = CUSTOMERS[to];
 
   async function sendMoney() {
     const transfer = await run('moneyIn', { ...order, method });
@@ -66,17 +61,8 @@ export function SendIn() {
       <div className="fields">
         <Select label="From" from={PAYEES} value={from} onPick={setFrom} />
         <Select label="Paying by" from={METHODS} value={method} onPick={setMethod} />
-        <Select label="To" from={CUSTOMERS} value={to} onPick={(key) => setReceiver({ to: key, account: 0 })} />
-        <Select
-          label="Account"
-          from={accountNames}
-          value={String(account)}
-          onPick={(index) => setReceiver({ to, account: Number(index) })}
-        />
-        <label>
-          Amount in XOF
-          <input inputMode="numeric" value={typedAmount} onChange={({ target }) => setTypedAmount(target.value)} />
-        </label>
+        <AccountFields label="To" value={{ to, account }} onPick={setReceiver} />
+        <AmountField value={typedAmount} onChange={setTypedAmount} />
         <label>
           Reason
           <input maxLength={REASON_MAX_LENGTH} value={reason} onChange={({ target }) => setReason(target.value)} />

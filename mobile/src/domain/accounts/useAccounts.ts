@@ -1,3 +1,4 @@
+import { checkDebitable, checkNotClosed } from '@kinkeli/core';
 import type { Account } from '@kinkeli/core/api';
 import { useTranslation } from 'react-i18next';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
@@ -21,12 +22,20 @@ export function useAccounts() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const accounts = useAppSelector((state) => state.accounts.items);
+  const selected = useAppSelector(selectAccount);
   const find = (id: string | undefined) => accounts.find((account) => account.id === id);
   const nameOf = ({ label, type }: Account) => label || t(`account.types.${type}`);
+  const selectedFirst = [...new Set(selected ? [selected, ...accounts] : accounts)];
 
   return {
     accounts,
-    selected: useAppSelector(selectAccount),
+    selected,
+    /** The accounts that can pay, and those that can be paid, each with the selected one first. */
+    paying: selectedFirst.filter((account) => !checkDebitable(account)),
+    receiving: selectedFirst.filter((account) => !checkNotClosed(account)),
+    /** Null for an open account. */
+    statusOf: ({ status }: Account) =>
+      status === 'frozen' || status === 'closed' ? t(`account.${status}.name`) : null,
     select: (id: string) => void dispatch(accountSelected(id)),
     find,
     nameOf,

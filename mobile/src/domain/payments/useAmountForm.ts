@@ -23,14 +23,14 @@ export function useAmountForm(
   onQuoted: (quoted: QuotedOrder) => void,
 ) {
   const { api } = useServices();
-  const { selected, find } = useAccounts();
+  const { selected, paying, find } = useAccounts();
   const limits = useLimits();
   const { run, busy, problem, clear } = useTask();
   const { lockedAmount, schedulable } = recipient.lookup;
 
   const form = useForm<AmountForm>({
     defaultValues: {
-      accountId: selected?.id ?? '',
+      accountId: (paying[0] ?? selected)?.id ?? '',
       amount: lockedAmount === null ? '' : groupDigits(lockedAmount),
       reason: '',
       scheduled: schedulable && start.scheduled === true,

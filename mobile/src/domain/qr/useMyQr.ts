@@ -38,14 +38,15 @@ export function useMyQr() {
   const [amount, setAmount] = useState<number>();
   const address = account?.paymentAddress;
   const refused = account?.addressRefused === true;
+  const closed = account?.status === 'closed';
 
   useEffect(() => {
-    if (address || offline || !unlocked) return;
+    if (address || closed || offline || !unlocked) return;
     const ask = () => void dispatch(refreshOverview()).catch(ignore);
     if (refused) ask();
     const timer = setInterval(ask, refused ? ASK_AGAIN_AFTER_REFUSAL : ASK_AGAIN_AFTER);
     return () => clearInterval(timer);
-  }, [dispatch, address, refused, offline, unlocked]);
+  }, [dispatch, address, closed, refused, offline, unlocked]);
 
   const code: QrPayload | null =
     user && account && address
@@ -58,6 +59,7 @@ export function useMyQr() {
         }
       : null;
 
-  const obstacle = refused && (user?.recordIncomplete ? ('record' as const) : ('address' as const));
+  const cause = user?.recordIncomplete ? ('record' as const) : ('address' as const);
+  const obstacle = closed ? ('closed' as const) : refused && cause;
   return { code, address, obstacle, setAmount, offline, arrivals: useArrivals() };
 }

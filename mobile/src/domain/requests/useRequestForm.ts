@@ -32,7 +32,7 @@ export function useRequestForm(onSent: (request: PaymentRequest) => void) {
       alias: '',
       country: useCountry(),
       contact: null,
-      accountId: useAccounts().selected?.id ?? '',
+      accountId: useAccounts().receiving[0]?.id ?? '',
       amount: '',
       reason: '',
       days: REQUEST_EXPIRY_DAYS.usual,

@@ -35,7 +35,7 @@ type Answer = 'accept' | 'decline' | 'cancel';
 export function useRequestAnswer(listed: PaymentRequest, onQuoted: (quoted: QuotedOrder) => void) {
   const dispatch = useAppDispatch();
   const { api, device } = useServices();
-  const { accounts, selected } = useAccounts();
+  const { accounts, paying } = useAccounts();
   const { run, busy, problem } = useTask();
   const [answer, setAnswer] = useState<Answer>();
   const [closed, setClosed] = useState<PaymentRequest>();
@@ -61,7 +61,8 @@ export function useRequestAnswer(listed: PaymentRequest, onQuoted: (quoted: Quot
     }
   }
 
-  const candidates = [...new Set(selected ? [selected, ...accounts] : accounts)];
+  // If none can pay, the server's refusal says why.
+  const candidates = paying.length > 0 ? paying : accounts;
 
   /** With no position, the network cannot tie the payment to a bill or a shop's request. */
   async function quoteIfLocated(): Promise<QuotedOrder | null> {

@@ -27,7 +27,7 @@ function stateOf({ status, registering }: Alias) {
 export function AliasesScreen({ navigation }: ScreenProps<'Aliases'>) {
   const { t } = useTranslation();
   const offline = useOffline();
-  const { labelOf, selected } = useAccounts();
+  const { labelOf, receiving } = useAccounts();
   const { listing, busy, problem, prompt, remove } = useAliases();
   const [asked, setAsked] = useState<Alias | null>(null);
   const removal = ({ value }: Alias) => t('aliases.removeNamed', { alias: formatPhone(value) });
@@ -42,7 +42,7 @@ export function AliasesScreen({ navigation }: ScreenProps<'Aliases'>) {
           icon="add"
           label={t('aliases.add')}
           problem={problem}
-          disabled={!selected}
+          disabled={receiving.length === 0}
           onPress={() => navigation.navigate('NewAlias')}
         />
       }

@@ -15,10 +15,10 @@ const ACCOUNT_ICONS = { current: 'card-outline', savings: 'leaf-outline', wallet
 export const iconOf = ({ type }: Account) => ACCOUNT_ICONS[type] ?? ACCOUNT_ICONS.current;
 
 function useAccountChoices(withBalance: boolean): Choice<string>[] {
-  const { accounts, nameOf } = useAccounts();
+  const { accounts, nameOf, statusOf } = useAccounts();
   return accounts.map((account) => ({
     value: account.id,
-    title: nameOf(account),
+    title: [nameOf(account), statusOf(account)].filter(Boolean).join(' · '),
     subtitle: withBalance
       ? `•••• ${account.iban.slice(-4)} · ${formatBalance(account.availableBalance)}`
       : maskIban(account.iban),
@@ -28,9 +28,11 @@ function useAccountChoices(withBalance: boolean): Choice<string>[] {
 
 export function AccountField<Values extends FieldValues>({ title, ...bound }: Bound<Values> & { title: string }) {
   const { value, onChange } = useController(bound).field;
+  const { find } = useAccounts();
+  const choices = useAccountChoices(true).filter((choice) => find(choice.value)?.status !== 'closed');
   return (
     <Section title={title}>
-      <Choices title={title} choices={useAccountChoices(true)} value={value} onChoose={onChange} />
+      <Choices title={title} choices={choices} value={value} onChoose={onChange} />
     </Section>
   );
 }

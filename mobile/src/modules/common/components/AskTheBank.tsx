@@ -1,4 +1,5 @@
 import { formatPhone } from '@kinkeli/core';
+import type { Account } from '@kinkeli/core/api';
 import { useTranslation } from 'react-i18next';
 import { useUser } from '../../../domain/accounts/useAccounts';
 import { useBank } from '../../../domain/settings/useSettings';
@@ -8,7 +9,7 @@ import { Notice } from '../../../shared/components/Notice';
 import { useAppNavigation } from '../../routes';
 
 /** Stands in for something that only the bank can make possible, and says how to reach the bank. */
-export function AskTheBank({ about }: { about: 'record' | 'address' }) {
+export function AskTheBank({ about }: { about: 'record' | 'address' | 'closed' }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { bank } = useBank();
@@ -26,12 +27,21 @@ export function AskTheBank({ about }: { about: 'record' | 'address' }) {
   );
 }
 
-/** Shows nothing to a customer whose record is complete. */
-export function IncompleteRecordNotice() {
+function SupportNotice({ text }: { text: string }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const action = { label: t('support.contact'), onPress: () => navigation.navigate('Support') };
-  return useUser()?.recordIncomplete ? (
-    <Notice tone="warning" text={t('errors.RECORD_INCOMPLETE')} action={action} />
-  ) : null;
+  return <Notice tone="warning" text={text} action={action} />;
+}
+
+/** Shows nothing to a customer whose record is complete. */
+export function IncompleteRecordNotice() {
+  const { t } = useTranslation();
+  return useUser()?.recordIncomplete ? <SupportNotice text={t('errors.RECORD_INCOMPLETE')} /> : null;
+}
+
+/** Shows nothing for an open account. */
+export function AccountStatusNotice({ status }: Pick<Account, 'status'>) {
+  const { t } = useTranslation();
+  return status === 'frozen' || status === 'closed' ? <SupportNotice text={t(`account.${status}.text`)} /> : null;
 }

@@ -24,7 +24,7 @@ interface Props {
 
 export function AccountCard({ account, checkedAt, hidden, onToggle }: Props) {
   const { t } = useTranslation();
-  const { nameOf } = useAccounts();
+  const { nameOf, statusOf } = useAccounts();
   const dates = useDates();
   const { narrow, short } = useCramped();
   const { availableBalance, balance, updatedAt, currency } = account;
@@ -60,7 +60,7 @@ export function AccountCard({ account, checkedAt, hidden, onToggle }: Props) {
         </View>
         <View accessible>
           <Text variant="label" tone="mutedOnFill">
-            {t('home.available')}
+            {statusOf(account) ?? t('home.available')}
           </Text>
           <Text variant={narrow || figure.length > 11 ? 'amount' : 'display'} tone="onFill">
             {figure}

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useAccounts } from '../../../domain/accounts/useAccounts';
 import { useOffline } from '../../../domain/connection/useOffline';
 import { Card } from '../../../shared/components/Card';
 import { IconCircle } from '../../../shared/components/Icon';
@@ -9,24 +10,25 @@ import { useCramped } from '../../../shared/theme';
 import { useAppNavigation } from '../../routes';
 
 const ACTIONS = [
-  { name: 'send', icon: 'paper-plane-outline', route: 'Recipient', writes: true },
-  { name: 'request', icon: 'download-outline', route: 'NewRequest', writes: true },
-  { name: 'myQr', icon: 'qr-code-outline', route: 'MyQr', writes: false },
-  { name: 'scheduled', icon: 'calendar-outline', route: 'Schedules', writes: false },
+  { name: 'send', icon: 'paper-plane-outline', route: 'Recipient', needs: 'paying' },
+  { name: 'request', icon: 'download-outline', route: 'NewRequest', needs: 'receiving' },
+  { name: 'myQr', icon: 'qr-code-outline', route: 'MyQr', needs: null },
+  { name: 'scheduled', icon: 'calendar-outline', route: 'Schedules', needs: null },
 ] as const;
 
 export function QuickActions() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const offline = useOffline();
+  const accounts = useAccounts();
   const { short, veryNarrow } = useCramped();
 
   return (
     <Card style={styles.row}>
-      {ACTIONS.map(({ name, icon, route, writes }) => (
+      {ACTIONS.map(({ name, icon, route, needs }) => (
         <Touchable
           key={name}
-          disabled={writes && offline}
+          disabled={needs !== null && (offline || accounts[needs].length === 0)}
           onPress={() => navigation.navigate(route)}
           style={[styles.action, short && styles.tight, veryNarrow && styles.half]}
         >

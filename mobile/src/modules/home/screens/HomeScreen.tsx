@@ -10,6 +10,7 @@ import { Placeholder } from '../../../shared/components/Placeholder';
 import { usePullToRefresh } from '../../../shared/components/usePullToRefresh';
 import { firstName } from '../../../shared/names';
 import { radius, tint } from '../../../shared/theme';
+import { AccountStatusNotice } from '../../common/components/AskTheBank';
 import { BrandHeader } from '../../common/components/Header';
 import { TabScreen } from '../../common/components/Screen';
 import { useAppNavigation } from '../../routes';
@@ -23,7 +24,7 @@ export function HomeScreen() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const offline = useOffline();
-  const { accounts, selected, select } = useAccounts();
+  const { accounts, paying, selected, select } = useAccounts();
   const { user, unread, transfers, problem, refresh, ...home } = useHome();
   const refreshControl = usePullToRefresh(refresh);
 
@@ -34,7 +35,7 @@ export function HomeScreen() {
         icon="scan-outline"
         tone="onFill"
         label={t('scan.title')}
-        disabled={offline || !selected}
+        disabled={offline || paying.length === 0}
         onPress={() => navigation.navigate('Scan')}
       />
       <IconButton
@@ -75,6 +76,7 @@ export function HomeScreen() {
           />
         ))}
       />
+      <AccountStatusNotice status={selected.status} />
       <QuickActions />
       <RecentTransfers transfers={transfers} />
     </TabScreen>

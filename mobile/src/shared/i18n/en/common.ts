@@ -88,6 +88,10 @@ export default {
     stay: 'Keep editing',
   },
   askTheBank: {
+    closed: {
+      title: 'This account is closed',
+      text: 'It no longer receives money, and its QR code has stopped working.',
+    },
     record: {
       title: 'Your record is incomplete',
       text: 'The payment network needs details that the bank does not have yet, such as your place of birth. Take your ID to the bank to have them added.',

@@ -8,6 +8,14 @@ export default {
       savings: 'Savings account',
       wallet: 'Wallet',
     },
+    frozen: {
+      name: 'Frozen account',
+      text: 'The bank has frozen this account. It can receive money, but not pay.',
+    },
+    closed: {
+      name: 'Closed account',
+      text: 'This account is closed. You can still read its history.',
+    },
     choose: 'Choose an account',
     switch: 'Switch account',
   },

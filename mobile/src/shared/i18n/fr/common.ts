@@ -86,6 +86,10 @@ export default {
     stay: 'Poursuivre la saisie',
   },
   askTheBank: {
+    closed: {
+      title: 'Ce compte est clôturé',
+      text: 'Il ne reçoit plus d’argent, et son code QR ne fonctionne plus.',
+    },
     record: {
       title: 'Votre dossier est incomplet',
       text: 'Le réseau de paiement exige des informations que la banque n’a pas encore, comme votre lieu de naissance. Faites-les ajouter en agence, avec votre pièce d’identité.',

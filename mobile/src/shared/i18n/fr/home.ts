@@ -6,6 +6,14 @@ export default {
       savings: 'Compte épargne',
       wallet: 'Porte-monnaie',
     },
+    frozen: {
+      name: 'Compte gelé',
+      text: 'La banque a gelé ce compte. Il peut recevoir de l’argent, mais pas payer.',
+    },
+    closed: {
+      name: 'Compte clôturé',
+      text: 'Ce compte est clôturé. Vous pouvez toujours consulter son historique.',
+    },
     choose: 'Choisir un compte',
     switch: 'Changer de compte',
   },

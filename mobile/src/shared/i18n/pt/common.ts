@@ -88,6 +88,10 @@ export default {
     stay: 'Continuar a editar',
   },
   askTheBank: {
+    closed: {
+      title: 'Esta conta está encerrada',
+      text: 'Já não recebe dinheiro, e o seu código QR deixou de funcionar.',
+    },
     record: {
       title: 'A sua ficha está incompleta',
       text: 'A rede de pagamentos exige dados que o banco ainda não tem, como o seu local de nascimento. Leve o seu documento de identificação ao banco para os acrescentar.',

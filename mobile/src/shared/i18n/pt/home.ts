@@ -8,6 +8,14 @@ export default {
       savings: 'Conta poupança',
       wallet: 'Carteira',
     },
+    frozen: {
+      name: 'Conta congelada',
+      text: 'O banco congelou esta conta. Pode receber dinheiro, mas não pagar.',
+    },
+    closed: {
+      name: 'Conta encerrada',
+      text: 'Esta conta está encerrada. Ainda pode consultar o seu histórico.',
+    },
     choose: 'Escolher uma conta',
     switch: 'Mudar de conta',
   },
