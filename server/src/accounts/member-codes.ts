@@ -27,5 +27,6 @@ const REFERENCE_ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
 export const randomReference = (length: number): string =>
   Array.from({ length }, () => REFERENCE_ALPHABET[randomInt(REFERENCE_ALPHABET.length)]).join('');
 
-export const newEndToEndId = (code: string, now: Date): string =>
-  `E${code}${now.toISOString().replace(/\D/g, '').slice(0, 14)}${randomReference(14)}`;
+/** `mark` is its last 14 characters. */
+export const newEndToEndId = (code: string, now: Date, mark = randomReference(14)): string =>
+  `E${code}${now.toISOString().replace(/\D/g, '').slice(0, 14)}${mark}`;

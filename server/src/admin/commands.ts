@@ -24,6 +24,7 @@ import { reconcileCommand } from './reconcile/command';
 import { reportCommand } from './report';
 import { reregisterCommand } from './reregister';
 import { resolveCommand } from './resolve';
+import { afterRestoreCommand, recoverCommand } from './restore/command';
 import { reviewCommand } from './review';
 
 /** In the order of the help. */
@@ -36,6 +37,8 @@ const COMMANDS: DeclareCommand[] = [
   reviewCommand,
   resolveCommand,
   debtCommand,
+  afterRestoreCommand,
+  recoverCommand,
   reregisterCommand,
   postCommand,
   accountCommand,

@@ -1,6 +1,7 @@
 import { sql, type SQL } from 'drizzle-orm';
 import type { Pool } from 'pg';
 import { inSnapshot, WHOLE_TABLE_PLANS } from '../database/connect';
+import { RESTORE_JUMP } from '../store/restores';
 import { transferHasSettled } from '../store/tables/transfers';
 
 const live = sql`status in ('initiated', 'pending', 'settled')`;
@@ -97,7 +98,7 @@ const INVARIANTS: Record<string, SQL> = {
     left join (
       select user_id as id, count(*) as total, count(*) filter (where not read) as fresh from notifications group by 1
     ) sent using (id)
-    where sequence <> coalesce(total, 0) or unread <> coalesce(fresh, 0)`,
+    where (sequence - coalesce(total, 0)) % ${RESTORE_JUMP} <> 0 or unread <> coalesce(fresh, 0)`,
 };
 
 const EXAMPLES = 5;

@@ -93,11 +93,12 @@ function watchDatabase(registry: Registry, pool: Pool) {
   return async () => up.set(await within(PING_TIMEOUT, read()).catch(() => 0));
 }
 
-function watchCertificates(registry: Registry, { api: { chain, key }, network }: Deployment) {
+function watchCertificates(registry: Registry, { api: { chain, key }, network, bankApi }: Deployment) {
   const gauge = new Gauge(described(registry, 'certificate_days_left', 'Days until it expires', 'setting', 'subject'));
   const files = {
     API_CERT_FILE: chain && key ? chainToShow({ chain, key }) : [],
     BANK_CERT_FILE: chainToShow(network.bank),
+    BANK_API_CLIENTS_FILE: bankApi.clients ?? [],
     NETWORK_CA_FILE: network.authorities,
     NETWORK_CERT_FILE: network.pinned,
   };

@@ -131,11 +131,11 @@ export async function findRecipient(
   country: Country,
   handle: Handle,
   shownAs = handle.value,
-  ask = askWithinShare,
+  { ask = askWithinShare, mark }: { ask?: typeof askNetwork; mark?: string } = {},
 ): Promise<Outcome<Recipient>> {
   const { db, settings, clock } = context;
   const from = memberCode(settings, country);
-  const endToEndId = newEndToEndId(from, clock.now());
+  const endToEndId = newEndToEndId(from, clock.now(), mark);
 
   const holder = await findInBank(db, handle);
   if (!holder) {

@@ -1,4 +1,4 @@
-import { localDay, MINUTE, nextRunDate } from '@kinkeli/core';
+import { localDay, MINUTE } from '@kinkeli/core';
 import type { Context } from '../context';
 import { someDue, workThrough } from '../database/claims';
 import { askNetwork, findRecipient } from '../recipients/directory';
@@ -15,7 +15,7 @@ import { corridorOf, feeFor } from '../transfers/fees';
 import { markFailed } from '../transfers/linked-schedules';
 import { pay, rowsForOrder } from '../transfers/pay';
 import { sendSoon } from '../transfers/sending';
-import { activate } from './rules';
+import { advance, runMark } from './rules';
 
 const CLAIM_LIFETIME = MINUTE;
 
@@ -44,10 +44,10 @@ function run(work: UnitOfWork, claimed: ScheduleRow, recipient: Outcome<Recipien
   const schedule = work.schedules.find(claimed.id);
   if (schedule?.status !== 'active' || schedule.nextRunOn !== claimed.nextRunOn) return null;
 
-  const { id, userId, accountId, amount, known, nextRunOn, repeat, anchorDay } = schedule;
+  const { id, userId, accountId, amount, known, nextRunOn } = schedule;
   const transfer = attempt(work, schedule, recipient);
-  work.schedules.change(schedule, { lastRunOn: nextRunOn });
   if (isRefused(transfer)) {
+    work.schedules.change(schedule, { lastRunOn: nextRunOn });
     markFailed(work, schedule, transfer.body.errorCode);
     work.notify(userId, {
       type: 'scheduled_run',
@@ -60,10 +60,7 @@ function run(work: UnitOfWork, claimed: ScheduleRow, recipient: Outcome<Recipien
     return null;
   }
 
-  const next = nextRunDate(nextRunOn, repeat, anchorDay);
-  work.schedules.change(schedule, { lastTransferId: transfer.id });
-  if (next) activate(work, schedule, next);
-  else work.schedules.change(schedule, { status: 'completed', dueAt: null });
+  advance(work, schedule, transfer.id);
   return transfer;
 }
 
@@ -79,7 +76,10 @@ export function runSchedules(context: Context): Promise<void> {
         .returning(),
     async (schedule) => {
       const { id, userId, country, known } = schedule;
-      const recipient = await findRecipient(context, country, known.handle, known.shownAs, askNetwork);
+      const recipient = await findRecipient(context, country, known.handle, known.shownAs, {
+        ask: askNetwork,
+        mark: runMark(schedule),
+      });
       const toLock = isRefused(recipient) ? { users: [userId] } : rowsForOrder(orderOf(schedule, recipient));
       const transfer = await transactBatched(context, { ...toLock, schedules: [id] }, (work) =>
         run(work, schedule, recipient),

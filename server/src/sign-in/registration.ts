@@ -12,6 +12,7 @@ import { scoreFraud } from '../identity/fraud';
 import { alertContacts, contactsOf } from '../identity/messages';
 import { clearWrongPins, countWrongPin, pinDelay } from '../identity/pins';
 import { restrictAfterRecovery } from '../identity/recovery';
+import { confirmPepper } from '../identity/secrets';
 import { newSession } from '../identity/sessions';
 import { sendQueuedSoon } from '../messaging/sending';
 import { devices, users, type SignInRow, type UserRow } from '../store/tables/identity';
@@ -152,7 +153,8 @@ export const registerDevice: Handlers['registerDevice'] = async (context, call, 
   if (!outcome) return registerDevice(context, call, connection);
   if (isRefused(outcome)) return outcome;
 
-  if (step.kind !== 'signIn') sendQueuedSoon(context);
+  if (step.kind === 'signIn') context.tasks.run('confirmPepper', confirmPepper(context, seen.user.id));
+  else sendQueuedSoon(context);
   updateDirectorySoon(context);
   return outcome;
 };

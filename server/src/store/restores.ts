@@ -10,3 +10,9 @@ export const isHeldAfterRestore = async (db: Database): Promise<boolean> =>
 
 /** A condition for the statements that claim work, so that a hold costs them no round trip. */
 export const notHeldAfterRestore = sql`not exists (select from ${restores} where ${isNull(restores.liftedAt)})`;
+
+/**
+ * A phone ignores an account's version, or a notification's number, that is behind one that it has seen. So a restore
+ * moves both on by more than the lost time can have used.
+ */
+export const RESTORE_JUMP = 1_000_000;

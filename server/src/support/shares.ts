@@ -2,10 +2,10 @@ import type { Settings } from '../settings';
 import { oncePer } from './once-per';
 
 /**
- * How many calls may wait for one thing: the network, SMS, mail, locked customers or argon2. If the first four hang,
+ * How many calls may wait for one thing: the network, SMS, mail, locked customers or argon2. If all five are full,
  * there is still room for the calls that need none of them.
  */
-export const shareOf = ({ maxCallsInFlight }: Settings): number => Math.ceil(maxCallsInFlight / 5);
+export const shareOf = ({ maxCallsInFlight }: Settings): number => Math.ceil(maxCallsInFlight / 6);
 
 const waitingFor = oncePer((_server: object) => ({ network: 0, sms: 0, mail: 0, argon2: 0 }));
 

@@ -56,13 +56,16 @@ test('a closed adapter sends nothing', async () => {
   expect(received).toEqual([]);
 });
 
-test('a message still queued at its timeout never leaves', async () => {
+test('a message still queued at its timeout never leaves, and one about money does not queue behind others', async () => {
   const held = [];
   const { network, received } = await connectTo((response) => held.push(response));
   const busy = Array.from({ length: 64 }, () => network.send(search('early'), 30_000));
   await vi.waitUntil(() => held.length === 64, 20_000);
 
   expect(await network.send(search('late'), 20)).toBe('unreachable');
+  const answer = { ...search(), type: 'answerTransfer', from: 'SNB001', inReplyTo: 'M1', refusal: null };
+  busy.push(network.send(answer, 30_000));
+  await vi.waitUntil(() => held.length === 65, 20_000);
   held.forEach((response) => response.end());
   await Promise.all([...busy, network.close()]);
   expect(received.map(({ alias }) => alias)).not.toContain('late');

@@ -46,11 +46,14 @@ const PERIOD = {
   dateFinCompense: optional(instant.transform(exclusive).or(dateAlone.transform((start) => start + DAY))),
 };
 
+/** A date at either end of the calendar stands for none. */
+const [EARLIEST, LATEST] = [Date.UTC(2000), Date.UTC(3000)];
+
 const periodOf = ({
   dateDebutCompense: from,
   dateFinCompense: to,
 }: z.output<z.ZodObject<typeof PERIOD>>): ClearingPeriod | undefined =>
-  from && to && from < to ? { from, to } : undefined;
+  from && to && EARLIEST <= from && from < to && to <= LATEST ? { from, to } : undefined;
 
 const side = optional(z.enum(['DBIT', 'CRDT']));
 
