@@ -67,7 +67,7 @@ export async function takeSnapshot(pool: pg.Pool): Promise<Snapshot> {
 export async function loadSnapshot(pool: pg.Pool, snapshot: Snapshot) {
   const inserts = [...snapshot.keys()].map(
     (name, index) =>
-      `t${index} as (insert into ${name} select * from json_populate_recordset(null::${name}, $${index + 1}))`,
+      `t${index} as (insert into ${name} overriding system value select * from json_populate_recordset(null::${name}, $${index + 1}))`,
   );
   await pool.query(`with ${inserts.join()} select`, [...snapshot.values()]);
 }

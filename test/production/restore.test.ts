@@ -139,7 +139,7 @@ test('the command holds once, lifts once, and is audited', async () => {
   expect(await admin('after-restore')).toContain('already on');
   expect(await admin('after-restore', '--lift', '--without-reports', '--reason', 'disk lost')).toContain('is lifted');
   await expect(admin('after-restore', '--lift')).rejects.toThrow('Nothing is held');
-  expect(await bank.query("select action from audit_events where reason = 'disk lost' order by 1")).toEqual([
+  expect(await bank.query("select action from audit_events where note like '%disk lost%' order by 1")).toEqual([
     { action: 'holdAfterRestore' },
     { action: 'liftHold' },
   ]);
