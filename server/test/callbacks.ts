@@ -1,6 +1,6 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { vi } from 'vitest';
-import { review } from '../src/admin/review';
+import { review } from '../src/admin/review/command';
 import { readCallback } from '../src/gateways/pi-spi/read';
 import { setUpBank } from './bank';
 

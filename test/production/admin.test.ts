@@ -78,6 +78,34 @@ describe('review and resolve', () => {
     expect(await admin('review')).toContain('Contradictions: none');
   });
 
+  test('a final status that the network has not contradicted is overturned only with its flag', async () => {
+    const payer = await bank.customer();
+    const sent = await payer.send(bank.outsider(), 10_000);
+    const { reference } = sent.transfer;
+    await bank.end(sent);
+    // A contradiction, but not of its outcome.
+    await bank.offer(payer, { endToEndId: reference, amount: 1 });
+    await expect(resolve(reference, 'rejected')).rejects.toThrow(
+      `would credit 10 050 XOF to ${payer.accounts[0].iban}, of Aïssatou Bâ, and leave a balance of 50 000 XOF`,
+    );
+    expect(await payer.balances()).toEqual([[39_950, 39_950]]);
+    expect(await trailOf(payer, 'resolve')).toEqual([]);
+    expect(await admin('review')).toContain('Contradictions: 1');
+
+    await admin('resolve', reference, 'rejected', '--reason', 'Report 12', '--overturn');
+    expect(await payer.balances()).toEqual([[50_000, 50_000]]);
+    await expect(resolve(reference, 'settled')).rejects.toThrow('would debit 10 050 XOF');
+  });
+
+  test.each([
+    [null, 'rejected', 'would debit 700 XOF'],
+    ['TRANSFER_DECLINED', 'settled', 'would credit 700 XOF'],
+  ])('an incoming transfer that ended with %s is not made %s without that flag', async (errorCode, outcome, said) => {
+    const { endToEndId } = await bank.offer(await bank.register(), { amount: 700 });
+    await bank.hear({ type: 'transferEnded', endToEndId, errorCode });
+    await expect(resolve(endToEndId, outcome)).rejects.toThrow(said);
+  });
+
   test('an incoming transfer is listed, and credited with DATABASE_URL as the only setting', async () => {
     const payee = await bank.customer();
     const { endToEndId } = await bank.offer(payee, { amount: 7000 });

@@ -3,6 +3,7 @@ import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createCommands } from '@kinkeli/server/admin/commands';
+import { systemClock } from '@kinkeli/server/gateways/clock';
 import { onTestFinished, vi } from 'vitest';
 
 const printed = new AsyncLocalStorage<string[]>();
@@ -33,4 +34,10 @@ export function fileOf(content: string | Buffer): string {
   onTestFinished(() => rmSync(folder, { recursive: true }));
   writeFileSync(join(folder, 'list.csv'), content);
   return join(folder, 'list.csv');
+}
+
+/** Until the test ends, the commands go by the test bank's clock. */
+export function followClockOf(bank): void {
+  const clock = vi.spyOn(systemClock, 'now').mockImplementation(bank.now);
+  onTestFinished(() => clock.mockRestore());
 }

@@ -9,11 +9,16 @@ import { schedules } from '../store/tables/schedules';
 import { transact } from '../store/transact';
 import type { Author } from '../store/unit-of-work';
 import { REASON_OPTION, type DeclareCommand } from './command';
-import { CUSTOMER_HELP, findCustomer, nameOf } from './customers';
-import { say } from './terminal';
+import { CUSTOMER_HELP, describeCustomer, findCustomer, nameOf } from './customers';
+import { confirm, isTerminal } from './questions';
+import { printSections, say } from './terminal';
 
-export async function block(store: Store, customer: string, author: Author): Promise<void> {
+export async function block(store: Store, customer: string, author: Author, askFirst = false): Promise<void> {
   const user = await findCustomer(store, customer);
+  if (askFirst) {
+    printSections([{ title: 'Found', facts: describeCustomer(user) }]);
+    if (!(await confirm('Block this customer?'))) throw new OperatorError('Nothing was changed.');
+  }
   await transact(store, { users: [user.id] }, async (work, tx) => {
     const lockedUser = work.users.get(user.id);
     work.users.change(lockedUser, { blockedAt: lockedUser.blockedAt ?? work.now });
@@ -50,8 +55,9 @@ export const blockCommand: DeclareCommand = (program, { withStore, author }) =>
     .description('sign a customer out everywhere and stop their payments, as for a stolen phone')
     .argument('<customer...>', CUSTOMER_HELP)
     .option(...REASON_OPTION)
-    .action((words: string[], { reason }: { reason?: string }) =>
-      withStore((store) => block(store, words.join(' '), author(reason))),
+    .option('--yes', 'do not ask first, as it does in a terminal')
+    .action((words: string[], { reason, yes }: { reason?: string; yes?: boolean }) =>
+      withStore((store) => block(store, words.join(' '), author(reason), isTerminal() && !yes)),
     );
 
 export const unblockCommand: DeclareCommand = (program, { withStore, author }) =>

@@ -7,24 +7,18 @@ import type { Database } from '../database/connect';
 import { accounts, directoryEntries as entries } from '../store/tables/accounts';
 import { CIVIL_STATUS, IDENTITY, users, type Identity } from '../store/tables/identity';
 import { COLUMNS } from '../accounts/records/columns';
-import { printTable, say } from './terminal';
+import type { List, Window } from './review/list';
+import { printSections, type Line, type Section } from './terminal';
 
 /** A bank that has never given a fact has every customer on a list, which would bury all else. */
-const SHOWN = 20;
+export const SHOWN = 20;
 const total = sql`count(*) over ()`.mapWith(Number);
-const limitFor = (all: boolean) => (all ? Number.MAX_SAFE_INTEGER : SHOWN);
 
 export const headingsOf = (facts: (keyof Identity)[]): string =>
   facts.map((fact) => COLUMNS[fact].spellings[0]).join(', ');
 
-function printList(title: string, count: number, headings: string[], lines: string[][]): void {
-  say(`${title}: ${count ? groupDigits(count) : 'none'}`);
-  if (count > 0) printTable([headings, ...lines]);
-  if (count > lines.length) say(`And ${groupDigits(count - lines.length)} more, which "review --all" lists.`);
-}
-
 /** Those who use the app come first. */
-export async function printIncompleteRecords(db: Database, all = false): Promise<void> {
+export async function incompleteRecords(db: Database, all = false): Promise<Section> {
   const record = columnsOf(users, ['customerNo', 'name', ...CIVIL_STATUS]);
   const signedIn = isNotNull(users.pinHash).mapWith(Boolean);
   const rows = await db
@@ -32,14 +26,21 @@ export async function printIncompleteRecords(db: Database, all = false): Promise
     .from(users)
     .where(or(...CIVIL_STATUS.map((fact) => isNull(users[fact]))))
     .orderBy(isNull(users.pinHash), users.customerNo)
-    .limit(limitFor(all));
-  printList(
-    'Customers whose record lacks what the network demands',
-    rows[0]?.total ?? 0,
-    ['Customer', 'Name', 'Uses the app', 'Missing'],
-    rows.map((row) => [row.customerNo, row.name, row.signedIn ? 'yes' : 'no', headingsOf(missingFacts(row))]),
-  );
+    .limit(all ? Number.MAX_SAFE_INTEGER : SHOWN);
+  return {
+    title: 'Customers whose record lacks what the network demands',
+    total: rows[0]?.total,
+    lines: rows.map((row) => ({
+      Customer: row.customerNo,
+      Name: row.name,
+      'Uses the app': row.signedIn ? 'yes' : 'no',
+      Missing: headingsOf(missingFacts(row)),
+    })),
+  };
 }
+
+export const printIncompleteRecords = async (db: Database): Promise<void> =>
+  printSections([await incompleteRecords(db)]);
 
 /** The customers of whom the directory holds something that no modification can put right. */
 export async function findOutdated(db: Database) {
@@ -62,42 +63,38 @@ export async function findOutdated(db: Database) {
   return [...new Map(outdated.map((one) => [one.user.id, one])).values()];
 }
 
-async function printOutdated(db: Database, all: boolean): Promise<void> {
-  const outdated = await findOutdated(db);
-  printList(
-    'Customers to register again',
-    outdated.length,
-    ['Customer', 'Name', 'In the directory as', 'Changed'],
-    outdated
-      .slice(0, limitFor(all))
-      .map(({ user, listedName, facts }) => [user.customerNo, user.name, listedName, headingsOf(facts)]),
-  );
-}
-
-async function printStuckChanges(db: Database, until: Date, all: boolean): Promise<void> {
+async function stuckChanges(db: Database, until: Date): Promise<Line[]> {
+  const entry = columnsOf(entries, ['value', 'change', 'refusal', 'since']);
   const rows = await db
-    .select({ entry: entries, customerNo: users.customerNo, iban: accounts.iban, total })
+    .select({
+      ...entry,
+      customerNo: users.customerNo,
+      iban: accounts.iban,
+    })
     .from(entries)
     .innerJoin(users, eq(users.id, entries.userId))
     .innerJoin(accounts, eq(accounts.id, entries.accountId))
     .where(or(isNotNull(entries.refusal), and(isNotNull(entries.dueAt), lte(entries.since, until))))
-    .orderBy(entries.since, users.customerNo)
-    .limit(limitFor(all));
-  printList(
-    'Directory changes refused or unanswered',
-    rows[0]?.total ?? 0,
-    ['Customer', 'Alias', 'Change', 'The network says'],
-    rows.map(({ entry: { value, change, refusal }, customerNo, iban }) => [
-      customerNo,
-      value ?? `address of ${iban}`,
-      change ?? 'not sent yet',
-      refusal ?? 'nothing yet',
-    ]),
-  );
+    .orderBy(entries.since, users.customerNo);
+  return rows.map(({ value, change, refusal, since, customerNo, iban }) => ({
+    'Since (UTC)': since,
+    Customer: customerNo,
+    Alias: value ?? `address of ${iban}`,
+    Change: change ?? 'not sent yet',
+    'The network says': refusal ?? 'nothing yet',
+  }));
 }
 
-export async function reviewDirectory(db: Database, until: Date, all = false): Promise<void> {
-  await printIncompleteRecords(db, all);
-  await printOutdated(db, all);
-  await printStuckChanges(db, until, all);
+export async function directoryLists(db: Database, { until }: Window): Promise<List[]> {
+  const outdated = (await findOutdated(db)).map(({ user, listedName, facts }) => ({
+    Customer: user.customerNo,
+    Name: user.name,
+    'In the directory as': listedName,
+    Changed: headingsOf(facts),
+  }));
+  const both = { needs: 'acknowledgement', long: true } as const;
+  return [
+    { title: 'Customers to register again', lines: outdated, ...both },
+    { title: 'Directory changes refused or unanswered', lines: await stuckChanges(db, until), ...both },
+  ];
 }

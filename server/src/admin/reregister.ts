@@ -4,7 +4,7 @@ import { renewEntries } from '../accounts/directory-entries';
 import { isComplete, missingFacts } from '../accounts/record';
 import { outdatedFacts } from '../aliases/directory/plan';
 import type { Store } from '../context';
-import { openDatabase } from '../database/connect';
+import { inSnapshot, WHOLE_TABLE_PLANS } from '../database/connect';
 import { OperatorError } from '../production/operator-error';
 import { directoryEntries, type DirectoryEntry } from '../store/tables/accounts';
 import type { Identity } from '../store/tables/identity';
@@ -43,7 +43,7 @@ export async function reregister(store: Store, customer: string, author: Author)
 }
 
 export async function reregisterAll(store: Store, author: Author): Promise<void> {
-  const outdated = (await findOutdated(openDatabase(store.pool))).map(({ user }) => user);
+  const outdated = (await inSnapshot(store.pool, findOutdated, WHOLE_TABLE_PLANS)).map(({ user }) => user);
   const ready = outdated.filter(isComplete);
   for (const user of ready) await renew(store, user, author);
   say(`Customers whom the server will now register again: ${groupDigits(ready.length)}`);

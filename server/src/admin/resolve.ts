@@ -1,4 +1,4 @@
-import { tidyIdentifier } from '@kinkeli/core';
+import { formatXof, tidyIdentifier } from '@kinkeli/core';
 import { z } from 'zod';
 import type { Store } from '../context';
 import { OperatorError } from '../production/operator-error';
@@ -10,7 +10,16 @@ import { say } from './terminal';
 export async function resolve(store: Store, manualStatus: ManualStatus): Promise<void> {
   const { reference, outcome } = manualStatus;
   const unchanged = (why: string) => new OperatorError(`Nothing was changed: ${reference} ${why}.`);
-  switch (await resolveTransfer(store, manualStatus)) {
+  const resolution = await resolveTransfer(store, manualStatus);
+  if (typeof resolution === 'object') {
+    const { name, iban, amount, balanceAfter } = resolution;
+    const move = amount > 0 ? `credit ${formatXof(amount)} to` : `debit ${formatXof(-amount)} from`;
+    throw new OperatorError(`Nothing was changed: ${reference} is final, and the network has not contradicted it.`, [
+      `Making it ${outcome} would ${move} ${iban}, of ${name}, and leave a balance of ${formatXof(balanceAfter)}.`,
+      'No money would move at the network. If its report bears you out, give --overturn.',
+    ]);
+  }
+  switch (resolution) {
     case 'entered':
       return say(`${reference} is now ${outcome}. The customer has been notified.`);
     case 'corrected':
@@ -45,6 +54,11 @@ export const resolveCommand: DeclareCommand = (program, { withStore, author }) =
     .argument('<reference>', "a transfer's end-to-end id, or a return's message id", tidyIdentifier)
     .argument('<outcome>', 'settled or rejected', as(outcomes))
     .requiredOption(...REASON_OPTION)
-    .action((reference: string, outcome: ManualStatus['outcome'], { reason }: { reason: string }) =>
-      withStore((store) => resolve(store, { reference, outcome, ...author(reason) })),
+    .option('--overturn', 'correct a final status that the network has not contradicted')
+    .action(
+      (
+        reference: string,
+        outcome: ManualStatus['outcome'],
+        { reason, overturn }: Pick<ManualStatus, 'reason' | 'overturn'>,
+      ) => withStore((store) => resolve(store, { reference, outcome, overturn, ...author(reason) })),
     );

@@ -49,3 +49,35 @@ export function printTable(rows: Cell[][], { csv = false }: { csv?: boolean } = 
     console.log(`  ${padded.join('  ')}`.trimEnd());
   }
 }
+
+/** Cells by heading. */
+export type Line = Record<string, Cell>;
+
+/** A table, of which `lines` may be only the first of `total`, or one thing's facts. An empty fact is left out. */
+export type Section = { title: string } & ({ lines: Line[]; total?: number } | { facts: Line });
+
+function printLines(lines: Line[], options?: { csv?: boolean }): void {
+  const headings = [...new Set(lines.flatMap((line) => Object.keys(line)))];
+  if (lines.length > 0) printTable([headings, ...lines.map((line) => headings.map((name) => line[name]))], options);
+}
+
+function printSection(section: Section): void {
+  if ('facts' in section) {
+    say(section.title);
+    const facts = Object.entries(section.facts).map(([name, cell]) => [name, asText(cell)]);
+    return printTable(facts.filter(([, text]) => text));
+  }
+  const { title, lines, total = lines.length } = section;
+  say(`${title}: ${total ? groupDigits(total) : 'none'}`);
+  printLines(lines);
+  if (total > lines.length) say(`And ${groupDigits(total - lines.length)} more, which "review --all" lists.`);
+}
+
+/** As CSV they make one table, whose first column names the section. */
+export function printSections(sections: Section[], { csv = false }: { csv?: boolean } = {}): void {
+  if (!csv) return sections.forEach(printSection);
+  const lines = sections.flatMap((section) =>
+    ('facts' in section ? [section.facts] : section.lines).map((line) => ({ Section: section.title, ...line })),
+  );
+  printLines(lines, { csv });
+}

@@ -13,6 +13,7 @@ import { sendRefusals } from '../requests/refusals';
 import { runSchedules } from '../schedules/runs';
 import { applyEarlyCallbacks } from '../transfers/final-status';
 import { askAboutIncoming, askAboutTransfers, sendUnclaimed } from '../transfers/sending';
+import { warnOfContradictions, warnOfOverdue } from '../transfers/watch';
 import { cleanUp } from './cleanup';
 
 /** Any number of processes may run these at once. */
@@ -21,6 +22,8 @@ const JOBS: Record<string, (context: Context) => Promise<void>> = {
   applyEarlyCallbacks,
   askAboutTransfers,
   askAboutIncoming,
+  warnOfOverdue,
+  warnOfContradictions,
   runSchedules,
   expireRequests,
   sendRefusals,

@@ -14,8 +14,6 @@ const AFTER_MIDNIGHT = 10 * MINUTE;
 const ASK_AGAIN_AFTER = 15 * MINUTE;
 const TRIES_BEFORE_WARNING = 4;
 const MOST_TRIES = 96;
-/** How many days are made up for, after the server was down. */
-const MOST_DAYS = 7;
 
 export interface WantedReport {
   memberCode: string;
@@ -57,8 +55,9 @@ async function wantEndedDays({ db, clock, settings }: Context): Promise<void> {
     const country = countryOf(memberCode);
     const ended = addDays(localDay(before(now, AFTER_MIDNIGHT), country), -1);
     const since = latest.find((row) => row.memberCode === memberCode)?.day ?? ended;
-    return Array.from({ length: MOST_DAYS }, (_, back) => addDays(ended, -back))
-      .filter((day) => day === ended || day >= since)
+    // If the server has been down, it stopped within two days of `since`. Nothing settles while it is down.
+    return [...new Set([since, addDays(since, 1), addDays(since, 2), ended])]
+      .filter((day) => day <= ended)
       .map((day) => ({ memberCode, day, wantedAt: startOfLocalDay(addDays(day, 1), country) }));
   });
   await wantReports(db, wanted, now);

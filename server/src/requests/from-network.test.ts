@@ -204,7 +204,12 @@ describe('as a plain order', () => {
     const { payer, message, request } = await billed();
     const sent = await pay(payer, request);
     await bank.end(sent);
-    await resolveTransfer(bank.context, { reference: sent.transfer.reference, outcome: 'rejected', reason: 'Report' });
+    await resolveTransfer(bank.context, {
+      reference: sent.transfer.reference,
+      outcome: 'rejected',
+      reason: 'Report',
+      overturn: true,
+    });
     expect([await statusOf(payer, request), await refusalsOf(message)]).toEqual(['pending', []]);
   });
 

@@ -187,6 +187,7 @@ test('a run that the operator finds settled no longer shows as failed', async ()
   const state = await payer.call('getTransfer', { id: (await at('2027-01-13T08:00:00Z')).lastTransferId });
   await bank.end(state, 'TRANSFER_DECLINED');
   await resolveTransfer(bank.context, {
+    overturn: true,
     reference: state.transfer.reference,
     outcome: 'settled',
     reason: 'Daily report',

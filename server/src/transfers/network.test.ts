@@ -15,7 +15,8 @@ async function sentOut(amount = 10_000, participant?) {
 const contradictionsOf = (id) =>
   bank.query('select recorded, claimed from contradictions where end_to_end_id = $1 and resolved_at is null', [id]);
 const ended = (endToEndId, errorCode = null) => bank.hear({ type: 'transferEnded', endToEndId, errorCode });
-const resolve = (reference, outcome) => resolveTransfer(bank.context, { reference, outcome, reason: 'Daily report' });
+const resolve = (reference, outcome) =>
+  resolveTransfer(bank.context, { reference, outcome, reason: 'Daily report', overturn: true });
 
 describe('an outgoing transfer', () => {
   test('initiated → pending → settled: holds, then posts, and wakes the waiting read', async () => {

@@ -20,6 +20,8 @@ export interface ManualStatus extends Author {
   /** A transfer's end-to-end id, or a return's message id. */
   reference: string;
   outcome: 'settled' | 'rejected';
+  /** Allows a final status to be corrected although the network has not contradicted it. */
+  overturn?: boolean;
 }
 
 /**
@@ -117,10 +119,41 @@ async function resolveReturn(
   };
 }
 
+/** A correction that was not made, since the network has not contradicted the books: what it would have done. */
+export interface Uncontradicted {
+  name: string;
+  iban: string;
+  /** A credit is positive. It includes any fee. */
+  amount: number;
+  balanceAfter: number;
+}
+
+/** Making the correction and rolling it back is what shows exactly what it would move. */
+class RolledBack extends Error {
+  constructor(readonly uncontradicted: Uncontradicted) {
+    super();
+  }
+}
+
+function effectOf(work: UnitOfWork): Uncontradicted {
+  const lines = [...work.entries.added].filter(({ accountId }) => accountId !== null);
+  const { userId, iban, balance } = work.accounts.get(lines[0]?.accountId ?? '');
+  const amount = lines.reduce((sum, line) => sum + line.amount, 0);
+  return { name: work.users.get(userId).name, iban, amount, balanceAfter: balance };
+}
+
+/** Some contradictions are about a second message with the same id, and say nothing of the first one's outcome. */
+const bearsOut = (
+  { recorded, claimed }: typeof contradictions.$inferSelect,
+  outcome: ManualStatus['outcome'],
+): boolean =>
+  ['settled', 'rejected', 'failed'].includes(recorded) &&
+  (claimed.startsWith('returned') ? 'settled' : claimed) === outcome;
+
 const ACCEPTED: Resolution[] = ['entered', 'corrected', 'confirmed', 'dropped'];
 
 /** Enters the true outcome of a network transfer or of a return, as an operator reads it in the network's report. */
-export async function resolveTransfer(store: Store, manualStatus: ManualStatus): Promise<Resolution> {
+export async function resolveTransfer(store: Store, manualStatus: ManualStatus): Promise<Resolution | Uncontradicted> {
   const { reference, outcome, actor, reason } = manualStatus;
   const db = openDatabase(store.pool);
   const [returned] = await db.select().from(returns).where(eq(returns.id, reference));
@@ -134,11 +167,17 @@ export async function resolveTransfer(store: Store, manualStatus: ManualStatus):
       : await resolvePayment(work, tx, manualStatus);
     if (!ACCEPTED.includes(resolution)) return resolution;
 
-    await tx
+    const closed = await tx
       .update(contradictions)
       .set({ resolvedAt: work.now, reason })
-      .where(and(eq(contradictions.endToEndId, reference), isNull(contradictions.resolvedAt)));
+      .where(and(eq(contradictions.endToEndId, reference), isNull(contradictions.resolvedAt)))
+      .returning();
+    if (resolution === 'corrected' && !manualStatus.overturn && !closed.some((one) => bearsOut(one, outcome)))
+      throw new RolledBack(effectOf(work));
     work.audit({ userId, action: 'resolve', subjectId: transferId, note: `${reference} ${outcome}`, actor, reason });
     return resolution;
+  }).catch((error: unknown) => {
+    if (error instanceof RolledBack) return error.uncontradicted;
+    throw error;
   });
 }

@@ -11,7 +11,8 @@ const status = ({ endToEndId, msgId }, statutTransaction) =>
 const returnOf = ({ endToEndId }, amount) => ({ msgId: networkId(), endToEndId, montantRetourne: String(amount) });
 const answersTo = ({ msgId }) =>
   bank.network.sentOf('answerTransfer').flatMap(({ inReplyTo, refusal }) => (inReplyTo === msgId ? [refusal] : []));
-const resolve = (reference, outcome) => resolveTransfer(bank.context, { reference, outcome, reason: 'Daily report' });
+const resolve = (reference, outcome) =>
+  resolveTransfer(bank.context, { reference, outcome, reason: 'Daily report', overturn: true });
 const balanceOf = async ({ payer }) => (await payer.balances())[0][0];
 const contradictionsOf = (...ids) =>
   bank.query('select recorded, claimed from contradictions where end_to_end_id = any($1) and resolved_at is null', [

@@ -195,7 +195,13 @@ export const returns = pgTable(
     transferId: uuid().references(() => transfers.id),
     createdAt: instant().notNull(),
   },
-  (table) => [check('returns_amount', sql`${table.amount} > 0`), index('returns_of_transfer').on(table.endToEndId)],
+  (table) => [
+    check('returns_amount', sql`${table.amount} > 0`),
+    index('returns_of_transfer').on(table.endToEndId),
+    index('returns_pending')
+      .on(table.createdAt)
+      .where(sql`${table.status} = 'pending'`),
+  ],
 );
 
 export type FinalStatus = Inbound<'transferEnded'>;
@@ -224,7 +230,12 @@ export const contradictions = pgTable(
     resolvedAt: instant(),
     reason: text(),
   },
-  (table) => [unique('contradictions_once').on(table.endToEndId, table.recorded, table.claimed)],
+  (table) => [
+    unique('contradictions_once').on(table.endToEndId, table.recorded, table.claimed),
+    index('contradictions_open')
+      .on(table.createdAt)
+      .where(sql`${table.resolvedAt} is null`),
+  ],
 );
 
 export type QuoteRow = typeof quotes.$inferSelect;
