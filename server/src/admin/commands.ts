@@ -18,6 +18,7 @@ import { clearWaitsCommand } from './clear-waits';
 import type { CommandContext, DeclareCommand } from './command';
 import { debtCommand } from './debt';
 import { importCommand } from './import/command';
+import { limitCommand } from './limit';
 import { migrateCommand } from './migrate';
 import { postCommand } from './post';
 import { reconcileCommand } from './reconcile/command';
@@ -25,7 +26,10 @@ import { reportCommand } from './report';
 import { reregisterCommand } from './reregister';
 import { resolveCommand } from './resolve';
 import { afterRestoreCommand, recoverCommand } from './restore/command';
-import { reviewCommand } from './review';
+import { acknowledgeCommand } from './review/acknowledge';
+import { reviewCommand } from './review/command';
+import { showCommand } from './show/command';
+import { statementCommand } from './statement';
 
 /** In the order of the help. */
 const COMMANDS: DeclareCommand[] = [
@@ -35,6 +39,9 @@ const COMMANDS: DeclareCommand[] = [
   reportCommand,
   reconcileCommand,
   reviewCommand,
+  acknowledgeCommand,
+  showCommand,
+  statementCommand,
   resolveCommand,
   debtCommand,
   afterRestoreCommand,
@@ -42,6 +49,7 @@ const COMMANDS: DeclareCommand[] = [
   reregisterCommand,
   postCommand,
   accountCommand,
+  limitCommand,
   blockCommand,
   unblockCommand,
   clearWaitsCommand,

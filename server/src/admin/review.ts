@@ -1,1 +1,0 @@
-export { reviewCommand } from './review/command';
