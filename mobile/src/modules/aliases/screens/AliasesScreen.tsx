@@ -21,6 +21,7 @@ const ICONS = { phone: 'call-outline', email: 'mail-outline', custom: 'at' } as 
 
 function stateOf({ status, registering }: Alias) {
   if (status === 'active') return 'active';
+  if (status !== 'pending') return 'unknown';
   return registering ? 'registering' : 'unverified';
 }
 
