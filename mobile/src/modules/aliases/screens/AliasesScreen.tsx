@@ -28,6 +28,8 @@ function stateOf({ status, registering }: Alias) {
 export function AliasesScreen({ navigation }: ScreenProps<'Aliases'>) {
   const { t } = useTranslation();
   const offline = useOffline();
+  const nameOfState = (state: ReturnType<typeof stateOf>) =>
+    t(state === 'unknown' ? 'common.unknown' : `aliases.states.${state}`);
   const { labelOf, receiving } = useAccounts();
   const { listing, busy, problem, prompt, remove } = useAliases();
   const [asked, setAsked] = useState<Alias | null>(null);
@@ -66,10 +68,7 @@ export function AliasesScreen({ navigation }: ScreenProps<'Aliases'>) {
                 />
               }
             >
-              <Badge
-                label={t(`aliases.states.${stateOf(alias)}`)}
-                tone={alias.status === 'active' ? 'success' : 'warning'}
-              />
+              <Badge label={nameOfState(stateOf(alias))} tone={alias.status === 'active' ? 'success' : 'warning'} />
             </Row>
             {stateOf(alias) === 'unverified' && (
               <Button
