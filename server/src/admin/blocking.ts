@@ -2,7 +2,7 @@ import { and, eq } from 'drizzle-orm';
 import type { Store } from '../context';
 import { revokeDevices } from '../identity/devices';
 import { OperatorError } from '../production/operator-error';
-import { cancelOpenRequests } from '../requests/rules';
+import { cancelOpenRequests, rowsForCancelling } from '../requests/rules';
 import { signIns } from '../store/tables/identity';
 import { requests } from '../store/tables/requests';
 import { schedules } from '../store/tables/schedules';
@@ -19,12 +19,13 @@ export async function block(store: Store, customer: string, author: Author, askF
     printSections([{ title: 'Found', facts: describeCustomer(user) }]);
     if (!(await confirm('Block this customer?'))) throw new OperatorError('Nothing was changed.');
   }
-  await transact(store, { users: [user.id] }, async (work, tx) => {
+  const sentRequests = eq(requests.requesterId, user.id);
+  await transact(store, [{ users: [user.id] }, await rowsForCancelling(store, sentRequests)], async (work, tx) => {
     const lockedUser = work.users.get(user.id);
     work.users.change(lockedUser, { blockedAt: lockedUser.blockedAt ?? work.now });
     work.audit({ userId: user.id, action: 'block', ...author });
     await revokeDevices(work, tx, user.id, 'CUSTOMER_BLOCKED');
-    await cancelOpenRequests(tx, eq(requests.requesterId, user.id));
+    await cancelOpenRequests(work, tx, sentRequests);
     // Whoever had the phone may have made some, so the customer resumes those that are theirs.
     await tx
       .update(schedules)

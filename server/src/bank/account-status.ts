@@ -3,7 +3,7 @@ import { replaceClosedDefaults } from '../accounts/defaults';
 import { restoreAddress } from '../accounts/directory-entries';
 import type { Store } from '../context';
 import { openDatabase } from '../database/connect';
-import { rowsForRequest } from '../requests/rules';
+import { rowsForCancelling, rowsForRequest } from '../requests/rules';
 import { accounts } from '../store/tables/accounts';
 import { users } from '../store/tables/identity';
 import { requests } from '../store/tables/requests';
@@ -28,25 +28,30 @@ export async function putAccountStatus(
   const found = await findAccount(store, iban);
   if (isRefusal(found)) return found;
   const { id, userId } = found;
+  const payers = status === 'closed' ? await rowsForCancelling(store, eq(requests.toAccountId, id)) : {};
   const received = status === 'closed' ? await receivedRequests(store, userId) : [];
 
-  return transact(store, [{ users: [userId], accounts: [id] }, ...received.map(rowsForRequest)], async (work, tx) => {
-    const account = work.accounts.get(id);
-    if (account.status === status) return presentAccountState(account);
-    const refusal = status === 'closed' && (await checkClosable(tx, account));
-    if (refusal) return refusal;
+  return transact(
+    store,
+    [{ users: [userId], accounts: [id] }, payers, ...received.map(rowsForRequest)],
+    async (work, tx) => {
+      const account = work.accounts.get(id);
+      if (account.status === status) return presentAccountState(account);
+      const refusal = status === 'closed' && (await checkClosable(tx, account));
+      if (refusal) return refusal;
 
-    await tx
-      .update(accounts)
-      .set({ status, version: account.version + 1 })
-      .where(eq(accounts.id, id));
-    await replaceClosedDefaults(tx, [userId]);
-    if (status === 'closed') await windDown(work, tx, account);
-    // Only customers who have signed in are in the network's directory.
-    if (account.status === 'closed' && (await tx.$count(users, and(eq(users.id, userId), isNotNull(users.pinHash)))))
-      await restoreAddress(tx, account, work.now);
+      await tx
+        .update(accounts)
+        .set({ status, version: account.version + 1 })
+        .where(eq(accounts.id, id));
+      await replaceClosedDefaults(tx, [userId]);
+      if (status === 'closed') await windDown(work, tx, account);
+      // Only customers who have signed in are in the network's directory.
+      if (account.status === 'closed' && (await tx.$count(users, and(eq(users.id, userId), isNotNull(users.pinHash)))))
+        await restoreAddress(tx, account, work.now);
 
-    work.audit({ userId, action: 'accountStatus', subjectId: id, note: `${account.iban} ${status}`, actor, reason });
-    return presentAccountState({ ...account, status });
-  });
+      work.audit({ userId, action: 'accountStatus', subjectId: id, note: `${account.iban} ${status}`, actor, reason });
+      return presentAccountState({ ...account, status });
+    },
+  );
 }

@@ -40,7 +40,7 @@ export async function windDown(work: UnitOfWork, tx: Database, { id, userId }: A
   for (const alias of removed) if (alias.verifiedAt) notifyAliasOwner(work, alias, 'alias_removed');
   await withdrawAccount(tx, id, work.now);
   await tx.delete(schedules).where(and(eq(schedules.userId, userId), eq(schedules.accountId, id)));
-  await cancelOpenRequests(tx, eq(requests.toAccountId, id));
+  await cancelOpenRequests(work, tx, eq(requests.toAccountId, id));
 
   // A request that the customer has received can be paid from any account, so it ends only with their last.
   if (await tx.$count(accounts, and(eq(accounts.userId, userId), ne(accounts.status, 'closed')))) return;

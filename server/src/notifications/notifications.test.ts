@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test, vi } from 'vitest';
 import { setUpBank } from '../../test/bank';
+import { block } from '../admin/blocking';
 
 const bank = setUpBank();
 const next = (phone, after) => phone.call('awaitNotifications', { input: { after, wait: 30 } });
@@ -79,4 +80,8 @@ test('a paid request is one notification, and a cancelled one reaches its payer'
   const { id } = await requester.call('createRequest', { key: randomUUID(), input });
   await requester.call('cancelRequest', { id });
   expect((await payer.notifications())[0]).toMatchObject({ type: 'request_cancelled', payloadId: id, amount: 700 });
+
+  const last = await requester.call('createRequest', { key: randomUUID(), input });
+  await block(bank.context, requester.record.customerNo, { actor: 'test', reason: 'Fraud' });
+  expect((await payer.notifications())[0]).toMatchObject({ type: 'request_cancelled', payloadId: last.id });
 });

@@ -1,11 +1,14 @@
 import { and, not, sql, type SQL } from 'drizzle-orm';
-import type { Database } from '../database/connect';
+import type { Store } from '../context';
+import { openDatabase, type Database } from '../database/connect';
 import type { RefusalReason } from '../gateways/messages/requests';
 import type { PaidRequest } from '../gateways/network';
 import { requests, type RequestRow } from '../store/tables/requests';
 import type { RowsToLock } from '../store/tracked-tables';
 import type { UnitOfWork } from '../store/unit-of-work';
 import { tellRequester } from '../transfers/linked-requests';
+
+const isOpen = and(sql`${requests.status} = 'pending'`, not(requests.beingPaid));
 
 export const rowsForRequest = ({ id, requesterId, payerUserId }: RequestRow): RowsToLock => ({
   users: [requesterId, payerUserId],
@@ -46,13 +49,25 @@ export function markDeclined(work: UnitOfWork, request: RequestRow, refusalReaso
 }
 
 /** Spares those that are being paid. It needs the lock of their requester, which every payment of them takes too. */
-export const cancelOpenRequests = (tx: Database, which: SQL) =>
-  tx
-    .update(requests)
-    .set({ status: 'cancelled' })
-    .where(and(which, sql`${requests.status} = 'pending'`, not(requests.beingPaid)));
+export async function cancelOpenRequests(work: UnitOfWork, tx: Database, which: SQL): Promise<void> {
+  for (const request of await tx.update(requests).set({ status: 'cancelled' }).where(and(which, isOpen)).returning())
+    tellPayerOfCancellation(work, request);
+}
+
+/** The payers whom `cancelOpenRequests` will tell. */
+export async function rowsForCancelling({ pool }: Store, which: SQL): Promise<RowsToLock> {
+  const open = await openDatabase(pool)
+    .select({ payer: requests.payerUserId })
+    .from(requests)
+    .where(and(which, isOpen));
+  return { users: open.map(({ payer }) => payer) };
+}
 
 export function markCancelled(work: UnitOfWork, request: RequestRow): void {
-  const { id, payerUserId, requesterName, amount } = work.requests.change(request, { status: 'cancelled' });
-  if (payerUserId) work.notify(payerUserId, { type: 'request_cancelled', payloadId: id, name: requesterName, amount });
+  tellPayerOfCancellation(work, work.requests.change(request, { status: 'cancelled' }));
+}
+
+function tellPayerOfCancellation(work: UnitOfWork, { id, payerUserId, requesterName, amount }: RequestRow): void {
+  const payer = work.users.find(payerUserId);
+  if (payer) work.notify(payer.id, { type: 'request_cancelled', payloadId: id, name: requesterName, amount });
 }
