@@ -2,6 +2,7 @@ import { CODE_LENGTH } from '@kinkeli/core';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, TextInput, View } from 'react-native';
 import { radius, themed } from '../theme';
+import { useKeptInView } from './FormScroll';
 import { Text } from './Text';
 
 interface Props {
@@ -14,8 +15,9 @@ interface Props {
 export function CodeBoxes({ value, wrong, onChange }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const whole = useKeptInView('focused');
   return (
-    <View>
+    <View ref={whole} collapsable={false}>
       <View aria-hidden style={styles.boxes}>
         {Array.from({ length: CODE_LENGTH }, (_, index) => (
           <View key={index} style={[styles.box, wrong && styles.wrong, index === value.length && styles.next]}>

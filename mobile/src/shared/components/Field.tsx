@@ -73,8 +73,9 @@ export function Field({ label, icon, leading, trailing, problem, hint, large, on
   const colors = usePalette();
   const { narrow } = useCramped();
   const input = useRef<TextInput>(null);
-  const [focused, setFocused] = useState(false);
-  const whole = useKeptInView(focused);
+  const [state, setState] = useState<'untouched' | 'focused' | 'visited'>('untouched');
+  const focused = state === 'focused';
+  const whole = useKeptInView(problem && !focused ? 'wrong' : state);
   const focus = () => input.current?.focus();
   useImperativeHandle(ref, () => ({ focus }));
 
@@ -89,9 +90,9 @@ export function Field({ label, icon, leading, trailing, problem, hint, large, on
             maxFontSizeMultiplier={large ? 1.1 : 1.6}
             {...props}
             ref={input}
-            onFocus={() => setFocused(true)}
+            onFocus={() => setState('focused')}
             onBlur={() => {
-              setFocused(false);
+              setState('visited');
               onBlur?.();
             }}
             style={[
@@ -111,8 +112,9 @@ export function Field({ label, icon, leading, trailing, problem, hint, large, on
 /** Looks like a field, and opens a picker. */
 export function PickerField({ value, onPress, hint, ...frame }: FrameProps & { value: string; onPress: () => void }) {
   const styles = useStyles();
+  const whole = useKeptInView(frame.problem ? 'wrong' : null);
   return (
-    <View>
+    <View ref={whole} collapsable={false}>
       <Touchable onPress={onPress}>
         <Frame {...frame} trailing={<Icon name="chevron-down" tone="muted" size={18} />}>
           <Text style={styles.input}>{value}</Text>

@@ -4,6 +4,7 @@ import { describeProblem } from '../i18n/describe';
 import type { Problem } from '../problem';
 import { radius, tint, TOUCH } from '../theme';
 import { IconButton } from './Button';
+import { useKeptInView } from './FormScroll';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -31,9 +32,14 @@ interface Props {
 
 export function Notice({ text, tone = 'primary', icon, action, onDismiss }: Props) {
   const { t } = useTranslation();
+  const whole = useKeptInView(tone === 'warning' || tone === 'error' ? 'notice' : null);
   useAnnounce(tone !== 'primary' && text);
   return (
-    <View role={tone === 'primary' ? undefined : 'alert'} style={[styles.notice, { backgroundColor: tint(tone) }]}>
+    <View
+      ref={whole}
+      role={tone === 'primary' ? undefined : 'alert'}
+      style={[styles.notice, { backgroundColor: tint(tone) }]}
+    >
       <Icon name={icon ?? ICONS[tone]} tone={tone} size={18} />
       <View style={styles.words}>
         <Text variant="caption">{text}</Text>
