@@ -14,7 +14,7 @@ const usualAnswers = () => ({
   verifyCode: { ticket: 'ticket', next: 'pin' },
   registerDevice: { deviceToken: 'the-device-token', sessionToken: 'first-session' },
   unlock: { sessionToken: 'next-session' },
-  signOut: {},
+  reportSignOut: {},
   enableBiometrics: {},
   getOverview: () => overview(),
 });

@@ -64,13 +64,16 @@ test('a change of PIN holds, even when its reply is lost', async ({ awa }) => {
 
   await awa.intercept('changePin', (route) => route.fetch().then(() => route.abort()));
   await change('902741', '613508');
-  await awa.sees('The bank did not confirm the change');
+  await expect(awa.row('Change PIN')).toBeVisible();
   await awa.relaunch();
+  await awa.setOffline(true);
   await awa.enterPin('902741');
   await awa.sees('Wrong PIN. 4 tries left.');
 
   awa.pin = '613508';
   await awa.enterPin();
+  await expect(awa.balance()).toBeVisible();
+  await awa.setOffline(false);
   await awa.send(CUSTOMERS.moussa.phone, 12_000);
   await awa.tap('Back to Home');
   await awa.tab('Settings');

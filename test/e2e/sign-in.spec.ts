@@ -6,11 +6,12 @@ import { expect, test } from './support/fixtures';
 
 const { fatou } = CUSTOMERS;
 const stored = (phone) => phone.page.evaluate(() => ({ ...localStorage }));
+const ownItems = async (phone) => Object.keys(await stored(phone)).filter((name) => name.includes('kinkeli'));
 
 test('check 1: after a first sign-in with biometrics, a relaunch shows the prompt and success opens Home', async ({
   newPhone,
 }) => {
-  const phone = await newPhone({ switches: { biometrics: 'fingerprint' } });
+  const phone = await newPhone({ switches: { biometrics: 'fingerprint' }, viewport: { width: 320, height: 568 } });
   await phone.field('Mobile number').fill('77 123 01 06');
   await phone.tap('Send me a code');
   await phone.back();
@@ -22,6 +23,7 @@ test('check 1: after a first sign-in with biometrics, a relaunch shows the promp
   await phone.tap('Continue');
   await phone.sees('do not match a customer');
   await expect(phone.field('Date of birth')).toHaveValue('05/03/1999');
+  await expect(phone.field('Date of birth')).toBeInViewport({ ratio: 1 });
   await phone.field('Customer number').fill(fatou.customerNo);
   await phone.tap('Continue');
 
@@ -30,6 +32,12 @@ test('check 1: after a first sign-in with biometrics, a relaunch shows the promp
   await phone.enterPin('470258');
   await phone.enterPin('470259');
   await phone.sees('The two PINs differ');
+  const mend = await phone.intercept('registerDevice', (route) =>
+    route
+      .fetch()
+      .then(mend)
+      .then(() => route.abort()),
+  );
   await phone.enterPin('470258');
   await phone.enterPin('470258');
   await phone.tap('Turn on biometrics');
@@ -91,7 +99,10 @@ test('wrong PINs are counted across Confirm, Unlock and a relaunch, and the fift
   await expect(awa.page.locator('html')).toHaveAttribute(GUARD_ATTRIBUTES.capture);
   await awa.enterPin('000001');
   await awa.sees(/Too many wrong PINs.*Contact the bank: \+/);
-  await expect.poll(async () => Object.keys(await stored(awa)).filter((name) => name.includes('kinkeli'))).toEqual([]);
+  await expect.poll(() => ownItems(awa)).toEqual([]);
+
+  await awa.page.setViewportSize({ width: 320, height: 568 });
+  await expect(awa.field('Mobile number')).toBeInViewport({ ratio: 1 });
 });
 
 test('the app locks after 5 minutes away and after 15 idle, and returns to where the user was', async ({
@@ -154,7 +165,10 @@ test('a forgotten PIN takes a code to each contact, and lowers the limit for a d
   await expect(awa.balance()).toHaveText('50 000 XOF');
 });
 
-test('the stored cache holds no name, IBAN or balance, and signing out offline removes it', async ({ awa }) => {
+test('the stored cache holds no name, IBAN or balance, and signing out offline removes it and tells the bank later', async ({
+  awa,
+  newPhone,
+}) => {
   await expect.poll(async () => (await stored(awa))['kinkeli.cache']?.length).toBeGreaterThan(3000);
   const plain = Object.entries(await stored(awa)).filter(([name]) => !name.startsWith(SECRET_PREFIX));
   const readable = plain.map(([, value]) => value + Buffer.from(value, 'base64').toString('latin1')).join();
@@ -167,5 +181,13 @@ test('the stored cache holds no name, IBAN or balance, and signing out offline r
   await awa.tap('Sign out');
   await awa.page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
   await expect(awa.button('Send me a code')).toBeVisible();
-  await expect.poll(async () => Object.keys(await stored(awa)).filter((name) => name.includes('kinkeli'))).toEqual([]);
+  await expect.poll(() => ownItems(awa)).toEqual(['kinkeli.sign-outs']);
+
+  await awa.setOffline(false);
+  await expect.poll(() => ownItems(awa), { timeout: 15_000 }).toEqual([]);
+  const other = await newPhone({ customer: 'awa' });
+  await other.tab('Settings');
+  await other.open('Devices');
+  await other.sees('This device');
+  await expect(other.button('Sign out Browser')).toBeHidden();
 });

@@ -83,22 +83,24 @@ test('an activity that Android recreates in the background still locks on time',
   expect(bank.callsTo('getOverview')).toHaveLength(2);
 });
 
-test("the app's own biometric prompt does not set off the lock", async () => {
+test("the app's own biometric prompt does not set off the lock, but five minutes away from it do", async () => {
   const releaseKey = jest.spyOn(device.biometrics, 'releaseKey').mockReturnValue(new Promise(() => {}));
   await openHome('Turn on biometrics');
   await openConfirm();
   await press('Confirm and pay');
   expect(releaseKey).toHaveBeenCalledTimes(1);
 
-  await beAway(6 * MINUTE);
+  await beAway(4 * MINUTE);
   expect(screen.getByText('Check and confirm')).toBeOnTheScreen();
+  await beAway(5 * MINUTE);
+  expect(isLocked()).toBe(true);
   releaseKey.mockRestore();
 });
 
 test('offline, the count of wrong PINs survives a relaunch and the fifth wipes the device', async () => {
   await openHome();
   act(() => setConnected(false));
-  bank.answers.unlock = bank.answers.signOut = noReply;
+  bank.answers.unlock = bank.answers.reportSignOut = noReply;
   for (const left of ['4 tries', '3 tries', '2 tries', '1 try']) {
     await relaunch();
     await enterPin('000001');
@@ -108,7 +110,7 @@ test('offline, the count of wrong PINs survives a relaunch and the fifth wipes t
   await wait(10);
   expect(screen.getByText(/Too many wrong PINs/)).toBeOnTheScreen();
   expect(phone.keychain.size).toBe(0);
-  expect(await AsyncStorage.getAllKeys()).toEqual([]);
+  expect(await AsyncStorage.getAllKeys()).toEqual(['kinkeli.sign-outs']);
 });
 
 test("a late reply does not show the last customer's data to the next", async () => {

@@ -20,6 +20,8 @@ export function Gate() {
   const noteActivity = useAutoLock();
   useSync();
 
+  // Forgot PIN covers the app as Unlock does, so that giving it up loses nothing that was typed.
+  const lock = status === 'recovering' ? <SignInNavigator recovering /> : <UnlockScreen />;
   const outdated = useAppSelector((state) => state.connection.outdated);
   const interlude = outdated ? <UpdateScreen /> : offeringBiometrics && <BiometricsOfferScreen />;
 
@@ -36,10 +38,10 @@ export function Gate() {
       style={styles.root}
       onStartShouldSetResponderCapture={onTouch}
     >
-      {status === 'signedOut' || status === 'recovering' ? (
-        <SignInNavigator key={endings} recovering={status === 'recovering'} />
+      {status === 'signedOut' ? (
+        <SignInNavigator key={endings} recovering={false} />
       ) : (
-        <Layers cover={status === 'locked' ? <UnlockScreen /> : interlude}>
+        <Layers cover={status === 'unlocked' ? interlude : lock}>
           <CrashBoundary>{opened && <MainNavigator onActivity={noteActivity} />}</CrashBoundary>
         </Layers>
       )}

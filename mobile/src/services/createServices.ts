@@ -6,20 +6,24 @@ import { notificationsApi } from './api/notifications';
 import { requestsApi } from './api/requests';
 import { schedulesApi } from './api/schedules';
 import { transfersApi } from './api/transfers';
+import { createAwaitedCode } from './awaitedCode';
 import { createClient, type ClientEvents } from './client';
 import type { Outside } from './outside';
-import { createPresence, withExcusedPrompts } from './presence';
+import { createPresence } from './presence';
 import { createSealedStorage } from './sealedStorage';
 import type { Signer } from './signer';
+import { createSignOuts } from './signOuts';
 import { createVault } from './vault';
 
 export function createServices(outside: Outside, events: ClientEvents) {
   const presence = createPresence();
-  const device = withExcusedPrompts(outside.device, presence);
+  const { device } = outside;
   const vault = createVault(device);
   const { call, ...session } = createClient(outside.apiUrl, vault, presence, events);
   /** The PIN that was just entered, held while biometrics are on offer so that it is not asked for twice. */
   const offer: { signer: Signer | null } = { signer: null };
+  /** The device that a sign-in is trying to register. */
+  const registration: { attempt: Record<'ticket' | 'deviceToken' | 'secret', string> | null } = { attempt: null };
 
   return {
     device,
@@ -29,6 +33,9 @@ export function createServices(outside: Outside, events: ClientEvents) {
     sealed: createSealedStorage(device, vault),
     session,
     offer,
+    registration,
+    signOuts: createSignOuts(device),
+    awaitedCode: createAwaitedCode(device),
     i18n: createI18n(device.languages()),
     api: {
       identity: identityApi(call),

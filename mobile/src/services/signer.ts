@@ -10,6 +10,8 @@ export interface Signer {
   method: Proof['method'];
   prove(action: Action, once: string): Proof;
   authorise(action: Action): Authorisation;
+  /** What the vault would keep, under this salt, to recognise the key. */
+  verifier(salt: string): string;
 }
 
 export const mac = (key: string, text: string): string => bytesToHex(hmac(sha256, hexToBytes(key), utf8ToBytes(text)));
@@ -21,6 +23,7 @@ export function createSigner(crypto: Cryptography, method: Proof['method'], key:
   return {
     method,
     prove,
+    verifier: (salt) => mac(salt, key),
     authorise(action) {
       const nonce = crypto.uuid();
       return { ...prove(action, nonce), nonce };

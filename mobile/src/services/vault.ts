@@ -1,7 +1,7 @@
 import { ProblemError } from '../shared/problem';
 import type { Device } from './device';
 import { createQueue } from './queue';
-import { mac, randomKey } from './signer';
+import { mac, randomKey, type Signer } from './signer';
 
 /** `suspended`: the phone's enrolment changed, and only the PIN can turn biometrics on again. */
 export type BiometricsSetting = 'off' | 'on' | 'suspended';
@@ -13,6 +13,8 @@ interface Credentials {
   salt: string;
   /** Null once the server has refused the PIN that it stood for. */
   verifier: string | null;
+  /** A change of PIN that the server may or may not have made. Until it says, the new PIN is recognised too. */
+  pinChange?: { nonce: string; verifier: string };
   wrongPins: number;
   biometrics: BiometricsSetting;
   cacheKey: string;
@@ -50,9 +52,25 @@ export function createVault({ secrets, storage, crypto, biometrics }: Device) {
     update,
     wipe,
     cacheKey: () => credentials?.cacheKey,
+    deviceToken: () => credentials?.deviceToken,
+    wrongPins: () => credentials?.wrongPins ?? 0,
     pinKey: (pin: string) => mac(read().secret, pin),
-    recognises: (pinKey: string) => mac(read().salt, pinKey) === read().verifier,
+    recognises: (pinKey: string) => [read().verifier, read().pinChange?.verifier].includes(mac(read().salt, pinKey)),
     acceptPin: (pinKey: string) => update({ verifier: mac(read().salt, pinKey), wrongPins: 0 }),
+    async refusePin(signer: Signer) {
+      if (signer.verifier(read().salt) === read().verifier) await update({ verifier: null });
+    },
+    async clearWrongPins() {
+      if (read().wrongPins > 0) await update({ wrongPins: 0 });
+    },
+
+    beginPinChange: (nonce: string, pinKey: string) =>
+      update({ pinChange: { nonce, verifier: mac(read().salt, pinKey) } }),
+    async endPinChange(nonce: string, made: boolean) {
+      const { pinChange, verifier } = read();
+      if (pinChange?.nonce === nonce)
+        await update({ pinChange: undefined, verifier: made ? pinChange.verifier : verifier });
+    },
 
     async load(): Promise<Credentials | null> {
       const text = (await storage.getItem(SIGNED_IN)) && (await secrets.getItem(CREDENTIALS));

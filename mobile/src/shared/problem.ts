@@ -2,7 +2,14 @@ import type { ErrorCode, Parsed, Refusal } from '@kinkeli/core';
 
 /** What can go wrong on the phone's side. `DROPPED` is a call whose answer nobody wants any more. */
 type LocalCode =
-  'UNREACHABLE' | 'DROPPED' | 'DEVICE_ERROR' | 'REQUIRED' | 'PIN_MISMATCH' | 'PIN_CHANGE_UNKNOWN' | 'QR_NOT_IN_PICTURE';
+  | 'UNREACHABLE'
+  | 'DROPPED'
+  | 'DEVICE_ERROR'
+  | 'REQUIRED'
+  | 'PIN_MISMATCH'
+  | 'PIN_UNCHANGED'
+  | 'PIN_CHANGE_UNKNOWN'
+  | 'QR_NOT_IN_PICTURE';
 
 /** Anything that the app may have to explain to the user. */
 export interface Problem extends Omit<Refusal, 'errorCode'> {

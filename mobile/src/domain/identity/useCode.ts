@@ -1,10 +1,10 @@
 import { SECOND } from '@kinkeli/core';
 import type { Alias, Challenge, Output } from '@kinkeli/core/api';
 import { useEffect, useState } from 'react';
-import { languageOf } from '../../shared/i18n/createI18n';
 import { useAppDispatch, useServices } from '../store/hooks';
 import { readAgain } from '../store/reads';
 import { useTask } from '../store/useTask';
+import { askForRecoveryCode, askForSignInCode } from './askForCode';
 import type { Identity } from './useSignIn';
 
 /** Counted by the clock, as timers stop while the user is away reading the message. */
@@ -24,7 +24,7 @@ function useSecondsToResend(challenge: Challenge): number {
 
 function useCode<Result>(
   first: Challenge,
-  calls: { verify(challengeId: string, code: string): Promise<Result>; resend(): Promise<Challenge> },
+  calls: { verify(code: string): Promise<Result>; resend(): Promise<Challenge> },
   then: (result: Result) => void,
 ) {
   const [challenge, setChallenge] = useState(first);
@@ -33,7 +33,7 @@ function useCode<Result>(
     ...task,
     sentTo: challenge.sentTo,
     secondsToResend: useSecondsToResend(challenge),
-    verify: (code: string) => run(() => calls.verify(challenge.id, code), then),
+    verify: (code: string) => run(() => calls.verify(code), then),
     resend: () => run(calls.resend, setChallenge),
   };
 }
@@ -41,22 +41,33 @@ function useCode<Result>(
 export type CodeEntry = ReturnType<typeof useCode>;
 
 export function useSignInCode(contact: string, first: Challenge, then: (result: Output<'verifyCode'>) => void) {
-  const { api, i18n, device } = useServices();
-  const resend = () => api.identity.sendCode(contact, languageOf(i18n));
-  return useCode(first, { verify: api.identity.verifyCode, resend }, (result) => {
-    // Asked now, so that the answer is there when the sign-in ends, and nothing waits for it.
-    void device.location.askPermission();
-    then(result);
-  });
-}
-
-export function useRecoveryCode(identity: Identity, first: Challenge, then: () => void) {
-  const { api } = useServices();
+  const dispatch = useAppDispatch();
+  const { api, device, awaitedCode } = useServices();
+  // With the same nonce, a code whose reply was lost can be sent again although it has been used.
+  const [nonce] = useState(() => device.crypto.uuid());
   return useCode(
     first,
     {
-      verify: (challengeId, code) => api.identity.verifyRecovery({ ticket: identity.ticket, challengeId, code }),
-      resend: async () => (await api.identity.startRecovery(identity)).challenge ?? first,
+      verify: (code) => api.identity.verifyCode({ contact, code, nonce }),
+      resend: () => dispatch(askForSignInCode(contact)),
+    },
+    (result) => {
+      void awaitedCode.forget();
+      // Asked now, so that the answer is there when the sign-in ends, and nothing waits for it.
+      void device.location.askPermission();
+      then(result);
+    },
+  );
+}
+
+export function useRecoveryCode(identity: Identity, first: Challenge, then: () => void) {
+  const dispatch = useAppDispatch();
+  const { api, awaitedCode } = useServices();
+  return useCode(
+    first,
+    {
+      verify: (code) => api.identity.verifyRecovery({ ticket: identity.ticket, code }).then(awaitedCode.forget),
+      resend: async () => (await dispatch(askForRecoveryCode(identity))) ?? first,
     },
     then,
   );
@@ -68,7 +79,7 @@ export function useAliasCode(aliasId: string, first: Challenge, then: (alias: Al
   return useCode(
     first,
     {
-      verify: (_, code) => api.aliases.verify(aliasId, code).finally(() => dispatch(readAgain('aliases'))),
+      verify: (code) => api.aliases.verify(aliasId, code).finally(() => dispatch(readAgain('aliases'))),
       resend: () => api.aliases.resendCode(aliasId),
     },
     then,

@@ -1,12 +1,11 @@
 import { parseContact, parseDate, type Country } from '@kinkeli/core';
 import type { Challenge, Input } from '@kinkeli/core/api';
-import { useRef } from 'react';
-import { languageOf } from '../../shared/i18n/createI18n';
-import { hasCode, problemOf, valueOf } from '../../shared/problem';
+import { valueOf } from '../../shared/problem';
 import { signIn } from '../session/lifecycle';
 import { recoveryCancelled } from '../session/slice';
 import { useAppDispatch, useAppSelector, useServices } from '../store/hooks';
 import { useTask } from '../store/useTask';
+import { askForRecoveryCode, askForSignInCode } from './askForCode';
 
 export type Identity = Input<'matchCustomer'>;
 
@@ -18,30 +17,18 @@ interface SentCode {
 /** The steps of signing in and of resetting a forgotten PIN, apart from their one-time codes. */
 export function useSignIn() {
   const dispatch = useAppDispatch();
-  const { api, i18n } = useServices();
+  const { api } = useServices();
   const { run, ...task } = useTask();
-  const lastSent = useRef<SentCode>(null);
-
-  /** Someone who went back by mistake returns to the code that they have, if it is too soon for another. */
-  async function sendCode(contact: string): Promise<SentCode> {
-    try {
-      lastSent.current = { contact, challenge: await api.identity.sendCode(contact, languageOf(i18n)) };
-      return lastSent.current;
-    } catch (error) {
-      const { retryAfter = Infinity } = problemOf(error);
-      const last = lastSent.current;
-      if (last?.contact !== contact || !hasCode(error, 'RATE_LIMITED') || retryAfter > last.challenge.resendAfter)
-        throw error;
-      return { contact, challenge: { ...last.challenge, resendAfter: retryAfter } };
-    }
-  }
 
   return {
     ...task,
     signedOutBecause: useAppSelector(({ session }) => (session.status === 'signedOut' ? session.problem : null)),
 
     sendCode: (typed: string, country: Country, then: (sent: SentCode) => void) =>
-      run(() => sendCode(valueOf(parseContact(typed, country)).value), then),
+      run(async () => {
+        const contact = valueOf(parseContact(typed, country)).value;
+        return { contact, challenge: await dispatch(askForSignInCode(contact)) };
+      }, then),
 
     /** A reset may need a second code, which `challenge` then stands for. */
     identify: (
@@ -51,12 +38,13 @@ export function useSignIn() {
     ) =>
       run(async () => {
         const identity = { ...typed, birthDate: valueOf(parseDate(typed.birthDate)) };
-        if (recovery) return { identity, ...(await api.identity.startRecovery(identity)) };
+        if (recovery) return { identity, challenge: await dispatch(askForRecoveryCode(identity)) };
         await api.identity.match(identity);
         return { identity, challenge: null };
       }, then),
 
-    finish: (ticket: string, pin: string) => run(() => dispatch(signIn(ticket, pin))),
+    tryPin: (ticket: string, pin: string) => run(() => dispatch(signIn(ticket, pin))),
+    setPin: (ticket: string, pin: string) => run(() => dispatch(signIn(ticket, pin, true))),
     cancelRecovery: () => dispatch(recoveryCancelled()),
   };
 }

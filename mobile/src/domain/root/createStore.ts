@@ -3,7 +3,7 @@ import { PERSIST, persistReducer, persistStore, REHYDRATE } from 'redux-persist'
 import { createServices } from '../../services/createServices';
 import type { Outside } from '../../services/outside';
 import { reachabilityChanged, updateRequired } from '../connection/slice';
-import { endSession, lock } from '../session/lifecycle';
+import { lock, signOut } from '../session/lifecycle';
 import { undoUnlock } from '../session/unlock';
 import type { Dispatch } from '../store/hooks';
 import { reads } from '../store/reads';
@@ -15,7 +15,7 @@ import { reducer } from './reducer';
 export function createStore(outside: Outside) {
   const services = createServices(outside, {
     reachable: (reachable) => void dispatch(reachabilityChanged(reachable)),
-    revoked: (problem) => void dispatch(endSession(problem)),
+    revoked: (problem) => void dispatch(signOut(problem)),
     expired: () => dispatch(lock()),
     outdated: () => void dispatch(updateRequired()),
     unlockRefused: (problem, signer) => dispatch(undoUnlock(problem, signer)),

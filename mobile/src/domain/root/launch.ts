@@ -3,8 +3,10 @@ import { ignore } from '../../shared/problem';
 import { resumePayments } from '../payments/pay';
 import { findSensor } from '../session/biometrics';
 import { restoreLanguage } from '../session/language';
-import { endSession, signOut } from '../session/lifecycle';
-import { biometricsChanged, ended, locked, wrongPin } from '../session/slice';
+import { signOut } from '../session/lifecycle';
+import { resumePinChange } from '../session/pinChange';
+import { reportSignOuts } from '../session/signOuts';
+import { biometricsChanged, ended, locked } from '../session/slice';
 import type { Thunk } from '../store/state';
 
 export const launch =
@@ -15,12 +17,14 @@ export const launch =
 
     // Secure storage may work again at the next launch, so its failure wipes nothing.
     if (stored.status === 'rejected') return void dispatch(ended({ errorCode: 'DEVICE_ERROR' }));
-    if (!stored.value) return dispatch(endSession(null));
+    if (!stored.value) return dispatch(signOut());
     const { wrongPins, biometrics } = stored.value;
     if (wrongPins >= PIN_TRIES) return dispatch(signOut({ errorCode: 'PIN_TRIES_EXHAUSTED' }));
 
     await dispatch(resumePayments()).catch(ignore);
     device.documents.clear().catch(ignore);
     dispatch(biometricsChanged(biometrics));
-    dispatch(locked(wrongPins > 0 ? wrongPin(wrongPins) : null));
+    dispatch(locked(null));
+    dispatch(resumePinChange());
+    dispatch(reportSignOuts());
   };

@@ -1,6 +1,7 @@
 import { createSigner, randomKey, type Signer } from '../../services/signer';
 import type { BiometricsSetting } from '../../services/vault';
 import { ignore, ProblemError } from '../../shared/problem';
+import { untilAnswered } from '../store/retry';
 import type { Thunk } from '../store/state';
 import { biometricsChanged, selectActiveSensor, sensorFound } from './slice';
 
@@ -25,7 +26,7 @@ export const enableBiometrics =
     const outcome = await device.biometrics.storeKey(key, i18n.t('biometrics.enable'));
     if (outcome === 'cancelled') return;
     if (outcome === 'failed') throw new ProblemError({ errorCode: 'DEVICE_ERROR' });
-    await api.identity.enableBiometrics(key, pin);
+    await untilAnswered(() => api.identity.enableBiometrics(key, pin));
     await dispatch(setBiometrics('on'));
   };
 
@@ -33,7 +34,7 @@ export const disableBiometrics =
   (): Thunk =>
   async (dispatch, getState, { api }) => {
     // The server's copy is of no use to anyone once the phone's is gone.
-    if (getState().session.biometrics !== 'off') api.identity.disableBiometrics().catch(ignore);
+    if (getState().session.biometrics !== 'off') untilAnswered(api.identity.disableBiometrics).catch(ignore);
     await dispatch(setBiometrics('off'));
   };
 

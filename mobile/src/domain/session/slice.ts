@@ -1,4 +1,3 @@
-import { PIN_TRIES } from '@kinkeli/core';
 import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Biometrics } from '../../services/device';
 import type { BiometricsSetting } from '../../services/vault';
@@ -38,8 +37,6 @@ const initialState: Session = {
 
 export const wiped = createAction('session/wiped');
 
-export const wrongPin = (wrongPins: number): Problem => ({ errorCode: 'PIN_WRONG', triesLeft: PIN_TRIES - wrongPins });
-
 export const sessionSlice = createSlice({
   name: 'session',
   initialState,
@@ -64,7 +61,6 @@ export const sessionSlice = createSlice({
     },
     recoveryStarted(session) {
       session.status = 'recovering';
-      session.opened = false;
     },
     recoveryCancelled(session) {
       session.status = 'locked';
@@ -77,6 +73,10 @@ export const sessionSlice = createSlice({
       session.offeringBiometrics = false;
     },
   },
+  extraReducers: (builder) =>
+    builder.addCase(wiped, (session) => {
+      session.opened = false;
+    }),
   selectors: {
     /** The sensor that can stand for the PIN right now, if any. */
     selectActiveSensor: ({ biometrics, sensor }) => (biometrics === 'on' ? sensor : null),

@@ -4,15 +4,16 @@ import { asksForPin, ignore, problemOf, type Problem } from '../../shared/proble
 import type { Thunk } from '../store/state';
 import { askBiometrics, setBiometrics } from './biometrics';
 import { enter, lock, signOut } from './lifecycle';
-import { locked, wrongPin } from './slice';
+import { locked } from './slice';
 
 export const unlockWithBiometrics =
   (): Thunk =>
-  async (dispatch, getState, { session, i18n }) => {
+  async (dispatch, getState, { session, vault, i18n }) => {
     const signer = await dispatch(askBiometrics(i18n.t('unlock.prompt')));
     if (!signer || getState().session.status !== 'locked') return;
     session.unlockWith(signer);
     dispatch(enter(null));
+    await vault.clearWrongPins();
   };
 
 export const unlockWithPin =
@@ -20,26 +21,25 @@ export const unlockWithPin =
   async (dispatch, getState, { session, vault, device }) => {
     const pinKey = vault.pinKey(pin);
     const signer = createSigner(device.crypto, 'pin', pinKey);
-    const letIn = () => {
-      dispatch(enter(getState().session.biometrics === 'suspended' ? signer : null));
-      return vault.acceptPin(pinKey);
-    };
+    const letIn = () => dispatch(enter(getState().session.biometrics === 'suspended' ? signer : null));
 
     if (vault.recognises(pinKey)) {
       session.unlockWith(signer);
-      return letIn();
+      letIn();
+      return vault.clearWrongPins();
     }
 
     // Counted before anything is shown, so that killing the app wins no try.
     const wrongPins = vault.read().wrongPins + 1;
     await vault.update({ wrongPins });
-    let problem = wrongPin(wrongPins);
+    let problem: Problem = { errorCode: 'PIN_WRONG', triesLeft: PIN_TRIES - wrongPins };
 
     // The server has the last word: after a change of PIN whose reply was lost, only it knows the new one.
     if (getState().connection.connected) {
       try {
         await session.renew(signer);
-        return letIn();
+        letIn();
+        return vault.acceptPin(pinKey);
       } catch (error) {
         const { triesLeft = 0 } = problemOf(error);
         if (asksForPin(error) && triesLeft < PIN_TRIES - wrongPins) problem = problemOf(error);
@@ -56,7 +56,7 @@ export const pinSigner =
   (pin: string): Thunk<Promise<Signer>> =>
   async (_, __, { vault, device }) => {
     const pinKey = vault.pinKey(pin);
-    if (vault.read().wrongPins > 0 && vault.recognises(pinKey)) await vault.acceptPin(pinKey);
+    if (vault.recognises(pinKey)) await vault.clearWrongPins();
     return createSigner(device.crypto, 'pin', pinKey);
   };
 
@@ -71,9 +71,9 @@ export const checkPin =
 
 /** The server refused the key that opened the app, so the phone stops trusting it too. */
 export const undoUnlock =
-  (problem: Problem, { method }: Signer): Thunk<void> =>
+  (problem: Problem, signer: Signer): Thunk<void> =>
   (dispatch, _, { vault }) => {
     dispatch(lock(problem));
     if (problem.errorCode === 'PIN_DELAYED') return;
-    (method === 'pin' ? vault.update({ verifier: null }) : dispatch(setBiometrics('suspended'))).catch(ignore);
+    (signer.method === 'pin' ? vault.refusePin(signer) : dispatch(setBiometrics('suspended'))).catch(ignore);
   };

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import type { Signer } from '../../services/signer';
 import { asksForPin } from '../../shared/problem';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
@@ -19,8 +20,10 @@ interface Asked extends Purpose {
 
 /** A task whose work needs a proof: asks for biometrics, then for the PIN until the server accepts it. */
 export function useAuthoriser() {
+  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const sensor = useAppSelector(selectActiveSensor);
+  const suspended = useAppSelector(({ session }) => session.biometrics === 'suspended');
   const task = useTask();
   const [asked, setAsked] = useState<Asked | null>(null);
 
@@ -54,6 +57,7 @@ export function useAuthoriser() {
     problem: asked ? null : task.problem,
     prompt: asked && {
       text: asked.text,
+      note: suspended && !asked.pinOnly ? t('biometrics.turnedOff') : undefined,
       busy: task.busy,
       problem: task.problem,
       sensor: asked.pinOnly ? null : sensor,

@@ -1,5 +1,6 @@
-import { useCallback, useEffect, useRef } from 'react';
-import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { PIN_TRIES } from '@kinkeli/core';
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { useAppDispatch, useAppSelector, useServices } from '../store/hooks';
 import { useTask } from '../store/useTask';
 import { recoveryStarted, selectActiveSensor } from './slice';
 import { unlockWithBiometrics, unlockWithPin } from './unlock';
@@ -9,6 +10,8 @@ export function useUnlock() {
   const { problem, biometrics } = useAppSelector((state) => state.session);
   const sensor = useAppSelector(selectActiveSensor);
   const foreground = useAppSelector((state) => state.connection.foreground);
+  const { vault } = useServices();
+  const [wrongPins] = useState(vault.wrongPins);
   const { run, busy, problem: failure } = useTask();
   const tryBiometrics = useCallback(() => run(() => dispatch(unlockWithBiometrics())), [dispatch, run]);
 
@@ -24,6 +27,8 @@ export function useUnlock() {
     sensor,
     busy,
     problem: busy ? null : (failure ?? problem),
+    /** After wrong PINs that were typed before this screen opened. */
+    triesLeft: wrongPins > 0 && !problem ? PIN_TRIES - wrongPins : null,
     biometricsSuspended: biometrics === 'suspended',
     tryBiometrics,
     tryPin: (pin: string) => run(() => dispatch(unlockWithPin(pin))),

@@ -9,32 +9,45 @@ import { useAppDispatch, useServices } from '../store/hooks';
 import { listingOf } from '../store/listing';
 import { readAgain, reads } from '../store/reads';
 import { useClearOnEdit } from '../store/useClearOnEdit';
+import { useRemoval } from './useRemoval';
 
 export function useAliases() {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
   const { api } = useServices();
-  const { authorise, busy, problem, prompt } = useAuthoriser();
+  const removal = useRemoval('aliases');
 
   const remove = ({ id, value }: Alias) =>
-    authorise({ text: t('aliases.removeNamed', { alias: formatPhone(value) }) }, (signer) =>
-      api.aliases.remove(id, signer).then(() => dispatch(readAgain('aliases'))),
-    );
+    removal.remove(t('aliases.removeNamed', { alias: formatPhone(value) }), (signer) => api.aliases.remove(id, signer));
 
-  return { listing: listingOf<Alias>(reads.useAliasesQuery()), busy, problem, prompt, remove };
+  return { ...removal, listing: listingOf<Alias>(reads.useAliasesQuery()), remove };
 }
 
-const READERS = { phone: parsePhone, email: parseEmail, custom: parseCustomAlias };
+type NewAlias = Pick<Alias, 'type' | 'value' | 'accountId'>;
 
-interface AliasForm extends Pick<Alias, 'type' | 'value' | 'accountId'> {
-  country: Country;
-}
-
-export function useAliasForm(onAdded: (added: Output<'addAlias'>) => void) {
+export function useAddAlias(onAdded: (added: Output<'addAlias'>) => void) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { api } = useServices();
   const { authorise, busy, problem, prompt, clear } = useAuthoriser();
+
+  const add = ({ accountId, type, value }: NewAlias) =>
+    authorise(
+      { text: t('aliases.addNamed', { alias: formatPhone(value) }) },
+      (signer) => api.aliases.add({ accountId, type, value }, signer).finally(() => dispatch(readAgain('aliases'))),
+      onAdded,
+    );
+
+  return { add, busy, problem, prompt, clear };
+}
+
+const READERS = { phone: parsePhone, email: parseEmail, custom: parseCustomAlias };
+
+interface AliasForm extends NewAlias {
+  country: Country;
+}
+
+export function useAliasForm(onAdded: (added: Output<'addAlias'>) => void) {
+  const { add, busy, problem, prompt, clear } = useAddAlias(onAdded);
 
   const form = useForm<AliasForm>({
     defaultValues: { type: 'phone', value: '', country: useCountry(), accountId: useAccounts().selected?.id ?? '' },
@@ -42,15 +55,6 @@ export function useAliasForm(onAdded: (added: Output<'addAlias'>) => void) {
   const [type, country] = useWatch({ control: form.control, name: ['type', 'country'] });
   useClearOnEdit(form, clear);
   const read = (text: string) => READERS[type](text, country);
-
-  function add({ accountId, value: typed }: AliasForm) {
-    const value = valueOf(read(typed));
-    authorise(
-      { text: t('aliases.addNamed', { alias: formatPhone(value) }) },
-      (signer) => api.aliases.add({ accountId, type, value }, signer).finally(() => dispatch(readAgain('aliases'))),
-      onAdded,
-    );
-  }
 
   return {
     form,
@@ -60,6 +64,6 @@ export function useAliasForm(onAdded: (added: Output<'addAlias'>) => void) {
     busy,
     problem,
     prompt,
-    submit: () => void form.handleSubmit(add)(),
+    submit: () => void form.handleSubmit((typed) => add({ ...typed, value: valueOf(read(typed.value)) }))(),
   };
 }

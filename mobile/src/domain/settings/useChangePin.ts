@@ -1,32 +1,31 @@
-import { useState } from 'react';
 import type { Signer } from '../../services/signer';
-import { asksForPin, hasCode, isRefusal, ProblemError } from '../../shared/problem';
+import { asksForPin, hasCode } from '../../shared/problem';
+import { changePin } from '../session/pinChange';
 import { checkPin } from '../session/unlock';
-import { useAppDispatch, useServices } from '../store/hooks';
+import { useSecretState } from '../session/useSecretState';
+import { useAppDispatch } from '../store/hooks';
 import { useTask } from '../store/useTask';
 
 export function useChangePin(onChanged: () => void) {
   const dispatch = useAppDispatch();
-  const { api, vault } = useServices();
   const { run, ...task } = useTask();
-  const [present, setPresent] = useState<Signer | null>(null);
+  const [present, setPresent] = useSecretState<{ pin: string; signer: Signer } | null>(null);
 
-  async function change(pin: string, signer: Signer) {
-    const pinKey = vault.pinKey(pin);
-    try {
-      await api.identity.changePin(pin, pinKey, signer);
-    } catch (error) {
-      const unknown = !isRefusal(error) && !hasCode(error, 'DROPPED');
-      if (unknown || asksForPin(error)) setPresent(null);
-      throw unknown ? new ProblemError({ errorCode: 'PIN_CHANGE_UNKNOWN' }) : error;
-    }
-    await vault.acceptPin(pinKey);
-  }
+  const change = (pin: string, signer: Signer) =>
+    dispatch(changePin(pin, signer)).catch((error: unknown) => {
+      if (asksForPin(error) || hasCode(error, 'PIN_CHANGE_UNKNOWN')) setPresent(null);
+      throw error;
+    });
 
   return {
     ...task,
-    checkPresent: (pin: string) => run(() => dispatch(checkPin(pin)), setPresent),
+    presentPin: present?.pin,
+    checkPresent: (pin: string) =>
+      run(
+        () => dispatch(checkPin(pin)),
+        (signer) => setPresent({ pin, signer }),
+      ),
     /** Null until the present PIN has been accepted. */
-    change: present && ((pin: string) => run(() => change(pin, present), onChanged)),
+    change: present && ((pin: string) => run(() => change(pin, present.signer), onChanged)),
   };
 }

@@ -6,9 +6,18 @@ export const pause = (milliseconds: number) => new Promise<void>((resume) => set
 /** 1, 2, 4 and then 8 seconds. */
 export const backOff = (failures: number) => pause(2 ** Math.min(failures, 3) * SECOND);
 
+/** For what the server must hear although nobody waits: repeats it until it is answered, or the phone itself fails. */
+export function inBackground(work: () => Promise<unknown>, failures = 0): void {
+  work().catch(async (error: unknown) => {
+    if (isRefusal(error) || hasCode(error, 'DEVICE_ERROR')) return;
+    await backOff(failures);
+    inBackground(work, failures + 1);
+  });
+}
+
 const RETRIES = 2;
 
-/** For a call that carries an idempotency key and moves no money: repeats it while its fate is unknown. */
+/** For a call that is safe to repeat and moves no money: repeats it while its fate is unknown. */
 export async function untilAnswered<Result>(call: () => Promise<Result>): Promise<Result> {
   for (let failures = 0; ; failures++) {
     try {

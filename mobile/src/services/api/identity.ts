@@ -6,17 +6,17 @@ import type { Signer } from '../signer';
 export const identityApi = (call: Call) => ({
   bank: () => call('getBank', {}),
   sendCode: (contact: string, language: Language) => call('sendCode', { input: { contact, language } }),
-  verifyCode: (challengeId: string, code: string) => call('verifyCode', { input: { challengeId, code } }),
+  verifyCode: (input: Input<'verifyCode'>) => call('verifyCode', { input }),
   match: (input: Input<'matchCustomer'>) => call('matchCustomer', { input }),
   startRecovery: (input: Input<'startRecovery'>) => call('startRecovery', { input }),
   verifyRecovery: (input: Input<'verifyRecovery'>) => call('verifyRecovery', { input }),
   registerDevice: (input: Input<'registerDevice'>) => call('registerDevice', { input }),
-  signOut: () => call('signOut', {}),
+  reportSignOut: (tokenHash: string) => call('reportSignOut', { input: { tokenHash } }),
 
   setLanguage: (language: Language) => call('setLanguage', { input: { language } }),
   setPushToken: (pushToken: string | null) => call('setPushToken', { input: { pushToken } }),
-  changePin: (pin: string, pinKey: string, signer: Signer) =>
-    call('changePin', { input: { pin, pinKey, authorisation: signer.authorise({ type: 'changePin', pin, pinKey }) } }),
+  changePin: (input: Input<'changePin'>) => call('changePin', { input }),
+  findProofOutcome: (nonce: string) => call('findProofOutcome', { input: { nonce } }),
   enableBiometrics: (biometricKey: string, signer: Signer) =>
     call('enableBiometrics', {
       input: { biometricKey, authorisation: signer.authorise({ type: 'enableBiometrics', biometricKey }) },

@@ -6,17 +6,29 @@ import type { CodeEntry } from '../../../domain/identity/useCode';
 import { Button } from '../../../shared/components/Button';
 import { CodeBoxes } from '../../../shared/components/CodeBoxes';
 import { Hero } from '../../../shared/components/Hero';
-import { Notice, ProblemNotice } from '../../../shared/components/Notice';
+import { Notice } from '../../../shared/components/Notice';
 import { Spinner } from '../../../shared/components/Spinner';
 import { Text } from '../../../shared/components/Text';
+import type { Problem } from '../../../shared/problem';
 import { TOUCH } from '../../../shared/theme';
+import { CodeProblem, useContactBank } from './CodeProblem';
 import { Screen } from './Screen';
 
-export function CodeStep({ sentTo, busy, problem, secondsToResend, verify, resend }: CodeEntry) {
+const NO_VERDICT: Problem['errorCode'][] = ['UNREACHABLE', 'SERVICE_UNAVAILABLE', 'INTERNAL_ERROR'];
+
+interface Props extends CodeEntry {
+  purpose: 'signIn' | 'recovery' | 'alias';
+}
+
+export function CodeStep({ purpose, sentTo, busy, problem, secondsToResend, verify, resend }: Props) {
   const { t } = useTranslation();
   const [typed, setTyped] = useState('');
+  const contactBank = useContactBank();
+  const whole = typed.length === CODE_LENGTH;
   // A whole code stays in view only while it is being checked.
-  const code = typed.length === CODE_LENGTH && !busy ? '' : typed;
+  const code = whole && !busy ? '' : typed;
+  const unchecked = whole && problem && NO_VERDICT.includes(problem.errorCode);
+  const contact = formatPhone(sentTo).replaceAll(' ', '\u00a0');
 
   function onChange(digits: string) {
     if (busy) return;
@@ -35,18 +47,23 @@ export function CodeStep({ sentTo, busy, problem, secondsToResend, verify, resen
         icon={sentTo.includes('@') ? 'mail-outline' : 'chatbubble-ellipses-outline'}
         title={t('code.title')}
         text={
-          sentTo ? t('code.sentTo', { contact: formatPhone(sentTo).replaceAll(' ', '\u00a0') }) : t('code.sentEarlier')
+          sentTo ? t(purpose === 'signIn' ? 'code.sentIfKnown' : 'code.sentTo', { contact }) : t('code.sentEarlier')
         }
       />
       <CodeBoxes value={code} wrong={problem !== null && code === ''} onChange={onChange} />
-      <ProblemNotice problem={problem} />
+      <CodeProblem
+        problem={problem}
+        action={unchecked ? { label: t('common.retry'), onPress: () => verify(typed) } : undefined}
+      />
       {secondsToResend > 0 ? (
         <View style={styles.countdown}>
           {busy ? (
             <Spinner />
           ) : (
             <Text variant="caption" tone="muted" centered>
-              {t('code.resendIn', { seconds: secondsToResend })}
+              {secondsToResend > 60
+                ? t('code.resendInMinutes', { minutes: Math.ceil(secondsToResend / 60) })
+                : t('code.resendIn', { seconds: secondsToResend })}
             </Text>
           )}
         </View>
@@ -54,6 +71,7 @@ export function CodeStep({ sentTo, busy, problem, secondsToResend, verify, resen
         <Button kind="link" label={t('code.resend')} busy={busy} onPress={askAgain} />
       )}
       <Notice icon="shield-checkmark-outline" text={t('code.neverShare')} />
+      {purpose !== 'alias' && <Notice text={t(`code.missing.${purpose}`)} action={contactBank} />}
     </Screen>
   );
 }

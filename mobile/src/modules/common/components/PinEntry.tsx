@@ -2,9 +2,10 @@ import { PIN_LENGTH } from '@kinkeli/core';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useNewPin } from '../../../domain/identity/useNewPin';
+import { useNewPin, type KnownToAvoid } from '../../../domain/identity/useNewPin';
 import type { Sensor } from '../../../domain/session/slice';
 import { useCaptureBlock } from '../../../domain/session/useCaptureBlock';
+import { useSecretState } from '../../../domain/session/useSecretState';
 import { useServices } from '../../../domain/store/hooks';
 import { IconCircle } from '../../../shared/components/Icon';
 import { Keypad, PinDots } from '../../../shared/components/PinPad';
@@ -25,6 +26,8 @@ interface Status {
 interface Props extends Status {
   title: string;
   text?: string;
+  /** Shown in the place of a problem, while there is none. */
+  note?: string;
   mark?: ReactNode;
   tryPin: (pin: string) => void;
   sensor?: Sensor;
@@ -34,11 +37,11 @@ interface Props extends Status {
 }
 
 /** Every PIN is typed here, which is why screenshots are blocked here. */
-export function PinEntry({ title, text, mark, busy, problem, tryPin, sensor, tryBiometrics, children }: Props) {
+export function PinEntry({ title, text, note, mark, busy, problem, tryPin, sensor, tryBiometrics, children }: Props) {
   const { t } = useTranslation();
   const { device } = useServices();
   const { short } = useCramped();
-  const [entered, setEntered] = useState('');
+  const [entered, setEntered] = useSecretState('');
   // A whole PIN keeps its dots only while it is being checked.
   const typed = entered.length === PIN_LENGTH && !busy ? '' : entered;
   useCaptureBlock();
@@ -78,6 +81,11 @@ export function PinEntry({ title, text, mark, busy, problem, tryPin, sensor, try
       <PinDots filled={typed.length} problem={problem} />
       <View style={[styles.remark, !short && styles.roomy]}>
         {busy && <Spinner />}
+        {!busy && !problem && !!note && (
+          <Text variant="caption" tone="muted" centered>
+            {note}
+          </Text>
+        )}
         {problem && (
           <Text role="alert" variant="caption" tone="error" centered>
             {cause}
@@ -100,10 +108,11 @@ export function PinEntry({ title, text, mark, busy, problem, tryPin, sensor, try
 export function NewPinEntry({
   onChosen,
   birthDate,
+  presentPin,
   ...status
-}: Status & { onChosen: (pin: string) => void; birthDate?: string }) {
+}: Status & KnownToAvoid & { onChosen: (pin: string) => void }) {
   const { t } = useTranslation();
-  const { repeating, problem, enter } = useNewPin(onChosen, birthDate);
+  const { repeating, problem, enter } = useNewPin(onChosen, { birthDate, presentPin });
   const step = repeating || status.busy ? 'repeat' : 'choose';
   return (
     <PinEntry

@@ -1,12 +1,16 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { isInDoubt } from '../../../domain/payments/slice';
 import { useSignOut } from '../../../domain/settings/useSettings';
+import { useAppSelector } from '../../../domain/store/hooks';
 import { Button, type ButtonProps } from '../../../shared/components/Button';
+import { Notice } from '../../../shared/components/Notice';
 import { Question } from '../../../shared/components/Sheet';
 
 export function SignOutButton(look: Pick<ButtonProps, 'kind' | 'icon' | 'grow'>) {
   const { t } = useTranslation();
   const signOut = useSignOut();
+  const paymentInDoubt = useAppSelector(({ payments }) => Object.values(payments.byKey).some(isInDoubt));
   const [asking, setAsking] = useState(false);
   return (
     <>
@@ -19,7 +23,9 @@ export function SignOutButton(look: Pick<ButtonProps, 'kind' | 'icon' | 'grow'>)
           confirm={t('settings.signOut')}
           onConfirm={signOut}
           onClose={() => setAsking(false)}
-        />
+        >
+          {paymentInDoubt && <Notice tone="warning" text={t('signOut.paymentInDoubt')} />}
+        </Question>
       )}
     </>
   );

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useLimits, useOverviewStatus } from '../../../domain/accounts/useAccounts';
 import { useDates } from '../../../domain/accounts/useDates';
-import { Card } from '../../../shared/components/Card';
+import { Card, Section } from '../../../shared/components/Card';
 import { Notice } from '../../../shared/components/Notice';
 import { Placeholder } from '../../../shared/components/Placeholder';
 import { Summary } from '../../../shared/components/Summary';
@@ -16,29 +16,14 @@ function Figures({ limits }: { limits: Limits }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const dates = useDates();
-  const { minimum, perTransfer, daily, usedToday, recoveryEndsAt } = limits;
+  const { minimum, perTransfer, daily, usedToday, recoveryLeft, recoveryEndsAt } = limits;
+  const left = leftToday(limits);
+  const when = recoveryEndsAt && dates.when(recoveryEndsAt);
+  // The allowance after a PIN reset does not start again at midnight, so the day's figures would mislead.
+  const heldToAllowance = left === recoveryLeft;
 
-  return (
+  const usual = (
     <>
-      {recoveryEndsAt !== null && (
-        <Notice tone="warning" text={t('limits.recovery', { when: dates.when(recoveryEndsAt) })} />
-      )}
-      <Card padded>
-        <View accessible>
-          <Text variant="label" tone="muted">
-            {t('limits.left')}
-          </Text>
-          <Text variant="amount" tone="primary">
-            {formatXof(leftToday(limits))}
-          </Text>
-        </View>
-        <View style={styles.track}>
-          <View style={[styles.used, { width: `${Math.min(100, (usedToday / daily) * 100)}%` }]} />
-        </View>
-        <Text variant="caption" tone="muted">
-          {t('limits.used', { used: formatXof(usedToday), daily: formatXof(daily) })}
-        </Text>
-      </Card>
       <Summary
         facts={[
           [t('limits.minimum'), formatXof(minimum)],
@@ -47,6 +32,33 @@ function Figures({ limits }: { limits: Limits }) {
         ]}
       />
       <Notice text={t('limits.howCounted')} />
+    </>
+  );
+
+  return (
+    <>
+      {when !== null && <Notice tone="warning" text={t('limits.recovery', { when })} />}
+      <Card padded>
+        <View accessible>
+          <Text variant="label" tone="muted">
+            {t(heldToAllowance ? 'recovery.left' : 'limits.left')}
+          </Text>
+          <Text variant="amount" tone="primary">
+            {formatXof(left)}
+          </Text>
+        </View>
+        {!heldToAllowance && (
+          <View style={styles.track}>
+            <View style={[styles.used, { width: `${Math.min(100, (usedToday / daily) * 100)}%` }]} />
+          </View>
+        )}
+        <Text variant="caption" tone="muted">
+          {heldToAllowance
+            ? t('recovery.howCounted')
+            : t('limits.used', { used: formatXof(usedToday), daily: formatXof(daily) })}
+        </Text>
+      </Card>
+      {when === null ? usual : <Section title={t('recovery.usualLimits')}>{usual}</Section>}
     </>
   );
 }

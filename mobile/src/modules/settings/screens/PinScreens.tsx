@@ -8,14 +8,14 @@ import type { ScreenProps } from '../../routes';
 
 export function ChangePinScreen({ navigation }: ScreenProps<'ChangePin'>) {
   const { t } = useTranslation();
-  const { busy, problem, checkPresent, change } = useChangePin(() => {
+  const { busy, problem, presentPin, checkPresent, change } = useChangePin(() => {
     showToast({ title: t('notifications.kinds.pin_changed.title') });
     navigation.goBack();
   });
   return (
     <Screen title={t('pin.change')}>
       {change ? (
-        <NewPinEntry {...{ busy, problem }} onChosen={change} />
+        <NewPinEntry {...{ busy, problem, presentPin }} onChosen={change} />
       ) : (
         <PinEntry
           title={t('pin.present.title')}

@@ -1,15 +1,19 @@
-import { parseContact, type Country } from '@kinkeli/core';
+import { formatPhone, parseContact, type Country } from '@kinkeli/core';
+import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useCountry } from '../../../domain/accounts/useAccounts';
+import { useCountry, useUser } from '../../../domain/accounts/useAccounts';
+import { earlierChallenge } from '../../../domain/identity/askForCode';
+import { useAwaitedCode } from '../../../domain/identity/useAwaitedCode';
 import { useSignIn } from '../../../domain/identity/useSignIn';
 import { useLanguage } from '../../../domain/settings/useSettings';
 import { useClearOnEdit } from '../../../domain/store/useClearOnEdit';
 import { Button } from '../../../shared/components/Button';
-import { ProblemNotice } from '../../../shared/components/Notice';
+import { Notice } from '../../../shared/components/Notice';
 import { problemIn } from '../../../shared/problem';
 import { AliasField } from '../../common/components/AliasField';
+import { CodeProblem } from '../../common/components/CodeProblem';
 import { Page } from '../../common/components/Screen';
 import { useAppNavigation } from '../../routes';
 
@@ -22,6 +26,23 @@ interface Props {
   children: ReactNode;
 }
 
+/** The way back to a code's field after Back, a lost reply or a relaunch. */
+function AwaitedCodeNotice({ recovery, asking }: { recovery: boolean; asking: boolean }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const awaited = useAwaitedCode(useIsFocused() && !asking);
+  if (!awaited) return null;
+
+  const { sentTo, identity } = awaited;
+  const challenge = earlierChallenge(sentTo);
+  const onPress = () =>
+    identity
+      ? navigation.navigate('RecoveryCode', { identity, challenge })
+      : navigation.navigate('SignInCode', { contact: sentTo, challenge, recovery });
+  const text = t('code.awaited', { contact: formatPhone(sentTo).replaceAll(' ', '\u00a0') });
+  return <Notice icon="chatbubble-ellipses-outline" text={text} action={{ label: t('code.enterIt'), onPress }} />;
+}
+
 /** Asks where to send the one-time code. The field takes either kind of contact: the switch only changes the keyboard. */
 export function ContactStep({ recovery, header, children }: Props) {
   const { t } = useTranslation();
@@ -29,8 +50,9 @@ export function ContactStep({ recovery, header, children }: Props) {
   const { sendCode, busy, problem, clear } = useSignIn();
   const [kind, setKind] = useState<'phone' | 'email'>('phone');
   const usualCountry = useCountry();
+  const guessedCountry = useLanguage().language === 'pt' ? PORTUGUESE_SPEAKING : usualCountry;
   const form = useForm<{ contact: string; country: Country }>({
-    defaultValues: { contact: '', country: useLanguage().language === 'pt' ? PORTUGUESE_SPEAKING : usualCountry },
+    defaultValues: { contact: '', country: useUser()?.country ?? guessedCountry },
   });
   useClearOnEdit(form, clear);
 
@@ -41,7 +63,7 @@ export function ContactStep({ recovery, header, children }: Props) {
 
   const footer = (
     <>
-      <ProblemNotice problem={problem} />
+      <CodeProblem problem={problem} />
       <Button label={t('welcome.sendCode')} busy={busy} onPress={submit} />
     </>
   );
@@ -49,6 +71,7 @@ export function ContactStep({ recovery, header, children }: Props) {
   return (
     <Page header={header} footer={footer}>
       {children}
+      <AwaitedCodeNotice recovery={recovery} asking={busy} />
       <AliasField
         // iOS does not change the keyboard of a field that has the focus.
         key={kind}

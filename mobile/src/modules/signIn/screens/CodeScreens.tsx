@@ -8,10 +8,11 @@ export function SignInCodeScreen({ navigation, route }: ScreenProps<'SignInCode'
     if (next === 'pin' && !recovery) navigation.replace('SignInPin', { ticket });
     else navigation.replace('Identity', { ticket, recovery: next === 'pin' });
   });
-  return <CodeStep {...entry} />;
+  return <CodeStep {...entry} purpose="signIn" />;
 }
 
 export function RecoveryCodeScreen({ navigation, route }: ScreenProps<'RecoveryCode'>) {
   const { identity, challenge } = route.params;
-  return <CodeStep {...useRecoveryCode(identity, challenge, () => navigation.replace('NewPin', { identity }))} />;
+  const entry = useRecoveryCode(identity, challenge, () => navigation.replace('NewPin', { identity }));
+  return <CodeStep {...entry} purpose="recovery" />;
 }

@@ -6,11 +6,18 @@ import { useClearOnEdit } from '../../../domain/store/useClearOnEdit';
 import { Button } from '../../../shared/components/Button';
 import { FormField, required } from '../../../shared/components/FormField';
 import { Hero } from '../../../shared/components/Hero';
-import { Notice, ProblemNotice } from '../../../shared/components/Notice';
-import { problemIn } from '../../../shared/problem';
+import { Notice } from '../../../shared/components/Notice';
+import { problemIn, type Problem } from '../../../shared/problem';
 import { slashAsTyped } from '../../../shared/typing';
+import { CodeProblem } from '../../common/components/CodeProblem';
 import { Screen } from '../../common/components/Screen';
 import type { ScreenProps } from '../../routes';
+
+function adviceOn(problem: Problem | null) {
+  if (problem?.errorCode === 'CODE_NOT_SENT') return 'recovery.notSent';
+  if (problem?.retryAfter && problem.errorCode !== 'SERVICE_UNAVAILABLE') return 'identity.bankEndsWait';
+  return problem?.triesLeft && problem.triesLeft <= 2 ? 'identity.lastTries' : undefined;
+}
 
 export function IdentityScreen({ navigation, route }: ScreenProps<'Identity'>) {
   const { t } = useTranslation();
@@ -27,9 +34,10 @@ export function IdentityScreen({ navigation, route }: ScreenProps<'Identity'>) {
       }),
     )();
 
+  const advice = adviceOn(problem);
   const footer = (
     <>
-      <ProblemNotice problem={problem} />
+      <CodeProblem problem={problem} advice={advice && t(advice)} />
       <Button label={t('common.continue')} busy={busy} onPress={submit} />
     </>
   );

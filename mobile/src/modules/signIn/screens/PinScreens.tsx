@@ -8,10 +8,10 @@ import type { ScreenProps } from '../../routes';
 export function NewPinScreen({ route }: ScreenProps<'NewPin'>) {
   const { t } = useTranslation();
   const { ticket, birthDate } = route.params.identity;
-  const { finish, busy, problem } = useSignIn();
+  const { setPin, busy, problem } = useSignIn();
   return (
     <Screen noBanner title={t('settings.security')}>
-      <NewPinEntry {...{ busy, problem, birthDate }} onChosen={(pin) => finish(ticket, pin)} />
+      <NewPinEntry {...{ busy, problem, birthDate }} onChosen={(pin) => setPin(ticket, pin)} />
     </Screen>
   );
 }
@@ -19,14 +19,14 @@ export function NewPinScreen({ route }: ScreenProps<'NewPin'>) {
 export function SignInPinScreen({ navigation, route }: ScreenProps<'SignInPin'>) {
   const { t } = useTranslation();
   const { ticket } = route.params;
-  const { finish, busy, problem } = useSignIn();
+  const { tryPin, busy, problem } = useSignIn();
   return (
     <Screen noBanner title={t('welcome.signIn')}>
       <PinEntry
         title={t('pin.enter')}
         text={t('pin.existing')}
         {...{ busy, problem }}
-        tryPin={(pin) => finish(ticket, pin)}
+        tryPin={(pin) => tryPin(ticket, pin)}
       >
         <Button
           kind="link"

@@ -13,7 +13,7 @@ import { SignOutButton } from '../../common/components/SignOutButton';
 
 export function UnlockScreen() {
   const { t } = useTranslation();
-  const { biometricsSuspended, forgotPin, ...entry } = useUnlock();
+  const { biometricsSuspended, triesLeft, forgotPin, ...entry } = useUnlock();
   const { top } = useSafeAreaInsets();
   useBackButton(() => BackHandler.exitApp());
 
@@ -24,6 +24,7 @@ export function UnlockScreen() {
         {...entry}
         title={t('unlock.title')}
         text={t(biometricsSuspended ? 'biometrics.suspended' : 'unlock.text')}
+        note={triesLeft ? t('figures.tries', { count: triesLeft }) : undefined}
         mark={
           <View style={styles.mark}>
             <Leaf size={52} />

@@ -27,6 +27,11 @@ export default {
       email: 'Works only between customers of this bank. A code will be sent to this address.',
       custom: 'Works only between customers of this bank. A code will be sent to your contact on record.',
     },
+    lapsed: {
+      title: 'This verification has expired',
+      text: '{{alias}} was not added. Add it again to get a new code.',
+      again: 'Add it again',
+    },
     empty: {
       title: 'No aliases',
       text: 'With an alias, people can pay you without your account number.',

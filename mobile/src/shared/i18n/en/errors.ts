@@ -35,6 +35,7 @@ export default {
     PIN_RUN: 'A run of digits is too easy to guess.',
     PIN_BIRTH_DATE: 'Your date of birth is too easy to guess.',
     PIN_MISMATCH: 'The two PINs differ. Start again.',
+    PIN_UNCHANGED: 'That is already your PIN. Choose another.',
     PIN_CHANGE_UNKNOWN: 'The bank did not confirm the change. If your old PIN is refused, use the new one.',
     QR_UNSUPPORTED: 'Unsupported QR code',
     QR_NOT_IN_PICTURE: 'No readable QR code in this picture.',

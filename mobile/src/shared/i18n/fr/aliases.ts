@@ -25,6 +25,11 @@ export default {
       email: 'Fonctionne seulement entre clients de notre banque. Un code sera envoyé à cette adresse.',
       custom: 'Fonctionne seulement entre clients de notre banque. Un code sera envoyé à votre contact habituel.',
     },
+    lapsed: {
+      title: 'Cette vérification a expiré',
+      text: '{{alias}} n’a pas été ajouté. Ajoutez-le de nouveau pour recevoir un autre code.',
+      again: 'L’ajouter de nouveau',
+    },
     empty: {
       title: 'Aucun alias',
       text: 'Avec un alias, on vous paie sans connaître votre numéro de compte.',

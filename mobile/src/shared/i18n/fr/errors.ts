@@ -34,6 +34,7 @@ export default {
     PIN_RUN: 'Une suite de chiffres est trop facile à deviner.',
     PIN_BIRTH_DATE: 'Votre date de naissance est trop facile à deviner.',
     PIN_MISMATCH: 'Les deux codes sont différents. Recommencez.',
+    PIN_UNCHANGED: 'C’est déjà votre code PIN. Choisissez-en un autre.',
     PIN_CHANGE_UNKNOWN:
       'La banque n’a pas confirmé le changement. Si l’ancien code PIN est refusé, utilisez le nouveau.',
     QR_UNSUPPORTED: 'Code QR non pris en charge',

@@ -12,9 +12,17 @@ export default {
     title: 'Saisissez le code',
     label: 'Code à 6 chiffres',
     sentTo: 'Code valable 5 minutes, envoyé à\u00a0: {{contact}}',
+    sentIfKnown: 'Si {{contact}} figure dans votre dossier, un code valable 5 minutes y est envoyé.',
+    awaited: 'Avez-vous reçu un code sur {{contact}}\u00a0?',
+    enterIt: 'Saisir ce code',
     sentEarlier: 'Utilisez le dernier code reçu, ou demandez-en un nouveau.',
     resend: 'Renvoyer le code',
     resendIn: 'Nouveau code possible dans {{seconds}} s',
+    resendInMinutes: 'Nouveau code possible dans {{minutes}} min',
+    missing: {
+      signIn: 'Pas de code\u00a0? Il n’est envoyé qu’au numéro ou à l’e-mail donné à la banque.',
+      recovery: 'Pas de code, ou plus d’accès à ce contact\u00a0? Seule la banque peut le modifier.',
+    },
     neverShare: 'Ne communiquez ce code à personne. La banque ne vous le demandera jamais.',
   },
   identity: {
@@ -23,6 +31,8 @@ export default {
     text: 'Votre numéro client figure sur vos relevés de compte.',
     customerNo: 'Numéro client',
     birthDate: 'Date de naissance',
+    lastTries: 'Ensuite, il faudra attendre ou appeler la banque.',
+    bankEndsWait: 'La banque peut lever cette attente.',
     datePattern: 'JJ/MM/AAAA',
   },
   recovery: {
@@ -31,6 +41,10 @@ export default {
     text: 'Il vous faudra un code envoyé à chacune de vos coordonnées, votre numéro client et votre date de naissance.',
     consequences:
       'Vos autres appareils seront déconnectés. Pendant 24 heures, vos envois seront plafonnés, et vos alias et paiements programmés ne pourront pas être modifiés.',
+    notSent: 'Il est destiné à votre autre contact. Si celui-ci ne fonctionne plus, seule la banque peut le modifier.',
+    left: 'Encore possible d’ici là',
+    howCounted: 'Au total, paiements programmés compris.',
+    usualLimits: 'Vos plafonds ensuite',
   },
   pin: {
     authorisation: 'Autorisation',
@@ -58,6 +72,10 @@ export default {
     text: 'Saisissez votre code PIN pour continuer.',
     prompt: 'Déverrouiller Kinkeli',
   },
+  signOut: {
+    paymentInDoubt:
+      'Un paiement est encore en cours de vérification et a pu partir. À votre retour, consultez l’historique avant de le refaire.',
+  },
   biometrics: {
     title: 'Biométrie',
     enable: 'Activer la biométrie',
@@ -73,6 +91,7 @@ export default {
     },
     warning: 'Toute empreinte ou tout visage enregistré sur ce téléphone permettra de payer avec vos comptes.',
     suspended: 'La biométrie de ce téléphone a changé. Saisissez votre code PIN.',
+    turnedOff: 'La biométrie de ce téléphone a changé. Vous pourrez la réactiver dans Ouvrir les réglages.',
     unavailable: 'Non configurée sur ce téléphone',
   },
 };

@@ -27,6 +27,11 @@ export default {
       email: 'Só funciona entre clientes deste banco. Será enviado um código para este endereço.',
       custom: 'Só funciona entre clientes deste banco. Será enviado um código para o seu contacto registado.',
     },
+    lapsed: {
+      title: 'Esta verificação expirou',
+      text: '{{alias}} não foi adicionado. Adicione-o de novo para receber outro código.',
+      again: 'Adicionar de novo',
+    },
     empty: {
       title: 'Sem aliases',
       text: 'Com um alias, pode receber sem dar o número da conta.',

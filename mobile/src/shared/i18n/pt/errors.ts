@@ -35,6 +35,7 @@ export default {
     PIN_RUN: 'Uma sequência de dígitos é fácil de adivinhar.',
     PIN_BIRTH_DATE: 'A sua data de nascimento é fácil de adivinhar.',
     PIN_MISMATCH: 'Os dois PIN são diferentes. Recomece.',
+    PIN_UNCHANGED: 'Esse já é o seu PIN. Escolha outro.',
     PIN_CHANGE_UNKNOWN: 'O banco não confirmou a alteração. Se o PIN antigo for recusado, use o novo.',
     QR_UNSUPPORTED: 'Código QR não suportado',
     QR_NOT_IN_PICTURE: 'Esta imagem não tem um código QR legível.',

@@ -14,9 +14,17 @@ export default {
     title: 'Introduza o código',
     label: 'Código de 6 dígitos',
     sentTo: 'Foi enviado para {{contact}} um código válido por 5 minutos.',
+    sentIfKnown: 'Se {{contact}} estiver registado no banco, vai receber aí um código válido por 5 minutos.',
+    awaited: 'Recebeu um código em {{contact}}?',
+    enterIt: 'Introduzir esse código',
     sentEarlier: 'Use o último código que recebeu ou peça um novo.',
     resend: 'Reenviar o código',
     resendIn: 'Novo código dentro de {{seconds}} s',
+    resendInMinutes: 'Novo código dentro de {{minutes}} min',
+    missing: {
+      signIn: 'Sem código? Só é enviado para o número ou e-mail que indicou ao banco.',
+      recovery: 'Sem código, ou já sem acesso a este contacto? Só o banco o pode alterar.',
+    },
     neverShare: 'Não dê este código a ninguém. O banco nunca lho pedirá.',
   },
   identity: {
@@ -25,6 +33,8 @@ export default {
     text: 'O número de cliente consta dos seus extratos de conta.',
     customerNo: 'Número de cliente',
     birthDate: 'Data de nascimento',
+    lastTries: 'Depois terá de esperar ou de ligar ao banco.',
+    bankEndsWait: 'O banco pode levantar esta espera.',
     datePattern: 'DD/MM/AAAA',
   },
   recovery: {
@@ -33,6 +43,10 @@ export default {
     text: 'Vai precisar de um código em cada contacto registado no banco, do número de cliente e da data de nascimento.',
     consequences:
       'A sessão termina nos outros dispositivos. Durante 24 horas terá um limite mais baixo e não poderá criar nem alterar aliases ou agendamentos.',
+    notSent: 'Destina-se ao seu outro contacto registado. Se este já não funcionar, só o banco o pode alterar.',
+    left: 'Ainda pode enviar até lá',
+    howCounted: 'No total, incluindo os pagamentos agendados.',
+    usualLimits: 'Os seus limites depois',
   },
   pin: {
     authorisation: 'Autorização',
@@ -60,6 +74,10 @@ export default {
     text: 'Introduza o seu PIN para continuar.',
     prompt: 'Desbloquear o Kinkeli',
   },
+  signOut: {
+    paymentInDoubt:
+      'Um pagamento ainda está a ser verificado e pode ter seguido. Ao voltar, consulte o histórico antes de o repetir.',
+  },
   biometrics: {
     title: 'Biometria',
     enable: 'Ativar a biometria',
@@ -75,6 +93,7 @@ export default {
     },
     warning: 'Qualquer impressão digital ou rosto registado neste telemóvel permitirá pagar com as suas contas.',
     suspended: 'A biometria deste telemóvel mudou. Introduza o seu PIN.',
+    turnedOff: 'A biometria deste telemóvel mudou. Pode reativá-la em Abrir definições.',
     unavailable: 'Não configurada neste telemóvel',
   },
 } satisfies typeof fr;
