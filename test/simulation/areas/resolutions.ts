@@ -1,5 +1,6 @@
 import { resolveTransfer } from '@kinkeli/server/transfers/resolve';
 import type { Model } from '../model/model';
+import { TARIFF } from '../model/tariff';
 import type { Turn } from '../turn';
 import type { Area } from './area';
 
@@ -12,6 +13,7 @@ const ACCEPTED = [...FIRST_STATUS, 'corrected', 'confirmed'];
 export function resolutions(): Area {
   const entered: { reference: string; outcome: string; answer: string }[] = [];
   const underWay = new Set<string>();
+  let mistakes = 0;
 
   /** One at a time for each reference, so that the model knows their order. */
   async function resolve({ store, reason }: Turn, reference: string, outcome: string, overturn: boolean) {
@@ -46,13 +48,15 @@ export function resolutions(): Area {
     const transfers = [...network.books.transfers.values()]
       .slice(-RECENT)
       .filter((it) => isPlain(it) && !returns.some(({ endToEndId }) => endToEndId === it.endToEndId));
-    const candidates = dice.pick([
+    const hadFee = ({ direction, amount }) => direction === 'out' && amount > TARIFF.domestic.freeUpTo;
+    const kinds = [
       transfers.filter(({ status }) => status !== 'settled').map((it) => [it.endToEndId, 'settled']),
-      transfers.filter(({ status }) => status !== 'rejected').map((it) => [it.endToEndId, 'rejected']),
+      transfers.filter((it) => it.status !== 'rejected' && hadFee(it)).map((it) => [it.endToEndId, 'rejected']),
       transfers.filter(({ direction }) => direction === 'in').map((it) => [it.endToEndId, 'rejected']),
       returns.filter((it) => it.status === 'settled' && isPlain(it)).map((it) => [it.msgId, 'rejected']),
-    ]);
-    const [reference, outcome] = dice.pick(candidates) ?? [];
+    ];
+    // Each kind in turn, so that a short simulation has them all.
+    const [reference, outcome] = dice.pick(kinds[mistakes++ % kinds.length]) ?? [];
     if (!reference) return;
     overruled.add(reference);
     await resolve(turn, reference, outcome, true);
@@ -91,7 +95,7 @@ export function resolutions(): Area {
   return {
     operations: {
       'operator: enter a status from the report': [2, enterFromReport],
-      'operator: overrule the network': [2, overrule],
+      'operator: overrule the network': [4, overrule],
       'operator: think again': [1, thinkAgain],
     },
     predict,
