@@ -3,6 +3,7 @@ import type { Pool } from 'pg';
 import { inSnapshot, WHOLE_TABLE_PLANS } from '../database/connect';
 import { RESTORE_JUMP } from '../store/restores';
 import { transferHasSettled } from '../store/tables/transfers';
+import { entryDay, summedUpTo } from './totals';
 
 const live = sql`status in ('initiated', 'pending', 'settled')`;
 
@@ -33,6 +34,13 @@ const INVARIANTS: Record<string, SQL> = {
       union all select transfers.account_id, -entries.amount
         from entries join transfers on transfers.id = movement_id where book = 'receivable' and entries.kind <> 'debt'
     ) lines group by 1 having sum(amount) <> 0`,
+
+  'the totals of each day equal its entries': sql`
+    select day from (
+      select day, country, book, kind, -lines as lines, debits - credits as amount from day_totals
+      union all select ${entryDay}, country, book, kind, 1, amount
+        from entries join feed_batches using (batch) where position <= ${summedUpTo}
+    ) both_sides group by day, country, book, kind having sum(lines) <> 0 or sum(amount) <> 0`,
 
   'a hold equals its pending transfers': sql`
     select id from accounts

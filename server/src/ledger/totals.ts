@@ -12,9 +12,9 @@ const BATCHES_PER_STEP = 2000;
 const offsets = COUNTRIES.map((country) => `when '${country}' then interval '${utcOffset(country)} ms'`);
 
 /** `localDay` of an entry, in SQL. */
-const entryDay = sql.raw(`((created_at at time zone 'UTC') + case country ${offsets.join(' ')} end)::date`);
+export const entryDay = sql.raw(`((created_at at time zone 'UTC') + case country ${offsets.join(' ')} end)::date`);
 
-const summedUpTo = sql`(select coalesce(max(last_position), 0) from day_totals)`;
+export const summedUpTo = sql`(select coalesce(max(last_position), 0) from day_totals)`;
 
 /** Rows in the shape of `day_totals`. */
 const totalsOf = (batches: SQL) => sql`

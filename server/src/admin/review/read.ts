@@ -16,10 +16,13 @@ export interface ReviewOptions {
   days: number;
 }
 
-/** It comes from all that the line says, so a warning that comes again, or a refusal that changes, is a new line. */
+/**
+ * It comes from what the line says, so a warning that comes again, or a refusal that changes, is a new line.
+ * Its count is left out, since that also falls as notices age.
+ */
 const idOf = (title: string, line: Line): string =>
   createHash('sha256')
-    .update(JSON.stringify([title, line]))
+    .update(JSON.stringify([title, { ...line, Times: null }]))
     .digest('hex')
     .slice(0, 12);
 
