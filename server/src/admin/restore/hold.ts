@@ -35,8 +35,8 @@ export const holdAfterRestore = (store: Store, author: Author): Promise<boolean>
 async function missingReports({ pool, settings }: Store, heldAt: Date, runs: RunInDoubt[]): Promise<string[]> {
   const missing = [];
   for (const memberCode of Object.values(settings.memberCodes)) {
-    const days = runs.filter((run) => run.memberCode === memberCode).map(({ schedule }) => schedule.nextRunOn);
-    for (const day of new Set([...days, localDay(heldAt, countryOf(memberCode))])) {
+    const times = runs.filter((run) => run.memberCode === memberCode).map(({ since }) => since);
+    for (const day of new Set([...times, heldAt].map((time) => localDay(time, countryOf(memberCode))))) {
       const awaited = await stillAwaited(openDatabase(pool), { memberCode, day, wantedAt: heldAt });
       if (awaited.includes('report')) missing.push(`${memberCode} ${day}`);
     }

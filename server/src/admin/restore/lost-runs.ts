@@ -1,4 +1,4 @@
-import { DAY, localDay, runInstant } from '@kinkeli/core';
+import { DAY, runInstant } from '@kinkeli/core';
 import { and, eq, lte, ne } from 'drizzle-orm';
 import { memberCodeOf } from '../../accounts/holders';
 import type { Store } from '../../context';
@@ -14,7 +14,12 @@ import { bookLostDebit, readLines } from './lost-transfers';
 export interface RunInDoubt {
   schedule: ScheduleRow;
   memberCode: string;
+  since: Date;
 }
+
+/** A worker's claim moves `dueAt` on. */
+const dueSince = ({ nextRunOn, country, dueAt }: ScheduleRow): Date =>
+  new Date(Math.min(runInstant(nextRunOn, country).getTime(), dueAt?.getTime() ?? Infinity));
 
 /** Runs to other institutions that were due before the hold. One inside the bank was lost on both sides, so it runs again. */
 export async function findRunsInDoubt({ pool, settings }: Store, heldAt: Date): Promise<RunInDoubt[]> {
@@ -23,15 +28,11 @@ export async function findRunsInDoubt({ pool, settings }: Store, heldAt: Date): 
     .from(schedules)
     .innerJoin(accounts, eq(accounts.id, schedules.accountId))
     .where(
-      and(
-        eq(schedules.status, 'active'),
-        ne(schedules.corridor, 'inBank'),
-        lte(schedules.nextRunOn, localDay(after(heldAt, DAY), 'SN')),
-      ),
+      and(eq(schedules.status, 'active'), ne(schedules.corridor, 'inBank'), lte(schedules.dueAt, after(heldAt, DAY))),
     );
   return rows
-    .filter(({ schedule }) => runInstant(schedule.nextRunOn, schedule.country) <= heldAt)
-    .map((row) => ({ schedule: row.schedule, memberCode: memberCodeOf(settings, row) }));
+    .map((row) => ({ schedule: row.schedule, memberCode: memberCodeOf(settings, row), since: dueSince(row.schedule) }))
+    .filter(({ since }) => since <= heldAt);
 }
 
 /** Books the runs that the network's reports list, and moves their schedules on. Returns how many. */
@@ -39,12 +40,12 @@ export async function recoverRuns(store: Store, heldAt: Date, author: Author): P
   const runs = await findRunsInDoubt(store, heldAt);
   let booked = 0;
   for (const memberCode of new Set(runs.map((run) => run.memberCode))) {
-    const due = runs.filter((run) => run.memberCode === memberCode).map(({ schedule }) => schedule);
-    const from = due.reduce((first, { nextRunOn }) => Math.min(first, Date.parse(nextRunOn)), Infinity);
+    const due = runs.filter((run) => run.memberCode === memberCode);
+    const from = due.reduce((first, { since }) => Math.min(first, since.getTime()), Infinity);
     const lines = await readLines(store, memberCode, { from, to: heldAt.getTime() });
     const byMark = new Map(lines.map((line) => [line.endToEndId.slice(-RUN_MARK_LENGTH), line]));
 
-    for (const seen of due) {
+    for (const { schedule: seen } of due) {
       const { id, userId, accountId, known, reason } = seen;
       const line = byMark.get(runMark(seen));
       if (!line) continue;
