@@ -22,7 +22,8 @@ export function setUpDirectory(bank) {
     createAlias({ id, holder, phone }, refused) {
       const [twin] =
         [...held].find(([alias, one]) => (phone ? alias === phone : one.isAddress && one.iban === holder.iban)) ?? [];
-      if (refused || twin || Object.entries(holder).some(([fact, value]) => !value && fact !== 'paymentAddress'))
+      const lacking = Object.entries(holder).some(([fact, value]) => !value && fact !== 'paymentAddress');
+      if (refused || twin || lacking || !['national_id', 'passport'].includes(holder.idKind))
         return { type: 'aliasCreated', id, alias: null, cause: 'Forbidden', quotedAddress: phone ? undefined : twin };
       const alias = phone ?? crypto.randomUUID();
       held.set(alias, { ...holder, isAddress: !phone });

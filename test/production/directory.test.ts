@@ -51,8 +51,8 @@ describe('an incomplete record', () => {
       accounts: [{ paymentAddress: null, addressRefused: true }],
     });
     expect(await reviewOf(owner)).toEqual([
-      expect.stringMatching(/yes +Sex, Birthplace$/),
       expect.stringMatching(/create +Forbidden$/),
+      expect.stringMatching(/yes +Sex, Birthplace$/),
     ]);
 
     expect(await bank.addAlias(owner, 'phone', owner.record.phone)).toEqual({ errorCode: 'RECORD_INCOMPLETE' });
@@ -70,6 +70,26 @@ describe('an incomplete record', () => {
     await change(owner, { birthplace: 'Podor', sex: 'F' });
     await wait(1);
     expect(await accountOf(owner)).toMatchObject({ paymentAddress: expect.any(String), addressRefused: false });
+    expect(await reviewOf(owner)).toEqual([]);
+  });
+
+  test('is also one with only a consular card, until the customer brings a passport', async () => {
+    const owner = await bank.customer({ idKind: 'consular_card' });
+    await wait();
+    await bank.end(await owner.send(bank.outsider(), 1000), 'TRANSFER_DECLINED');
+    expect(await owner.overview()).toMatchObject({
+      user: { recordIncomplete: true },
+      accounts: [{ addressRefused: true }],
+      transfers: [{ errorCode: 'RECORD_INCOMPLETE' }],
+    });
+    expect((await reviewOf(owner)).at(-1)).toMatch(/yes +National ID or passport$/);
+    await expect(admin('reregister', owner.record.customerNo)).rejects.toThrow(
+      'First import: National ID or passport.',
+    );
+
+    await change(owner, { idKind: 'passport' });
+    await wait(1);
+    expect((await accountOf(owner)).paymentAddress).not.toBeNull();
     expect(await reviewOf(owner)).toEqual([]);
   });
 

@@ -1,9 +1,10 @@
-import { sql } from 'drizzle-orm';
+import { isNull, notInArray, or, sql } from 'drizzle-orm';
 import {
   CIVIL_STATUS,
+  DEMANDED_FACTS,
   IDENTITY,
   users,
-  type CivilStatus,
+  type DemandedFacts,
   type Identity,
   type ListedIdentity,
 } from '../store/tables/identity';
@@ -12,9 +13,20 @@ import {
 export const identityOf = (record: Identity, listed?: ListedIdentity | null) =>
   Object.fromEntries(IDENTITY.map((fact) => [fact, listed?.[fact] ?? record[fact]])) as Identity;
 
-export const missingFacts = (record: CivilStatus) => CIVIL_STATUS.filter((fact) => record[fact] === null);
+/** The only identity documents that the network knows. */
+const NETWORK_DOCUMENTS: Identity['idKind'][] = ['national_id', 'passport'];
 
-export const isComplete = (record: CivilStatus): boolean => missingFacts(record).length === 0;
+export const missingFacts = (record: DemandedFacts) =>
+  DEMANDED_FACTS.filter((fact) =>
+    fact === 'idKind' ? !NETWORK_DOCUMENTS.includes(record.idKind) : record[fact] === null,
+  );
+
+export const isComplete = (record: DemandedFacts): boolean => missingFacts(record).length === 0;
+
+export const isIncomplete = or(
+  notInArray(users.idKind, NETWORK_DOCUMENTS),
+  ...CIVIL_STATUS.map((fact) => isNull(users[fact])),
+);
 
 export const identityAsJson = sql`jsonb_build_object(${sql.join(
   IDENTITY.map((fact) => sql`${fact}::text, ${users[fact]}`),

@@ -1,12 +1,12 @@
 import { groupDigits } from '@kinkeli/core';
 import { and, eq, isNotNull, isNull, lte, not, or, sql } from 'drizzle-orm';
-import { identityAsJson, missingFacts } from '../accounts/record';
+import { identityAsJson, isIncomplete, missingFacts } from '../accounts/record';
+import { headingOf } from '../accounts/records/columns';
 import { outdatedFacts } from '../aliases/directory/plan';
 import { columnsOf } from '../database/columns';
 import type { Database } from '../database/connect';
 import { accounts, directoryEntries as entries } from '../store/tables/accounts';
-import { CIVIL_STATUS, IDENTITY, users, type Identity } from '../store/tables/identity';
-import { COLUMNS } from '../accounts/records/columns';
+import { DEMANDED_FACTS, IDENTITY, users, type DemandedFacts, type Identity } from '../store/tables/identity';
 import type { List, Window } from './review/list';
 import { printSections, type Line, type Section } from './terminal';
 
@@ -14,17 +14,21 @@ import { printSections, type Line, type Section } from './terminal';
 export const SHOWN = 20;
 const total = sql`count(*) over ()`.mapWith(Number);
 
-export const headingsOf = (facts: (keyof Identity)[]): string =>
-  facts.map((fact) => COLUMNS[fact].spellings[0]).join(', ');
+const headingsOf = (facts: (keyof Identity)[]): string => facts.map(headingOf).join(', ');
+
+export const describeMissing = (record: DemandedFacts): string =>
+  missingFacts(record)
+    .map((fact) => (fact === 'idKind' ? 'National ID or passport' : headingOf(fact)))
+    .join(', ');
 
 /** Those who use the app come first. */
 export async function incompleteRecords(db: Database, all = false): Promise<Section> {
-  const record = columnsOf(users, ['customerNo', 'name', ...CIVIL_STATUS]);
+  const record = columnsOf(users, ['customerNo', 'name', ...DEMANDED_FACTS]);
   const signedIn = isNotNull(users.pinHash).mapWith(Boolean);
   const rows = await db
     .select({ ...record, signedIn, total })
     .from(users)
-    .where(or(...CIVIL_STATUS.map((fact) => isNull(users[fact]))))
+    .where(isIncomplete)
     .orderBy(isNull(users.pinHash), users.customerNo)
     .limit(all ? Number.MAX_SAFE_INTEGER : SHOWN);
   return {
@@ -34,7 +38,7 @@ export async function incompleteRecords(db: Database, all = false): Promise<Sect
       Customer: row.customerNo,
       Name: row.name,
       'Uses the app': row.signedIn ? 'yes' : 'no',
-      Missing: headingsOf(missingFacts(row)),
+      Missing: describeMissing(row),
     })),
   };
 }

@@ -1,7 +1,7 @@
 import { groupDigits } from '@kinkeli/core';
 import { eq } from 'drizzle-orm';
 import { renewEntries } from '../accounts/directory-entries';
-import { isComplete, missingFacts } from '../accounts/record';
+import { isComplete } from '../accounts/record';
 import { outdatedFacts } from '../aliases/directory/plan';
 import type { Store } from '../context';
 import { inSnapshot, WHOLE_TABLE_PLANS } from '../database/connect';
@@ -12,7 +12,7 @@ import { transact } from '../store/transact';
 import type { Author } from '../store/unit-of-work';
 import { REASON_OPTION, type DeclareCommand } from './command';
 import { CUSTOMER_HELP, findCustomer, nameOf } from './customers';
-import { findOutdated, headingsOf } from './directory-review';
+import { describeMissing, findOutdated } from './directory-review';
 import { say } from './terminal';
 
 /** An entry that is right is left alone, since renewing an address makes its printed codes useless. */
@@ -33,7 +33,7 @@ const renew = (store: Store, user: Identity & { id: string }, author: Author) =>
 export async function reregister(store: Store, customer: string, author: Author): Promise<void> {
   const user = await findCustomer(store, customer);
   if (!isComplete(user)) {
-    const missing = headingsOf(missingFacts(user));
+    const missing = describeMissing(user);
     throw new OperatorError(`Nothing was changed: the network would refuse ${nameOf(user)}. First import: ${missing}.`);
   }
   const done = await renew(store, user, author);

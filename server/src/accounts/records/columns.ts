@@ -120,6 +120,16 @@ export const COLUMNS: { [Key in Field]: Column<Values[Key]> } = {
           'carte CEDEAO',
         ],
         passport: ['passport', 'passeport'],
+        consular_card: ['consular card', 'consular', 'consular ID', 'consulaire', "carte d'identité consulaire"],
+        residence_card: [
+          'residence card',
+          'residence permit',
+          'carte de séjour',
+          'titre de séjour',
+          'permis de séjour',
+          'carte de résident',
+          'carte de résidence',
+        ],
       },
       anyOf(
         'carte card national CEDEAO ECOWAS UEMOA biométrique biometric bio électronique numérisée ordinaire ordinary diplomatique diplomatic service',
