@@ -50,7 +50,7 @@ export function useAliasForm(onAdded: (added: Output<'addAlias'>) => void) {
   const { add, busy, problem, prompt, clear } = useAddAlias(onAdded);
 
   const form = useForm<AliasForm>({
-    defaultValues: { type: 'phone', value: '', country: useCountry(), accountId: useAccounts().selected?.id ?? '' },
+    defaultValues: { type: 'phone', value: '', country: useCountry(), accountId: useAccounts().receiving[0]?.id ?? '' },
   });
   const [type, country] = useWatch({ control: form.control, name: ['type', 'country'] });
   useClearOnEdit(form, clear);
