@@ -111,7 +111,9 @@ export class Witness {
     const transfers: Transfer[] = answer.transfer ? [answer.transfer] : (answer[LISTS_OF_TRANSFERS[name]] ?? []);
     for (const transfer of transfers.filter(({ status }) => !OPEN.includes(status))) {
       const isNews = !this.transfers.has(transfer.id);
-      if (isNews && transfer.networkRef && transfer.direction === 'out' && transfer.kind === 'payment')
+      // A request's payment that never left gives its reference up to the next try.
+      const keepsReference = transfer.networkRef && !(transfer.method === 'request' && transfer.status === 'failed');
+      if (isNews && keepsReference && transfer.direction === 'out' && transfer.kind === 'payment')
         this.ended.push(transfer);
       note(this.transfers, transfer.id, transfer.status);
     }
