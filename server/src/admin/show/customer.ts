@@ -1,7 +1,6 @@
 import { leftToday } from '@kinkeli/core';
 import { and, desc, eq, isNotNull } from 'drizzle-orm';
 import { available } from '../../accounts/present';
-import { missingFacts } from '../../accounts/record';
 import type { Store } from '../../context';
 import type { Database } from '../../database/connect';
 import { lastCodeDeliveries } from '../../identity/code-deliveries';
@@ -10,7 +9,7 @@ import { devices, type CodeDeliveryRow, type Revocation, type UserRow } from '..
 import { transferDirection, transfers } from '../../store/tables/transfers';
 import { limitsOf, type Spending } from '../../transfers/allowance';
 import { describeCustomer } from '../customers';
-import { headingsOf } from '../directory-review';
+import { describeMissing } from '../directory-review';
 import { asText, xof, type Line, type Section } from '../terminal';
 import { statusOf } from './payment';
 
@@ -100,7 +99,7 @@ export async function describeWholeCustomer(store: Store, db: Database, user: Us
         'Blocked since (UTC)': user.blockedAt,
         'Wrong PINs in a row': user.wrongPins || null,
         'Next try of the PIN (UTC)': user.pinRetryAt && user.pinRetryAt > store.clock.now() ? user.pinRetryAt : null,
-        'The record lacks': headingsOf(missingFacts(user)),
+        'The record lacks': describeMissing(user),
       },
     },
     {
