@@ -1,5 +1,8 @@
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { foreignEndToEndId, networkId, setUpBankOnWire } from '../../test/callbacks';
+import { openPool } from '../database/connect';
+import { isOutage } from '../database/failures';
+import { transact } from '../store/transact';
 
 const SHARE = 4;
 const bank = setUpBankOnWire({ maxCallsInFlight: 6 * SHARE });
@@ -91,6 +94,16 @@ describe.each([
     const left = 50_000 - 100 * outcomes.filter((outcome) => outcome === 'settled').length;
     expect(await locked.balances()).toEqual([[left, left]]);
   });
+});
+
+test('a connection that has turned read-only counts as an outage, and is replaced', async () => {
+  const pool = openPool(bank.context.pool.options.connectionString, 1);
+  onTestFinished(() => pool.end());
+  await pool.query('set default_transaction_read_only = on');
+  const write = () => transact({ ...bank.context, pool }, {}, (work) => work.audit({ action: 'failover' }));
+  await expect(write()).rejects.toSatisfy(isOutage);
+  await write();
+  expect(await bank.query("select from audit_events where action = 'failover'")).toHaveLength(1);
 });
 
 test.each([
