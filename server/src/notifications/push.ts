@@ -3,10 +3,12 @@ import { and, inArray, isNull } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { PushSender } from '../gateways/messaging';
 import { devices } from '../store/tables/identity';
+import { noteReceipt } from './receipts';
 
 type Notified = Parameters<Context['onNotified']>[0];
 
-async function pushTo({ db, tasks }: Context, push: PushSender, rows: Notified): Promise<void> {
+async function pushTo(context: Context, push: PushSender, rows: Notified): Promise<void> {
+  const { db, tasks } = context;
   const listening = await db
     .select({ userId: devices.userId, pushToken: devices.pushToken, appVersion: devices.appVersion })
     .from(devices)
@@ -21,8 +23,11 @@ async function pushTo({ db, tasks }: Context, push: PushSender, rows: Notified):
     );
   for (const { userId, pushToken, appVersion } of listening) {
     if (!pushToken) continue;
-    for (const { type, payloadId } of rows.filter((row) => row.userId === userId && canRead(appVersion, row))) {
-      tasks.run('push', push.send(pushToken, { type, payloadId }));
+    for (const { type, payloadId, sequence } of rows.filter(
+      (row) => row.userId === userId && canRead(appVersion, row),
+    )) {
+      const taken = () => noteReceipt(context, { userId, appVersion, sequence });
+      tasks.run('push', push.send(pushToken, { type, payloadId }).then(taken));
     }
   }
 }

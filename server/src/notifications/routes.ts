@@ -6,6 +6,7 @@ import { awaitChange } from '../identity/sessions';
 import { notifications } from '../store/tables/notifications';
 import { transact } from '../store/transact';
 import { inRange, isUnknown, readerOf, readNewest, readOldest, unreadFor } from './reading';
+import { noteReceipt } from './receipts';
 
 const isOutcomeOf = (transferId: string) =>
   and(
@@ -28,6 +29,7 @@ export const notificationRoutes = {
   awaitNotifications(context, { caller, input: { after, wait } }, { events, version }) {
     const { db } = context;
     const reader = readerOf(caller, version);
+    noteReceipt(context, { userId: caller.userId, appVersion: version, sequence: after });
     return awaitChange(context, caller, {
       seconds: wait,
       events,

@@ -2,9 +2,7 @@ import { DAY, MAX_STATEMENT_LINES } from '@kinkeli/core';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { setUpBank } from '../../test/bank';
-import { post } from '../ledger/post';
-import { transact } from '../store/transact';
-import { addHistoryRow } from '../transfers/history-rows';
+import { putPosting } from '../bank/postings';
 import { resolveTransfer } from '../transfers/resolve';
 import { readStatement } from './read';
 
@@ -14,21 +12,12 @@ const ask = (phone, from, to = from, { id } = phone.accounts[0]) =>
   phone.call('getStatement', { id, input: { from, to } });
 const TODAY = '2027-01-12';
 
-const postSalaries = ({ userId, accounts: [{ id }] }, count) =>
-  transact(bank.context, { users: [userId], accounts: [id] }, (work) => {
-    for (let line = 0; line < count; line++) {
-      const row = addHistoryRow(
-        work,
-        work.accounts.get(id),
-        {
-          ...{ direction: 'in', method: 'iban', endToEndId: crypto.randomUUID(), overNetwork: false, amount: 1 },
-          ...{ reason: null, counterpartyName: 'Salary', counterpartyId: '', institution: 'The bank' },
-        },
-        { kind: 'posting' },
-      );
-      post(work, row, 'postings');
-    }
-  });
+const postSalaries = ({ accounts: [{ iban }] }, length) =>
+  Promise.all(
+    Array.from({ length }, () =>
+      putPosting(bank.context, { id: crypto.randomUUID(), iban, amount: 1, label: 'Salary' }, 'payroll'),
+    ),
+  );
 
 test('a statement has each booked line with its fee, and no transfer that is pending or failed', async () => {
   const phone = await bank.customer();
