@@ -4,6 +4,7 @@ import axe from 'axe-core';
 import { expect, test } from '../e2e/support/fixtures';
 import { visitEveryScreen } from '../e2e/support/tour';
 import { visitBills } from './bills';
+import { visitStatements } from './statements';
 import { visitEmptyStates, visitTroubles } from './states';
 
 const FOLDER = join(import.meta.dirname, '../../screenshots');
@@ -75,6 +76,12 @@ for (const [profile, { cast, options }] of Object.entries(PROFILES)) {
 
   test(`${profile}: bills and cash back`, async ({ newPhone }) =>
     visitBills(tourOf(await newPhone({ ...screen, customer, clock: true }))));
+
+  test(`${profile}: statements`, async ({ newPhone }) =>
+    visitStatements(
+      tourOf(await newPhone({ ...screen, customer: 'moussa' })),
+      join(FOLDER, profile, 'shared-statement.pdf'),
+    ));
 
   test(`${profile}: errors and offline`, async ({ newPhone }) =>
     visitTroubles(tourOf(await newPhone({ ...screen, customer, clock: true }))));

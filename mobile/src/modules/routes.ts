@@ -29,6 +29,7 @@ export type Routes = {
   Result: { paymentKey: string };
   Scheduled: { schedule: ScheduledPayment };
   Transaction: { id: string };
+  Statement: undefined;
   MyQr: undefined;
   NewRequest: undefined;
   Request: { id: string };

@@ -5,6 +5,7 @@ import { useAppSelector } from '../../domain/store/hooks';
 import { AliasCodeScreen } from '../../modules/aliases/screens/AliasCodeScreen';
 import { AliasesScreen } from '../../modules/aliases/screens/AliasesScreen';
 import { NewAliasScreen } from '../../modules/aliases/screens/NewAliasScreen';
+import { StatementScreen } from '../../modules/history/screens/StatementScreen';
 import { TransactionScreen } from '../../modules/history/screens/TransactionScreen';
 import { NewsToasts } from '../../modules/notifications/components/NewsToasts';
 import { NotificationsScreen } from '../../modules/notifications/screens/NotificationsScreen';
@@ -56,6 +57,7 @@ export const MainNavigator = memo(function MainNavigator({ onActivity }: { onAct
         <Stack.Screen name="Result" component={ResultScreen} />
         <Stack.Screen name="Scheduled" component={ScheduledScreen} />
         <Stack.Screen name="Transaction" component={TransactionScreen} />
+        <Stack.Screen name="Statement" component={StatementScreen} />
         <Stack.Screen name="MyQr" component={MyQrScreen} />
         <Stack.Screen name="NewRequest" component={NewRequestScreen} />
         <Stack.Screen name="Request" component={RequestScreen} />

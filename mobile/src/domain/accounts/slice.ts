@@ -71,6 +71,9 @@ export const accountsSlice = createSlice({
     languageTold(state, { payload }: PayloadAction<User['language']>) {
       if (state.user) state.user.language = payload;
     },
+    smsAlertsSet(state, { payload }: PayloadAction<boolean>) {
+      if (state.user) state.user.smsAlerts = payload;
+    },
     accountSelected(state, { payload }: PayloadAction<string>) {
       state.selectedId = payload;
     },
@@ -87,6 +90,7 @@ export const {
   unreadCounted,
   beneficiaryRemoved,
   languageTold,
+  smsAlertsSet,
   accountSelected,
   balancesToggled,
 } = accountsSlice.actions;

@@ -1,4 +1,4 @@
-import type { Output, PaymentRequest } from '@kinkeli/core/api';
+import type { Input, Output, PaymentRequest } from '@kinkeli/core/api';
 import type { Dispatch } from '@reduxjs/toolkit';
 import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
 import type { Api, Services } from '../../services/createServices';
@@ -29,6 +29,14 @@ export const reads = createApi({
   tagTypes: TAGS,
   refetchOnMountOrArgChange: true,
   endpoints: (build) => ({
+    statement: build.query<Output<'getStatement'>, { accountId: string; period: Input<'getStatement'> }>({
+      query:
+        ({ accountId, period }) =>
+        (api) =>
+          api.accounts.statement(accountId, period),
+      keepUnusedDataFor: 0,
+      providesTags: (_, error) => (error ? ['failedHistory'] : []),
+    }),
     requests: build.infiniteQuery<Output<'listRequests'>, PaymentRequest['direction'], string>({
       query:
         ({ queryArg: direction, pageParam }) =>

@@ -10,11 +10,13 @@ import { useAccountSheet } from '../../common/components/AccountPickers';
 import { DayList } from '../../common/components/DayList';
 import { BrandHeader } from '../../common/components/Header';
 import { TabScreen } from '../../common/components/Screen';
+import { useAppNavigation } from '../../routes';
 import { Filters } from '../components/Filters';
 import { TransferRow } from '../components/TransferRow';
 
 export function HistoryScreen() {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const dates = useDates();
   const { selected, select, labelOf } = useAccounts();
   const { listing, offline, checkedAt, filtered, clearFilters, ...filters } = useHistory();
@@ -22,6 +24,13 @@ export function HistoryScreen() {
 
   const header = (
     <BrandHeader above={labelOf(selected?.id)} title={t('tabs.History')}>
+      <IconButton
+        tinted
+        icon="document-text-outline"
+        tone="onFill"
+        label={t('statement.title')}
+        onPress={() => navigation.navigate('Statement')}
+      />
       {accountSheet.open && (
         <IconButton
           tinted

@@ -5,6 +5,7 @@ import { useUser } from '../../../domain/accounts/useAccounts';
 import { useOffline } from '../../../domain/connection/useOffline';
 import { useBiometrics } from '../../../domain/settings/useBiometrics';
 import { useLanguage } from '../../../domain/settings/useSettings';
+import { useSmsAlerts } from '../../../domain/settings/useSmsAlerts';
 import { Avatar } from '../../../shared/components/Avatar';
 import { Card, Group, Section } from '../../../shared/components/Card';
 import { ProblemNotice } from '../../../shared/components/Notice';
@@ -34,6 +35,7 @@ export function SettingsScreen() {
   const offline = useOffline();
   const { language, choose } = useLanguage();
   const { sensor, setting, problem, disable } = useBiometrics();
+  const smsAlerts = useSmsAlerts();
   const [choosingLanguage, setChoosingLanguage] = useState(false);
   const biometricsOn = sensor !== null && setting === 'on';
   const blocked = offline ? { disabled: true, subtitle: t('common.offline') } : undefined;
@@ -64,7 +66,16 @@ export function SettingsScreen() {
             trailing={<Text tone="muted">{LANGUAGE_NAMES[language]}</Text>}
             onPress={() => setChoosingLanguage(true)}
           />
+          <SwitchRow
+            icon="chatbubble-ellipses-outline"
+            title={t('smsAlerts.title')}
+            subtitle={t('smsAlerts.text')}
+            {...blocked}
+            value={smsAlerts.on}
+            onChange={smsAlerts.set}
+          />
         </Group>
+        <ProblemNotice problem={smsAlerts.problem} />
       </Section>
       <Section title={t('settings.security')}>
         <Group>
