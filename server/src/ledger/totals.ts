@@ -16,11 +16,12 @@ export const entryDay = sql.raw(`((created_at at time zone 'UTC') + case country
 
 export const summedUpTo = sql`(select coalesce(max(last_position), 0) from day_totals)`;
 
-/** Rows in the shape of `day_totals`. */
+/** Rows in the shape of `day_totals`. OFFSET 0 makes it look up each batch, however stale the statistics are. */
 const totalsOf = (batches: SQL) => sql`
   select ${entryDay} as day, country, book, kind, count(*) as lines,
     sum(greatest(-amount, 0)) as debits, sum(greatest(amount, 0)) as credits, max(position) as last_position
-  from (${batches}) batches join entries using (batch) group by 1, 2, 3, 4`;
+  from (${batches}) batches, lateral (select * from entries where batch = batches.batch offset 0) entries
+  group by 1, 2, 3, 4`;
 
 /** Adds the batches that have committed to the totals. It goes by position, so a late commit still reaches its day. */
 export async function totalJournal({ pool, stopping }: Pick<Context, 'pool' | 'stopping'>): Promise<void> {
