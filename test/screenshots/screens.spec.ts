@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import axe from 'axe-core';
 import { expect, test } from '../e2e/support/fixtures';
 import { visitEveryScreen } from '../e2e/support/tour';
+import { visitAccessTroubles } from './access';
 import { visitBills } from './bills';
 import { visitStatements } from './statements';
 import { visitEmptyStates, visitTroubles } from './states';
@@ -82,6 +83,9 @@ for (const [profile, { cast, options }] of Object.entries(PROFILES)) {
       tourOf(await newPhone({ ...screen, customer: 'moussa' })),
       join(FOLDER, profile, 'shared-statement.pdf'),
     ));
+
+  test(`${profile}: getting back in`, async ({ newPhone }) =>
+    visitAccessTroubles(tourOf(await newPhone({ ...screen, customer, switches: { biometrics: 'fingerprint' } }))));
 
   test(`${profile}: errors and offline`, async ({ newPhone }) =>
     visitTroubles(tourOf(await newPhone({ ...screen, customer, clock: true }))));

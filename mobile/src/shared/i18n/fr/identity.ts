@@ -41,7 +41,8 @@ export default {
     text: 'Il vous faudra un code envoyé à chacune de vos coordonnées, votre numéro client et votre date de naissance.',
     consequences:
       'Vos autres appareils seront déconnectés. Pendant 24 heures, vos envois seront plafonnés, et vos alias et paiements programmés ne pourront pas être modifiés.',
-    notSent: 'Il est destiné à votre autre contact. Si celui-ci ne fonctionne plus, seule la banque peut le modifier.',
+    notSent:
+      'Ce code est destiné à votre autre contact. Si celui-ci ne fonctionne plus, seule la banque peut le modifier.',
     left: 'Encore possible d’ici là',
     howCounted: 'Au total, paiements programmés compris.',
     usualLimits: 'Vos plafonds ensuite',
@@ -91,7 +92,7 @@ export default {
     },
     warning: 'Toute empreinte ou tout visage enregistré sur ce téléphone permettra de payer avec vos comptes.',
     suspended: 'La biométrie de ce téléphone a changé. Saisissez votre code PIN.',
-    turnedOff: 'La biométrie de ce téléphone a changé. Vous pourrez la réactiver dans Ouvrir les réglages.',
+    turnedOff: 'La biométrie de ce téléphone a changé. Vous pourrez la réactiver dans Paramètres.',
     unavailable: 'Non configurée sur ce téléphone',
   },
 };

@@ -43,7 +43,7 @@ export default {
     text: 'Vai precisar de um código em cada contacto registado no banco, do número de cliente e da data de nascimento.',
     consequences:
       'A sessão termina nos outros dispositivos. Durante 24 horas terá um limite mais baixo e não poderá criar nem alterar aliases ou agendamentos.',
-    notSent: 'Destina-se ao seu outro contacto registado. Se este já não funcionar, só o banco o pode alterar.',
+    notSent: 'O código vai para o seu outro contacto registado. Se este já não funcionar, só o banco o pode alterar.',
     left: 'Ainda pode enviar até lá',
     howCounted: 'No total, incluindo os pagamentos agendados.',
     usualLimits: 'Os seus limites depois',
@@ -93,7 +93,7 @@ export default {
     },
     warning: 'Qualquer impressão digital ou rosto registado neste telemóvel permitirá pagar com as suas contas.',
     suspended: 'A biometria deste telemóvel mudou. Introduza o seu PIN.',
-    turnedOff: 'A biometria deste telemóvel mudou. Pode reativá-la em Abrir definições.',
+    turnedOff: 'A biometria deste telemóvel mudou. Pode reativá-la nas Definições.',
     unavailable: 'Não configurada neste telemóvel',
   },
 } satisfies typeof fr;
