@@ -33,7 +33,7 @@ type Replaceable<Value> = typeof FIRST_VERSION | { since: Release; before: Value
 /** The first version of the app that can read each value. A notification that an app cannot read is not sent to it. */
 const KNOWN_SINCE: {
   type: Record<Notification['type'], Release>;
-  event: Record<Event, Release>;
+  event: Record<Event, Release | Replaceable<null>>;
   kind: Record<Transfer['kind'], Replaceable<Transfer['kind']>>;
   /** Those that a transfer, a schedule or a key's outcome may hold. Every app copes with any code in a refusal. */
   errorCode: Record<TransferError, Replaceable<ErrorCode>> & Partial<Record<ErrorCode, Replaceable<ErrorCode>>>;
@@ -65,7 +65,8 @@ const KNOWN_SINCE: {
     unusual_transfer: '1.0.0',
     record_incomplete: '1.1.0',
     address_changed: '1.1.0',
-    posted: '1.1.0',
+    // With no event, it is money received, and not a payment that My QR announces.
+    posted: { since: '1.1.0', before: null },
   },
   kind: {
     payment: '1.0.0',
@@ -88,18 +89,20 @@ const KNOWN_SINCE: {
   },
 };
 
+const isSentTo = (version: string, known: Release | Replaceable<null>): boolean =>
+  typeof known === 'object' || isAtLeast(version, known);
+
 export const canRead = (version: string, { type, event }: Pick<Notification, 'type' | 'event'>): boolean =>
-  isAtLeast(version, KNOWN_SINCE.type[type]) && (!event || isAtLeast(version, KNOWN_SINCE.event[event]));
+  isSentTo(version, KNOWN_SINCE.type[type]) && (!event || isSentTo(version, KNOWN_SINCE.event[event]));
 
 /** The notification types or events that a version cannot read. */
 export const unknownTo = (version: string, field: 'type' | 'event'): string[] =>
-  Object.entries(KNOWN_SINCE[field]).flatMap(([value, since]) => (isAtLeast(version, since) ? [] : value));
+  Object.entries(KNOWN_SINCE[field]).flatMap(([value, known]) => (isSentTo(version, known) ? [] : value));
 
 /** The value itself, or the nearest one that a version can read. */
-export function nearestKnown(version: string, field: 'kind' | 'errorCode', value: string): string {
-  const values: Partial<Record<string, Replaceable<string>>> = KNOWN_SINCE[field];
+export function nearestKnown(version: string, field: 'kind' | 'errorCode' | 'event', value: string): string | null {
+  const values: Partial<Record<string, Release | Replaceable<string | null>>> = KNOWN_SINCE[field];
   const known = values[value];
-  return typeof known === 'object' && !isAtLeast(version, known.since)
-    ? nearestKnown(version, field, known.before)
-    : value;
+  if (typeof known !== 'object' || isAtLeast(version, known.since)) return value;
+  return known.before && nearestKnown(version, field, known.before);
 }

@@ -4,6 +4,7 @@ import axe from 'axe-core';
 import { expect, test } from '../e2e/support/fixtures';
 import { visitEveryScreen } from '../e2e/support/tour';
 import { visitAccessTroubles } from './access';
+import { visitAccountStatuses } from './accounts';
 import { visitBills } from './bills';
 import { visitStatements } from './statements';
 import { visitEmptyStates, visitTroubles } from './states';
@@ -86,6 +87,9 @@ for (const [profile, { cast, options }] of Object.entries(PROFILES)) {
 
   test(`${profile}: getting back in`, async ({ newPhone }) =>
     visitAccessTroubles(tourOf(await newPhone({ ...screen, customer, switches: { biometrics: 'fingerprint' } }))));
+
+  test(`${profile}: postings and account statuses`, async ({ newPhone }) =>
+    visitAccountStatuses(tourOf(await newPhone({ ...screen, customer, clock: true }))));
 
   test(`${profile}: errors and offline`, async ({ newPhone }) =>
     visitTroubles(tourOf(await newPhone({ ...screen, customer, clock: true }))));

@@ -13,7 +13,7 @@ import { QrCodes } from './QrCodes';
 import { SendIn } from './SendIn';
 import { useControl, usePolled } from './server';
 
-const TABS = ['Logins', 'Payees', 'QR codes', 'Send in', 'Core system', 'Network', 'Central bank'] as const;
+const TABS = ['Logins', 'Payees', 'QR codes', 'Send in', 'Core', 'Network', 'Central bank'] as const;
 
 function Building() {
   return (
@@ -80,7 +80,7 @@ export function Console() {
           {tab === 'Payees' && <Payees />}
           {tab === 'QR codes' && <QrCodes />}
           {tab === 'Send in' && <SendIn />}
-          {tab === 'Core system' && <CoreSystem />}
+          {tab === 'Core' && <CoreSystem />}
           {tab === 'Network' && <NetworkBooks {...state} />}
           {tab === 'Central bank' && <CentralBank {...state} />}
         </section>

@@ -31,11 +31,11 @@ export async function mustUpdate(
   return (await db.$count(usedKeys, and(eq(usedKeys.key, key), eq(usedKeys.userId, caller.userId)))) === 0;
 }
 
-/** A reply with each transfer kind and error code as one that the version has words for. */
+/** A reply with each transfer kind, event and error code as one that the version has words for. */
 export function fitTo(version: string, reply: unknown): unknown {
   if (isAtLeast(version, VERSION)) return reply;
   return JSON.parse(JSON.stringify(reply), function (this: object, field, value: unknown) {
-    const replaceable = field === 'errorCode' || (field === 'kind' && 'direction' in this);
+    const replaceable = field === 'errorCode' || field === 'event' || (field === 'kind' && 'direction' in this);
     return replaceable && typeof value === 'string' ? nearestKnown(version, field, value) : value;
   });
 }

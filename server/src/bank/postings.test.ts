@@ -1,4 +1,4 @@
-import { formatIban, ibanOf } from '@kinkeli/core';
+import { formatIban, ibanOf, VERSION_HEADER } from '@kinkeli/core';
 import fc from 'fast-check';
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
@@ -33,6 +33,18 @@ test('postings show in History with their labels, and only the credit notifies',
   expect(await bank.query(`select actor, note from audit_events where action = 'post' order by created_at`)).toEqual([
     { actor: 'Core', note: `PAY/1 ${iban} 300000: Payroll 12` },
     { actor: 'Core', note: `ATM 7 ${iban} -20000` },
+  ]);
+});
+
+test('the app 1.0.0 gets a posting in words that it has, and not as a payment for My QR to announce', async () => {
+  const phone = await bank.customer();
+  await core.post(phone.accounts[0].iban, 700);
+  const headers = { [VERSION_HEADER]: '1.0.0' };
+  expect((await phone.call('getOverview', { headers })).transfers).toMatchObject([
+    { kind: 'payment', method: 'iban', direction: 'in', amount: 700, counterpartyName: 'Salaire' },
+  ]);
+  expect((await phone.call('listNotifications', { headers })).items).toMatchObject([
+    { type: 'transfer_in', event: null, amount: 700 },
   ]);
 });
 

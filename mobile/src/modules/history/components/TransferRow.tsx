@@ -17,8 +17,9 @@ export const TransferRow = memo(function TransferRow({ transfer, withDay }: { tr
   const status = shownStatus(transfer);
   const kind = kindOf(transfer);
   const kindName = kind !== 'payment' && t(`transfer.kinds.${kind}.name`);
+  // A posting's label says what it is, and the name of its kind would crowd the day out.
   const details = withDay
-    ? [kindName, dates.moment(createdAt)]
+    ? [kind !== 'posting' && kindName, dates.moment(createdAt)]
     : [dates.time(createdAt), kindName || (reason ?? transfer.institution)];
   const charged = fee > 0 && direction === 'out' && !didNotMove(transfer);
 
