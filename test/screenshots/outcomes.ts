@@ -4,21 +4,17 @@ import { PAYEES } from '../../dev/network/directory';
 import { goHome, type Tour } from '../e2e/support/tour';
 
 async function endUnwatched({ phone, stop, payee, amount }: Tour) {
+  let answer;
+  const answered = new Promise((resolve) => (answer = resolve));
+  const fail = (route) => route.fulfill({ status: 503, json: { errorCode: 'SERVICE_UNAVAILABLE' } });
+  await phone.intercept('submitTransfer', (route) => route.fetch().then(() => fail(route)));
+  await phone.intercept('findOutcome', (route) => answered.then(() => route.continue()));
   for (const { phone: alias } of [PAYEES[payee], PAYEES.boubacar]) {
-    await phone.lookUp(alias);
-    await phone.enterAmount(amount);
-    const mendSubmit = await phone.intercept('submitTransfer', (route) => route.fetch().then(() => route.abort()));
-    await phone.intercept('findOutcome', (route) => route.abort());
-    await phone.confirm();
+    await phone.send(alias, amount);
     await phone.sees(phone.t('result.checking.title'));
-    mendSubmit();
-    // From here the question hangs, which unlike a failure does not take the app offline.
-    await phone.intercept('findOutcome', () => {});
     await goHome(phone);
   }
-  await phone.relaunch();
-  await phone.page.unrouteAll({ behavior: 'ignoreErrors' });
-  await phone.enterPin();
+  answer();
   await phone.button(phone.t('common.dismiss')).nth(1).waitFor();
   await phone.page.clock.fastForward(10 * SECOND);
   await stop('home-outcomes', 'common.details');
@@ -38,7 +34,7 @@ async function beOutdated({ phone, stop }: Tour) {
 async function beCorrected({ phone, stop }: Tour) {
   const { t } = phone;
   const id = randomUUID();
-  await phone.intercept('getTransfer', (route) => route.abort());
+  await phone.intercept('getTransfer', () => {});
   await phone.intercept('getOverview', async (route) => {
     const json = await (await route.fetch()).json();
     const [account] = json.accounts;

@@ -7,6 +7,7 @@ import { visitAccessTroubles } from './access';
 import { visitAccountStatuses } from './accounts';
 import { visitBills } from './bills';
 import { visitStatements } from './statements';
+import { visitLateOutcomes } from './outcomes';
 import { visitEmptyStates, visitTroubles } from './states';
 
 const FOLDER = join(import.meta.dirname, '../../screenshots');
@@ -90,6 +91,9 @@ for (const [profile, { cast, options }] of Object.entries(PROFILES)) {
 
   test(`${profile}: postings and account statuses`, async ({ newPhone }) =>
     visitAccountStatuses(tourOf(await newPhone({ ...screen, customer, clock: true }))));
+
+  test(`${profile}: late outcomes and corrections`, async ({ newPhone }) =>
+    visitLateOutcomes(tourOf(await newPhone({ ...screen, customer, clock: true }))));
 
   test(`${profile}: errors and offline`, async ({ newPhone }) =>
     visitTroubles(tourOf(await newPhone({ ...screen, customer, clock: true }))));
