@@ -1,4 +1,3 @@
-import { groupDigits } from '@kinkeli/core';
 import { and, eq, isNotNull, isNull, lte, not, or, sql } from 'drizzle-orm';
 import { identityAsJson, isIncomplete, missingFacts } from '../accounts/record';
 import { headingOf } from '../accounts/records/columns';
