@@ -44,6 +44,7 @@ const CALLS = {
   reportSignOut: () => ({ input: { tokenHash: randomKey() } }),
   findProofOutcome: () => ({ input: { nonce: randomUUID() } }),
   setLanguage: () => ({ input: { language: 'pt' } }),
+  setSmsAlerts: () => ({ input: { smsAlerts: true } }),
   changePin: () => ({ input: { pin: PIN, pinKey: walker.pinKey } }),
   enableBiometrics: () => ({ input: { biometricKey: randomKey() } }),
   setPushToken: () => ({ input: { pushToken: 'token' } }),
@@ -62,6 +63,7 @@ const CALLS = {
     })),
   submitTransfer: (own) => ({ quote: own.quote, input: { quoteId: own.quote.id, position: POSITION } }),
   getTransfer: (own) => ({ id: own.transfer, input: { wait: 0 } }),
+  getStatement: (own) => ({ id: own.account, input: { from: '2020-01-01', to: '2099-12-31' } }),
   listTransfers: (own) => ({
     id: own.account,
     input: { cursor: CURSOR, direction: 'out', status: 'settled', from: '2020-01-01', to: NEXT_WEEK, search: 'fall' },
