@@ -19,7 +19,7 @@ function fromVersion1({ accounts: old, savedLists }: Cache): Cache {
   return {
     accounts: {
       ...accounts,
-      user: user && { ...user, recordIncomplete: false },
+      user: user && { ...user, recordIncomplete: false, smsAlerts: true },
       items: items.map((account) => ({ ...account, addressRefused: false, status: 'open' })),
     },
     transfers: fromTimeline(transfers.map((transfer) => ({ ...transfer, originalId: null, correctionId: null }))),
