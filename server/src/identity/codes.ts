@@ -7,7 +7,7 @@ import type { Database } from '../database/connect';
 import { codes, type CodeRow } from '../store/tables/identity';
 import { equalDigests, keyedHash } from '../support/crypto';
 import { refuse, refuseUntil, type Outcome } from '../support/refusal';
-import { withinShare } from '../support/shares';
+import { isShareFull, withinShare } from '../support/shares';
 import { before } from '../support/time';
 import { channelOf, deliverCode, imitateDelivery, type DeliveryOutcome } from './code-deliveries';
 import { contactWait, countAgainstContact, refundAskersQuota, spendAskersQuota, type CodeRequest } from './code-limits';
@@ -27,6 +27,8 @@ export function maskContact(contact: string): string {
   return at < 0 ? `${contact.slice(0, 4)} ••• ${contact.slice(-2)}` : `${contact[0]}•••${contact.slice(at)}`;
 }
 
+const gatewayOf = (contact: string) => (channelOf(contact) === 'sms' ? 'sms' : 'mail');
+
 const issuedFor = ({ purpose, subject }: CodeSubject) => and(eq(codes.purpose, purpose), eq(codes.subject, subject));
 
 const resendTime = (latest: CodeRow | undefined, waitEnds: number) =>
@@ -44,7 +46,7 @@ async function dispatch(context: Context, order: CodeOrder, row: CodeRow, code: 
   const { purpose, to, userId, language } = order;
   const outcome = await withinShare<DeliveryOutcome>(
     context,
-    channelOf(to) === 'sms' ? 'sms' : 'mail',
+    gatewayOf(to),
     () =>
       userId
         ? deliverCode(context, { userId, purpose, to }, codeMessage(language, purpose, code))
@@ -79,6 +81,8 @@ export async function sendCode(context: Context, order: CodeOrder): Promise<Outc
       ? challengeOf(latest, to, waitEnds, now)
       : refuseUntil('RATE_LIMITED', resendTime(latest, waitEnds), now);
   }
+  // Everybody asks again during an outage, so this refusal comes before any write.
+  if (isShareFull(context, gatewayOf(to))) return refuse('CODE_NOT_SENT');
   const spent = await spendAskersQuota(context, order);
   if (spent) return spent;
 

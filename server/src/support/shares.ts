@@ -9,15 +9,20 @@ export const shareOf = ({ maxCallsInFlight }: Settings): number => Math.ceil(max
 
 const waitingFor = oncePer((_server: object) => ({ network: 0, sms: 0, mail: 0, argon2: 0 }));
 
+type Service = keyof ReturnType<typeof waitingFor>;
+
+export const isShareFull = (server: { settings: Settings }, service: Service): boolean =>
+  waitingFor(server)[service] >= shareOf(server.settings);
+
 /** A bulkhead around a call's wait for an outside service. Background work keeps no call waiting, and needs none. */
 export async function withinShare<T>(
   server: { settings: Settings },
-  service: keyof ReturnType<typeof waitingFor>,
+  service: Service,
   wait: () => Promise<T>,
   whenFull: () => T | Promise<T>,
 ): Promise<T> {
+  if (isShareFull(server, service)) return whenFull();
   const waiting = waitingFor(server);
-  if (waiting[service] >= shareOf(server.settings)) return whenFull();
   waiting[service] += 1;
   try {
     return await wait();
