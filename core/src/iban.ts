@@ -1,6 +1,7 @@
-import { isCountry, type Country } from './countries';
+import { COUNTRIES, isCountry, type Country } from './countries';
+import { hasStrayDigits, ibansIn } from './pasted';
 import { invalid, valid, type Parsed } from './result';
-import { compact } from './text';
+import { compact, tidyIdentifier } from './text';
 
 export const IBAN_LENGTH = 28;
 
@@ -17,14 +18,44 @@ function mod97(characters: string): number {
 export const ibanOf = (country: Country, account: string): string =>
   country + String(98 - mod97(`${account}${country}00`)).padStart(2, '0') + account;
 
-export function parseIban(text: string): Parsed<string> {
-  const iban = compact(text).replace(/^IBAN:?/, '');
-  const country = iban.slice(0, 2);
-  if (iban === '') return invalid('IBAN_REQUIRED');
-  if (!/^[A-Z0-9]+$/.test(iban)) return invalid('IBAN_CHARACTERS');
+const LABEL = /^(IBAN|RIB) ?:?/i;
+/** The country's letters and the bank's three digits, then branch, account and key: an IBAN less its first four characters. */
+const RIB = /^[A-Z]{2}\d{3}[A-Z\d]{17}\d\d$/;
+/** What A to Z count for in a RIB's key. */
+const RIB_LETTERS = '12345678912345678923456789';
+
+const ribKeyHolds = (rib: string): boolean =>
+  mod97(rib.replace(/[A-Z]/g, (letter) => RIB_LETTERS.charAt(parseInt(letter, 36) - 10))) === 0;
+
+function readWhole(text: string): Parsed<string> {
+  const number = compact(text).replace(LABEL, '');
+  const country = number.slice(0, 2);
+  if (number === '') return invalid('IBAN_REQUIRED');
+  if (!/^[A-Z0-9]+$/.test(number)) return invalid('IBAN_CHARACTERS');
   if (!isCountry(country)) return invalid('IBAN_COUNTRY');
-  if (iban.length !== IBAN_LENGTH) return invalid('IBAN_LENGTH');
-  return ibanOf(country, iban.slice(4)) === iban ? valid(iban) : invalid('IBAN_CHECK_DIGITS');
+  if (RIB.test(number)) return ribKeyHolds(number) ? valid(ibanOf(country, number)) : invalid('RIB_KEY');
+  if (number.length !== IBAN_LENGTH) return invalid('IBAN_LENGTH');
+  return ibanOf(country, number.slice(4)) === number ? valid(number) : invalid('IBAN_CHECK_DIGITS');
+}
+
+/** An IBAN, a RIB, or a message that names one account by either. */
+export function parseIban(text: string): Parsed<string> {
+  const whole = readWhole(text);
+  if (whole.ok) return whole;
+  const [first = whole, ...others] = ibansIn(text).map(readWhole);
+  if (others.some((other) => !first.ok || !other.ok || other.value !== first.value)) return invalid('IBAN_SEVERAL');
+  return hasStrayDigits(tidyIdentifier(text).replace(LABEL, '')) ? whole : first;
+}
+
+/** Also true of one that is foreign or mistyped. */
+export const holdsIban = (text: string): boolean => readWhole(text).ok || ibansIn(text).length > 0;
+
+/** Whether more typing could still make an IBAN or a RIB of it. */
+export function isStartOfIban(text: string): boolean {
+  const number = compact(text).replace(LABEL, '');
+  if (['IBAN', 'RIB', ...COUNTRIES].some((start) => start.startsWith(number))) return true;
+  const read = readWhole(number);
+  return !read.ok && read.error === 'IBAN_LENGTH' && number.length < IBAN_LENGTH;
 }
 
 export const formatIban = (iban: string): string => iban.replace(/.{4}(?=.)/g, '$& ');

@@ -36,6 +36,7 @@ test.each([
   ['  ', 'AMOUNT_REQUIRED'],
   ['250,75', 'AMOUNT_NOT_WHOLE'],
   ['2.5', 'AMOUNT_NOT_WHOLE'],
+  ['١٢٫٥٠٠', 'AMOUNT_INVALID'],
   ['25 00', 'AMOUNT_INVALID'],
   ['2500,000', 'AMOUNT_INVALID'],
   ['2 500,000', 'AMOUNT_INVALID'],
@@ -53,4 +54,8 @@ test('an amount is shown with spaces that do not break', () => {
   expect([0, 999, 43_210, -2_000_000].map(formatXof)).toEqual(
     ['0 XOF', '999 XOF', '43 210 XOF', '-2 000 000 XOF'].map((text) => text.replaceAll(' ', '\u00a0')),
   );
+});
+
+test.each(['١٢٧٠٠', '۱۲۷۰۰', '١٢٬٧٠٠٫٠٠'])('%s is 12 700', (typed) => {
+  expect(parseAmount(typed)).toEqual({ ok: true, value: 12_700 });
 });

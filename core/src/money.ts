@@ -1,10 +1,10 @@
 import { invalid, valid, type Parsed } from './result';
 import { tidyIdentifier } from './text';
 
-const CURRENCY = '(?:xof|(?:francs?|f\\.?)(?: ?cfa)?|cfa)';
-const CURRENCY_BESIDE = new RegExp(`^${CURRENCY} ?| ?${CURRENCY}$`, 'i');
+export const CURRENCY_PATTERN = '(?:xof|(?:francs?|f\\.?)(?: ?cfa)?|cfa)';
+const CURRENCY_BESIDE = new RegExp(`^${CURRENCY_PATTERN} ?| ?${CURRENCY_PATTERN}$`, 'i');
 /** Whole francs, plain or in groups of three with one kind of separator, then at most two decimals. */
-const NUMBER = /^(\d+|[1-9]\d{0,2}([ .,'’])\d{3}(?:\2\d{3})*)(?:([.,])(\d{1,2}))?$/;
+const NUMBER = /^(\d+|[1-9]\d{0,2}([ .,'’\u060c\u066c])\d{3}(?:\2\d{3})*)(?:([.,\u066b])(\d{1,2}))?$/;
 
 export function parseAmount(text: string): Parsed<number> {
   const typed = tidyIdentifier(text);

@@ -12,8 +12,12 @@ const SEPARATORS = /[ .()[\]\u2010-\u2015\u2212-]/g;
 export const tidy = (text: string): string =>
   text.replace(DIRECTION_MARKS, '').replace(BLANKS, ' ').trim().normalize('NFC');
 
-/** Like `tidy`, for identifiers: these have no use for the joiners that emoji need. */
-export const tidyIdentifier = (text: string): string => tidy(text.replace(JOINERS, ''));
+/** A phone set to Arabic or Persian types digits of its own. Both sets start at a multiple of 16. */
+export const latinDigits = (text: string): string =>
+  text.replace(/[\u0660-\u0669\u06f0-\u06f9]/g, (digit) => String(digit.charCodeAt(0) % 16));
+
+/** Like `tidy`, for identifiers: these have Latin digits, and no use for the joiners that emoji need. */
+export const tidyIdentifier = (text: string): string => tidy(latinDigits(text).replace(JOINERS, ''));
 
 /** A number without the spaces, dots, dashes and brackets that people put between its groups. */
 export const compact = (text: string): string => tidyIdentifier(text).replace(SEPARATORS, '').toUpperCase();

@@ -2,6 +2,7 @@ import type { ErrorCode, Parsed, Refusal } from '@kinkeli/core';
 
 /** What can go wrong on the phone's side. `DROPPED` is a call whose answer nobody wants any more. */
 type LocalCode =
+  | 'OFFLINE'
   | 'UNREACHABLE'
   | 'DROPPED'
   | 'DEVICE_ERROR'

@@ -1,10 +1,10 @@
 import {
   DAY,
   fold,
+  holdsIban,
   MINUTE,
   parseCustomAlias,
   parseEmail,
-  parseIban,
   parsePhone,
   type Country,
   type Parsed,
@@ -37,7 +37,7 @@ export function isReserved(alias: string, bankName: string): boolean {
     RESERVED_WORDS.has(letters) ||
     words.every((word) => RESERVED_WORDS.has(word)) ||
     ['kinkeli', lettersOf(bankName)].some(isBrand) ||
-    parseIban(alias).ok
+    holdsIban(alias)
   );
 }
 

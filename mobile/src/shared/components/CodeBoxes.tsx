@@ -1,4 +1,4 @@
-import { CODE_LENGTH } from '@kinkeli/core';
+import { CODE_LENGTH, latinDigits } from '@kinkeli/core';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, TextInput, View } from 'react-native';
 import { radius, themed } from '../theme';
@@ -28,7 +28,7 @@ export function CodeBoxes({ value, wrong, onChange }: Props) {
       <TextInput
         aria-label={t('code.label')}
         value={value}
-        onChangeText={(text) => onChange(text.replace(/\D/g, '').slice(0, CODE_LENGTH))}
+        onChangeText={(text) => onChange(latinDigits(text).replace(/\D/g, '').slice(0, CODE_LENGTH))}
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus

@@ -19,6 +19,8 @@ const CAUSES: Partial<Record<ErrorCode, string>> = {
   IBAN_COUNTRY: 'is not an IBAN of a UEMOA country',
   IBAN_LENGTH: 'does not have the 28 characters of an IBAN',
   IBAN_CHECK_DIGITS: 'has wrong check digits',
+  IBAN_SEVERAL: 'holds more than one IBAN',
+  RIB_KEY: 'is not an IBAN, nor a RIB with the right key',
   PHONE_INVALID: 'is not a mobile number: write it whole, as in +221 77 123 45 67',
   PHONE_NEEDS_COUNTRY: 'cannot be read without a country',
   PHONE_OUTSIDE_ZONE: 'is not a number of a UEMOA country',

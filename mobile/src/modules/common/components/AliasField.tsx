@@ -1,4 +1,4 @@
-import { CALLING_CODES, COUNTRIES, formatPhone, type Country } from '@kinkeli/core';
+import { CALLING_CODES, COUNTRIES, formatPhone, latinDigits, phoneTakenFrom, type Country } from '@kinkeli/core';
 import { useState } from 'react';
 import { useController, useWatch, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -61,6 +61,8 @@ export function AliasField<Values extends FieldValues>({ countryName, check, onS
         leading={local ? countryButton : undefined}
         placeholder={inputMode === 'email' ? undefined : (NUMBER_SHAPES[country] ?? USUAL_SHAPE)}
         autoCapitalize="none"
+        shape={latinDigits}
+        take={phoneTakenFrom}
         check={(typed) => check(typed, country)}
       />
       {suggestion !== undefined && (

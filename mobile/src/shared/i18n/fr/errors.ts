@@ -10,6 +10,10 @@ export default {
     IBAN_COUNTRY: 'L’IBAN doit commencer par BJ, BF, CI, GW, ML, NE, SN ou TG.',
     IBAN_LENGTH: 'Un IBAN de l’UEMOA compte 28 caractères.',
     IBAN_CHECK_DIGITS: 'La clé de contrôle de cet IBAN est fausse. Vérifiez chaque caractère.',
+    IBAN_SEVERAL: 'Ce texte contient plusieurs IBAN. Gardez seulement celui à payer.',
+    RIB_KEY: 'La clé de ce RIB est fausse. Vérifiez chaque chiffre.',
+    ACCOUNT_NUMBER_INVALID: 'Saisissez le numéro seul\u00a0: 34 chiffres ou lettres au plus.',
+    ALIAS_IS_IBAN: 'Ceci est un IBAN ou un RIB, pas un numéro de mobile ni un alias.',
     ALIAS_REQUIRED: 'Saisissez un numéro de mobile ou un alias.',
     ALIAS_LENGTH: 'Un alias compte de 3 à 30 caractères.',
     ALIAS_CHARACTERS:
@@ -18,6 +22,7 @@ export default {
     CONTACT_INVALID: 'Saisissez un numéro de mobile ou une adresse e-mail.',
     EMAIL_INVALID: 'Cette adresse e-mail n’est pas valide.',
     PHONE_INVALID: 'Ce numéro de mobile n’est pas valide. Vérifiez les chiffres et le pays.',
+    PHONE_SEVERAL: 'Ce texte contient plusieurs numéros. Gardez-en un seul.',
     PHONE_NEEDS_COUNTRY: 'Ajoutez l’indicatif du pays, par exemple +221.',
     PHONE_OUTSIDE_ZONE: 'Ce numéro n’est pas celui d’un pays de l’UEMOA.',
     PHONE_OLD_BENIN: 'Les numéros béninois ont désormais 10 chiffres et commencent par 01.',
@@ -49,6 +54,7 @@ export default {
     RECORD_INCOMPLETE:
       'Le réseau de paiement exige des informations absentes de votre dossier. Faites-le compléter à la banque.',
     TRANSFER_DECLINED: 'Ce virement n’a pas pu être effectué. Contactez la banque.',
+    OFFLINE: 'La connexion a été perdue, et rien n’a été envoyé.',
     UNREACHABLE: 'La banque est injoignable. Vérifiez votre connexion et réessayez.',
     DROPPED: 'L’opération a été interrompue. Réessayez.',
     DEVICE_ERROR: 'Ce téléphone n’a pas pu terminer l’opération. Réessayez.',
