@@ -53,15 +53,15 @@ const config: ExpoConfig = {
     blockedPermissions: UNUSED_PERMISSIONS.map((name) => `android.permission.${name}`),
   },
   plugins: [
+    // Built with Xcode 27, an app without the scene life cycle stops at launch on iOS 27.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 160, backgroundColor: BLUE }],
     ['expo-localization', { supportedLocales: { ios: Object.keys(locales) }, supportsRTL: false }],
     ['expo-camera', { microphonePermission: false, recordAudioAndroid: false }],
     ['expo-image-picker', { microphonePermission: false }],
     ['expo-media-library', { granularPermissions: [] }],
-    [
-      'expo-location',
-      { locationAlwaysAndWhenInUsePermission: false, locationAlwaysPermission: false, motionUsagePermission: false },
-    ],
+    // The motion text stays: this module links CoreMotion, and the App Store refuses an upload without it.
+    ['expo-location', { locationAlwaysAndWhenInUsePermission: false, locationAlwaysPermission: false }],
     'expo-contacts',
     'expo-local-authentication',
     'expo-secure-store',

@@ -1,9 +1,10 @@
 import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { describe, expect, test } from 'vitest';
-import { runExpo } from './expo';
+import { APP_ROOT, expoIn, runExpo } from './expo';
 
-const config = JSON.parse(runExpo('cli', 'config', '--type', 'introspect', '--json'));
+const resolvedConfig = (root) => JSON.parse(expoIn(root)('cli', 'config', '--type', 'introspect', '--json'));
+const config = resolvedConfig(APP_ROOT);
 const { ios, android } = config._internal.modResults;
 
 /** What Gradle will merge in from the manifests of the linked libraries. */
@@ -62,6 +63,7 @@ describe('iOS', () => {
       'Contacts',
       'FaceID',
       'LocationWhenInUse',
+      'Motion',
       'PhotoLibraryAdd',
       'PhotoLibrary',
     ]);
@@ -75,6 +77,17 @@ describe('iOS', () => {
     texts.forEach((text) => expect(text).toMatch(/^[^"\\]*Kinkeli[^"\\]*$/));
     expect(new Set(texts).size).toBe(3);
     expect(ios.infoPlist[key]).toBe(texts[0]);
+  });
+
+  test.each([
+    ['the release', () => config],
+    ['the dev app', () => resolvedConfig(join(APP_ROOT, '../dev'))],
+  ])('%s has the scene that iOS 27 demands, and the motion text that the App Store does', (_, read) => {
+    const { infoPlist } = read()._internal.modResults.ios;
+    expect(infoPlist.UIApplicationSceneManifest.UISceneConfigurations).toMatchObject({
+      UIWindowSceneSessionRoleApplication: [{ UISceneDelegateClassName: 'EXExpoAppSceneDelegate' }],
+    });
+    expect(infoPlist.NSMotionUsageDescription).toMatch(/\w/);
   });
 
   test('allows no clear text', () => {

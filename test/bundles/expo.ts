@@ -4,11 +4,20 @@ import { join } from 'node:path';
 
 export const APP_ROOT = join(import.meta.dirname, '../../mobile');
 
-/** Runs one of Expo's programs on the production app, and returns what it printed. */
-export const runExpo = (program: 'cli' | 'autolinking', ...options: string[]): string =>
-  execFileSync(process.execPath, [createRequire(import.meta.url).resolve(`expo/bin/${program}`), ...options], {
-    cwd: APP_ROOT,
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_PUBLIC_API_URL: 'https://api.bank.example' },
-    encoding: 'utf8',
-    stdio: ['ignore', 'pipe', 'inherit'],
-  });
+/** Gives the function that runs one of Expo's programs on an app, and returns what it printed. */
+export const expoIn =
+  (root: string) =>
+  (program: 'cli' | 'autolinking', ...options: string[]): string =>
+    execFileSync(process.execPath, [createRequire(import.meta.url).resolve(`expo/bin/${program}`), ...options], {
+      cwd: root,
+      env: {
+        ...process.env,
+        EXPO_OFFLINE: '1',
+        EXPO_NO_TELEMETRY: '1',
+        EXPO_PUBLIC_API_URL: 'https://api.bank.example',
+      },
+      encoding: 'utf8',
+      stdio: ['ignore', 'pipe', 'inherit'],
+    });
+
+export const runExpo = expoIn(APP_ROOT);
