@@ -10,6 +10,11 @@ type LocalCode =
   | 'PIN_MISMATCH'
   | 'PIN_UNCHANGED'
   | 'PIN_CHANGE_UNKNOWN'
+  | 'QR_OWN'
+  | 'QR_UNKNOWN'
+  | 'QR_NOT_PAID'
+  | 'QR_TOO_MANY'
+  | 'QR_NO_PICTURE_READER'
   | 'QR_NOT_IN_PICTURE';
 
 /** Anything that the app may have to explain to the user. */

@@ -43,6 +43,12 @@ export default {
     PIN_UNCHANGED: 'That is already your PIN. Choose another.',
     PIN_CHANGE_UNKNOWN: 'The bank did not confirm the change. If your old PIN is refused, use the new one.',
     QR_UNSUPPORTED: 'Unsupported QR code',
+    QR_OWN: 'This is your own QR code. Show it to the person who is paying you.',
+    QR_UNKNOWN: 'No account has this QR code. It may be out of date: ask its owner for the current one.',
+    QR_NOT_PAID: 'Your earlier payment of this QR code did not go through. You can pay it again.',
+    QR_TOO_MANY: 'There are too many payment codes here. Move closer to one, or crop the picture.',
+    QR_NO_PICTURE_READER:
+      'Without Google Play services, this phone cannot read a code in a picture. Use the camera, or type the recipient’s number.',
     QR_NOT_IN_PICTURE: 'No readable QR code in this picture.',
     REQUIRED: 'This field is required.',
     PAYEE_NOT_FOUND: 'The account was not found, or does not match. Check the details with the recipient.',

@@ -43,6 +43,13 @@ export default {
     PIN_CHANGE_UNKNOWN:
       'La banque n’a pas confirmé le changement. Si l’ancien code PIN est refusé, utilisez le nouveau.',
     QR_UNSUPPORTED: 'Code QR non pris en charge',
+    QR_OWN: 'C’est votre propre code QR. Montrez-le à la personne qui vous paie.',
+    QR_UNKNOWN:
+      'Aucun compte ne correspond à ce code QR. Il est peut-être périmé\u00a0: demandez le code actuel à son titulaire.',
+    QR_NOT_PAID: 'Votre précédent paiement de ce code QR n’a pas abouti. Vous pouvez le payer de nouveau.',
+    QR_TOO_MANY: 'Il y a trop de codes de paiement. Approchez-vous de l’un d’eux, ou recadrez l’image.',
+    QR_NO_PICTURE_READER:
+      'Sans les services Google Play, ce téléphone ne peut pas lire un code dans une image. Utilisez l’appareil photo, ou saisissez le numéro du bénéficiaire.',
     QR_NOT_IN_PICTURE: 'Aucun code QR lisible dans cette image.',
     REQUIRED: 'Ce champ est obligatoire.',
     PAYEE_NOT_FOUND: 'Ce compte est introuvable ou ne correspond pas. Vérifiez les coordonnées avec le bénéficiaire.',

@@ -43,6 +43,12 @@ export default {
     PIN_UNCHANGED: 'Esse já é o seu PIN. Escolha outro.',
     PIN_CHANGE_UNKNOWN: 'O banco não confirmou a alteração. Se o PIN antigo for recusado, use o novo.',
     QR_UNSUPPORTED: 'Código QR não suportado',
+    QR_OWN: 'Este é o seu próprio código QR. Mostre-o a quem lhe vai pagar.',
+    QR_UNKNOWN: 'Nenhuma conta tem este código QR. Pode estar desatualizado: peça o atual ao titular.',
+    QR_NOT_PAID: 'O seu pagamento anterior deste código QR não foi concluído. Pode pagá-lo de novo.',
+    QR_TOO_MANY: 'Há demasiados códigos de pagamento. Aproxime-se de um deles ou recorte a imagem.',
+    QR_NO_PICTURE_READER:
+      'Sem os serviços do Google Play, este telemóvel não lê códigos em imagens. Use a câmara ou escreva o número do beneficiário.',
     QR_NOT_IN_PICTURE: 'Esta imagem não tem um código QR legível.',
     REQUIRED: 'Este campo é obrigatório.',
     PAYEE_NOT_FOUND: 'A conta não foi encontrada ou não corresponde. Confirme os dados com o beneficiário.',
