@@ -6,6 +6,7 @@ import { Provider } from 'react-redux';
 import { createStore } from '../domain/root/createStore';
 import { ServicesContext } from '../domain/store/hooks';
 import type { Outside } from '../services/outside';
+import { BalancePrivacy } from './BalancePrivacy';
 import { Gate } from './Gate';
 import { Ready } from './Ready';
 
@@ -20,7 +21,9 @@ export function createApp(outside: Outside): ComponentType {
             <Ready>
               <GestureHandlerRootView>
                 <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-                  <Gate />
+                  <BalancePrivacy>
+                    <Gate />
+                  </BalancePrivacy>
                 </SafeAreaProvider>
               </GestureHandlerRootView>
             </Ready>

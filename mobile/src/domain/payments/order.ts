@@ -1,5 +1,5 @@
 import { formatXof, sameName } from '@kinkeli/core';
-import type { Input, Lookup, Quote } from '@kinkeli/core/api';
+import type { Input, Lookup, Payee, Quote, RequestDetails } from '@kinkeli/core/api';
 import type { TFunction } from 'i18next';
 import type { Api } from '../../services/createServices';
 import { hasCode, ProblemError } from '../../shared/problem';
@@ -20,6 +20,22 @@ export interface QuotedOrder {
   order: Order;
   quote: Quote;
 }
+
+/** What was entered for a payment, from which a new one starts. */
+export interface Draft {
+  query: Recipient['query'];
+  payee: Omit<Payee, 'country'>;
+  fromAccountId: string;
+  amount: number;
+  reason: string | null;
+}
+
+export const draftOf = ({ order, quote: { payee, fromAccountId, amount, reason } }: QuotedOrder): Draft | undefined =>
+  'recipient' in order ? { query: order.recipient.query, payee, fromAccountId, amount, reason } : undefined;
+
+/** With no position, the network cannot tie a payment to a bill or a shop's request. */
+export const wantsPosition = (details: RequestDetails | undefined): boolean =>
+  !!details && details.kind !== 'person' && !details.plainOrder;
 
 /** The server forgets quotes and lookups a day after they expire, and then does not find them. */
 export const hasLapsed = (error: unknown): boolean => hasCode(error, 'QUOTE_EXPIRED', 'LOOKUP_EXPIRED', 'NOT_FOUND');

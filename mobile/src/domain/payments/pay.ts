@@ -1,12 +1,12 @@
 import type { Quote, TransferState } from '@kinkeli/core/api';
 import type { Signer } from '../../services/signer';
-import { asksForPin, ignore, isRefusal, problemOf } from '../../shared/problem';
+import { asksForPin, ignore, isRefusal, ProblemError, problemOf } from '../../shared/problem';
 import { catchUpOnRequests } from '../accounts/refresh';
 import { transferRead } from '../accounts/slice';
 import { backOff } from '../store/retry';
 import type { Thunk } from '../store/state';
 import { followTransfer } from './follow';
-import { hasLapsed } from './order';
+import { hasLapsed, type Draft } from './order';
 import { recordChange, restorePayments, savePayments } from './savedPayments';
 import { paymentAdded, paymentWithdrawn } from './slice';
 
@@ -41,12 +41,18 @@ export const resumePayments = (): Thunk => async (dispatch) => {
   for (const { key } of await dispatch(restorePayments())) void dispatch(findOutcome(key));
 };
 
+interface Options {
+  draft?: Draft;
+  /** The user has not agreed to pay it with no position. */
+  needsPosition?: boolean;
+}
+
 /**
  * Submits a quote once, and gives the key under which the store follows it.
  * It rejects only if nothing was sent and Confirm can try again.
  */
 export const pay =
-  (quote: Quote, signer: Signer): Thunk<Promise<string>> =>
+  (quote: Quote, signer: Signer, { draft, needsPosition }: Options = {}): Thunk<Promise<string>> =>
   async (dispatch, _, { api, device }) => {
     const key = device.crypto.uuid();
     const { fromAccountId, payee, amount } = quote;
@@ -56,8 +62,9 @@ export const pay =
       throw error;
     };
 
-    dispatch(paymentAdded({ key, fromAccountId, payee, amount, state: 'submitting' }));
+    dispatch(paymentAdded({ key, fromAccountId, payee, amount, draft, state: 'submitting' }));
     const [position] = await Promise.all([device.location.coarsePosition(), dispatch(savePayments())]).catch(withdraw);
+    if (needsPosition && !position) withdraw(new ProblemError({ errorCode: 'LOCATION_REQUIRED' }));
 
     try {
       dispatch(recordSent(key, await api.transfers.submit(key, quote, signer, position ?? undefined)));

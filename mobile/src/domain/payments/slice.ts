@@ -2,6 +2,7 @@ import type { Payee } from '@kinkeli/core/api';
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Problem } from '../../shared/problem';
 import { overviewRead, transferRead } from '../accounts/slice';
+import type { Draft } from './order';
 
 /** What the user confirmed, under its idempotency key. */
 export interface Confirmed {
@@ -9,6 +10,7 @@ export interface Confirmed {
   fromAccountId: string;
   payee: Payee;
   amount: number;
+  draft?: Draft;
 }
 
 export interface Payment extends Confirmed {

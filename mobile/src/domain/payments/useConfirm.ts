@@ -7,7 +7,7 @@ import { accountSelected } from '../accounts/slice';
 import { useAuthoriser } from '../session/useAuthoriser';
 import { useAppDispatch, useServices } from '../store/hooks';
 import { useKeyedCall } from '../store/useKeyedCall';
-import { hasLapsed, purposeOf, quoteOrder, type QuotedOrder } from './order';
+import { draftOf, hasLapsed, purposeOf, quoteOrder, wantsPosition, type QuotedOrder } from './order';
 import { pay } from './pay';
 
 export type Confirmation = { paymentKey: string } | { schedule: ScheduledPayment } | { mayBeScheduled: true };
@@ -19,7 +19,9 @@ export function useConfirm(first: QuotedOrder, onConfirmed: (confirmation: Confi
   const { authorise, run, busy, problem, prompt } = useAuthoriser();
   const callOnce = useKeyedCall();
   const [{ order, quote }, setQuoted] = useState(first);
-  const [renewed, setRenewed] = useState(false);
+  const [interruption, setInterruption] = useState<'renewed' | 'positionLost' | null>(null);
+  const [offeringLocation, setOfferingLocation] = useState(false);
+  const unlocated = 'unlocated' in order && order.unlocated;
 
   // A permission given for one time lapses. A request explains first why it asks, and a schedule takes no position.
   const takesPosition = !quote.schedule && !('requestId' in order);
@@ -36,14 +38,21 @@ export function useConfirm(first: QuotedOrder, onConfirmed: (confirmation: Confi
     }
   }
 
-  /** Null when the quote had lapsed: the new one may have another fee, so the user confirms again. */
+  /** Null when the user has to confirm again: a new quote may have another fee, and a bill with no position may stay open. */
   async function submit(signer: Signer): Promise<Confirmation | null> {
     try {
-      return quote.schedule ? await schedule(signer) : { paymentKey: await dispatch(pay(quote, signer)) };
+      if (quote.schedule) return await schedule(signer);
+      const options = { draft: draftOf({ order, quote }), needsPosition: wantsPosition(quote.request) && !unlocated };
+      return { paymentKey: await dispatch(pay(quote, signer, options)) };
     } catch (error) {
+      if (hasCode(error, 'LOCATION_REQUIRED')) {
+        setInterruption('positionLost');
+        setOfferingLocation(true);
+        return null;
+      }
       if (!hasLapsed(error)) throw error;
       setQuoted(await quoteOrder(api, order));
-      setRenewed(true);
+      setInterruption('renewed');
       return null;
     }
   }
@@ -58,10 +67,18 @@ export function useConfirm(first: QuotedOrder, onConfirmed: (confirmation: Confi
 
   const changeAccount = (fromAccountId: string) => run(() => quoteOrder(api, { ...order, fromAccountId }), setQuoted);
 
-  const plainOrder = quote.request?.plainOrder || ('unlocated' in order && order.unlocated);
+  const plainOrder = quote.request?.plainOrder || unlocated;
   return {
     quote,
-    renewed,
+    interruption,
+    locationOffer: offeringLocation && {
+      cashBack: !!quote.request?.cashBack,
+      onClose: () => setOfferingLocation(false),
+      onContinue(located: boolean) {
+        setOfferingLocation(false);
+        setQuoted({ quote, order: { ...order, unlocated: !located } });
+      },
+    },
     busy,
     problem,
     prompt,

@@ -6,7 +6,7 @@ import { hasCode } from '../../shared/problem';
 import { catchUpOnRequests } from '../accounts/refresh';
 import { serverNow } from '../accounts/selectors';
 import { useAccounts } from '../accounts/useAccounts';
-import { quoteOrder, type QuotedOrder } from '../payments/order';
+import { quoteOrder, wantsPosition, type QuotedOrder } from '../payments/order';
 import { useAppDispatch, useAppSelector, useServices } from '../store/hooks';
 import { pagedListingOf, statusOf } from '../store/listing';
 import { reads } from '../store/reads';
@@ -64,10 +64,8 @@ export function useRequestAnswer(listed: PaymentRequest, onQuoted: (quoted: Quot
   // If none can pay, the server's refusal says why.
   const candidates = paying.length > 0 ? paying : accounts;
 
-  /** With no position, the network cannot tie the payment to a bill or a shop's request. */
   async function quoteIfLocated(): Promise<QuotedOrder | null> {
-    const wantsPosition = details && details.kind !== 'person' && !details.plainOrder;
-    return wantsPosition && !(await device.location.coarsePosition()) ? null : quote(candidates, false);
+    return wantsPosition(details) && !(await device.location.coarsePosition()) ? null : quote(candidates, false);
   }
 
   const close = (how: Answer, call: () => Promise<PaymentRequest>) =>

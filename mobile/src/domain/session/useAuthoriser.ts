@@ -1,8 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Signer } from '../../services/signer';
-import { asksForPin } from '../../shared/problem';
+import { asksForPin, ProblemError, type Problem } from '../../shared/problem';
+import { selectOffline, useOffline } from '../connection/useOffline';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
+import type { Thunk } from '../store/state';
 import { useTask } from '../store/useTask';
 import { askBiometrics } from './biometrics';
 import { selectActiveSensor } from './slice';
@@ -18,6 +20,13 @@ interface Asked extends Purpose {
   attempt(getSigner: () => Promise<Signer | null>): void;
 }
 
+const OFFLINE: Problem = { errorCode: 'OFFLINE' };
+
+/** A call that fails leaves its outcome in doubt, so one that is bound to fail is not made. */
+const requireConnection = (): Thunk<void> => (_, getState) => {
+  if (selectOffline(getState())) throw new ProblemError(OFFLINE);
+};
+
 /** A task whose work needs a proof: asks for biometrics, then for the PIN until the server accepts it. */
 export function useAuthoriser() {
   const { t } = useTranslation();
@@ -25,6 +34,7 @@ export function useAuthoriser() {
   const sensor = useAppSelector(selectActiveSensor);
   const suspended = useAppSelector(({ session }) => session.biometrics === 'suspended');
   const task = useTask();
+  const offline = useOffline() && !task.busy;
   const [asked, setAsked] = useState<Asked | null>(null);
 
   function authorise<Result>(
@@ -37,7 +47,9 @@ export function useAuthoriser() {
         async () => {
           try {
             const signer = await getSigner();
-            return signer && { result: await work(signer) };
+            if (!signer) return null;
+            dispatch(requireConnection());
+            return { result: await work(signer) };
           } catch (error) {
             setAsked(asksForPin(error) ? { ...purpose, attempt } : null);
             throw error;
@@ -59,7 +71,8 @@ export function useAuthoriser() {
       text: asked.text,
       note: suspended && !asked.pinOnly ? t('biometrics.turnedOff') : undefined,
       busy: task.busy,
-      problem: task.problem,
+      offline,
+      problem: offline ? OFFLINE : task.problem,
       sensor: asked.pinOnly ? null : sensor,
       tryPin: (pin: string) => asked.attempt(() => dispatch(pinSigner(pin))),
       tryBiometrics: () => asked.attempt(() => dispatch(askBiometrics(asked.text))),

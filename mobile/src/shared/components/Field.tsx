@@ -1,7 +1,5 @@
 import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, TextInput, View, type TextInputProps } from 'react-native';
-import { describeProblem } from '../i18n/describe';
 import type { Problem } from '../problem';
 import { fonts, radius, themed, useCramped, usePalette, wash } from '../theme';
 import { useKeptInView } from './FormScroll';
@@ -9,6 +7,7 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useAnnounce } from './useAnnounce';
+import { useBalances } from './useBalances';
 
 interface FrameProps {
   label: string;
@@ -45,9 +44,9 @@ function Frame({
 }
 
 function Remark({ problem, hint }: Pick<FrameProps, 'problem' | 'hint'>) {
-  const { t } = useTranslation();
+  const { describe } = useBalances();
   const styles = useStyles();
-  const cause = problem && describeProblem(t, problem);
+  const cause = problem && describe(problem);
   useAnnounce(cause);
   if (!problem && !hint) return null;
   return (

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { describeProblem } from '../i18n/describe';
 import type { Problem } from '../problem';
 import { radius, tint, TOUCH } from '../theme';
 import { IconButton } from './Button';
@@ -9,6 +8,7 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useAnnounce } from './useAnnounce';
+import { useBalances } from './useBalances';
 
 const ICONS = {
   primary: 'information-circle-outline',
@@ -61,8 +61,8 @@ export function Notice({ text, tone = 'primary', icon, action, onDismiss }: Prop
 }
 
 export function ProblemNotice({ problem, action }: { problem: Problem | null | undefined; action?: Action }) {
-  const { t } = useTranslation();
-  return problem ? <Notice tone="error" text={describeProblem(t, problem)} action={action} /> : null;
+  const { describe } = useBalances();
+  return problem ? <Notice tone="error" text={describe(problem)} action={action} /> : null;
 }
 
 const styles = StyleSheet.create({

@@ -40,22 +40,25 @@ export function PinDots({ filled, problem }: { filled: number; problem: Problem 
 interface KeyProps {
   label: string;
   size: number;
+  disabled?: boolean;
   onPress: () => void;
   children?: ReactNode;
 }
 
-function Key({ label, size, onPress, children }: KeyProps) {
+function Key({ label, size, disabled, onPress, children }: KeyProps) {
   const styles = useStyles();
   return (
     <Pressable
       role="button"
       aria-label={label}
+      disabled={disabled}
       onPress={() => onPress()}
       style={({ pressed }) => [
         styles.key,
         { width: size, height: size },
         !children && styles.digit,
         pressed && styles.pressed,
+        disabled && styles.disabled,
       ]}
     >
       {children ?? (
@@ -70,15 +73,18 @@ function Key({ label, size, onPress, children }: KeyProps) {
 interface KeypadProps {
   /** A digit, or null to erase one. */
   onKey: (digit: string | null) => void;
+  disabled?: boolean;
   corner?: { icon: IconName; label: string; onPress: () => void };
 }
 
-export function Keypad({ onKey, corner }: KeypadProps) {
+export function Keypad({ onKey, disabled, corner }: KeypadProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { short } = useCramped();
   const size = short ? 56 : 76;
-  const digitKey = (digit: string) => <Key key={digit} label={digit} size={size} onPress={() => onKey(digit)} />;
+  const digitKey = (digit: string) => (
+    <Key key={digit} label={digit} {...{ size, disabled }} onPress={() => onKey(digit)} />
+  );
 
   return (
     <View style={{ gap: short ? 6 : 12 }}>
@@ -89,14 +95,14 @@ export function Keypad({ onKey, corner }: KeypadProps) {
       ))}
       <View style={styles.keys}>
         {corner ? (
-          <Key label={corner.label} size={size} onPress={corner.onPress}>
+          <Key label={corner.label} {...{ size, disabled }} onPress={corner.onPress}>
             <Icon name={corner.icon} size={30} />
           </Key>
         ) : (
           <View style={{ width: size }} />
         )}
         {digitKey('0')}
-        <Key label={t('pin.erase')} size={size} onPress={() => onKey(null)}>
+        <Key label={t('pin.erase')} {...{ size, disabled }} onPress={() => onKey(null)}>
           <Icon name="backspace-outline" tone="text" size={28} />
         </Key>
       </View>
@@ -113,5 +119,6 @@ const useStyles = themed((colors) => ({
   key: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.round },
   digit: { borderWidth: 1, borderColor: colors.border, backgroundColor: colors.card },
   pressed: { backgroundColor: tint('primary'), borderColor: colors.primary },
+  disabled: { opacity: 0.45 },
   figure: { fontFamily: fonts.strong, fontSize: 26 },
 }));

@@ -1,4 +1,5 @@
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { anchored } from '../direction';
 import { fonts, usePalette, type Tone } from '../theme';
 
 interface Props extends TextProps {
@@ -10,14 +11,16 @@ interface Props extends TextProps {
 /** Text that is large already grows less with the system's setting, as it does in the system's own apps. */
 const GROWTH: Partial<Record<keyof typeof typography, number>> = { display: 1.2, amount: 1.3, title: 1.4 };
 
-export function Text({ variant = 'body', tone = 'text', centered, style, ...props }: Props) {
+export function Text({ variant = 'body', tone = 'text', centered, style, children, ...props }: Props) {
   const color = usePalette()[tone];
   return (
     <NativeText
       maxFontSizeMultiplier={GROWTH[variant] ?? 2}
       {...props}
-      style={[typography[variant], { color }, centered && styles.centered, style]}
-    />
+      style={[typography[variant], { color }, centered ? styles.centered : styles.left, style]}
+    >
+      {typeof children === 'string' ? anchored(children) : children}
+    </NativeText>
   );
 }
 
@@ -34,4 +37,4 @@ const typography = StyleSheet.create({
   label: { fontFamily: fonts.strong, fontSize: 12, lineHeight: 16, letterSpacing: 0.6, textTransform: 'uppercase' },
 });
 
-const styles = StyleSheet.create({ centered: { textAlign: 'center' } });
+const styles = StyleSheet.create({ left: { textAlign: 'left' }, centered: { textAlign: 'center' } });

@@ -1,6 +1,7 @@
 import 'intl-pluralrules';
 import { LANGUAGES, type Language } from '@kinkeli/core';
 import { createInstance, type i18n } from 'i18next';
+import { isolated } from '../direction';
 import { en } from './en';
 import { fr } from './fr';
 import { pt } from './pt';
@@ -25,8 +26,8 @@ export function createI18n(deviceLanguages: string[]): i18n {
     lng: deviceLanguages.find(isLanguage) ?? FALLBACK,
     fallbackLng: FALLBACK,
     resources: { fr: { translation: fr }, en: { translation: en }, pt: { translation: pt } },
-    // React draws strings as text, and the receipt escapes its own.
-    interpolation: { escapeValue: false },
+    // React draws strings as text, and the receipt escapes its own, so a value needs only its direction contained.
+    interpolation: { escape: isolated },
     initAsync: false,
     // tsc checks every key, so a missing one ends in a value from a newer server. It takes its group's general words.
     parseMissingKeyHandler(key) {

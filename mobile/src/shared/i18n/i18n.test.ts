@@ -1,3 +1,4 @@
+import { anchored } from '../direction';
 import { createI18n } from './createI18n';
 import { createDates } from './dates';
 import { describeProblem } from './describe';
@@ -39,3 +40,10 @@ test.each([
 ])('%j is described with its figures', (problem, text) =>
   expect(describeProblem(createI18n(['en']).t, problem)).toBe(text),
 );
+
+test('a name in a right-to-left script is isolated in its sentence, and any other is left as it is', () => {
+  const sentence = (name) => createI18n(['en']).t('confirm.payPrompt', { name, amount: '500' });
+  for (const name of ['محمد ولد', 'ߛߎ߬ߟߏ', '𞤀𞤤𞤭']) expect(sentence(name)).toBe(`Pay 500 to \u200e\u2068${name}\u2069`);
+  expect(sentence('N’Dao & <Fils> $&')).toBe('Pay 500 to N’Dao & <Fils> $&');
+  expect(['09:30 · إيجار', 'إيجار!'].map(anchored)).toEqual(['\u200e09:30 · إيجار', 'إيجار!']);
+});

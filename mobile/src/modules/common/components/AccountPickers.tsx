@@ -8,7 +8,7 @@ import type { Bound } from '../../../shared/components/FormField';
 import { Section } from '../../../shared/components/Card';
 import { IconCircle } from '../../../shared/components/Icon';
 import { Choices, ChoiceSheet, type Choice } from '../../../shared/components/Sheet';
-import { formatBalance } from '../../../shared/money';
+import { useBalances } from '../../../shared/components/useBalances';
 
 const ACCOUNT_ICONS = { current: 'card-outline', savings: 'leaf-outline', wallet: 'wallet-outline' } as const;
 
@@ -16,20 +16,29 @@ export const iconOf = ({ type }: Account) => ACCOUNT_ICONS[type] ?? ACCOUNT_ICON
 
 function useAccountChoices(withBalance: boolean): Choice<string>[] {
   const { accounts, nameOf, statusOf } = useAccounts();
+  const balances = useBalances();
   return accounts.map((account) => ({
     value: account.id,
     title: [nameOf(account), statusOf(account)].filter(Boolean).join(' · '),
     subtitle: withBalance
-      ? `•••• ${account.iban.slice(-4)} · ${formatBalance(account.availableBalance)}`
+      ? `•••• ${account.iban.slice(-4)} · ${balances.format(account.availableBalance)}`
       : maskIban(account.iban),
     leading: <IconCircle name={iconOf(account)} />,
   }));
 }
 
-export function AccountField<Values extends FieldValues>({ title, ...bound }: Bound<Values> & { title: string }) {
+interface FieldProps<Values extends FieldValues> extends Bound<Values> {
+  title: string;
+  /** The id of an account to leave out. */
+  except?: string;
+}
+
+export function AccountField<Values extends FieldValues>({ title, except, ...bound }: FieldProps<Values>) {
   const { value, onChange } = useController(bound).field;
   const { find } = useAccounts();
-  const choices = useAccountChoices(true).filter((choice) => find(choice.value)?.status !== 'closed');
+  const choices = useAccountChoices(true).filter(
+    (choice) => choice.value !== except && find(choice.value)?.status !== 'closed',
+  );
   return (
     <Section title={title}>
       <Choices title={title} choices={choices} value={value} onChoose={onChange} />

@@ -29,6 +29,7 @@ interface Props extends Status {
   /** Shown in the place of a problem, while there is none. */
   note?: string;
   mark?: ReactNode;
+  disabled?: boolean;
   tryPin: (pin: string) => void;
   sensor?: Sensor;
   tryBiometrics?: () => void;
@@ -37,7 +38,19 @@ interface Props extends Status {
 }
 
 /** Every PIN is typed here, which is why screenshots are blocked here. */
-export function PinEntry({ title, text, note, mark, busy, problem, tryPin, sensor, tryBiometrics, children }: Props) {
+export function PinEntry({
+  title,
+  text,
+  note,
+  mark,
+  disabled,
+  busy,
+  problem,
+  tryPin,
+  sensor,
+  tryBiometrics,
+  children,
+}: Props) {
   const { t } = useTranslation();
   const { device } = useServices();
   const { short } = useCramped();
@@ -70,7 +83,7 @@ export function PinEntry({ title, text, note, mark, busy, problem, tryPin, senso
       <View style={styles.head}>
         {!short && <View style={styles.mark}>{mark ?? <IconCircle name="lock-closed-outline" size={64} />}</View>}
         <Text role="heading" variant={short ? 'heading' : 'title'} centered>
-          {title}
+          {busy ? t('pin.waiting') : title}
         </Text>
         {!!text && (
           <Text variant={short ? 'caption' : 'body'} tone="muted" centered>
@@ -94,6 +107,7 @@ export function PinEntry({ title, text, note, mark, busy, problem, tryPin, senso
       </View>
       <Keypad
         onKey={onKey}
+        disabled={disabled}
         corner={
           sensor && tryBiometrics
             ? { icon: SENSOR_ICONS[sensor], label: t(`biometrics.use.${sensor}`), onPress: onSensorKey }

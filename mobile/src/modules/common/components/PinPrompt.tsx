@@ -6,12 +6,12 @@ import { PinEntry } from './PinEntry';
 import { Page } from './Screen';
 
 /** The `cover` of a screen whose action waits for the PIN. */
-export function PinPrompt({ cancel, ...entry }: PinRequest) {
+export function PinPrompt({ cancel, offline, ...entry }: PinRequest) {
   const { t } = useTranslation();
   useBackButton(cancel);
   return (
     <Page header={<Header title={t('pin.authorisation')} onBack={cancel} />}>
-      <PinEntry {...entry} title={t('pin.enter')} />
+      <PinEntry {...entry} disabled={offline} title={t(offline ? 'common.offline' : 'pin.enter')} />
     </Page>
   );
 }

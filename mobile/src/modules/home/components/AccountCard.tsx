@@ -8,11 +8,10 @@ import { IconButton } from '../../../shared/components/Button';
 import { IconCircle } from '../../../shared/components/Icon';
 import { Leaf } from '../../../shared/components/Leaf';
 import { Text } from '../../../shared/components/Text';
+import { VEIL } from '../../../shared/components/useBalances';
 import { balanceDigits } from '../../../shared/money';
 import { brand, GUTTER, radius, shadow, TOUCH, useCramped } from '../../../shared/theme';
 import { iconOf } from '../../common/components/AccountPickers';
-
-const VEIL = '••••••';
 
 interface Props {
   account: Account;

@@ -7,10 +7,12 @@ import { useBalanceAfter } from '../../../domain/payments/useBalanceAfter';
 import { useConfirm, type Confirmation } from '../../../domain/payments/useConfirm';
 import { useCaptureBlock } from '../../../domain/session/useCaptureBlock';
 import { Button } from '../../../shared/components/Button';
+import { DoubleTapGuard } from '../../../shared/components/DoubleTapGuard';
 import { Notice } from '../../../shared/components/Notice';
 import { AmountBox, Summary } from '../../../shared/components/Summary';
 import { Text } from '../../../shared/components/Text';
-import { formatBalance, formatFee } from '../../../shared/money';
+import { useBalances } from '../../../shared/components/useBalances';
+import { formatFee } from '../../../shared/money';
 import { useAccountSheet } from '../../common/components/AccountPickers';
 import { useHoldBack } from '../../common/components/LeaveGuard';
 import { SubmitButton } from '../../common/components/Offline';
@@ -18,6 +20,7 @@ import { PayeeRow } from '../../common/components/PayeeRow';
 import { PinPrompt } from '../../common/components/PinPrompt';
 import { Screen } from '../../common/components/Screen';
 import { requestFacts } from '../../common/requestFacts';
+import { LocationSheet } from '../../requests/components/LocationSheet';
 import type { ScreenProps } from '../../routes';
 
 function screenFor(confirmation: Confirmation) {
@@ -28,6 +31,7 @@ function screenFor(confirmation: Confirmation) {
 export function ConfirmScreen({ navigation, route }: ScreenProps<'Confirm'>) {
   const { t } = useTranslation();
   const dates = useDates();
+  const balances = useBalances();
   const { labelOf } = useAccounts();
 
   // Only the tabs stay beneath the result, so that Back cannot reach this screen again.
@@ -38,10 +42,8 @@ export function ConfirmScreen({ navigation, route }: ScreenProps<'Confirm'>) {
     );
   }
 
-  const { quote, renewed, mayShowUnpaid, busy, problem, prompt, confirm, changeAccount } = useConfirm(
-    route.params,
-    showResult,
-  );
+  const { quote, interruption, locationOffer, mayShowUnpaid, busy, problem, prompt, confirm, changeAccount } =
+    useConfirm(route.params, showResult);
   const { amount, fee, schedule } = quote;
   const balanceAfter = useBalanceAfter(quote, busy);
   const accountSheet = useAccountSheet(quote.fromAccountId, (id) => changeAccount?.(id), true);
@@ -49,17 +51,20 @@ export function ConfirmScreen({ navigation, route }: ScreenProps<'Confirm'>) {
   useHoldBack(busy);
 
   const footer = (
-    <SubmitButton
-      icon="lock-closed-outline"
-      label={t(schedule ? 'confirm.schedule' : 'confirm.pay')}
-      {...{ busy, problem }}
-      onPress={confirm}
-    />
+    <>
+      <SubmitButton
+        icon="lock-closed-outline"
+        label={t(schedule ? 'confirm.schedule' : 'confirm.pay')}
+        {...{ busy, problem }}
+        onPress={confirm}
+      />
+      <DoubleTapGuard />
+    </>
   );
 
   return (
     <Screen title={t('confirm.title')} noBanner={busy} footer={footer} cover={prompt && <PinPrompt {...prompt} />}>
-      {renewed && <Notice tone="warning" icon="refresh" text={t('confirm.renewed')} />}
+      {interruption && <Notice tone="warning" icon="refresh" text={t(`confirm.${interruption}`)} />}
       {mayShowUnpaid && <Notice tone="warning" text={t('requests.mayShowUnpaid', { name: quote.payee.name })} />}
       {quote.warnings.map((warning) => (
         <Notice key={warning} tone="warning" text={t(`confirm.warnings.${warning}`)} />
@@ -73,19 +78,27 @@ export function ConfirmScreen({ navigation, route }: ScreenProps<'Confirm'>) {
           [t('facts.fee'), formatFee(t, fee)],
           [t('facts.total'), fee > 0 && formatXof(amount + fee)],
           [t('facts.from'), labelOf(quote.fromAccountId)],
-          [t('facts.balanceAfter'), !schedule && formatBalance(balanceAfter)],
+          [t('facts.balanceAfter'), !schedule && balances.format(balanceAfter)],
           [t('facts.reason'), quote.reason],
         ]}
       >
         <PayeeRow {...quote.payee} />
       </Summary>
       {changeAccount && accountSheet.open && (
-        <Button small kind="secondary" icon="swap-horizontal" label={t('account.switch')} onPress={accountSheet.open} />
+        <Button
+          small
+          kind="secondary"
+          icon="swap-horizontal"
+          label={t('account.switch')}
+          disabled={busy}
+          onPress={accountSheet.open}
+        />
       )}
       <Text variant="caption" tone="muted" centered>
         {t(schedule ? 'schedule.runsAt' : 'confirm.final')}
       </Text>
       {accountSheet.sheet}
+      {locationOffer && <LocationSheet name={quote.payee.name} {...locationOffer} />}
     </Screen>
   );
 }

@@ -9,7 +9,7 @@ import { Button } from '../../../shared/components/Button';
 import { Hero } from '../../../shared/components/Hero';
 import { Notice, ProblemNotice } from '../../../shared/components/Notice';
 import { AmountBox, Summary } from '../../../shared/components/Summary';
-import { describeProblem } from '../../../shared/i18n/describe';
+import { useBalances } from '../../../shared/components/useBalances';
 import { formatFee } from '../../../shared/money';
 import { PayeeRow } from '../../common/components/PayeeRow';
 import { Screen } from '../../common/components/Screen';
@@ -28,6 +28,7 @@ const LOOKS = {
 export function ResultScreen({ navigation, route }: ScreenProps<'Result'>) {
   const { t } = useTranslation();
   const dates = useDates();
+  const { describe } = useBalances();
   const { labelOf } = useAccounts();
   const { payment, transfer, outcome, known, unpaid, cause } = useResult(route.params.paymentKey, useIsFocused());
   const copyable = useCopyable();
@@ -52,7 +53,7 @@ export function ResultScreen({ navigation, route }: ScreenProps<'Result'>) {
       <Hero
         {...LOOKS[outcome]}
         title={t(`result.${outcome}.title`)}
-        text={cause ? describeProblem(t, cause) : t(`result.${outcome}.text`)}
+        text={cause ? describe(cause) : t(`result.${outcome}.text`)}
       />
       {unpaid && outcome !== 'corrected_unpaid' && (
         <Notice

@@ -108,6 +108,8 @@ export default {
     maximum: 'Maximum: {{amount}}.',
     available: 'Available: {{amount}}.',
     left: 'You can still send {{amount}}.',
+    nothingLeft: 'You cannot send any more for now.',
+    fee: 'Fee: {{amount}}.',
     tries_one: '{{count}} try left.',
     tries_other: '{{count}} tries left.',
   },

@@ -51,6 +51,7 @@ export default {
   pin: {
     authorisation: 'Authorisation',
     enter: 'Enter your PIN',
+    waiting: 'One moment…',
     existing: 'The one you already use in Kinkeli.',
     choose: {
       title: 'Choose a PIN',

@@ -4,6 +4,8 @@ export default {
   amount: {
     locked: 'The QR code sets this amount.',
     leftToday: "Left of today's limit: {{amount}}.",
+    useMost: 'Send the maximum: {{amount}}',
+    useMostHidden: 'Send the maximum',
     schedule: 'Schedule',
     scheduleHint: 'Pay later or regularly',
   },
@@ -16,10 +18,12 @@ export default {
     schedulePrompt: 'Schedule {{amount}} for {{name}}',
     final: 'An instant transfer cannot be cancelled.',
     renewed: 'This summary had expired and nothing was sent. Check it, then confirm again.',
+    positionLost: 'Your location was no longer available and nothing was sent. Confirm again.',
     warnings: {
       unknown: 'The bank asks you to check this payment carefully before you confirm.',
       first_payment: 'Your first payment to this recipient. Check the name.',
-      possible_duplicate: 'You sent them this same amount less than 10 minutes ago.',
+      possible_duplicate:
+        'You sent them this same amount less than 10 minutes ago, or in a payment that is still pending.',
       duplicate_schedule: 'This same payment is already scheduled for that date.',
       unusual_amount: 'This is far more than you usually send them. Check the zeros.',
       insufficient_funds: 'Your balance is too low today. Add money before that date, or the payment will fail.',

@@ -106,6 +106,8 @@ export default {
     maximum: 'Maximum\u00a0: {{amount}}.',
     available: 'Disponible\u00a0: {{amount}}.',
     left: 'Vous pouvez encore envoyer {{amount}}.',
+    nothingLeft: 'Vous ne pouvez plus rien envoyer pour le moment.',
+    fee: 'Frais\u00a0: {{amount}}.',
     tries_one: 'Il reste {{count}} essai.',
     tries_other: 'Il reste {{count}} essais.',
   },

@@ -50,6 +50,7 @@ export default {
   pin: {
     authorisation: 'Autorisation',
     enter: 'Saisissez votre code PIN',
+    waiting: 'Un instant…',
     existing: 'Celui que vous utilisez déjà dans Kinkeli.',
     choose: {
       title: 'Choisissez un code PIN',

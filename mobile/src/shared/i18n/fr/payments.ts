@@ -2,6 +2,8 @@ export default {
   amount: {
     locked: 'Montant fixé par le code QR.',
     leftToday: 'Plafond restant aujourd’hui\u00a0: {{amount}}.',
+    useMost: 'Envoyer le maximum\u00a0: {{amount}}',
+    useMostHidden: 'Envoyer le maximum',
     schedule: 'Programmer',
     scheduleHint: 'Payer plus tard ou régulièrement',
   },
@@ -14,10 +16,12 @@ export default {
     schedulePrompt: 'Programmer {{amount}} pour {{name}}',
     final: 'Un virement instantané ne peut pas être annulé.',
     renewed: 'Ce récapitulatif avait expiré et rien n’a été envoyé. Vérifiez-le, puis confirmez de nouveau.',
+    positionLost: 'Votre position n’était plus disponible et rien n’a été envoyé. Confirmez de nouveau.',
     warnings: {
       unknown: 'La banque vous invite à bien vérifier ce paiement avant de confirmer.',
       first_payment: 'C’est votre premier paiement à ce bénéficiaire. Vérifiez bien son nom.',
-      possible_duplicate: 'Vous lui avez déjà envoyé ce montant il y a moins de 10 minutes.',
+      possible_duplicate:
+        'Vous lui avez déjà envoyé ce montant il y a moins de 10 minutes, ou par un paiement encore en attente.',
       duplicate_schedule: 'Ce même paiement est déjà programmé à cette date.',
       unusual_amount: 'C’est bien plus que ce que vous lui envoyez d’habitude. Vérifiez les zéros.',
       insufficient_funds:

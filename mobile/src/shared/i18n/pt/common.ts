@@ -108,6 +108,8 @@ export default {
     maximum: 'Máximo: {{amount}}.',
     available: 'Disponível: {{amount}}.',
     left: 'Ainda pode enviar {{amount}}.',
+    nothingLeft: 'De momento, não pode enviar mais.',
+    fee: 'Comissão: {{amount}}.',
     tries_one: 'Resta {{count}} tentativa.',
     tries_other: 'Restam {{count}} tentativas.',
   },

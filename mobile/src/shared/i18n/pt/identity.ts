@@ -51,6 +51,7 @@ export default {
   pin: {
     authorisation: 'Autorização',
     enter: 'Introduza o seu PIN',
+    waiting: 'Um momento…',
     existing: 'O mesmo que já usa no Kinkeli.',
     choose: {
       title: 'Escolha um PIN',

@@ -4,6 +4,8 @@ export default {
   amount: {
     locked: 'Montante fixado pelo código QR.',
     leftToday: 'Limite disponível hoje: {{amount}}.',
+    useMost: 'Enviar o máximo: {{amount}}',
+    useMostHidden: 'Enviar o máximo',
     schedule: 'Agendar',
     scheduleHint: 'Pagar mais tarde ou regularmente',
   },
@@ -16,10 +18,12 @@ export default {
     schedulePrompt: 'Agendar {{amount}} para {{name}}',
     final: 'Uma transferência imediata não pode ser anulada.',
     renewed: 'Este resumo tinha expirado e nada foi enviado. Reveja-o e confirme de novo.',
+    positionLost: 'A sua localização deixou de estar disponível e nada foi enviado. Confirme de novo.',
     warnings: {
       unknown: 'O banco pede-lhe que verifique bem este pagamento antes de confirmar.',
       first_payment: 'Primeiro pagamento a este beneficiário. Verifique o nome.',
-      possible_duplicate: 'Já enviou este montante a este beneficiário há menos de 10 minutos.',
+      possible_duplicate:
+        'Já enviou este montante a este beneficiário há menos de 10 minutos, ou num pagamento ainda pendente.',
       duplicate_schedule: 'Este mesmo pagamento já está agendado para essa data.',
       unusual_amount: 'É muito mais do que costuma enviar a este beneficiário. Verifique os zeros.',
       insufficient_funds: 'O saldo atual não chega. Reforce a conta até essa data ou o pagamento falhará.',
