@@ -1,6 +1,7 @@
 import { afterEach, describe, expect, test, vi } from 'vitest';
 import { PIN, setUpBank } from '../../test/bank';
 import { createPhone, deviceDetails, randomKey } from '../../test/phone';
+import { shareOf } from '../support/shares';
 
 /** Holds every hash back while `gate` is set, and counts those that have begun. */
 const argon = vi.hoisted(() => ({ gate: null, open: () => {}, running: 0 }));
@@ -18,7 +19,7 @@ vi.mock('@node-rs/argon2', async (original) => {
 const holdHashes = () => void (argon.gate = new Promise((resolve) => (argon.open = resolve)));
 afterEach(() => argon.open());
 
-const bank = setUpBank({ maxCallsInFlight: 60 });
+const bank = setUpBank({ maxCallsInFlight: 80 });
 const NEW_PIN = '739154';
 const register = (ticket, fields) => bank.call('registerDevice', { ticket, ...deviceDetails(fields.pin), ...fields });
 
@@ -90,8 +91,11 @@ describe('sign-ins by the dozen', () => {
     const [phone, payee] = [await bank.customer(), await bank.register()];
     const { ticket } = await bank.verify(phone.record.phone);
     holdHashes();
-    const answers = [];
-    const guesses = Array.from({ length: 30 }, async () => answers.push(await register(ticket, { pin: NEW_PIN })));
+    const [answers, share] = [[], shareOf(bank.settings)];
+    expect(share).toBeGreaterThan(bank.context.pool.options.max);
+    const guesses = Array.from({ length: share + 18 }, async () =>
+      answers.push(await register(ticket, { pin: NEW_PIN })),
+    );
     await vi.waitUntil(() => answers.length === 18, 10_000);
     expect(answers.splice(0)).toEqual(Array(18).fill({ errorCode: 'SERVICE_UNAVAILABLE', retryAfter: 1 }));
     expect(argon.running).toBeLessThanOrEqual(2);
@@ -101,7 +105,7 @@ describe('sign-ins by the dozen', () => {
     await Promise.all(guesses);
     expect(answers.map(({ errorCode, triesLeft }) => triesLeft ?? errorCode).sort()).toEqual([
       ...[1, 2, 3, 4, 'PIN_TRIES_EXHAUSTED'],
-      ...Array(7).fill('SIGN_IN_EXPIRED'),
+      ...Array(share - 5).fill('SIGN_IN_EXPIRED'),
     ]);
     expect(await bank.query('select wrong_pins from users where id = $1', [phone.userId])).toEqual([{ wrong_pins: 5 }]);
   });
