@@ -56,6 +56,10 @@ export const endpoints = {
   acceptRequest: { method: 'post', path: '/v1/requests/:id/accept' },
   declineRequest: { method: 'post', path: '/v1/requests/:id/decline' },
   cancelRequest: { method: 'post', path: '/v1/requests/:id/cancel' },
+  identifyPayment: { method: 'post', path: '/v1/requests/:id/payment' },
+  blockRequester: { method: 'post', path: '/v1/requests/:id/block' },
+  listBlockedRequesters: { method: 'get', path: '/v1/blocked-requesters' },
+  unblockRequester: { method: 'delete', path: '/v1/blocked-requesters/:id' },
 
   createSchedule: { method: 'post', path: '/v1/schedules', keyed: true },
   listSchedules: { method: 'get', path: '/v1/schedules' },

@@ -102,6 +102,8 @@ export const ERROR_CODES = [
 
   // Requests, schedules and aliases
   'REQUEST_TO_SELF',
+  'REQUEST_LIMIT',
+  'REQUESTER_BLOCKED',
   'REQUEST_CLOSED',
   'REQUEST_BEING_PAID',
   'REQUEST_NOT_PAYABLE',

@@ -12,7 +12,7 @@ interface ConfirmedQuote {
 export type Action =
   | { type: 'pay'; quote: ConfirmedQuote }
   | { type: 'unlock' }
-  | { type: 'editSchedule'; id: string; amount: number; fee: number; date: string }
+  | { type: 'editSchedule'; id: string; amount: number; fee: number; date: string; thisTimeOnly?: boolean }
   | { type: 'addAlias'; accountId: string; value: string }
   | { type: 'resumeSchedule' | 'removeAlias' | 'revokeDevice'; id: string }
   | { type: 'enableBiometrics'; biometricKey: string }
@@ -27,7 +27,7 @@ function contentOf(action: Action): (string | number | undefined)[] {
     case 'unlock':
       return [];
     case 'editSchedule':
-      return [action.id, action.amount, action.fee, action.date];
+      return [action.id, action.amount, action.fee, action.date, ...(action.thisTimeOnly ? ['this time only'] : [])];
     case 'addAlias':
       return [action.accountId, action.value];
     case 'enableBiometrics':

@@ -4,3 +4,6 @@ export const DECLINE_REASONS = ['unknown_sender', 'wrong_amount', 'already_paid'
 export type DeclineReason = (typeof DECLINE_REASONS)[number];
 
 export const DEFAULT_DECLINE_REASON: DeclineReason = 'unknown_sender';
+
+/** From one requester to one payer. */
+export const MAX_OPEN_REQUESTS = 3;

@@ -47,6 +47,7 @@ const KNOWN_SINCE: {
     scheduled_run: '1.0.0',
     security: '1.0.0',
     request_cancelled: '1.1.0',
+    request_maybe_paid: '1.1.0',
   },
   event: {
     settled: '1.0.0',
@@ -67,6 +68,11 @@ const KNOWN_SINCE: {
     address_changed: '1.1.0',
     // With no event, it is money received, and not a payment that My QR announces.
     posted: { since: '1.1.0', before: null },
+    delayed: '1.1.0',
+    // With no event, each is a general security alert.
+    schedule_created: { since: '1.1.0', before: null },
+    schedule_changed: { since: '1.1.0', before: null },
+    schedules_paused: { since: '1.1.0', before: null },
   },
   kind: {
     payment: '1.0.0',

@@ -25,10 +25,15 @@ export const DEFAULT_QUOTAS = {
   aliasCodesPerUser: { count: 20, seconds: 86_400 },
   matchesPerContact: { count: 5, seconds: 86_400 },
   lookupsPerUser: { count: 100, seconds: 3600 },
+  quotesPerUser: { count: 500, seconds: 3600 },
+  /** Calls that move no money and still leave a lasting row, each kind apart. */
+  recordsPerDevice: { count: 500, seconds: 3600 },
   requestsPerUser: { count: 30, seconds: 86_400 },
   /** The whole bank's ceiling, which bounds its bill. */
   sms: { count: 20_000, seconds: 3600 },
 } satisfies Record<string, Quota>;
+
+export const DEFAULT_NOTIFICATION_DAYS = 180;
 
 export interface Settings {
   bank: Bank;
@@ -51,6 +56,8 @@ export interface Settings {
   minAppVersion?: string;
   limits: typeof DEFAULT_LIMITS;
   quotas: typeof DEFAULT_QUOTAS;
+  /** How long notifications are kept, if not for the default. */
+  notificationDays?: number;
   /** How long a lookup waits for the network's answer, in milliseconds. */
   lookupTimeout: number;
   /** Calls being worked on at once. Further ones get a 503. */

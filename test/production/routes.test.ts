@@ -76,9 +76,12 @@ const CALLS = {
   acceptRequest: (own) => ({ id: own.receivedRequest, input: { fromAccountId: own.account } }),
   declineRequest: (own) => ({ id: own.receivedRequest }),
   cancelRequest: (own) => ({ id: own.sentRequest }),
+  identifyPayment: (own) => ({ id: own.sentRequest, input: { transferId: randomUUID(), paid: true } }),
+  blockRequester: (own) => ({ id: own.receivedRequest }),
+  unblockRequester: (own) => ({ id: own.blocked }),
   createSchedule: (own) => ({ quote: own.datedQuote, input: { quoteId: own.datedQuote.id } }),
-  getScheduleFee: (own) => ({ id: own.schedule, input: { amount: 900 } }),
-  editSchedule: (own) => ({ id: own.schedule, input: { amount: 900, fee: 0, date: NEXT_WEEK } }),
+  getScheduleFee: (own) => ({ id: own.schedule, input: { amount: 900, date: NEXT_WEEK } }),
+  editSchedule: (own) => ({ id: own.schedule, input: { amount: 900, fee: 0, date: NEXT_WEEK, thisTimeOnly: true } }),
   pauseSchedule: (own) => ({ id: own.schedule }),
   resumeSchedule: (own) => ({ id: own.schedule, input: {} }),
   deleteSchedule: (own) => ({ id: own.schedule }),
@@ -101,6 +104,9 @@ async function furnish(customer) {
   const dated = () => phone.quote(OUTSIDER, 800, { schedule: WEEKLY });
   const quote = await phone.quote(OUTSIDER, 700);
   await vi.waitUntil(async () => (await phone.overview()).accounts[0].paymentAddress, 10_000);
+  const lastReceived = async () => (await phone.call('listRequests', { input: { direction: 'received' } })).items[0].id;
+  await site.network.requestIn({ from: 'oumou', iban: account.iban, amount: 650 });
+  await phone.call('blockRequester', { id: await lastReceived() });
   await site.network.requestIn({ from: 'cheikh', iban: account.iban, amount: 600 });
   const asked = { payer: OUTSIDER, toAccountId: account.id, amount: 400 };
   const alias = { accountId: account.id, type: 'custom', value: `shop${customer.customerNo}` };
@@ -114,7 +120,8 @@ async function furnish(customer) {
     datedQuote: await dated(),
     schedule: (await phone.confirm(await dated())).id,
     sentRequest: (await phone.call('createRequest', { key: randomUUID(), input: asked })).id,
-    receivedRequest: (await phone.call('listRequests', { input: { direction: 'received' } })).items[0].id,
+    receivedRequest: await lastReceived(),
+    blocked: (await phone.call('listBlockedRequesters')).items[0].id,
     alias: (await phone.authorised('addAlias', { input: alias })).alias.id,
   };
   const { user, accounts } = await phone.overview();

@@ -11,6 +11,7 @@ const overview = z.object({
   transfers: z.array(transfer).describe("Each account's last ten, and every one still pending, newest first."),
   beneficiaries: z.array(beneficiary),
   openRequests: z.int().describe('Received requests that await an answer.'),
+  pausedSchedules: z.int().describe('Schedules that are `pausedForSafety`.'),
   unread: z.int(),
   sequence: sequence.describe('The latest notification that this overview reflects.'),
   serverTime: instant,

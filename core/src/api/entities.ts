@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { TRANSFER_ERRORS } from '../errors';
+import { DECLINE_REASONS } from '../requests';
 import { country, day, errorCode, francs, id, instant, language, repeat, sequence } from './values';
 
 export const bank = z
@@ -188,6 +189,13 @@ export const paymentRequest = z
     details: requestDetails.optional(),
     status: z.enum(['pending', 'accepted', 'declined', 'cancelled', 'expired']),
     beingPaid: z.boolean().describe('A transfer for it is in flight: it cannot be answered, cancelled or expire.'),
+    declineReason: z.enum(DECLINE_REASONS).optional().describe('Why the payer declined, if they said.'),
+    possiblePayment: z
+      .object({ transferId: id, payerName: z.string(), receivedAt: instant })
+      .optional()
+      .describe(
+        'A credit of the exact amount from someone else. The share page shows no code until the requester has answered `identifyPayment`.',
+      ),
     shareUrl: z.string().nullable().describe('Set while it is pending, if the network cannot take it to the payer.'),
     expiresAt: instant,
     transferId: id.nullable(),
@@ -209,6 +217,10 @@ export const scheduledPayment = z
     resumesOn: day.nullable().describe('The date that Resume would give. Null if only a new date can restart it.'),
     repeat,
     status: z.enum(['active', 'paused', 'completed', 'failed']),
+    delayed: z.boolean().describe("Today's run could not be made yet, and is tried until the day ends."),
+    pausedForSafety: z
+      .boolean()
+      .describe('The bank paused it, since a thief may have set it. Resuming, editing or pausing it clears this.'),
     errorCode: errorCode.nullable(),
     lastTransferId: id.nullable(),
   })
@@ -228,11 +240,12 @@ export const notification = z
       'request_accepted',
       'request_declined',
       'request_cancelled',
+      'request_maybe_paid',
       'scheduled_run',
       'security',
     ]),
     payloadId: id.describe(
-      'The transfer, request or schedule; for `security`, the device, alias, account or transfer.',
+      'The transfer, request or schedule; for `security`, the device, alias, account, transfer or schedule.',
     ),
     event: z
       .enum([
@@ -253,6 +266,10 @@ export const notification = z
         'unusual_transfer',
         'record_incomplete',
         'address_changed',
+        'delayed',
+        'schedule_created',
+        'schedule_changed',
+        'schedules_paused',
       ])
       .nullable()
       .describe(

@@ -11,7 +11,7 @@ export type { CallSchemas } from './call';
 export type * from './entities';
 export * as entities from './entities';
 export * from './json-schema';
-export type { TransferState } from './payment-calls';
+export type { BlockedRequester, TransferState } from './payment-calls';
 export type { Statement, StatementLine } from './statement-calls';
 export type { Authorisation, Position, Proof } from './values';
 export * as values from './values';

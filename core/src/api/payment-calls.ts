@@ -11,6 +11,7 @@ import {
   day,
   francs,
   id,
+  instant,
   position,
   proof,
   refusal,
@@ -25,6 +26,15 @@ const reason = text(1000).optional();
 /** A transfer with the balances and limits as they stood when it was read. */
 const transferState = z.object({ transfer, account, limits });
 export type TransferState = z.infer<typeof transferState>;
+
+const blockedRequester = z.object({ id, name: z.string(), institution: z.string(), createdAt: instant });
+export type BlockedRequester = z.infer<typeof blockedRequester>;
+
+const editOutlook = z.object({
+  willRun: z.boolean().describe('False if the schedule would stay paused or failed.'),
+  thenThisTime: day.nullable().describe('The run after `date`, with `thisTimeOnly`.'),
+  thenForGood: day.nullable().describe('The run after `date`, without it.'),
+});
 
 export const paymentCalls = {
   lookUp: {
@@ -106,6 +116,17 @@ export const paymentCalls = {
     output: paymentRequest,
   },
   cancelRequest: { summary: 'Cancel a sent request.', output: paymentRequest },
+  identifyPayment: {
+    summary: "Say whether a sent request's `possiblePayment` paid it. If not, its code returns to the share page.",
+    input: z.object({ transferId: id, paid: z.boolean() }),
+    output: paymentRequest,
+  },
+  blockRequester: {
+    summary: 'Decline every open request from the sender of a received one, and refuse their later ones.',
+    output: paymentRequest,
+  },
+  listBlockedRequesters: { summary: 'Blocked requesters, the latest first.', output: listOf(blockedRequester) },
+  unblockRequester: { summary: 'Take requests from a blocked requester again.', output: done },
 
   createSchedule: {
     summary: 'Schedule a quote that was made with a date.',
@@ -114,16 +135,25 @@ export const paymentCalls = {
   },
   listSchedules: { summary: 'Scheduled payments, the next to run first.', output: listOf(scheduledPayment) },
   getScheduleFee: {
-    summary: 'The fee that a schedule would have with another amount.',
-    input: z.object({ amount: z.coerce.number().int() }),
-    output: z.object({ fee: francs }),
+    summary: 'The fee that a schedule would have with another amount and, given a date, when it would run.',
+    input: z.object({ amount: z.coerce.number().int(), date: day.optional() }),
+    output: z.object({ fee: francs, outlook: editOutlook.optional() }),
   },
   editSchedule: {
-    summary: 'Change amount and date. A failed schedule becomes active, and a paused one stays paused.',
+    summary:
+      'Change amount and date. A new date restarts a failed schedule, or a paused one that has no date left. Nothing else does.',
     input: z.object({
       amount: francs,
       fee: francs,
       date: day,
+      thisTimeOnly: z
+        .boolean()
+        .optional()
+        .describe('The series returns to its own days after `date`. The proof covers it.'),
+      seenWillRun: z
+        .boolean()
+        .optional()
+        .describe('The `willRun` that the user saw. The edit is refused if it no longer holds.'),
       seenNextRunAt: day
         .optional()
         .describe('The `nextRunAt` that the user saw. The edit is refused if it has moved since.'),

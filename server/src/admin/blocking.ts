@@ -1,11 +1,11 @@
-import { and, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Store } from '../context';
 import { revokeDevices } from '../identity/devices';
+import { pauseSuspectSchedules } from '../identity/suspect-schedules';
 import { OperatorError } from '../production/operator-error';
 import { cancelOpenRequests, rowsForCancelling } from '../requests/rules';
 import { signIns } from '../store/tables/identity';
 import { requests } from '../store/tables/requests';
-import { schedules } from '../store/tables/schedules';
 import { transact } from '../store/transact';
 import type { Author } from '../store/unit-of-work';
 import { REASON_OPTION, type DeclareCommand } from './command';
@@ -26,11 +26,7 @@ export async function block(store: Store, customer: string, author: Author, askF
     work.audit({ userId: user.id, action: 'block', ...author });
     await revokeDevices(work, tx, user.id, 'CUSTOMER_BLOCKED');
     await cancelOpenRequests(work, tx, sentRequests);
-    // Whoever had the phone may have made some, so the customer resumes those that are theirs.
-    await tx
-      .update(schedules)
-      .set({ status: 'paused', dueAt: null })
-      .where(and(eq(schedules.userId, user.id), eq(schedules.status, 'active')));
+    await pauseSuspectSchedules(work, tx, user.id);
   });
   say(
     `${nameOf(user)} is blocked and signed out of every device. No payment can leave, their schedules are paused, and their open requests are cancelled.`,

@@ -52,10 +52,16 @@ const TEXTS: Record<ReturnType<typeof topicOf>, Texts | null> = {
     en: 'Someone asks you to pay {amount}. Nothing is paid unless you agree.',
     pt: 'Alguém lhe pede que pague {amount}. Nada é pago sem o seu acordo.',
   },
+  request_maybe_paid: {
+    fr: 'Votre demande de {amount} a-t-elle été payée ? Son lien attend votre réponse.',
+    en: 'Was your request for {amount} paid? Its link is on hold until you answer.',
+    pt: 'O seu pedido de {amount} foi pago? O link aguarda a sua resposta.',
+  },
   transfer_out: null,
   scheduled_run: null,
   request_declined: null,
   request_cancelled: null,
+  delayed: null,
 
   // The reset itself alerts every contact on record.
   pin_reset: null,
@@ -80,6 +86,21 @@ const TEXTS: Record<ReturnType<typeof topicOf>, Texts | null> = {
     fr: 'Un virement inhabituel de {amount} a été ordonné.',
     en: 'An unusual transfer of {amount} was ordered.',
     pt: 'Foi ordenado um pagamento invulgar de {amount}.',
+  },
+  schedule_created: {
+    fr: 'Un paiement de {amount} a été programmé.',
+    en: 'A payment of {amount} was scheduled.',
+    pt: 'Foi agendado um pagamento de {amount}.',
+  },
+  schedule_changed: {
+    fr: 'Un paiement programmé de {amount} a été modifié ou réactivé.',
+    en: 'A scheduled payment of {amount} was changed or resumed.',
+    pt: 'Um pagamento agendado de {amount} foi alterado ou retomado.',
+  },
+  schedules_paused: {
+    fr: "Des paiements programmés sont suspendus. Vérifiez-les dans l'appli.",
+    en: 'Scheduled payments were paused for your safety. Check them in the app.',
+    pt: 'Foram suspensos pagamentos agendados. Verifique-os na app.',
   },
   alias_added: {
     fr: 'Un alias a été ajouté à votre compte.',

@@ -9,6 +9,7 @@ import { listBeneficiaries } from '../recipients/beneficiaries';
 import { alertOptOuts } from '../store/tables/alerts';
 import { users } from '../store/tables/identity';
 import { requests } from '../store/tables/requests';
+import { schedules } from '../store/tables/schedules';
 import { limitsOf } from '../transfers/allowance';
 import { recentTransfers } from '../transfers/history';
 
@@ -19,6 +20,10 @@ const readCustomer = prepared((db) =>
     .select({
       user: users,
       optOuts: db.$count(alertOptOuts, eq(alertOptOuts.userId, userId)),
+      pausedSchedules: db.$count(
+        schedules,
+        and(eq(schedules.userId, userId), eq(schedules.status, 'paused'), eq(schedules.suspect, true)),
+      ),
       openRequests: db.$count(
         requests,
         and(
@@ -50,7 +55,7 @@ export const getOverview: Handlers['getOverview'] = ({ pool, clock, settings }, 
         listBeneficiaries(tx, userId),
       ]);
       if (!found) throw new Error("A device's customer is missing");
-      const { user, optOuts, openRequests } = found;
+      const { user, optOuts, openRequests, pausedSchedules } = found;
       return {
         user: {
           id: user.id,
@@ -71,6 +76,7 @@ export const getOverview: Handlers['getOverview'] = ({ pool, clock, settings }, 
         transfers,
         beneficiaries,
         openRequests,
+        pausedSchedules,
         unread: await unreadFor(tx, readerOf(caller, version), user),
         sequence: user.sequence,
         serverTime: now.toISOString(),

@@ -1,4 +1,4 @@
-import { MINUTE, SECOND } from '@kinkeli/core';
+import { DAY, MINUTE, SECOND } from '@kinkeli/core';
 import { queueAlerts } from '../alerts/due';
 import { updateDirectory } from '../aliases/directory/sending';
 import type { Context } from '../context';
@@ -8,6 +8,7 @@ import { askForParticipants } from '../membership/participants';
 import { every } from '../membership/periodic';
 import { askForReports } from '../membership/reports';
 import { sendQueuedMail, sendQueuedSms } from '../messaging/sending';
+import { removeOldNotifications } from '../notifications/removal';
 import { expireRequests } from '../requests/expiry';
 import { sendRefusals } from '../requests/refusals';
 import { runSchedules } from '../schedules/runs';
@@ -36,6 +37,7 @@ const JOBS: Record<string, (context: Context) => Promise<void>> = {
   sendQueuedSms,
   sendQueuedMail,
   cleanUp,
+  removeOldNotifications: every(DAY, 'old notifications', removeOldNotifications),
 };
 
 /** Does all the background work that is due by the clock. */

@@ -9,6 +9,7 @@ import { customerOf } from './customers';
 import { changeDevice, revokeDevices } from './devices';
 import { hashPin } from './pin-hashes';
 import { authorised } from './proofs';
+import { notSetOn, pauseSuspectSchedules } from './suspect-schedules';
 
 export const changePin: Handlers['changePin'] = async (context, call) => {
   const { pin, pinKey, authorisation } = call.input;
@@ -23,6 +24,7 @@ export const changePin: Handlers['changePin'] = async (context, call) => {
     await tx.update(users).set({ pinHash }).where(eq(users.id, userId));
     await revokeDevices(work, tx, userId, 'SESSION_REVOKED', deviceId);
     work.notify(userId, { type: 'security', event: 'pin_changed', payloadId: deviceId });
+    await pauseSuspectSchedules(work, tx, userId, notSetOn(deviceId));
     return changeDevice(tx, call.caller, { pinKey: sealKey(work.settings.secrets, deviceId, pinKey) });
   });
 };
@@ -40,6 +42,7 @@ export const enableBiometrics: Handlers['enableBiometrics'] = async (context, ca
 
 export const disableBiometrics: Handlers['disableBiometrics'] = (context, { caller }) =>
   transact(context, { users: [caller.userId] }, (work, tx) => {
-    work.audit({ userId: caller.userId, deviceId: caller.deviceId, action: 'disableBiometrics' });
+    if (caller.biometricKey)
+      work.audit({ userId: caller.userId, deviceId: caller.deviceId, action: 'disableBiometrics' });
     return changeDevice(tx, caller, { biometricKey: null });
   });

@@ -9,6 +9,7 @@ import type { UnitOfWork } from '../store/unit-of-work';
 import { refuse } from '../support/refusal';
 import { authorised } from './proofs';
 import { newSession } from './sessions';
+import { pauseSuspectSchedules, setOn } from './suspect-schedules';
 
 const ERASED_AT_ONCE = 100;
 
@@ -98,5 +99,6 @@ export const revokeDevice: Handlers['revokeDevice'] = (context, call) =>
     if (!device) return refuse('NOT_FOUND');
     work.revoke(userId, device.id, 'SESSION_REVOKED');
     work.notify(userId, { type: 'security', event: 'device_revoked', payloadId: device.id, name: device.model });
+    await pauseSuspectSchedules(work, tx, userId, setOn(device.id));
     return {};
   });

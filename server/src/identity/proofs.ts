@@ -10,6 +10,7 @@ import type { UnitOfWork } from '../store/unit-of-work';
 import { equalDigests, openKey } from '../support/crypto';
 import { isRefused, refuse, type Outcome, type Refused } from '../support/refusal';
 import { clearWrongPins, countWrongPin, pinDelay } from './pins';
+import { countRecord, UNCOUNTED, withinRecordQuota } from './record-quota';
 
 /** Checks a proof and counts a wrong PIN, in one step under the customer's lock. The device must be loaded. */
 export function checkProof(
@@ -43,7 +44,7 @@ export function checkProof(
 }
 
 /** Does `work` under the customer's lock, if the call carries a proof of this action that has not been used. */
-export function authorised<Result>(
+export async function authorised<Result>(
   context: Context,
   { caller, input: { authorisation } }: { caller: Caller; input: { authorisation: Authorisation } },
   action: Action,
@@ -52,6 +53,8 @@ export function authorised<Result>(
 ): Promise<Outcome<Result>> {
   const { userId, deviceId } = caller;
   const { nonce, method } = authorisation;
+  const spent = await countRecord(context, caller, action.type);
+  if (spent) return spent;
   return transact(context, { ...toLock, users: [userId], devices: [deviceId], keys: [nonce] }, async (work, tx) => {
     if (work.usedKey(userId, nonce)) return refuse('PROOF_USED');
     const denied = checkProof(work, caller, action, nonce, authorisation);
@@ -67,15 +70,17 @@ export function authorised<Result>(
 }
 
 /** A nonce that was never seen is used up in the same step, so that "not done" stays true if its call arrives late. */
-export const findProofOutcome: Handlers['findProofOutcome'] = (
-  context,
-  { caller: { userId, deviceId }, input: { nonce } },
-) =>
-  transact(context, { users: [userId], devices: [deviceId], keys: [nonce] }, (work) => {
-    const revoked = work.revokedDevices.find(deviceId)?.revoked;
-    if (revoked) return refuse(revoked);
-    const { content, refusal } =
-      work.usedKey(userId, nonce) ??
+export const findProofOutcome: Handlers['findProofOutcome'] = (context, { caller, input: { nonce } }) => {
+  const { userId, deviceId } = caller;
+  return withinRecordQuota(context, caller, 'closed nonce', (counted) =>
+    transact(context, { users: [userId], devices: [deviceId], keys: [nonce] }, (work) => {
+      const revoked = work.revokedDevices.find(deviceId)?.revoked;
+      if (revoked) return refuse(revoked);
+      const used = work.usedKey(userId, nonce);
+      if (used) return { done: used.content !== null && !used.refusal };
+      if (!counted) return UNCOUNTED;
       work.keys.add({ key: nonce, userId, deviceId, content: null, resultId: null, refusal: null });
-    return { done: content !== null && !refusal };
-  });
+      return { done: false };
+    }),
+  );
+};

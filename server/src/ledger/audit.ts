@@ -106,7 +106,8 @@ const INVARIANTS: Record<string, SQL> = {
     left join (
       select user_id as id, count(*) as total, count(*) filter (where not read) as fresh from notifications group by 1
     ) sent using (id)
-    where (sequence - coalesce(total, 0)) % ${RESTORE_JUMP} <> 0 or unread <> coalesce(fresh, 0)`,
+    left join (select user_id as id, total as removed from removed_notifications) aged using (id)
+    where (sequence - coalesce(total, 0) - coalesce(removed, 0)) % ${RESTORE_JUMP} <> 0 or unread <> coalesce(fresh, 0)`,
 };
 
 const EXAMPLES = 5;

@@ -1,7 +1,7 @@
 import { isVersion, SECOND } from '@kinkeli/core';
 import { ownCodeOfIban } from '../accounts/member-codes';
-import { DEFAULT_LIMITS, DEFAULT_QUOTAS, type Rate, type Settings } from '../settings';
-import { group, variable, type Readers } from './environment';
+import { DEFAULT_LIMITS, DEFAULT_QUOTAS, type Quota, type Rate, type Settings } from '../settings';
+import { group, variable, type Reader, type Readers } from './environment';
 import { readParticipants } from './participants';
 import {
   email,
@@ -37,6 +37,19 @@ const availability = group(
   },
 );
 
+const lookupsPerUser = variable('QUOTA_LOOKUPS_PER_CUSTOMER', quota.default(DEFAULT_QUOTAS.lookupsPerUser));
+
+const perSecond = ({ count, seconds }: Quota) => count / seconds;
+
+/** A quota whose default grows with that of lookups, so that raising that one still lets customers pay more often. */
+const aboveLookups =
+  (name: string, usual: Quota): Reader<Quota> =>
+  (environment) => {
+    const { given, lookups } = group({ given: variable(name, quota.optional()), lookups: lookupsPerUser })(environment);
+    const growth = Math.max(1, perSecond(lookups) / perSecond(DEFAULT_QUOTAS.lookupsPerUser));
+    return given ?? { ...usual, count: Math.round(usual.count * growth) };
+  };
+
 export const SETTINGS: Readers<Settings> = {
   bank: group({
     name: variable('BANK_NAME', text),
@@ -67,11 +80,14 @@ export const SETTINGS: Readers<Settings> = {
     codesPerAddress: variable('QUOTA_CODES_PER_ADDRESS', quota.default(DEFAULT_QUOTAS.codesPerAddress)),
     aliasCodesPerUser: variable('QUOTA_ALIAS_CODES_PER_CUSTOMER', quota.default(DEFAULT_QUOTAS.aliasCodesPerUser)),
     matchesPerContact: variable('QUOTA_MATCHES_PER_CONTACT', quota.default(DEFAULT_QUOTAS.matchesPerContact)),
-    lookupsPerUser: variable('QUOTA_LOOKUPS_PER_CUSTOMER', quota.default(DEFAULT_QUOTAS.lookupsPerUser)),
+    lookupsPerUser,
+    quotesPerUser: aboveLookups('QUOTA_QUOTES_PER_CUSTOMER', DEFAULT_QUOTAS.quotesPerUser),
+    recordsPerDevice: aboveLookups('QUOTA_RECORDS_PER_DEVICE', DEFAULT_QUOTAS.recordsPerDevice),
     requestsPerUser: variable('QUOTA_REQUESTS_PER_CUSTOMER', quota.default(DEFAULT_QUOTAS.requestsPerUser)),
     sms: variable('QUOTA_SMS', quota.default(DEFAULT_QUOTAS.sms)),
   }),
   minAppVersion: variable('MIN_APP_VERSION', text.refine(isVersion, 'must be a version such as 1.1.0').optional()),
+  notificationDays: variable('NOTIFICATION_DAYS', whole(30, 36_500).optional()),
   lookupTimeout: variable('LOOKUP_TIMEOUT_MS', whole(100, 15 * SECOND).default(8 * SECOND)),
   maxCallsInFlight: variable('MAX_CALLS_IN_FLIGHT', whole(1, 100_000).default(1000)),
   trustedProxies: variable('TRUSTED_PROXIES', subnets.default([])),

@@ -28,7 +28,7 @@ import { after } from '../support/time';
 export const accountKeyOf = ({ participant, account }: Pick<ForeignParty, 'participant' | 'account'>): string =>
   fingerprint(participant, account);
 
-const holderKeyOf = ({ name, idNumber }: Pick<ForeignParty, 'name' | 'idNumber'>): string =>
+export const holderKeyOf = ({ name, idNumber }: Pick<ForeignParty, 'name' | 'idNumber'>): string =>
   fingerprint(nameKey(name), idNumber);
 
 const notFound = ({ type }: Handle) => refuse(type === 'iban' ? 'PAYEE_NOT_FOUND' : 'ALIAS_NOT_FOUND');

@@ -1,12 +1,12 @@
-import { DEFAULT_DECLINE_REASON } from '@kinkeli/core';
 import type { Context } from '../context';
 import type { Call, Handlers } from '../http/handlers';
+import { spendQuota } from '../identity/quotas';
 import { storeLookup } from '../recipients/lookups';
 import type { RequestRow } from '../store/tables/requests';
 import { transactBatched } from '../store/transact';
 import type { UnitOfWork } from '../store/unit-of-work';
 import { isRefused, refuse } from '../support/refusal';
-import { whyNotOpen } from '../transfers/linked-requests';
+import { dropPossiblePayment, whyNotOpen } from '../transfers/linked-requests';
 import { quote } from '../transfers/quotes';
 import { findPayable, paymentOf } from './paying';
 import { presentDetails, presentRequest } from './present';
@@ -14,7 +14,7 @@ import { findRequest } from './reading';
 import { markCancelled, markDeclined, rowsForRequest } from './rules';
 
 export const acceptRequest: Handlers['acceptRequest'] = async (context, { caller: { userId }, id, input }) => {
-  const request = await findPayable(context, userId, id);
+  const request = (await spendQuota(context, 'quotesPerUser', userId)) ?? (await findPayable(context, userId, id));
   if (isRefused(request)) return request;
   const payment = await paymentOf(context, userId, request);
   if (isRefused(payment)) return payment;
@@ -49,9 +49,24 @@ async function close(
 }
 
 export const declineRequest: Handlers['declineRequest'] = (context, call) =>
-  close(context, call, 'declined', (work, request) =>
-    markDeclined(work, request, call.input?.reason ?? DEFAULT_DECLINE_REASON),
-  );
+  close(context, call, 'declined', (work, request) => markDeclined(work, request, call.input?.reason ?? null));
 
 export const cancelRequest: Handlers['cancelRequest'] = (context, call) =>
   close(context, call, 'cancelled', markCancelled);
+
+/** Either answer can be repeated. The requester already knows of the money, so Yes notifies nobody. */
+export const identifyPayment: Handlers['identifyPayment'] = async (context, { caller: { userId }, id, input }) => {
+  const { transferId, paid } = input;
+  const found = await findRequest(context, userId, id, 'sent');
+  if (!found) return refuse('NOT_FOUND');
+  return transactBatched(context, rowsForRequest(found), (work) => {
+    const request = work.requests.get(id);
+    if (!paid) dropPossiblePayment(work, request, transferId);
+    else if (request.possiblePayments?.some((payment) => payment.transferId === transferId)) {
+      const refused = whyNotOpen(request, work.now);
+      if (refused) return refused;
+      work.requests.change(request, { status: 'accepted', creditId: transferId, possiblePayments: null });
+    }
+    return presentRequest(work.settings, request, userId);
+  });
+};

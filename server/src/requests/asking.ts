@@ -9,6 +9,7 @@ import type { ForeignParty } from '../gateways/network';
 import type { Handlers } from '../http/handlers';
 import { customerWith } from '../identity/customers';
 import { spendQuota } from '../identity/quotas';
+import { UNCOUNTED, withinRecordQuota } from '../identity/record-quota';
 import { findRecipient } from '../recipients/directory';
 import { readTarget } from '../recipients/targets';
 import { Replay, replay, spendKey } from '../store/idempotency';
@@ -20,8 +21,9 @@ import { fingerprint, randomToken } from '../support/crypto';
 import { isRefused, refuse, Refused, type Outcome } from '../support/refusal';
 import { withinShare } from '../support/shares';
 import { after } from '../support/time';
+import { rowsForAdmission, whyNotAdmitted } from './admission';
 import { getRequest } from './reading';
-import { openRequest } from './rules';
+import { openRequest, type Particulars } from './rules';
 
 const REFERENCE_LENGTH = 20;
 
@@ -67,7 +69,7 @@ function open(
   if (work.users.get(user.id).blockedAt) return refuse('CUSTOMER_BLOCKED');
   if (work.accounts.get(account.id).status === 'closed') return refuse('ACCOUNT_CLOSED');
   const inBank = payerUserId !== null;
-  return openRequest(work, {
+  const request: Particulars = {
     id: timeOrderedId(),
     endToEndId: payer?.endToEndId ?? null,
     reference: randomReference(REFERENCE_LENGTH),
@@ -85,7 +87,9 @@ function open(
     delivered: inBank || null,
     shareToken: inBank ? null : randomToken(),
     expiresAt: after(work.now, (input.expiresInDays ?? REQUEST_EXPIRY_DAYS.usual) * DAY),
-  });
+  };
+  const fault = whyNotAdmitted(work, request);
+  return fault ? refuse(fault) : openRequest(work, request);
 }
 
 /** It is sent once. Unless the network is known to have taken it, the requester is offered the link. */
@@ -120,14 +124,17 @@ export const createRequest: Handlers['createRequest'] = async (context, { caller
   const drafted = await draft(context, userId, input);
   const toLock = isRefused(drafted)
     ? { users: [userId] }
-    : { users: [userId, drafted.payerUserId], accounts: [input.toAccountId] };
-  const made = await transactBatched(context, { ...toLock, keys: [key] }, (work) => {
-    const raced = work.usedKey(userId, key);
-    if (raced) return replay(raced, content);
-    const request = isRefused(drafted) ? drafted : open(work, drafted, input);
-    spendKey(work, { userId, key, content }, request);
-    return request;
-  });
+    : { ...rowsForAdmission(userId, drafted.payerUserId), accounts: [input.toAccountId] };
+  const made = await withinRecordQuota(context, caller, 'refused request', (counted) =>
+    transactBatched(context, { ...toLock, keys: [key] }, (work) => {
+      const raced = work.usedKey(userId, key);
+      if (raced) return replay(raced, content);
+      const request = isRefused(drafted) ? drafted : open(work, drafted, input);
+      if (isRefused(request) && !counted) return UNCOUNTED;
+      spendKey(work, { userId, key, content }, request);
+      return request;
+    }),
+  );
   if (isRefused(made) || made instanceof Replay) return repeat(made);
 
   if (!isRefused(drafted) && drafted.payer?.route.via === 'network') {

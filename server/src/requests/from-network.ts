@@ -1,22 +1,25 @@
-import { DAY, tidy } from '@kinkeli/core';
-import { and, eq, isNotNull, isNull, sql } from 'drizzle-orm';
+import { DAY, SECOND, tidy } from '@kinkeli/core';
+import { and, eq, gt, isNotNull, isNull, sql } from 'drizzle-orm';
 import { v7 as timeOrderedId } from 'uuid';
 import type { Holder } from '../accounts/holders';
 import { answeringCode, isOwnCode } from '../accounts/member-codes';
 import type { Context } from '../context';
+import { columnsOf } from '../database/columns';
 import type { RefusalReason } from '../gateways/messages/requests';
 import type { Inbound } from '../gateways/network';
 import { limitsFor } from '../identity/limits';
 import { institutionName, readParticipants } from '../membership/participants';
+import { holderKeyOf } from '../recipients/directory';
 import type { Handle } from '../store/tables/recipients';
 import { requests } from '../store/tables/requests';
-import { transact } from '../store/transact';
-import { after } from '../support/time';
+import { transact, transactBatched } from '../store/transact';
+import { after, before } from '../support/time';
 import { tellRequester, whyNotOpen } from '../transfers/linked-requests';
 import { findPayee } from '../transfers/payee';
 import { accountKeysOf } from '../transfers/plain-orders';
+import { haveOneRequester, rowsForAdmission, whyNotAdmitted } from './admission';
 import { sendRefusals } from './refusals';
-import { markDeclined, openRequest, rowsForRequest } from './rules';
+import { markDeclined, openRequest, rowsForRequest, type Particulars } from './rules';
 
 type Requested = Inbound<'paymentRequested'>;
 
@@ -69,9 +72,47 @@ async function particularsOf(context: Context, message: Requested, holder: Holde
     payerKey: null,
     shareToken: null,
     messageId,
-    received: { channel, request, memberCode, accountKeys: accountKeysOf(requester) },
+    received: {
+      channel,
+      request,
+      memberCode,
+      accountKeys: accountKeysOf(requester),
+      holderKey: requester.idNumber && holderKeyOf(requester),
+    },
     expiresAt: expiryOf(expiresAt, clock.now()),
   };
+}
+
+const requesterColumns = columnsOf(requests, ['requesterId', 'requesterHandle', 'received']);
+
+/** Requests that expire in seconds are never three at once, so one requester's also have a customer's own quota. */
+async function hasAskedTooOften({ db, clock, settings }: Context, request: Particulars, payerUserId: string) {
+  const { count, seconds } = settings.quotas.requestsPerUser;
+  const recent = await db
+    .select(requesterColumns)
+    .from(requests)
+    .where(and(eq(requests.payerUserId, payerUserId), gt(requests.createdAt, before(clock.now(), seconds * SECOND))));
+  return recent.filter((other) => haveOneRequester(request, other)).length >= count;
+}
+
+const REASON_FOR = { REQUESTER_BLOCKED: 'unknown_sender', REQUEST_LIMIT: 'over_limit' } as const;
+
+/** Shows the request to its payer, unless it is known already, or gives the reason to refuse it. */
+async function deliver(
+  context: Context,
+  { endToEndId, requester }: Requested,
+  particulars: Awaited<ReturnType<typeof particularsOf>>,
+  { user }: Holder,
+): Promise<RefusalReason | null> {
+  const request = { ...particulars, payerUserId: user.id, payerName: user.name, delivered: true, requester };
+  if (await hasAskedTooOften(context, request, user.id)) return 'over_limit';
+  const toLock = { ...rowsForAdmission(null, user.id), requestsByEndToEndId: [endToEndId] };
+  return transactBatched(context, toLock, (work) => {
+    if (work.requests.all().some((known) => known.endToEndId === endToEndId)) return null;
+    const fault = whyNotAdmitted(work, request);
+    if (!fault) openRequest(work, request);
+    return fault && REASON_FOR[fault];
+  });
 }
 
 /** Someone at another institution asks a customer for money. A repeated message changes nothing. */
@@ -80,35 +121,22 @@ export async function paymentRequested(context: Context, message: Requested): Pr
   const { iban = null, other, alias } = message.payer;
   const holder = await findPayee(db, { payeeIban: iban, payeeNumber: other, payeeAlias: alias });
   const particulars = await particularsOf(context, message, holder);
-  const refusalReason = whyRefused(context, holder, message.amount);
+  const refusalReason =
+    whyRefused(context, holder, message.amount) ?? (holder && (await deliver(context, message, particulars, holder)));
+  if (!refusalReason) return;
 
-  if (!holder || refusalReason) {
-    const now = clock.now();
-    await db
-      .insert(requests)
-      .values({
-        ...particulars,
-        status: 'declined',
-        beingPaid: false,
-        refusalReason,
-        refusalDueAt: now,
-        createdAt: now,
-      })
-      .onConflictDoNothing();
-    return tasks.run('sendRefusals', sendRefusals(context));
-  }
-
-  const { id: payerUserId, name: payerName } = holder.user;
-  await transact(context, { users: [payerUserId] }, async (work, tx) => {
-    if (await tx.$count(requests, eq(requests.endToEndId, message.endToEndId))) return;
-    openRequest(work, { ...particulars, payerUserId, payerName, delivered: true, requester: message.requester });
-  });
+  const now = clock.now();
+  await db
+    .insert(requests)
+    .values({ ...particulars, status: 'declined', beingPaid: false, refusalReason, refusalDueAt: now, createdAt: now })
+    .onConflictDoNothing();
+  tasks.run('sendRefusals', sendRefusals(context));
 }
 
 /** The payer declined a customer's request, or their institution cannot take it to them. */
 export async function requestRefused(
   context: Context,
-  { endToEndId, cause }: Inbound<'requestRefused'>,
+  { endToEndId, cause, reason }: Inbound<'requestRefused'>,
 ): Promise<void> {
   const sentOut = and(
     eq(requests.endToEndId, endToEndId),
@@ -121,7 +149,7 @@ export async function requestRefused(
   await transact(context, rowsForRequest(found), async (work, tx) => {
     const request = work.requests.get(found.id);
     if (whyNotOpen(request, work.now)) return;
-    if (cause === 'declined') return markDeclined(work, request, null);
+    if (cause === 'declined') return markDeclined(work, request, reason ?? null);
     const { rowCount } = await tx
       .update(requests)
       .set({ delivered: false })

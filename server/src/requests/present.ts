@@ -1,7 +1,8 @@
-import { tidy } from '@kinkeli/core';
+import { DECLINE_REASONS, tidy } from '@kinkeli/core';
 import type { PaymentRequest, RequestDetails } from '@kinkeli/core/api';
 import type { Settings } from '../settings';
 import type { RequestRow } from '../store/tables/requests';
+import { hasLink } from '../transfers/linked-requests';
 
 export const SHARE_PATH = '/r/';
 
@@ -23,6 +24,7 @@ export function presentDetails({ received, requester, status }: RequestRow): Req
 /** Each side sees its own ids only. */
 export function presentRequest({ bank, publicUrl }: Settings, row: RequestRow, userId: string): PaymentRequest {
   const sent = row.requesterId === userId;
+  const pending = row.status === 'pending';
   const counterpartyName = sent ? row.payerName : row.requesterName;
   return {
     id: row.id,
@@ -38,8 +40,10 @@ export function presentRequest({ bank, publicUrl }: Settings, row: RequestRow, u
     details: presentDetails(row),
     status: row.status,
     beingPaid: row.beingPaid,
-    shareUrl:
-      row.shareToken && !row.delivered && row.status === 'pending' ? publicUrl + SHARE_PATH + row.shareToken : null,
+    declineReason:
+      row.status === 'declined' ? DECLINE_REASONS.find((reason) => reason === row.refusalReason) : undefined,
+    possiblePayment: pending ? row.possiblePayments?.[0] : undefined,
+    shareUrl: pending && hasLink(row) ? publicUrl + SHARE_PATH + row.shareToken : null,
     expiresAt: row.expiresAt.toISOString(),
     transferId: sent ? row.creditId : row.debitId,
     createdAt: row.createdAt.toISOString(),

@@ -1,6 +1,7 @@
 import type { Routes } from '../http/handlers';
-import { acceptRequest, cancelRequest, declineRequest } from './answering';
+import { acceptRequest, cancelRequest, declineRequest, identifyPayment } from './answering';
 import { createRequest } from './asking';
+import { blockRequester, listBlockedRequesters, unblockRequester } from './blocking';
 import { getRequest, listRequests } from './reading';
 
 export const requestRoutes = {
@@ -10,4 +11,8 @@ export const requestRoutes = {
   acceptRequest,
   declineRequest,
   cancelRequest,
+  identifyPayment,
+  blockRequester,
+  listBlockedRequesters,
+  unblockRequester,
 } satisfies Routes;

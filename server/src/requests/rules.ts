@@ -30,9 +30,10 @@ const AT_FIRST = {
   attempts: 0,
   refusalReason: null,
   refusalDueAt: null,
+  possiblePayments: null,
 } as const;
 
-type Particulars = Omit<RequestRow, keyof typeof AT_FIRST | 'createdAt'> &
+export type Particulars = Omit<RequestRow, keyof typeof AT_FIRST | 'createdAt'> &
   Partial<Pick<RequestRow, 'messageId' | 'received' | 'requester'>>;
 
 export function openRequest(work: UnitOfWork, particulars: Particulars): RequestRow {
@@ -41,7 +42,7 @@ export function openRequest(work: UnitOfWork, particulars: Particulars): Request
   return work.requests.add({ ...AT_FIRST, ...particulars, createdAt: work.now });
 }
 
-/** The reason is null when the payer is at another institution. */
+/** The reason is null when the payer gave none. */
 export function markDeclined(work: UnitOfWork, request: RequestRow, refusalReason: RefusalReason | null): void {
   const refusalDueAt = request.messageId ? work.now : null;
   work.requests.change(request, { status: 'declined', requester: null, refusalReason, refusalDueAt });

@@ -1,4 +1,4 @@
-import { checkBounds, checkRunDate, dayOfMonth, localDay } from '@kinkeli/core';
+import { checkBounds, checkRunDate, localDay } from '@kinkeli/core';
 import { eq } from 'drizzle-orm';
 import type { Call, Handlers } from '../http/handlers';
 import { limitsFor } from '../identity/limits';
@@ -9,7 +9,8 @@ import { transact } from '../store/transact';
 import type { UnitOfWork } from '../store/unit-of-work';
 import { isRefused, refuse, Refused, type Outcome } from '../support/refusal';
 import { feeFor } from '../transfers/fees';
-import { activate, presentSchedule, resumesOn } from './rules';
+import { comingRun, planEdit } from './dates';
+import { activate, presentSchedule, recordAuthorisation } from './rules';
 
 type ScheduleCall = Call<'pauseSchedule'>;
 
@@ -18,49 +19,50 @@ function ownSchedule(work: UnitOfWork, { caller, id }: ScheduleCall): Outcome<Sc
   return schedule?.userId === caller.userId ? schedule : refuse('NOT_FOUND');
 }
 
-function editableSchedule(work: UnitOfWork, call: ScheduleCall): Outcome<ScheduleRow> {
-  const schedule = ownSchedule(work, call);
-  if (isRefused(schedule)) return schedule;
-  if (schedule.status === 'completed') return refuse('SCHEDULE_ENDED');
-  return recoveryRestriction(work.users.get(schedule.userId), work.now) ?? schedule;
-}
+const presentChanged = (work: UnitOfWork, { caller }: ScheduleCall, schedule: ScheduleRow) =>
+  presentSchedule(recordAuthorisation(work, schedule, caller.deviceId, 'schedule_changed'), work.now);
 
 export const editSchedule: Handlers['editSchedule'] = (context, call) => {
   const {
     id,
-    input: { amount, fee, date, seenNextRunAt },
+    input: { amount, fee, date, thisTimeOnly, seenNextRunAt, seenWillRun },
   } = call;
   function edit(work: UnitOfWork) {
-    const schedule = editableSchedule(work, call);
+    const schedule = ownSchedule(work, call);
     if (isRefused(schedule)) return schedule;
+    if (schedule.status === 'completed') return refuse('SCHEDULE_ENDED');
+    const user = work.users.get(schedule.userId);
+    const restricted = recoveryRestriction(user, work.now);
+    if (restricted) return restricted;
     // Postponing a run that has just been made would pay it twice.
     if (seenNextRunAt && seenNextRunAt !== presentSchedule(schedule, work.now).nextRunAt)
       return refuse('SCHEDULE_CHANGED');
     if (amount !== (schedule.terms.lockedAmount ?? amount)) return refuse('AMOUNT_LOCKED');
-    const outOfBounds = checkBounds(amount, limitsFor(work.settings, work.users.get(schedule.userId)));
+    const outOfBounds = checkBounds(amount, limitsFor(work.settings, user));
     if (outOfBounds) return new Refused(outOfBounds);
     if (fee !== feeFor(work.settings.tariff, schedule.corridor, amount)) return refuse('FEE_CHANGED');
 
-    // Keeping the date keeps the series: a run on 28 February still returns to the 31st.
-    if (date !== (schedule.status === 'active' ? schedule.nextRunOn : resumesOn(schedule, work.now))) {
-      const fault = checkRunDate(date, localDay(work.now, schedule.country));
-      if (fault) return refuse(fault);
-      work.schedules.change(schedule, { anchorDay: dayOfMonth(date) });
-    }
-    work.schedules.change(schedule, { amount, fee, nextRunOn: date });
-    if (schedule.status !== 'paused') activate(work, schedule, date);
-    return presentSchedule(schedule, work.now);
+    const { run, moved, willRun } = planEdit(schedule, work.now, date, thisTimeOnly);
+    const fault = moved && checkRunDate(date, localDay(work.now, schedule.country));
+    if (fault) return refuse(fault);
+    if (willRun !== (seenWillRun ?? willRun)) return refuse('SCHEDULE_CHANGED');
+
+    work.schedules.change(schedule, { amount, fee, ...run });
+    if (moved && willRun) activate(work, schedule, run);
+    return presentChanged(work, call, schedule);
   }
-  return authorised(context, call, { type: 'editSchedule', id, amount, fee, date }, edit, { schedules: [id] });
+  const action = { type: 'editSchedule', id, amount, fee, date, thisTimeOnly } as const;
+  return authorised(context, call, action, edit, { schedules: [id] });
 };
 
+/** Unlike an edit, it is allowed just after a PIN reset, which has paused every schedule. */
 export const resumeSchedule: Handlers['resumeSchedule'] = (context, call) => {
   function resume(work: UnitOfWork) {
-    const schedule = editableSchedule(work, call);
+    const schedule = ownSchedule(work, call);
     if (isRefused(schedule)) return schedule;
     if (schedule.status === 'active') return presentSchedule(schedule, work.now);
-    const date = resumesOn(schedule, work.now);
-    return date ? presentSchedule(activate(work, schedule, date), work.now) : refuse('SCHEDULE_ENDED');
+    const run = comingRun(schedule, work.now);
+    return run ? presentChanged(work, call, activate(work, schedule, run)) : refuse('SCHEDULE_ENDED');
   }
   return authorised(context, call, { type: 'resumeSchedule', id: call.id }, resume, { schedules: [call.id] });
 };
@@ -72,13 +74,17 @@ export const pauseSchedule: Handlers['pauseSchedule'] = (context, call) =>
     const schedule = ownSchedule(work, call);
     if (isRefused(schedule)) return schedule;
     if (schedule.status === 'completed' || schedule.status === 'failed') return refuse('SCHEDULE_ENDED');
+    if (schedule.status === 'paused' && !schedule.suspect) return presentSchedule(schedule, work.now);
     work.audit({
       userId: schedule.userId,
       deviceId: call.caller.deviceId,
       action: 'pauseSchedule',
       subjectId: schedule.id,
     });
-    return presentSchedule(work.schedules.change(schedule, { status: 'paused', dueAt: null }), work.now);
+    return presentSchedule(
+      work.schedules.change(schedule, { status: 'paused', dueAt: null, suspect: false }),
+      work.now,
+    );
   });
 
 export const deleteSchedule: Handlers['deleteSchedule'] = (context, call) =>

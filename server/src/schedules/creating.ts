@@ -12,7 +12,7 @@ import type { UnitOfWork } from '../store/unit-of-work';
 import { isRefused, refuse, type Outcome } from '../support/refusal';
 import { readConfirmation } from '../transfers/confirm';
 import { corridorOf } from '../transfers/fees';
-import { presentSchedule } from './rules';
+import { presentSchedule, recordAuthorisation } from './rules';
 
 function addSchedule(
   work: UnitOfWork,
@@ -46,7 +46,11 @@ function addSchedule(
     anchorDay: dayOfMonth(timing.date),
     country: user.country,
     nextRunOn: timing.date,
+    returnsOn: null,
     lastRunOn: null,
+    delay: null,
+    deviceId: null,
+    suspect: false,
     status: 'active',
     errorCode: null,
     lastTransferId: null,
@@ -57,17 +61,19 @@ function addSchedule(
 
 export const createSchedule: Handlers['createSchedule'] = async (context, call) => {
   const { userId, deviceId } = call.caller;
-  const { quote, toLock, decide } = await readConfirmation(context, call, 'schedule');
+  const { quote, toLock, commit } = await readConfirmation(context, call, 'schedule');
 
-  return transact(context, [toLock, { keys: [quote?.lookupId] }], async (work, tx) => {
-    const beneficiaryId = quote && (await beneficiaryIdFor(tx, userId, quote.order.recipient.known));
-    const made = decide(work, (confirmed) => addSchedule(work, confirmed, beneficiaryId));
-    if (isRefused(made)) return made;
-    if (made instanceof Replay) {
-      const [earlier] = await tx.select().from(schedules).where(eq(schedules.id, made.resultId));
-      return earlier ? presentSchedule(earlier, work.now) : refuse('NOT_FOUND');
-    }
-    work.audit({ userId, deviceId, action: 'createSchedule', subjectId: made.id, note: call.input.proof.method });
-    return presentSchedule(made, work.now);
-  });
+  return commit((decide) =>
+    transact(context, [toLock, { keys: [quote?.lookupId] }], async (work, tx) => {
+      const beneficiaryId = quote && (await beneficiaryIdFor(tx, userId, quote.order.recipient.known));
+      const made = decide(work, (confirmed) => addSchedule(work, confirmed, beneficiaryId));
+      if (isRefused(made)) return made;
+      if (made instanceof Replay) {
+        const [earlier] = await tx.select().from(schedules).where(eq(schedules.id, made.resultId));
+        return earlier ? presentSchedule(earlier, work.now) : refuse('NOT_FOUND');
+      }
+      work.audit({ userId, deviceId, action: 'createSchedule', subjectId: made.id, note: call.input.proof.method });
+      return presentSchedule(recordAuthorisation(work, made, deviceId, 'schedule_created'), work.now);
+    }),
+  );
 };

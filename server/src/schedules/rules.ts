@@ -1,24 +1,37 @@
-import { nextRunDate, runInstant } from '@kinkeli/core';
+import { MINUTE, runInstant } from '@kinkeli/core';
 import type { ScheduledPayment } from '@kinkeli/core/api';
 import type { ScheduleRow } from '../store/tables/schedules';
 import type { UnitOfWork } from '../store/unit-of-work';
 import { sha256 } from '../support/crypto';
+import { after } from '../support/time';
+import { comingRun, runAfter, type Run } from './dates';
 
-export const activate = (work: UnitOfWork, schedule: ScheduleRow, nextRunOn: string): ScheduleRow =>
+export const activate = (work: UnitOfWork, schedule: ScheduleRow, run: Run): ScheduleRow =>
   work.schedules.change(schedule, {
+    ...run,
     status: 'active',
     errorCode: null,
-    nextRunOn,
-    dueAt: runInstant(nextRunOn, schedule.country),
+    dueAt: runInstant(run.nextRunOn, schedule.country),
   });
 
 /** Records that the run that was due has been made. */
 export function advance(work: UnitOfWork, schedule: ScheduleRow, lastTransferId: string): void {
-  const { nextRunOn, repeat, anchorDay } = schedule;
-  const next = nextRunDate(nextRunOn, repeat, anchorDay);
-  work.schedules.change(schedule, { lastRunOn: nextRunOn, lastTransferId });
+  const next = runAfter(schedule, schedule.repeat);
+  work.schedules.change(schedule, { lastRunOn: schedule.nextRunOn, lastTransferId });
   if (next) activate(work, schedule, next);
   else work.schedules.change(schedule, { status: 'completed', dueAt: null });
+}
+
+/** Remembers the device, so that removing it pauses the schedule, and tells the customer, in case it is a thief's. */
+export function recordAuthorisation(
+  work: UnitOfWork,
+  schedule: ScheduleRow,
+  deviceId: string,
+  event: 'schedule_created' | 'schedule_changed',
+): ScheduleRow {
+  const { userId, known, amount, accountId } = schedule;
+  work.notify(userId, { type: 'security', event, payloadId: deviceId, name: known.payee.name, amount, accountId });
+  return work.schedules.change(schedule, { deviceId, suspect: false });
 }
 
 export const RUN_MARK_LENGTH = 14;
@@ -27,13 +40,9 @@ export const RUN_MARK_LENGTH = 14;
 export const runMark = ({ id, nextRunOn }: ScheduleRow): string =>
   sha256(`${id} ${nextRunOn}`).slice(0, RUN_MARK_LENGTH).toUpperCase();
 
-/** The first date of the series that is still ahead. Runs that fell in a pause, or after a failure, are not made up. */
-export function resumesOn({ status, nextRunOn, repeat, anchorDay, country }: ScheduleRow, now: Date): string | null {
-  if (status !== 'paused' && status !== 'failed') return null;
-  let date: string | null = nextRunOn;
-  while (date && runInstant(date, country) <= now) date = nextRunDate(date, repeat, anchorDay);
-  return date;
-}
+/** A run that no server has got to, as while a restored database is held, has waited too. */
+const isDelayed = ({ status, delay, nextRunOn, country }: ScheduleRow, now: Date): boolean =>
+  status === 'active' && (delay?.day === nextRunOn || now >= after(runInstant(nextRunOn, country), MINUTE));
 
 export const presentSchedule = (row: ScheduleRow, now: Date): ScheduledPayment => ({
   id: row.id,
@@ -45,9 +54,11 @@ export const presentSchedule = (row: ScheduleRow, now: Date): ScheduledPayment =
   fee: row.fee,
   reason: row.reason,
   nextRunAt: ((row.status === 'failed' || row.status === 'completed') && row.lastRunOn) || row.nextRunOn,
-  resumesOn: resumesOn(row, now),
+  resumesOn: row.status === 'active' ? null : (comingRun(row, now)?.nextRunOn ?? null),
   repeat: row.repeat,
   status: row.status,
+  delayed: isDelayed(row, now),
+  pausedForSafety: row.status === 'paused' && row.suspect,
   errorCode: row.errorCode,
   lastTransferId: row.lastTransferId,
 });

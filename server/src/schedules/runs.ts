@@ -1,23 +1,26 @@
-import { localDay, MINUTE } from '@kinkeli/core';
+import { localDay, MINUTE, type ErrorCode } from '@kinkeli/core';
+import { and, eq, lte } from 'drizzle-orm';
 import type { Context } from '../context';
-import { someDue, workThrough } from '../database/claims';
+import { someDue, workInLanes } from '../database/claims';
 import { askNetwork, findRecipient } from '../recipients/directory';
 import { isSameHolder } from '../recipients/recipient';
 import { notHeldAfterRestore } from '../store/restores';
 import type { Recipient } from '../store/tables/recipients';
-import { schedules, type ScheduleRow } from '../store/tables/schedules';
+import { payeeInstitution, schedules, type ScheduleRow } from '../store/tables/schedules';
 import type { Order, TransferRow } from '../store/tables/transfers';
 import { transactBatched } from '../store/transact';
 import type { UnitOfWork } from '../store/unit-of-work';
 import { isRefused, refuse, type Outcome } from '../support/refusal';
 import { after } from '../support/time';
 import { corridorOf, feeFor } from '../transfers/fees';
-import { markFailed } from '../transfers/linked-schedules';
+import { delayRun, markFailed, notifyOfRun } from '../transfers/linked-schedules';
 import { pay, rowsForOrder } from '../transfers/pay';
 import { sendSoon } from '../transfers/sending';
 import { advance, runMark } from './rules';
 
 const CLAIM_LIFETIME = MINUTE;
+/** A lookup that ends so got no answer, and its run has not begun. */
+const OUTAGES: ErrorCode[] = ['NETWORK_UNAVAILABLE', 'INSTITUTION_UNAVAILABLE'];
 
 const orderOf = ({ userId, accountId, amount, fee, reason, terms }: ScheduleRow, recipient: Recipient): Order => ({
   userId,
@@ -44,47 +47,52 @@ function run(work: UnitOfWork, claimed: ScheduleRow, recipient: Outcome<Recipien
   const schedule = work.schedules.find(claimed.id);
   if (schedule?.status !== 'active' || schedule.nextRunOn !== claimed.nextRunOn) return null;
 
-  const { id, userId, accountId, amount, known, nextRunOn } = schedule;
   const transfer = attempt(work, schedule, recipient);
-  if (isRefused(transfer)) {
-    work.schedules.change(schedule, { lastRunOn: nextRunOn });
-    markFailed(work, schedule, transfer.body.errorCode);
-    work.notify(userId, {
-      type: 'scheduled_run',
-      event: 'failed',
-      payloadId: id,
-      name: known.payee.name,
-      amount,
-      accountId,
-    });
-    return null;
+  if (!isRefused(transfer)) {
+    advance(work, schedule, transfer.id);
+    return transfer;
   }
 
-  advance(work, schedule, transfer.id);
-  return transfer;
+  const { errorCode } = transfer.body;
+  if (OUTAGES.includes(errorCode)) delayRun(work, schedule);
+  else {
+    work.schedules.change(schedule, { lastRunOn: schedule.nextRunOn });
+    notifyOfRun(work, markFailed(work, schedule, errorCode), 'failed');
+  }
+  return null;
 }
 
+async function lookUpAndRun(context: Context, schedule: ScheduleRow): Promise<void> {
+  const { id, userId, country, known } = schedule;
+  const recipient = await findRecipient(context, country, known.handle, known.shownAs, {
+    ask: askNetwork,
+    mark: runMark(schedule),
+  });
+  const toLock = isRefused(recipient) ? { users: [userId] } : rowsForOrder(orderOf(schedule, recipient));
+  const transfer = await transactBatched(context, { ...toLock, schedules: [id] }, (work) =>
+    run(work, schedule, recipient),
+  );
+  if (transfer) sendSoon(context, transfer);
+}
+
+/** Each payee's institution is a lane, so that one which answers slowly delays only the payments to it. */
 export function runSchedules(context: Context): Promise<void> {
   const { db, clock } = context;
-  return workThrough(
-    context.stopping,
-    () =>
+  const institution = payeeInstitution(schedules);
+  return workInLanes(context.stopping, {
+    due: () =>
+      db
+        .selectDistinct({ lane: institution })
+        .from(schedules)
+        .where(and(lte(schedules.dueAt, clock.now()), notHeldAfterRestore)),
+    claim: (lane, size) =>
       db
         .update(schedules)
         .set({ dueAt: after(clock.now(), CLAIM_LIFETIME) })
-        .where(someDue(schedules.id, schedules.dueAt, clock.now(), notHeldAfterRestore))
+        .where(
+          someDue(schedules.id, schedules.dueAt, clock.now(), and(eq(institution, lane), notHeldAfterRestore), size),
+        )
         .returning(),
-    async (schedule) => {
-      const { id, userId, country, known } = schedule;
-      const recipient = await findRecipient(context, country, known.handle, known.shownAs, {
-        ask: askNetwork,
-        mark: runMark(schedule),
-      });
-      const toLock = isRefused(recipient) ? { users: [userId] } : rowsForOrder(orderOf(schedule, recipient));
-      const transfer = await transactBatched(context, { ...toLock, schedules: [id] }, (work) =>
-        run(work, schedule, recipient),
-      );
-      if (transfer) sendSoon(context, transfer);
-    },
-  );
+    work: (schedule) => lookUpAndRun(context, schedule),
+  });
 }

@@ -35,6 +35,7 @@ test('runs once at 08:00 local time, which in Benin is 07:00 UTC', async () => {
       read: false,
       transferId: (await payer.overview()).transfers[0].id,
     },
+    { event: 'schedule_created' },
   ]);
 });
 
@@ -58,7 +59,10 @@ test('too little money is a warning at first and a failure at the run, which sto
     resumesOn: '2027-01-26',
   });
   await at('2027-01-26T08:00:00Z');
-  expect(await payer.notifications()).toMatchObject([{ type: 'scheduled_run', event: 'failed' }]);
+  expect(await payer.notifications()).toMatchObject([
+    { type: 'scheduled_run', event: 'failed' },
+    { event: 'schedule_created' },
+  ]);
   expect(await payer.authorised('resumeSchedule', { id })).toMatchObject({
     status: 'active',
     errorCode: null,
@@ -127,8 +131,9 @@ test.each([
   [60_000, { balance: 340_000, recoveryLeft: 40_000 }],
   [300_000, { balance: 400_000, recoveryLeft: 100_000 }],
 ])('a run of %i is held to the allowance that follows a PIN reset', async (amount, { balance, recoveryLeft }) => {
-  const { payer } = await scheduled('2027-01-13', 'none', { amount, balances: [400_000] });
+  const { payer, id } = await scheduled('2027-01-13', 'none', { amount, balances: [400_000] });
   const phone = await bank.resetPin(payer.record, '739154');
+  await phone.authorised('resumeSchedule', { id });
   bank.setTime('2027-01-13T08:00:00Z');
   await bank.runDue();
   await phone.unlock();

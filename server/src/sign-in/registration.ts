@@ -14,6 +14,7 @@ import { clearWrongPins, countWrongPin, pinDelay } from '../identity/pins';
 import { restrictAfterRecovery } from '../identity/recovery';
 import { confirmPepper } from '../identity/secrets';
 import { newSession } from '../identity/sessions';
+import { pauseSuspectSchedules } from '../identity/suspect-schedules';
 import { sendQueuedSoon } from '../messaging/sending';
 import { devices, users, type SignInRow, type UserRow } from '../store/tables/identity';
 import { transact } from '../store/transact';
@@ -131,6 +132,7 @@ async function register(
   }
   await wantAddresses(tx, user.id, work.now);
   report(work, kind, registered, input);
+  if (kind === 'pinReset') await pauseSuspectSchedules(work, tx, user.id);
   return registered;
 }
 

@@ -9,12 +9,14 @@ import { DEMANDED_FACTS, devices, users } from './tables/identity';
 import { auditEvents, entries, entryBatches, usedKeys } from './tables/ledger';
 import { notifications } from './tables/notifications';
 import { beneficiaries } from './tables/recipients';
-import { requests } from './tables/requests';
+import { blockedRequesters, requests } from './tables/requests';
 import { schedules } from './tables/schedules';
 import { contradictions, incomingTransfers, returns, transfers } from './tables/transfers';
 import { track } from './track';
 
 const byId = ({ id }: { id: string }) => id;
+
+const isPendingRequest = sql`${requests.status} = 'pending'`;
 
 const USER_STATE = [
   'wrongPins',
@@ -76,6 +78,7 @@ const TRACKED = {
       'correctionId',
       'limitDay',
       'saleKey',
+      'superseded',
       'routing',
       'payeeAccount',
       'releasedAt',
@@ -106,20 +109,29 @@ const TRACKED = {
       'attempts',
       'refusalReason',
       'refusalDueAt',
+      'possiblePayments',
     ],
     keyOf: byId,
     loads: {
       requests: { by: requests.id },
-      openRequestsTo: { by: requests.toAccountId, where: sql`${requests.status} = 'pending'` },
+      requestsByEndToEndId: { by: requests.endToEndId },
+      openRequestsTo: { by: requests.toAccountId, where: isPendingRequest },
+      openRequestsSentBy: { by: requests.requesterId, where: isPendingRequest },
+      openRequestsReceivedBy: { by: requests.payerUserId, where: isPendingRequest },
     },
   }),
+  blockedRequesters: track(blockedRequesters, { keyOf: byId, loads: { blockedBy: { by: blockedRequesters.userId } } }),
   schedules: track(schedules, {
     changeable: [
       'amount',
       'fee',
       'anchorDay',
       'nextRunOn',
+      'returnsOn',
       'lastRunOn',
+      'delay',
+      'deviceId',
+      'suspect',
       'status',
       'errorCode',
       'lastTransferId',

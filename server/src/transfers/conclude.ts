@@ -8,7 +8,7 @@ import type { UnitOfWork } from '../store/unit-of-work';
 import { countAgainstLimits } from './allowance';
 import { notifyOwner } from './history-rows';
 import { markAccepted, markUnpaid } from './linked-requests';
-import { markFailed } from './linked-schedules';
+import { markFailed, reopenRun } from './linked-schedules';
 
 export const LINKS = ['userId', 'accountId', 'endToEndId', 'requestId', 'scheduleId'] as const;
 
@@ -38,6 +38,16 @@ export function settle(work: UnitOfWork, transfer: TransferRow): void {
   if (requestId) markAccepted(work, work.requests.get(requestId), { debit: transfer });
 }
 
+function giveBack(
+  work: UnitOfWork,
+  transfer: TransferRow,
+  outcome: Pick<TransferRow, 'status' | 'errorCode' | 'reasonCode'>,
+): void {
+  releaseHold(work, transfer);
+  countAgainstLimits(work, transfer, -1);
+  work.transfers.change(transfer, { ...outcome, releasedAt: work.now, saleKey: null, ...concluded(transfer) });
+}
+
 /** Gives back all that an outgoing transfer held: the money, the allowance, and its request or single-use code. */
 export function release(
   work: UnitOfWork,
@@ -50,18 +60,17 @@ export function release(
   const errorCode =
     cause === 'TRANSFER_DECLINED' && !isComplete(work.users.get(transfer.userId)) ? 'RECORD_INCOMPLETE' : cause;
   const { id, requestId, scheduleId } = transfer;
-  releaseHold(work, transfer);
-  countAgainstLimits(work, transfer, -1);
-  work.transfers.change(transfer, {
-    status,
-    errorCode,
-    reasonCode,
-    releasedAt: work.now,
-    saleKey: null,
-    ...concluded(transfer),
-  });
+  giveBack(work, transfer, { status, errorCode, reasonCode });
   notifyOwner(work, transfer, status);
   if (requestId) markUnpaid(work, work.requests.get(requestId), transfer);
   const schedule = work.schedules.find(scheduleId);
   if (schedule?.lastTransferId === id) markFailed(work, schedule, errorCode);
+}
+
+/** Fails a transfer that certainly never left. If its scheduled run can wait for another try, the customer is not told. */
+export function failUnsent(work: UnitOfWork, transfer: TransferRow): void {
+  if (!reopenRun(work, transfer)) return release(work, transfer, 'failed', 'NETWORK_UNAVAILABLE');
+  giveBack(work, transfer, { status: 'failed', errorCode: 'NETWORK_UNAVAILABLE', reasonCode: null });
+  // A schedule has one transfer for each day, which is now the next try's to take.
+  work.transfers.change(transfer, { superseded: true, limitDay: null });
 }

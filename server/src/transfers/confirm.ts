@@ -4,12 +4,13 @@ import type { Context } from '../context';
 import type { Caller } from '../http/handlers';
 import { UNAVAILABLE } from '../http/replies';
 import { checkProof } from '../identity/proofs';
+import { UNCOUNTED, withinRecordQuota } from '../identity/record-quota';
 import { Replay, replay, spendKey } from '../store/idempotency';
 import { isHeldAfterRestore } from '../store/restores';
 import type { QuoteRow } from '../store/tables/transfers';
 import type { RowsToLock } from '../store/tracked-tables';
 import type { UnitOfWork } from '../store/unit-of-work';
-import { isRefused, refuse, type Outcome } from '../support/refusal';
+import { isRefused, refuse, type Outcome, type Refused } from '../support/refusal';
 import { rowsForOrder } from './pay';
 import { withoutPosition } from './plain-orders';
 import { findQuote } from './quotes';
@@ -20,17 +21,20 @@ interface Confirmed {
   input: { quoteId: string; proof: Proof; position?: Position };
 }
 
+/**
+ * Looks the key up first, then checks the proof, then acts on the quote and stores the outcome under the key.
+ * A proof that fails does not use the key up. `act` must change nothing when it refuses.
+ */
+type Decide = <Made extends { id: string }>(
+  work: UnitOfWork,
+  act: (quote: QuoteRow) => Outcome<Made>,
+) => Outcome<Made | Replay>;
+
 interface Confirmation {
   quote: QuoteRow | undefined;
   toLock: RowsToLock;
-  /**
-   * Looks the key up first, then checks the proof, then acts on the quote and stores the outcome under the key.
-   * A proof that fails does not use the key up.
-   */
-  decide<Made extends { id: string }>(
-    work: UnitOfWork,
-    act: (quote: QuoteRow) => Outcome<Made>,
-  ): Outcome<Made | Replay>;
+  /** Runs the transaction that decides, which must return any refusal as it is. It may run it twice. */
+  commit<Result>(transaction: (decide: Decide) => Promise<Outcome<Result>>): Promise<Outcome<Result>>;
 }
 
 const paymentOf = ({ id, schedule, order: { amount, fee, recipient } }: QuoteRow): Action => ({
@@ -50,10 +54,11 @@ export async function readConfirmation(
   // It may repeat a submit that a restore has lost, with its quote, so it must not be told that nothing was paid.
   const mayBeLost = !quote && (await isHeldAfterRestore(context.db));
   const content = `${purpose} ${quoteId}`;
-  return {
-    quote,
-    toLock: { ...(isRefused(order) ? { users: [userId] } : rowsForOrder(order)), devices: [deviceId], keys: [key] },
-    decide(work, act) {
+  let mayYetPass = false;
+
+  const decider =
+    (counted: boolean): Decide =>
+    (work, act) => {
       const earlier = work.usedKey(userId, key);
       if (earlier) return replay(earlier, content);
       if (mayBeLost) return UNAVAILABLE;
@@ -66,8 +71,22 @@ export async function readConfirmation(
         : isRefused(order)
           ? order
           : act({ ...quote, order });
+      if (isRefused(outcome) && !counted) {
+        mayYetPass = quote !== undefined && outcome.body.errorCode !== 'QUOTE_USED';
+        return UNCOUNTED;
+      }
       spendKey(work, { userId, key, content }, outcome);
       return outcome;
-    },
+    };
+
+  // Past the quota the key stays open. If a late copy of the call could still pay, the app must go on checking.
+  const whenSpent = (spent: Refused) =>
+    mayYetPass ? refuse('SERVICE_UNAVAILABLE', { retryAfter: spent.body.retryAfter }) : spent;
+
+  return {
+    quote,
+    toLock: { ...(isRefused(order) ? { users: [userId] } : rowsForOrder(order)), devices: [deviceId], keys: [key] },
+    commit: (transaction) =>
+      withinRecordQuota(context, caller, `refused ${purpose}`, (counted) => transaction(decider(counted)), whenSpent),
   };
 }

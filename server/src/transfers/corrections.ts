@@ -7,7 +7,7 @@ import type { TransferRow } from '../store/tables/transfers';
 import type { UnitOfWork } from '../store/unit-of-work';
 import { countAgainstLimits } from './allowance';
 import { addRowAbout, notifyOwner } from './history-rows';
-import { markAccepted, whyNotOpen } from './linked-requests';
+import { dropPossiblePayment, markAccepted, whyNotOpen } from './linked-requests';
 import { markFailed } from './linked-schedules';
 import { applyOldDebt } from './old-debts';
 
@@ -63,5 +63,6 @@ export async function overturn(work: UnitOfWork, tx: Database, original: Transfe
   const request = work.requests.find(original.requestId);
   if (!settles) await reopenRequestPaidBy(tx, original);
   else if (request && !whyNotOpen(request, work.now)) markAccepted(work, request, { debit: original });
+  for (const open of work.requests.all()) dropPossiblePayment(work, open, original.id);
   correctSchedule(work, original, settles);
 }

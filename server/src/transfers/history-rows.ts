@@ -44,6 +44,7 @@ export const addHistoryRow = (
     saleKey: null,
     requestId: null,
     scheduleId: null,
+    superseded: false,
     routing: null,
     dueAt: null,
     payeeAccount: null,

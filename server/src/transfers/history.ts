@@ -13,13 +13,14 @@ import { presentTransfer, shownColumns } from './present';
 
 const RECENT_COUNT = 10;
 const inFlight = sql`${transfers.status} in ('initiated', 'pending')`;
+const isListed = sql`(not ${transfers.superseded} or ${transfers.correctionId} is not null)`;
 
 /** The ids of an account's newest rows. Its index keeps the two directions apart, so each is read and they are merged. */
 function newestIds(account: SQLWrapper | string, count: number, direction?: Transfer['direction'], filter?: SQL): SQL {
   const newest = sql.raw(`order by created_at desc, id desc limit ${count}`);
   const reads = (direction ? [direction] : transferDirection.enumValues).map(
     (side) => sql`(select id, created_at from ${transfers}
-      where ${and(eq(transfers.accountId, account), eq(transfers.direction, side), filter)} ${newest})`,
+      where ${and(eq(transfers.accountId, account), eq(transfers.direction, side), isListed, filter)} ${newest})`,
   );
   return sql`(select id from (${sql.join(reads, sql` union all `)}) lines ${newest})`;
 }

@@ -14,7 +14,7 @@ import { transactBatched } from '../store/transact';
 import type { UnitOfWork } from '../store/unit-of-work';
 import { after } from '../support/time';
 import { addHistoryRow } from './history-rows';
-import { announceCredit, findNamedRequest, markNotReceived, matchingRequest, whyNotOpen } from './linked-requests';
+import { announceCredit, findNamedRequest, markNotReceived, whyNotOpen } from './linked-requests';
 import { findPayee } from './payee';
 import { FIRST_QUESTION_AFTER } from './sending';
 
@@ -130,8 +130,7 @@ export function creditIncoming(work: UnitOfWork, incoming: IncomingTransferRow, 
   post(work, credit, 'settlement');
   work.incomingTransfers.change(incoming, { status: 'settled', dueAt: null });
 
-  const request = work.requests.find(incoming.requestId) ?? matchingRequest(work, credit, isAskedOf(payer));
-  announceCredit(work, request, { credit });
+  announceCredit(work, { credit, requestId: incoming.requestId, isFromPayerOf: isAskedOf(payer) });
 }
 
 export function rejectIncoming(

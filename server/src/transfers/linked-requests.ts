@@ -9,6 +9,12 @@ import { notifyOwner } from './history-rows';
 
 // What a transfer does to the request that it pays. Both change in one commit.
 
+/** A seller may be paid one price many times while a request for it is open. */
+const MOST_QUESTIONS = 5;
+
+/** The network could not take it to the payer, so the requester was offered its share link. */
+export const hasLink = ({ shareToken, delivered }: RequestRow): boolean => shareToken !== null && !delivered;
+
 /** It is past its expiry, but the worker has not marked it expired yet. */
 export const hasLapsed = ({ status, beingPaid, expiresAt }: RequestRow, now: Date): boolean =>
   status === 'pending' && !beingPaid && expiresAt <= now;
@@ -53,21 +59,57 @@ export function markAccepted(
     creditId: credit?.id ?? null,
     debitId: debit?.id ?? null,
     requester: null,
+    possiblePayments: null,
   });
   // The network does not tie a plain order to the request, and would keep it open.
   if (request.messageId && debit?.endToEndId !== request.endToEndId)
     work.requests.change(request, { refusalReason: 'already_paid', refusalDueAt: work.now });
-  tellRequester(work, request, 'request_accepted');
 }
 
-/** The payee is told once: of the request that the credit pays or, with none, of the credit. */
-export function announceCredit(
-  work: UnitOfWork,
-  request: RequestRow | undefined,
-  sides: { credit: TransferRow; debit?: TransferRow },
-): void {
-  if (request) markAccepted(work, request, sides);
-  if (!request?.requesterId) notifyOwner(work, sides.credit, 'settled');
+/** The open requests that a credit could pay, oldest first: those for its exact amount, on its account. */
+const requestsFitting = (work: UnitOfWork, credit: TransferRow): RequestRow[] =>
+  work.requests
+    .all()
+    .filter(({ toAccountId, amount }) => toAccountId === credit.accountId && amount === credit.amount)
+    .filter((request) => !whyNotOpen(request, work.now))
+    .sort((one, other) => one.createdAt.getTime() - other.createdAt.getTime() || one.id.localeCompare(other.id));
+
+/** A link's code has no reference, so only the requester can tell whether a stranger's credit came through it. */
+function askRequester(work: UnitOfWork, fitting: RequestRow[], credit: TransferRow): void {
+  const shared = fitting.filter(hasLink);
+  const request = shared.find(({ possiblePayments }) => !possiblePayments) ?? shared[0];
+  const asked = request?.possiblePayments ?? [];
+  if (!request || asked.length >= MOST_QUESTIONS) return;
+
+  const { id: transferId, userId, counterpartyName: name, amount, accountId } = credit;
+  const payment = { transferId, payerName: name, receivedAt: work.now.toISOString() };
+  work.requests.change(request, { possiblePayments: [...asked, payment] });
+  work.notify(userId, { type: 'request_maybe_paid', payloadId: request.id, name, amount, accountId });
+}
+
+export function dropPossiblePayment(work: UnitOfWork, request: RequestRow, transferId: string): void {
+  const asked = request.possiblePayments ?? [];
+  const others = asked.filter((payment) => payment.transferId !== transferId);
+  if (others.length < asked.length)
+    work.requests.change(request, { possiblePayments: others.length > 0 ? others : null });
+}
+
+interface PaymentIn {
+  credit: TransferRow;
+  debit?: TransferRow;
+  /** The request that it names. */
+  requestId: string | null;
+  isFromPayerOf(request: RequestRow): boolean;
+}
+
+/** Closes the request that a settled payment pays. The payee is told once: of that request or, with none, of the credit. */
+export function announceCredit(work: UnitOfWork, { credit, debit, requestId, isFromPayerOf }: PaymentIn): void {
+  const fitting = debit?.userId === credit.userId ? [] : requestsFitting(work, credit);
+  const request = work.requests.find(requestId) ?? fitting.find(isFromPayerOf);
+  if (request) markAccepted(work, request, { credit, debit });
+  if (request?.requesterId) return tellRequester(work, request, 'request_accepted');
+  notifyOwner(work, credit, 'settled');
+  if (!request) askRequester(work, fitting, credit);
 }
 
 export function markBeingPaid(work: UnitOfWork, request: RequestRow, debit: TransferRow): void {
@@ -84,19 +126,6 @@ export function markUnpaid(work: UnitOfWork, request: RequestRow, { status, endT
 export function markNotReceived(work: UnitOfWork, request: RequestRow): void {
   const blocked = work.users.find(request.requesterId)?.blockedAt;
   work.requests.change(request, { beingPaid: false, status: blocked ? 'cancelled' : request.status });
-}
-
-/** The oldest open request that a credit pays without naming it: same account, exact amount, and from its payer. */
-export function matchingRequest(
-  work: UnitOfWork,
-  credit: TransferRow,
-  isFromPayer: (request: RequestRow) => boolean,
-): RequestRow | undefined {
-  return work.requests
-    .all()
-    .filter(({ toAccountId, amount }) => toAccountId === credit.accountId && amount === credit.amount)
-    .filter((request) => isFromPayer(request) && !whyNotOpen(request, work.now))
-    .sort((one, other) => one.createdAt.getTime() - other.createdAt.getTime())[0];
 }
 
 /**

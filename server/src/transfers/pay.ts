@@ -12,7 +12,7 @@ import { refuse, Refused, type Outcome } from '../support/refusal';
 import { countAgainstLimits, limitsOf } from './allowance';
 import { chooseChannel } from './channel';
 import { addHistoryRow, notifyOwner } from './history-rows';
-import { announceCredit, markBeingPaid, matchingRequest, whyNotPayable } from './linked-requests';
+import { announceCredit, markBeingPaid, whyNotPayable } from './linked-requests';
 
 export function rowsForOrder({ userId, accountId, recipient: { route, endToEndId }, terms }: Order): RowsToLock {
   const payee = route.via === 'bank' ? route : undefined;
@@ -74,10 +74,12 @@ function settleInBank(work: UnitOfWork, debit: TransferRow, from: AccountRow, to
   postInBank(work, debit, credit);
   notifyOwner(work, debit, 'settled');
 
-  const request =
-    work.requests.find(debit.requestId) ??
-    matchingRequest(work, credit, ({ payerUserId, payerKey }) => (payerUserId ?? payerKey) === from.userId);
-  announceCredit(work, request, { credit, debit });
+  announceCredit(work, {
+    credit,
+    debit,
+    requestId: debit.requestId,
+    isFromPayerOf: ({ payerUserId, payerKey }) => (payerUserId ?? payerKey) === from.userId,
+  });
 }
 
 /** Makes the transfer: settled if the payee is in the bank, and otherwise held until its final status. */

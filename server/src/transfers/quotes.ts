@@ -9,6 +9,7 @@ import { batchedReadById } from '../database/loaders';
 import { batchedInsert } from '../database/statements';
 import type { Handlers } from '../http/handlers';
 import { limitsFor } from '../identity/limits';
+import { spendQuota } from '../identity/quotas';
 import { recoveryRestriction } from '../identity/recovery';
 import { findLookup, isSchedulable } from '../recipients/lookups';
 import type { LookupRow } from '../store/tables/recipients';
@@ -98,7 +99,11 @@ export async function quote(
 }
 
 export const createQuote: Handlers['createQuote'] = async (context, { caller, input }) => {
-  const lookup = await findLookup(context.db, caller.userId, input.lookupId);
+  const [spent, lookup] = await Promise.all([
+    spendQuota(context, 'quotesPerUser', caller.userId),
+    findLookup(context.db, caller.userId, input.lookupId),
+  ]);
+  if (spent) return spent;
   if (!lookup) return refuse('NOT_FOUND');
   return lookup.expiresAt > context.clock.now() ? quote(context, lookup, input) : refuse('LOOKUP_EXPIRED');
 };

@@ -18,7 +18,7 @@ import { transactBatched } from '../store/transact';
 import { oncePer } from '../support/once-per';
 import { after } from '../support/time';
 import { chooseChannel } from './channel';
-import { LINKS, release, rowsForTransfer } from './conclude';
+import { failUnsent, LINKS, release, rowsForTransfer } from './conclude';
 
 /** A send is over within `SEND_TIMEOUT` of its claim, so a question this much later cannot overtake it. */
 export const FIRST_QUESTION_AFTER = 60 * SECOND;
@@ -65,8 +65,9 @@ async function sendClaimed(context: Context, { transfer, ...holder }: Claimed): 
 
   await transactBatched(context, rowsForTransfer(transfer), (work) => {
     const unsent = work.transfer('out', endToEndId);
-    if (unsent?.status === 'pending')
-      release(work, unsent, 'failed', delivery === 'unsendable' ? 'PAYEE_NOT_FOUND' : 'NETWORK_UNAVAILABLE');
+    if (unsent?.status !== 'pending') return;
+    if (delivery === 'unsendable') release(work, unsent, 'failed', 'PAYEE_NOT_FOUND');
+    else failUnsent(work, unsent);
   });
 }
 

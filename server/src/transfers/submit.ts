@@ -1,6 +1,7 @@
 import type { Call, Handlers } from '../http/handlers';
 import { UNAVAILABLE } from '../http/replies';
 import { scoreFraud } from '../identity/fraud';
+import { UNCOUNTED, withinRecordQuota } from '../identity/record-quota';
 import { closeKey, Replay } from '../store/idempotency';
 import { isHeldAfterRestore } from '../store/restores';
 import type { QuoteRow, TransferRow } from '../store/tables/transfers';
@@ -38,34 +39,40 @@ function record(
 export const submitTransfer: Handlers['submitTransfer'] = async (context, call) => {
   const { userId } = call.caller;
   const confirmation = await readConfirmation(context, call, 'transfer');
-  const outcome = await transactBatched(context, confirmation.toLock, (work) => {
-    const transfer = confirmation.decide(work, (quote) => {
-      const paid = quote.schedule ? refuse('NOT_FOUND') : pay(work, quote.order, { position: call.input.position });
-      if (!isRefused(paid)) record(work, call, quote, paid);
-      return paid;
-    });
-    if (isRefused(transfer) || transfer instanceof Replay) return transfer;
-    return presentState(work.settings, work.now, {
-      transfer,
-      account: work.accounts.get(transfer.accountId),
-      user: work.users.get(userId),
-    });
-  });
+  const outcome = await confirmation.commit((decide) =>
+    transactBatched(context, confirmation.toLock, (work) => {
+      const transfer = decide(work, (quote) => {
+        const paid = quote.schedule ? refuse('NOT_FOUND') : pay(work, quote.order, { position: call.input.position });
+        if (!isRefused(paid)) record(work, call, quote, paid);
+        return paid;
+      });
+      if (isRefused(transfer) || transfer instanceof Replay) return transfer;
+      return presentState(work.settings, work.now, {
+        transfer,
+        account: work.accounts.get(transfer.accountId),
+        user: work.users.get(userId),
+      });
+    }),
+  );
 
   if (outcome instanceof Replay) return readState(context, userId, outcome.resultId);
   if (!isRefused(outcome)) sendSoon(context, outcome.transfer);
   return outcome;
 };
 
-export const findOutcome: Handlers['findOutcome'] = async (context, { caller: { userId }, key }) => {
+export const findOutcome: Handlers['findOutcome'] = async (context, { caller, key }) => {
+  const { userId } = caller;
   const held = await isHeldAfterRestore(context.db);
-  const used = await transactBatched(
-    context,
-    { users: [userId], keys: [key] },
-    (work) => work.usedKey(userId, key) ?? (held ? null : closeKey(work, userId, key)),
+  const used = await withinRecordQuota(context, caller, 'closed key', (counted) =>
+    transactBatched(context, { users: [userId], keys: [key] }, (work) => {
+      const seen = work.usedKey(userId, key);
+      if (seen) return seen;
+      // Its payment may be among those that the restore lost. After a 5xx the app goes on checking.
+      if (held) return UNAVAILABLE;
+      return counted ? closeKey(work, userId, key) : UNCOUNTED;
+    }),
   );
-  // Its payment may be among those that the restore lost. After a 5xx the app goes on checking.
-  if (!used) return UNAVAILABLE;
+  if (isRefused(used)) return used;
   const { resultId, refusal } = used;
   if (refusal) return { outcome: 'refused', refusal };
   if (!resultId) return { outcome: 'not_sent' };

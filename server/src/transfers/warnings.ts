@@ -1,6 +1,7 @@
 import { MINUTE } from '@kinkeli/core';
 import type { Quote } from '@kinkeli/core/api';
-import { and, desc, eq, sql } from 'drizzle-orm';
+import { and, desc, eq, lte, sql } from 'drizzle-orm';
+import { unionAll } from 'drizzle-orm/pg-core';
 import type { Database } from '../database/connect';
 import { prepared } from '../database/statements';
 import { schedules } from '../store/tables/schedules';
@@ -12,36 +13,52 @@ const PAYMENTS_COMPARED = 20;
 /** A little under ten, so that one zero too many is caught on an amount that is itself a little below the usual. */
 const UNUSUAL_FACTOR = 8;
 
+/** The latest payments to an account and, in the same read, the scheduled runs to it that are due and not yet made. */
 const latestPayments = prepared((db) =>
-  db
-    .select({ amount: transfers.amount, createdAt: transfers.createdAt })
-    .from(transfers)
-    .where(
-      and(
-        eq(transfers.userId, sql.placeholder('userId')),
-        eq(transfers.payeeKey, sql.placeholder('payeeKey')),
-        sql`(${transfers.errorCode} is null) = (${transfers.correctionId} is null)`,
+  unionAll(
+    db
+      .select({ amount: transfers.amount, createdAt: transfers.createdAt, dueRun: sql<boolean>`false` })
+      .from(transfers)
+      .where(
+        and(
+          eq(transfers.userId, sql.placeholder('userId')),
+          eq(transfers.payeeKey, sql.placeholder('payeeKey')),
+          sql`(${transfers.errorCode} is null) = (${transfers.correctionId} is null)`,
+        ),
+      )
+      .orderBy(desc(transfers.createdAt))
+      .limit(PAYMENTS_COMPARED),
+    db
+      .select({ amount: schedules.amount, createdAt: schedules.createdAt, dueRun: sql<boolean>`true` })
+      .from(schedules)
+      .where(
+        and(
+          eq(schedules.userId, sql.placeholder('userId')),
+          eq(schedules.status, 'active'),
+          lte(schedules.nextRunOn, sql.placeholder('today')),
+          sql`${schedules.known} ->> 'accountKey' = ${sql.placeholder('payeeKey')}`,
+        ),
       ),
-    )
-    .orderBy(desc(transfers.createdAt))
-    .limit(PAYMENTS_COMPARED)
-    .prepare('latest_payments'),
+  ).prepare('latest_payments'),
 );
 
-/** Signs of a mistake, from the customer's pending and settled payments to the same account. */
+/** Signs of a mistake, from the customer's due, pending and settled payments to the same account. */
 export async function warningsFor(
   db: Database,
   { userId, recipient, amount }: Order,
   now: Date,
 ): Promise<Quote['warnings']> {
-  const earlier = await latestPayments(db).execute({ userId, payeeKey: recipient.known.accountKey });
-  const usual = earlier.map((payment) => payment.amount).sort((one, other) => one - other)[(earlier.length - 1) >> 1];
-  if (usual === undefined) return ['first_payment'];
-
-  const warnings: Quote['warnings'] = [];
+  // From the hour at which schedules run, every country of the zone has UTC's date or a later one.
+  const today = now.toISOString().slice(0, 10);
+  const payments = await latestPayments(db).execute({ userId, payeeKey: recipient.known.accountKey, today });
   const since = before(now, DUPLICATE_WINDOW);
-  if (earlier.some((payment) => payment.amount === amount && payment.createdAt >= since))
+  const warnings: Quote['warnings'] = [];
+  if (payments.some((payment) => payment.amount === amount && (payment.dueRun || payment.createdAt >= since)))
     warnings.push('possible_duplicate');
+
+  const earlier = payments.filter(({ dueRun }) => !dueRun);
+  const usual = earlier.map((payment) => payment.amount).sort((one, other) => one - other)[(earlier.length - 1) >> 1];
+  if (usual === undefined) return [...warnings, 'first_payment'];
   if (amount >= usual * UNUSUAL_FACTOR) warnings.push('unusual_amount');
   return warnings;
 }

@@ -20,8 +20,13 @@ const KINDS = {
   request_declined: { icon: 'close', tone: 'error', subject: 'Request' },
   request_undelivered: { icon: 'link-outline', tone: 'warning', subject: 'Request' },
   request_cancelled: { icon: 'ban-outline', tone: 'muted', subject: 'Request' },
+  request_maybe_paid: { icon: 'help-outline', tone: 'warning', subject: 'Request' },
   run: { icon: 'calendar-outline', tone: 'primary', subject: 'Schedule' },
   run_failed: { icon: 'calendar-outline', tone: 'error', subject: 'Schedule' },
+  run_delayed: { icon: 'time-outline', tone: 'warning', subject: 'Schedule' },
+  schedule_created: { ...SECURITY, subject: 'Schedules' },
+  schedule_changed: { ...SECURITY, subject: 'Schedules' },
+  schedules_paused: { ...SECURITY, subject: 'Schedules' },
   new_device: { ...SECURITY, subject: 'Devices' },
   device_revoked: { ...SECURITY, subject: 'Devices' },
   pin_changed: { ...SECURITY, subject: 'Devices' },
@@ -47,7 +52,8 @@ const KIND_OF: Record<Notification['type'], Partial<Record<NonNullable<Notificat
   request_accepted: { none: 'request_accepted' },
   request_declined: { none: 'request_declined', failed: 'request_undelivered' },
   request_cancelled: { none: 'request_cancelled' },
-  scheduled_run: { settled: 'run', rejected: 'run_failed', failed: 'run_failed' },
+  request_maybe_paid: { none: 'request_maybe_paid' },
+  scheduled_run: { settled: 'run', rejected: 'run_failed', failed: 'run_failed', delayed: 'run_delayed' },
   security: {
     none: 'security',
     new_device: 'new_device',
@@ -61,6 +67,9 @@ const KIND_OF: Record<Notification['type'], Partial<Record<NonNullable<Notificat
     alias_refused: 'alias_refused',
     record_incomplete: 'record_incomplete',
     address_changed: 'address_changed',
+    schedule_created: 'schedule_created',
+    schedule_changed: 'schedule_changed',
+    schedules_paused: 'schedules_paused',
   },
 };
 
@@ -80,6 +89,7 @@ export function present(notification: Notification, t: TFunction, navigation: Pi
       // A run that failed leads to its schedule, which says why and can be resumed.
       if (kind === 'run' && notification.transferId)
         navigation.navigate('Transaction', { id: notification.transferId });
+      else if (subject === 'Schedules') navigation.navigate(subject);
       else if (subject === 'Devices' || subject === 'Aliases' || subject === 'Support' || subject === 'MyQr')
         navigation.navigate(subject);
       else navigation.navigate(subject, { id: notification.payloadId });

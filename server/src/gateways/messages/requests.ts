@@ -41,4 +41,4 @@ export type RequestIn =
       /** The payer is named in one or more of these ways. `participant` is one of this bank's member codes. */
       payer: { iban?: string; other?: string; alias?: string; participant?: string };
     }
-  | { type: 'requestRefused'; endToEndId: string; cause: 'declined' | 'undeliverable' };
+  | { type: 'requestRefused'; endToEndId: string; cause: 'declined' | 'undeliverable'; reason?: DeclineReason };

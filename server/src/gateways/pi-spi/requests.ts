@@ -1,3 +1,4 @@
+import { DECLINE_REASONS } from '@kinkeli/core';
 import { z } from 'zod';
 import type { RefusalReason } from '../messages/requests';
 import { REQUEST_CHANNELS, type Outbound } from '../network';
@@ -113,7 +114,12 @@ const incomingRequest = reader(
 
 const requestAnswer = reader({ endToEndId, statut: text, codeRaison: optional(text) }, (body) =>
   body.statut === 'RJCT'
-    ? { type: 'requestRefused', endToEndId: body.endToEndId, cause: requestRefusalCause(body.codeRaison) }
+    ? {
+        type: 'requestRefused',
+        endToEndId: body.endToEndId,
+        cause: requestRefusalCause(body.codeRaison),
+        reason: DECLINE_REASONS.find((reason) => REASON_CODES[reason] === body.codeRaison),
+      }
     : NO_EFFECT,
 );
 

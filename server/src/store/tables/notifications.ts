@@ -31,4 +31,10 @@ export const notifications = pgTable(
   ],
 );
 
+/** How many of a customer's notifications were removed for their age, so that the audit can tell those from lost ones. */
+export const removedNotifications = pgTable('removed_notifications', {
+  userId: uuid().primaryKey(),
+  total: integer().notNull(),
+});
+
 export type NotificationRow = typeof notifications.$inferSelect;

@@ -1,4 +1,4 @@
-import { entities } from '@kinkeli/core/api';
+import { entities, type PaymentRequest } from '@kinkeli/core/api';
 import { sql } from 'drizzle-orm';
 import {
   boolean,
@@ -32,7 +32,11 @@ export interface Received {
   memberCode: string;
   /** Fingerprints of the account that it asks to be paid into. */
   accountKeys: string[];
+  /** A fingerprint of the requester, if the network gave their identity document. */
+  holderKey?: string;
 }
+
+export type PossiblePayment = NonNullable<PaymentRequest['possiblePayment']>;
 
 /** The bank refused it on arrival, and the network has taken that. It stays until its expiry, so that a repeat is known. */
 export const reachedNoCustomer = (table: Record<'requesterId' | 'payerUserId' | 'refusalDueAt', PgColumn>) =>
@@ -69,6 +73,8 @@ export const requests = pgTable(
     /** Whether it reached the payer, as far as is known. If not, the requester is offered the link. */
     delivered: boolean(),
     shareToken: text().unique('requests_share_token'),
+    /** Credits that may have paid it through its link, of which the requester is asked, oldest first. */
+    possiblePayments: jsonb().$type<PossiblePayment[]>(),
 
     // The next five are set only for a request that came from the network.
     messageId: text(),
@@ -101,6 +107,24 @@ export const requests = pgTable(
       .on(table.refusalDueAt)
       .where(sql`${table.refusalDueAt} is not null`),
   ],
+);
+
+/** Those from whom a customer takes no requests. */
+export const blockedRequesters = pgTable(
+  'blocked_requesters',
+  {
+    id: uuid().primaryKey(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    /** A requester who has any one of these is the same. */
+    keys: jsonb().$type<string[]>().notNull(),
+    name: text().notNull(),
+    /** Null for a customer of this bank. */
+    institution: text(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [index('blocked_requesters_user').on(table.userId)],
 );
 
 export type RequestRow = typeof requests.$inferSelect;

@@ -1,7 +1,19 @@
 import { REPEATS, type ErrorCode } from '@kinkeli/core';
 import { entities } from '@kinkeli/core/api';
 import { sql } from 'drizzle-orm';
-import { check, date, index, jsonb, pgEnum, pgTable, smallint, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  check,
+  date,
+  index,
+  jsonb,
+  pgEnum,
+  pgTable,
+  smallint,
+  text,
+  uuid,
+  type PgColumn,
+} from 'drizzle-orm/pg-core';
 import { country, francs, instant, valuesOf } from '../../database/columns';
 import type { Corridor } from '../../settings';
 import { accounts } from './accounts';
@@ -11,6 +23,9 @@ import { transfers } from './transfers';
 
 export const scheduleRepeat = pgEnum('schedule_repeat', REPEATS);
 export const scheduleStatus = pgEnum('schedule_status', valuesOf(entities.scheduledPayment.shape.status));
+
+export const payeeInstitution = ({ known }: { known: PgColumn }) =>
+  sql<string>`(${known} -> 'payee' ->> 'institution')`;
 
 export const schedules = pgTable(
   'schedules',
@@ -38,7 +53,15 @@ export const schedules = pgTable(
     /** The customer's, whose clock it runs by. */
     country: country().notNull(),
     nextRunOn: date().notNull(),
+    /** Set when the next run is off the series' own days: the first of those that may follow it. */
+    returnsOn: date(),
     lastRunOn: date(),
+    /** The latest run that had to wait, and how often it has been tried. */
+    delay: jsonb().$type<{ day: string; tries: number }>(),
+    /** The device on which it was last authorised, if that is known. */
+    deviceId: uuid(),
+    /** A thief may have set it, and the customer has not dealt with it since. */
+    suspect: boolean().notNull().default(false),
     status: scheduleStatus().notNull(),
     errorCode: text().$type<ErrorCode>(),
     lastTransferId: uuid().references(() => transfers.id),
@@ -51,6 +74,9 @@ export const schedules = pgTable(
     index('schedules_user').on(table.userId),
     index('schedules_due')
       .on(table.dueAt)
+      .where(sql`${table.dueAt} is not null`),
+    index('schedules_due_by_institution')
+      .on(payeeInstitution(table), table.dueAt)
       .where(sql`${table.dueAt} is not null`),
   ],
 );

@@ -92,6 +92,8 @@ export const transfers = pgTable(
     saleKey: text(),
     requestId: uuid(),
     scheduleId: uuid(),
+    /** A scheduled run's try that never left, after which the run went on waiting. History leaves it out. */
+    superseded: boolean().notNull().default(false),
     /** The channel and payee needed to send and settle it. Cleared once it is final. */
     routing: json().$type<ChannelDetails & { party: ForeignParty; known: KnownPayee }>(),
     /** When the worker is to send it, or to ask about it. */

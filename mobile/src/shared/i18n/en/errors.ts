@@ -101,6 +101,8 @@ export default {
     KEY_REUSED: 'This conflicts with an earlier operation. Check your history.',
     KEY_CLOSED: 'This payment arrived too late. You can make it again.',
     REQUEST_TO_SELF: 'You cannot send a request to yourself.',
+    REQUEST_LIMIT: 'You already have three open requests to this person. Cancel one, or wait for an answer.',
+    REQUESTER_BLOCKED: 'This person is not taking your requests.',
     REQUEST_CLOSED: 'This request is no longer pending.',
     REQUEST_NOT_PAYABLE: 'This request can no longer be paid. Decline it, and ask for a new one.',
     LOCATION_REQUIRED:

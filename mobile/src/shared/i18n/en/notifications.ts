@@ -67,6 +67,26 @@ export default {
         title: 'Scheduled payment failed',
         text: 'The {{amount}} for {{name}} was not sent.',
       },
+      request_maybe_paid: {
+        title: 'Was your request paid?',
+        text: 'Say whether the {{amount}} from {{name}} was for it.',
+      },
+      run_delayed: {
+        title: 'Scheduled payment delayed',
+        text: 'The {{amount}} for {{name}} has not left yet. The bank keeps trying today.',
+      },
+      schedule_created: {
+        title: 'New scheduled payment',
+        text: '{{amount}} to {{name}}. If this was not you, delete it and call the bank.',
+      },
+      schedule_changed: {
+        title: 'Scheduled payment changed or resumed',
+        text: '{{amount}} to {{name}}. If this was not you, pause it and call the bank.',
+      },
+      schedules_paused: {
+        title: 'Scheduled payments paused',
+        text: 'Check them, and resume those that are yours.',
+      },
       new_device: {
         title: 'New device signed in',
         text: '{{name}}. If this was not you, sign it out and call the bank.',

@@ -105,6 +105,9 @@ export default {
     KEY_REUSED: 'Cette opération en contredit une précédente. Consultez votre historique.',
     KEY_CLOSED: 'Ce paiement est arrivé trop tard. Vous pouvez le refaire.',
     REQUEST_TO_SELF: 'Vous ne pouvez pas vous adresser une demande.',
+    REQUEST_LIMIT:
+      'Vous avez déjà trois demandes en attente auprès de cette personne. Annulez-en une, ou attendez sa réponse.',
+    REQUESTER_BLOCKED: 'Cette personne n’accepte pas vos demandes.',
     REQUEST_CLOSED: 'Cette demande n’est plus en attente.',
     REQUEST_NOT_PAYABLE: 'Cette demande ne peut plus être payée. Refusez-la et demandez-en une nouvelle.',
     LOCATION_REQUIRED:

@@ -65,6 +65,26 @@ export default {
         title: 'Échec d’un paiement programmé',
         text: 'Les {{amount}} destinés à {{name}} n’ont pas été envoyés.',
       },
+      request_maybe_paid: {
+        title: 'Votre demande a-t-elle été payée\u00a0?',
+        text: 'Dites si les {{amount}} de {{name}} la règlent.',
+      },
+      run_delayed: {
+        title: 'Paiement programmé retardé',
+        text: 'Les {{amount}} destinés à {{name}} ne sont pas encore partis. La banque réessaie dans la journée.',
+      },
+      schedule_created: {
+        title: 'Nouveau paiement programmé',
+        text: '{{amount}} à {{name}}. Si ce n’est pas vous, supprimez-le et appelez la banque.',
+      },
+      schedule_changed: {
+        title: 'Paiement programmé modifié ou réactivé',
+        text: '{{amount}} à {{name}}. Si ce n’est pas vous, suspendez-le et appelez la banque.',
+      },
+      schedules_paused: {
+        title: 'Paiements programmés suspendus',
+        text: 'Vérifiez-les, et réactivez ceux qui sont bien les vôtres.',
+      },
       new_device: {
         title: 'Nouvel appareil connecté',
         text: '{{name}}. Si ce n’est pas vous, déconnectez-le et appelez la banque.',

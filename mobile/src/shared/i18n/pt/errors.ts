@@ -101,6 +101,8 @@ export default {
     KEY_REUSED: 'Esta operação contradiz uma anterior. Consulte o histórico.',
     KEY_CLOSED: 'Este pagamento chegou demasiado tarde. Pode repeti-lo.',
     REQUEST_TO_SELF: 'Não pode enviar um pedido a si próprio.',
+    REQUEST_LIMIT: 'Já tem três pedidos pendentes para esta pessoa. Cancele um, ou aguarde a resposta.',
+    REQUESTER_BLOCKED: 'Esta pessoa não aceita os seus pedidos.',
     REQUEST_CLOSED: 'Este pedido já não está pendente.',
     REQUEST_NOT_PAYABLE: 'Este pedido já não pode ser pago. Recuse-o e peça um novo.',
     LOCATION_REQUIRED:

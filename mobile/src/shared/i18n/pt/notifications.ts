@@ -67,6 +67,26 @@ export default {
         title: 'Pagamento agendado falhou',
         text: 'Os {{amount}} para {{name}} não foram enviados.',
       },
+      request_maybe_paid: {
+        title: 'O seu pedido foi pago?',
+        text: 'Diga se os {{amount}} de {{name}} eram para esse pedido.',
+      },
+      run_delayed: {
+        title: 'Pagamento agendado em atraso',
+        text: 'Os {{amount}} para {{name}} ainda não saíram. O banco continua a tentar hoje.',
+      },
+      schedule_created: {
+        title: 'Novo pagamento agendado',
+        text: '{{amount}} para {{name}}. Se não o reconhece, elimine-o e ligue ao banco.',
+      },
+      schedule_changed: {
+        title: 'Pagamento agendado alterado ou retomado',
+        text: '{{amount}} para {{name}}. Se não o reconhece, suspenda-o e ligue ao banco.',
+      },
+      schedules_paused: {
+        title: 'Pagamentos agendados suspensos',
+        text: 'Verifique-os e retome os que são seus.',
+      },
       new_device: {
         title: 'Sessão num novo dispositivo',
         text: '{{name}}. Se não o reconhece, termine a sessão nesse dispositivo e ligue ao banco.',

@@ -1,0 +1,55 @@
+import type { Language } from '@kinkeli/core';
+
+export const WORDING = {
+  fr: {
+    locale: 'fr',
+    title: 'Demande de paiement',
+    asks: 'vous demande',
+    scan: "Scannez ce code avec l'application de votre banque ou de votre portefeuille.",
+    preparing: 'Le code QR est en préparation. Revenez dans un instant.',
+    beingPaid: 'Un paiement de cette demande est en cours.',
+    maybePaid: "Un paiement de ce montant est arrivé. Si ce n'est pas le vôtre, prévenez la personne avant de payer.",
+    onePhone:
+      'Un seul téléphone\u00a0? Enregistrez le code et ouvrez-le dans cette application, ou envoyez le montant exact à cette adresse de paiement\u00a0:',
+    save: 'Enregistrer le code',
+    copy: "Copier l'adresse",
+    copied: 'Adresse copiée',
+    until: "Valable jusqu'au",
+    ended: "Cette demande n'est plus valable.",
+    doNotPay: 'Si vous avez gardé son code, ne le payez pas.',
+  },
+  en: {
+    locale: 'en-GB',
+    title: 'Payment request',
+    asks: 'is asking you for',
+    scan: "Scan this code with your bank's or wallet's app.",
+    preparing: 'The QR code is being prepared. Come back in a moment.',
+    beingPaid: 'A payment of this request is under way.',
+    maybePaid: 'A payment of this amount has arrived. If it is not yours, tell them before you pay.',
+    onePhone:
+      'Only one phone? Save the code and open it in that app, or send the exact amount to this payment address:',
+    save: 'Save the code',
+    copy: 'Copy the address',
+    copied: 'Address copied',
+    until: 'Valid until',
+    ended: 'This request is no longer valid.',
+    doNotPay: 'If you kept its code, do not pay it.',
+  },
+  pt: {
+    locale: 'pt-PT',
+    title: 'Pedido de pagamento',
+    asks: 'pede-lhe',
+    scan: 'Leia este código com a aplicação do seu banco ou da sua carteira.',
+    preparing: 'O código QR está a ser preparado. Volte dentro de instantes.',
+    beingPaid: 'Está em curso um pagamento deste pedido.',
+    maybePaid: 'Chegou um pagamento deste montante. Se não for o seu, avise quem fez o pedido antes de pagar.',
+    onePhone:
+      'Só tem um telemóvel? Guarde o código e abra-o nessa aplicação, ou envie o montante exato para este endereço de pagamento:',
+    save: 'Guardar o código',
+    copy: 'Copiar o endereço',
+    copied: 'Endereço copiado',
+    until: 'Válido até',
+    ended: 'Este pedido já não é válido.',
+    doNotPay: 'Se guardou o código, não o pague.',
+  },
+} satisfies Record<Language, Record<string, string>>;
