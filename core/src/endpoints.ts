@@ -42,6 +42,7 @@ export const endpoints = {
   listAccounts: { method: 'get', path: '/v1/accounts' },
   getStatement: { method: 'get', path: '/v1/accounts/:id/statement' },
 
+  listInstitutions: { method: 'get', path: '/v1/institutions' },
   lookUp: { method: 'post', path: '/v1/lookups' },
   removeBeneficiary: { method: 'delete', path: '/v1/beneficiaries/:id' },
   createQuote: { method: 'post', path: '/v1/quotes' },

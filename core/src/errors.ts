@@ -129,6 +129,9 @@ export interface Refusal {
   field?: string;
   /** In francs: the bound that was passed, or what is left of an allowance or a balance. */
   limit?: number;
+  /** With `INSUFFICIENT_FUNDS` at a quote: the fee of the amount asked, and the largest amount that can be sent instead. */
+  fee?: number;
+  sendable?: number;
   triesLeft?: number;
   /** In seconds. */
   retryAfter?: number;

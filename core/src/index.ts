@@ -1,3 +1,4 @@
+export * from './account-number';
 export * from './alias';
 export * from './calendar';
 export * from './countries';

@@ -23,15 +23,20 @@ export function checkBounds(amount: number, { minimum, perTransfer }: Bounds): R
   return amount > perTransfer ? { errorCode: 'AMOUNT_ABOVE_LIMIT', limit: perTransfer } : null;
 }
 
-export const leftToday = ({ daily, usedToday, recoveryLeft }: Allowance): number =>
-  Math.max(0, Math.min(daily - usedToday, recoveryLeft ?? Infinity));
+/** A rest under the minimum cannot be sent, so it counts as nothing. */
+export function leftToday({ minimum, daily, usedToday, recoveryLeft }: Allowance): number {
+  const left = Math.min(daily - usedToday, recoveryLeft ?? Infinity);
+  return left < minimum ? 0 : left;
+}
 
 /** Fees do not count against limits. */
 export function checkLimits(amount: number, allowance: Allowance): Refusal | null {
   const outOfBounds = checkBounds(amount, allowance);
   const limit = leftToday(allowance);
   if (outOfBounds || amount <= limit) return outOfBounds;
-  return { errorCode: limit === allowance.recoveryLeft ? 'RECOVERY_LIMIT_EXCEEDED' : 'DAILY_LIMIT_EXCEEDED', limit };
+  const { daily, usedToday, recoveryLeft } = allowance;
+  const recovering = recoveryLeft !== null && recoveryLeft <= Math.max(0, daily - usedToday);
+  return { errorCode: recovering ? 'RECOVERY_LIMIT_EXCEEDED' : 'DAILY_LIMIT_EXCEEDED', limit };
 }
 
 export const checkFunds = (total: number, availableBalance: number): Refusal | null =>

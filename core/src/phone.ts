@@ -19,13 +19,17 @@ function nationalNumber(country: Country, digits: string): Parsed<string> {
   return isValidPhoneNumber(number, NUMBERING_PLANS) ? valid(number) : invalid('PHONE_INVALID');
 }
 
+/** For a number that starts with its calling code. */
+export const countryOfPhone = (number: string): Country | undefined =>
+  COUNTRIES.find((country) => number.replace('+', '').startsWith(CALLING_CODES[country]));
+
 /** A mobile number of the zone, in E.164. `country` says how to read one typed without its calling code. */
 export function parsePhone(text: string, country?: Country): Parsed<string> {
   const [, prefix, digits] = /^(\+|00)?(\d{1,15})$/.exec(compact(text)) ?? [];
   if (digits === undefined) return invalid('PHONE_INVALID');
 
   if (prefix || digits.length > LONGEST_NATIONAL_NUMBER) {
-    const dialled = COUNTRIES.find((candidate) => digits.startsWith(CALLING_CODES[candidate]));
+    const dialled = countryOfPhone(digits);
     if (dialled) return nationalNumber(dialled, digits.slice(3));
     return invalid(prefix && digits.length > 3 ? 'PHONE_OUTSIDE_ZONE' : 'PHONE_INVALID');
   }

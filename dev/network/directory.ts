@@ -19,6 +19,8 @@ export interface OutsidePayee {
   institution: Institution;
   city: string;
   phone: string;
+  /** The directory does not know their phone number. */
+  phoneIsNoAlias?: true;
   address: string;
   /** Most wallets have none: their number is the phone's. */
   iban?: string;
@@ -242,6 +244,15 @@ export const PAYEES = {
     phone: '+22891550221',
     address: '30b5d7f1-84ac-4e26-b193-5f6e2a08c721',
     note: 'Found only once his bank has joined the network',
+  },
+  binta: {
+    name: 'Binta Cissé',
+    institution: OTHERS.pirogue,
+    city: 'Ziguinchor',
+    phone: '+221785550222',
+    phoneIsNoAlias: true,
+    address: '85e1c3a9-47fb-4d02-a6e8-1c9b30f5d422',
+    note: 'A wallet whose number is no alias: pay it by institution and number',
   },
 } satisfies Record<string, OutsidePayee>;
 

@@ -1,5 +1,6 @@
 import { addressOf, outsiderWith } from './aliases';
 import type { AnsweredLookup, Platform } from './books';
+import type { OutsidePayee } from './directory';
 import { holderOf, PAYEE_KEYS, payeeOf, type Holder } from './holders';
 import { isEnabled, isListed } from './members';
 import { handler, newMessageId } from './messages';
@@ -60,6 +61,9 @@ const BY_ACCOUNT = new Map(
 
 /** The search for an alias, and the check of an account. */
 export function lookupHandlers({ books, post }: Platform) {
+  const isFoundBy = ({ institution, phone, phoneIsNoAlias }: OutsidePayee, alias: string) =>
+    isListed(books, institution.code) && !(phoneIsNoAlias && alias === phone);
+
   /** False if their institution does not answer. */
   function note(endToEndId: string, lookup: AnsweredLookup): boolean {
     if (payeeOf(lookup.outsider).institution.down) return false;
@@ -70,7 +74,7 @@ export function lookupHandlers({ books, post }: Platform) {
   return {
     '/alias/recherche': handler(schema.search, ({ endToEndId, alias }) => {
       const named = outsiderWith(books, alias);
-      const outsider = named && isListed(books, payeeOf(named).institution.code) ? named : undefined;
+      const outsider = named && isFoundBy(payeeOf(named), alias) ? named : undefined;
       if (outsider && !note(endToEndId, { outsider, alias })) return;
       const holder = outsider ? holderOf(outsider) : books.aliases.get(alias);
       return post('/alias/recherche/reponses', {

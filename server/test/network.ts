@@ -31,9 +31,10 @@ export function scriptedNetwork(callBack) {
     },
   };
 
-  function answerTo({ type, endToEndId, alias, iban, id, phone }) {
-    if (type === 'findAlias' || type === 'checkIban') {
-      return { type: 'lookupAnswered', endToEndId, answer: network.directory.get(alias ?? iban) ?? 'not_found' };
+  function answerTo({ type, endToEndId, alias, iban, participant, number, id, phone }) {
+    if (type === 'findAlias' || type === 'checkIban' || type === 'checkAccountNumber') {
+      const asked = alias ?? iban ?? `${participant} ${number}`;
+      return { type: 'lookupAnswered', endToEndId, answer: network.directory.get(asked) ?? 'not_found' };
     }
     if (type === 'createAlias')
       return { type: 'aliasCreated', id, alias: network.directory.has(phone) ? null : (phone ?? crypto.randomUUID()) };

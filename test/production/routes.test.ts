@@ -54,6 +54,8 @@ const CALLS = {
     { input: { ...OUTSIDER, country: 'SN' } },
     { input: { by: 'contact', hash: randomKey() } },
     { input: { by: 'iban', iban: 'SN08' } },
+    { input: { by: 'account', institution: 'SNE821', number: '221785550202' } },
+    { input: { by: 'transfer', id: own.transfer } },
     { input: { by: 'qr', raw: '000201' } },
   ],
   removeBeneficiary: (own) => ({ id: own.beneficiary }),

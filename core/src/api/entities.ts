@@ -120,7 +120,22 @@ export const transfer = z
   })
   .meta({ id: 'Transfer' });
 
-export const payee = z.object({ name: z.string(), institution: z.string(), country }).meta({ id: 'Payee' });
+export const payee = z
+  .object({
+    name: z.string(),
+    institution: z.string(),
+    country,
+    aliasOrIban: z.string().optional().describe('The alias, IBAN or number that the customer gave, else a masked one.'),
+  })
+  .meta({ id: 'Payee' });
+
+export const institution = z
+  .object({
+    code: z.string().describe('Its member code on the network. The third character is `E` for an issuer of wallets.'),
+    name: z.string(),
+    country,
+  })
+  .meta({ id: 'Institution' });
 
 export const lookup = z
   .object({
@@ -132,7 +147,9 @@ export const lookup = z
     formerHolder: z
       .string()
       .nullable()
-      .describe("The beneficiary's saved name, when someone else now holds the alias."),
+      .describe(
+        "The name of the beneficiary or of the earlier transfer's payee, when someone else now holds the alias.",
+      ),
   })
   .meta({ id: 'Lookup' });
 
@@ -297,6 +314,7 @@ export type Alias = z.infer<typeof alias>;
 export type Beneficiary = z.infer<typeof beneficiary>;
 export type Transfer = z.infer<typeof transfer>;
 export type Payee = z.infer<typeof payee>;
+export type Institution = z.infer<typeof institution>;
 export type Lookup = z.infer<typeof lookup>;
 export type Timing = z.infer<typeof timing>;
 export type Quote = z.infer<typeof quote>;

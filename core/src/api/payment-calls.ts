@@ -2,7 +2,17 @@ import { z } from 'zod';
 import { REQUEST_EXPIRY_DAYS } from '../limits';
 import { DECLINE_REASONS, DEFAULT_DECLINE_REASON } from '../requests';
 import { done, listOf, pageOf, type Calls } from './call';
-import { account, limits, lookup, paymentRequest, quote, scheduledPayment, timing, transfer } from './entities';
+import {
+  account,
+  institution,
+  limits,
+  lookup,
+  paymentRequest,
+  quote,
+  scheduledPayment,
+  timing,
+  transfer,
+} from './entities';
 import {
   authorisation,
   bytes32,
@@ -37,6 +47,7 @@ const editOutlook = z.object({
 });
 
 export const paymentCalls = {
+  listInstitutions: { summary: 'The other institutions that can be paid now, by name.', output: listOf(institution) },
   lookUp: {
     summary: 'Find a payee. A lookup serves one transfer.',
     input: z.discriminatedUnion('by', [
@@ -45,6 +56,8 @@ export const paymentCalls = {
       z.object({ by: z.literal('iban'), iban: text(100) }),
       z.object({ by: z.literal('qr'), raw: text(2000) }),
       z.object({ by: z.literal('beneficiary'), id }),
+      z.object({ by: z.literal('account'), institution: text(20).describe('A member code.'), number: text(100) }),
+      z.object({ by: z.literal('transfer'), id: id.describe('An outgoing payment, whose payee is to be paid again.') }),
     ]),
     output: lookup,
   },

@@ -49,6 +49,10 @@ export const refusal = z
     errorCode,
     field: z.string().optional(),
     limit: francs.optional(),
+    fee: francs.optional().describe('Of a quote refused for funds, unless it is free.'),
+    sendable: francs
+      .optional()
+      .describe('The largest amount that the balance covers with its fee, if that can be sent.'),
     triesLeft: z.int().optional(),
     retryAfter: z.int().optional(),
     transferId: id.optional(),

@@ -21,9 +21,11 @@ function guardSender<Message>(outside: Outside, gateway: Gateway, sender: { send
   };
 }
 
+const LOOKUPS: OutboundMessage['type'][] = ['findAlias', 'checkIban', 'checkAccountNumber'];
+
 /** A lookup changes nothing, so one that is given up is as good as unsent, and its answer need not be awaited. */
 const afterBreaker = ({ type }: OutboundMessage, error: unknown): Delivery =>
-  error instanceof GatewayDown || type === 'findAlias' || type === 'checkIban' ? 'unreachable' : 'unknown';
+  error instanceof GatewayDown || LOOKUPS.includes(type) ? 'unreachable' : 'unknown';
 
 function guardNetwork(outside: Outside): PaymentNetwork {
   const { network, log, meter } = outside;

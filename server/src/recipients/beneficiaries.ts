@@ -8,6 +8,7 @@ import { beneficiaries, type BeneficiaryRow, type KnownPayee } from '../store/ta
 import { transact } from '../store/transact';
 import type { UnitOfWork } from '../store/unit-of-work';
 import { refuse } from '../support/refusal';
+import { isOwnAccount } from './recipient';
 
 const MOST_LISTED = 50;
 
@@ -25,7 +26,8 @@ const listed = prepared((db) =>
 export async function listBeneficiaries(db: Database, userId: string): Promise<Beneficiary[]> {
   const byAccount = new Map<string, Beneficiary>();
   for (const { id, known, lastUsedAt } of await listed(db).execute({ userId })) {
-    if (!lastUsedAt || byAccount.has(known.accountKey)) continue;
+    // Database format 1 listed the customer's own accounts too.
+    if (!lastUsedAt || byAccount.has(known.accountKey) || isOwnAccount(known, userId)) continue;
     const { name, institution } = known.payee;
     byAccount.set(known.accountKey, {
       id,
@@ -47,6 +49,10 @@ export async function findBeneficiary(db: Database, userId: string, id: string):
   return row;
 }
 
+/** A customer's rows for one account, under any handle. */
+export const isSavedFor = (userId: string, accountKey: string) =>
+  and(eq(beneficiaries.userId, userId), sql`${beneficiaries.known} ->> 'accountKey' = ${accountKey}`);
+
 const rowFor = (userId: string, known: KnownPayee) => ({
   id: timeOrderedId(),
   userId,
@@ -55,6 +61,7 @@ const rowFor = (userId: string, known: KnownPayee) => ({
 });
 
 export function rememberPayee(work: UnitOfWork, userId: string, known: KnownPayee): void {
+  if (isOwnAccount(known, userId)) return;
   // One statement cannot upsert the same row twice.
   const paidInThisBatch = work.beneficiaries.find(userId + known.handle.value);
   if (paidInThisBatch) work.beneficiaries.change(paidInThisBatch, { known });
@@ -76,14 +83,6 @@ export const removeBeneficiary: Handlers['removeBeneficiary'] = (context, { call
   transact(context, { users: [userId] }, async (_work, tx) => {
     const beneficiary = await findBeneficiary(tx, userId, id);
     if (!beneficiary) return refuse('NOT_FOUND');
-    await tx
-      .update(beneficiaries)
-      .set({ lastUsedAt: null })
-      .where(
-        and(
-          eq(beneficiaries.userId, userId),
-          sql`${beneficiaries.known} ->> 'accountKey' = ${beneficiary.known.accountKey}`,
-        ),
-      );
+    await tx.update(beneficiaries).set({ lastUsedAt: null }).where(isSavedFor(userId, beneficiary.known.accountKey));
     return {};
   });

@@ -24,6 +24,7 @@ import { oncePer } from '../support/once-per';
 import { isRefused, refuse, type Outcome } from '../support/refusal';
 import { withinShare } from '../support/shares';
 import { after } from '../support/time';
+import { holderKeyOfCustomer } from './recipient';
 
 export const accountKeyOf = ({ participant, account }: Pick<ForeignParty, 'participant' | 'account'>): string =>
   fingerprint(participant, account);
@@ -31,7 +32,9 @@ export const accountKeyOf = ({ participant, account }: Pick<ForeignParty, 'parti
 export const holderKeyOf = ({ name, idNumber }: Pick<ForeignParty, 'name' | 'idNumber'>): string =>
   fingerprint(nameKey(name), idNumber);
 
-const notFound = ({ type }: Handle) => refuse(type === 'iban' ? 'PAYEE_NOT_FOUND' : 'ALIAS_NOT_FOUND');
+export const isAlias = ({ type }: Handle): boolean => type !== 'iban' && type !== 'account';
+
+const notFound = (handle: Handle) => refuse(isAlias(handle) ? 'ALIAS_NOT_FOUND' : 'PAYEE_NOT_FOUND');
 
 const readAlias = keyedReader(
   (db) =>
@@ -57,22 +60,31 @@ const readAnswer = keyedReader(
 );
 
 export async function findInBank(db: Database, { type, value }: Handle): Promise<Holder | undefined> {
+  if (type === 'account') return undefined;
   if (type === 'iban') return findHolderOfIban(db, value);
   const found = await (type === 'address' ? readAddress : readAlias)(db, value);
   return found && holderOf(db, found.accountId);
 }
 
-type Question = Outbound<'findAlias' | 'checkIban'>;
+type Question = Outbound<'findAlias' | 'checkIban' | 'checkAccountNumber'>;
 
-/** Null for what the network cannot know: it has only phone numbers, payment addresses and other banks' IBANs. */
+/** Null for what the network cannot know: it has only phone numbers, payment addresses and other institutions' accounts. */
 function questionFor(
   { settings }: Context,
   participants: Participants,
-  { type, value }: Handle,
+  handle: Handle,
   from: string,
   endToEndId: string,
 ): Outcome<Question> | null {
+  const { type, value } = handle;
   if (type === 'phone' || type === 'address') return { type: 'findAlias', endToEndId, alias: value };
+  if (type === 'account') {
+    const { participant, number } = handle;
+    if (isOwnCode(settings, participant) || !participants.has(participant)) return null;
+    return (
+      whyUnavailable(participants, participant) ?? { type: 'checkAccountNumber', from, endToEndId, number, participant }
+    );
+  }
   const participant = type === 'iban' && !ownCodeOfIban(settings, value) && participantOfIban(participants, value);
   if (!participant) return null;
   return whyUnavailable(participants, participant) ?? { type: 'checkIban', from, endToEndId, iban: value, participant };
@@ -94,7 +106,7 @@ export async function askNetwork(context: Context, handle: Handle, question: Que
   const answer = answered?.message.answer ?? 'unavailable';
   if (answer === 'unavailable') return refuse('INSTITUTION_UNAVAILABLE');
   if (answer === 'not_found') return notFound(handle);
-  return handle.type === 'iban' ? answer : { alias: handle.value, ...answer };
+  return isAlias(handle) ? { alias: handle.value, ...answer } : answer;
 }
 
 const askWithinShare: typeof askNetwork = (context, handle, question) =>
@@ -152,7 +164,7 @@ export async function findRecipient(
   if (account.status === 'closed') return refuse('PAYEE_BLOCKED');
   const payee = { name: user.name, institution: settings.bank.name, country: countryOf(account.iban) };
   const accountKey = accountKeyOf({ participant: memberCodeOf(settings, holder), account: account.iban });
-  const known = { handle, shownAs, payee, accountKey, holderKey: fingerprint(user.id) };
+  const known = { handle, shownAs, payee, accountKey, holderKey: holderKeyOfCustomer(user.id) };
   return { endToEndId, known, route: { via: 'bank', userId: user.id, accountId: account.id } };
 }
 

@@ -7,16 +7,17 @@ import { sha256 } from '../support/crypto';
 const bank = setUpBank();
 const lookUp = (phone, input) => phone.call('lookUp', { input });
 
-test('a lookup gives name, institution and country, and nothing else of the payee', async () => {
+test('a lookup gives name, institution and country, and nothing else that the customer did not give', async () => {
   const [payer, payee] = [await bank.customer(), bank.outsider('Adjoua Koné', 'CIB820')];
-  for (const input of [
-    { by: 'alias', alias: payee.alias.replace('+221', ' ') },
-    { by: 'iban', iban: `iban: ${payee.party.account.toLowerCase()}` },
+  for (const [aliasOrIban, input] of [
+    [payee.alias, { by: 'alias', alias: payee.alias.replace('+221', ' ') }],
+    [payee.party.account, { by: 'iban', iban: `iban: ${payee.party.account.toLowerCase()}` }],
   ]) {
     expect((await lookUp(payer, input)).payee).toEqual({
       name: 'Adjoua Koné',
       institution: 'Banque des Lagunes',
       country: 'CI',
+      aliasOrIban,
     });
   }
 });

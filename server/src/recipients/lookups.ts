@@ -11,7 +11,7 @@ import { lookups, type LookupRow, type Recipient, type Terms } from '../store/ta
 import { isRefused } from '../support/refusal';
 import { after } from '../support/time';
 import { findRecipient } from './directory';
-import { isSameHolder } from './recipient';
+import { isSameHolder, presentPayee } from './recipient';
 import { readTarget } from './targets';
 
 const LOOKUP_LIFETIME = 15 * MINUTE;
@@ -46,14 +46,18 @@ export const lookUp: Handlers['lookUp'] = async (context, { caller: { userId }, 
   const target = await readTarget(context, user, input);
   if (isRefused(target)) return target;
 
-  const { handle, terms, saved } = target;
-  const recipient = await findRecipient(context, user.country, handle, saved?.shownAs);
+  const { handle, otherSpellings = [], terms, saved, shownAs = saved?.shownAs } = target;
+  let recipient = await findRecipient(context, user.country, handle, shownAs);
+  for (const spelling of otherSpellings) {
+    if (!isRefused(recipient) || recipient.body.errorCode !== 'PAYEE_NOT_FOUND') break;
+    recipient = await findRecipient(context, user.country, spelling, shownAs);
+  }
   if (isRefused(recipient)) return recipient;
 
   const { id } = await storeLookup(context, userId, recipient, terms);
   return {
     id,
-    payee: recipient.known.payee,
+    payee: presentPayee(recipient.known),
     method: terms.method,
     lockedAmount: terms.lockedAmount ?? null,
     schedulable: isSchedulable(terms),

@@ -1,5 +1,6 @@
 import type { Routes } from '../http/handlers';
+import { listInstitutions } from './account-numbers';
 import { removeBeneficiary } from './beneficiaries';
 import { lookUp } from './lookups';
 
-export const recipientRoutes = { lookUp, removeBeneficiary } satisfies Routes;
+export const recipientRoutes = { listInstitutions, lookUp, removeBeneficiary } satisfies Routes;

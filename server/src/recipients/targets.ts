@@ -5,23 +5,29 @@ import type { Context } from '../context';
 import { limitsFor } from '../identity/limits';
 import { aliases } from '../store/tables/aliases';
 import type { UserRow } from '../store/tables/identity';
-import type { Handle, KnownPayee, Terms } from '../store/tables/recipients';
+import type { Handle, Terms } from '../store/tables/recipients';
 import { transfers, type TransferRow } from '../store/tables/transfers';
 import { fingerprint } from '../support/crypto';
-import { refuse, Refused, type Outcome } from '../support/refusal';
+import { isRefused, refuse, Refused, type Outcome } from '../support/refusal';
+import { spellingsOf } from './account-numbers';
 import { findBeneficiary } from './beneficiaries';
+import { isAlias } from './directory';
+import { earlierPayee } from './earlier-payees';
+import type { FormerPayee } from './recipient';
 
 /** What the customer typed, picked or scanned, ready to be looked up. */
 interface Target {
   handle: Handle;
   terms: Terms;
-  /** Who was behind the handle when it was last paid. */
-  saved?: KnownPayee;
+  /** To be tried in turn if the handle is not found. */
+  otherSpellings?: Handle[];
+  shownAs?: string;
+  saved?: FormerPayee;
 }
 
 const plain = (handle: Handle): Target => ({
   handle,
-  terms: { method: handle.type === 'iban' ? 'iban' : 'alias', channel: '633' },
+  terms: { method: isAlias(handle) ? 'alias' : 'iban', channel: '633' },
 });
 
 export const saleAlreadyPaid = ({ id, status }: Pick<TransferRow, 'id' | 'status'>): Refused =>
@@ -69,6 +75,14 @@ export async function readTarget(context: Context, user: UserRow, input: Input<'
     case 'beneficiary': {
       const beneficiary = await findBeneficiary(context.db, user.id, input.id);
       return beneficiary ? { ...plain(beneficiary.known.handle), saved: beneficiary.known } : refuse('NOT_FOUND');
+    }
+    case 'account':
+    case 'transfer': {
+      const named =
+        input.by === 'account'
+          ? spellingsOf(input.institution, input.number)
+          : await earlierPayee(context.db, user.id, input.id);
+      return isRefused(named) ? named : { ...plain(named.handle), ...named };
     }
     case 'qr':
       return scanned(context, user, input.raw);

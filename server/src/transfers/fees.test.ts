@@ -1,6 +1,6 @@
 import { assert, integer, property } from 'fast-check';
 import { expect, test } from 'vitest';
-import { feeFor } from './fees';
+import { feeFor, mostSendable } from './fees';
 
 const tariff = { domestic: { freeUpTo: 8000, basisPoints: 50, cap: 5000 } };
 
@@ -27,4 +27,13 @@ test('a fee is whole, and never falls as the amount grows', () => {
       expect(feeFor(tariff, 'domestic', amount + more)).toBeGreaterThanOrEqual(fee);
     }),
   );
+});
+
+test('the most that can be sent is covered with its fee, and one franc more is not', () => {
+  const total = (amount) => amount + feeFor(tariff, 'domestic', amount);
+  const isLargest = (funds) => {
+    const most = mostSendable(tariff, 'domestic', funds);
+    return total(most) <= funds && total(most + 1) > funds;
+  };
+  assert(property(integer({ min: 0, max: 2_100_000 }), isLargest), { examples: [[8040], [8041], [1_005_000]] });
 });

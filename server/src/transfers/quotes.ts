@@ -12,12 +12,14 @@ import { limitsFor } from '../identity/limits';
 import { spendQuota } from '../identity/quotas';
 import { recoveryRestriction } from '../identity/recovery';
 import { findLookup, isSchedulable } from '../recipients/lookups';
+import { presentPayee } from '../recipients/recipient';
+import type { Settings } from '../settings';
 import type { LookupRow } from '../store/tables/recipients';
 import { quotes, type Order, type QuoteRow } from '../store/tables/transfers';
 import { refuse, Refused, type Outcome } from '../support/refusal';
 import { after } from '../support/time';
 import { limitsOf } from './allowance';
-import { corridorOf, feeFor } from './fees';
+import { corridorOf, feeFor, mostSendable } from './fees';
 import { checkAffordable, isToSameAccount } from './pay';
 import { warningsFor, warningsForSchedule } from './warnings';
 
@@ -29,6 +31,13 @@ const readQuote = batchedReadById(quotes);
 export async function findQuote(db: Database, userId: string, id: string): Promise<QuoteRow | undefined> {
   const quote = await readQuote(db, id);
   return quote?.order.userId === userId ? quote : undefined;
+}
+
+/** The app does not know the tariff, so it is told the fee and what can be sent instead. */
+function shortfallOf(settings: Settings, { recipient, terms, fee }: Order, { user, account }: Holder) {
+  const sendable = mostSendable(settings.tariff, corridorOf(account, recipient), available(account));
+  const offered = terms.lockedAmount === undefined && sendable >= limitsFor(settings, user).minimum;
+  return { ...(fee > 0 && { fee }), ...(offered && { sendable }) };
 }
 
 /** Why the payment would be refused now, if it would. A schedule's funds and daily limit are checked at each run. */
@@ -46,6 +55,8 @@ function checkOrder(
   const refusal = schedule
     ? (checkDebitable(account) ?? checkBounds(amount, limitsFor(settings, user)))
     : checkAffordable(order, limitsOf(settings, user, now), account);
+  if (refusal?.errorCode === 'INSUFFICIENT_FUNDS')
+    return new Refused({ ...refusal, ...shortfallOf(settings, order, { user, account }) });
   if (refusal) return new Refused(refusal);
   if (!schedule) return null;
   const fault = isSchedulable(terms) ? checkRunDate(schedule.date, localDay(now, user.country)) : 'NOT_SCHEDULABLE';
@@ -87,7 +98,7 @@ export async function quote(
     id,
     lookupId: lookup.id,
     fromAccountId,
-    payee: recipient.known.payee,
+    payee: presentPayee(recipient.known),
     amount,
     fee,
     reason: order.reason,

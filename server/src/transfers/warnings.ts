@@ -4,6 +4,8 @@ import { and, desc, eq, lte, sql } from 'drizzle-orm';
 import { unionAll } from 'drizzle-orm/pg-core';
 import type { Database } from '../database/connect';
 import { prepared } from '../database/statements';
+import { isOwnAccount } from '../recipients/recipient';
+import { accounts } from '../store/tables/accounts';
 import { schedules } from '../store/tables/schedules';
 import { transfers, type Order } from '../store/tables/transfers';
 import { before } from '../support/time';
@@ -13,11 +15,11 @@ const PAYMENTS_COMPARED = 20;
 /** A little under ten, so that one zero too many is caught on an amount that is itself a little below the usual. */
 const UNUSUAL_FACTOR = 8;
 
-/** The latest payments to an account and, in the same read, the scheduled runs to it that are due and not yet made. */
+/** The latest payments to an account and, in the same read, all that is awaited there: due runs, and pending transfers of any age. */
 const latestPayments = prepared((db) =>
   unionAll(
     db
-      .select({ amount: transfers.amount, createdAt: transfers.createdAt, dueRun: sql<boolean>`false` })
+      .select({ amount: transfers.amount, createdAt: transfers.createdAt, awaited: sql<boolean>`false` })
       .from(transfers)
       .where(
         and(
@@ -29,7 +31,7 @@ const latestPayments = prepared((db) =>
       .orderBy(desc(transfers.createdAt))
       .limit(PAYMENTS_COMPARED),
     db
-      .select({ amount: schedules.amount, createdAt: schedules.createdAt, dueRun: sql<boolean>`true` })
+      .select({ amount: schedules.amount, createdAt: schedules.createdAt, awaited: sql<boolean>`true` })
       .from(schedules)
       .where(
         and(
@@ -37,6 +39,17 @@ const latestPayments = prepared((db) =>
           eq(schedules.status, 'active'),
           lte(schedules.nextRunOn, sql.placeholder('today')),
           sql`${schedules.known} ->> 'accountKey' = ${sql.placeholder('payeeKey')}`,
+        ),
+      ),
+    db
+      .select({ amount: transfers.amount, createdAt: transfers.createdAt, awaited: sql<boolean>`true` })
+      .from(accounts)
+      .innerJoin(transfers, eq(transfers.accountId, accounts.id))
+      .where(
+        and(
+          eq(accounts.userId, sql.placeholder('userId')),
+          sql`${transfers.status} in ('initiated', 'pending')`,
+          eq(transfers.payeeKey, sql.placeholder('payeeKey')),
         ),
       ),
   ).prepare('latest_payments'),
@@ -48,15 +61,16 @@ export async function warningsFor(
   { userId, recipient, amount }: Order,
   now: Date,
 ): Promise<Quote['warnings']> {
+  if (isOwnAccount(recipient.known, userId)) return [];
   // From the hour at which schedules run, every country of the zone has UTC's date or a later one.
   const today = now.toISOString().slice(0, 10);
   const payments = await latestPayments(db).execute({ userId, payeeKey: recipient.known.accountKey, today });
   const since = before(now, DUPLICATE_WINDOW);
   const warnings: Quote['warnings'] = [];
-  if (payments.some((payment) => payment.amount === amount && (payment.dueRun || payment.createdAt >= since)))
+  if (payments.some((payment) => payment.amount === amount && (payment.awaited || payment.createdAt >= since)))
     warnings.push('possible_duplicate');
 
-  const earlier = payments.filter(({ dueRun }) => !dueRun);
+  const earlier = payments.filter(({ awaited }) => !awaited);
   const usual = earlier.map((payment) => payment.amount).sort((one, other) => one - other)[(earlier.length - 1) >> 1];
   if (usual === undefined) return [...warnings, 'first_payment'];
   if (amount >= usual * UNUSUAL_FACTOR) warnings.push('unusual_amount');

@@ -3,6 +3,7 @@ import type { ForeignParty, OwnParty } from './parties';
 export type LookupOut =
   | { type: 'findAlias'; endToEndId: string; alias: string }
   | { type: 'checkIban'; from: string; endToEndId: string; iban: string; participant: string }
+  | { type: 'checkAccountNumber'; from: string; endToEndId: string; number: string; participant: string }
   | {
       type: 'answerIbanCheck';
       from: string;
@@ -13,6 +14,6 @@ export type LookupOut =
     };
 
 export type LookupIn =
-  /** Answers `findAlias` and `checkIban`. */
+  /** Answers `findAlias`, `checkIban` and `checkAccountNumber`. */
   | { type: 'lookupAnswered'; endToEndId: string; answer: ForeignParty | 'not_found' | 'unavailable' }
   | { type: 'ibanChecked'; messageId: string; endToEndId: string; iban: string | null; asker: string };

@@ -12,18 +12,23 @@ function findAlias(message: Outbound<'findAlias'>): Written {
   return { path: '/alias/recherche', body: { endToEndId: message.endToEndId, alias: message.alias } };
 }
 
-function checkIban(message: Outbound<'checkIban'>): Written {
-  if (!NETWORK_IBAN.test(message.iban)) return null;
+function checkAccount(message: Outbound<'checkIban' | 'checkAccountNumber'>, account: Fields): Written {
   return {
     path: '/verifications-identites',
     body: {
       msgId: messageIdAbout('accountCheck', message.from, message.endToEndId),
       endToEndId: message.endToEndId,
-      ibanClient: message.iban,
+      ...account,
       [OTHER_INSTITUTION_FIELD]: message.participant,
     },
   };
 }
+
+const checkIban = (message: Outbound<'checkIban'>): Written =>
+  NETWORK_IBAN.test(message.iban) ? checkAccount(message, { ibanClient: message.iban }) : null;
+
+const checkAccountNumber = (message: Outbound<'checkAccountNumber'>): Written =>
+  checkAccount(message, { otherClient: message.number });
 
 /** The asker repeats this in a transfer, so it is what the customer's own transfers say of them. */
 function holderFields(holder: OwnParty): Fields {
@@ -80,7 +85,7 @@ const ibanCheck = reader(
   }),
 );
 
-export const lookupWriters = { findAlias, checkIban, answerIbanCheck };
+export const lookupWriters = { findAlias, checkIban, checkAccountNumber, answerIbanCheck };
 
 export const lookupReaders = {
   '/alias/recherche/reponses': searchAnswer,

@@ -6,7 +6,11 @@ import type { Channel, ForeignParty, Inbound, PaidRequest } from '../../gateways
 import { users } from './identity';
 
 /** What a payee is looked up by. */
-export type Handle = ParsedAlias | { type: 'iban'; value: string };
+export type Handle =
+  | ParsedAlias
+  | { type: 'iban'; value: string }
+  /** `value` joins the other two, since several institutions may have an account of one number. */
+  | { type: 'account'; value: string; participant: string; number: string };
 
 /** What is kept of a payee beyond one payment. The bank may keep no copy of the network's directory. */
 export interface KnownPayee {
