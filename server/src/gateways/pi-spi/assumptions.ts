@@ -14,6 +14,7 @@
  * - A report or balance asked for from a member's local midnight covers that day, or what has passed of it.
  * - A report has a line for each settled transfer and return, with `endToEndId` and `montant`. Its count and its total,
  *   which is the net position, are of all its pages. An availability test may have a line, and moves no money.
+ * - A check of an account finds a wallet by its mobile number in `otherClient`, as its issuer spells it.
  * - A ping needs no answer beyond its acknowledgement.
  * - A person may have an address for each account, and phone aliases beside them.
  * - The address that the network makes along with a phone alias is modified and removed with it.
