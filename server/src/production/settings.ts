@@ -1,6 +1,13 @@
 import { isVersion, SECOND } from '@kinkeli/core';
 import { ownCodeOfIban } from '../accounts/member-codes';
-import { DEFAULT_LIMITS, DEFAULT_QUOTAS, type Quota, type Rate, type Settings } from '../settings';
+import {
+  DEFAULT_LIMITS,
+  DEFAULT_NOTIFICATION_DAYS,
+  DEFAULT_QUOTAS,
+  type Quota,
+  type Rate,
+  type Settings,
+} from '../settings';
 import { group, variable, type Reader, type Readers } from './environment';
 import { readParticipants } from './participants';
 import {
@@ -87,7 +94,7 @@ export const SETTINGS: Readers<Settings> = {
     sms: variable('QUOTA_SMS', quota.default(DEFAULT_QUOTAS.sms)),
   }),
   minAppVersion: variable('MIN_APP_VERSION', text.refine(isVersion, 'must be a version such as 1.1.0').optional()),
-  notificationDays: variable('NOTIFICATION_DAYS', whole(30, 36_500).optional()),
+  notificationDays: variable('NOTIFICATION_DAYS', whole(30, 36_500).default(DEFAULT_NOTIFICATION_DAYS)),
   lookupTimeout: variable('LOOKUP_TIMEOUT_MS', whole(100, 15 * SECOND).default(8 * SECOND)),
   maxCallsInFlight: variable('MAX_CALLS_IN_FLIGHT', whole(1, 100_000).default(1000)),
   trustedProxies: variable('TRUSTED_PROXIES', subnets.default([])),
