@@ -39,6 +39,7 @@ export type Routes = {
   Aliases: undefined;
   NewAlias: undefined;
   AliasCode: { alias: Alias; challenge?: Challenge };
+  BlockedRequesters: undefined;
   Biometrics: undefined;
   ChangePin: undefined;
   Devices: undefined;

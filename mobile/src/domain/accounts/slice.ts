@@ -8,6 +8,8 @@ interface Accounts {
   items: Account[];
   beneficiaries: Beneficiary[];
   openRequests: number;
+  /** Unknown until an overview has been read. */
+  pausedSchedules?: number;
   unread: number;
   /** When the server last vouched for the balances, by its clock. */
   checkedAt: string | null;
@@ -53,6 +55,7 @@ export const accountsSlice = createSlice({
       if (!accounts.some((account) => newerThan(state, account))) state.limits = payload.limits;
       takeAccounts(state, accounts);
       Object.assign(state, { user, bank, beneficiaries, openRequests, unread });
+      state.pausedSchedules = payload.pausedSchedules;
       state.checkedAt = serverTime;
       state.clockOffset = Date.parse(serverTime) - payload.receivedAt;
     },

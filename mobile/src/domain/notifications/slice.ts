@@ -22,6 +22,9 @@ const initialState: News = { cursor: null, items: [], unannounced: null };
 
 const isFailure = ({ event }: Notification) => event === 'rejected' || event === 'failed';
 
+/** The server marks a security notice as read for the device whose act it reports. */
+const isOwnAct = ({ type, read }: Notification) => type === 'security' && read;
+
 export const newsSlice = createSlice({
   name: 'news',
   initialState,
@@ -29,7 +32,7 @@ export const newsSlice = createSlice({
     newsArrived(news, { payload }: PayloadAction<Omit<News, 'unannounced'>>) {
       news.cursor = payload.cursor;
       news.items = [...payload.items, ...news.items].slice(0, PAGE_SIZE);
-      const waiting = payload.items.concat(news.unannounced ?? []);
+      const waiting = payload.items.filter((item) => !isOwnAct(item)).concat(news.unannounced ?? []);
       news.unannounced = waiting.find(isFailure) ?? waiting[0] ?? null;
     },
     newsAnnounced(news) {

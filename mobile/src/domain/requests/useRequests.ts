@@ -30,7 +30,7 @@ export function useRequest(id: string) {
   return { ...statusOf(read), request: read.currentData };
 }
 
-type Answer = 'accept' | 'decline' | 'cancel';
+type Answer = 'accept' | 'decline' | 'cancel' | 'block' | 'yes' | 'no';
 
 export function useRequestAnswer(listed: PaymentRequest, onQuoted: (quoted: QuotedOrder) => void) {
   const dispatch = useAppDispatch();
@@ -38,9 +38,11 @@ export function useRequestAnswer(listed: PaymentRequest, onQuoted: (quoted: Quot
   const { accounts, paying } = useAccounts();
   const { run, busy, problem } = useTask();
   const [answer, setAnswer] = useState<Answer>();
-  const [closed, setClosed] = useState<PaymentRequest>();
+  const [answered, setAnswered] = useState<Record<'to' | 'reply', PaymentRequest>>();
   const [offeringLocation, setOfferingLocation] = useState(false);
-  const { id, status, beingPaid, expiresAt, details } = closed ?? listed;
+  // An answer's reply stands until the list has been read again.
+  const request = answered && (answered.to === listed || answered.reply.status !== 'pending') ? answered.reply : listed;
+  const { id, status, beingPaid, expiresAt, details } = request;
   const overdue = useAppSelector((state) => serverNow(state).toISOString() >= expiresAt);
 
   function give<Result>(given: Answer, call: () => Promise<Result>, then: (result: Result) => void) {
@@ -68,10 +70,15 @@ export function useRequestAnswer(listed: PaymentRequest, onQuoted: (quoted: Quot
     return wantsPosition(details) && !(await device.location.coarsePosition()) ? null : quote(candidates, false);
   }
 
-  const close = (how: Answer, call: () => Promise<PaymentRequest>) =>
-    give(how, () => call().finally(() => dispatch(catchUpOnRequests())), setClosed);
+  const change = (how: Answer, call: () => Promise<PaymentRequest>) =>
+    give(
+      how,
+      () => call().finally(() => dispatch(catchUpOnRequests())),
+      (reply) => setAnswered({ to: listed, reply }),
+    );
 
   return {
+    request,
     status: status === 'pending' && overdue && !beingPaid ? 'expired' : status,
     answering: busy ? answer : undefined,
     problem,
@@ -86,10 +93,20 @@ export function useRequestAnswer(listed: PaymentRequest, onQuoted: (quoted: Quot
         give('accept', () => quote(candidates, !located), onQuoted);
       },
     },
-    decline: (reason: DeclineReason) => close('decline', () => api.requests.decline(id, reason)),
-    cancel: () => close('cancel', () => api.requests.cancel(id)),
+    decline: (reason: DeclineReason) => change('decline', () => api.requests.decline(id, reason)),
+    cancel: () => change('cancel', () => api.requests.cancel(id)),
+    block: (onBlocked: () => void) =>
+      change('block', async () => {
+        const reply = await api.requests.block(id);
+        onBlocked();
+        return reply;
+      }),
+    identifyPayment: (transferId: string, paid: boolean) =>
+      change(paid ? 'yes' : 'no', () => api.requests.identifyPayment(id, { transferId, paid })),
     /** Where there is no share sheet, the message is copied. */
     share: (message: string, onCopied: () => void) =>
       run(() => Share.share({ message }).catch(() => device.copyText(message).then(onCopied))),
   };
 }
+
+export type RequestAnswer = ReturnType<typeof useRequestAnswer>;

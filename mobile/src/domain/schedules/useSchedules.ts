@@ -1,10 +1,10 @@
 import { groupDigits, parseAmount } from '@kinkeli/core';
-import type { ScheduledPayment } from '@kinkeli/core/api';
+import type { Output, ScheduledPayment } from '@kinkeli/core/api';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { ScheduleChange } from '../../services/api/schedules';
-import { valueOf } from '../../shared/problem';
+import { ignore, valueOf } from '../../shared/problem';
+import { refreshOverview } from '../accounts/refresh';
 import { useLimits } from '../accounts/useAccounts';
 import { withinBounds } from '../payments/amountRules';
 import { purposeOf } from '../payments/order';
@@ -12,6 +12,7 @@ import { useAuthoriser } from '../session/useAuthoriser';
 import { useAppDispatch, useAppSelector, useServices } from '../store/hooks';
 import { listingOf } from '../store/listing';
 import { readAgain, reads } from '../store/reads';
+import type { Thunk } from '../store/state';
 import { useClearOnEdit } from '../store/useClearOnEdit';
 
 export function useSchedules() {
@@ -20,46 +21,85 @@ export function useSchedules() {
   return { ...listingOf(read, saved), upToDate: read.isSuccess && !read.isFetching };
 }
 
+export const usePausedForSafety = () => useAppSelector((state) => state.accounts.pausedSchedules ?? 0);
+
+const catchUp = (): Thunk<void> => (dispatch, getState) => {
+  dispatch(readAgain('schedules'));
+  if (getState().accounts.pausedSchedules) dispatch(refreshOverview()).catch(ignore);
+};
+
+/** An edit with its fee and its coming runs, which the user sees before authorising it. */
+export type ReviewedEdit = Output<'getScheduleFee'> & {
+  amount: number;
+  date: string;
+  moved: boolean;
+  seenNextRunAt: string;
+};
+
 type ScheduleEvent = 'saved' | 'paused' | 'resumed' | 'deleted';
 
-export function useScheduleForm(schedule: ScheduledPayment, onDone: (event: ScheduleEvent) => void) {
+const comingDateOf = ({ status, nextRunAt, resumesOn }: ScheduledPayment) =>
+  status === 'active' ? nextRunAt : resumesOn;
+
+/** `finished` is false when a pause leaves an edit to be saved. */
+export function useScheduleForm(schedule: ScheduledPayment, onDone: (event: ScheduleEvent, finished: boolean) => void) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { api } = useServices();
   const { authorise, run, busy, problem, prompt, clear } = useAuthoriser();
-  /** An edit with its fee, which the user sees before authorising it. */
-  const [change, setChange] = useState<ScheduleChange | null>(null);
+  const [reviewed, setReviewed] = useState<ReviewedEdit | null>(null);
   const { id, payee } = schedule;
 
-  const comingDate = schedule.status === 'active' ? schedule.nextRunAt : schedule.resumesOn;
+  const comingDate = comingDateOf(schedule);
   const form = useForm({ values: { amount: groupDigits(schedule.amount), date: comingDate ?? schedule.nextRunAt } });
+  const edited = form.formState.isDirty;
   useClearOnEdit(form, clear);
 
   const purpose = (amount: number) => purposeOf(t, 'schedule', { amount, payee });
-  const ending = (event: ScheduleEvent, call: Promise<unknown>) =>
-    call.then(() => event).finally(() => dispatch(readAgain('schedules')));
+  const thenRead = <Result>(call: Promise<Result>) => call.finally(() => dispatch(catchUp()));
+  const finish = (event: ScheduleEvent) => () => onDone(event, true);
 
-  async function price(typed: { amount: string; date: string }): Promise<ScheduleChange> {
-    const amount = valueOf(parseAmount(typed.amount));
-    return { amount, date: typed.date, seenNextRunAt: schedule.nextRunAt, ...(await api.schedules.fee(id, amount)) };
+  const review = (current: ScheduledPayment) =>
+    form.handleSubmit(async (typed) => {
+      const amount = valueOf(parseAmount(typed.amount));
+      // Pausing a delayed run moves the coming date.
+      const date = (typed.date === comingDate && comingDateOf(current)) || typed.date;
+      const preview = await api.schedules.preview(id, amount, date);
+      setReviewed({
+        ...preview,
+        amount,
+        date,
+        moved: date !== comingDateOf(current),
+        seenNextRunAt: current.nextRunAt,
+      });
+    })();
+
+  /** Stopping the money waits for no PIN. An edit is then offered for saving, and stays in the form. */
+  async function pause() {
+    const paused = await thenRead(api.schedules.pause(id));
+    if (!edited) return;
+    onDone('paused', false);
+    await review(paused);
   }
 
   return {
     control: form.control,
     comingDate,
-    edited: form.formState.isDirty,
+    edited,
     checkAmount: withinBounds(useLimits()),
     busy,
     problem,
     prompt,
-    change,
-    review: () => void form.handleSubmit((typed) => run(() => price(typed), setChange))(),
-    closeReview: () => setChange(null),
-    save: (priced: ScheduleChange) =>
-      authorise(purpose(priced.amount), (signer) => ending('saved', api.schedules.edit(id, priced, signer)), onDone),
+    reviewed,
+    review: () => run(() => review(schedule)),
+    closeReview: () => setReviewed(null),
+    save({ amount, fee, date, seenNextRunAt, outlook }: ReviewedEdit, thisTimeOnly: boolean) {
+      const change = { amount, fee, date, thisTimeOnly, seenNextRunAt, seenWillRun: outlook?.willRun };
+      authorise(purpose(amount), (signer) => thenRead(api.schedules.edit(id, change, signer)), finish('saved'));
+    },
     resume: () =>
-      authorise(purpose(schedule.amount), (signer) => ending('resumed', api.schedules.resume(id, signer)), onDone),
-    pause: () => run(() => ending('paused', api.schedules.pause(id)), onDone),
-    remove: () => run(() => ending('deleted', api.schedules.remove(id)), onDone),
+      authorise(purpose(schedule.amount), (signer) => thenRead(api.schedules.resume(id, signer)), finish('resumed')),
+    pause: () => run(pause, edited ? undefined : finish('paused')),
+    remove: () => run(() => thenRead(api.schedules.remove(id)), finish('deleted')),
   };
 }

@@ -60,6 +60,10 @@ export const reads = createApi({
       query: (id) => (api) => api.requests.read(id),
       providesTags: ['requests'],
     }),
+    blockedRequesters: build.query<Output<'listBlockedRequesters'>, void>({
+      query: () => (api) => api.requests.blocked(),
+      providesTags: ['requests'],
+    }),
     schedules: build.query<Output<'listSchedules'>, void>({
       query: () => (api) => api.schedules.list(),
       providesTags: ['schedules'],

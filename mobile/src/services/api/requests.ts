@@ -9,4 +9,8 @@ export const requestsApi = (call: Call) => ({
   accept: (id: string, fromAccountId: string) => call('acceptRequest', { id, input: { fromAccountId } }),
   decline: (id: string, reason?: DeclineReason) => call('declineRequest', { id, input: { reason } }),
   cancel: (id: string) => call('cancelRequest', { id }),
+  identifyPayment: (id: string, input: Input<'identifyPayment'>) => call('identifyPayment', { id, input }),
+  block: (id: string) => call('blockRequester', { id }),
+  blocked: () => call('listBlockedRequesters', {}),
+  unblock: (id: string) => call('unblockRequester', { id }),
 });

@@ -6,14 +6,16 @@ export interface ScheduleChange {
   amount: number;
   fee: number;
   date: string;
+  thisTimeOnly: boolean;
   seenNextRunAt: string;
+  seenWillRun?: boolean;
 }
 
 export const schedulesApi = (call: Call) => ({
   create: (key: string, quote: Quote, signer: Signer) =>
     call('createSchedule', { key, input: { quoteId: quote.id, proof: signer.prove({ type: 'pay', quote }, key) } }),
   list: () => call('listSchedules', {}),
-  fee: (id: string, amount: number) => call('getScheduleFee', { id, input: { amount } }),
+  preview: (id: string, amount: number, date: string) => call('getScheduleFee', { id, input: { amount, date } }),
   edit: (id: string, change: ScheduleChange, signer: Signer) =>
     call('editSchedule', {
       id,

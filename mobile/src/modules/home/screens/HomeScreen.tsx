@@ -12,6 +12,7 @@ import { firstName } from '../../../shared/names';
 import { radius, tint } from '../../../shared/theme';
 import { AccountStatusNotice } from '../../common/components/AskTheBank';
 import { BrandHeader } from '../../common/components/Header';
+import { PausedSchedulesNotice } from '../../common/components/PausedSchedulesNotice';
 import { TabScreen } from '../../common/components/Screen';
 import { useAppNavigation } from '../../routes';
 import { AccountCard } from '../components/AccountCard';
@@ -63,6 +64,7 @@ export function HomeScreen() {
     <TabScreen {...{ header, refreshControl }}>
       {!offline && <ProblemNotice problem={problem} />}
       <PaymentNotices onOpen={(paymentKey) => navigation.navigate('Result', { paymentKey })} />
+      <PausedSchedulesNotice />
       <Carousel
         index={accounts.indexOf(selected)}
         onIndex={(index) => select((accounts[index] ?? selected).id)}

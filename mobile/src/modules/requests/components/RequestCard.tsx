@@ -18,8 +18,11 @@ import { MoneyRow } from '../../common/components/MoneyRow';
 import { lookOf } from '../../common/looks';
 import { requestFacts } from '../../common/requestFacts';
 import { useAppNavigation } from '../../routes';
+import { BlockButton } from './BlockButton';
+import { ClosedRequest } from './ClosedRequest';
 import { DeclineSheet } from './DeclineSheet';
 import { LocationSheet } from './LocationSheet';
+import { PaymentQuestion } from './PaymentQuestion';
 
 const LOOKS = {
   pending: { icon: 'hourglass-outline', tone: 'warning' },
@@ -29,16 +32,17 @@ const LOOKS = {
   expired: { icon: 'time-outline', tone: 'muted' },
 } as const;
 
-export function RequestCard({ request }: { request: PaymentRequest }) {
+/** In a list, a closed request is a row that leads to its own screen, where it is `opened`. */
+export function RequestCard({ request: listed, opened }: { request: PaymentRequest; opened?: boolean }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const dates = useDates();
   const offline = useOffline();
-  const answer = useRequestAnswer(request, (quoted) => navigation.navigate('Confirm', quoted));
-  const { status, answering, problem, payable, accept, locationOffer, share } = answer;
+  const answer = useRequestAnswer(listed, (quoted) => navigation.navigate('Confirm', quoted));
+  const { request, status, answering, problem, payable, accept, locationOffer, share } = answer;
   const [closing, setClosing] = useState(false);
 
-  const { reason, beingPaid, shareUrl, transferId } = request;
+  const { reason, beingPaid, shareUrl, possiblePayment } = request;
   const terms = {
     amount: formatXof(request.amount),
     name: request.counterpartyName ?? formatPhone(request.payerAlias),
@@ -48,8 +52,11 @@ export function RequestCard({ request }: { request: PaymentRequest }) {
   const pending = status === 'pending';
   const facts = requestFacts(t, request.details);
   const about = pending ? request.institution : (reason ?? request.details?.documentNumber ?? request.institution);
+  const block = received && <BlockButton name={terms.name} answer={answer} />;
 
-  const answers = (
+  const answers = possiblePayment ? (
+    <PaymentQuestion answer={answer} />
+  ) : (
     <>
       {!payable && <Notice tone="warning" text={t('errors.REQUEST_NOT_PAYABLE')} />}
       {received && payable && <Text variant="strong">{t('requests.youWillPay', terms)}</Text>}
@@ -91,17 +98,18 @@ export function RequestCard({ request }: { request: PaymentRequest }) {
           />
         )}
       </ButtonRow>
+      {block}
     </>
   );
 
-  return (
+  const card = (
     <Card>
       <MoneyRow
         {...lookOf(LOOKS, status)}
         {...terms}
         detail={[dates.time(request.createdAt), about].filter(Boolean).join(' · ')}
         badge={{ label: t(`requests.status.${status}`), tone: lookOf(LOOKS, status).tone }}
-        onPress={transferId ? () => navigation.navigate('Transaction', { id: transferId }) : undefined}
+        onPress={pending || opened ? undefined : () => navigation.navigate('Request', { id: request.id })}
       />
       {pending && (
         <View style={styles.body}>
@@ -117,7 +125,7 @@ export function RequestCard({ request }: { request: PaymentRequest }) {
         <Question
           danger
           title={t('requests.cancel.title')}
-          text={t('requests.cancel.text', terms)}
+          text={t(shareUrl ? 'requests.cancel.linkText' : 'requests.cancel.text', terms)}
           confirm={t('requests.cancel.confirm')}
           cancel={t('requests.keep')}
           onConfirm={answer.cancel}
@@ -125,6 +133,15 @@ export function RequestCard({ request }: { request: PaymentRequest }) {
         />
       )}
     </Card>
+  );
+  if (pending || !opened) return card;
+  return (
+    <>
+      {card}
+      <ClosedRequest request={request} expired={status === 'expired'} />
+      {block}
+      <ProblemNotice problem={problem} />
+    </>
   );
 }
 

@@ -10,7 +10,7 @@ export function RequestScreen({ route }: ScreenProps<'Request'>) {
   const { request, ...status } = useRequest(route.params.id);
   return (
     <Screen title={t('requests.one')}>
-      {request ? <RequestCard key={request.id} request={request} /> : <Placeholder {...status} />}
+      {request ? <RequestCard key={request.id} opened request={request} /> : <Placeholder {...status} />}
     </Screen>
   );
 }

@@ -20,6 +20,8 @@ import { PayeeRow } from '../../common/components/PayeeRow';
 import { PinPrompt } from '../../common/components/PinPrompt';
 import { Screen } from '../../common/components/Screen';
 import { useAppNavigation } from '../../routes';
+import { stateOf } from '../scheduleState';
+import { EditReview } from './EditReview';
 
 export function ScheduleEditor({ schedule }: { schedule: ScheduledPayment }) {
   const { t } = useTranslation();
@@ -27,13 +29,16 @@ export function ScheduleEditor({ schedule }: { schedule: ScheduledPayment }) {
   const dates = useDates();
   const { labelOf } = useAccounts();
   const [deleting, setDeleting] = useState(false);
-  const { control, edited, busy, problem, prompt, change, ...editor } = useScheduleForm(schedule, (event) => {
-    showToast({ title: t(`schedule.done.${event}`) });
-    navigation.popTo('Schedules');
-  });
+  const { control, edited, busy, problem, prompt, reviewed, ...editor } = useScheduleForm(
+    schedule,
+    (event, finished) => {
+      showToast({ title: t(`schedule.done.${event}`) });
+      if (finished) navigation.popTo('Schedules');
+    },
+  );
   const disabled = useOffline() || busy;
 
-  const { status, errorCode, resumesOn, nextRunAt, lastTransferId } = schedule;
+  const { status, errorCode, resumesOn, nextRunAt, lastTransferId, delayed, pausedForSafety } = schedule;
   const completed = status === 'completed';
   const stopped = status === 'paused' || status === 'failed';
   const failure = [
@@ -55,10 +60,12 @@ export function ScheduleEditor({ schedule }: { schedule: ScheduledPayment }) {
   return (
     <Screen title={t('schedule.title')} footer={footer} cover={prompt && <PinPrompt {...prompt} />}>
       {status === 'failed' && <Notice tone="error" text={failure.filter(Boolean).join(' ')} />}
+      {delayed && <Notice tone="warning" icon="time-outline" text={t('schedule.delayed')} />}
+      {pausedForSafety && <Notice tone="warning" icon="shield-outline" text={t('schedule.safety.text')} />}
       {stopped && resumesOn === null && <Notice text={t('schedule.needsDate')} />}
       <Summary
         facts={[
-          [t('facts.status'), t(`schedule.status.${status}`)],
+          [t('facts.status'), t(`schedule.status.${stateOf(schedule)}`)],
           [t('facts.amount'), completed && formatXof(schedule.amount)],
           [t('schedule.date'), completed && dates.long(nextRunAt)],
           [t('schedule.repeat'), t(`schedule.repeats.${schedule.repeat}`)],
@@ -82,13 +89,13 @@ export function ScheduleEditor({ schedule }: { schedule: ScheduledPayment }) {
         </>
       )}
       <ButtonRow>
-        {status === 'active' && (
+        {(status === 'active' || pausedForSafety) && (
           <Button
             grow
             small
             kind="secondary"
             icon="pause"
-            label={t('schedule.pause')}
+            label={t(pausedForSafety ? 'schedule.safety.keep' : 'schedule.pause')}
             disabled={disabled}
             onPress={editor.pause}
           />
@@ -111,21 +118,12 @@ export function ScheduleEditor({ schedule }: { schedule: ScheduledPayment }) {
         />
       )}
 
-      {change && (
-        <Question
-          title={t('schedule.review')}
-          confirm={t('common.confirm')}
-          onConfirm={() => editor.save(change)}
+      {reviewed && (
+        <EditReview
+          edit={reviewed}
+          onSave={(thisTimeOnly) => editor.save(reviewed, thisTimeOnly)}
           onClose={editor.closeReview}
-        >
-          <Summary
-            facts={[
-              [t('facts.amount'), formatXof(change.amount)],
-              [t('facts.fee'), formatFee(t, change.fee)],
-              [t('schedule.date'), dates.long(change.date)],
-            ]}
-          />
-        </Question>
+        />
       )}
       {deleting && (
         <Question

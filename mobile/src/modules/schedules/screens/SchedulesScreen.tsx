@@ -11,9 +11,11 @@ import { SubmitButton } from '../../common/components/Offline';
 import { Screen } from '../../common/components/Screen';
 import { lookOf } from '../../common/looks';
 import type { ScreenProps } from '../../routes';
+import { stateOf } from '../scheduleState';
 
 const LOOKS = {
   active: { icon: 'calendar-outline', tone: 'primary' },
+  delayed: { icon: 'time-outline', tone: 'warning' },
   paused: { icon: 'pause', tone: 'warning' },
   completed: { icon: 'flag-outline', tone: 'muted' },
   failed: { icon: 'alert', tone: 'error' },
@@ -41,20 +43,25 @@ export function SchedulesScreen({ navigation, route }: ScreenProps<'Schedules'>)
         // A list that was read earlier would wrongly say that the payment was not scheduled.
         listing={inDoubt && !listing.upToDate ? { ...listing, items: undefined } : listing}
         header={inDoubt && <Notice tone="warning" text={t('schedule.mayExist')} />}
-        renderItem={({ id, payee, amount, status, repeat, nextRunAt }) => (
-          <Card>
-            <MoneyRow
-              {...lookOf(LOOKS, status)}
-              name={payee.name}
-              detail={[status !== 'paused' && dates.relative(nextRunAt), t(`schedule.repeats.${repeat}`)]
-                .filter(Boolean)
-                .join(' · ')}
-              amount={formatXof(amount)}
-              badge={{ label: t(`schedule.status.${status}`), tone: lookOf(LOOKS, status).tone }}
-              onPress={() => navigation.navigate('Schedule', { id })}
-            />
-          </Card>
-        )}
+        renderItem={(schedule) => {
+          const { id, payee, amount, repeat, nextRunAt, pausedForSafety } = schedule;
+          const status = stateOf(schedule);
+          return (
+            <Card>
+              <MoneyRow
+                {...lookOf(LOOKS, status)}
+                name={payee.name}
+                detail={[status !== 'paused' && dates.relative(nextRunAt), t(`schedule.repeats.${repeat}`)]
+                  .filter(Boolean)
+                  .join(' · ')}
+                note={pausedForSafety ? t('schedule.safety.note') : undefined}
+                amount={formatXof(amount)}
+                badge={{ label: t(`schedule.status.${status}`), tone: lookOf(LOOKS, status).tone }}
+                onPress={() => navigation.navigate('Schedule', { id })}
+              />
+            </Card>
+          );
+        }}
         empty={<Hero alone icon="calendar-outline" title={t('schedule.empty.title')} text={t('schedule.empty.text')} />}
       />
     </Screen>

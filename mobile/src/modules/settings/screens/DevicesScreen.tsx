@@ -11,6 +11,7 @@ import { Notice, ProblemNotice } from '../../../shared/components/Notice';
 import { Row } from '../../../shared/components/Row';
 import { Question } from '../../../shared/components/Sheet';
 import { DayList } from '../../common/components/DayList';
+import { PausedSchedulesNotice } from '../../common/components/PausedSchedulesNotice';
 import { PinPrompt } from '../../common/components/PinPrompt';
 import { Screen } from '../../common/components/Screen';
 
@@ -25,7 +26,12 @@ export function DevicesScreen() {
     <Screen list title={t('devices.title')} cover={prompt && <PinPrompt {...prompt} />}>
       <DayList
         listing={listing}
-        header={problem ? <ProblemNotice problem={problem} /> : <Notice text={t('devices.advice')} />}
+        header={
+          <>
+            <PausedSchedulesNotice />
+            {problem ? <ProblemNotice problem={problem} /> : <Notice text={t('devices.advice')} />}
+          </>
+        }
         renderItem={(device) => (
           <Card>
             <Row

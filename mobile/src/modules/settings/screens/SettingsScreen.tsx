@@ -14,6 +14,7 @@ import { ChoiceSheet } from '../../../shared/components/Sheet';
 import { Text } from '../../../shared/components/Text';
 import { LANGUAGE_NAMES } from '../../../shared/i18n/createI18n';
 import { BrandHeader } from '../../common/components/Header';
+import { PausedSchedulesNotice } from '../../common/components/PausedSchedulesNotice';
 import { SENSOR_ICONS } from '../../common/components/PinEntry';
 import { TabScreen } from '../../common/components/Screen';
 import { SignOutButton } from '../../common/components/SignOutButton';
@@ -24,6 +25,7 @@ const LINKS = {
   Limits: { icon: 'speedometer-outline', tone: 'primary', title: 'limits.title' },
   ChangePin: { icon: 'keypad-outline', tone: 'success', title: 'pin.change' },
   Devices: { icon: 'phone-portrait-outline', tone: 'success', title: 'devices.title' },
+  BlockedRequesters: { icon: 'ban-outline', tone: 'success', title: 'blocked.title' },
   Support: { icon: 'headset-outline', tone: 'warning', title: 'support.title' },
   Privacy: { icon: 'shield-checkmark-outline', tone: 'warning', title: 'privacy.title' },
 } as const;
@@ -78,6 +80,7 @@ export function SettingsScreen() {
         <ProblemNotice problem={smsAlerts.problem} />
       </Section>
       <Section title={t('settings.security')}>
+        <PausedSchedulesNotice />
         <Group>
           <SwitchRow
             icon={SENSOR_ICONS[sensor ?? 'fingerprint']}
@@ -89,6 +92,7 @@ export function SettingsScreen() {
           />
           <Row {...link('ChangePin')} {...blocked} />
           <Row {...link('Devices')} />
+          <Row {...link('BlockedRequesters')} />
         </Group>
         <ProblemNotice problem={problem} />
       </Section>

@@ -42,7 +42,7 @@ export default {
     title: 'Set a new PIN',
     text: 'You will need a code on each contact the bank has for you, your customer number and your date of birth.',
     consequences:
-      'Your other devices will be signed out. For 24 hours you will have a lower limit, and cannot add or edit aliases or scheduled payments.',
+      'Your other devices will be signed out, and scheduled payments paused. For 24 hours you will have a lower limit, and cannot add or edit aliases or scheduled payments.',
     notSent: 'The code goes to your other contact on record. If that no longer works, only the bank can change it.',
     left: 'Left to send until then',
     howCounted: 'In all, scheduled payments included.',

@@ -10,6 +10,14 @@ export default {
     shorter: 'One day less',
     longer: 'One day more',
   },
+  blocked: {
+    title: 'Blocked requesters',
+    since: 'Blocked {{when}}',
+    unblock: 'Unblock',
+    unblocked: 'Requests allowed again',
+    empty: 'Nobody is blocked',
+    emptyText: "To stop someone's requests, tap Block on one of them.",
+  },
   requests: {
     one: 'Payment request',
     awaiting_one: 'Requests: {{count}} to answer',
@@ -40,7 +48,7 @@ export default {
     decline: {
       action: 'Decline',
       title: 'Decline this request?',
-      text: '{{name}} will be told that you are not paying the {{amount}}.',
+      text: '{{name}} will be told that you are not paying the {{amount}}, and why.',
       confirm: 'Decline request',
       why: 'Why are you declining?',
       reasons: {
@@ -49,6 +57,22 @@ export default {
         already_paid: 'I have already paid',
         fraud: 'It looks like a fraud',
       },
+    },
+    declinedBecause: 'Declined because',
+    lapsed: 'Valid until',
+    seeTransfer: 'See the transfer',
+    block: {
+      action: 'Block',
+      title: 'Block {{name}}?',
+      text: 'Their open requests will be declined, and new ones will not reach you. You can undo this in Settings.',
+      confirm: 'Block their requests',
+      done: 'Requests blocked',
+    },
+    maybePaid: {
+      question: '{{name}} sent you {{amount}} {{when}}. Was that the payment of this request?',
+      meanwhile: 'Until you answer, the link shows no code, so that nobody pays twice.',
+      yes: 'Yes',
+      no: 'No',
     },
     details: {
       documentNumber: 'Document no.',
@@ -72,6 +96,8 @@ export default {
       title: 'Cancel this request?',
       text: '{{name}} will no longer be able to pay this request for {{amount}}.',
       confirm: 'Cancel request',
+      linkText:
+        'The link will stop working. If {{name}} has saved its code, they can still send you the {{amount}}, so tell them not to.',
     },
     unreachable: 'The payment network cannot deliver this request. Send them the link.',
     shareLink: 'Share link',

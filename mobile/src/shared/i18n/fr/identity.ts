@@ -40,7 +40,7 @@ export default {
     title: 'Créez un nouveau code PIN',
     text: 'Il vous faudra un code envoyé à chacune de vos coordonnées, votre numéro client et votre date de naissance.',
     consequences:
-      'Vos autres appareils seront déconnectés. Pendant 24 heures, vos envois seront plafonnés, et vos alias et paiements programmés ne pourront pas être modifiés.',
+      'Vos autres appareils seront déconnectés, et vos paiements programmés suspendus. Pendant 24 heures, vos envois seront plafonnés, et vos alias et paiements programmés ne pourront pas être modifiés.',
     notSent:
       'Ce code est destiné à votre autre contact. Si celui-ci ne fonctionne plus, seule la banque peut le modifier.',
     left: 'Encore possible d’ici là',

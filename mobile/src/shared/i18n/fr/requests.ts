@@ -8,6 +8,14 @@ export default {
     shorter: 'Un jour de moins',
     longer: 'Un jour de plus',
   },
+  blocked: {
+    title: 'Demandeurs bloqués',
+    since: 'Bloqué {{when}}',
+    unblock: 'Débloquer',
+    unblocked: 'Demandes à nouveau acceptées',
+    empty: 'Personne n’est bloqué',
+    emptyText: 'Pour ne plus recevoir les demandes de quelqu’un, touchez Bloquer sur l’une d’elles.',
+  },
   requests: {
     one: 'Demande de paiement',
     awaiting_one: 'Demandes\u00a0: {{count}} à traiter',
@@ -38,7 +46,7 @@ export default {
     decline: {
       action: 'Refuser',
       title: 'Refuser cette demande\u00a0?',
-      text: '{{name}} saura que vous ne payez pas ces {{amount}}.',
+      text: '{{name}} saura que vous ne payez pas ces {{amount}}, et pourquoi.',
       confirm: 'Refuser la demande',
       why: 'Pourquoi refusez-vous\u00a0?',
       reasons: {
@@ -47,6 +55,22 @@ export default {
         already_paid: 'J’ai déjà payé',
         fraud: 'Cela ressemble à une fraude',
       },
+    },
+    declinedBecause: 'Motif du refus',
+    lapsed: 'Fin de validité',
+    seeTransfer: 'Voir le virement',
+    block: {
+      action: 'Bloquer',
+      title: 'Bloquer {{name}}\u00a0?',
+      text: 'Ses demandes en attente seront refusées, et les prochaines ne vous parviendront pas. Vous pourrez revenir dessus dans les réglages.',
+      confirm: 'Bloquer ses demandes',
+      done: 'Demandes bloquées',
+    },
+    maybePaid: {
+      question: '{{name}} vous a envoyé {{amount}} {{when}}. Était-ce le paiement de cette demande\u00a0?',
+      meanwhile: 'En attendant votre réponse, le lien n’affiche plus de code, pour que personne ne paie deux fois.',
+      yes: 'Oui',
+      no: 'Non',
     },
     details: {
       documentNumber: 'N° de document',
@@ -71,6 +95,8 @@ export default {
       title: 'Annuler cette demande\u00a0?',
       text: '{{name}} ne pourra plus payer cette demande de {{amount}}.',
       confirm: 'Annuler la demande',
+      linkText:
+        'Le lien ne fonctionnera plus. Si {{name}} a gardé son code, l’envoi des {{amount}} reste possible\u00a0: dites-lui de ne pas payer.',
     },
     unreachable: 'Le réseau de paiement ne peut pas lui remettre la demande. Envoyez-lui le lien.',
     shareLink: 'Partager le lien',

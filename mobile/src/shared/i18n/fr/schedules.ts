@@ -13,6 +13,7 @@ export default {
     },
     status: {
       active: 'Actif',
+      delayed: 'Retardé',
       paused: 'Suspendu',
       completed: 'Terminé',
       failed: 'Échoué',
@@ -29,6 +30,24 @@ export default {
     failed: 'Le paiement du {{date}} a échoué.',
     stopped: 'Il ne sera pas retenté, et aucun autre ne partira sans votre accord.',
     mayExist: 'Votre paiement a peut-être déjà été programmé. Ne recommencez que s’il ne figure pas dans cette liste.',
+    delayed:
+      'Le paiement du jour n’est pas encore parti. La banque réessaie jusqu’à minuit\u00a0: ne l’envoyez pas vous-même.',
+    willRun: 'Il partira le {{date}}.',
+    willNotRun: 'Il ne partira pas tant que vous ne l’aurez pas réactivé.',
+    move: {
+      title: 'Changer la date cette fois, ou pour de bon\u00a0?',
+      thisTime: 'Cette fois seulement',
+      forGood: 'Pour de bon',
+      then: 'Le suivant\u00a0: {{date}}',
+    },
+    safety: {
+      count_one: '{{count}} paiement programmé a été suspendu par sécurité. Réactivez-le s’il est bien le vôtre.',
+      count_other:
+        '{{count}} paiements programmés ont été suspendus par sécurité. Réactivez ceux qui sont bien les vôtres.',
+      note: 'Suspendu par sécurité',
+      text: 'La banque a suspendu ce paiement, au cas où quelqu’un d’autre l’aurait programmé. Vérifiez le destinataire et le montant, et ne le réactivez que s’il est bien le vôtre.',
+      keep: 'Laisser suspendu',
+    },
     needsDate: 'Choisissez une nouvelle date pour le relancer.',
     pause: 'Suspendre',
     resumeOn: 'Reprendre le {{date}}',

@@ -42,7 +42,7 @@ export default {
     title: 'Crie um novo PIN',
     text: 'Vai precisar de um código em cada contacto registado no banco, do número de cliente e da data de nascimento.',
     consequences:
-      'A sessão termina nos outros dispositivos. Durante 24 horas terá um limite mais baixo e não poderá criar nem alterar aliases ou agendamentos.',
+      'A sessão termina nos outros dispositivos e os agendamentos ficam suspensos. Durante 24 horas terá um limite mais baixo e não poderá criar nem alterar aliases ou agendamentos.',
     notSent: 'O código vai para o seu outro contacto registado. Se este já não funcionar, só o banco o pode alterar.',
     left: 'Ainda pode enviar até lá',
     howCounted: 'No total, incluindo os pagamentos agendados.',

@@ -10,6 +10,14 @@ export default {
     shorter: 'Menos um dia',
     longer: 'Mais um dia',
   },
+  blocked: {
+    title: 'Remetentes bloqueados',
+    since: 'Bloqueado {{when}}',
+    unblock: 'Desbloquear',
+    unblocked: 'Pedidos novamente permitidos',
+    empty: 'Ninguém está bloqueado',
+    emptyText: 'Para deixar de receber os pedidos de alguém, toque em Bloquear num deles.',
+  },
   requests: {
     one: 'Pedido de pagamento',
     awaiting_one: 'Pedidos: {{count}} por responder',
@@ -40,7 +48,7 @@ export default {
     decline: {
       action: 'Recusar',
       title: 'Recusar este pedido?',
-      text: '{{name}} saberá que não vai pagar os {{amount}}.',
+      text: '{{name}} saberá que não vai pagar os {{amount}}, e porquê.',
       confirm: 'Recusar o pedido',
       why: 'Qual é o motivo?',
       reasons: {
@@ -49,6 +57,22 @@ export default {
         already_paid: 'Já paguei',
         fraud: 'Parece ser uma fraude',
       },
+    },
+    declinedBecause: 'Motivo da recusa',
+    lapsed: 'Válido até',
+    seeTransfer: 'Ver a transferência',
+    block: {
+      action: 'Bloquear',
+      title: 'Bloquear {{name}}?',
+      text: 'Os pedidos pendentes serão recusados e os próximos não lhe chegarão. Pode anular isto nas Definições.',
+      confirm: 'Bloquear os pedidos',
+      done: 'Pedidos bloqueados',
+    },
+    maybePaid: {
+      question: '{{name}} enviou-lhe {{amount}} {{when}}. Foi o pagamento deste pedido?',
+      meanwhile: 'Até responder, o link não mostra o código, para que ninguém pague duas vezes.',
+      yes: 'Sim',
+      no: 'Não',
     },
     details: {
       documentNumber: 'N.º do documento',
@@ -73,6 +97,8 @@ export default {
       title: 'Cancelar este pedido?',
       text: '{{name}} deixará de poder pagar este pedido de {{amount}}.',
       confirm: 'Cancelar o pedido',
+      linkText:
+        'O link deixará de funcionar. Se {{name}} guardou o código, ainda lhe pode enviar os {{amount}}, por isso avise que não deve pagar.',
     },
     unreachable: 'A rede de pagamentos não consegue entregar este pedido. Envie o link a quem vai pagar.',
     shareLink: 'Partilhar link',

@@ -15,6 +15,7 @@ export default {
     },
     status: {
       active: 'Ativo',
+      delayed: 'Em atraso',
       paused: 'Suspenso',
       completed: 'Terminado',
       failed: 'Falhou',
@@ -31,6 +32,23 @@ export default {
     failed: 'O pagamento de {{date}} falhou.',
     stopped: 'Não será repetido e nenhum outro sairá sem a sua autorização.',
     mayExist: 'O seu pagamento pode já ter ficado agendado. Só o repita se não constar desta lista.',
+    delayed:
+      'O pagamento de hoje ainda não saiu. O banco continua a tentar até à meia-noite, por isso não o envie por si.',
+    willRun: 'Sairá a {{date}}.',
+    willNotRun: 'Não sairá enquanto não o retomar.',
+    move: {
+      title: 'Mudar a data só desta vez, ou daqui em diante?',
+      thisTime: 'Só desta vez',
+      forGood: 'Daqui em diante',
+      then: 'O seguinte: {{date}}',
+    },
+    safety: {
+      count_one: '{{count}} pagamento agendado foi suspenso por segurança. Retome-o se for seu.',
+      count_other: '{{count}} pagamentos agendados foram suspensos por segurança. Retome os que são seus.',
+      note: 'Suspenso por segurança',
+      text: 'O banco suspendeu este pagamento, para o caso de ter sido agendado por outra pessoa. Verifique o destinatário e o montante, e retome-o só se for seu.',
+      keep: 'Manter suspenso',
+    },
     needsDate: 'Escolha uma nova data para o retomar.',
     pause: 'Suspender',
     resumeOn: 'Retomar a {{date}}',
