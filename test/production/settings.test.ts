@@ -136,3 +136,11 @@ test('files and values that do not go together are all named at once', () => {
     'BANK_KEY_FILE: is not the key of BANK_CERT_FILE',
   ]);
 });
+
+test('the quotas of quotes and records grow with that of lookups, unless they are set', () => {
+  const { quotas } = read({ QUOTA_LOOKUPS_PER_CUSTOMER: '100/60', QUOTA_RECORDS_PER_DEVICE: '7/60' }).settings;
+  expect(quotas).toMatchObject({
+    quotesPerUser: { count: 30_000, seconds: 3600 },
+    recordsPerDevice: { count: 7, seconds: 60 },
+  });
+});

@@ -161,6 +161,11 @@ test('a PIN signs a new device in, and no other does', async () => {
   expect(await bank.finishSignIn({}, ticket, pin)).toMatchObject({ userId: customers.coumba.device.userId });
 });
 
+test('each schedule is known to be set on the device that made it', async () => {
+  const owners = await bank.query('select devices.user_id from schedules join devices on devices.id = device_id');
+  expect(owners).toEqual(Array(3).fill({ user_id: awa.accounts[0].userId }));
+});
+
 // It comes last, since the requests above expire on the way.
 test('schedules run on their day, for the same payees, and a paused one does not', async () => {
   bank.setTime('2027-01-31T08:00:00Z');

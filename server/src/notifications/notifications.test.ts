@@ -1,7 +1,10 @@
+import { DAY } from '@kinkeli/core';
 import { randomUUID } from 'node:crypto';
 import { expect, test, vi } from 'vitest';
 import { setUpBank } from '../../test/bank';
 import { block } from '../admin/blocking';
+import { auditLedger } from '../ledger/audit';
+import { transact } from '../store/transact';
 
 const bank = setUpBank();
 const next = (phone, after) => phone.call('awaitNotifications', { input: { after, wait: 30 } });
@@ -84,4 +87,34 @@ test('a paid request is one notification, and a cancelled one reaches its payer'
   const last = await requester.call('createRequest', { key: randomUUID(), input });
   await block(bank.context, requester.record.customerNo, { actor: 'test', reason: 'Fraud' });
   expect((await payer.notifications())[0]).toMatchObject({ type: 'request_cancelled', payloadId: last.id });
+});
+
+test('old notifications go, read or not, and numbers, counts, pages and waits stay right', async () => {
+  const phone = await bank.customer();
+  const { userId } = phone;
+  const notify = (count) =>
+    transact(bank.context, { users: [userId] }, (work) => {
+      for (let made = 0; made < count; made++) work.notify(userId, { type: 'request_declined', payloadId: userId });
+    });
+  await notify(120);
+  await phone.call('markNotificationsRead', { input: { from: 1, to: 70 } });
+  bank.advance(2 * DAY);
+  await notify(2);
+  bank.advance(179 * DAY);
+  await Promise.all([bank.runDue(), bank.runDue()]);
+  await phone.unlock();
+
+  const kept = [{ sequence: 121 }, { sequence: 122 }];
+  expect(await phone.call('listNotifications')).toMatchObject({ items: kept.toReversed(), unread: 2, more: false });
+  expect(await next(phone, 5)).toMatchObject({ items: kept, unread: 2 });
+  const waiting = next(phone, 122);
+  await notify(1);
+  expect(await waiting).toMatchObject({ items: [{ sequence: 123 }], unread: 3 });
+
+  // The audit still tells a lost one from a removed one.
+  const miscount = (by) =>
+    bank.query('update removed_notifications set total = total + $1 where user_id = $2', [by, userId]);
+  await miscount(-1);
+  expect((await auditLedger(bank.context.pool)).flatMap(({ examples }) => examples)).toEqual([userId]);
+  await miscount(1);
 });

@@ -2,29 +2,10 @@ import { DAY, MINUTE } from '@kinkeli/core';
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { setUpBank } from '../../test/bank';
+import { requesting } from '../../test/requests';
 
 const bank = setUpBank();
-const ask = (phone, { alias }, rest?, key = randomUUID()) =>
-  phone.call('createRequest', {
-    key,
-    input: { payer: { by: 'alias', alias }, toAccountId: phone.accounts[0].id, amount: 3000, ...rest },
-  });
-const accept = (phone, { id }) => phone.call('acceptRequest', { id, input: { fromAccountId: phone.accounts[0].id } });
-const statusOf = async (phone, { id }) => (await phone.call('getRequest', { id })).status;
-const listed = async (phone, direction) => (await phone.call('listRequests', { input: { direction } })).items;
-const settleIn = async (payee, fields) => {
-  const { endToEndId } = await bank.offer(payee, { amount: 3000, ...fields });
-  await bank.hear({ type: 'transferEnded', endToEndId, errorCode: null });
-};
-
-async function twoCustomers() {
-  const [requester, payer] = await Promise.all([
-    bank.customer({ balances: [0] }),
-    bank.customer({ name: 'Modou Fall' }),
-  ]);
-  payer.alias = (await bank.addAlias(payer, 'phone', payer.record.phone)).value;
-  return [requester, payer];
-}
+const { ask, accept, statusOf, listed, settleIn, twoCustomers } = requesting(bank);
 
 describe('between customers', () => {
   test('pending → accepted when its transfer settles, and it cannot be paid twice', async () => {
@@ -62,6 +43,15 @@ describe('between customers', () => {
     expect(await requester.call('cancelRequest', one)).toEqual({ errorCode: 'REQUEST_CLOSED' });
     expect((await requester.call('cancelRequest', other)).status).toBe('cancelled');
     expect(await requester.notifications()).toMatchObject([{ type: 'request_declined', event: null }]);
+  });
+
+  test('the requester reads why it was declined, only if the payer said', async () => {
+    const [requester, payer] = await twoCustomers();
+    for (const reason of ['wrong_amount', undefined]) {
+      const { id } = await ask(requester, payer);
+      await payer.call('declineRequest', { id, input: { reason } });
+      expect((await requester.call('getRequest', { id })).declineReason).toBe(reason);
+    }
   });
 
   test("pending → expired by the server's clock, before any worker has run", async () => {
@@ -146,8 +136,15 @@ describe('to another institution', () => {
 
   test('the payer can decline', async () => {
     const { requester, request, message } = await askedOutside();
-    await bank.hear({ type: 'requestRefused', endToEndId: message.endToEndId, cause: 'declined' });
-    expect(await statusOf(requester, request)).toBe('declined');
+    await bank.hear({
+      type: 'requestRefused',
+      endToEndId: message.endToEndId,
+      cause: 'declined',
+      reason: 'already_paid',
+    });
+    expect(await listed(requester, 'sent')).toMatchObject([
+      { id: request.id, status: 'declined', declineReason: 'already_paid' },
+    ]);
   });
 
   test("one that cannot be delivered gets a page that keeps text as text, and ends when the payer's money comes", async () => {

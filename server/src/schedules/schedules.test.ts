@@ -2,23 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { merchantCode } from '../../../core/test/qr-codes';
 import { setUpBank } from '../../test/bank';
+import { listed, scheduling } from '../../test/schedules';
 import { block } from '../admin/blocking';
 import { resolveTransfer } from '../transfers/resolve';
 
 const bank = setUpBank();
-const listed = async (phone) => (await phone.call('listSchedules')).items;
-
-async function scheduled(date, repeat, { amount = 10_000, payee, ...fields } = {}) {
-  const payer = await bank.customer(fields);
-  const { id } = await payer.send(payee ?? (await bank.register()), amount, { schedule: { date, repeat } });
-  async function at(time) {
-    bank.setTime(time);
-    await Promise.all([bank.runDue(), bank.runDue()]);
-    await payer.unlock();
-    return (await listed(payer))[0];
-  }
-  return { payer, id, at, balance: async () => (await payer.balances())[0][1] };
-}
+const scheduled = scheduling(bank);
 
 test('runs once at 08:00 local time, which in Benin is 07:00 UTC', async () => {
   const { payer, id, at, balance } = await scheduled('2027-01-13', 'none', { country: 'BJ' });

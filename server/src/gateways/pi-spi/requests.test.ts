@@ -95,3 +95,11 @@ test.each([
   const { body } = onWire({ type: 'refuseRequest', inReplyTo: msgId, request: { id: 'R1', batch: 'JAN' }, reason });
   expect(body).toMatchObject({ statut: 'RJCT', codeRaison, identifiantDemandePaiement: 'R1', referenceBulk: 'JAN' });
 });
+
+test.each([
+  ['AM09', 'wrong_amount'],
+  ['RR07', undefined],
+])('a request declined with %s has the reason %s', (codeRaison, reason) => {
+  const answer = { endToEndId: request().body.endToEndId, statut: 'RJCT', codeRaison };
+  expect(readCallback('/demandes-paiements/reponses', answer)).toMatchObject({ cause: 'declined', reason });
+});
