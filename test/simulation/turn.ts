@@ -45,6 +45,14 @@ export const anAlias = ({ dice, customers }: Turn) =>
     ? dice.pick([...SPARE_ALIASES, UNKNOWN.phone])
     : dice.pick([dice.pick(customers), PAYEES[dice.pick(OUTSIDERS)]]).phone;
 
+/** A wallet's number, typed in any usual way. Now and then it is asked of the wrong issuer. */
+export function aWallet({ dice }: Turn) {
+  const wallets = OUTSIDERS.map((key) => PAYEES[key]).filter(({ iban }) => !iban);
+  const { phone, institution } = dice.pick(wallets);
+  const number = dice.pick([phone, phone.slice(1), `00${phone.slice(1)}`, phone.slice(4).replace(/../g, '$& ')]);
+  return { by: 'account', institution: (dice.chance(0.1) ? dice.pick(wallets).institution : institution).code, number };
+}
+
 /** PROOF_USED answers an unlock on the way that was repeated, and not the call itself. */
 const leavesDoubt = (error: unknown) =>
   error instanceof Refused ? error.status >= 500 || error.refusal.errorCode === 'PROOF_USED' : error instanceof Lost;
@@ -61,7 +69,11 @@ export async function untilAnswered<Answer>(first: () => Promise<Answer>, again 
   }
 }
 
-export async function quoteFor(turn: Turn, payee, terms: { amount?: number; schedule?: Timing } = {}) {
+export async function quoteFor(
+  turn: Turn,
+  payee,
+  terms: { amount?: number; fromAccountId?: string; schedule?: Timing } = {},
+) {
   const { call, dice, reason } = turn;
   const { id: lookupId, lockedAmount } = await untilAnswered(() => call('lookUp', { input: payee }));
   const amount = lockedAmount ?? (dice.chance(0.15) ? dice.pick(FEE_THRESHOLDS) : anAmount(turn));

@@ -5,7 +5,7 @@ import { personalCode, SAMPLE_CODES } from '@kinkeli/dev/network/sample-codes';
 import { merchantCode } from '../merchant-code';
 import type { Model } from '../model/model';
 import { expectPayment, readOrders } from '../model/orders';
-import { anAccount, anAlias, anAmount, atOnce, OUTSIDERS, pay, quoteFor, submit, type Turn } from '../turn';
+import { anAccount, anAlias, anAmount, atOnce, aWallet, OUTSIDERS, pay, quoteFor, submit, type Turn } from '../turn';
 import type { Area } from './area';
 
 const SHOPS = [...OUTSIDERS.filter((key) => PAYEES[key].business), 'cheikh'];
@@ -30,6 +30,18 @@ async function payBeneficiary(turn: Turn) {
   if (id) await pay(turn, await quoteFor(turn, { by: 'beneficiary', id }));
 }
 
+async function payAgain(turn: Turn) {
+  const { items } = await turn.call('listTransfers', { id: anAccount(turn).id, input: { direction: 'out' } });
+  const id = turn.dice.pick(items)?.id;
+  if (id) await pay(turn, await quoteFor(turn, { by: 'transfer', id }));
+}
+
+async function moveBetweenAccounts(turn: Turn) {
+  const from = anAccount(turn);
+  const to = turn.dice.pick(turn.customer.accounts.filter((account) => account !== from));
+  if (to) await pay(turn, await quoteFor(turn, { by: 'iban', iban: to.iban }, { fromAccountId: from.id }));
+}
+
 /** Each may be affordable alone. Together they pass the daily limit, if not the balance. */
 function overspend(turn: Turn) {
   const amount = turn.dice.between(1_700_000, 2_000_000);
@@ -48,6 +60,16 @@ function predict(model: Model) {
   for (const { quote, accountId, payee, amount, fee } of orders.values()) {
     if (!payee || quote.fromAccountId !== accountId || quote.amount !== amount || quote.fee !== fee)
       wrongQuote(`${quote.amount}+${quote.fee} to ${quote.payee.name}, against ${amount}+${fee} to ${payee?.holder}`);
+  }
+
+  const asToAStranger = rule("a move between one's own accounts raises no warning and makes no beneficiary");
+  for (const { quote, payer, payee, schedule } of orders.values()) {
+    if (payer.userId === payee?.userId && !schedule && quote.warnings.length > 0)
+      asToAStranger(`${quote.warnings} from ${payer.iban}`);
+  }
+  for (const { answer } of witness.answered('getOverview')) {
+    for (const { iban } of answer.accounts)
+      if (answer.beneficiaries.some(({ aliasOrIban }) => aliasOrIban === iban)) asToAStranger(`${iban} is listed`);
   }
 
   const made = [];
@@ -75,6 +97,9 @@ export const payments = (): Area => ({
     'pay an alias': [16, async (turn) => pay(turn, await quoteFor(turn, { by: 'alias', alias: anAlias(turn) }))],
     'pay an IBAN': [10, async (turn) => pay(turn, await quoteFor(turn, { by: 'iban', iban: anIban(turn) }))],
     'pay a QR code': [10, async (turn) => pay(turn, await quoteFor(turn, { by: 'qr', raw: aCode(turn) }))],
+    'pay a wallet by number': [4, async (turn) => pay(turn, await quoteFor(turn, aWallet(turn)))],
+    'move between accounts': [3, moveBetweenAccounts],
+    'pay again': [3, payAgain],
     'pay a beneficiary': [3, payBeneficiary],
     'pay too much at once': [2, overspend],
     'read the history': [11, (turn) => turn.call('listTransfers', { id: anAccount(turn).id, input: {} })],

@@ -10,13 +10,17 @@ export interface Party {
   userId?: string;
 }
 
-/** Who is behind each alias, IBAN and code: from the customers' records, the aliases they asked for, and the network. */
+/** However a wallet's number is typed, it ends in the same eight digits. */
+export const walletHandle = (institution: string, number: string) =>
+  `${institution}/${number.replace(/\D/g, '').slice(-8)}`;
+
+/** Who is behind each alias, IBAN, wallet number and code: from the customers' records, the aliases they asked for, and the network. */
 export function createDirectory({ customers, network, witness }: Stage) {
   const accounts = new Map<string, Party>();
   const handles: [string, Party][] = [];
 
   for (const { name, institution, phone, iban, address } of Object.values(PAYEES)) {
-    for (const handle of [phone, iban, address])
+    for (const handle of [phone, iban ?? walletHandle(institution.code, phone), address])
       if (handle) handles.push([handle, { holder: name, country: institution.country }]);
   }
   for (const { name, country, userId, accounts: own } of customers) {

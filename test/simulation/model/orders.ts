@@ -1,7 +1,7 @@
 import type { Quote } from '@kinkeli/core/api';
 import { PAYEES } from '@kinkeli/dev/network/directory';
 import type { Exchange } from '../witness';
-import type { Party } from './directory';
+import { walletHandle, type Party } from './directory';
 import type { Model } from './model';
 import { feeOf } from './tariff';
 
@@ -28,12 +28,15 @@ export function readOrders({ witness, books, directory }: Model): Map<string, Or
   const beneficiaries = new Map(
     witness.answered('getOverview').flatMap(({ answer }) => answer.beneficiaries.map((it) => [it.id, it.aliasOrIban])),
   );
+  const rows = new Map(
+    witness.answered('listTransfers').flatMap(({ answer }) => answer.items.map((it) => [it.id, it.counterpartyId])),
+  );
   const requestsMade = new Map(witness.calls('createRequest').map(({ input }) => [input.reason, input]));
 
   function asked({ name, id, input, answer, userId }: Exchange): { given?: string; amount: number } {
     if (name === 'createQuote') {
-      const { alias, iban, raw } = lookups.get(input.lookupId);
-      return { given: alias ?? iban ?? raw, amount: input.amount };
+      const { alias, iban, raw, institution, number } = lookups.get(input.lookupId);
+      return { given: alias ?? iban ?? raw ?? (number && walletHandle(institution, number)), amount: input.amount };
     }
     const request = requestsListed.get(id);
     const inBank = requestsMade.get(request.reason);
@@ -49,21 +52,22 @@ export function readOrders({ witness, books, directory }: Model): Map<string, Or
 
   const quoted = witness.answered('createQuote', 'acceptRequest').map((call) => ({ ...call, ...asked(call) }));
 
-  // A beneficiary is listed under what was typed or, like the payment that made it, under a masked number.
+  // A beneficiary or a row of History is listed under what was typed, or under a masked number.
   const givenFor = new Map(quoted.map(({ answer, given }) => [answer.id, given]));
   const paid = [...witness.payments].map(([key, { id }]) => ({
     shownAs: witness.outcomeOf(key).answer?.transfer?.counterpartyId,
     given: givenFor.get(id),
   }));
-  function behindBeneficiary({ input, answer }: Exchange) {
-    const listedAs = beneficiaries.get(lookups.get(input.lookupId)?.id);
+  function behindListed({ input, answer }: Exchange) {
+    const id = lookups.get(input.lookupId)?.id;
+    const listedAs = beneficiaries.get(id) ?? rows.get(id);
     const isSame = ({ shownAs, given }) => shownAs === listedAs && given && directory.find(given, answer.payee.name);
     return listedAs && (paid.find(isSame)?.given ?? listedAs);
   }
 
   return new Map(
     quoted.map((call) => {
-      const { input, answer: quote, amount, given = behindBeneficiary(call) } = call;
+      const { input, answer: quote, amount, given = behindListed(call) } = call;
       const { fromAccountId: accountId, schedule } = input;
       const payer = directory.accounts.get(accountId);
       const payee = given && directory.find(given, quote.payee.name);
