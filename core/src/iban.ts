@@ -61,3 +61,9 @@ export function isStartOfIban(text: string): boolean {
 export const formatIban = (iban: string): string => iban.replace(/.{4}(?=.)/g, '$& ');
 
 export const maskIban = (iban: string): string => `${iban.slice(0, 4)} •••• ${iban.slice(-4)}`;
+
+/** The IBAN that a message or a RIB gives. Any other text is returned as it is. */
+export function ibanTakenFrom(text: string): string {
+  const iban = parseIban(text);
+  return iban.ok && compact(text) !== iban.value ? formatIban(iban.value) : text;
+}

@@ -174,3 +174,20 @@ test("a contact leaves the phone as a hash, and its number only with the user's 
   await awa.sees('Banque du Fromager');
   expect(sent()[2]).toEqual({ by: 'alias', alias: PAYEES.cheikh.phone });
 });
+
+test('the second tap of a double tap on Continue does not confirm', async ({ newPhone }) => {
+  const awa = await newPhone({ customer: 'awa', clock: true });
+  const { mouse, clock } = awa.page;
+  await awa.lookUp(PAYEES.cheikh.phone);
+  await awa.field('Amount').fill('500');
+  const { x, y } = await awa.button('Continue').boundingBox();
+  await clock.pauseAt(Date.now() + 5000);
+  await mouse.click(x + 100, y + 20);
+  await awa.sees('Check and confirm');
+  await clock.runFor(300);
+  await mouse.click(x + 100, y + 20);
+  await clock.resume();
+  await awa.seesNo('Enter your PIN');
+  await awa.tap('Confirm and pay');
+  await awa.sees('Enter your PIN');
+});

@@ -6,6 +6,7 @@ import { visitEveryScreen } from '../e2e/support/tour';
 import { visitAccessTroubles } from './access';
 import { visitAccountStatuses } from './accounts';
 import { visitBills } from './bills';
+import { visitPayees } from './payees';
 import { visitStatements } from './statements';
 import { visitLateOutcomes } from './outcomes';
 import { visitEmptyStates, visitTroubles } from './states';
@@ -79,6 +80,9 @@ for (const [profile, { cast, options }] of Object.entries(PROFILES)) {
 
   test(`${profile}: bills and cash back`, async ({ newPhone }) =>
     visitBills(tourOf(await newPhone({ ...screen, customer, clock: true }))));
+
+  test(`${profile}: wallets, own accounts and paying again`, async ({ newPhone }) =>
+    visitPayees(tourOf(await newPhone({ ...screen, customer: 'awa' }))));
 
   test(`${profile}: statements`, async ({ newPhone }) =>
     visitStatements(

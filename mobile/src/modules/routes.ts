@@ -1,8 +1,8 @@
-import type { Alias, Challenge, PaymentRequest, ScheduledPayment } from '@kinkeli/core/api';
+import type { Alias, Challenge, Institution, PaymentRequest, ScheduledPayment } from '@kinkeli/core/api';
 import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Identity } from '../domain/identity/useSignIn';
-import type { QuotedOrder, Recipient } from '../domain/payments/order';
+import type { QuotedOrder, Recipient, SendStart } from '../domain/payments/order';
 
 export type TabRoutes = {
   Home: undefined;
@@ -21,10 +21,12 @@ export type Routes = {
   SignInPin: { ticket: string };
 
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  Recipient: { scheduled: true } | undefined;
+  Recipient: SendStart | undefined;
+  Institutions: SendStart | undefined;
+  AccountNumber: SendStart & { institution: Institution };
   Beneficiaries: undefined;
   Scan: undefined;
-  Amount: { recipient: Recipient; scheduled?: boolean };
+  Amount: SendStart & { recipient: Recipient };
   Confirm: QuotedOrder;
   Result: { paymentKey: string };
   Scheduled: { schedule: ScheduledPayment };

@@ -1,4 +1,4 @@
-import { formatPhone, maskIban, parseIban } from '@kinkeli/core';
+import { formatPhone, isPaymentAddress, maskIban, parseIban } from '@kinkeli/core';
 
 export const firstName = (name: string): string => name.split(' ')[0] ?? name;
 
@@ -11,8 +11,16 @@ export const initials = (name: string): string =>
     .join('')
     .toUpperCase();
 
-/** An alias as people write it, or an IBAN with its middle hidden. */
-export const shortIdentifier = (value: string): string => (parseIban(value).ok ? maskIban(value) : formatPhone(value));
+/** An alias as people write it, or an IBAN or a payment address with its middle hidden. */
+export const shortIdentifier = (value: string): string =>
+  parseIban(value).ok || isPaymentAddress(value) ? maskIban(value) : formatPhone(value);
+
+/** As much of that as tells two payees apart under an avatar. */
+export const briefIdentifier = (value: string): string =>
+  shortIdentifier(value)
+    .replace(/^\S{4} /, '')
+    .replace(/@.*/, '@…')
+    .replace(/^(.{7}).{2,}(.{7})$/, '$1…$2');
 
 /** Breaks a name at the space nearest its middle, if it is longer than a line. */
 export function inTwoLines(name: string, lineLength: number): string[] {

@@ -12,7 +12,10 @@ const checkTyped =
 /** For an amount that is paid later or by someone else: today's limit and the balance say nothing about it. */
 export const withinBounds = (limits: Limits | null) => checkTyped((amount) => limits && checkBounds(amount, limits));
 
-export const payableNow = (limits: Limits | null, account: Account | undefined) =>
-  checkTyped(
-    (amount) => (limits && checkLimits(amount, limits)) ?? checkFunds(amount, account?.availableBalance ?? Infinity),
-  );
+export const withinLimits = (limits: Limits | null) => checkTyped((amount) => limits && checkLimits(amount, limits));
+
+/** It is shown as it is typed and stops nothing, since the server's refusal adds the fee and the most that can be sent. */
+export function overBalance(text: string, account: Account | undefined): Problem | null {
+  const amount = parseAmount(text);
+  return amount.ok && account ? checkFunds(amount.value, account.availableBalance) : null;
+}

@@ -30,6 +30,12 @@ export interface Draft {
   reason: string | null;
 }
 
+/** What a send opens with. Each screen up to Amount passes it on. */
+export interface SendStart {
+  scheduled?: boolean;
+  draft?: Draft;
+}
+
 export const draftOf = ({ order, quote: { payee, fromAccountId, amount, reason } }: QuotedOrder): Draft | undefined =>
   'recipient' in order ? { query: order.recipient.query, payee, fromAccountId, amount, reason } : undefined;
 

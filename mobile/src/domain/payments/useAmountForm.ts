@@ -6,8 +6,8 @@ import { useAccounts, useLimits } from '../accounts/useAccounts';
 import { useAppSelector, useServices } from '../store/hooks';
 import { useClearOnEdit } from '../store/useClearOnEdit';
 import { useTask } from '../store/useTask';
-import { payableNow, withinBounds } from './amountRules';
-import { quoteOrder, type QuotedOrder, type Recipient } from './order';
+import { overBalance, withinBounds, withinLimits } from './amountRules';
+import { quoteOrder, type QuotedOrder, type Recipient, type SendStart } from './order';
 
 interface AmountForm {
   accountId: string;
@@ -19,27 +19,33 @@ interface AmountForm {
 }
 
 export function useAmountForm(
-  { recipient, ...start }: { recipient: Recipient; scheduled?: boolean },
+  { recipient, draft, ...start }: SendStart & { recipient: Recipient },
   onQuoted: (quoted: QuotedOrder) => void,
 ) {
   const { api } = useServices();
-  const { selected, paying, find } = useAccounts();
+  const { accounts, selected, paying, find } = useAccounts();
   const limits = useLimits();
-  const { run, busy, problem, clear } = useTask();
-  const { lockedAmount, schedulable } = recipient.lookup;
+  const { run, busy, problem, abandon } = useTask();
+  const { payee, lockedAmount, schedulable } = recipient.lookup;
+  const firstAmount = lockedAmount ?? draft?.amount;
+  const destination = accounts.find(({ iban }) => iban === payee.aliasOrIban);
+  const sources = paying.filter((account) => account !== destination);
+  const source = sources.find(({ id }) => id === draft?.fromAccountId) ?? sources[0] ?? selected;
 
   const form = useForm<AmountForm>({
     defaultValues: {
-      accountId: (paying[0] ?? selected)?.id ?? '',
-      amount: lockedAmount === null ? '' : groupDigits(lockedAmount),
-      reason: '',
+      accountId: source?.id ?? '',
+      amount: firstAmount ? groupDigits(firstAmount) : '',
+      reason: draft?.reason ?? '',
       scheduled: schedulable && start.scheduled === true,
       date: addDays(useAppSelector(selectToday), 1),
       repeat: 'none',
     },
   });
   const [accountId, scheduled] = useWatch({ control: form.control, name: ['accountId', 'scheduled'] });
-  useClearOnEdit(form, clear);
+  const typedAmount = useWatch({ control: form.control, name: 'amount' });
+  useClearOnEdit(form, abandon);
+  const shortfall = problem?.errorCode === 'INSUFFICIENT_FUNDS' ? problem : null;
 
   const quote = ({ amount, reason, date, repeat }: AmountForm) =>
     quoteOrder(api, {
@@ -55,9 +61,14 @@ export function useAmountForm(
     edited: form.formState.isDirty,
     scheduled,
     leftToday: limits && leftToday(limits),
-    checkAmount: scheduled ? withinBounds(limits) : payableNow(limits, find(accountId)),
+    checkAmount: scheduled ? withinBounds(limits) : withinLimits(limits),
+    fundsProblem: shortfall ?? (scheduled ? null : overBalance(typedAmount, find(accountId))),
+    sendable: shortfall?.sendable,
+    setAmount: (francs: number) => form.setValue('amount', groupDigits(francs), { shouldDirty: true }),
+    /** One's own account that is being paid, unless there is no other to pay from. */
+    destinationId: source === destination ? undefined : destination?.id,
     busy,
-    problem,
+    problem: shortfall ? null : problem,
     submit: () => void form.handleSubmit((typed) => run(() => quote(typed), onQuoted))(),
   };
 }

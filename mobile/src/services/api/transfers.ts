@@ -4,6 +4,7 @@ import { REPLY_TIMEOUT, type Call } from '../http';
 import type { Signer } from '../signer';
 
 export const transfersApi = (call: Call) => ({
+  institutions: () => call('listInstitutions', {}),
   lookUp: (input: Input<'lookUp'>) => call('lookUp', { input }),
   removeBeneficiary: (id: string) => call('removeBeneficiary', { id }),
   quote: (input: Input<'createQuote'>) => call('createQuote', { input }),

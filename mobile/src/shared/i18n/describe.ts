@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import { formatBalance } from '../money';
+import { formatBalance, formatFee } from '../money';
 import type { Problem } from '../problem';
 
 function waitText(t: TFunction, seconds: number): string {
@@ -20,10 +20,14 @@ function causeOf(t: TFunction, { errorCode, institution, pending }: Problem): st
 }
 
 /** The cause, then whatever figures came with it. */
-export const describeProblem = (t: TFunction, { limit, triesLeft, retryAfter, ...problem }: Problem): string =>
+export const describeProblem = (t: TFunction, { limit, fee, triesLeft, retryAfter, ...problem }: Problem): string =>
   [
     causeOf(t, problem),
-    limit !== undefined && t(`figures.${FIGURES[problem.errorCode] ?? 'left'}`, { amount: formatBalance(limit) }),
+    limit !== undefined &&
+      t(`figures.${FIGURES[problem.errorCode] ?? (limit > 0 ? 'left' : 'nothingLeft')}`, {
+        amount: formatBalance(limit),
+      }),
+    fee && t('figures.fee', { amount: formatFee(t, fee) }),
     triesLeft && t('figures.tries', { count: triesLeft }),
     retryAfter && waitText(t, retryAfter),
   ]

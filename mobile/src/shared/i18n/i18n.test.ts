@@ -33,7 +33,10 @@ test.each([
 });
 
 test.each([
-  [{ errorCode: 'DAILY_LIMIT_EXCEEDED', limit: 0 }, 'This is above your daily limit. You can still send 0\u00a0XOF.'],
+  [
+    { errorCode: 'DAILY_LIMIT_EXCEEDED', limit: 0 },
+    'This is above your daily limit. You cannot send any more for now.',
+  ],
   [{ errorCode: 'PIN_WRONG', triesLeft: 1 }, 'Wrong PIN. 1 try left.'],
   [{ errorCode: 'RATE_LIMITED', retryAfter: 61 }, 'Too many attempts. Wait 2 minutes.'],
   [{ errorCode: 'INSUFFICIENT_FUNDS' }, "This account's balance does not cover the amount and the fee."],

@@ -1,15 +1,29 @@
 import type { Country } from '@kinkeli/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useAccounts } from '../../../domain/accounts/useAccounts';
 import { Avatar } from '../../../shared/components/Avatar';
 import { Flag } from '../../../shared/components/Flag';
 import { Row } from '../../../shared/components/Row';
 import { Text } from '../../../shared/components/Text';
+import { shortIdentifier } from '../../../shared/names';
 
-export function PayeeRow({ name, institution, country }: { name: string; institution: string; country?: Country }) {
+interface Props {
+  name: string;
+  institution: string;
+  country?: Country;
+  aliasOrIban?: string;
+  busy?: boolean;
+  onPress?: () => void;
+}
+
+export function PayeeRow({ name, institution, country, aliasOrIban, busy, onPress }: Props) {
   const { t } = useTranslation();
+  const { accounts, labelOf } = useAccounts();
+  const own = accounts.find(({ iban }) => iban === aliasOrIban);
   return (
-    <Row leading={<Avatar name={name} />} title={name}>
+    <Row leading={<Avatar name={name} busy={busy} />} title={name} onPress={onPress}>
+      {!!aliasOrIban && <Text variant="caption">{own ? labelOf(own.id) : shortIdentifier(aliasOrIban)}</Text>}
       <View style={styles.whereabouts}>
         <Text variant="caption" tone="muted" style={styles.institution}>
           {institution}

@@ -1,3 +1,4 @@
+import { parseIban } from '@kinkeli/core';
 import type { Transfer } from '@kinkeli/core/api';
 import { useTranslation } from 'react-i18next';
 import { hasOutcome, isPaid, shownStatus } from '../../../domain/accounts/transfers';
@@ -16,6 +17,7 @@ import { PayeeRow } from '../../common/components/PayeeRow';
 import { Screen } from '../../common/components/Screen';
 import { useCopyable } from '../../common/useCopyable';
 import { useAppNavigation, type ScreenProps } from '../../routes';
+import { PayAgainButton } from '../components/PayAgainButton';
 import { didNotMove, rowLook, signedAmount, STATUS_LOOKS } from '../transferLook';
 
 function Outcome({ transfer }: { transfer: Transfer }) {
@@ -58,6 +60,8 @@ function Details({ transfer }: { transfer: Transfer }) {
   const outgoing = transfer.direction === 'out';
   // A correction or a posting has no payer, payee or method of its own.
   const betweenHolders = KINDS[kindOf(transfer)].receipt;
+  const byNumber =
+    outgoing && transfer.method === 'iban' && !transfer.originalId && !parseIban(transfer.counterpartyId).ok;
   const charged = outgoing && !didNotMove(transfer) && (betweenHolders || transfer.fee > 0);
 
   return (
@@ -68,6 +72,7 @@ function Details({ transfer }: { transfer: Transfer }) {
         amount={signedAmount(transfer)}
         tone={hasOutcome(transfer) && !isPaid(transfer) ? 'muted' : 'primary'}
       />
+      <PayAgainButton transfer={transfer} />
       <LinkTo id={transfer.correctionId} label={t('transfer.seeCorrection')} />
       <LinkTo id={transfer.originalId} label={t('transfer.seeOriginal')} />
       <Summary
@@ -77,7 +82,10 @@ function Details({ transfer }: { transfer: Transfer }) {
           [t('facts.yourAccount'), labelOf(transfer.fromAccountId)],
           [t('facts.fee'), charged && formatFee(t, transfer.fee)],
           [t('facts.reason'), transfer.reason],
-          [t('facts.method'), betweenHolders && t(`transfer.methods.${transfer.method}`)],
+          [
+            t('facts.method'),
+            betweenHolders && t(byNumber ? 'byNumber.account.label' : `transfer.methods.${transfer.method}`),
+          ],
           [t('facts.createdAt'), ordered !== completed && ordered],
           [t('facts.settledAt'), completed],
           copyable(t('facts.reference'), transfer.reference),

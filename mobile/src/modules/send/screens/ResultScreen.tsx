@@ -91,7 +91,7 @@ export function ResultScreen({ navigation, route }: ScreenProps<'Result'>) {
           kind="secondary"
           icon="paper-plane-outline"
           label={t('result.newPayment')}
-          onPress={() => navigation.replace('Recipient')}
+          onPress={() => navigation.replace('Recipient', { draft: payment.draft })}
         />
       )}
       {unpaid && <Button kind="link" label={t('support.contact')} onPress={() => navigation.navigate('Support')} />}

@@ -10,9 +10,12 @@ export default {
     },
     aliasReach:
       'A mobile number or a payment address works across the UEMOA. An e-mail or custom alias works only inside this bank.',
-    ibanHint: "28 characters, starting with the country's letters.",
+    ibanHint: "28 characters, starting with the country's letters. A RIB works too.",
     name: "Recipient's name",
     nameHint: "We compare it with the account holder's.",
+    useAsIban: 'Pay by IBAN',
+    tryWallet: 'Is it a mobile wallet?',
+    payAgain: 'Pay again',
     doubt: {
       typed: {
         title: 'The name does not match',
@@ -22,9 +25,31 @@ export default {
         title: 'The holder has changed',
         label: 'Saved as',
       },
+      earlier: {
+        title: 'The holder has changed',
+        label: 'Former holder',
+      },
       holder: 'Account holder',
       text: 'The money will go to the account holder. Is that who you mean to pay?',
       confirm: 'Yes, pay this holder',
+    },
+  },
+  byNumber: {
+    noIban: 'No IBAN?',
+    how: 'Pay by institution and number',
+    institution: 'Choose the institution',
+    search: 'Name or country',
+    none: {
+      title: 'No institution found',
+      text: 'Check the name. Only those that take instant payments at the moment are listed.',
+    },
+    wallet: {
+      label: 'Wallet number',
+      hint: "Usually the mobile number. You will see the holder's name before you pay.",
+    },
+    account: {
+      label: 'Account number',
+      hint: "As the institution gives it. You will see the holder's name before you pay.",
     },
   },
   beneficiaries: {

@@ -8,9 +8,12 @@ export default {
     },
     aliasReach:
       'Un numéro de mobile ou une adresse de paiement fonctionne dans toute l’UEMOA. Un e-mail ou un pseudonyme, seulement dans notre banque.',
-    ibanHint: '28 caractères, en commençant par le code du pays.',
+    ibanHint: '28 caractères, en commençant par le code du pays. Un RIB convient aussi.',
     name: 'Nom du bénéficiaire',
     nameHint: 'Nous le comparons à celui du titulaire du compte.',
+    useAsIban: 'Payer par IBAN',
+    tryWallet: 'Est-ce un portefeuille mobile\u00a0?',
+    payAgain: 'Payer de nouveau',
     doubt: {
       typed: {
         title: 'Le nom ne correspond pas',
@@ -20,9 +23,31 @@ export default {
         title: 'Le titulaire a changé',
         label: 'Nom enregistré',
       },
+      earlier: {
+        title: 'Le titulaire a changé',
+        label: 'Ancien titulaire',
+      },
       holder: 'Titulaire',
       text: 'L’argent ira au titulaire du compte. Est-ce bien la personne que vous voulez payer\u00a0?',
       confirm: 'Oui, payer ce titulaire',
+    },
+  },
+  byNumber: {
+    noIban: 'Pas d’IBAN\u00a0?',
+    how: 'Payer par établissement et numéro',
+    institution: 'Choisir l’établissement',
+    search: 'Nom ou pays',
+    none: {
+      title: 'Aucun établissement trouvé',
+      text: 'Vérifiez le nom. Seuls ceux qui acceptent actuellement les paiements instantanés figurent ici.',
+    },
+    wallet: {
+      label: 'Numéro du portefeuille',
+      hint: 'En général, le numéro de mobile. Vous verrez le nom du titulaire avant de payer.',
+    },
+    account: {
+      label: 'Numéro de compte',
+      hint: 'Tel que l’établissement l’indique. Vous verrez le nom du titulaire avant de payer.',
     },
   },
   beneficiaries: {

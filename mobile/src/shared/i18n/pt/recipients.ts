@@ -10,9 +10,12 @@ export default {
     },
     aliasReach:
       'Um número de telemóvel ou endereço de pagamento funciona em toda a UEMOA. Um e-mail ou nome à escolha, só neste banco.',
-    ibanHint: '28 caracteres, a começar pelo código do país.',
+    ibanHint: '28 caracteres, a começar pelo código do país. Um RIB também serve.',
     name: 'Nome do beneficiário',
     nameHint: 'Vamos compará-lo com o do titular da conta.',
+    useAsIban: 'Pagar por IBAN',
+    tryWallet: 'É uma carteira móvel?',
+    payAgain: 'Pagar de novo',
     doubt: {
       typed: {
         title: 'O nome não corresponde',
@@ -22,9 +25,31 @@ export default {
         title: 'O titular mudou',
         label: 'Nome guardado',
       },
+      earlier: {
+        title: 'O titular mudou',
+        label: 'Titular anterior',
+      },
       holder: 'Titular',
       text: 'O dinheiro irá para o titular da conta. É a essa pessoa que quer pagar?',
       confirm: 'Sim, pagar a este titular',
+    },
+  },
+  byNumber: {
+    noIban: 'Sem IBAN?',
+    how: 'Pagar por instituição e número',
+    institution: 'Escolher a instituição',
+    search: 'Nome ou país',
+    none: {
+      title: 'Nenhuma instituição encontrada',
+      text: 'Verifique o nome. Só aparecem as que aceitam pagamentos imediatos neste momento.',
+    },
+    wallet: {
+      label: 'Número da carteira',
+      hint: 'Normalmente, o número de telemóvel. Verá o nome do titular antes de pagar.',
+    },
+    account: {
+      label: 'Número de conta',
+      hint: 'Tal como a instituição o indica. Verá o nome do titular antes de pagar.',
     },
   },
   beneficiaries: {
