@@ -20,7 +20,12 @@ export const SECRET_PREFIX = 'standIn.secret.';
 export const BIOMETRIC_KEY = 'standIn.biometricKey';
 
 /** Present on `<html>` for as long as the screen guard is on. */
-export const GUARD_ATTRIBUTES = { capture: 'data-capture-blocked', switcher: 'data-switcher-hidden' } as const;
+export const GUARD_ATTRIBUTES = {
+  capture: 'data-capture-blocked',
+  switcher: 'data-switcher-hidden',
+  capturable: 'data-capture-allowed',
+  awake: 'data-kept-awake',
+} as const;
 
 /** Posted to the app's frame, this opens the sheet where a person sets the switches. */
 export const OPEN_SETTINGS_MESSAGE = 'standIn.openSettings';

@@ -2,7 +2,7 @@
 // follow the Kotlin and Swift sources of Expo's modules.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Directory, File, Paths } from 'expo-file-system';
-import { DeviceEventEmitter, NativeModules, Platform } from 'react-native';
+import { DeviceEventEmitter, NativeModules, PixelRatio, Platform } from 'react-native';
 
 type Permission = 'camera' | 'contacts' | 'gallery' | 'location';
 
@@ -17,13 +17,18 @@ const newPhone = () => ({
   /** What happens at the next biometric prompts. */
   finger: 'recognised',
   prompts: [],
+  /** While this is pending, the user has not answered the system's prompt, picker or share sheet. */
+  deciding: undefined,
   hasWindow: true,
+  keptAwake: false,
   captureBlocked: false,
   blurredInSwitcher: false,
   /** Undefined cancels the picker. */
   contact: undefined,
   /** The codes in the picture that is picked. Undefined cancels the picker, and an error is an unreadable file. */
   picture: undefined,
+  pictureIsTransparent: false,
+  hasPlayServices: true,
   /** The last known position, and what a fresh fix would give. */
   coords: null,
   fix: null,
@@ -72,8 +77,9 @@ const PROMPT_ERRORS = Platform.select({
   },
 });
 
-function mockPrompt({ authenticationPrompt }) {
+async function mockPrompt({ authenticationPrompt }) {
   mockPhone.prompts.push(authenticationPrompt);
+  await mockPhone.deciding;
   if (mockPhone.finger !== 'recognised') throw new Error(PROMPT_ERRORS[mockPhone.finger]);
 }
 
@@ -82,8 +88,8 @@ function mockItemName(name, options) {
   return `${options.keychainService ?? 'app'}:${name}`;
 }
 
-function mockStoreItem(value, name, options) {
-  if (options.requireAuthentication && !isIos) mockPrompt(options);
+async function mockStoreItem(value, name, options) {
+  if (options.requireAuthentication && !isIos) await mockPrompt(options);
   mockPhone.keychain.set(mockItemName(name, options), { value, guarded: options.requireAuthentication });
 }
 
@@ -92,7 +98,8 @@ function mockPermission(name: Permission) {
   return { status, granted: status === 'granted' };
 }
 
-function mockAsk(name: Permission) {
+async function mockAsk(name: Permission) {
+  await mockPhone.deciding;
   mockPhone.asked.push(name);
   return mockPermission(name);
 }
@@ -107,6 +114,12 @@ function mockCacheFile(folder, name, content) {
 function mockOpen(uri) {
   const file = new File(uri);
   return { name: file.name, content: file.textSync() };
+}
+
+/** iOS takes the size in points, and Android in pixels. */
+function mockPng({ width, height }) {
+  const scale = isIos ? PixelRatio.get() : 1;
+  return btoa(`${width * scale}x${height * scale} pixels`);
 }
 
 NativeModules.RNCNetInfo.getCurrentState.mockImplementation(async () => networkState());
@@ -128,7 +141,7 @@ jest.mock('expo-crypto/build/aes/ExpoCryptoAES', () => jest.requireActual('expo-
 jest.mock('expo-secure-store/build/ExpoSecureStore', () => ({
   async getValueWithKeyAsync(name, options) {
     const item = mockPhone.keychain.get(mockItemName(name, options));
-    if (item?.guarded) mockPrompt(options);
+    if (item?.guarded) await mockPrompt(options);
     return item?.value ?? null;
   },
   setValueWithKeyAsync: async (value, name, options) => mockStoreItem(value, name, options),
@@ -155,6 +168,7 @@ jest.mock('expo-screen-capture/build/ExpoScreenCapture', () => ({
 jest.mock('expo-contacts/legacy', () => ({
   requestPermissionsAsync: async () => mockAsk('contacts'),
   async presentContactPickerAsync() {
+    await mockPhone.deciding;
     if (process.env.EXPO_OS === 'android' && !mockPermission('contacts').granted) throw new Error('Permission Denial');
     if (process.env.EXPO_OS === 'ios' && mockPhone.contact) mockCacheFile('Contacts', 'thumbnail.png', 'a face');
     return mockPhone.contact;
@@ -167,17 +181,34 @@ jest.mock('expo-camera', () => ({
     getCameraPermissionsAsync: async () => mockPermission('camera'),
     requestCameraPermissionsAsync: async () => mockAsk('camera'),
   },
-  async scanFromURLAsync() {
+  async scanFromURLAsync(uri) {
+    if (process.env.EXPO_OS === 'android' && !mockPhone.hasPlayServices)
+      throw new Error('MLKit is not available on this device. Barcode scanning requires Google Play Services.');
+    if (mockPhone.pictureIsTransparent && uri.startsWith('file:')) return [];
     if (mockPhone.picture instanceof Error) throw mockPhone.picture;
     return mockPhone.picture;
   },
 }));
 
 jest.mock('expo-image-picker', () => ({
-  launchImageLibraryAsync: async () =>
-    mockPhone.picture
-      ? { canceled: false, assets: [mockCacheFile('ImagePicker', 'copy.jpg', 'a picture')] }
-      : { canceled: true, assets: null },
+  async launchImageLibraryAsync() {
+    await mockPhone.deciding;
+    if (!mockPhone.picture) return { canceled: true, assets: null };
+    const mimeType = mockPhone.pictureIsTransparent ? 'image/png' : 'image/jpeg';
+    return {
+      canceled: false,
+      assets: [{ ...mockCacheFile('ImagePicker', 'copy', 'a picture'), mimeType, width: 800, height: 600 }],
+    };
+  },
+}));
+
+jest.mock('react-native-svg/lib/commonjs/fabric/NativeSvgViewModule', () => ({
+  default: { toDataURL: (_, size, done) => done(mockPng(size)) },
+}));
+
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: async () => (mockPhone.keptAwake = true),
+  deactivateKeepAwake: async () => (mockPhone.keptAwake = false),
 }));
 
 jest.mock('expo-location', () => ({
@@ -207,5 +238,8 @@ jest.mock('expo-media-library', () => ({
 jest.mock('expo-print', () => ({ printToFileAsync: async ({ html }) => mockCacheFile('Print', 'print.pdf', html) }));
 
 jest.mock('expo-sharing', () => ({
-  shareAsync: jest.fn(async (uri, options) => mockPhone.shared.push({ ...mockOpen(uri), ...options })),
+  shareAsync: jest.fn(async (uri, options) => {
+    await mockPhone.deciding;
+    mockPhone.shared.push({ ...mockOpen(uri), ...options });
+  }),
 }));

@@ -1,4 +1,3 @@
-import { camera } from '@kinkeli/mobile/src/device/camera';
 import { onConnectivity } from '@kinkeli/mobile/src/device/connectivity';
 import { crypto } from '@kinkeli/mobile/src/device/crypto';
 import { location } from '@kinkeli/mobile/src/device/location';
@@ -9,6 +8,7 @@ import { prepareZXingModule } from 'barcode-detector/ponyfill';
 import { createLocalPush } from '../localPush';
 import { OPEN_SETTINGS_MESSAGE, readSwitch } from '../switches';
 import { biometrics } from './biometrics';
+import { camera } from './camera';
 import { pickContact } from './contacts';
 import { DatePicker } from './DatePicker';
 import { documents } from './documents';

@@ -11,4 +11,6 @@ const marking = (attribute: string) =>
 export const screen: ScreenGuard = {
   blockCapture: marking(GUARD_ATTRIBUTES.capture),
   hideFromSwitcher: marking(GUARD_ATTRIBUTES.switcher),
+  allowCapture: marking(GUARD_ATTRIBUTES.capturable),
+  keepAwake: marking(GUARD_ATTRIBUTES.awake),
 };

@@ -4,9 +4,10 @@ import { useAutoLock } from '../domain/session/useAutoLock';
 import { useAppSelector } from '../domain/store/hooks';
 import { useSync } from '../domain/sync/useSync';
 import { UpdateScreen } from '../modules/home/screens/UpdateScreen';
+import { LockedScreen } from '../modules/qr/screens/LockedScreen';
 import { BiometricsOfferScreen } from '../modules/unlock/screens/BiometricsOfferScreen';
-import { UnlockScreen } from '../modules/unlock/screens/UnlockScreen';
 import { Layers } from '../shared/components/Layers';
+import { Overlays } from '../shared/components/Overlays';
 import { themed } from '../shared/theme';
 import { CrashBoundary } from './CrashBoundary';
 import { MainNavigator } from './navigation/MainNavigator';
@@ -21,7 +22,7 @@ export function Gate() {
   useSync();
 
   // Forgot PIN covers the app as Unlock does, so that giving it up loses nothing that was typed.
-  const lock = status === 'recovering' ? <SignInNavigator recovering /> : <UnlockScreen />;
+  const lock = status === 'recovering' ? <SignInNavigator recovering /> : <LockedScreen />;
   const outdated = useAppSelector((state) => state.connection.outdated);
   const interlude = outdated ? <UpdateScreen /> : offeringBiometrics && <BiometricsOfferScreen />;
 
@@ -38,13 +39,18 @@ export function Gate() {
       style={styles.root}
       onStartShouldSetResponderCapture={onTouch}
     >
-      {status === 'signedOut' ? (
-        <SignInNavigator key={endings} recovering={false} />
-      ) : (
-        <Layers cover={status === 'unlocked' ? interlude : lock}>
-          <CrashBoundary>{opened && <MainNavigator onActivity={noteActivity} />}</CrashBoundary>
-        </Layers>
-      )}
+      <Overlays>
+        {status === 'signedOut' ? (
+          <SignInNavigator key={endings} recovering={false} />
+        ) : (
+          <Layers cover={status === 'unlocked' ? interlude : lock}>
+            <CrashBoundary>
+              {/* These screens' sheets stay under the lock, and inside the boundary. */}
+              <Overlays>{opened && <MainNavigator onActivity={noteActivity} />}</Overlays>
+            </CrashBoundary>
+          </Layers>
+        )}
+      </Overlays>
     </KeyboardAvoidingView>
   );
 }

@@ -1,8 +1,11 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { formatISO } from 'date-fns/formatISO';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { Modal, Platform, PlatformColor, Pressable, ScrollView, StyleSheet, Text, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import type { DatePickerProps } from '../services/device';
+import { Button, ButtonRow } from '../shared/components/Button';
+import { Sheet } from '../shared/components/Sheet';
+import { GUTTER } from '../shared/theme';
 
 // Both pickers work in the phone's time zone, and a date-time with no offset is read in that zone.
 const localTime = (day: string, time = '12:00:00') => new Date(`${day}T${time}`);
@@ -43,58 +46,32 @@ function AndroidDatePicker(props: DatePickerProps) {
   return null;
 }
 
-function SheetButton({ label, onPress }: { label: string; onPress: () => void }) {
-  return (
-    <Pressable role="button" onPress={onPress} style={({ pressed }) => [styles.button, pressed && styles.pressed]}>
-      <Text style={[styles.text, { color: PlatformColor('link') }]}>{label}</Text>
-    </Pressable>
-  );
-}
-
-/** iOS has a calendar view but no dialog around it. The sheet takes the system's colours, as the calendar does. */
+/** iOS has a calendar view but no dialog around it. */
 function IosDatePicker(props: DatePickerProps) {
   const { locale, labels, onPick, onCancel } = props;
   const [day, setDay] = useState(withinBounds(props.value, props));
 
   return (
-    <Modal transparent animationType="fade" onRequestClose={onCancel}>
-      <View style={styles.backdrop}>
-        <Pressable accessible={false} style={StyleSheet.absoluteFill} onPress={onCancel} />
-        <View
-          style={[styles.sheet, { backgroundColor: PlatformColor('secondarySystemGroupedBackground') }]}
-          onAccessibilityEscape={onCancel}
-        >
-          <ScrollView contentContainerStyle={styles.content} alwaysBounceVertical={false}>
-            <Text role="heading" style={[styles.text, { color: PlatformColor('label') }]}>
-              {labels.title}
-            </Text>
-            <DateTimePicker
-              mode="date"
-              display="inline"
-              locale={locale}
-              value={localTime(day)}
-              {...boundsOf(props)}
-              onValueChange={(_event, date) => setDay(dayOf(date))}
-            />
-          </ScrollView>
-          <View style={styles.buttons}>
-            <SheetButton label={labels.cancel} onPress={onCancel} />
-            <SheetButton label={labels.confirm} onPress={() => onPick(day)} />
-          </View>
-        </View>
+    <Sheet title={labels.title} onClose={onCancel}>
+      <View style={styles.calendar}>
+        <DateTimePicker
+          mode="date"
+          display="inline"
+          locale={locale}
+          value={localTime(day)}
+          {...boundsOf(props)}
+          onValueChange={(_event, date) => setDay(dayOf(date))}
+        />
       </View>
-    </Modal>
+      <ButtonRow>
+        <Button grow kind="secondary" label={labels.cancel} onPress={onCancel} />
+        <Button grow label={labels.confirm} onPress={() => onPick(day)} />
+      </ButtonRow>
+    </Sheet>
   );
 }
 
 export const DatePicker = Platform.OS === 'ios' ? IosDatePicker : AndroidDatePicker;
 
-const styles = StyleSheet.create({
-  backdrop: { flex: 1, alignItems: 'center', justifyContent: 'center', backgroundColor: 'rgba(0, 0, 0, 0.4)' },
-  sheet: { width: '100%', maxWidth: 352, maxHeight: '85%', borderRadius: 28, overflow: 'hidden' },
-  content: { alignItems: 'center', paddingTop: 20 },
-  buttons: { flexDirection: 'row' },
-  button: { flex: 1, minHeight: 56, justifyContent: 'center' },
-  pressed: { opacity: 0.5 },
-  text: { fontSize: 17, fontWeight: '600', textAlign: 'center' },
-});
+// The calendar needs 320 points, which is the whole width of the narrowest screen.
+const styles = StyleSheet.create({ calendar: { alignItems: 'center', marginHorizontal: -GUTTER } });

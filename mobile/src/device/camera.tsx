@@ -2,7 +2,9 @@ import { CameraView, Camera as ExpoCamera, scanFromURLAsync, type BarcodeScannin
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
-import type { Camera, PictureScan, ViewfinderProps } from '../services/device';
+import type { Camera, ViewfinderProps } from '../services/device';
+
+const OPAQUE_TYPES = ['image/jpeg', 'image/heic'];
 
 /** On Android `data` is a form for display, which may leave out part of the code. */
 const textOf = ({ raw, data }: BarcodeScanningResult) => raw ?? data;
@@ -32,17 +34,22 @@ function Viewfinder({ torch, onCode, onError }: ViewfinderProps) {
   );
 }
 
-async function scanPicture(): Promise<PictureScan> {
+async function pickPicture(): ReturnType<Camera['pickPicture']> {
+  // The system's picker needs no permission.
+  const picked = (await launchImageLibraryAsync({ mediaTypes: 'images' })).assets?.[0];
+  if (!picked) return null;
+  const { uri, width, height, mimeType = '' } = picked;
+  // A file that could not be decoded has no size.
+  return { uri, width, height, mayBeTransparent: width > 0 && !OPAQUE_TYPES.includes(mimeType) };
+}
+
+async function readPicture(uri: string): ReturnType<Camera['readPicture']> {
   try {
-    // The system's picker needs no permission.
-    const picture = (await launchImageLibraryAsync({ mediaTypes: 'images' })).assets?.[0];
-    if (!picture) return { outcome: 'cancelled' };
-    const raw = (await scanFromURLAsync(picture.uri, ['qr'])).map(textOf).find(Boolean);
-    return raw ? { outcome: 'read', raw } : { outcome: 'no_code' };
-  } catch {
-    // Either module rejects a file that is not a readable picture.
-    return { outcome: 'no_code' };
+    return (await scanFromURLAsync(uri, ['qr'])).map(textOf).filter(Boolean);
+  } catch (error) {
+    // Android reads pictures only where the Play Store is installed. Its live camera does not need that.
+    return String(error).includes('Google Play Services') ? 'unavailable' : [];
   }
 }
 
-export const camera: Camera = { permission, Viewfinder, scanPicture };
+export const camera: Camera = { permission, Viewfinder, pickPicture, readPicture };

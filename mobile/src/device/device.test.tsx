@@ -6,6 +6,7 @@ import { Asset } from 'expo-media-library';
 import { shareAsync } from 'expo-sharing';
 import { Linking } from 'react-native';
 import { device } from '.';
+import { Overlays } from '../shared/components/Overlays';
 
 const { camera, documents, location, DatePicker } = device;
 const A_WHILE = 15 * 60_000;
@@ -65,13 +66,16 @@ describe('camera', () => {
   });
 
   test.each([
-    [[{ data: '000201' }], { outcome: 'read', raw: '000201' }],
-    [[], { outcome: 'no_code' }],
-    [new Error('Could not get the image'), { outcome: 'no_code' }],
-    [undefined, { outcome: 'cancelled' }],
-  ])('a picture of %p gives %p, with no permission', async (picture, scan) => {
+    [
+      [{ data: 'a link' }, { data: '' }, { data: '0002', raw: '000201' }],
+      ['a link', '000201'],
+    ],
+    [new Error('Could not get the image'), []],
+    [undefined, null],
+  ])('a picture of %p gives %p, with no permission', async (picture, codes) => {
     phone.picture = picture;
-    expect(await camera.scanPicture()).toEqual(scan);
+    const picked = await camera.pickPicture();
+    expect(picked && (await camera.readPicture(picked.uri))).toEqual(codes);
     expect(phone.asked).toEqual([]);
   });
 });
@@ -119,7 +123,7 @@ describe('documents', () => {
     jest.mocked(shareAsync).mockReturnValueOnce(new Promise(() => {}));
     documents.sharePng('qr.png', png, 'My QR');
     phone.picture = [];
-    await camera.scanPicture();
+    await camera.pickPicture();
     expect(cachedFiles()).toHaveLength(2);
     await documents.clear();
     expect(cachedFiles()).toEqual([]);
@@ -215,7 +219,7 @@ describe('date picker', () => {
         onCancel={() => answers.push('cancelled')}
       />
     );
-    render(picker());
+    render(picker(), { wrapper: Overlays });
     screen.rerender(picker());
     expect(dialog).toHaveBeenCalledTimes(isIos ? 0 : 1);
 

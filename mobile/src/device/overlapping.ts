@@ -13,3 +13,20 @@ export function overlapping(hold: Hold): Hold {
     };
   };
 }
+
+/** Gives two holds. The first holds `hold`, except while the second is held. */
+export function suspendable(hold: Hold): [Hold, Hold] {
+  const state = { wanted: false, suspended: false };
+  let end: (() => void) | undefined;
+  const set = (name: keyof typeof state, value: boolean) => {
+    state[name] = value;
+    end?.();
+    end = state.wanted && !state.suspended ? hold() : undefined;
+  };
+  const holding = (name: keyof typeof state) =>
+    overlapping(() => {
+      set(name, true);
+      return () => set(name, false);
+    });
+  return [holding('wanted'), holding('suspended')];
+}

@@ -1,3 +1,4 @@
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import {
   allowScreenCaptureAsync,
   disableAppSwitcherProtectionAsync,
@@ -6,7 +7,8 @@ import {
 } from 'expo-screen-capture';
 import { Platform } from 'react-native';
 import type { ScreenGuard } from '../services/device';
-import { overlapping } from './overlapping';
+import { ignore } from '../shared/problem';
+import { overlapping, suspendable } from './overlapping';
 
 const RETRY_MS = 200;
 const FULL_BLUR = 1;
@@ -21,7 +23,7 @@ const blockCapture = overlapping(() => {
   return () => {
     held = false;
     // Android refuses once the window is gone, and the block has then gone with it.
-    allowScreenCaptureAsync().catch(() => undefined);
+    allowScreenCaptureAsync().catch(ignore);
   };
 });
 
@@ -30,8 +32,13 @@ const blurWhenInactive = overlapping(() => {
   return () => void disableAppSwitcherProtectionAsync();
 });
 
-export const screen: ScreenGuard = {
-  blockCapture,
-  // Android has one flag for both, and takes the switcher's picture before the app learns that it is leaving.
-  hideFromSwitcher: Platform.OS === 'ios' ? blurWhenInactive : blockCapture,
-};
+const keepAwake = overlapping(() => {
+  activateKeepAwakeAsync().catch(ignore);
+  return () => void deactivateKeepAwake().catch(ignore);
+});
+
+// Android has one flag for both, and takes the switcher's picture before the app learns that it is leaving.
+const [hideFromSwitcher, allowCapture] =
+  Platform.OS === 'ios' ? [blurWhenInactive, () => ignore] : suspendable(blockCapture);
+
+export const screen: ScreenGuard = { blockCapture, hideFromSwitcher, allowCapture, keepAwake };

@@ -33,11 +33,15 @@ export interface Biometrics {
 
 export type ContactPick = { outcome: 'picked'; name: string; numbers: string[] } | { outcome: 'cancelled' | 'denied' };
 
+/** Each setting holds until the returned function is called. Holds may overlap. */
 export interface ScreenGuard {
-  /** Blocks screenshots and recording until the returned function is called. Blocks may overlap. */
+  /** Blocks screenshots and recording. */
   blockCapture(): () => void;
-  /** Keeps content out of the app switcher until the returned function is called. On Android this blocks capture too. */
+  /** Keeps content out of the app switcher. On Android this blocks capture too. */
   hideFromSwitcher(): () => void;
+  /** Suspends `hideFromSwitcher` where that blocks capture. It never lifts `blockCapture`. */
+  allowCapture(): () => void;
+  keepAwake(): () => void;
 }
 
 /** Each call writes a temporary file named `name`, extension included, and removes it again. */
@@ -57,15 +61,22 @@ export interface ViewfinderProps {
   onError: () => void;
 }
 
-export type PictureScan = { outcome: 'read'; raw: string } | { outcome: 'cancelled' | 'no_code' };
+export interface Picture {
+  uri: string;
+  width: number;
+  height: number;
+  mayBeTransparent: boolean;
+}
 
 export interface Camera {
   /** With `ask`, shows the system's question if it has not been answered. */
   permission(ask: boolean): Promise<'granted' | 'denied'>;
   /** Fills its parent. The camera runs for as long as it is mounted. */
   Viewfinder: ComponentType<ViewfinderProps>;
-  /** Lets the user choose a picture, and reads the QR code in it. */
-  scanPicture(): Promise<PictureScan>;
+  /** Null if the user chooses none. */
+  pickPicture(): Promise<Picture | null>;
+  /** Every QR code in a file or a data URI. A file that is no picture has none. Some phones cannot read any. */
+  readPicture(uri: string): Promise<string[] | 'unavailable'>;
 }
 
 /** Dates are `YYYY-MM-DD`. The picker is open for as long as it is mounted. */

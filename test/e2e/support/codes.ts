@@ -8,6 +8,19 @@ const HEIGHT = 480;
 
 export const pictureOf = (raw: string) => QRCode.toBuffer(raw, { width: 400 });
 
+/** Codes one above the other. */
+export async function posterOf(...codes: string[]) {
+  const pictures = await Promise.all(codes.map(pictureOf));
+  return sharp({ create: { width: 600, height: 500 * codes.length, channels: 3, background: '#fc6' } })
+    .composite(pictures.map((input, index) => ({ input, left: 100, top: 50 + 500 * index })))
+    .png()
+    .toBuffer();
+}
+
+/** Black on nothing, with no quiet zone, as code generators save it. */
+export const cutOutOf = (raw: string, width: number) =>
+  QRCode.toBuffer(raw, { width, margin: 0, color: { light: '#0000' } });
+
 /** Writes the one-frame video that Chromium plays as its camera: a code, or a bare wall. */
 export async function film(path: string, raw?: string) {
   const wall = sharp({ create: { width: WIDTH, height: HEIGHT, channels: 3, background: '#556' } });

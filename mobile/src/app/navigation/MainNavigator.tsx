@@ -27,6 +27,7 @@ import { LimitsScreen } from '../../modules/settings/screens/LimitsScreen';
 import { BiometricsScreen, ChangePinScreen } from '../../modules/settings/screens/PinScreens';
 import { PrivacyScreen } from '../../modules/settings/screens/PrivacyScreen';
 import { SupportScreen } from '../../modules/settings/screens/SupportScreen';
+import { capturable } from './capturable';
 import { NO_HEADER, Stack, useNavigationTheme } from './stack';
 import { Tabs } from './Tabs';
 
@@ -54,11 +55,11 @@ export const MainNavigator = memo(function MainNavigator({ onActivity }: { onAct
         <Stack.Screen name="Scan" component={ScanScreen} />
         <Stack.Screen name="Amount" component={AmountScreen} getId={({ params }) => params.recipient.lookup.id} />
         <Stack.Screen name="Confirm" component={ConfirmScreen} getId={({ params }) => params.quote.id} />
-        <Stack.Screen name="Result" component={ResultScreen} />
+        <Stack.Screen name="Result" component={ResultScreen} layout={capturable} />
         <Stack.Screen name="Scheduled" component={ScheduledScreen} />
-        <Stack.Screen name="Transaction" component={TransactionScreen} />
+        <Stack.Screen name="Transaction" component={TransactionScreen} layout={capturable} />
         <Stack.Screen name="Statement" component={StatementScreen} />
-        <Stack.Screen name="MyQr" component={MyQrScreen} />
+        <Stack.Screen name="MyQr" component={MyQrScreen} layout={capturable} />
         <Stack.Screen name="NewRequest" component={NewRequestScreen} />
         <Stack.Screen name="Request" component={RequestScreen} />
         <Stack.Screen name="Schedules" component={SchedulesScreen} />

@@ -1,65 +1,69 @@
-import { encodeQr, SECOND, type QrPayload } from '@kinkeli/core';
+import { SECOND } from '@kinkeli/core';
 import { useEffect, useState } from 'react';
 import { ignore } from '../../shared/problem';
 import { refreshOverview } from '../accounts/refresh';
 import { useAccounts, useUser } from '../accounts/useAccounts';
 import { useOffline } from '../connection/useOffline';
-import { isPaymentIn } from '../notifications/isPaymentIn';
-import { useAppDispatch, useAppSelector, useServices } from '../store/hooks';
+import { useOnScreen } from '../session/useOnScreen';
+import { useScreenGuard } from '../session/useScreenGuard';
+import { useAppDispatch } from '../store/hooks';
+import { codeDisplayed } from './slice';
+import { useArrivals } from './useArrivals';
+import { usePersonalCode } from './usePersonalCode';
 
 const ASK_AGAIN_AFTER = 3 * SECOND;
 /** A customer may be at the counter, with this screen open, while the bank completes their record. */
 const ASK_AGAIN_AFTER_REFUSAL = 30 * SECOND;
 
-/** The payments that settled on any account since the screen opened, the latest first. */
-function useArrivals() {
-  const { device } = useServices();
-  const news = useAppSelector((state) => state.news.items);
-  // Catching up after an outage also brings old payments, which a buyer could pass off as their own.
-  const [opened] = useState(() => ({ at: Date.now(), sequence: news[0]?.sequence ?? 0 }));
-  const since = opened.at + useAppSelector((state) => state.accounts.clockOffset);
-  const arrivals = news.filter(
-    (item) => item.sequence > opened.sequence && Date.parse(item.createdAt) >= since && isPaymentIn(item),
-  );
-
-  const latest = arrivals[0]?.sequence;
-  useEffect(() => {
-    if (latest) device.vibrate('success');
-  }, [device, latest]);
-  return arrivals;
-}
-
-export function useMyQr() {
+/** `inFront` is whether its screen is. */
+export function useMyQr(inFront: boolean) {
   const dispatch = useAppDispatch();
   const user = useUser();
   const offline = useOffline();
-  const unlocked = useAppSelector(({ session }) => session.status === 'unlocked');
-  const { selected: account } = useAccounts();
+  const onScreen = useOnScreen();
+  const { selected, find } = useAccounts();
+  // Kept apart from the selected account, which is the one that pays.
+  const [chosenId, setChosenId] = useState<string>();
   const [amount, setAmount] = useState<number>();
+  const account = find(chosenId) ?? selected;
+  const accountId = account?.id;
   const address = account?.paymentAddress;
   const refused = account?.addressRefused === true;
   const closed = account?.status === 'closed';
+  const code = usePersonalCode(account, amount);
+  const arrivals = useArrivals(accountId);
+  useScreenGuard('keepAwake', inFront && onScreen && code !== null);
 
   useEffect(() => {
-    if (address || closed || offline || !unlocked) return;
+    if (address || closed || offline || !onScreen) return;
     const ask = () => void dispatch(refreshOverview()).catch(ignore);
     if (refused) ask();
     const timer = setInterval(ask, refused ? ASK_AGAIN_AFTER_REFUSAL : ASK_AGAIN_AFTER);
     return () => clearInterval(timer);
-  }, [dispatch, address, closed, refused, offline, unlocked]);
+  }, [dispatch, address, closed, refused, offline, onScreen]);
 
-  const code: QrPayload | null =
-    user && account && address
-      ? {
-          accountId: account.id,
-          iban: account.iban,
-          name: user.name,
-          amount,
-          raw: encodeQr({ address, country: account.country, amount }),
-        }
-      : null;
+  useEffect(() => {
+    if (!inFront || !accountId) return;
+    dispatch(codeDisplayed({ accountId, amount }));
+    return () => void dispatch(codeDisplayed(null));
+  }, [dispatch, inFront, accountId, amount]);
+
+  /** A new code is for the next buyer, who must not be shown the last one's payment. */
+  const forNextBuyer =
+    <Value>(change: (value: Value) => void) =>
+    (value: Value) => {
+      arrivals.clear();
+      change(value);
+    };
 
   const cause = user?.recordIncomplete ? ('record' as const) : ('address' as const);
-  const obstacle = closed ? ('closed' as const) : refused && cause;
-  return { code, address, obstacle, setAmount, offline, arrivals: useArrivals() };
+  return {
+    account,
+    code,
+    obstacle: closed ? ('closed' as const) : refused && cause,
+    offline,
+    arrivals,
+    setAmount: forNextBuyer<number | undefined>(setAmount),
+    chooseAccount: forNextBuyer<string>(setChosenId),
+  };
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ProblemError } from '../../shared/problem';
 import { useServices } from '../store/hooks';
 import { useTask } from '../store/useTask';
+import { useDrawing } from './useDrawing';
 
 const FILE_NAME = 'kinkeli-qr.png';
 
@@ -11,12 +12,11 @@ export function useQrExport(onDone: (done: 'saved' | 'copied') => void) {
   const { t } = useTranslation();
   const { device } = useServices();
   const { run, problem } = useTask();
-  const [drawing, setDrawing] = useState<{ onDrawn(base64?: string): void } | null>(null);
+  const canvas = useDrawing();
   const [galleryDenied, setGalleryDenied] = useState(false);
 
   async function draw(): Promise<string> {
-    const png = await new Promise<string | undefined>((onDrawn) => setDrawing({ onDrawn }));
-    setDrawing(null);
+    const png = await canvas.draw();
     if (!png) throw new ProblemError({ errorCode: 'DEVICE_ERROR' });
     return png;
   }
@@ -24,7 +24,7 @@ export function useQrExport(onDone: (done: 'saved' | 'copied') => void) {
   return {
     problem,
     galleryDenied,
-    onDrawn: drawing?.onDrawn,
+    onDrawn: canvas.drawing?.onDrawn,
     openSettings: device.openSettings,
     copy: (address: string) =>
       run(

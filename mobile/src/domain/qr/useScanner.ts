@@ -1,11 +1,14 @@
-import { checkBounds, decodeQr } from '@kinkeli/core';
-import { useEffect, useRef } from 'react';
-import { ProblemError, valueOf, type Problem } from '../../shared/problem';
-import { useLimits } from '../accounts/useAccounts';
+import { useEffect, useRef, useState } from 'react';
+import type { Problem } from '../../shared/problem';
+import { useAccounts } from '../accounts/useAccounts';
 import { useOffline } from '../connection/useOffline';
-import { findRecipient, type Recipient } from '../payments/order';
-import { useServices } from '../store/hooks';
+import type { Recipient } from '../payments/order';
+import { useCurrentRefusal } from '../payments/useCurrentRefusal';
+import { useAppDispatch, useServices } from '../store/hooks';
 import { useTask } from '../store/useTask';
+import { addressIn, lookUpCode, readCodes, type Reading } from './readCodes';
+import { useCameraCodes } from './useCameraCodes';
+import { usePictureCodes } from './usePictureCodes';
 
 /** The same code may do better at another try. */
 const PASSING: Problem['errorCode'][] = [
@@ -15,56 +18,71 @@ const PASSING: Problem['errorCode'][] = [
   'INTERNAL_ERROR',
   'RATE_LIMITED',
   'UNREACHABLE',
+  'QR_NOT_PAID',
 ];
 
 /** Turns what the camera or a picture shows into a recipient. `inFront` is whether its screen is. */
 export function useScanner(inFront: boolean, onFound: (recipient: Recipient) => void) {
-  const { api, device } = useServices();
-  const limits = useLimits();
+  const dispatch = useAppDispatch();
+  const { device } = useServices();
+  const { paying } = useAccounts();
   const offline = useOffline();
-  const { run, busy, problem, clear } = useTask();
-  // The camera reports a code many times a second, and each code is dealt with once.
-  const seen = useRef(new Set<string>());
+  const { run, busy, problem: failure } = useTask();
+  const [refused, setRefused] = useState<{ raw: string; problem: Problem } | null>(null);
+  const [choices, setChoices] = useState<Reading[] | null>(null);
+  const found = failure ?? refused?.problem;
+  const problem = useCurrentRefusal(found);
 
   useEffect(() => {
-    if (inFront) seen.current.clear();
+    if (found) device.vibrate('error');
+  }, [device, found]);
+
+  // During a slow lookup the user may go on to another payee.
+  const wanted = useRef(false);
+  useEffect(() => {
+    if (!inFront) wanted.current = false;
   }, [inFront]);
 
-  useEffect(() => {
-    if (problem) device.vibrate('error');
-  }, [device, problem]);
+  const choose = (reading: Reading) => ('recipient' in reading ? onFound(reading.recipient) : setRefused(reading));
 
-  async function read(raw: string): Promise<Recipient> {
-    const { amount } = valueOf(decodeQr(raw));
-    const outOfBounds = amount && limits && checkBounds(amount, limits);
-    if (outOfBounds) throw new ProblemError(outOfBounds);
-    return findRecipient(api, { by: 'qr', raw });
+  function scan(read: () => Promise<Reading[]>) {
+    wanted.current = true;
+    setRefused(null);
+    run(read, (readings) => {
+      if (!wanted.current) return;
+      if (readings.length > 1) setChoices(readings);
+      else readings.forEach(choose);
+    });
   }
 
-  function onCode(raw: string) {
-    if (offline || seen.current.has(raw)) return;
-    run(() => {
-      seen.current.add(raw);
-      return read(raw);
-    }, onFound);
-  }
+  const scanCodes = (codes: string[]) => scan(() => dispatch(readCodes(codes)));
+  const camera = useCameraCodes(inFront && !offline && !busy && !choices, scanCodes);
+  const picture = usePictureCodes();
 
   async function readPicture() {
-    const scan = await device.camera.scanPicture();
-    if (scan.outcome === 'no_code') throw new ProblemError({ errorCode: 'QR_NOT_IN_PICTURE' });
-    return scan.outcome === 'read' ? read(scan.raw) : null;
+    const codes = await picture.pick();
+    return codes ? dispatch(readCodes(codes)) : [];
   }
 
-  function scanAgain() {
-    seen.current.clear();
-    clear();
+  function remedy() {
+    if (!refused || !problem) return null;
+    const { raw } = refused;
+    if (PASSING.includes(problem.errorCode)) return { name: 'again' as const, apply: () => scanCodes([raw]) };
+    if (problem.errorCode !== 'QR_OWN' || paying.every(({ paymentAddress }) => paymentAddress === addressIn(raw)))
+      return null;
+    return { name: 'moveMoney' as const, apply: () => scan(async () => [await dispatch(lookUpCode(raw))]) };
   }
 
   return {
     busy,
     problem,
-    onCode,
-    scanPicture: () => run(readPicture, (recipient) => recipient && onFound(recipient)),
-    scanAgain: problem && PASSING.includes(problem.errorCode) ? scanAgain : undefined,
+    remedy: remedy(),
+    camera,
+    scanPicture: () => scan(readPicture),
+    drawing: picture.drawing,
+    /** The payment codes that were seen together, for the user to choose from. */
+    choices,
+    choose,
+    closeChoices: () => setChoices(null),
   };
 }

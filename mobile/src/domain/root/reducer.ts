@@ -4,6 +4,7 @@ import { transfersSlice } from '../accounts/transfersSlice';
 import { connectionSlice } from '../connection/slice';
 import { newsSlice } from '../notifications/slice';
 import { paymentsSlice } from '../payments/slice';
+import { myQrSlice } from '../qr/slice';
 import { sessionSlice, wiped } from '../session/slice';
 import { reads } from '../store/reads';
 import { savedListsSlice } from '../store/savedLists';
@@ -16,6 +17,7 @@ const slices = combineSlices(
   transfersSlice,
   paymentsSlice,
   newsSlice,
+  myQrSlice,
   savedListsSlice,
   reads,
 );

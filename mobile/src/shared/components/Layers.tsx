@@ -3,8 +3,11 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 
 const Covered = createContext(false);
 
-/** A modal is a window above everything, so it has to step aside by itself while its screen is covered. */
+/** A sheet or a dialog is drawn outside its screen, so it has to step aside by itself while that is covered. */
 export const useCovered = () => use(Covered);
+
+/** The props of a view that a screen reader may have to skip. `inert` keeps a browser's keyboard focus out as well. */
+export const outOfReach = (out: boolean) => ({ 'aria-hidden': out, inert: out, collapsable: false });
 
 /** Shows `cover` in place of its children, which keep their state but cannot be seen, read aloud or touched. */
 export function Layers({ cover, children }: { cover: ReactNode; children: ReactNode }) {
@@ -15,11 +18,9 @@ export function Layers({ cover, children }: { cover: ReactNode; children: ReactN
     if (hidden) Keyboard.dismiss();
   }, [hidden]);
 
-  // `inert` keeps a browser's keyboard focus out as well.
-  const reach = { 'aria-hidden': hidden, inert: hidden };
   return (
     <View style={styles.fill}>
-      <View {...reach} collapsable={false} style={[styles.fill, hidden && styles.hidden]}>
+      <View {...outOfReach(hidden)} style={[styles.fill, hidden && styles.hidden]}>
         <Covered value={covered}>{children}</Covered>
       </View>
       {hidden && <View style={StyleSheet.absoluteFill}>{cover}</View>}

@@ -1,14 +1,16 @@
-import { useEffect, useSyncExternalStore, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppState, KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { brand, GUTTER, radius, themed } from '../theme';
 import { Button, IconButton } from './Button';
 import { Group } from './Card';
-import { useCovered } from './Layers';
+import { Overlay } from './Overlays';
 import { RadioRow } from './Row';
 import { Text } from './Text';
+import { useAnnounce } from './useAnnounce';
+import { useBackButton } from './useBackButton';
 
 interface Props {
   title: string;
@@ -16,50 +18,50 @@ interface Props {
   children?: ReactNode;
 }
 
-function onAppState(listener: () => void) {
-  const subscription = AppState.addEventListener('change', listener);
-  return () => subscription.remove();
-}
-
-/** Open for as long as it is mounted. */
-export function Sheet({ title, onClose, children }: Props) {
+function Panel({ title, onClose, children }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
-  // The blur that hides the app from the iOS switcher does not reach a modal.
-  const inSwitcher = useSyncExternalStore(onAppState, () => ['inactive', 'background'].includes(AppState.currentState));
+  useBackButton(onClose);
+  useAnnounce(title);
 
   const drop = useSharedValue(64);
   useEffect(() => drop.set(withTiming(0, { duration: 180 })), [drop]);
   const rising = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }));
 
   return (
-    <Modal
+    <View
+      role="dialog"
+      aria-modal
       aria-label={title}
-      visible={!useCovered()}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={onClose}
+      onAccessibilityEscape={onClose}
+      style={[styles.scrim, { paddingTop: top + GUTTER }]}
     >
-      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: top + GUTTER }]}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-        <Animated.View style={[styles.sheet, inSwitcher && styles.unseen, rising]}>
-          <View style={styles.head}>
-            <Text role="heading" variant="heading" style={styles.title}>
-              {title}
-            </Text>
-            <IconButton icon="close" tone="muted" label={t('common.close')} onPress={onClose} />
-          </View>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.content, { paddingBottom: bottom + GUTTER }]}
-          >
-            {children}
-          </ScrollView>
-        </Animated.View>
-      </KeyboardAvoidingView>
-    </Modal>
+      <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+      <Animated.View style={[styles.sheet, rising]}>
+        <View style={styles.head}>
+          <Text role="heading" variant="heading" style={styles.title}>
+            {title}
+          </Text>
+          <IconButton icon="close" tone="muted" label={t('common.close')} onPress={onClose} />
+        </View>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.content, { paddingBottom: bottom + GUTTER }]}
+        >
+          {children}
+        </ScrollView>
+      </Animated.View>
+    </View>
+  );
+}
+
+/** Open for as long as it is mounted. */
+export function Sheet(props: Props) {
+  return (
+    <Overlay>
+      <Panel {...props} />
+    </Overlay>
   );
 }
 
@@ -104,8 +106,8 @@ interface ChoicesProps<Value> {
 export function Choices<Value>({ title, choices, value: chosen, onChoose }: ChoicesProps<Value>) {
   return (
     <Group role="radiogroup" aria-label={title}>
-      {choices.map(({ value, ...content }) => (
-        <RadioRow key={String(value)} {...content} checked={value === chosen} onPress={() => onChoose(value)} />
+      {choices.map(({ value, ...content }, index) => (
+        <RadioRow key={index} {...content} checked={value === chosen} onPress={() => onChoose(value)} />
       ))}
     </Group>
   );
@@ -124,7 +126,7 @@ export function ChoiceSheet<Value>({ onClose, onChoose, ...choices }: ChoicesPro
 }
 
 const useStyles = themed((colors) => ({
-  scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: brand.scrim },
+  scrim: { flex: 1, overflow: 'hidden', justifyContent: 'flex-end', backgroundColor: brand.scrim },
   sheet: {
     flexShrink: 1,
     backgroundColor: colors.card,
@@ -133,7 +135,6 @@ const useStyles = themed((colors) => ({
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
   },
-  unseen: { opacity: 0 },
   head: { flexDirection: 'row', alignItems: 'center', paddingTop: 12, paddingLeft: GUTTER, paddingRight: 8 },
   title: { flex: 1 },
   content: { gap: 12, paddingHorizontal: GUTTER, paddingTop: 4 },

@@ -1,11 +1,12 @@
 import { formatXof, type QrPayload } from '@kinkeli/core';
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PixelRatio, Platform, StyleSheet, View } from 'react-native';
-import Svg, { G, Rect, Text } from 'react-native-svg';
+import { Platform } from 'react-native';
+import { G, Rect, Text } from 'react-native-svg';
+import type { OnDrawn } from '../../../domain/qr/useDrawing';
 import { LeafShape } from '../../../shared/components/Leaf';
 import { inTwoLines } from '../../../shared/names';
 import { brand, fonts, palettes } from '../../../shared/theme';
+import { PngCanvas } from './PngCanvas';
 import { QrSymbol } from './QrSymbol';
 
 /** A6 at 300 dots an inch. */
@@ -39,49 +40,38 @@ function Line({ y, size, fill, light, children }: LineProps) {
   );
 }
 
-/** Draws the card once and hands it over as a PNG. Android draws nothing off the screen, so mount it behind something. */
-export function PrintableCard({ code, onDrawn }: { code: QrPayload; onDrawn: (base64?: string) => void }) {
+export function PrintableCard({ code, onDrawn }: { code: QrPayload; onDrawn: OnDrawn }) {
   const { t } = useTranslation();
-  const svg = useRef<Svg>(null);
-  const inPoints = { width: WIDTH / PixelRatio.get(), height: HEIGHT / PixelRatio.get() };
-  const capture = () =>
-    svg.current?.toDataURL(onDrawn, Platform.OS === 'ios' ? inPoints : { width: WIDTH, height: HEIGHT });
-
   const names = inTwoLines(code.name, 24);
   const nameSize = names.length > 1 ? 56 : 76;
   const top = 1440 - (names.length - 1) * 34 - (code.amount ? 56 : 0);
 
   return (
-    <View aria-hidden onLayout={capture} style={[StyleSheet.absoluteFill, styles.clipped]}>
-      <Svg ref={svg} {...inPoints} viewBox={`0 0 ${WIDTH} ${HEIGHT}`} style={styles.whole}>
-        <Rect width={WIDTH} height={HEIGHT} fill={brand.paper} />
-        <Rect width={WIDTH} height={250} fill={brand.fill} />
-        <G transform="translate(325 30) scale(1.9)">
-          <LeafShape />
-        </G>
-        <Text x={510} y={165} fontSize={116} fill={brand.onFill} {...fontOf()}>
-          Kinkeli
-        </Text>
-        <G transform={`translate(${(WIDTH - SYMBOL) / 2} 280)`}>
-          <QrSymbol raw={code.raw} size={SYMBOL} />
-        </G>
-        {names.map((line, index) => (
-          <Line key={index} y={top + index * 68} size={nameSize} fill={brand.ink}>
-            {line}
-          </Line>
-        ))}
-        {code.amount !== undefined && (
-          <Line y={top + names.length * 68 + 56} size={100} fill={brand.fill}>
-            {formatXof(code.amount)}
-          </Line>
-        )}
-        <Line light y={1650} size={38} fill={palettes.light.muted}>
-          {t('myQr.cardLine')}
+    <PngCanvas width={WIDTH} height={HEIGHT} onDrawn={onDrawn}>
+      <Rect width={WIDTH} height={250} fill={brand.fill} />
+      <G transform="translate(325 30) scale(1.9)">
+        <LeafShape />
+      </G>
+      <Text x={510} y={165} fontSize={116} fill={brand.onFill} {...fontOf()}>
+        Kinkeli
+      </Text>
+      <G transform={`translate(${(WIDTH - SYMBOL) / 2} 280)`}>
+        <QrSymbol raw={code.raw} size={SYMBOL} />
+      </G>
+      {names.map((line, index) => (
+        <Line key={index} y={top + index * 68} size={nameSize} fill={brand.ink}>
+          {line}
         </Line>
-        <Rect y={HEIGHT - 28} width={WIDTH} height={28} fill={brand.leaf} />
-      </Svg>
-    </View>
+      ))}
+      {code.amount !== undefined && (
+        <Line y={top + names.length * 68 + 56} size={100} fill={brand.fill}>
+          {formatXof(code.amount)}
+        </Line>
+      )}
+      <Line light y={1650} size={38} fill={palettes.light.muted}>
+        {t('myQr.cardLine')}
+      </Line>
+      <Rect y={HEIGHT - 28} width={WIDTH} height={28} fill={brand.leaf} />
+    </PngCanvas>
   );
 }
-
-const styles = StyleSheet.create({ clipped: { overflow: 'hidden', margin: 24 }, whole: { flexShrink: 0 } });

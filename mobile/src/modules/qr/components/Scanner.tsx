@@ -9,11 +9,13 @@ import { useCamera } from '../../../domain/qr/useCamera';
 import { useScanner } from '../../../domain/qr/useScanner';
 import { Button, IconButton } from '../../../shared/components/Button';
 import { Hero } from '../../../shared/components/Hero';
-import { ProblemNotice, type Action } from '../../../shared/components/Notice';
+import { Notice, ProblemNotice, type Action } from '../../../shared/components/Notice';
 import { Spinner } from '../../../shared/components/Spinner';
 import { Text } from '../../../shared/components/Text';
 import { brand, radius, useCramped } from '../../../shared/theme';
 import { useAppNavigation } from '../../routes';
+import { CodeChoiceSheet } from './CodeChoiceSheet';
+import { PictureOnWhite } from './PictureOnWhite';
 
 const CORNERS =
   'M2 20V10a8 8 0 0 1 8-8H20M80 2H90a8 8 0 0 1 8 8V20M98 80V90a8 8 0 0 1-8 8H80M20 98H10a8 8 0 0 1-8-8V80';
@@ -25,18 +27,24 @@ export function Scanner({ onFound }: { onFound: (recipient: Recipient) => void }
   const inFront = useIsFocused();
   const size = useCramped().short ? 150 : 230;
   const { status, running, Viewfinder, onError, openSettings } = useCamera(inFront);
-  const { busy, problem, onCode, scanPicture, scanAgain } = useScanner(inFront, onFound);
+  const { busy, problem, remedy, camera, drawing, choices, ...scanner } = useScanner(inFront, onFound);
   const [torch, setTorch] = useState(false);
 
-  function remedy(): Action | undefined {
+  function wayOn(): Action | undefined {
     const id = problem?.transferId;
     if (id) return { label: t('scan.seePayment'), onPress: () => navigation.navigate('Transaction', { id }) };
-    return scanAgain && { label: t('scan.again'), onPress: scanAgain };
+    return remedy ? { label: t(`scan.${remedy.name}`), onPress: remedy.apply } : undefined;
   }
+
+  // Android's camera reports one code of each frame, which on a poster may be a link.
+  const hint = problem?.errorCode === 'QR_UNSUPPORTED' ? 'scan.closer' : 'scan.hint';
 
   return (
     <>
-      <ProblemNotice problem={problem} action={remedy()} />
+      <ProblemNotice problem={problem} action={wayOn()} />
+      {camera.repeated && !problem && (
+        <Notice text={t('scan.repeated')} action={{ label: t('scan.again'), onPress: camera.forget }} />
+      )}
       {status === 'denied' || status === 'broken' ? (
         <Hero alone icon="camera-outline" title={t(`scan.${status}.title`)} text={t(`scan.${status}.text`)}>
           {status === 'denied' && <Button small label={t('common.openSettings')} onPress={openSettings} />}
@@ -44,7 +52,7 @@ export function Scanner({ onFound }: { onFound: (recipient: Recipient) => void }
       ) : (
         <View style={styles.finder}>
           <View aria-hidden style={StyleSheet.absoluteFill}>
-            {running && <Viewfinder {...{ torch, onCode, onError }} />}
+            {running && <Viewfinder {...{ torch, onError }} onCode={camera.onCode} />}
           </View>
           <View style={styles.target}>
             <Svg width={size} height={size} viewBox="0 0 100 100">
@@ -54,7 +62,7 @@ export function Scanner({ onFound }: { onFound: (recipient: Recipient) => void }
           <View style={styles.bar}>
             {busy && <Spinner tone="onFill" />}
             <Text variant="caption" tone="onFill" style={styles.hint}>
-              {t(busy ? 'scan.reading' : 'scan.hint')}
+              {t(busy ? 'scan.reading' : hint)}
             </Text>
             <IconButton
               tinted
@@ -66,13 +74,18 @@ export function Scanner({ onFound }: { onFound: (recipient: Recipient) => void }
           </View>
         </View>
       )}
-      <Button
-        kind="secondary"
-        icon="image-outline"
-        label={t('scan.picture')}
-        disabled={offline}
-        onPress={scanPicture}
-      />
+      <View>
+        {drawing && <PictureOnWhite {...drawing} />}
+        <Button
+          kind="secondary"
+          icon="image-outline"
+          label={t('scan.picture')}
+          disabled={offline}
+          onPress={scanner.scanPicture}
+          busy={busy && !running}
+        />
+      </View>
+      {choices && <CodeChoiceSheet readings={choices} onChoose={scanner.choose} onClose={scanner.closeChoices} />}
     </>
   );
 }

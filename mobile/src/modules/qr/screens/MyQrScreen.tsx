@@ -1,77 +1,46 @@
 import { formatXof } from '@kinkeli/core';
-import type { Notification } from '@kinkeli/core/api';
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAccounts } from '../../../domain/accounts/useAccounts';
-import { useDates } from '../../../domain/accounts/useDates';
 import { useMyQr } from '../../../domain/qr/useMyQr';
 import { useQrExport } from '../../../domain/qr/useQrExport';
 import { Button, ButtonRow, IconButton } from '../../../shared/components/Button';
-import { Card, Group, Section } from '../../../shared/components/Card';
+import { Group } from '../../../shared/components/Card';
 import { Hero } from '../../../shared/components/Hero';
 import { Notice, ProblemNotice } from '../../../shared/components/Notice';
 import { Row } from '../../../shared/components/Row';
-import { Text } from '../../../shared/components/Text';
 import { showToast } from '../../../shared/components/Toasts';
-import { useAnnounce } from '../../../shared/components/useAnnounce';
-import { themed } from '../../../shared/theme';
 import { useAccountSheet } from '../../common/components/AccountPickers';
 import { AskTheBank } from '../../common/components/AskTheBank';
 import { Screen } from '../../common/components/Screen';
-import { useAppNavigation } from '../../routes';
+import { EarlierArrivals, FreshArrivals } from '../components/Arrivals';
 import { FixedAmountSheet } from '../components/FixedAmountSheet';
 import { PrintableCard } from '../components/PrintableCard';
 import { QrCard } from '../components/QrCard';
 
-function Arrival({ payment: { payloadId, name, amount, createdAt } }: { payment: Notification }) {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const dates = useDates();
-  return (
-    <Row
-      icon="checkmark"
-      tone="success"
-      title={t('myQr.received', { time: dates.time(createdAt) })}
-      subtitle={name ?? undefined}
-      onPress={() => navigation.navigate('Transaction', { id: payloadId })}
-    >
-      <Text variant="amount" tone="success">
-        {formatXof(amount ?? 0)}
-      </Text>
-    </Row>
-  );
-}
-
 export function MyQrScreen() {
   const { t } = useTranslation();
-  const styles = useStyles();
-  const { selected, select, nameOf } = useAccounts();
-  const { code, address, obstacle, setAmount, offline, arrivals } = useMyQr();
+  const { nameOf } = useAccounts();
+  const { account, code, obstacle, offline, arrivals, setAmount, chooseAccount } = useMyQr(useIsFocused());
   const card = useQrExport((done) => showToast({ title: t(`myQr.${done}`) }));
-  const accountSheet = useAccountSheet(selected?.id, select);
+  const accountSheet = useAccountSheet(account?.id, chooseAccount);
   const [settingAmount, setSettingAmount] = useState(false);
-  const [latest, ...earlier] = arrivals;
-  useAnnounce(
-    latest && t('notifications.kinds.received.text', { name: latest.name, amount: formatXof(latest.amount ?? 0) }),
-  );
+  const address = account?.paymentAddress;
+  const justPaid = arrivals.fresh.length > 0;
 
-  // In the footer, so that a trader sees it whatever the size of the phone.
-  const footer = (
-    <>
-      {latest && (
-        <Card role="alert" style={styles.latest}>
-          <Arrival payment={latest} />
-        </Card>
-      )}
-      {offline && <Notice tone="warning" icon="cloud-offline-outline" text={t('myQr.cannotConfirm')} />}
-      {!offline && !latest && <Notice icon="radio-outline" text={t('myQr.listening')} />}
-    </>
+  const waiting = offline ? (
+    <Notice tone="warning" icon="cloud-offline-outline" text={t('myQr.cannotConfirm')} />
+  ) : (
+    <Notice icon="radio-outline" text={t('myQr.listening')} />
   );
+  // In the footer, so that a seller sees it whatever the size of the phone.
+  const footer = justPaid ? <FreshArrivals payments={arrivals.fresh} onClear={arrivals.clear} /> : !obstacle && waiting;
 
   // The key scrolls a new code back into view.
   return (
-    <Screen key={code?.raw} noBanner title={t('myQr.title')} footer={obstacle ? undefined : footer}>
+    <Screen key={code?.raw} noBanner={!justPaid} title={t('myQr.title')} footer={footer}>
       {code ? (
         <>
           <View>
@@ -108,7 +77,7 @@ export function MyQrScreen() {
         <Row
           icon="card-outline"
           title={t('facts.to')}
-          subtitle={selected && nameOf(selected)}
+          subtitle={account && nameOf(account)}
           onPress={accountSheet.open}
         />
         {!!address && (
@@ -120,15 +89,7 @@ export function MyQrScreen() {
           />
         )}
       </Group>
-      {earlier.length > 0 && (
-        <Section title={t('myQr.earlier')}>
-          <Group>
-            {earlier.map((payment) => (
-              <Arrival key={payment.id} payment={payment} />
-            ))}
-          </Group>
-        </Section>
-      )}
+      {arrivals.earlier.length > 0 && <EarlierArrivals payments={arrivals.earlier} />}
       {settingAmount && (
         <FixedAmountSheet amount={code?.amount} onChange={setAmount} onClose={() => setSettingAmount(false)} />
       )}
@@ -136,5 +97,3 @@ export function MyQrScreen() {
     </Screen>
   );
 }
-
-const useStyles = themed((colors) => ({ latest: { borderWidth: 2, borderColor: colors.success } }));
