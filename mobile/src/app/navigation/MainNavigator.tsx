@@ -17,9 +17,11 @@ import type { Routes } from '../../modules/routes';
 import { ScheduledScreen } from '../../modules/schedules/screens/ScheduledScreen';
 import { ScheduleScreen } from '../../modules/schedules/screens/ScheduleScreen';
 import { SchedulesScreen } from '../../modules/schedules/screens/SchedulesScreen';
+import { AccountNumberScreen } from '../../modules/send/screens/AccountNumberScreen';
 import { AmountScreen } from '../../modules/send/screens/AmountScreen';
 import { BeneficiariesScreen } from '../../modules/send/screens/BeneficiariesScreen';
 import { ConfirmScreen } from '../../modules/send/screens/ConfirmScreen';
+import { InstitutionsScreen } from '../../modules/send/screens/InstitutionsScreen';
 import { RecipientScreen } from '../../modules/send/screens/RecipientScreen';
 import { ResultScreen } from '../../modules/send/screens/ResultScreen';
 import { DevicesScreen } from '../../modules/settings/screens/DevicesScreen';
@@ -51,6 +53,8 @@ export const MainNavigator = memo(function MainNavigator({ onActivity }: { onAct
       <Stack.Navigator screenOptions={NO_HEADER}>
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="Recipient" component={RecipientScreen} />
+        <Stack.Screen name="Institutions" component={InstitutionsScreen} />
+        <Stack.Screen name="AccountNumber" component={AccountNumberScreen} />
         <Stack.Screen name="Beneficiaries" component={BeneficiariesScreen} />
         <Stack.Screen name="Scan" component={ScanScreen} />
         <Stack.Screen name="Amount" component={AmountScreen} getId={({ params }) => params.recipient.lookup.id} />
