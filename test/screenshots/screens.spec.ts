@@ -7,6 +7,7 @@ import { visitAccessTroubles } from './access';
 import { visitAccountStatuses } from './accounts';
 import { visitBills } from './bills';
 import { visitPayees } from './payees';
+import { visitCounter } from './counter';
 import { visitStatements } from './statements';
 import { visitLateOutcomes } from './outcomes';
 import { visitEmptyStates, visitTroubles } from './states';
@@ -83,6 +84,9 @@ for (const [profile, { cast, options }] of Object.entries(PROFILES)) {
 
   test(`${profile}: wallets, own accounts and paying again`, async ({ newPhone }) =>
     visitPayees(tourOf(await newPhone({ ...screen, customer: 'awa' }))));
+
+  test(`${profile}: at the counter`, async ({ newPhone }) =>
+    visitCounter(tourOf(await newPhone({ ...screen, customer, clock: true, permissions: ['camera'] }))));
 
   test(`${profile}: statements`, async ({ newPhone }) =>
     visitStatements(

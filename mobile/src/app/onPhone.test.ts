@@ -64,12 +64,13 @@ test('a payment confirmed by fingerprint is found by its key after a kill, and i
   expect(phone.prompts).toHaveLength(3);
   expect(phone.captureBlocked).toBe(false);
 
+  phone.finger = 'cancelled';
   await linger(5 * MINUTE, () => press(en.receipt.share));
   expect(phone.shared).toMatchObject([
     { name: 'kinkeli-ESNB001REFERENCE.pdf', content: expect.stringContaining('Cheikh Fall') },
   ]);
   expect([isLocked(), phone.captureBlocked]).toEqual([true, true]);
-  await press(en.biometrics.use.fingerprint);
+  await enterPin();
   await press('Back to Home');
   expect(phone).toMatchObject({ captureBlocked: !isIos, blurredInSwitcher: isIos });
   await press('Cheikh Fall');

@@ -54,6 +54,14 @@ test.each([
   expect(screen.getByText('See that payment')).toBeOnTheScreen();
 });
 
+test('a sale refused at submit can be paid again once the earlier payment is rejected', async () => {
+  await pay(refusal(409, 'QR_ALREADY_PAID', { transferId: 'transfer', pending: true }));
+  bank.answers.getOverview = overview({ transfers: [transfer({ status: 'rejected' })] });
+  await beAway(1);
+  expect(screen.getByText(/earlier payment of this QR code did not go through/)).toBeOnTheScreen();
+  expect(screen.getByText('Make a new payment')).toBeOnTheScreen();
+});
+
 test('a location that was allowed for one time is asked for again on Confirm, and goes with the payment', async () => {
   bank.answers.submitTransfer = transferState();
   await openHome();

@@ -4,6 +4,7 @@ import { isPaid } from '../accounts/transfers';
 import { useOnScreen } from '../session/useOnScreen';
 import { useAppDispatch, useAppSelector, useServices } from '../store/hooks';
 import { isKnown, markSeen, outcomeOf, setAttended } from './outcomes';
+import { useCurrentRefusal } from './useCurrentRefusal';
 
 export function useResult(key: string, inFront: boolean) {
   const dispatch = useAppDispatch();
@@ -28,6 +29,7 @@ export function useResult(key: string, inFront: boolean) {
     if (known) device.vibrate(paid ? 'success' : 'error');
   }, [device, known, paid]);
 
-  const cause = transfer?.errorCode && known && !paid ? { errorCode: transfer.errorCode } : payment?.refusal;
+  const refusal = useCurrentRefusal(payment?.refusal);
+  const cause = transfer?.errorCode && known && !paid ? { errorCode: transfer.errorCode } : refusal;
   return { payment, transfer, outcome, known, unpaid: known && !paid, cause };
 }

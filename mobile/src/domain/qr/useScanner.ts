@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 import type { Problem } from '../../shared/problem';
 import { useAccounts } from '../accounts/useAccounts';
 import { useOffline } from '../connection/useOffline';
@@ -27,7 +27,7 @@ export function useScanner(inFront: boolean, onFound: (recipient: Recipient) => 
   const { device } = useServices();
   const { paying } = useAccounts();
   const offline = useOffline();
-  const { run, busy, problem: failure } = useTask();
+  const { run, busy, problem: failure, abandon } = useTask();
   const [refused, setRefused] = useState<{ raw: string; problem: Problem } | null>(null);
   const [choices, setChoices] = useState<Reading[] | null>(null);
   const found = failure ?? refused?.problem;
@@ -38,18 +38,15 @@ export function useScanner(inFront: boolean, onFound: (recipient: Recipient) => 
   }, [device, found]);
 
   // During a slow lookup the user may go on to another payee.
-  const wanted = useRef(false);
   useEffect(() => {
-    if (!inFront) wanted.current = false;
-  }, [inFront]);
+    if (busy && !inFront) abandon();
+  }, [busy, inFront, abandon]);
 
   const choose = (reading: Reading) => ('recipient' in reading ? onFound(reading.recipient) : setRefused(reading));
 
   function scan(read: () => Promise<Reading[]>) {
-    wanted.current = true;
     setRefused(null);
     run(read, (readings) => {
-      if (!wanted.current) return;
       if (readings.length > 1) setChoices(readings);
       else readings.forEach(choose);
     });

@@ -8,6 +8,7 @@ import { useAppDispatch, useAppSelector, useServices } from '../store/hooks';
 import type { Thunk } from '../store/state';
 import { findSensor } from './biometrics';
 import { lock } from './lifecycle';
+import { useScreenGuard } from './useScreenGuard';
 
 const CHECK_EVERY = 5 * SECOND;
 const KEEP_ALIVE_AFTER = 2 * MINUTE;
@@ -33,10 +34,10 @@ const noteActivity =
 /** Locks the app when the user has been idle or away. Returns the function that reports activity. */
 export function useAutoLock(): () => void {
   const dispatch = useAppDispatch();
-  const { presence, device } = useServices();
+  const { presence } = useServices();
 
   const opened = useAppSelector(({ session }) => session.opened);
-  useEffect(() => (opened ? device.screen.hideFromSwitcher() : undefined), [device, opened]);
+  useScreenGuard('hideFromSwitcher', opened);
 
   useEffect(() => {
     const timer = setInterval(() => dispatch(lockIfDue()), CHECK_EVERY);

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useNewPin, type KnownToAvoid } from '../../../domain/identity/useNewPin';
 import type { Sensor } from '../../../domain/session/slice';
-import { useCaptureBlock } from '../../../domain/session/useCaptureBlock';
+import { useScreenGuard } from '../../../domain/session/useScreenGuard';
 import { useSecretState } from '../../../domain/session/useSecretState';
 import { useServices } from '../../../domain/store/hooks';
 import { IconCircle } from '../../../shared/components/Icon';
@@ -57,7 +57,7 @@ export function PinEntry({
   const [entered, setEntered] = useSecretState('');
   // A whole PIN keeps its dots only while it is being checked.
   const typed = entered.length === PIN_LENGTH && !busy ? '' : entered;
-  useCaptureBlock();
+  useScreenGuard('blockCapture');
 
   const [earlierProblem] = useState(problem);
   useEffect(() => {

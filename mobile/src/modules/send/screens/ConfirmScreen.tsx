@@ -5,7 +5,7 @@ import { useAccounts } from '../../../domain/accounts/useAccounts';
 import { useDates } from '../../../domain/accounts/useDates';
 import { useBalanceAfter } from '../../../domain/payments/useBalanceAfter';
 import { useConfirm, type Confirmation } from '../../../domain/payments/useConfirm';
-import { useCaptureBlock } from '../../../domain/session/useCaptureBlock';
+import { useScreenGuard } from '../../../domain/session/useScreenGuard';
 import { Button } from '../../../shared/components/Button';
 import { DoubleTapGuard } from '../../../shared/components/DoubleTapGuard';
 import { Notice } from '../../../shared/components/Notice';
@@ -47,7 +47,7 @@ export function ConfirmScreen({ navigation, route }: ScreenProps<'Confirm'>) {
   const { amount, fee, schedule } = quote;
   const balanceAfter = useBalanceAfter(quote, busy);
   const accountSheet = useAccountSheet(quote.fromAccountId, (id) => changeAccount?.(id), true);
-  useCaptureBlock();
+  useScreenGuard('blockCapture');
   useHoldBack(busy);
 
   const footer = (

@@ -35,7 +35,7 @@ export function ResultScreen({ navigation, route }: ScreenProps<'Result'>) {
   const receipt = useReceipt(transfer);
   if (!payment) return null;
 
-  const earlierId = payment.refusal?.transferId;
+  const earlierId = cause?.transferId;
 
   const footer = (
     <>
