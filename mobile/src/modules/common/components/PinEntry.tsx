@@ -83,7 +83,7 @@ export function PinEntry({
       <View style={styles.head}>
         {!short && <View style={styles.mark}>{mark ?? <IconCircle name="lock-closed-outline" size={64} />}</View>}
         <Text role="heading" variant={short ? 'heading' : 'title'} centered>
-          {busy ? t('pin.waiting') : title}
+          {typed.length === PIN_LENGTH ? t('pin.waiting') : title}
         </Text>
         {!!text && (
           <Text variant={short ? 'caption' : 'body'} tone="muted" centered>

@@ -9,9 +9,10 @@ import { Page } from './Screen';
 export function PinPrompt({ cancel, offline, ...entry }: PinRequest) {
   const { t } = useTranslation();
   useBackButton(cancel);
+  const title = offline ? 'common.offline' : entry.busy ? 'pin.waiting' : 'pin.enter';
   return (
     <Page header={<Header title={t('pin.authorisation')} onBack={cancel} />}>
-      <PinEntry {...entry} disabled={offline} title={t(offline ? 'common.offline' : 'pin.enter')} />
+      <PinEntry {...entry} disabled={offline} title={t(title)} />
     </Page>
   );
 }
