@@ -9,7 +9,7 @@ const APP_LAYERS = ['app', 'modules', 'domain', 'services', 'shared'].map((layer
 
 /** Sibling folders and files, from the top. Each may import only those after it. */
 const ORDERS = {
-  'server/src': `main.ts app admin production bank sign-in schedules requests transfers aliases recipients membership
+  'server/src': `main.ts app admin production bank sign-in schedules requests recalls transfers aliases recipients membership
     statements accounts alerts notifications identity messaging notices ledger store http context.ts outside.ts gateways
     database support settings.ts`,
   'mobile/src/modules': `home send history qr requests schedules notifications aliases settings signIn unlock common routes.ts`,

@@ -51,6 +51,10 @@ export const endpoints = {
   getTransfer: { method: 'get', path: '/v1/transfers/:id', waits: true },
   listTransfers: { method: 'get', path: '/v1/accounts/:id/transfers' },
 
+  quoteReturn: { method: 'post', path: '/v1/transfers/:id/return' },
+  recallTransfer: { method: 'post', path: '/v1/transfers/:id/recall', keyed: true },
+  refuseRecall: { method: 'post', path: '/v1/transfers/:id/recall/refuse' },
+
   createRequest: { method: 'post', path: '/v1/requests', keyed: true },
   listRequests: { method: 'get', path: '/v1/requests' },
   getRequest: { method: 'get', path: '/v1/requests/:id' },

@@ -100,6 +100,15 @@ export const ERROR_CODES = [
   'KEY_REUSED',
   'KEY_CLOSED',
 
+  // Returns and recalls
+  'NOT_RETURNABLE',
+  'PAYMENT_TOO_OLD',
+  'ALREADY_RETURNED',
+  'RETURN_PENDING',
+  'RECALL_OPEN',
+  'RECALL_LIMIT',
+  'NOT_RECALLED',
+
   // Requests, schedules and aliases
   'REQUEST_TO_SELF',
   'REQUEST_LIMIT',

@@ -14,6 +14,7 @@ export * from './proof';
 export * from './qr';
 export * from './requests';
 export * from './result';
+export * from './returns';
 export * from './search';
 export * from './status';
 export * from './text';

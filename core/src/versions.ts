@@ -47,6 +47,10 @@ const KNOWN_SINCE: {
     scheduled_run: '1.0.0',
     security: '1.0.0',
     request_cancelled: '1.1.0',
+    recall_sent: '1.1.0',
+    recall_received: '1.1.0',
+    recall_refused: '1.1.0',
+    recall_unanswered: '1.1.0',
     request_maybe_paid: '1.1.0',
   },
   event: {

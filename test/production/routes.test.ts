@@ -70,6 +70,9 @@ const CALLS = {
     id: own.account,
     input: { cursor: CURSOR, direction: 'out', status: 'settled', from: '2020-01-01', to: NEXT_WEEK, search: 'fall' },
   }),
+  quoteReturn: (own) => ({ id: own.transfer }),
+  recallTransfer: (own) => ({ id: own.transfer, input: { reason: 'duplicate' } }),
+  refuseRecall: (own) => ({ id: own.transfer }),
   createRequest: (own) => ({
     input: { payer: OUTSIDER, toAccountId: own.account, amount: 500, reason: 'Riz', expiresInDays: 3 },
   }),

@@ -9,6 +9,7 @@ const overview = z.object({
   accounts: z.array(account),
   limits,
   transfers: z.array(transfer).describe("Each account's last ten, and every one still pending, newest first."),
+  recalled: z.array(transfer).describe('Payments received whose recall awaits an answer, however old.'),
   beneficiaries: z.array(beneficiary),
   openRequests: z.int().describe('Received requests that await an answer.'),
   pausedSchedules: z.int().describe('Schedules that are `pausedForSafety`.'),

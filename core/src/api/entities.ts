@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { TRANSFER_ERRORS } from '../errors';
 import { DECLINE_REASONS } from '../requests';
+import { RECALL_REASONS } from '../returns';
 import { country, day, errorCode, francs, id, instant, language, repeat, sequence } from './values';
 
 export const bank = z
@@ -90,6 +91,20 @@ export const beneficiary = z
   .object({ id, userId: id, name: z.string(), aliasOrIban: z.string(), institution: z.string(), lastUsedAt: instant })
   .meta({ id: 'Beneficiary' });
 
+const recallSteps = z.object({
+  reason: z.enum(RECALL_REASONS).nullable().describe('Null if another institution gave none of these.'),
+  askedAt: instant,
+  lapsedAt: instant.nullable().describe('When it had gone ten days without an answer.'),
+  refusedAt: instant.nullable(),
+});
+
+export const recall = recallSteps
+  .extend({
+    status: z.enum(['open', 'refused', 'returned', 'unanswered']),
+    earlier: z.array(recallSteps).describe("The payment's earlier recalls, oldest first."),
+  })
+  .meta({ id: 'Recall', description: "The payer's latest request to have a payment back. It holds no money." });
+
 export const transfer = z
   .object({
     id,
@@ -117,6 +132,12 @@ export const transfer = z
     errorCode: z.enum(TRANSFER_ERRORS).nullable(),
     createdAt: instant,
     settledAt: instant.nullable(),
+    betweenOwnAccounts: z.literal(true).optional(),
+    recall: recall.optional(),
+    returns: z
+      .array(z.object({ id, amount: francs, settledAt: instant.nullable() }))
+      .optional()
+      .describe("A payment's returns that have settled or are pending, oldest first. Each is a transfer of its own."),
   })
   .meta({ id: 'Transfer' });
 
@@ -187,6 +208,10 @@ export const quote = z
       z.enum(['first_payment', 'possible_duplicate', 'duplicate_schedule', 'unusual_amount', 'insufficient_funds']),
     ),
     request: requestDetails.optional(),
+    returnOf: id.optional().describe('For a return, the payment that goes back.'),
+    recalledTransferId: id
+      .optional()
+      .describe('A payment of this amount that this payee has asked back. Returning it as well would pay them twice.'),
     expiresAt: instant,
   })
   .meta({ id: 'Quote' });
@@ -258,6 +283,10 @@ export const notification = z
       'request_declined',
       'request_cancelled',
       'request_maybe_paid',
+      'recall_sent',
+      'recall_received',
+      'recall_refused',
+      'recall_unanswered',
       'scheduled_run',
       'security',
     ]),
@@ -313,6 +342,7 @@ export type Limits = z.infer<typeof limits>;
 export type Alias = z.infer<typeof alias>;
 export type Beneficiary = z.infer<typeof beneficiary>;
 export type Transfer = z.infer<typeof transfer>;
+export type Recall = z.infer<typeof recall>;
 export type Payee = z.infer<typeof payee>;
 export type Institution = z.infer<typeof institution>;
 export type Lookup = z.infer<typeof lookup>;

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { REQUEST_EXPIRY_DAYS } from '../limits';
 import { DECLINE_REASONS, DEFAULT_DECLINE_REASON } from '../requests';
+import { RECALL_REASONS } from '../returns';
 import { done, listOf, pageOf, type Calls } from './call';
 import {
   account,
@@ -100,6 +101,18 @@ export const paymentCalls = {
     }),
     output: pageOf(transfer),
   },
+
+  quoteReturn: {
+    summary:
+      'Quote the return of a payment received: whole, free, and to the account that paid. Submit it like any quote.',
+    output: quote,
+  },
+  recallTransfer: {
+    summary: 'Ask for a settled payment back. The payee decides, and nothing is held meanwhile.',
+    input: z.object({ reason: z.enum(RECALL_REASONS) }),
+    output: transferState,
+  },
+  refuseRecall: { summary: 'Keep a payment that its payer has asked back. It can be repeated.', output: transferState },
 
   createRequest: {
     summary: 'Ask someone for money.',

@@ -33,11 +33,11 @@ export async function resolve(store: Store, manualStatus: ManualStatus): Promise
     case 'not_settled':
       throw unchanged('returns a transfer that the books do not hold as settled');
     case 'too_much':
-      throw unchanged('would bring back more than its transfer sent');
+      throw unchanged('would, with the other returns, give back more than its transfer moved');
     case 'not_sent_yet':
       throw unchanged('has not been sent yet, which a running server will do');
     case 'returned':
-      throw unchanged('was settled, and its money has already come back');
+      throw unchanged('was settled, and its money has gone back or is on its way');
     case 'no_account':
       throw unchanged('is for an account that the bank does not have');
   }

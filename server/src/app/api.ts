@@ -9,6 +9,7 @@ import type { Connection, Handlers } from '../http/handlers';
 import { answerErrors, logRequests, refusalFor, sendRefusal, UNAVAILABLE } from '../http/replies';
 import { identityRoutes } from '../identity/routes';
 import { notificationRoutes } from '../notifications/routes';
+import { recallRoutes } from '../recalls/routes';
 import { recipientRoutes } from '../recipients/routes';
 import { SHARE_PATH } from '../requests/present';
 import { requestRoutes } from '../requests/routes';
@@ -38,6 +39,7 @@ const handlers: Handlers = {
   ...statementRoutes,
   ...recipientRoutes,
   ...transferRoutes,
+  ...recallRoutes,
   ...requestRoutes,
   ...scheduleRoutes,
   ...aliasRoutes,

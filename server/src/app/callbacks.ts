@@ -9,6 +9,7 @@ import { availabilityTested } from '../membership/availability';
 import { participantsListed } from '../membership/participants';
 import { reportReady } from '../membership/reports';
 import { keepNotice, type Callback } from '../notices/keep';
+import { recallMessageFailed, recallReceived, recallRefused } from '../recalls/from-network';
 import { lookupAnswered } from '../recipients/directory';
 import { hasOddDeadline, paymentRequested, requestRefused } from '../requests/from-network';
 import { finalStatusReceived } from '../transfers/final-status';
@@ -28,6 +29,17 @@ const HANDLERS: CallbackHandlers = {
   ibanChecked: answerIbanCheck,
   transferReceived,
   moneyReturned,
+  async recallReceived(context, message, callback) {
+    if (await recallReceived(context, message)) return;
+    const summary = `Recall of a transfer that the bank has not credited: ${message.reason ?? 'no known reason'}`;
+    await keepNotice(context, callback, { kind: 'recall', reference: message.endToEndId, summary });
+  },
+  async recallRefused(context, message, callback) {
+    if (await recallRefused(context, message)) return;
+    const summary = 'Refusal of a recall that the bank has not made';
+    await keepNotice(context, callback, { kind: 'recall', reference: message.endToEndId, summary });
+  },
+  recallMessageFailed,
   aliasCreated,
   aliasModified: aliasChanged,
   aliasRemoved: aliasChanged,

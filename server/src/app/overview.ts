@@ -11,6 +11,7 @@ import { users } from '../store/tables/identity';
 import { requests } from '../store/tables/requests';
 import { schedules } from '../store/tables/schedules';
 import { limitsOf } from '../transfers/allowance';
+import { askedBack } from '../transfers/asked-back';
 import { recentTransfers } from '../transfers/history';
 
 const userId = sql.placeholder('userId');
@@ -48,10 +49,11 @@ export const getOverview: Handlers['getOverview'] = ({ pool, clock, settings }, 
     async (tx) => {
       const { userId, biometricKey } = caller;
       const now = clock.now();
-      const [[found], accounts, transfers, beneficiaries] = await Promise.all([
+      const [[found], accounts, transfers, recalled, beneficiaries] = await Promise.all([
         readCustomer(tx).execute({ userId, now: now.toISOString() }),
         listAccounts(tx, userId),
         recentTransfers(tx, userId),
+        askedBack(tx, userId, now),
         listBeneficiaries(tx, userId),
       ]);
       if (!found) throw new Error("A device's customer is missing");
@@ -74,6 +76,7 @@ export const getOverview: Handlers['getOverview'] = ({ pool, clock, settings }, 
         accounts,
         limits: limitsOf(settings, user, now),
         transfers,
+        recalled,
         beneficiaries,
         openRequests,
         pausedSchedules,

@@ -9,6 +9,8 @@ import { every } from '../membership/periodic';
 import { askForReports } from '../membership/reports';
 import { sendQueuedMail, sendQueuedSms } from '../messaging/sending';
 import { removeOldNotifications } from '../notifications/removal';
+import { advanceRecalls } from '../recalls/due';
+import { applyEarlyRecalls } from '../recalls/from-network';
 import { expireRequests } from '../requests/expiry';
 import { sendRefusals } from '../requests/refusals';
 import { runSchedules } from '../schedules/runs';
@@ -28,6 +30,8 @@ const JOBS: Record<string, (context: Context) => Promise<void>> = {
   runSchedules,
   expireRequests,
   sendRefusals,
+  applyEarlyRecalls,
+  advanceRecalls,
   updateDirectory,
   testAvailability,
   askForParticipants,

@@ -5,6 +5,7 @@ import type { Database } from '../database/connect';
 import { cancelOpenRequests, markDeclined } from '../requests/rules';
 import { accounts, type AccountRow } from '../store/tables/accounts';
 import { aliases } from '../store/tables/aliases';
+import { recallAwaitsAnswer, recalls } from '../store/tables/recalls';
 import { requests } from '../store/tables/requests';
 import { schedules } from '../store/tables/schedules';
 import { incomingTransfers, returns, transfers } from '../store/tables/transfers';
@@ -30,7 +31,7 @@ export async function checkClosable(tx: Database, account: AccountRow): Promise<
   return account.balance === 0 ? null : { errorCode: 'ACCOUNT_NOT_EMPTY', limit: account.balance };
 }
 
-/** Takes from a closed account its aliases, its payment address, its schedules and its requests. */
+/** Takes from a closed account its aliases, its payment address, its schedules, its requests and its recalls. */
 export async function windDown(work: UnitOfWork, tx: Database, { id, userId }: AccountRow): Promise<void> {
   const removed = await tx
     .update(aliases)
@@ -41,6 +42,11 @@ export async function windDown(work: UnitOfWork, tx: Database, { id, userId }: A
   await withdrawAccount(tx, id, work.now);
   await tx.delete(schedules).where(and(eq(schedules.userId, userId), eq(schedules.accountId, id)));
   await cancelOpenRequests(work, tx, eq(requests.toAccountId, id));
+  // The worker refuses them, under the payers' locks.
+  await tx
+    .update(recalls)
+    .set({ dueAt: work.now })
+    .where(and(eq(recalls.payeeUserId, userId), eq(recalls.payeeAccountId, id), recallAwaitsAnswer));
 
   // A request that the customer has received can be paid from any account, so it ends only with their last.
   if (await tx.$count(accounts, and(eq(accounts.userId, userId), ne(accounts.status, 'closed')))) return;

@@ -3,6 +3,7 @@ import type { LookupIn, LookupOut } from './messages/lookups';
 import type { MembershipIn, MembershipOut } from './messages/membership';
 import type { NoticeIn } from './messages/notices';
 import type { OrderOut } from './messages/orders';
+import type { RecallIn, RecallOut } from './messages/recalls';
 import type { ReportIn, ReportOut } from './messages/reports';
 import type { RequestIn, RequestOut } from './messages/requests';
 import type { SettlementIn, SettlementOut } from './messages/settlement';
@@ -13,13 +14,14 @@ export type { ForeignParty, OwnParty } from './messages/parties';
 
 /** `from` is this bank's member code, and `inReplyTo` the `messageId` of the network's message. */
 export type OutboundMessage =
-  LookupOut | OrderOut | SettlementOut | DirectoryOut | RequestOut | MembershipOut | ReportOut;
+  LookupOut | OrderOut | SettlementOut | DirectoryOut | RequestOut | RecallOut | MembershipOut | ReportOut;
 
 export type InboundMessage =
   | LookupIn
   | SettlementIn
   | DirectoryIn
   | RequestIn
+  | RecallIn
   | MembershipIn
   | ReportIn
   | NoticeIn<InboundMessage>

@@ -67,20 +67,22 @@ const INVARIANTS: Record<string, SQL> = {
 
   'a submitted transfer has exactly one key': sql`
     select id from transfers left join used_keys on result_id = id
-    where direction = 'out' and kind = 'payment' and method <> 'scheduled' group by 1 having count(key) <> 1`,
+    where direction = 'out' and (kind = 'return' or (kind = 'payment' and method <> 'scheduled'))
+    group by 1 having count(key) <> 1`,
 
   'a transfer inside the bank has two equal sides': sql`
     select end_to_end_id from transfers where not over_network and kind <> 'posting'
-    group by 1 having count(*) <> 2 or min(amount) <> max(amount)`,
+    group by 1, kind having count(*) <> 2 or min(amount) <> max(amount)`,
 
   'an incoming transfer is credited when it has settled, and only then': sql`
     select incoming.id from incoming_transfers incoming
     left join transfers on end_to_end_id = incoming.id and direction = 'in' and kind = 'payment' and ${transferHasSettled}
     where (incoming.status = 'settled') <> (transfers.id is not null)`,
 
-  'a return is credited when it has settled, and only then': sql`
+  'a return over the network is booked when it has settled, and only then': sql`
     select coalesce(returns.id, line.id::text) from (select * from returns where status = 'settled') returns
-    full join (select * from transfers where kind = 'return' and ${transferHasSettled}) line on line.id = transfer_id
+    full join (select * from transfers where kind = 'return' and over_network and ${transferHasSettled}) line
+      on line.id = transfer_id
     where returns.amount is distinct from line.amount`,
 
   'the returns of a transfer never pass its amount': sql`
@@ -89,6 +91,15 @@ const INVARIANTS: Record<string, SQL> = {
     ) returned
     left join (select * from transfers where kind = 'payment' and ${transferHasSettled}) paid using (end_to_end_id)
     where total > coalesce(paid.amount, 0)`,
+
+  'a payment is sent back whole and at most once, and shows each of its returns': sql`
+    select id from (
+      select original_id as id, count(*) as total, sum(amount) as amount from transfers
+      where kind = 'return' and (${transferHasSettled} or due_at is not null) group by 1
+    ) returned
+    full join (select * from transfers where story ? 'returns') payment using (id)
+    where total is distinct from jsonb_array_length(story -> 'returns')
+      or (direction = 'in' and (total > 1 or returned.amount <> payment.amount))`,
 
   'a posting has one line if it was accepted, and none if it was refused': sql`
     select coalesce(accepted.id, reference) from (select id from postings where outcome ->> 'errorCode' is null) accepted

@@ -8,6 +8,7 @@ import { feedBatches, postings } from './tables/bank';
 import { DEMANDED_FACTS, devices, users } from './tables/identity';
 import { auditEvents, entries, entryBatches, usedKeys } from './tables/ledger';
 import { notifications } from './tables/notifications';
+import { recalls } from './tables/recalls';
 import { beneficiaries } from './tables/recipients';
 import { blockedRequesters, requests } from './tables/requests';
 import { schedules } from './tables/schedules';
@@ -76,11 +77,13 @@ const TRACKED = {
       'endToEndId',
       'settledAt',
       'correctionId',
+      'story',
       'limitDay',
       'saleKey',
       'superseded',
       'routing',
       'payeeAccount',
+      'payeeParticipant',
       'releasedAt',
       'reasonCode',
       'dueAt',
@@ -95,9 +98,14 @@ const TRACKED = {
     loads: { incomingTransfers: { by: incomingTransfers.id } },
   }),
   returns: track(returns, {
-    changeable: ['status', 'transferId'],
+    changeable: ['status', 'inDoubt', 'transferId'],
     keyOf: byId,
     loads: { returns: { by: returns.id }, returnsOf: { by: returns.endToEndId } },
+  }),
+  recalls: track(recalls, {
+    changeable: ['status', 'refusal', 'exchange', 'lapsedAt', 'refusedAt', 'dueAt'],
+    keyOf: byId,
+    loads: { recallsOf: { by: recalls.endToEndId } },
   }),
   requests: track(requests, {
     changeable: [

@@ -30,8 +30,11 @@ export function limitsOf(settings: Settings, user: Spending, now: Date): Limits 
 export function countAgainstLimits(work: UnitOfWork, transfer: TransferRow, sign: 1 | -1): void {
   const user = work.users.get(transfer.userId);
   const amount = sign * transfer.amount;
-  if (user.limitDay === transfer.limitDay) work.users.change(user, { limitUsed: user.limitUsed + amount });
-  else if (sign > 0) work.users.change(user, { limitDay: transfer.limitDay, limitUsed: amount });
+  // A return counts against no day.
+  if (transfer.limitDay) {
+    if (user.limitDay === transfer.limitDay) work.users.change(user, { limitUsed: user.limitUsed + amount });
+    else if (sign > 0) work.users.change(user, { limitDay: transfer.limitDay, limitUsed: amount });
+  }
 
   const recovery = runningRecovery(user, transfer.createdAt);
   if (recovery && (sign > 0 || recovery.from <= transfer.createdAt.getTime())) {

@@ -9,8 +9,9 @@ import { countAgainstLimits } from './allowance';
 import { notifyOwner } from './history-rows';
 import { markAccepted, markUnpaid } from './linked-requests';
 import { markFailed, reopenRun } from './linked-schedules';
+import { concludeReturn, rowsForStory } from './story';
 
-export const LINKS = ['userId', 'accountId', 'endToEndId', 'requestId', 'scheduleId'] as const;
+export const LINKS = ['kind', 'userId', 'accountId', 'endToEndId', 'requestId', 'scheduleId'] as const;
 
 export const rowsForTransfer = (transfer: Pick<TransferRow, (typeof LINKS)[number]>): RowsToLock => ({
   users: [transfer.userId],
@@ -18,11 +19,13 @@ export const rowsForTransfer = (transfer: Pick<TransferRow, (typeof LINKS)[numbe
   endToEndIds: [transfer.endToEndId],
   requests: [transfer.requestId],
   schedules: [transfer.scheduleId],
+  ...(transfer.kind === 'return' && rowsForStory(transfer.endToEndId)),
 });
 
-/** Of all that sending it took, a final transfer keeps only the payee's account. */
+/** Of all that sending it took, a final transfer keeps only the payee's account and institution. */
 const concluded = ({ routing }: TransferRow) => ({
   payeeAccount: routing?.party.account ?? null,
+  payeeParticipant: routing?.party.participant ?? null,
   routing: null,
   dueAt: null,
 });
@@ -34,6 +37,7 @@ export function settle(work: UnitOfWork, transfer: TransferRow): void {
   post(work, transfer, 'settlement');
   work.transfers.change(transfer, { status: 'settled', settledAt: work.now, ...concluded(transfer) });
   notifyOwner(work, transfer, 'settled');
+  if (transfer.kind === 'return') concludeReturn(work, transfer);
   if (routing) rememberPayee(work, userId, routing.known);
   if (requestId) markAccepted(work, work.requests.get(requestId), { debit: transfer });
 }
@@ -57,11 +61,13 @@ export function release(
   reasonCode: string | null = null,
 ): void {
   // The network has no reason code for a missing fact, so a refusal that names no other cause is put down to it.
-  const errorCode =
-    cause === 'TRANSFER_DECLINED' && !isComplete(work.users.get(transfer.userId)) ? 'RECORD_INCOMPLETE' : cause;
+  // A return carries no such facts.
+  const lacksFacts = transfer.kind === 'payment' && !isComplete(work.users.get(transfer.userId));
+  const errorCode = cause === 'TRANSFER_DECLINED' && lacksFacts ? 'RECORD_INCOMPLETE' : cause;
   const { id, requestId, scheduleId } = transfer;
   giveBack(work, transfer, { status, errorCode, reasonCode });
   notifyOwner(work, transfer, status);
+  if (transfer.kind === 'return') concludeReturn(work, transfer);
   if (requestId) markUnpaid(work, work.requests.get(requestId), transfer);
   const schedule = work.schedules.find(scheduleId);
   if (schedule?.lastTransferId === id) markFailed(work, schedule, errorCode);

@@ -10,6 +10,7 @@ import { addRowAbout, notifyOwner } from './history-rows';
 import { dropPossiblePayment, markAccepted, whyNotOpen } from './linked-requests';
 import { markFailed } from './linked-schedules';
 import { applyOldDebt } from './old-debts';
+import { updateStory } from './story';
 
 /** Takes back all that a transfer moved, fee included, or moves what it should have. */
 function postCorrection(work: UnitOfWork, original: TransferRow, settles: boolean): TransferRow {
@@ -59,6 +60,7 @@ export async function overturn(work: UnitOfWork, tx: Database, original: Transfe
     saleKey: null,
   });
   notifyOwner(work, { ...original, scheduleId: null }, 'corrected');
+  if (original.kind === 'return') updateStory(work, original.endToEndId);
 
   const request = work.requests.find(original.requestId);
   if (!settles) await reopenRequestPaidBy(tx, original);

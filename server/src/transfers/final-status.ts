@@ -3,7 +3,6 @@ import { and, eq, exists, isNull, or, sql } from 'drizzle-orm';
 import { v7 as timeOrderedId } from 'uuid';
 import type { Context } from '../context';
 import type { Database } from '../database/connect';
-import { batchedReadById } from '../database/loaders';
 import { endAvailabilityTest } from '../membership/availability';
 import { availabilityTests } from '../store/tables/membership';
 import {
@@ -14,17 +13,17 @@ import {
   transfers,
   type FinalStatus,
   type IncomingTransferRow,
+  type ReturnRow,
   type TransferRow,
 } from '../store/tables/transfers';
 import type { RowsToLock } from '../store/tracked-tables';
 import { transactBatched } from '../store/transact';
 import type { UnitOfWork } from '../store/unit-of-work';
 import { release, rowsForTransfer, settle } from './conclude';
-import { creditIncoming, rejectIncoming, rowsForIncoming } from './incoming';
+import { creditIncoming, findIncoming, rejectIncoming, rowsForIncoming } from './incoming';
 import { endReturn, rowsForReturn } from './returns';
+import { endSentReturn } from './sending-back';
 import { findSent, recordedStatus, sentOverNetwork } from './sent';
-
-const readIncoming = batchedReadById(incomingTransfers);
 
 /** What to lock for a status of a network transfer in either direction. Undefined if there is no such transfer. */
 export async function rowsForReference(
@@ -33,7 +32,7 @@ export async function rowsForReference(
   about?: string,
 ): Promise<RowsToLock | undefined> {
   const sent = await findSent(db, endToEndId);
-  const incoming = sent ? undefined : await readIncoming(db, endToEndId);
+  const incoming = sent ? undefined : await findIncoming(db, endToEndId);
   const toLock = sent ? rowsForTransfer(sent) : incoming && rowsForIncoming(incoming);
   const mayBeReturn = toLock && about && about !== incoming?.message.messageId;
   return mayBeReturn ? { ...toLock, ...rowsForReturn(about, endToEndId) } : toLock;
@@ -63,15 +62,40 @@ function endIncoming(work: UnitOfWork, incoming: IncomingTransferRow, status: Fi
     work.contradict(incoming.id, incoming.status, reportedOutcome(status));
 }
 
-/** The first final status moves the money. The same one again does nothing, and another is recorded as a contradiction. */
+const isVagueRejection = ({ errorCode, names }: FinalStatus): boolean =>
+  errorCode !== null && (names === 'nothing' || names === 'answer');
+
+/**
+ * The returns that a rejection may be about when it does not say. The bank answers only what it receives, so for a
+ * transfer that it received, its answer stands for that transfer.
+ */
+function returnsPerhapsRejected(work: UnitOfWork, status: FinalStatus, sent: TransferRow | undefined): ReturnRow[] {
+  if (!isVagueRejection(status) || (status.names === 'answer' && !sent)) return [];
+  return work.returns
+    .all()
+    .filter((one) => one.endToEndId === status.endToEndId && one.direction === (sent ? 'in' : 'out'))
+    .filter((one) => one.status !== 'settled' && work.transfers.find(one.transferId)?.status !== 'failed');
+}
+
+/**
+ * The first final status moves the money. The same one again does nothing, and another is recorded as a contradiction.
+ * A return shares its transfer's end-to-end id, and is ended only by a status that names its own message.
+ */
 export function applyFinalStatus(work: UnitOfWork, status: FinalStatus): 'applied' | 'too_early' {
   const { endToEndId, about } = status;
   const sent = work.transfer('out', endToEndId);
-  // `about` names a message that the bank received. For an outgoing transfer, that can only be a return.
-  if (about && (sent || work.returns.find(about)?.endToEndId === endToEndId)) {
-    const returned = work.returns.find(about);
-    return returned?.endToEndId === endToEndId ? endReturn(work, returned, reportedOutcome(status)) : 'too_early';
+  const returned = work.returns.find(about);
+  if (returned?.endToEndId === endToEndId) {
+    if (returned.direction === 'in') return endReturn(work, returned, reportedOutcome(status));
+    endSentReturn(work, returned, status);
+    return 'applied';
   }
+  // Of a transfer that the bank sent, the only message that it can have received is a return.
+  if (about && (sent || status.names === 'return')) return 'too_early';
+
+  const candidates = returnsPerhapsRejected(work, status, sent);
+  if (candidates.length > 0) return candidates.some((one) => one.status === 'pending') ? 'too_early' : 'applied';
+
   if (sent) endTransfer(work, sent, status);
   else endIncoming(work, work.incomingTransfers.get(endToEndId), status);
   return 'applied';
@@ -80,6 +104,7 @@ export function applyFinalStatus(work: UnitOfWork, status: FinalStatus): 'applie
 async function tryFinalStatus(context: Context, status: FinalStatus): Promise<boolean> {
   const toLock = await rowsForReference(context.db, status.endToEndId, status.about);
   if (!toLock) return endAvailabilityTest(context, status);
+  if (isVagueRejection(status)) toLock.returnsOf = [status.endToEndId];
   return (await transactBatched(context, toLock, (work) => applyFinalStatus(work, status))) === 'applied';
 }
 

@@ -1,6 +1,7 @@
 import { maskIban } from '@kinkeli/core';
 import { answeringCode } from '../accounts/member-codes';
 import type { Context } from '../context';
+import { batchedReadById } from '../database/loaders';
 import type { Payer } from '../gateways/messages/settlement';
 import { SEND_TIMEOUT, type Inbound, type Outbound } from '../gateways/network';
 import { post } from '../ledger/post';
@@ -8,7 +9,7 @@ import { institutionName, readParticipants } from '../membership/participants';
 import { accountKeyOf } from '../recipients/directory';
 import type { AccountRow } from '../store/tables/accounts';
 import type { RequestRow } from '../store/tables/requests';
-import type { IncomingTransferRow } from '../store/tables/transfers';
+import { incomingTransfers, type IncomingTransferRow } from '../store/tables/transfers';
 import type { RowsToLock } from '../store/tracked-tables';
 import { transactBatched } from '../store/transact';
 import type { UnitOfWork } from '../store/unit-of-work';
@@ -17,6 +18,8 @@ import { addHistoryRow } from './history-rows';
 import { announceCredit, findNamedRequest, markNotReceived, whyNotOpen } from './linked-requests';
 import { findPayee } from './payee';
 import { FIRST_QUESTION_AFTER } from './sending';
+
+export const findIncoming = batchedReadById(incomingTransfers);
 
 export const rowsForIncoming = ({
   id,

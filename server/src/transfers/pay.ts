@@ -13,6 +13,7 @@ import { countAgainstLimits, limitsOf } from './allowance';
 import { chooseChannel } from './channel';
 import { addHistoryRow, notifyOwner } from './history-rows';
 import { announceCredit, markBeingPaid, whyNotPayable } from './linked-requests';
+import { rowsForStory } from './story';
 
 export function rowsForOrder({ userId, accountId, recipient: { route, endToEndId }, terms }: Order): RowsToLock {
   const payee = route.via === 'bank' ? route : undefined;
@@ -23,6 +24,7 @@ export function rowsForOrder({ userId, accountId, recipient: { route, endToEndId
     sales: [terms.saleKey],
     requests: [terms.requestId],
     openRequestsTo: [payee?.accountId],
+    ...(terms.returnOf && rowsForStory(endToEndId)),
   };
 }
 
@@ -60,17 +62,22 @@ function freeEndToEndId(work: UnitOfWork, { recipient: { endToEndId }, terms }: 
 
 function settleInBank(work: UnitOfWork, debit: TransferRow, from: AccountRow, to: AccountRow): void {
   const { method, endToEndId, amount, reason } = debit;
-  const credit = addHistoryRow(work, to, {
-    direction: 'in',
-    method,
-    endToEndId,
-    overNetwork: false,
-    amount,
-    reason,
-    counterpartyName: work.users.get(from.userId).name,
-    counterpartyId: maskIban(from.iban),
-    institution: work.settings.bank.name,
-  });
+  const credit = addHistoryRow(
+    work,
+    to,
+    {
+      direction: 'in',
+      method,
+      endToEndId,
+      overNetwork: false,
+      amount,
+      reason,
+      counterpartyName: work.users.get(from.userId).name,
+      counterpartyId: maskIban(from.iban),
+      institution: work.settings.bank.name,
+    },
+    { betweenOwnAccounts: debit.betweenOwnAccounts },
+  );
   postInBank(work, debit, credit);
   notifyOwner(work, debit, 'settled');
 
@@ -120,6 +127,7 @@ export function pay(
     {
       fee,
       payeeKey: known.accountKey,
+      betweenOwnAccounts: (route.via === 'bank' && route.userId === user.id) || null,
       limitDay: limits.day,
       dailyLimit: limits.daily,
       saleKey: terms.saleKey ?? null,

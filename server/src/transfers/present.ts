@@ -26,6 +26,8 @@ export const shownColumns = columnsOf(transfers, [
   'errorCode',
   'createdAt',
   'settledAt',
+  'betweenOwnAccounts',
+  'story',
 ]);
 type Shown = Pick<TransferRow, keyof typeof shownColumns>;
 
@@ -49,6 +51,9 @@ export const presentTransfer = (row: Shown): Transfer => ({
   errorCode: row.errorCode,
   createdAt: row.createdAt.toISOString(),
   settledAt: row.settledAt?.toISOString() ?? null,
+  betweenOwnAccounts: row.betweenOwnAccounts ?? undefined,
+  recall: row.story?.recall,
+  returns: row.story?.returns,
 });
 
 export const presentState = (

@@ -14,11 +14,13 @@ import { recoveryRestriction } from '../identity/recovery';
 import { findLookup, isSchedulable } from '../recipients/lookups';
 import { presentPayee } from '../recipients/recipient';
 import type { Settings } from '../settings';
+import type { AccountRow } from '../store/tables/accounts';
 import type { LookupRow } from '../store/tables/recipients';
 import { quotes, type Order, type QuoteRow } from '../store/tables/transfers';
 import { refuse, Refused, type Outcome } from '../support/refusal';
 import { after } from '../support/time';
 import { limitsOf } from './allowance';
+import { findRecalledLike } from './asked-back';
 import { corridorOf, feeFor, mostSendable } from './fees';
 import { checkAffordable, isToSameAccount } from './pay';
 import { warningsFor, warningsForSchedule } from './warnings';
@@ -63,6 +65,35 @@ function checkOrder(
   return fault ? refuse(fault) : recoveryRestriction(user, now);
 }
 
+export async function issueQuote(
+  db: Database,
+  terms: Omit<QuoteRow, 'id' | 'expiresAt'>,
+  account: AccountRow,
+  now: Date,
+): Promise<Quote> {
+  const { lookupId, order, schedule, warnings } = terms;
+  const { amount, fee, reason } = order;
+  const { id, expiresAt } = await insertQuote(db, {
+    ...terms,
+    id: timeOrderedId(),
+    expiresAt: after(now, QUOTE_LIFETIME),
+  });
+  return {
+    id,
+    lookupId,
+    fromAccountId: account.id,
+    payee: presentPayee(order.recipient.known),
+    amount,
+    fee,
+    reason,
+    balanceAfter: available(account) - amount - fee,
+    schedule,
+    warnings,
+    returnOf: order.terms.returnOf,
+    expiresAt: expiresAt.toISOString(),
+  };
+}
+
 export async function quote(
   context: Context,
   lookup: LookupRow,
@@ -82,31 +113,14 @@ export async function quote(
   const refused = checkOrder(context, order, schedule, holder, now);
   if (refused) return refused;
 
-  const funds = available(holder.account);
-  const warnings = await (schedule ? warningsForSchedule(db, order, schedule.date, now) : warningsFor(db, order, now));
-  if (checkFunds(amount + fee, funds)) warnings.push('insufficient_funds');
+  const [warnings, recalledTransferId] = await Promise.all([
+    schedule ? warningsForSchedule(db, order, schedule.date, now) : warningsFor(db, order, now),
+    findRecalledLike(db, order, now),
+  ]);
+  if (checkFunds(amount + fee, available(holder.account))) warnings.push('insufficient_funds');
 
-  const { id, expiresAt } = await insertQuote(db, {
-    id: timeOrderedId(),
-    lookupId: lookup.id,
-    order,
-    schedule,
-    warnings,
-    expiresAt: after(now, QUOTE_LIFETIME),
-  });
-  return {
-    id,
-    lookupId: lookup.id,
-    fromAccountId,
-    payee: presentPayee(recipient.known),
-    amount,
-    fee,
-    reason: order.reason,
-    balanceAfter: funds - amount - fee,
-    schedule,
-    warnings,
-    expiresAt: expiresAt.toISOString(),
-  };
+  const quoted = await issueQuote(db, { lookupId: lookup.id, order, schedule, warnings }, holder.account, now);
+  return { ...quoted, recalledTransferId };
 }
 
 export const createQuote: Handlers['createQuote'] = async (context, { caller, input }) => {

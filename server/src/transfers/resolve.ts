@@ -5,6 +5,7 @@ import { openDatabase, type Database } from '../database/connect';
 import {
   contradictions,
   returns,
+  type FinalStatus,
   type IncomingTransferRow,
   type ReturnRow,
   type TransferRow,
@@ -14,7 +15,8 @@ import type { Author, UnitOfWork } from '../store/unit-of-work';
 import { overturn } from './corrections';
 import { applyFinalStatus, rowsForReference } from './final-status';
 import { creditIncoming } from './incoming';
-import { amountReturned, creditReturn, fits, rowsForReturn } from './returns';
+import { creditReturn, fits, rowsForReturn } from './returns';
+import { endSentReturn } from './sending-back';
 
 export interface ManualStatus extends Author {
   /** A transfer's end-to-end id, or a return's message id. */
@@ -28,7 +30,7 @@ export interface ManualStatus extends Author {
  * - `entered`: it was pending. `corrected`: the books said otherwise. `confirmed`: they said so already.
  *   `dropped`: a pending return is rejected, of which the customer never knew.
  * - The others change nothing: no such network transfer, the worker has yet to send it,
- *   its money has come back already, or it is for an account that the bank does not have. For a return: its transfer
+ *   its money has gone back or is on its way, or it is for an account that the bank does not have. For a return: its transfer
  *   has not settled, or has too little left to return.
  */
 export type Resolution =
@@ -57,6 +59,12 @@ async function correctIncoming(
   return 'corrected';
 }
 
+const asFinalStatus = (endToEndId: string, outcome: ManualStatus['outcome']): FinalStatus => ({
+  type: 'transferEnded',
+  endToEndId,
+  errorCode: outcome === 'settled' ? null : 'TRANSFER_DECLINED',
+});
+
 async function enterStatus(
   work: UnitOfWork,
   tx: Database,
@@ -65,17 +73,13 @@ async function enterStatus(
 ): Promise<Resolution> {
   if (subject.status === 'initiated') return 'not_sent_yet';
   if (subject.status === 'pending') {
-    applyFinalStatus(work, {
-      type: 'transferEnded',
-      endToEndId,
-      errorCode: outcome === 'settled' ? null : 'TRANSFER_DECLINED',
-    });
+    applyFinalStatus(work, asFinalStatus(endToEndId, outcome));
     return 'entered';
   }
   const settled = 'message' in subject ? subject.status === 'settled' : hasSettled(subject);
   if (settled === (outcome === 'settled')) return 'confirmed';
+  if (work.transfer('message' in subject ? 'in' : 'out', endToEndId)?.story?.returns) return 'returned';
   if ('message' in subject) return correctIncoming(work, tx, subject, outcome);
-  if (amountReturned(work, subject) > 0) return 'returned';
   await overturn(work, tx, subject);
   return 'corrected';
 }
@@ -94,12 +98,35 @@ async function resolvePayment(work: UnitOfWork, tx: Database, manualStatus: Manu
   return { resolution, userId: subject.userId, transferId: row?.id };
 }
 
-async function resolveReturn(
+async function resolveSentReturn(
   work: UnitOfWork,
   tx: Database,
   returned: ReturnRow,
   { outcome }: ManualStatus,
 ): Promise<Effect> {
+  const row = work.transfers.get(returned.transferId ?? '');
+  const payment = work.transfer('in', returned.endToEndId);
+  const resolution = row.status === 'pending' ? 'entered' : returned.status === outcome ? 'confirmed' : 'corrected';
+  if (row.status === 'initiated') return { resolution: 'not_sent_yet' };
+  if (resolution === 'corrected' && outcome === 'settled') {
+    if (!payment || !hasSettled(payment)) return { resolution: 'not_settled' };
+    if (payment.story?.returns) return { resolution: 'too_much' };
+  }
+
+  if (resolution === 'entered') endSentReturn(work, returned, asFinalStatus(returned.endToEndId, outcome));
+  if (resolution === 'corrected') await overturn(work, tx, row);
+  work.returns.change(returned, { status: outcome, inDoubt: false });
+  return { resolution, userId: row.userId, transferId: row.id };
+}
+
+async function resolveReturn(
+  work: UnitOfWork,
+  tx: Database,
+  returned: ReturnRow,
+  manualStatus: ManualStatus,
+): Promise<Effect> {
+  if (returned.direction === 'out') return resolveSentReturn(work, tx, returned, manualStatus);
+  const { outcome } = manualStatus;
   const sent = work.transfer('out', returned.endToEndId);
   const row = work.transfers.find(returned.transferId);
   if (returned.status === outcome) return { resolution: 'confirmed', userId: sent?.userId, transferId: row?.id };

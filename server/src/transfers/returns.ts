@@ -11,11 +11,14 @@ import type { UnitOfWork } from '../store/unit-of-work';
 import { rowsForTransfer } from './conclude';
 import { addRowAbout, notifyOwner } from './history-rows';
 import { findSent, recordedStatus } from './sent';
+import { rowsForStory, updateStory } from './story';
+
+// The returns that other institutions send. Those of the bank's own customers are in sending-back.ts.
 
 /** The rows that a return needs, besides those of the transfer that it returns. */
 export const rowsForReturn = (id: string, endToEndId: string): RowsToLock => ({
   returns: [id],
-  returnsOf: [endToEndId],
+  ...rowsForStory(endToEndId),
 });
 
 const returnsOf = (work: UnitOfWork, endToEndId: string): ReturnRow[] =>
@@ -23,7 +26,7 @@ const returnsOf = (work: UnitOfWork, endToEndId: string): ReturnRow[] =>
 
 const total = (returns: ReturnRow[]): number => returns.reduce((sum, { amount }) => sum + amount, 0);
 
-export const amountReturned = (work: UnitOfWork, { endToEndId }: TransferRow): number =>
+const amountReturned = (work: UnitOfWork, { endToEndId }: TransferRow): number =>
   total(returnsOf(work, endToEndId).filter(({ status }) => status === 'settled'));
 
 export const fits = (work: UnitOfWork, { amount }: ReturnRow, sent: TransferRow): boolean =>
@@ -36,9 +39,9 @@ const mayBeRepeat = (work: UnitOfWork, { endToEndId, amount }: ReturnRow): boole
 const isFromClosedAccount = (work: UnitOfWork, { accountId }: TransferRow): boolean =>
   work.accounts.get(accountId).status === 'closed';
 
+/** One for a closed account is accepted all the same: it is the customer's money, and the operator can reopen the account. */
 function refusalOf(work: UnitOfWork, sent: TransferRow | undefined, amount: number): ReturnRow['refusal'] {
   if (!sent) return 'no_account';
-  if (isFromClosedAccount(work, sent)) return 'account_closed';
   const awaited = returnsOf(work, sent.endToEndId).filter(({ status, refusal }) => status === 'pending' && !refusal);
   return amountReturned(work, sent) + total(awaited) + amount > sent.amount ? 'too_much' : null;
 }
@@ -66,6 +69,7 @@ function receive(
     reasonCode,
     refusal: refusalOf(work, sent, amount),
     status: 'pending',
+    inDoubt: false,
     transferId: null,
     createdAt: work.now,
   }).refusal;
@@ -92,9 +96,10 @@ export function creditReturn(work: UnitOfWork, returned: ReturnRow, sent: Transf
   post(work, credit, 'settlement');
   work.returns.change(returned, { status: 'settled', transferId: credit.id });
   notifyOwner(work, credit, 'returned');
+  updateStory(work, sent.endToEndId);
 }
 
-/** Applies the network's final status of a return. */
+/** Applies the network's final status of a return that the bank received. */
 export function endReturn(
   work: UnitOfWork,
   returned: ReturnRow,

@@ -9,7 +9,7 @@ import { columnsOf } from '../database/columns';
 import type { Database } from '../database/connect';
 import { batchedRead } from '../database/loaders';
 import { isAnyOf, UNNAMED } from '../database/statements';
-import { SEND_TIMEOUT } from '../gateways/network';
+import { SEND_TIMEOUT, type Outbound } from '../gateways/network';
 import { notHeldAfterRestore } from '../store/restores';
 import { accounts } from '../store/tables/accounts';
 import { users } from '../store/tables/identity';
@@ -19,6 +19,7 @@ import { oncePer } from '../support/once-per';
 import { after } from '../support/time';
 import { chooseChannel } from './channel';
 import { failUnsent, LINKS, release, rowsForTransfer } from './conclude';
+import { returnMessage } from './sending-back';
 
 /** A send is over within `SEND_TIMEOUT` of its claim, so a question this much later cannot overtake it. */
 export const FIRST_QUESTION_AFTER = 60 * SECOND;
@@ -40,16 +41,15 @@ const claim = (db: Database, which: SQL) =>
 
 const claimTimes = (now: Date) => ({ sentAt: now, dueAt: after(now, FIRST_QUESTION_AFTER) });
 
-async function sendClaimed(context: Context, { transfer, ...holder }: Claimed): Promise<void> {
-  const { clock, settings, network } = context;
-  const { endToEndId, amount, reason, routing, dueAt } = transfer;
-  if (!routing || !dueAt) throw new Error('A claimed transfer has no routing');
+function transferMessage({ settings }: Context, { transfer, ...holder }: Claimed): Outbound<'transfer'> {
+  const { endToEndId, amount, reason, routing } = transfer;
+  if (!routing) throw new Error('A claimed transfer has no routing');
   const payer = asParty(settings, holder);
 
   const { party: payee, position } = routing;
   const scheduled = transfer.method === 'scheduled';
-  const timeLeft = dueAt.getTime() - FIRST_QUESTION_AFTER + SEND_TIMEOUT - clock.now().getTime();
-  const message = {
+  return {
+    type: 'transfer',
     endToEndId,
     amount,
     payer,
@@ -60,11 +60,21 @@ async function sendClaimed(context: Context, { transfer, ...holder }: Claimed): 
     scheduled,
     acceptedAt: transfer.createdAt,
   };
-  const delivery = timeLeft > 0 ? await network.send({ type: 'transfer', ...message }, timeLeft) : 'unreachable';
+}
+
+async function sendClaimed(context: Context, claimed: Claimed): Promise<void> {
+  const { db, clock, network } = context;
+  const { transfer } = claimed;
+  const { id, kind, endToEndId, dueAt } = transfer;
+  if (!dueAt) throw new Error('A claimed transfer has no due time');
+
+  const message = kind === 'return' ? await returnMessage(db, transfer) : transferMessage(context, claimed);
+  const timeLeft = dueAt.getTime() - FIRST_QUESTION_AFTER + SEND_TIMEOUT - clock.now().getTime();
+  const delivery = timeLeft > 0 ? await network.send(message, timeLeft) : 'unreachable';
   if (delivery === 'taken' || delivery === 'unknown') return;
 
   await transactBatched(context, rowsForTransfer(transfer), (work) => {
-    const unsent = work.transfer('out', endToEndId);
+    const unsent = kind === 'return' ? work.transfers.find(id) : work.transfer('out', endToEndId);
     if (unsent?.status !== 'pending') return;
     if (delivery === 'unsendable') release(work, unsent, 'failed', 'PAYEE_NOT_FOUND');
     else failUnsent(work, unsent);
@@ -103,6 +113,9 @@ export const sendUnclaimed = (context: Context): Promise<void> =>
 const nextQuestion = (createdAt: PgColumn, now: Date): SQL =>
   sql`${now}::timestamptz + least(greatest((${now}::timestamptz - ${createdAt}) / 4, '15 seconds'), '10 minutes')`;
 
+/** A question names only the end-to-end id, so the answer to one about a return would describe its payment. */
+const askable = sql`${transfers.status} = 'pending' and ${transfers.kind} = 'payment'`;
+
 export const askAboutTransfers = ({ db, clock, settings, network, stopping }: Context): Promise<void> =>
   workThrough(
     stopping,
@@ -110,7 +123,7 @@ export const askAboutTransfers = ({ db, clock, settings, network, stopping }: Co
       db
         .update(transfers)
         .set({ dueAt: nextQuestion(transfers.createdAt, clock.now()) })
-        .where(someDue(transfers.id, transfers.dueAt, clock.now(), eq(transfers.status, 'pending')))
+        .where(someDue(transfers.id, transfers.dueAt, clock.now(), askable))
         .returning(),
     async ({ endToEndId, accountId }) =>
       network.send(

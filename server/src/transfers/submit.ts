@@ -12,6 +12,7 @@ import { readConfirmation } from './confirm';
 import { pay } from './pay';
 import { presentState } from './present';
 import { sendSoon } from './sending';
+import { sendBack } from './sending-back';
 import { readState } from './status';
 
 function record(
@@ -42,7 +43,9 @@ export const submitTransfer: Handlers['submitTransfer'] = async (context, call) 
   const outcome = await confirmation.commit((decide) =>
     transactBatched(context, confirmation.toLock, (work) => {
       const transfer = decide(work, (quote) => {
-        const paid = quote.schedule ? refuse('NOT_FOUND') : pay(work, quote.order, { position: call.input.position });
+        const { order, schedule } = quote;
+        if (schedule) return refuse('NOT_FOUND');
+        const paid = order.terms.returnOf ? sendBack(work, order) : pay(work, order, { position: call.input.position });
         if (!isRefused(paid)) record(work, call, quote, paid);
         return paid;
       });

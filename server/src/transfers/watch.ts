@@ -34,7 +34,7 @@ export const warnOfOverdue = every(10 * SECOND, 'overdue transfers', (context) =
   return warnOnce(
     context,
     'transfer long pending',
-    sql`select end_to_end_id, end_to_end_id from transfers where due_at is not null and ${overdue}
+    sql`select end_to_end_id, end_to_end_id from transfers where due_at is not null and kind = 'payment' and ${overdue}
       union all select id, id from incoming_transfers where due_at is not null and ${overdue}
       union all select id, id from returns where status = 'pending' and ${overdue}`,
   );

@@ -9,6 +9,7 @@ import { directoryLists } from '../directory-review';
 import type { Line } from '../terminal';
 import type { List } from './list';
 import { noticeLists } from './notices';
+import { fraudRecalls } from './recalls';
 import { fraudList, transferLists } from './transfers';
 
 export interface ReviewOptions {
@@ -33,6 +34,7 @@ export async function readLists({ pool, clock }: Store, { minutes, days }: Revie
     ...(await inSnapshot(pool, async (tx) => [
       ...(await transferLists(tx, window)),
       ...(await noticeLists(tx, window)),
+      await fraudRecalls(tx, window),
       await fraudList(tx, window),
     ])),
     ...(await inSnapshot(pool, (tx) => directoryLists(tx, window), WHOLE_TABLE_PLANS)),

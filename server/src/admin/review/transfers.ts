@@ -1,12 +1,12 @@
 import { formatXof } from '@kinkeli/core';
-import { and, desc, eq, gte, isNotNull, isNull, lte, sql } from 'drizzle-orm';
+import { and, desc, eq, gte, isNotNull, isNull, lte, ne, sql } from 'drizzle-orm';
 import type { Database } from '../../database/connect';
 import { HIGH_FRAUD_SCORE } from '../../identity/fraud';
+import { accounts } from '../../store/tables/accounts';
 import { users } from '../../store/tables/identity';
 import { auditEvents } from '../../store/tables/ledger';
-import { contradictions, incomingTransfers, returns, transfers } from '../../store/tables/transfers';
+import { contradictions, incomingTransfers, returns, transfers, type ReturnRow } from '../../store/tables/transfers';
 import { findOldDebts } from '../../transfers/old-debts';
-import { sentOverNetwork } from '../../transfers/sent';
 import { xof, type Line } from '../terminal';
 import type { List, Window } from './list';
 
@@ -15,7 +15,7 @@ async function pendingOut(db: Database, until: Date): Promise<Line[]> {
     .select({ transfer: transfers, customerNo: users.customerNo })
     .from(transfers)
     .innerJoin(users, eq(users.id, transfers.userId))
-    .where(and(isNotNull(transfers.dueAt), lte(transfers.createdAt, until)))
+    .where(and(isNotNull(transfers.dueAt), eq(transfers.kind, 'payment'), lte(transfers.createdAt, until)))
     .orderBy(transfers.createdAt);
   return rows.map(({ transfer, customerNo }) => ({
     'Since (UTC)': transfer.createdAt,
@@ -47,27 +47,37 @@ async function pendingIn(db: Database, until: Date): Promise<Line[]> {
   }));
 }
 
-const RETURN_ANSWERS = {
-  no_account: 'refused: no such transfer',
-  account_closed: 'refused: account closed',
-  too_much: 'refused: too much',
-};
+function answerTo({ direction, refusal, idKnown }: ReturnRow, accountStatus: string | null): string {
+  if (direction === 'out') return 'sent by the bank: the money is held';
+  if (refusal) return refusal === 'too_much' ? 'refused: too much' : 'refused: no such transfer';
+  if (accountStatus === 'closed') return 'accepted: reopen the account first';
+  return idKnown ? 'accepted' : 'none';
+}
 
 async function pendingReturns(db: Database, until: Date): Promise<Line[]> {
   const rows = await db
-    .selectDistinct({ returned: returns, customerNo: users.customerNo })
+    .selectDistinct({ returned: returns, customerNo: users.customerNo, accountStatus: accounts.status })
     .from(returns)
-    .leftJoin(transfers, and(eq(transfers.endToEndId, returns.endToEndId), sentOverNetwork))
+    .leftJoin(
+      transfers,
+      and(
+        eq(transfers.endToEndId, returns.endToEndId),
+        eq(transfers.kind, 'payment'),
+        ne(transfers.direction, returns.direction),
+        transfers.overNetwork,
+      ),
+    )
+    .leftJoin(accounts, eq(accounts.id, transfers.accountId))
     .leftJoin(users, eq(users.id, transfers.userId))
     .where(and(sql`${returns.status} = 'pending'`, lte(returns.createdAt, until)))
     .orderBy(returns.createdAt);
-  return rows.map(({ returned, customerNo }) => ({
+  return rows.map(({ returned, customerNo, accountStatus }) => ({
     'Since (UTC)': returned.createdAt,
     Reference: returned.id,
     Customer: customerNo ?? '',
     Amount: xof(returned.amount),
     Transfer: returned.endToEndId,
-    Answer: returned.refusal ? RETURN_ANSWERS[returned.refusal] : returned.idKnown ? 'accepted' : 'none',
+    Answer: answerTo(returned, accountStatus),
   }));
 }
 

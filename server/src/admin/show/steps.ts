@@ -1,5 +1,6 @@
 import { formatXof } from '@kinkeli/core';
 import { REFUSAL_CODES } from '../../gateways/pi-spi/assumptions';
+import type { RecallRow } from '../../store/tables/recalls';
 import type { IncomingTransferRow, ReturnRow, TransferRow } from '../../store/tables/transfers';
 import type { Line } from '../terminal';
 import type { Records } from './records';
@@ -32,6 +33,7 @@ function stepsOfSent(row: TransferRow): Step[] {
 
 function stepsOfRow({ row, account }: Records['rows'][number]): Step[] {
   if (row.kind === 'payment' && row.direction === 'out') return stepsOfSent(row);
+  if (row.status !== 'settled') return [];
   const moved = row.direction === 'in' ? 'credited to' : 'debited from';
   return [[row.settledAt, `${formatXof(row.amount + row.fee)} ${moved} ${account.iban}, as a ${row.kind}`]];
 }
@@ -43,12 +45,48 @@ function stepsOfReceived({ createdAt, refusal, status, dueAt, rejectedAt, reason
   return steps;
 }
 
-const stepsOfReturn = ({ id, amount, reasonCode, refusal, status, createdAt }: ReturnRow): Step[] => [
-  [
-    createdAt,
-    `Return ${id} of ${formatXof(amount)} received${reasonIn(reasonCode)}, and ${answerOf(refusal)}. It is ${status}`,
-  ],
-];
+const REFUSALS = {
+  kept: 'the payee keeps the money',
+  already_returned: 'the money had gone back already',
+  account_closed: "the payee's account is closed",
+};
+
+function stepsOfRecall({
+  number,
+  reason,
+  status,
+  exchange,
+  refusal,
+  createdAt,
+  lapsedAt,
+  refusedAt,
+}: RecallRow): Step[] {
+  const name = `Recall ${number}`;
+  const steps: Step[] = [
+    [createdAt, `${name} made by the payer: ${reason?.replace('_', ' ') ?? 'no known reason'}. It is ${status}`],
+  ];
+  if (lapsedAt) steps.push([lapsedAt, `${name} had no answer in 10 days`]);
+  if (refusal) steps.push([refusedAt, `${name} refused: ${REFUSALS[refusal]}`]);
+  if (exchange?.unsent) steps.push([null, `The network has yet to take the bank's message about recall ${number}`]);
+  return steps;
+}
+
+function stepsOfReturn(returned: ReturnRow, row: TransferRow | undefined): Step[] {
+  const { id, direction, amount, reasonCode, refusal, status, createdAt } = returned;
+  const name = `Return ${id} of ${formatXof(amount)}`;
+  if (direction === 'in' || !row)
+    return [[createdAt, `${name} received${reasonIn(reasonCode)}, and ${answerOf(refusal)}. It is ${status}`]];
+
+  const steps: Step[] = [[createdAt, `${name} confirmed by the payee${reasonIn(reasonCode)}. It is ${status}`]];
+  if (row.sentAt && row.status !== 'failed') steps.push([row.sentAt, 'The return was sent to the network']);
+  if (status === 'pending')
+    steps.push([null, "The money is held until the return's final status, or until resolve enters one"]);
+  if (row.releasedAt) {
+    const ending = row.status === 'failed' ? 'never reached the network' : `was rejected${reasonIn(row.reasonCode)}`;
+    steps.push([row.releasedAt, `The return ${ending}, and the money is released`]);
+  }
+  return steps;
+}
 
 function stepsOfContradiction(contradiction: Records['contradicted'][number]): Step[] {
   const { createdAt, recorded, claimed, resolvedAt, reason } = contradiction;
@@ -57,12 +95,13 @@ function stepsOfContradiction(contradiction: Records['contradicted'][number]): S
 }
 
 /** In the order in which they happened. */
-export function stepsOf({ rows, received, returned, contradicted, unmatched, noticed }: Records): Line[] {
+export function stepsOf({ rows, received, recalled, returned, contradicted, unmatched, noticed }: Records): Line[] {
   const isPayment = ({ row }: Records['rows'][number]) => row.kind === 'payment';
   const stories: Step[][] = [
     ...received.map(({ incoming }) => stepsOfReceived(incoming)),
     ...rows.filter(isPayment).map(stepsOfRow),
-    ...returned.map(stepsOfReturn),
+    ...recalled.map(stepsOfRecall),
+    ...returned.map((one) => stepsOfReturn(one, rows.find(({ row }) => row.id === one.transferId)?.row)),
     ...contradicted.map(stepsOfContradiction),
     ...rows.filter((one) => !isPayment(one)).map(stepsOfRow),
     unmatched.map(({ createdAt, message }) => [

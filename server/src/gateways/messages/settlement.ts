@@ -23,8 +23,10 @@ export type SettlementIn =
       errorCode: TransferError | null;
       /** The network's own code for a rejection. */
       reasonCode?: string;
-      /** The id of the message that it ends, if that is one that the bank received. */
+      /** The id of the message that it ends, if that is one that the bank received, or a return that it sent. */
       about?: string;
+      /** Set if it names a return of the bank's, an answer of the bank's, or no message at all. */
+      names?: 'return' | 'answer' | 'nothing';
     }
   | {
       type: 'transferReceived';

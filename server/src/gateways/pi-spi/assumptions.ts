@@ -11,6 +11,8 @@
  * - A transfer named on a refusal path, `/messages-iso/echec-envoi` included, went no further.
  * - Any 28 letters and digits after the member code make a message id.
  * - A return awaits the bank's ACSP and gets a final status of its own. A transfer may have several.
+ * - A return that the bank sends gets a final status that names its id.
+ * - A recall, or its refusal, may be sent again under a new id.
  * - A report or balance asked for from a member's local midnight covers that day, or what has passed of it.
  * - A report has a line for each settled transfer and return, with `endToEndId` and `montant`. Its count and its total,
  *   which is the net position, are of all its pages. An availability test may have a line, and moves no money.
@@ -25,17 +27,26 @@
  *   has never signed in, is refused with AC06.
  */
 
-import { isOwnMessageAbout } from './identifiers';
+import type { Inbound } from '../network';
+import { isOwnMessageAbout, subjectOf } from './identifiers';
 
 /** A search that finds nothing has a `statut` other than SUCCES. One that finds someone may have none. */
 export const searchFoundNothing = (status: string | undefined): boolean => status !== undefined && status !== 'SUCCES';
 
 /**
- * A final status whose `msgIdDemande` is absent, or is the bank's own transfer, answer or question, is about the
- * transfer. Any other id is that of a message that the bank received: an incoming transfer, or a return.
+ * A final status whose `msgIdDemande` is the bank's own transfer or question is about the transfer. An id that is not
+ * the bank's is that of a message that it received: an incoming transfer, or a return.
  */
-export const receivedMessageNamed = (id: string | undefined, endToEndId: string): string | undefined =>
-  id && !isOwnMessageAbout(id, endToEndId) ? id : undefined;
+export function messageNamed(
+  id: string | undefined,
+  endToEndId: string,
+): Pick<Inbound<'transferEnded'>, 'about' | 'names'> {
+  if (!id) return { names: 'nothing' };
+  if (!isOwnMessageAbout(id, endToEndId)) return { about: id };
+  const kind = subjectOf(id)?.kind;
+  if (kind === 'return') return { about: id, names: 'return' };
+  return kind === 'transferAnswer' ? { names: 'answer' } : {};
+}
 
 /** A transfer that pays a request carries the request's id in the same field as a QR code's reference. */
 export const REFERENCE_FIELD = 'identifiantTransaction';

@@ -31,6 +31,9 @@ const NAMES: Record<Subject['kind'], string> = {
   request: 'Request',
   requestRefusal: 'Refusal of a request',
   availabilityTest: 'Availability test',
+  return: 'Return',
+  recall: 'Recall',
+  recallRefusal: 'Refusal of a recall',
 };
 
 const idsIn = (body: Failure): string[] =>
@@ -45,11 +48,18 @@ const endLookup = (endToEndId: string, body: Failure): Inbound<'lookupAnswered'>
   answer: lookupFailureFor(codeOf(body)),
 });
 
-function endingOf({ kind, endToEndId }: Subject, body: Failure, certain: boolean): InboundMessage[] {
+type Named = Subject & { messageId: string };
+
+const isOfRecall = ({ kind }: Subject): boolean => kind === 'recall' || kind === 'recallRefusal';
+
+function endingOf(subject: Named, body: Failure, certain: boolean): InboundMessage[] {
+  const { kind, endToEndId, messageId } = subject;
+  if (isOfRecall(subject)) return [{ type: 'recallMessageFailed', endToEndId, messageId }];
   if (kind === 'accountCheck') return [endLookup(endToEndId, body)];
   if (!certain) return [];
-  if (kind === 'transfer' || kind === 'availabilityTest')
-    return [{ type: 'transferEnded', endToEndId, errorCode: transferErrorFor(codeOf(body)), reasonCode: codeOf(body) }];
+  const rejection = { endToEndId, errorCode: transferErrorFor(codeOf(body)), reasonCode: codeOf(body) };
+  if (kind === 'transfer' || kind === 'availabilityTest') return [{ type: 'transferEnded', ...rejection }];
+  if (kind === 'return') return [{ type: 'transferEnded', ...rejection, about: messageId, names: 'return' }];
   return kind === 'request' ? [{ type: 'requestRefused', endToEndId, cause: 'undeliverable' }] : [];
 }
 
@@ -72,7 +82,10 @@ function endAliasChange(body: Failure): InboundMessage[] {
 const failed = (certain: boolean): Reader =>
   reader(failure.shape, (body) => {
     const ids = idsIn(body);
-    const subject = ids.map(subjectOf).find((named) => named !== null);
+    const [subject] = ids.flatMap((messageId): Named[] => {
+      const named = subjectOf(messageId);
+      return named ? [{ ...named, messageId }] : [];
+    });
     // By itself it ends only a lookup: the refusal of a status question carries its transfer's endToEndId too.
     const bare = body.endToEndId ?? ids.find((id) => END_TO_END_ID.test(id));
 
@@ -85,7 +98,8 @@ const failed = (certain: boolean): Reader =>
     return {
       type: 'notice',
       kind: 'failure',
-      reference: subject?.endToEndId ?? bare ?? ids[0],
+      // A failure under the reference of a transfer that has ended needs nobody, and a recall's transfer always has.
+      reference: subject && isOfRecall(subject) ? subject.messageId : (subject?.endToEndId ?? bare ?? ids[0]),
       summary: [what, codeOf(body), descriptionOf(body), body.emplacementErreur].filter(Boolean).join(': '),
       // A customer has mistyped an account.
       routine: outcomes.some((outcome) => outcome.type === 'lookupAnswered' && outcome.answer === 'not_found'),

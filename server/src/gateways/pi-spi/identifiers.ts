@@ -23,6 +23,9 @@ const KIND_LETTERS = {
   request: 'R',
   requestRefusal: 'X',
   availabilityTest: 'D',
+  return: 'B',
+  recall: 'C',
+  recallRefusal: 'N',
 };
 
 type Kind = keyof typeof KIND_LETTERS;

@@ -88,7 +88,7 @@ const balances = listOf(
   balanceCoverage,
 );
 const invoices = listOf('invoice', 'listeGroupeFacture', ['groupeId', 'senderName']);
-const recall = noticeOf('recall', 'endToEndId', ['statut', 'raison']);
+export const recallNotice = noticeOf('recall', 'endToEndId', ['statut', 'raison']);
 const claim = noticeOf('claim', 'identifiantRevendication', ['alias', 'statut', 'detenteur', 'revendicateur']);
 
 export const noticeReaders = {
@@ -105,8 +105,6 @@ export const noticeReaders = {
   '/rapports/factures/reponses': invoices,
   '/rapports/telechargements/reponse': report,
   '/rapports/telechargements/reponses': report,
-  '/retour-fonds/demande': recall,
-  '/retour-fonds/reponses': recall,
   '/revendications/reponses': claim,
   '/revendications/recuperation/reponses': claim,
   '/revendications/acceptation/reponses': claim,

@@ -4,6 +4,7 @@ import { failureReaders } from './failures';
 import { lookupReaders } from './lookups';
 import { availabilityTest, membershipReaders } from './membership';
 import { noticeReaders } from './notices';
+import { recallReaders } from './recalls';
 import { requestReaders } from './requests';
 import { settlementReaders } from './settlement';
 import { unreadableLookupAnswer } from './unreadable';
@@ -14,6 +15,7 @@ const READERS = new Map(
     ...settlementReaders,
     ...directoryReaders,
     ...requestReaders,
+    ...recallReaders,
     ...membershipReaders,
     ...failureReaders,
     ...noticeReaders,

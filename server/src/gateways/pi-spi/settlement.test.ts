@@ -22,6 +22,7 @@ test.each([
     endToEndId,
     errorCode,
     reasonCode: (errorCode && code) ?? undefined,
+    names: 'nothing',
   });
 });
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { REQUEST_CHANNELS, type Outbound } from '../network';
-import { receivedMessageNamed, REFERENCE_FIELD, REFUSAL_CODES } from './assumptions';
+import { messageNamed, REFERENCE_FIELD, REFUSAL_CODES } from './assumptions';
 import { NO_EFFECT, reader, type Written } from './codec';
 import { endToEndId, francs, memberCode, messageId, optional, text } from './fields';
 import { messageIdAbout } from './identifiers';
@@ -42,7 +42,7 @@ const transferStatus = reader(
       endToEndId,
       errorCode: status === 'RJCT' ? transferErrorFor(codeRaison) : null,
       reasonCode: status === 'RJCT' ? codeRaison : undefined,
-      about: receivedMessageNamed(msgIdDemande, endToEndId),
+      ...messageNamed(msgIdDemande, endToEndId),
     };
   },
 );

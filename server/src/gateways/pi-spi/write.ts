@@ -4,6 +4,7 @@ import { directoryWriters } from './directory';
 import { lookupWriters } from './lookups';
 import { membershipWriters } from './membership';
 import { orderWriters } from './orders';
+import { recallWriters } from './recalls';
 import { reportWriters } from './reports';
 import { requestWriters } from './requests';
 import { settlementWriters } from './settlement';
@@ -14,6 +15,7 @@ const WRITERS: Writers = {
   ...settlementWriters,
   ...directoryWriters,
   ...requestWriters,
+  ...recallWriters,
   ...membershipWriters,
   ...reportWriters,
 };

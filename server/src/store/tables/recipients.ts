@@ -40,7 +40,9 @@ export interface Terms {
   requestId?: string;
   /** Set for a request that came from the network. */
   request?: PaidRequest;
-  /** How many transfers that request had had when this one was quoted. */
+  /** For a return, the history row of the payment that goes back. */
+  returnOf?: string;
+  /** How many transfers that request, or how many returns that payment, had had when this one was quoted. */
   earlierAttempts?: number;
   /** The same for each attempt of one customer to pay one single-use code. */
   saleKey?: string;

@@ -1,5 +1,5 @@
 import { TRANSFER_ERRORS } from '@kinkeli/core';
-import { entities, type Quote, type Timing } from '@kinkeli/core/api';
+import { entities, type Quote, type Timing, type Transfer } from '@kinkeli/core/api';
 import { sql } from 'drizzle-orm';
 import {
   boolean,
@@ -82,6 +82,9 @@ export const transfers = pgTable(
     originalId: uuid(),
     /** The correction that has overturned its status. */
     correctionId: uuid(),
+    /** A copy of a payment's recalls and returns, so that History is read with no join. `updateStory` writes it. */
+    story: jsonb().$type<Pick<Transfer, 'recall' | 'returns'>>(),
+    betweenOwnAccounts: boolean().$type<true>(),
 
     // The rest is for outgoing transfers.
     payeeKey: identifier(),
@@ -96,12 +99,14 @@ export const transfers = pgTable(
     superseded: boolean().notNull().default(false),
     /** The channel and payee needed to send and settle it. Cleared once it is final. */
     routing: json().$type<ChannelDetails & { party: ForeignParty; known: KnownPayee }>(),
-    /** When the worker is to send it, or to ask about it. */
+    /** When the worker is to send it or, unless it is a return, to ask about it. */
     dueAt: instant(),
 
     // For the operator, of transfers sent over the network. Database format 1 kept none of these.
     /** An IBAN or a wallet's number. It is in `routing` until the transfer is final. */
     payeeAccount: text(),
+    /** The member code of the payee's institution, which a recall must name. */
+    payeeParticipant: text(),
     sentAt: instant(),
     /** When it was rejected or failed. */
     releasedAt: instant(),
@@ -191,8 +196,10 @@ export const returns = pgTable(
     amount: francs().notNull(),
     reasonCode: text(),
     /** This bank's answer. Refused or not, a return is pending until the network or the operator ends it. */
-    refusal: text({ enum: ['no_account', 'account_closed', 'too_much'] }),
+    refusal: text({ enum: ['no_account', 'too_much'] }),
     status: settlementStatus().notNull(),
+    /** The bank sent it and holds it as rejected, and the network has since called it settled. */
+    inDoubt: boolean().notNull().default(false),
     /** Its row in the account's history. */
     transferId: uuid().references(() => transfers.id),
     createdAt: instant().notNull(),

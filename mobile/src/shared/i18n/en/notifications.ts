@@ -59,6 +59,22 @@ export default {
         title: 'Request not delivered',
         text: 'Your request for {{amount}} did not get through. Share its link.',
       },
+      recall_sent: {
+        title: 'Payment asked back',
+        text: 'You asked {{name}} to return {{amount}}.',
+      },
+      recall_received: {
+        title: 'A payer wants their money back',
+        text: '{{name}} asks you to return {{amount}}. You decide.',
+      },
+      recall_refused: {
+        title: 'Return refused',
+        text: 'The {{amount}} sent to {{name}} is not being returned.',
+      },
+      recall_unanswered: {
+        title: 'No answer',
+        text: '{{name}} has not answered your request to return {{amount}}.',
+      },
       run: {
         title: 'Scheduled payment made',
         text: '{{name}} received {{amount}}.',

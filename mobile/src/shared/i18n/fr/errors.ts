@@ -104,6 +104,13 @@ export default {
     KEY_REQUIRED: 'La demande était incomplète. Mettez Kinkeli à jour.',
     KEY_REUSED: 'Cette opération en contredit une précédente. Consultez votre historique.',
     KEY_CLOSED: 'Ce paiement est arrivé trop tard. Vous pouvez le refaire.',
+    NOT_RETURNABLE: 'Cette opération ne peut être ni restituée ni réclamée. La banque peut vous conseiller.',
+    PAYMENT_TOO_OLD: 'Ce paiement date de plus de 90 jours. La banque peut vous conseiller.',
+    ALREADY_RETURNED: 'Ce paiement a déjà été restitué.',
+    RETURN_PENDING: 'Une restitution de ce paiement est en cours. Ne le renvoyez pas.',
+    RECALL_OPEN: "Vous avez déjà réclamé ce paiement, et le destinataire n'a pas encore répondu.",
+    RECALL_LIMIT: 'Vous avez réclamé ce paiement trois fois, ce qui est le maximum.',
+    NOT_RECALLED: 'Personne ne réclame ce paiement.',
     REQUEST_TO_SELF: 'Vous ne pouvez pas vous adresser une demande.',
     REQUEST_LIMIT:
       'Vous avez déjà trois demandes en attente auprès de cette personne. Annulez-en une, ou attendez sa réponse.',

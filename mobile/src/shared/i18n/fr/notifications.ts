@@ -57,6 +57,22 @@ export default {
         title: 'Demande non remise',
         text: 'Votre demande de {{amount}} n’est pas arrivée. Partagez son lien.',
       },
+      recall_sent: {
+        title: 'Restitution demandée',
+        text: 'Vous avez demandé à {{name}} de restituer {{amount}}.',
+      },
+      recall_received: {
+        title: 'Un payeur réclame son argent',
+        text: "{{name}} vous demande de restituer {{amount}}. C'est vous qui décidez.",
+      },
+      recall_refused: {
+        title: 'Restitution refusée',
+        text: 'Les {{amount}} envoyés à {{name}} ne sont pas restitués.',
+      },
+      recall_unanswered: {
+        title: 'Sans réponse',
+        text: "{{name}} n'a pas répondu à votre demande de restituer {{amount}}.",
+      },
       run: {
         title: 'Paiement programmé effectué',
         text: '{{name}} a reçu {{amount}}.',

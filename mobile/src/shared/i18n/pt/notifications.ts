@@ -59,6 +59,22 @@ export default {
         title: 'Pedido não entregue',
         text: 'O seu pedido de {{amount}} não chegou. Partilhe o link.',
       },
+      recall_sent: {
+        title: 'Devolução pedida',
+        text: 'Pediu a {{name}} que devolva {{amount}}.',
+      },
+      recall_received: {
+        title: 'Pedem-lhe um pagamento de volta',
+        text: '{{name}} pede-lhe que devolva {{amount}}. A decisão é sua.',
+      },
+      recall_refused: {
+        title: 'Devolução recusada',
+        text: 'Os {{amount}} enviados a {{name}} não vão ser devolvidos.',
+      },
+      recall_unanswered: {
+        title: 'Sem resposta',
+        text: '{{name}} não respondeu ao seu pedido de devolução de {{amount}}.',
+      },
       run: {
         title: 'Pagamento agendado efetuado',
         text: '{{name}} recebeu {{amount}}.',
