@@ -10,6 +10,7 @@ import { visitPayees } from './payees';
 import { visitCounter } from './counter';
 import { visitStatements } from './statements';
 import { visitLateOutcomes } from './outcomes';
+import { visitSchedulesAndRequests } from './schedules-and-requests';
 import { visitEmptyStates, visitTroubles } from './states';
 
 const FOLDER = join(import.meta.dirname, '../../screenshots');
@@ -87,6 +88,12 @@ for (const [profile, { cast, options }] of Object.entries(PROFILES)) {
 
   test(`${profile}: at the counter`, async ({ newPhone }) =>
     visitCounter(tourOf(await newPhone({ ...screen, customer, clock: true, permissions: ['camera'] }))));
+
+  test(`${profile}: schedules and requests in trouble`, async ({ newPhone }) =>
+    visitSchedulesAndRequests(
+      tourOf(await newPhone({ ...screen, customer, clock: true, permissions: ['clipboard-read', 'clipboard-write'] })),
+      join(FOLDER, profile, 'share-page.png'),
+    ));
 
   test(`${profile}: statements`, async ({ newPhone }) =>
     visitStatements(

@@ -11,6 +11,7 @@ import { NewsToasts } from '../../modules/notifications/components/NewsToasts';
 import { NotificationsScreen } from '../../modules/notifications/screens/NotificationsScreen';
 import { MyQrScreen } from '../../modules/qr/screens/MyQrScreen';
 import { ScanScreen } from '../../modules/qr/screens/ScanScreen';
+import { BlockedRequestersScreen } from '../../modules/requests/screens/BlockedRequestersScreen';
 import { NewRequestScreen } from '../../modules/requests/screens/NewRequestScreen';
 import { RequestScreen } from '../../modules/requests/screens/RequestScreen';
 import type { Routes } from '../../modules/routes';
@@ -66,6 +67,7 @@ export const MainNavigator = memo(function MainNavigator({ onActivity }: { onAct
         <Stack.Screen name="MyQr" component={MyQrScreen} layout={capturable} />
         <Stack.Screen name="NewRequest" component={NewRequestScreen} />
         <Stack.Screen name="Request" component={RequestScreen} />
+        <Stack.Screen name="BlockedRequesters" component={BlockedRequestersScreen} />
         <Stack.Screen name="Schedules" component={SchedulesScreen} />
         <Stack.Screen name="Schedule" component={ScheduleScreen} />
         <Stack.Screen name="Notifications" component={NotificationsScreen} />
