@@ -51,9 +51,13 @@ export function useScheduleForm(schedule: ScheduledPayment, onDone: (event: Sche
   const { id, payee } = schedule;
 
   const comingDate = comingDateOf(schedule);
-  const form = useForm({ values: { amount: groupDigits(schedule.amount), date: comingDate ?? schedule.nextRunAt } });
-  const edited = form.formState.isDirty;
-  useClearOnEdit(form, clear);
+  const form = useForm({
+    values: { amount: groupDigits(schedule.amount), date: comingDate ?? schedule.nextRunAt },
+    resetOptions: { keepDirtyValues: true },
+  });
+  const edited = Object.keys(form.formState.dirtyFields).length > 0;
+  // That refusal is followed by the schedule's new date, which is no edit of the user's.
+  useClearOnEdit(form, problem?.errorCode === 'SCHEDULE_CHANGED' ? ignore : clear);
 
   const purpose = (amount: number) => purposeOf(t, 'schedule', { amount, payee });
   const thenRead = <Result>(call: Promise<Result>) => call.finally(() => dispatch(catchUp()));
