@@ -131,6 +131,7 @@ test('a date picker over a sheet opens no native modal, steps aside for the lock
   expect(screen.UNSAFE_queryAllByType('DateTimePicker')).toEqual([]);
   expect(DateTimePickerAndroid.dismiss).toHaveBeenCalledTimes(isIos ? 0 : 1);
   await enterPin();
+  await press(en.history.from);
   const calendar = isIos
     ? screen.UNSAFE_getByType('DateTimePicker').props
     : DateTimePickerAndroid.open.mock.lastCall[0];

@@ -211,7 +211,8 @@ describe('the scanner', () => {
     await holdUp(codeOf(CURRENT));
     expect(screen.getByText(en.errors.QR_OWN)).toBeOnTheScreen();
     expect(lookedUp()).toHaveLength(1);
+    bank.answers.lookUp = { id: 'own', payee: { ...payee, aliasOrIban: addressOf(CURRENT) }, lockedAmount: null };
     await press(en.scan.moveMoney);
-    expect(onAmount()).toBe(true);
+    expect(screen.getByRole('radio', { checked: true })).toHaveTextContent(/Savings/);
   });
 });

@@ -4,9 +4,11 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { getCurrentPositionAsync } from 'expo-location';
 import { Asset } from 'expo-media-library';
 import { shareAsync } from 'expo-sharing';
+import { I18nextProvider } from 'react-i18next';
 import { Linking } from 'react-native';
 import { device } from '.';
 import { Overlays } from '../shared/components/Overlays';
+import { createI18n } from '../shared/i18n/createI18n';
 
 const { camera, documents, location, DatePicker } = device;
 const A_WHILE = 15 * 60_000;
@@ -204,6 +206,13 @@ test('connectivity is reported at once and at each change, with no request to an
 });
 
 describe('date picker', () => {
+  const i18n = createI18n(['pt']);
+  const Surroundings = ({ children }) => (
+    <I18nextProvider i18n={i18n}>
+      <Overlays>{children}</Overlays>
+    </I18nextProvider>
+  );
+
   function open(value) {
     const dialog = jest.mocked(DateTimePickerAndroid.open).mockClear();
     const dismiss = jest.mocked(DateTimePickerAndroid.dismiss).mockClear();
@@ -219,7 +228,7 @@ describe('date picker', () => {
         onCancel={() => answers.push('cancelled')}
       />
     );
-    render(picker(), { wrapper: Overlays });
+    render(picker(), { wrapper: Surroundings });
     screen.rerender(picker());
     expect(dialog).toHaveBeenCalledTimes(isIos ? 0 : 1);
 

@@ -28,7 +28,9 @@ export function useAmountForm(
   const { run, busy, problem, abandon } = useTask();
   const { payee, lockedAmount, schedulable } = recipient.lookup;
   const firstAmount = lockedAmount ?? draft?.amount;
-  const destination = accounts.find(({ iban }) => iban === payee.aliasOrIban);
+  const destination = accounts.find(
+    ({ iban, paymentAddress }) => payee.aliasOrIban === iban || payee.aliasOrIban === paymentAddress,
+  );
   const sources = paying.filter((account) => account !== destination);
   const source = sources.find(({ id }) => id === draft?.fromAccountId) ?? sources[0] ?? selected;
 

@@ -5,6 +5,7 @@ import { Avatar } from '../../../shared/components/Avatar';
 import { IconCircle } from '../../../shared/components/Icon';
 import { ChoiceSheet, type Choice } from '../../../shared/components/Sheet';
 import { describeProblem } from '../../../shared/i18n/describe';
+import { shortIdentifier } from '../../../shared/names';
 
 interface Props {
   readings: Reading[];
@@ -22,16 +23,12 @@ export function CodeChoiceSheet({ readings, ...handlers }: Props) {
       return { value, leading, title: t('scan.notPayable'), subtitle: describeProblem(t, value.problem) };
     }
     const { payee, lockedAmount } = value.recipient.lookup;
-    const facts = [
-      lockedAmount && formatXof(lockedAmount),
-      payee.institution,
-      `••\u00a0${addressIn(value.raw).slice(-4)}`,
-    ];
+    const facts = [lockedAmount && formatXof(lockedAmount), payee.institution, shortIdentifier(addressIn(value.raw))];
     return {
       value,
       leading: <Avatar name={payee.name} />,
       title: payee.name,
-      subtitle: facts.filter(Boolean).join(' · '),
+      subtitle: facts.filter(Boolean).join('\n'),
     };
   }
 

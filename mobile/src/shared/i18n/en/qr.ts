@@ -44,7 +44,7 @@ export default {
     received: 'Payment received at {{time}}',
     earlier: 'Received just before',
     unlock: 'Unlock',
-    locked: 'Your code still works. Unlock to see the payments received.',
+    locked: 'Unlock to see the payments received.',
     preparing: {
       title: 'Your code is being prepared',
       text: 'It will show as soon as the payment network gives this account its address.',

@@ -42,7 +42,7 @@ export default {
     received: 'Paiement reçu à {{time}}',
     earlier: 'Reçus juste avant',
     unlock: 'Déverrouiller',
-    locked: 'Votre code fonctionne toujours. Déverrouillez pour voir les paiements reçus.',
+    locked: 'Déverrouillez pour voir les paiements reçus.',
     preparing: {
       title: 'Votre code est en préparation',
       text: 'Il s’affichera dès que le réseau de paiement aura attribué une adresse à ce compte.',

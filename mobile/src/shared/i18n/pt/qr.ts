@@ -44,7 +44,7 @@ export default {
     received: 'Recebido às {{time}}',
     earlier: 'Recebidos pouco antes',
     unlock: 'Desbloquear',
-    locked: 'O código continua a funcionar. Desbloqueie para ver os pagamentos recebidos.',
+    locked: 'Desbloqueie para ver os pagamentos recebidos.',
     preparing: {
       title: 'O código está a ser preparado',
       text: 'Aparece assim que a rede de pagamentos atribuir um endereço a esta conta.',
