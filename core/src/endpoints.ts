@@ -78,6 +78,8 @@ export const endpoints = {
   addAlias: { method: 'post', path: '/v1/aliases' },
   resendAliasCode: { method: 'post', path: '/v1/aliases/:id/code' },
   verifyAlias: { method: 'post', path: '/v1/aliases/:id/verify' },
+  acceptAliasOffer: { method: 'post', path: '/v1/aliases/offer' },
+  moveAlias: { method: 'post', path: '/v1/aliases/:id/move' },
   removeAlias: { method: 'post', path: '/v1/aliases/:id/remove' },
 
   listNotifications: { method: 'get', path: '/v1/notifications' },

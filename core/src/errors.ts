@@ -126,6 +126,9 @@ export const ERROR_CODES = [
   'ALIAS_TAKEN',
   'ALIAS_RESERVED',
   'ALIAS_LIMIT',
+  'ALIAS_REFUSED',
+  'ALIAS_OFFER_EXPIRED',
+  'CLAIM_LIMIT',
 ] as const;
 
 export type ErrorCode = (typeof ERROR_CODES)[number];

@@ -14,6 +14,7 @@ export type Action =
   | { type: 'unlock' }
   | { type: 'editSchedule'; id: string; amount: number; fee: number; date: string; thisTimeOnly?: boolean }
   | { type: 'addAlias'; accountId: string; value: string }
+  | { type: 'moveAlias'; id: string; accountId: string }
   | { type: 'resumeSchedule' | 'removeAlias' | 'revokeDevice'; id: string }
   | { type: 'enableBiometrics'; biometricKey: string }
   | { type: 'changePin'; pin: string; pinKey: string };
@@ -30,6 +31,8 @@ function contentOf(action: Action): (string | number | undefined)[] {
       return [action.id, action.amount, action.fee, action.date, ...(action.thisTimeOnly ? ['this time only'] : [])];
     case 'addAlias':
       return [action.accountId, action.value];
+    case 'moveAlias':
+      return [action.id, action.accountId];
     case 'enableBiometrics':
       return [action.biometricKey];
     case 'changePin':

@@ -33,7 +33,7 @@ type Replaceable<Value> = typeof FIRST_VERSION | { since: Release; before: Value
 /** The first version of the app that can read each value. A notification that an app cannot read is not sent to it. */
 const KNOWN_SINCE: {
   type: Record<Notification['type'], Release>;
-  event: Record<Event, Release | Replaceable<null>>;
+  event: Record<Event, Release | Replaceable<Event | null>>;
   kind: Record<Transfer['kind'], Replaceable<Transfer['kind']>>;
   /** Those that a transfer, a schedule or a key's outcome may hold. Every app copes with any code in a refusal. */
   errorCode: Record<TransferError, Replaceable<ErrorCode>> & Partial<Record<ErrorCode, Replaceable<ErrorCode>>>;
@@ -70,6 +70,13 @@ const KNOWN_SINCE: {
     unusual_transfer: '1.0.0',
     record_incomplete: '1.1.0',
     address_changed: '1.1.0',
+    alias_moved: { since: '1.1.0', before: 'alias_added' },
+    alias_off_record: { since: '1.1.0', before: 'alias_removed' },
+    alias_claimed: '1.1.0',
+    alias_suspended: '1.1.0',
+    alias_kept: '1.1.0',
+    alias_lost: { since: '1.1.0', before: 'alias_removed' },
+    claim_refused: { since: '1.1.0', before: 'alias_refused' },
     // With no event, it is money received, and not a payment that My QR announces.
     posted: { since: '1.1.0', before: null },
     delayed: '1.1.0',
@@ -99,7 +106,7 @@ const KNOWN_SINCE: {
   },
 };
 
-const isSentTo = (version: string, known: Release | Replaceable<null>): boolean =>
+const isSentTo = (version: string, known: Release | Replaceable<unknown>): boolean =>
   typeof known === 'object' || isAtLeast(version, known);
 
 export const canRead = (version: string, { type, event }: Pick<Notification, 'type' | 'event'>): boolean =>

@@ -23,7 +23,8 @@ export function setUpDirectory(bank) {
       const [twin] =
         [...held].find(([alias, one]) => (phone ? alias === phone : one.isAddress && one.iban === holder.iban)) ?? [];
       const lacking = Object.entries(holder).some(([fact, value]) => !value && fact !== 'paymentAddress');
-      if (refused || twin || lacking || !['national_id', 'passport'].includes(holder.idKind))
+      const taken = twin || bank.network.directory.has(phone);
+      if (refused || taken || lacking || !['national_id', 'passport'].includes(holder.idKind))
         return { type: 'aliasCreated', id, alias: null, cause: 'Forbidden', quotedAddress: phone ? undefined : twin };
       const alias = phone ?? crypto.randomUUID();
       held.set(alias, { ...holder, isAddress: !phone });

@@ -26,7 +26,8 @@ async function wait(minutes = 3) {
 
 async function listedCustomer(facts?) {
   const owner = await bank.customer(facts);
-  const alias = await bank.addAlias(owner, 'phone', owner.record.phone);
+  // Not the number on record, which would stop being an alias if the record changed.
+  const alias = await bank.addAlias(owner, 'phone', owner.record.phone.replace('+22177', '+22176'));
   await bank.idle();
   directory.asked();
   return Object.assign(owner, { alias, address: owner.accounts[0].paymentAddress });

@@ -1,12 +1,17 @@
 import { z } from 'zod';
 import { done, listOf, type Calls } from './call';
-import { account, bank, beneficiary, limits, notification, transfer, user } from './entities';
+import { account, alias, bank, beneficiary, limits, notification, transfer, user } from './entities';
 import { id, instant, sequence, wait } from './values';
 
 const overview = z.object({
   user,
   bank,
   accounts: z.array(account),
+  aliases: z.array(alias),
+  aliasOffer: z
+    .object({ value: z.string(), expiresAt: instant })
+    .nullable()
+    .describe('The number that this device proved at a first sign-in, while `acceptAliasOffer` can add it.'),
   limits,
   transfers: z.array(transfer).describe("Each account's last ten, and every one still pending, newest first."),
   recalled: z.array(transfer).describe('Payments received whose recall awaits an answer, however old.'),

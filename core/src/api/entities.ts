@@ -82,7 +82,20 @@ export const alias = z
     type: z.enum(['phone', 'email', 'custom']),
     value: z.string(),
     status: z.enum(['pending', 'active', 'removed']),
-    registering: z.boolean().describe('Pending with its code verified: the network has yet to answer.'),
+    registering: z
+      .boolean()
+      .describe('Pending with its code verified: the network has yet to answer, or a claim to end.'),
+    claim: z
+      .object({
+        stage: z
+          .enum(['requested', 'made', 'received', 'suspended'])
+          .describe(
+            "The customer's own claim is `requested` until the network takes it, and then `made`. One on their number is `received`, and `suspended` once the number has stopped receiving.",
+          ),
+        stopsAt: instant.describe('When the number stops receiving, unless its holder keeps it.'),
+        endsAt: instant.describe('When it passes to the claimant. While `requested`, when the bank stops asking.'),
+      })
+      .nullable(),
     createdAt: instant,
   })
   .meta({ id: 'Alias' });
@@ -312,6 +325,13 @@ export const notification = z
         'unusual_transfer',
         'record_incomplete',
         'address_changed',
+        'alias_moved',
+        'alias_off_record',
+        'alias_claimed',
+        'alias_suspended',
+        'alias_kept',
+        'alias_lost',
+        'claim_refused',
         'delayed',
         'schedule_created',
         'schedule_changed',

@@ -101,15 +101,36 @@ export const identityCalls = {
 
   listAliases: { summary: 'Pending and active aliases.', output: listOf(alias) },
   addAlias: {
-    summary: 'Add a pending alias and send its code. Adding it again gives the same alias.',
+    summary:
+      'Add a pending alias and send its code. Adding it again gives the same alias. ' +
+      "One that is already the customer's moves to this account once the code is verified.",
     input: authorised.extend({ accountId: id, type: alias.shape.type, value: text(300) }),
     output: z.object({ alias, challenge }),
   },
-  resendAliasCode: { summary: 'Send a new code for a pending alias.', output: challenge },
+  resendAliasCode: {
+    summary: 'Send a code for a pending alias, or for a number that someone has claimed.',
+    output: challenge,
+  },
   verifyAlias: {
-    summary: 'Verify the latest code of an alias. A phone alias is then registered with the network.',
+    summary:
+      'Verify the latest code of an alias. A phone number is then registered with the network, or claimed if someone ' +
+      'else has it. Its holder keeps a claimed number in the same way.',
     input: z.object({ code: sixDigits }),
     output: alias,
   },
-  removeAlias: { summary: 'Remove an alias.', input: authorised, output: done },
+  acceptAliasOffer: {
+    summary: 'Add the number of a first sign-in as an alias with no second code, on that device and within 15 minutes.',
+    input: z.object({ accountId: id }),
+    output: alias,
+  },
+  moveAlias: {
+    summary: "Move an alias to another of the customer's accounts.",
+    input: authorised.extend({ accountId: id }),
+    output: alias,
+  },
+  removeAlias: {
+    summary: 'Remove an alias. This gives a claimed number up, or withdraws a claim.',
+    input: authorised,
+    output: done,
+  },
 } satisfies Calls;

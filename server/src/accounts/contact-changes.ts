@@ -1,8 +1,12 @@
+import { sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import type { Database } from '../database/connect';
 import { queueMessages } from '../messaging/outbox';
+import { aliases } from '../store/tables/aliases';
+import { lockAndLoad } from '../store/tracked-tables';
 import type { Author, UnitOfWork } from '../store/unit-of-work';
-import { contactChangedMessage } from './contact-alert';
+import { notifyAliasOwner, removeAliases } from './alias-removal';
+import { aliasRemovedText, contactChangedMessage } from './contact-alert';
 import type { CustomerRecord, RecordChange } from './record-changes';
 
 export const CONTACTS = ['phone', 'email'] as const;
@@ -30,6 +34,18 @@ export const replacedContacts = ({ userId, before, after }: RecordChange) =>
       : [];
   });
 
+/** Returns the ids of the customers who have lost an alias. */
+async function removeTheirAliases(work: UnitOfWork, tx: Database, replaced: ReturnType<typeof replacedContacts>) {
+  const [userIds, values] = [replaced.map(({ userId }) => userId), replaced.map(({ old }) => old)];
+  const theirs = sql`(${aliases.userId}, ${aliases.value}) in (
+    select * from unnest(${sql.param(userIds)}::uuid[], ${sql.param(values)}::text[]))`;
+  const lost = (await removeAliases(tx, theirs, work.now)).filter(({ verifiedAt }) => verifiedAt);
+  const users = lost.map(({ userId }) => userId);
+  work.users.include((await lockAndLoad(tx, [{ users }])).users.all());
+  for (const alias of lost) notifyAliasOwner(work, alias, 'alias_off_record');
+  return new Set(users);
+}
+
 /**
  * Does all that follows when contacts leave their records, in the transaction that changes them and under their
  * customers' locks. Whoever holds the new contact can sign in, so the old one is told, even if it never used the app.
@@ -41,14 +57,21 @@ export async function contactsChanged(
   { author, alertAt = work.now }: { author?: Author; alertAt?: Date },
 ): Promise<void> {
   const replaced = changes.flatMap(replacedContacts);
+  if (replaced.length === 0) return;
   for (const { userId, old } of replaced) work.audit({ userId, action: 'removeContact', note: old, ...author });
+  const lostAlias = await removeTheirAliases(work, tx, replaced);
+
+  const toOld = replaced.map(({ contact, old, language }) => ({
+    to: old,
+    ...contactChangedMessage(language, contact),
+  }));
+  const toOwners = changes.flatMap(({ userId, before, after: { phone } }) =>
+    before && lostAlias.has(userId) && !isPlaceholder(phone)
+      ? { to: phone, text: aliasRemovedText(before.language) }
+      : [],
+  );
   await queueMessages(
     tx,
-    replaced.map(({ contact, old, language }) => ({
-      to: old,
-      ...contactChangedMessage(language, contact),
-      rank: 'essential',
-      at: alertAt,
-    })),
+    [...toOld, ...toOwners].map((message) => ({ ...message, rank: 'essential', at: alertAt })),
   );
 }

@@ -1,4 +1,5 @@
-import { and, eq, isNotNull, isNull, ne, or, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, ne, not, or, sql } from 'drizzle-orm';
+import { randomUUID } from 'node:crypto';
 import type { Database } from '../database/connect';
 import { bulkInsert, isAnyOf } from '../database/statements';
 import { accounts, directoryEntries as entries, type DirectoryEntry } from '../store/tables/accounts';
@@ -51,21 +52,44 @@ export async function wantAddresses(tx: Database, userId: string, now: Date): Pr
 }
 
 export const wantPhoneAlias = (tx: Database, alias: Omit<Subject, 'kind'>, now: Date) =>
-  insertEntries(tx, [newEntry({ ...alias, kind: 'phone' }, now)]);
+  tx
+    .insert(entries)
+    .values(newEntry({ ...alias, kind: 'phone' }, now))
+    .onConflictDoNothing();
 
 /** A change that is under way is left alone: what comes next is decided when it ends. */
 const atRest = or(isNull(entries.change), isNull(entries.dueAt));
 
-const wake = (tx: Database, by: 'id' | 'userId' | 'accountId', ids: string[], now: Date) =>
+const wake = (tx: Database, by: 'id' | 'userId' | 'accountId' | 'value', ids: string[], now: Date) =>
   tx
     .update(entries)
     .set({ ...NO_CHANGE, since: now, dueAt: now })
     .where(and(isAnyOf(entries[by], 'ids'), atRest))
     .execute({ ids });
 
-export async function withdrawPhoneAlias(tx: Database, id: string, now: Date): Promise<void> {
-  await tx.update(entries).set({ wanted: false }).where(eq(entries.id, id));
-  await wake(tx, 'id', [id], now);
+export async function withdrawPhoneAliases(tx: Database, ids: string[], now: Date): Promise<void> {
+  await tx.update(entries).set({ wanted: false }).where(isAnyOf(entries.id, 'ids')).execute({ ids });
+  await wake(tx, 'id', ids, now);
+}
+
+/** The directory cannot change an entry's account. So the old entry is removed, under an id of its own, and a new one made. */
+export async function movePhoneAlias(tx: Database, moved: Omit<Subject, 'kind'>, now: Date): Promise<void> {
+  const [old] = await tx.update(entries).set({ id: randomUUID() }).where(eq(entries.id, moved.id)).returning();
+  if (!old) return;
+  await withdrawPhoneAliases(tx, [old.id], now);
+  await wantPhoneAlias(tx, moved, now);
+}
+
+/**
+ * Tries again what the directory refused while a number was claimed. A removal is taken as already sent, so that a
+ * search comes first: the number may be its claimant's by now.
+ */
+export async function resumeAfterClaim(tx: Database, number: string, now: Date): Promise<void> {
+  await wake(tx, 'value', [number], now);
+  await tx
+    .update(entries)
+    .set({ ...NO_CHANGE, change: 'remove', changeId: sql`gen_random_uuid()`, dueAt: now })
+    .where(and(eq(entries.value, number), not(entries.wanted), isNotNull(entries.holds)));
 }
 
 export async function withdrawAccount(tx: Database, accountId: string, now: Date): Promise<void> {

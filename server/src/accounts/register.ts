@@ -121,9 +121,9 @@ export async function writeRecords(
   await releaseContacts(tx, updated);
   await updateRecords(tx, updated.map(asRow));
   await insertUsers(tx, added.map(asRow));
-  await contactsChanged(work, tx, updated, options);
   // The directory's entries refer to the new accounts.
   await save(tx, work);
+  await contactsChanged(work, tx, updated, options);
   await replaceClosedDefaults(tx, idsOf(changes.filter(({ before, newAccounts }) => before && newAccounts.length > 0)));
 
   // Only customers who have signed in are in the network's directory.

@@ -1,11 +1,15 @@
 import { and, eq, isNotNull, isNull, lte, not, or, sql } from 'drizzle-orm';
 import { identityAsJson, isIncomplete, missingFacts } from '../accounts/record';
 import { headingOf } from '../accounts/records/columns';
+import { PASSES_AFTER } from '../aliases/claims/terms';
 import { outdatedFacts } from '../aliases/directory/plan';
+import { awaitsClaim } from '../aliases/directory/sending';
 import { columnsOf } from '../database/columns';
 import type { Database } from '../database/connect';
 import { accounts, directoryEntries as entries } from '../store/tables/accounts';
+import { aliasClaims } from '../store/tables/aliases';
 import { DEMANDED_FACTS, IDENTITY, users, type DemandedFacts, type Identity } from '../store/tables/identity';
+import { before } from '../support/time';
 import type { List, Window } from './review/list';
 import { printSections, type Line, type Section } from './terminal';
 
@@ -77,7 +81,7 @@ async function stuckChanges(db: Database, until: Date): Promise<Line[]> {
     .from(entries)
     .innerJoin(users, eq(users.id, entries.userId))
     .innerJoin(accounts, eq(accounts.id, entries.accountId))
-    .where(or(isNotNull(entries.refusal), and(isNotNull(entries.dueAt), lte(entries.since, until))))
+    .where(or(isNotNull(entries.refusal), and(isNotNull(entries.dueAt), lte(entries.since, until), not(awaitsClaim))))
     .orderBy(entries.since, users.customerNo);
   return rows.map(({ value, change, refusal, since, customerNo, iban }) => ({
     'Since (UTC)': since,
@@ -86,6 +90,17 @@ async function stuckChanges(db: Database, until: Date): Promise<Line[]> {
     Change: change ?? 'not sent yet',
     'The network says': refusal ?? 'nothing yet',
   }));
+}
+
+/** Those that the network has not taken, that have outlasted their 14 days, or whose answer it has not confirmed. */
+function stuckClaims(db: Database, until: Date): Promise<Line[]> {
+  const { value, direction, status, networkId, openedAt, endedAt, dueAt } = aliasClaims;
+  const notTaken = and(eq(status, 'requested'), lte(openedAt, until));
+  return db
+    .select({ 'Since (UTC)': openedAt, Number: value, Claim: networkId, Direction: direction, Status: status })
+    .from(aliasClaims)
+    .where(and(isNotNull(dueAt), or(notTaken, lte(openedAt, before(until, PASSES_AFTER)), lte(endedAt, until))))
+    .orderBy(openedAt);
 }
 
 export async function directoryLists(db: Database, { until }: Window): Promise<List[]> {
@@ -99,5 +114,6 @@ export async function directoryLists(db: Database, { until }: Window): Promise<L
   return [
     { title: 'Customers to register again', lines: outdated, ...both },
     { title: 'Directory changes refused or unanswered', lines: await stuckChanges(db, until), ...both },
+    { title: 'Claims on numbers that await the network', lines: await stuckClaims(db, until), ...both },
   ];
 }

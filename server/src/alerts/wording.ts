@@ -125,6 +125,38 @@ const TEXTS: Record<ReturnType<typeof topicOf>, Texts | null> = {
     en: 'The alias asked for on your account was refused.',
     pt: 'O alias pedido para a sua conta foi recusado.',
   },
+  alias_moved: {
+    fr: 'Un alias mène désormais à un autre de vos comptes.',
+    en: 'An alias now leads to another of your accounts.',
+    pt: 'Um alias passou para outra das suas contas.',
+  },
+  // The change of record sends its own text, at a pace that a large import sets.
+  alias_off_record: null,
+  alias_claimed: {
+    fr: "Quelqu'un revendique votre numéro. Gardez-le dans l'appli sous 7 jours.",
+    en: 'Someone has claimed your number. Keep it in the app within 7 days.',
+    pt: 'Alguém reivindicou o seu número. Mantenha-o na app em 7 dias.',
+  },
+  alias_suspended: {
+    fr: "Votre numéro revendiqué est suspendu. Gardez-le dans l'appli sous 7 jours.",
+    en: 'Your claimed number no longer receives. Keep it in the app within 7 days.',
+    pt: 'O seu número reivindicado foi suspenso. Mantenha-o na app em 7 dias.',
+  },
+  alias_kept: {
+    fr: 'La revendication a pris fin : votre numéro reste votre alias.',
+    en: 'The claim has ended: your number stays your alias.',
+    pt: 'O pedido terminou: o seu número continua a ser o seu alias.',
+  },
+  alias_lost: {
+    fr: 'Votre numéro revendiqué ne mène plus à votre compte.',
+    en: 'Your claimed number no longer leads to your account.',
+    pt: 'O seu número reivindicado deixou de estar ligado à sua conta.',
+  },
+  claim_refused: {
+    fr: 'Le numéro que vous avez revendiqué a été confirmé par une autre personne.',
+    en: 'Someone else has confirmed the number that you claimed.',
+    pt: 'Outra pessoa confirmou o número que reivindicou.',
+  },
   record_incomplete: {
     fr: "L'alias demandé n'a pas été ajouté : votre dossier est incomplet.",
     en: 'The alias asked for was not added: your record is incomplete.',

@@ -61,9 +61,12 @@ test.each([
   expect(isReserved(alias, 'Banque du Fleuve')).toBe(reserved);
 });
 
-test('the network may answer that a phone alias is taken', async () => {
+test('the network may refuse a number that nobody is found at, and a repeat is told so too', async () => {
   const owner = await bank.customer();
-  expect(await bank.addAlias(owner, 'phone', bank.outsider().alias)).toEqual({ errorCode: 'ALIAS_TAKEN' });
+  bank.network.directory.set(owner.record.phone, undefined);
+  const { alias } = await addPending(owner, 'phone', owner.record.phone);
+  const verify = () => owner.call('verifyAlias', { id: alias.id, input: { code: bank.codeFor(alias.value) } });
+  expect([await verify(), await verify()]).toEqual([{ errorCode: 'ALIAS_REFUSED' }, { errorCode: 'ALIAS_REFUSED' }]);
   expect(await listed(owner)).toEqual([]);
 });
 

@@ -13,7 +13,6 @@ import type { Alias } from '@kinkeli/core/api';
 import { and, eq, gt, isNotNull, ne, or } from 'drizzle-orm';
 import type { Database } from '../database/connect';
 import { aliases, type AliasRow } from '../store/tables/aliases';
-import type { UnitOfWork } from '../store/unit-of-work';
 import { before } from '../support/time';
 
 export const PENDING_ALIAS_LIFETIME = 30 * MINUTE;
@@ -47,63 +46,14 @@ export const ALIAS_READERS: Record<Alias['type'], (text: string, country: Countr
   custom: parseCustomAlias,
 };
 
-/** A customer's aliases, or the one with that id, that are neither removed nor left unverified for too long. */
-export const currentAliases = (db: Database, now: Date, userId: string, id?: string): Promise<AliasRow[]> =>
-  db
-    .select()
-    .from(aliases)
-    .where(
-      and(
-        eq(aliases.userId, userId),
-        id ? eq(aliases.id, id) : undefined,
-        ne(aliases.status, 'removed'),
-        or(isNotNull(aliases.verifiedAt), gt(aliases.createdAt, before(now, PENDING_ALIAS_LIFETIME))),
-      ),
-    )
-    .orderBy(aliases.createdAt);
-
+/** Whether another customer has an e-mail or custom alias. A phone number is never taken, since it can be claimed. */
 export async function isTaken(
   db: Database,
-  { userId, value }: Pick<AliasRow, 'userId' | 'value'>,
+  { userId, type, value }: Pick<AliasRow, 'userId' | 'type' | 'value'>,
   now: Date,
 ): Promise<boolean> {
-  const held = and(
-    eq(aliases.type, 'custom'),
-    ne(aliases.userId, userId),
-    gt(aliases.removedAt, before(now, HELD_AFTER_REMOVAL)),
-  );
-  return (
-    (await db.$count(
-      aliases,
-      and(eq(aliases.value, value), isNotNull(aliases.verifiedAt), or(ne(aliases.status, 'removed'), held)),
-    )) > 0
-  );
+  if (type === 'phone') return false;
+  const held = type === 'custom' ? gt(aliases.removedAt, before(now, HELD_AFTER_REMOVAL)) : undefined;
+  const provedByAnother = and(eq(aliases.value, value), ne(aliases.userId, userId), isNotNull(aliases.verifiedAt));
+  return (await db.$count(aliases, and(provedByAnother, or(ne(aliases.status, 'removed'), held)))) > 0;
 }
-
-export function notifyAliasOwner(
-  work: UnitOfWork,
-  { id, userId, value }: AliasRow,
-  event: 'alias_added' | 'alias_refused' | 'alias_removed' | 'record_incomplete',
-): void {
-  work.notify(userId, { type: 'security', event, payloadId: id, name: value });
-}
-
-export const presentAlias = ({
-  id,
-  userId,
-  accountId,
-  type,
-  value,
-  status,
-  verifiedAt,
-  createdAt,
-}: AliasRow): Alias => ({
-  id,
-  userId,
-  accountId,
-  type,
-  value,
-  status,
-  registering: status === 'pending' && verifiedAt !== null,
-  createdAt: createdAt.toISOString(),
-});

@@ -1,6 +1,8 @@
 import express, { type Express, type Request, type Response } from 'express';
 import { answerIbanCheck } from '../accounts/iban-checks';
+import { claimRefused, claimReported, claimUnknown } from '../aliases/claims/answers';
 import { aliasChanged, aliasChangeRefused, aliasCreated } from '../aliases/directory/answers';
+import { settleAliasesSoon } from '../aliases/directory/sending';
 import type { Context } from '../context';
 import { describeFailure, isOutage } from '../database/failures';
 import type { InboundMessage } from '../gateways/network';
@@ -44,6 +46,9 @@ const HANDLERS: CallbackHandlers = {
   aliasModified: aliasChanged,
   aliasRemoved: aliasChanged,
   aliasChangeRefused,
+  claimReported: (context, message) => claimReported(context, message).then(() => settleAliasesSoon(context)),
+  claimRefused: (context, message) => claimRefused(context, message).then(() => settleAliasesSoon(context)),
+  claimUnknown,
   async paymentRequested(context, message, callback) {
     await paymentRequested(context, message);
     if (!hasOddDeadline(message)) return;

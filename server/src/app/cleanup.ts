@@ -5,7 +5,7 @@ import type { Context } from '../context';
 import { eraseRevokedKeys } from '../identity/devices';
 import { forgetLapsedQuotas } from '../identity/quotas';
 import { AVAILABILITY_TEST_LIFETIME } from '../membership/availability';
-import { aliases } from '../store/tables/aliases';
+import { aliases, aliasOffers } from '../store/tables/aliases';
 import { codes, signIns } from '../store/tables/identity';
 import { availabilityTests } from '../store/tables/membership';
 import { notices } from '../store/tables/notices';
@@ -21,7 +21,8 @@ export async function cleanUp({ db, clock }: Context): Promise<void> {
     .delete(aliases)
     .where(and(isNull(aliases.verifiedAt), lte(aliases.createdAt, before(now, PENDING_ALIAS_LIFETIME))));
   await forgetLapsedQuotas(db, now);
-  for (const table of [signIns, lookupAnswers, notices]) await db.delete(table).where(lte(table.expiresAt, now));
+  for (const table of [signIns, aliasOffers, lookupAnswers, notices])
+    await db.delete(table).where(lte(table.expiresAt, now));
   await db.delete(availabilityTests).where(lte(availabilityTests.createdAt, before(now, AVAILABILITY_TEST_LIFETIME)));
   // These stay a day longer, so that a customer who comes back to one is told that it expired.
   for (const table of [lookups, quotes]) await db.delete(table).where(lte(table.expiresAt, before(now, DAY)));

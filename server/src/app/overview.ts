@@ -1,6 +1,8 @@
 import { and, eq, gt, sql } from 'drizzle-orm';
 import { listAccounts } from '../accounts/list';
 import { isComplete } from '../accounts/record';
+import { openOffer } from '../aliases/offers';
+import { listAliases } from '../aliases/reading';
 import { INDEX_PLANS_ONLY, inSnapshot } from '../database/connect';
 import { prepared } from '../database/statements';
 import type { Handlers } from '../http/handlers';
@@ -49,9 +51,11 @@ export const getOverview: Handlers['getOverview'] = ({ pool, clock, settings }, 
     async (tx) => {
       const { userId, biometricKey } = caller;
       const now = clock.now();
-      const [[found], accounts, transfers, recalled, beneficiaries] = await Promise.all([
+      const [[found], accounts, aliases, aliasOffer, transfers, recalled, beneficiaries] = await Promise.all([
         readCustomer(tx).execute({ userId, now: now.toISOString() }),
         listAccounts(tx, userId),
+        listAliases(tx, now, userId),
+        openOffer(tx, caller, now),
         recentTransfers(tx, userId),
         askedBack(tx, userId, now),
         listBeneficiaries(tx, userId),
@@ -74,6 +78,8 @@ export const getOverview: Handlers['getOverview'] = ({ pool, clock, settings }, 
         },
         bank: settings.bank,
         accounts,
+        aliases,
+        aliasOffer,
         limits: limitsOf(settings, user, now),
         transfers,
         recalled,

@@ -1,5 +1,6 @@
 import { DAY, MINUTE, SECOND } from '@kinkeli/core';
 import { queueAlerts } from '../alerts/due';
+import { pursueClaims } from '../aliases/claims/sending';
 import { updateDirectory } from '../aliases/directory/sending';
 import type { Context } from '../context';
 import { totalJournal } from '../ledger/totals';
@@ -32,6 +33,7 @@ const JOBS: Record<string, (context: Context) => Promise<void>> = {
   sendRefusals,
   applyEarlyRecalls,
   advanceRecalls,
+  pursueClaims,
   updateDirectory,
   testAvailability,
   askForParticipants,

@@ -1,6 +1,6 @@
-import { and, eq, isNotNull, isNull, ne } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, ne, sql } from 'drizzle-orm';
+import { notifyAliasOwner, removeAliases } from '../accounts/alias-removal';
 import { withdrawAccount } from '../accounts/directory-entries';
-import { notifyAliasOwner } from '../aliases/rules';
 import type { Database } from '../database/connect';
 import { cancelOpenRequests, markDeclined } from '../requests/rules';
 import { accounts, type AccountRow } from '../store/tables/accounts';
@@ -33,11 +33,11 @@ export async function checkClosable(tx: Database, account: AccountRow): Promise<
 
 /** Takes from a closed account its aliases, its payment address, its schedules, its requests and its recalls. */
 export async function windDown(work: UnitOfWork, tx: Database, { id, userId }: AccountRow): Promise<void> {
-  const removed = await tx
-    .update(aliases)
-    .set({ status: 'removed', removedAt: work.now })
-    .where(and(eq(aliases.userId, userId), eq(aliases.accountId, id), ne(aliases.status, 'removed')))
-    .returning();
+  const removed = await removeAliases(
+    tx,
+    sql`${eq(aliases.userId, userId)} and ${eq(aliases.accountId, id)}`,
+    work.now,
+  );
   for (const alias of removed) if (alias.verifiedAt) notifyAliasOwner(work, alias, 'alias_removed');
   await withdrawAccount(tx, id, work.now);
   await tx.delete(schedules).where(and(eq(schedules.userId, userId), eq(schedules.accountId, id)));

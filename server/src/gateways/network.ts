@@ -1,3 +1,4 @@
+import type { ClaimIn, ClaimOut } from './messages/claims';
 import type { DirectoryIn, DirectoryOut } from './messages/directory';
 import type { LookupIn, LookupOut } from './messages/lookups';
 import type { MembershipIn, MembershipOut } from './messages/membership';
@@ -14,12 +15,13 @@ export type { ForeignParty, OwnParty } from './messages/parties';
 
 /** `from` is this bank's member code, and `inReplyTo` the `messageId` of the network's message. */
 export type OutboundMessage =
-  LookupOut | OrderOut | SettlementOut | DirectoryOut | RequestOut | RecallOut | MembershipOut | ReportOut;
+  LookupOut | OrderOut | SettlementOut | DirectoryOut | ClaimOut | RequestOut | RecallOut | MembershipOut | ReportOut;
 
 export type InboundMessage =
   | LookupIn
   | SettlementIn
   | DirectoryIn
+  | ClaimIn
   | RequestIn
   | RecallIn
   | MembershipIn

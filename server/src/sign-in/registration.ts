@@ -4,6 +4,7 @@ import { eq } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import { wantAddresses } from '../accounts/directory-entries';
 import { updateDirectorySoon } from '../aliases/directory/sending';
+import { offerAsAlias } from '../aliases/offers';
 import type { Database } from '../database/connect';
 import type { Handlers } from '../http/handlers';
 import { customerWith } from '../identity/customers';
@@ -130,6 +131,8 @@ async function register(
     await revokeDevices(work, tx, user.id, 'SESSION_REVOKED', registered.deviceId);
     restrictAfterRecovery(work, lockedUser);
   }
+  if (kind === 'firstSignIn' && signIn.contact === user.phone)
+    await offerAsAlias(tx, registered.deviceId, user.phone, work.now);
   await wantAddresses(tx, user.id, work.now);
   report(work, kind, registered, input);
   if (kind === 'pinReset') await pauseSuspectSchedules(work, tx, user.id);

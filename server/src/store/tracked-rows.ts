@@ -16,6 +16,11 @@ export class TrackedRows<Row extends object, Changeable extends keyof Row = neve
     if (this.keyOf) this.rows.set(this.keyOf(row), row);
   }
 
+  /** Takes in rows that were loaded later. One that is already here stays as it is. */
+  include(loaded: Row[]): void {
+    for (const row of loaded) if (!this.find(this.keyOf?.(row))) this.index(row);
+  }
+
   find(key: string | null | undefined): Row | undefined {
     return key ? this.rows.get(key) : undefined;
   }

@@ -1,6 +1,7 @@
 import { parseAlias } from '@kinkeli/core';
 import type { Holder } from '../accounts/holders';
 import { findByNumber } from '../accounts/numbers';
+import { formerOwners } from '../aliases/reading';
 import type { Database } from '../database/connect';
 import type { Inbound } from '../gateways/network';
 import { findInBank } from '../recipients/directory';
@@ -11,15 +12,26 @@ async function findByAlias(db: Database, written = ''): Promise<Holder | undefin
   return alias.ok && ['phone', 'address'].includes(alias.value.type) ? findInBank(db, alias.value) : undefined;
 }
 
-/** Whom an incoming transfer or request is for. If it gives an IBAN, the alias is ignored, even if the IBAN is unknown. */
-export async function findPayee(
+type Naming = Pick<Inbound<'transferReceived'>, 'payeeIban' | 'payeeNumber' | 'payeeAlias'>;
+
+/** Beside an IBAN, the alias finds nobody, even if the IBAN is unknown. */
+async function findNamed(
   db: Database,
-  {
-    payeeIban,
-    payeeNumber = '',
-    payeeAlias,
-  }: Pick<Inbound<'transferReceived'>, 'payeeIban' | 'payeeNumber' | 'payeeAlias'>,
+  { payeeIban, payeeNumber = '', payeeAlias }: Naming,
 ): Promise<Holder | undefined> {
   if (payeeIban) return findByNumber(db, payeeIban);
   return (await findByNumber(db, payeeNumber)) ?? (await findByAlias(db, payeeAlias ?? payeeNumber));
+}
+
+/**
+ * Whom an incoming transfer or request is for. The directory may still give a number's former owner, so the account
+ * that it gave is not believed then.
+ */
+export async function findPayee(db: Database, naming: Naming): Promise<Holder | undefined> {
+  const { payeeAlias = '' } = naming;
+  const [holder, former] = await Promise.all([
+    findNamed(db, naming),
+    payeeAlias.startsWith('+') ? formerOwners(db, payeeAlias) : undefined,
+  ]);
+  return holder && former?.includes(holder.user.id) ? undefined : holder;
 }

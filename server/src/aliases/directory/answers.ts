@@ -24,7 +24,9 @@ async function applyRefusal(context: Context, entry: DirectoryEntry, refusal = N
   const value = entry.value ?? quoted;
   // Such a refusal may only mean that the change had been made already, which one search settles.
   const mayBeMade = entry.change === 'remove' || (entry.change === 'create' && (entry.repeated || quoted !== null));
-  if (!mayBeMade || !value) return changeRefused(context, entry, refusal);
+  // Only a search tells that a number was refused because someone else has it.
+  const mayBeHeld = entry.change === 'create' && entry.kind === 'phone';
+  if (!(mayBeMade || mayBeHeld) || !value) return changeRefused(context, entry, refusal);
   await context.db
     .update(entries)
     .set({ value, refusal, dueAt: context.clock.now() })
@@ -46,8 +48,8 @@ export async function aliasChanged(context: Context, answer: Inbound<'aliasModif
   const entry = await findEntry(context, awaiting(answer.alias, answer.type === 'aliasRemoved' ? 'remove' : 'modify'));
   if (!entry) return;
   await changeMade(context, entry, { value: entry.value, holds: entry.sent });
-  // Nobody at another bank can pay the customer until the entry is back.
-  if (entry.renew) updateDirectorySoon(context);
+  // Nobody at another bank can pay the customer until the entry is back, or the number's next one is made.
+  if (entry.renew || !entry.wanted) updateDirectorySoon(context);
 }
 
 export async function aliasChangeRefused(context: Context, answer: Inbound<'aliasChangeRefused'>): Promise<void> {

@@ -1,17 +1,19 @@
 import { SECOND } from '@kinkeli/core';
-import { and, eq, isNull, sql } from 'drizzle-orm';
+import { and, eq, isNull, not, sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import { NO_CHANGE } from '../../accounts/directory-entries';
 import { asParty, holderOf, memberCodeOf, type Holder } from '../../accounts/holders';
-import { newEndToEndId } from '../../accounts/member-codes';
+import { isOwnCode, newEndToEndId } from '../../accounts/member-codes';
 import type { Context } from '../../context';
 import { someDue, workThrough } from '../../database/claims';
 import { SEND_TIMEOUT, type ForeignParty, type OutboundMessage } from '../../gateways/network';
 import { askNetwork } from '../../recipients/directory';
 import { directoryEntries as entries, type DirectoryEntry } from '../../store/tables/accounts';
+import { aliasClaims } from '../../store/tables/aliases';
 import type { ListedIdentity } from '../../store/tables/identity';
 import { isRefused } from '../../support/refusal';
 import { after } from '../../support/time';
+import { pursueClaims } from '../claims/sending';
 import { changeMade, changeRefused, sameChange } from './outcomes';
 import { planFor } from './plan';
 
@@ -40,13 +42,14 @@ async function search(
   context: Context,
   { kind, value }: DirectoryEntry,
   holder: Holder,
-): Promise<ForeignParty | 'absent' | 'elsewhere' | 'unanswered'> {
+): Promise<ForeignParty | 'absent' | 'other_account' | 'other_institution' | 'unanswered'> {
   // A lost address cannot be searched for. Asked for again, it is either made or quoted in the refusal.
   if (!value) return 'absent';
   const endToEndId = newEndToEndId(memberCodeOf(context.settings, holder), context.clock.now());
   const found = await askNetwork(context, { type: kind, value }, { type: 'findAlias', endToEndId, alias: value });
   if (isRefused(found)) return found.body.errorCode === 'ALIAS_NOT_FOUND' ? 'absent' : 'unanswered';
-  return found.account === holder.account.iban ? found : 'elsewhere';
+  if (found.account === holder.account.iban) return found;
+  return isOwnCode(context.settings, found.participant) ? 'other_account' : 'other_institution';
 }
 
 /** A search gives the name and the ID number. The phone and the city are left unknown, so that they are sent. */
@@ -78,9 +81,16 @@ async function searchThenAct(context: Context, entry: DirectoryEntry, holder: Ho
     const ownWork = change === 'create' && (refusal === null || entry.repeated);
     return changeMade(context, entry, { value, holds: ownWork ? sent : asFound(sent, found) });
   }
-  if (!listed && (change === 'remove' || !entry.wanted)) return changeMade(context, entry, { value, holds: null });
+  if (!listed && (change === 'remove' || !entry.wanted)) {
+    await changeMade(context, entry, { value, holds: null });
+    return updateDirectorySoon(context);
+  }
+  if (found === 'other_institution') {
+    await changeRefused(context, entry, refusal ?? 'It leads to another institution', true);
+    return settleAliasesSoon(context);
+  }
   if (refusal !== null) return changeRefused(context, entry, refusal);
-  if (found === 'elsewhere') return changeRefused(context, entry, 'It leads to another account');
+  if (found === 'other_account') return changeRefused(context, entry, 'It leads to another account');
   if (change === 'read') return changeRefused(context, entry, 'It is not in the directory');
   return repeat(context, entry, holder);
 }
@@ -116,6 +126,15 @@ const hasItsTurn = sql`(${entries.holds} is not null or not ${entries.wanted} or
   where other.due_at is not null and (other.renew or not other.wanted)
     and (other.value = ${entries.value} or (other.renew and other.user_id = ${entries.userId}))))`;
 
+/**
+ * The directory takes no change to a number until another institution's claim on it has ended. If that number is to be
+ * registered again, its holder's other entries wait with it, since none could come back before it has gone.
+ */
+export const awaitsClaim = sql`exists (select from ${aliasClaims} claim
+  where claim.direction = 'incoming' and claim.due_at is not null and (claim.value = ${entries.value}
+    or (${entries.renew} and claim.value in (
+      select other.value from ${entries} other where other.user_id = ${entries.userId} and other.renew))))`;
+
 /** Sends each change that the directory needs, until the network confirms or refuses it. */
 export const updateDirectory = (context: Context): Promise<void> =>
   workThrough(
@@ -124,10 +143,17 @@ export const updateDirectory = (context: Context): Promise<void> =>
       context.db
         .update(entries)
         .set({ dueAt: after(context.clock.now(), RETRY_AFTER) })
-        .where(someDue(entries.id, entries.dueAt, context.clock.now(), hasItsTurn))
+        .where(someDue(entries.id, entries.dueAt, context.clock.now(), and(hasItsTurn, not(awaitsClaim))))
         .returning(),
     (entry) => advance(context, entry),
   );
 
 export const updateDirectorySoon = (context: Context): void =>
   context.tasks.run('updateDirectory', updateDirectory(context));
+
+/** Claims go first, since the end of one may free a number for its next entry. */
+export const settleAliasesSoon = (context: Context): void =>
+  context.tasks.run(
+    'pursueClaims',
+    pursueClaims(context).finally(() => updateDirectorySoon(context)),
+  );

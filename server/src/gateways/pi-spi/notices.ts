@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { NoticeKind } from '../messages/notices';
 import type { Inbound } from '../network';
+import { claimCreation, claimDecision, claimInNotice, claimReading } from './claims';
 import { NO_EFFECT, reader, type Reader } from './codec';
 import { optional, text } from './fields';
 import { readBalances, readReportPage, REPORT_ID } from './reports';
@@ -19,7 +20,9 @@ function summarise(body: Record<string, unknown>, fields: string[]): string {
   return given.join(', ');
 }
 
-type Coverage = (body: Record<string, unknown>) => Pick<Inbound<'notice'>, 'memberCode' | 'period'>;
+type Coverage = (
+  body: Record<string, unknown>,
+) => Pick<Inbound<'notice'>, 'memberCode' | 'period' | 'outcomes' | 'routine'>;
 
 const noticeOf = (kind: NoticeKind, referenceField: string, fields: string[], coverage?: Coverage): Reader =>
   reader({}, (body) => ({
@@ -41,6 +44,7 @@ const event = reader({ evenement: scalar, evenementDescription: scalar, msgId: s
     reference: body.msgId,
     summary: [name, description].filter(Boolean).join(': '),
     outcomes: id ? [{ type: 'reportReady', id }] : undefined,
+    ...(kind === 'claim' && claimInNotice(description ?? '', body.evenementDate)),
   };
 });
 
@@ -89,7 +93,13 @@ const balances = listOf(
 );
 const invoices = listOf('invoice', 'listeGroupeFacture', ['groupeId', 'senderName']);
 export const recallNotice = noticeOf('recall', 'endToEndId', ['statut', 'raison']);
-const claim = noticeOf('claim', 'identifiantRevendication', ['alias', 'statut', 'detenteur', 'revendicateur']);
+const claim = (meaning: Coverage) =>
+  noticeOf(
+    'claim',
+    'identifiantRevendication',
+    ['alias', 'statut', 'detenteur', 'revendicateur', 'raisonRejet'],
+    meaning,
+  );
 
 export const noticeReaders = {
   '/notifications/test-connectivite': ping,
@@ -105,8 +115,8 @@ export const noticeReaders = {
   '/rapports/factures/reponses': invoices,
   '/rapports/telechargements/reponse': report,
   '/rapports/telechargements/reponses': report,
-  '/revendications/reponses': claim,
-  '/revendications/recuperation/reponses': claim,
-  '/revendications/acceptation/reponses': claim,
-  '/revendications/rejet/reponses': claim,
+  '/revendications/reponses': claim(claimCreation),
+  '/revendications/recuperation/reponses': claim(claimReading),
+  '/revendications/acceptation/reponses': claim(claimDecision),
+  '/revendications/rejet/reponses': claim(claimDecision),
 };

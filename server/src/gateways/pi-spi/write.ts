@@ -1,4 +1,5 @@
 import type { Outbound, OutboundMessage } from '../network';
+import { claimWriters } from './claims';
 import type { Writers, Written } from './codec';
 import { directoryWriters } from './directory';
 import { lookupWriters } from './lookups';
@@ -14,6 +15,7 @@ const WRITERS: Writers = {
   ...orderWriters,
   ...settlementWriters,
   ...directoryWriters,
+  ...claimWriters,
   ...requestWriters,
   ...recallWriters,
   ...membershipWriters,

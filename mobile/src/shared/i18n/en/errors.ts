@@ -121,6 +121,11 @@ export default {
     SCHEDULE_MISSED: 'The bank could not make it on that day.',
     HOLDER_CHANGED: 'This account has a new holder. Choose the recipient again.',
     FEE_CHANGED: 'The fee has changed. Check it and confirm again.',
+    ALIAS_REFUSED:
+      'The payment network cannot take this number at the moment. Try again in a few days, or contact the bank.',
+    ALIAS_OFFER_EXPIRED: 'This number now needs a new code. Add it in Settings, under My aliases.',
+    CLAIM_LIMIT:
+      'This number is in use, and you have already made 3 claims in 30 days. Try again later, or contact the bank.',
     ALIAS_TAKEN: 'This alias is already taken.',
     ALIAS_RESERVED: 'This name is reserved. Choose another.',
     ALIAS_LIMIT: 'You have as many aliases as allowed. Remove one first.',

@@ -139,6 +139,34 @@ export default {
         title: 'Alias removed',
         text: '{{name}} no longer leads to your account.',
       },
+      alias_moved: {
+        title: 'Alias moved',
+        text: '{{name}} now leads to another of your accounts.',
+      },
+      alias_off_record: {
+        title: 'Alias removed',
+        text: 'The bank took {{name}} off your record, so it no longer leads to your account.',
+      },
+      alias_claimed: {
+        title: 'Your number is being claimed',
+        text: 'Someone says that {{name}} is now theirs. Keep it, or it stops receiving in 7 days.',
+      },
+      alias_suspended: {
+        title: 'Your number no longer receives',
+        text: 'The claim on {{name}} has had no answer. You have 7 days left to keep it.',
+      },
+      alias_kept: {
+        title: 'The number stays yours',
+        text: 'The claim on {{name}} has ended.',
+      },
+      alias_lost: {
+        title: 'Number passed on',
+        text: '{{name}} has gone to the person who claimed it.',
+      },
+      claim_refused: {
+        title: 'Claim unsuccessful',
+        text: 'Someone else has since confirmed {{name}} with a code.',
+      },
       record_incomplete: {
         title: 'Alias not added',
         text: 'To add {{name}}, have your record completed at the bank.',
@@ -149,7 +177,7 @@ export default {
       },
       alias_refused: {
         title: 'Alias refused',
-        text: '{{name}} is already taken on the payment network.',
+        text: 'The payment network did not accept {{name}}. Try again later, or contact the bank.',
       },
     },
   },

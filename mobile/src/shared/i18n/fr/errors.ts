@@ -126,6 +126,11 @@ export default {
     SCHEDULE_MISSED: 'La banque n’a pas pu l’exécuter ce jour-là.',
     HOLDER_CHANGED: 'Ce compte a changé de titulaire. Choisissez de nouveau le bénéficiaire.',
     FEE_CHANGED: 'Les frais ont changé. Vérifiez-les et confirmez de nouveau.',
+    ALIAS_REFUSED:
+      'Le réseau de paiement ne peut pas accepter ce numéro pour le moment. Réessayez dans quelques jours ou contactez la banque.',
+    ALIAS_OFFER_EXPIRED: 'Ce numéro demande maintenant un nouveau code. Ajoutez-le depuis Mes alias.',
+    CLAIM_LIMIT:
+      'Ce numéro est utilisé, et vous avez déjà fait 3 revendications en 30 jours. Réessayez plus tard ou contactez la banque.',
     ALIAS_TAKEN: 'Cet alias est déjà pris.',
     ALIAS_RESERVED: 'Ce nom est réservé. Choisissez-en un autre.',
     ALIAS_LIMIT: 'Vous avez atteint le nombre maximal d’alias. Retirez-en un d’abord.',

@@ -137,6 +137,34 @@ export default {
         title: 'Alias retiré',
         text: '{{name}} ne mène plus à votre compte.',
       },
+      alias_moved: {
+        title: 'Alias déplacé',
+        text: '{{name}} mène désormais à un autre de vos comptes.',
+      },
+      alias_off_record: {
+        title: 'Alias retiré',
+        text: 'La banque a retiré {{name}} de votre dossier : cet alias ne mène plus à votre compte.',
+      },
+      alias_claimed: {
+        title: 'Votre numéro est revendiqué',
+        text: 'Quelqu’un déclare que le {{name}} est désormais le sien. Gardez-le, sinon il ne recevra plus rien dans 7 jours.',
+      },
+      alias_suspended: {
+        title: 'Votre numéro ne reçoit plus',
+        text: 'La revendication du {{name}} est restée sans réponse. Il vous reste 7 jours pour le garder.',
+      },
+      alias_kept: {
+        title: 'Le numéro reste le vôtre',
+        text: 'La revendication du {{name}} a pris fin.',
+      },
+      alias_lost: {
+        title: 'Numéro cédé',
+        text: 'Le {{name}} est passé à la personne qui l’a revendiqué.',
+      },
+      claim_refused: {
+        title: 'Revendication sans suite',
+        text: 'Une autre personne a depuis confirmé le {{name}} par un code.',
+      },
       record_incomplete: {
         title: 'Alias non ajouté',
         text: 'Pour ajouter {{name}}, faites compléter votre dossier à la banque.',
@@ -147,7 +175,7 @@ export default {
       },
       alias_refused: {
         title: 'Alias refusé',
-        text: '{{name}} est déjà pris sur le réseau de paiement.',
+        text: 'Le réseau de paiement n’a pas accepté le {{name}}. Réessayez plus tard ou contactez la banque.',
       },
     },
   },

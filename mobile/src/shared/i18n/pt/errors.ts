@@ -121,6 +121,10 @@ export default {
     SCHEDULE_MISSED: 'O banco não o conseguiu executar nesse dia.',
     HOLDER_CHANGED: 'Esta conta mudou de titular. Escolha de novo o beneficiário.',
     FEE_CHANGED: 'A comissão mudou. Reveja-a e confirme de novo.',
+    ALIAS_REFUSED:
+      'De momento, a rede de pagamentos não pode aceitar este número. Tente dentro de alguns dias ou contacte o banco.',
+    ALIAS_OFFER_EXPIRED: 'Este número precisa agora de um novo código. Adicione-o em Os meus aliases.',
+    CLAIM_LIMIT: 'Este número está em uso e já fez 3 reivindicações em 30 dias. Tente mais tarde ou contacte o banco.',
     ALIAS_TAKEN: 'Este alias já está a ser usado.',
     ALIAS_RESERVED: 'Este nome está reservado. Escolha outro.',
     ALIAS_LIMIT: 'Atingiu o número máximo de aliases. Remova um primeiro.',

@@ -139,6 +139,34 @@ export default {
         title: 'Alias removido',
         text: '{{name}} já não está associado à sua conta.',
       },
+      alias_moved: {
+        title: 'Alias mudado',
+        text: '{{name}} está agora ligado a outra das suas contas.',
+      },
+      alias_off_record: {
+        title: 'Alias removido',
+        text: 'O banco retirou {{name}} da sua ficha, pelo que deixou de estar ligado à sua conta.',
+      },
+      alias_claimed: {
+        title: 'O seu número foi reivindicado',
+        text: 'Alguém diz que o {{name}} agora lhe pertence. Mantenha-o, ou deixa de receber dentro de 7 dias.',
+      },
+      alias_suspended: {
+        title: 'O seu número deixou de receber',
+        text: 'A reivindicação do {{name}} ficou sem resposta. Restam 7 dias para o manter.',
+      },
+      alias_kept: {
+        title: 'O número continua seu',
+        text: 'A reivindicação do {{name}} terminou.',
+      },
+      alias_lost: {
+        title: 'Número cedido',
+        text: 'O {{name}} passou para a pessoa que o reivindicou.',
+      },
+      claim_refused: {
+        title: 'Reivindicação sem efeito',
+        text: 'Outra pessoa confirmou entretanto o {{name}} com um código.',
+      },
       record_incomplete: {
         title: 'Alias não adicionado',
         text: 'Para adicionar {{name}}, peça ao banco que complete a sua ficha.',
@@ -149,7 +177,7 @@ export default {
       },
       alias_refused: {
         title: 'Alias recusado',
-        text: '{{name}} já está a ser usado na rede de pagamentos.',
+        text: 'A rede de pagamentos não aceitou o {{name}}. Tente mais tarde ou contacte o banco.',
       },
     },
   },
