@@ -5,7 +5,9 @@ import { handler } from './messages';
 import * as schema from './schema';
 
 export const outsiderWith = (books: Books, alias: string): PayeeKey | undefined =>
-  books.newHolders.get(alias) ?? findPayee(({ phone, address }) => alias === phone || alias === address);
+  (books.newHolders.get(alias) ?? findPayee(({ phone, address }) => alias === phone || alias === address)) || undefined;
+
+export const claimOn = (books: Books, alias: string) => books.claims.get(books.claimed.get(alias) ?? '');
 
 /** The directory's entry under the payment address of one of the bank's accounts. */
 export const registeredHolder = (books: Books, iban: string): Holder | undefined =>
@@ -15,6 +17,7 @@ export const addressOf = (books: Books, iban: string): string | undefined => reg
 
 const EXISTS = { statut: 'ECHEC', raisonRejet: 'Cet alias existe déjà' };
 const UNKNOWN = { statut: 'ECHEC', raisonRejet: 'Cet alias est inconnu' };
+const CLAIMED = { statut: 'ECHEC', raisonRejet: 'Cet alias est revendiqué' };
 const NO_PASSPORT = { statut: 'ECHEC', raisonRejet: 'Ce client n’est pas identifié par un passeport' };
 
 /** The bank's own entries in the directory. No change can be made twice: the second try fails. */
@@ -61,6 +64,7 @@ export function aliasHandlers({ books, post }: Platform) {
       const reply = (outcome: object) => post('/alias/modification/reponses', { alias, ...outcome });
       const holder = books.aliases.get(alias);
       if (!holder) return reply(UNKNOWN);
+      if (claimOn(books, alias)) return reply(CLAIMED);
       if (change.numeroPasseport && holder.idSystem !== 'CCPT') return reply(NO_PASSPORT);
       books.aliases.set(alias, {
         ...holder,
@@ -74,6 +78,7 @@ export function aliasHandlers({ books, post }: Platform) {
     }),
 
     '/alias/suppression': handler(schema.aliasRemoval, ({ alias }) => {
+      if (claimOn(books, alias)) return post('/alias/suppression/reponses', { alias, ...CLAIMED });
       const iban = books.aliases.get(alias)?.iban;
       // An address is never given out twice.
       if (iban && alias === addressOf(books, iban))

@@ -64,6 +64,22 @@ export interface BookedReturn {
   at: number;
 }
 
+export interface BookedClaim {
+  id: string;
+  alias: string;
+  /** `out` if the bank made it. */
+  direction: 'out' | 'in';
+  outsider: PayeeKey;
+  /** The two member codes. */
+  holder: string;
+  claimant: string;
+  status: 'INITIEE' | 'ACCEPTEE' | 'REJETEE';
+  /** How the bank hears of what the other side does: on the claims' own path, or among the notices. */
+  toldBy: 'answer' | 'notice';
+  at: number;
+  endedAt?: number;
+}
+
 /** A member code's clearing period, by the clock. It ends before `to`. */
 export interface ReportPeriod {
   code: string;
@@ -118,8 +134,11 @@ export const openBooks = (store: Store) => ({
   /** By member code: the institutions that have joined, or whose status has changed. */
   members: store.table<Member>('members'),
   refusals: store.table<Refusal>('refusals'),
-  /** Phone numbers of the directory that have passed to someone else. */
-  newHolders: store.table<PayeeKey>('newHolders'),
+  /** Phone numbers of the directory that have passed to someone else, or to nobody. */
+  newHolders: store.table<PayeeKey | false>('newHolders'),
+  claims: store.table<BookedClaim>('claims'),
+  /** By phone number: the id of the claim that is under way. */
+  claimed: store.table<string>('claimed'),
   /** By id: the reports that are ready to be fetched. */
   reports: store.table<ReportPeriod>('reports'),
   otherLines: store.table<OtherLine>('otherLines'),

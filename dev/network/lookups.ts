@@ -1,4 +1,5 @@
-import { addressOf, outsiderWith } from './aliases';
+import { DAY } from '@kinkeli/core';
+import { addressOf, claimOn, outsiderWith } from './aliases';
 import type { AnsweredLookup, Platform } from './books';
 import type { OutsidePayee } from './directory';
 import { holderOf, PAYEE_KEYS, payeeOf, type Holder } from './holders';
@@ -6,6 +7,8 @@ import { isEnabled, isListed } from './members';
 import { handler, newMessageId } from './messages';
 import { accountFaults } from './rules';
 import * as schema from './schema';
+
+const LOCKED_AFTER = 7 * DAY;
 
 const DIRECTORY_ID_FIELDS: Record<string, string> = { CCPT: 'numeroPasseport', TXID: 'identificationFiscale' };
 
@@ -60,7 +63,7 @@ const BY_ACCOUNT = new Map(
 );
 
 /** The search for an alias, and the check of an account. */
-export function lookupHandlers({ books, post }: Platform) {
+export function lookupHandlers({ books, clock, post }: Platform) {
   const isFoundBy = ({ institution, phone, phoneIsNoAlias }: OutsidePayee, alias: string) =>
     isListed(books, institution.code) && !(phoneIsNoAlias && alias === phone);
 
@@ -73,6 +76,9 @@ export function lookupHandlers({ books, post }: Platform) {
 
   return {
     '/alias/recherche': handler(schema.search, ({ endToEndId, alias }) => {
+      const claim = claimOn(books, alias);
+      if (claim && clock.now().getTime() >= claim.at + LOCKED_AFTER)
+        return post('/alias/recherche/reponses', { endToEndId, valeurAlias: alias, statut: 'ECHEC' });
       const named = outsiderWith(books, alias);
       const outsider = named && isFoundBy(payeeOf(named), alias) ? named : undefined;
       if (outsider && !note(endToEndId, { outsider, alias })) return;

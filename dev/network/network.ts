@@ -4,6 +4,7 @@ import { systemClock, type Clock } from '@kinkeli/server/gateways/clock';
 import { aliasHandlers } from './aliases';
 import { createAvailability } from './availability';
 import { openBooks, type Platform } from './books';
+import { createClaims } from './claims';
 import { createClearing } from './clearing';
 import { createCourier, type Mishandling, type WireMessage } from './courier';
 import { createFailures, type Mishap } from './failures';
@@ -48,6 +49,7 @@ export async function startNetwork(options: NetworkOptions = {}) {
   const availability = createAvailability(platform);
   const incoming = createIncoming(platform, clearing, [returns.takeAnswer, availability.takeAnswer]);
   const requests = createRequests(platform, incoming);
+  const claims = createClaims(platform);
   const reports = createReports(platform);
   const handlers = new Map<string, Handler>(
     Object.entries({
@@ -57,6 +59,7 @@ export async function startNetwork(options: NetworkOptions = {}) {
       ...members.handlers,
       ...incoming.handlers,
       ...requests.handlers,
+      ...claims.handlers,
       ...reports.handlers,
     }),
   );
@@ -72,7 +75,7 @@ export async function startNetwork(options: NetworkOptions = {}) {
   }
 
   async function runDue() {
-    await Promise.all([clearing.runDue(), returns.runDue()]);
+    await Promise.all([clearing.runDue(), claims.runDue(), returns.runDue()]);
   }
 
   const listener = await listen(async (request, response) => {
@@ -99,6 +102,8 @@ export async function startNetwork(options: NetworkOptions = {}) {
     returnable: returns.returnable,
     requestIn: requests.requestIn,
     answerRequest: requests.answerRequest,
+    claimIn: claims.claimIn,
+    answerClaim: claims.answerClaim,
     members: members.list,
     setMember: members.set,
     announceMembers: members.announce,

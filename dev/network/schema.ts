@@ -188,6 +188,11 @@ export const aliasRemoval = z.strictObject({
   raisonSuppression: z.enum(['DEMANDE_CLIENT', 'FERMETURE_COMPTE_CLIENT']),
 });
 
+export const claim = z.strictObject({ alias: phone });
+export const claimReading = z.strictObject({ identifiantRevendication: text });
+export const claimRejection = claimReading.extend({ dateAction: z.iso.datetime({ precision: 3 }) });
+export const claimAcceptance = claimRejection.extend({ auteurAction: z.enum(['CLIENT', 'PARTICIPANT']) });
+
 export const listRequest = z.strictObject({ msgId, requete: z.literal('ALLL') });
 
 /** The bank asks for no invoice, which is the third type. */

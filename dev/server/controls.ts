@@ -149,6 +149,18 @@ export const createControls = (stack: () => Promise<Stack>) => ({
     return test;
   }),
 
+  /** A payee claims the customer's phone number. */
+  claimIn: control(
+    fromOutside.pick({ to: true, from: true }).extend({ toldBy: z.enum(['answer', 'notice']).optional() }),
+    async ({ to, from, toldBy }) => (await stack()).network.claimIn(CUSTOMERS[to].phone, from, toldBy),
+  ),
+
+  /** The payee whose number a customer has claimed answers. */
+  answerClaim: control(
+    z.object({ alias: z.string(), answer: z.enum(['keep', 'concede']) }),
+    async ({ alias, answer }) => (await stack()).network.answerClaim(alias, answer),
+  ),
+
   /** One payee's phone number passes to another. */
   changeHolder: control(z.object({ of: keyOf(PAYEES), to: keyOf(PAYEES) }), async ({ of, to }) => {
     (await stack()).network.books.newHolders.set(PAYEES[of].phone, to);

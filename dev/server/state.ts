@@ -15,6 +15,7 @@ export const stateOf = ({ clock, network }: Stack, inbox: Inbox) => ({
   transfers: latest(network.books.transfers),
   requests: latest(network.books.requests),
   returns: latest(network.books.returns),
+  claims: latest(network.books.claims),
   refusals: latest(network.books.refusals),
   members: network.members(),
   availability: network.availability(),

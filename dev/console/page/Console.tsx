@@ -7,13 +7,14 @@ import { ClockCard, ModeCard } from './Conditions';
 import { CoreSystem } from './CoreSystem';
 import { InboxCard } from './InboxCard';
 import { NetworkBooks } from './NetworkBooks';
+import { Numbers } from './Numbers';
 import { Choices, Notice } from './parts';
 import { Logins, Payees } from './People';
 import { QrCodes } from './QrCodes';
 import { SendIn } from './SendIn';
 import { useControl, usePolled } from './server';
 
-const TABS = ['Logins', 'Payees', 'QR codes', 'Send in', 'Core', 'Network', 'Central bank'] as const;
+const TABS = ['Logins', 'Payees', 'QR codes', 'Send in', 'Core', 'Numbers', 'Network', 'Central bank'] as const;
 
 function Building() {
   return (
@@ -81,6 +82,7 @@ export function Console() {
           {tab === 'QR codes' && <QrCodes />}
           {tab === 'Send in' && <SendIn />}
           {tab === 'Core' && <CoreSystem />}
+          {tab === 'Numbers' && <Numbers {...state} />}
           {tab === 'Network' && <NetworkBooks {...state} />}
           {tab === 'Central bank' && <CentralBank {...state} />}
         </section>
