@@ -84,6 +84,8 @@ export const overview = (changes = {}) => ({
   user: { id: 'awa', name: 'Awa Diop', customerNo: '••31', country: 'SN', phone: '+221771230101', language: 'en' },
   bank: { name: 'Kinkeli', supportPhone: '+221338000000', supportEmail: 'help@bank.example' },
   accounts: [account()],
+  aliases: [],
+  aliasOffer: null,
   limits: limits(),
   transfers: [],
   beneficiaries: [],

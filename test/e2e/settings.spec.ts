@@ -33,7 +33,7 @@ test('an alias is added, verified by its code, paid and removed', async ({ awa, 
 
   await addAlias(phone, 'Phone', PAYEES.kouassi.phone);
   await phone.enterCode(PAYEES.kouassi.phone);
-  await phone.sees('already taken');
+  await phone.sees('Claim under way');
 });
 
 test('a new device is announced, and once revoked it is back at sign-in', async ({ awa, newPhone }) => {

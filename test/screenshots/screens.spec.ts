@@ -5,6 +5,7 @@ import { expect, test } from '../e2e/support/fixtures';
 import { visitEveryScreen } from '../e2e/support/tour';
 import { visitAccessTroubles } from './access';
 import { visitAccountStatuses } from './accounts';
+import { visitAliasOffer, visitAliases } from './aliases';
 import { visitBills } from './bills';
 import { visitPayees } from './payees';
 import { visitCounter } from './counter';
@@ -106,6 +107,11 @@ for (const [profile, { cast, options }] of Object.entries(PROFILES)) {
 
   test(`${profile}: postings and account statuses`, async ({ newPhone }) =>
     visitAccountStatuses(tourOf(await newPhone({ ...screen, customer, clock: true }))));
+
+  test(`${profile}: account details and claims`, async ({ newPhone }) => {
+    await visitAliases(tourOf(await newPhone({ ...screen, customer, clock: true })));
+    await visitAliasOffer(tourOf(await newPhone(screen)));
+  });
 
   test(`${profile}: late outcomes and corrections`, async ({ newPhone }) =>
     visitLateOutcomes(tourOf(await newPhone({ ...screen, customer, clock: true }))));

@@ -31,6 +31,7 @@ export type Routes = {
   Result: { paymentKey: string };
   Scheduled: { schedule: ScheduledPayment };
   Transaction: { id: string };
+  AccountDetails: undefined;
   Statement: undefined;
   MyQr: undefined;
   NewRequest: undefined;

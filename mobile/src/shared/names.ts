@@ -11,6 +11,9 @@ export const initials = (name: string): string =>
     .join('')
     .toUpperCase();
 
+/** For a sentence, where a line must not end inside the number. */
+export const unbrokenPhone = (value: string): string => formatPhone(value).replaceAll(' ', '\u00a0');
+
 /** An alias as people write it, or an IBAN or a payment address with its middle hidden. */
 export const shortIdentifier = (value: string): string =>
   parseIban(value).ok || isPaymentAddress(value) ? maskIban(value) : formatPhone(value);

@@ -151,6 +151,25 @@ export class Phone {
       .waitFor();
   }
 
+  async signInFirstTime(key: CustomerKey, pin = '470258') {
+    const { phone, customerNo, birthDate } = CUSTOMERS[key];
+    this.pin = pin;
+    await this.verifyContact(phone);
+    await this.field(this.t('identity.customerNo')).fill(customerNo);
+    await this.field(this.t('identity.birthDate')).fill(birthDate.split('-').reverse().join('/'));
+    await this.tap(this.t('common.continue'));
+    await this.enterPin();
+    await this.enterPin();
+  }
+
+  /** Moves the server's clock on, and opens the app again. */
+  async comeBackAfter(milliseconds: number) {
+    await this.relaunch();
+    await this.world.advanceClock({ by: milliseconds });
+    await this.enterPin();
+    await this.balance().waitFor();
+  }
+
   async relaunch() {
     await this.page.reload();
     await this.sees(this.t('unlock.title'));

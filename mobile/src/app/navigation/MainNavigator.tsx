@@ -7,6 +7,7 @@ import { AliasesScreen } from '../../modules/aliases/screens/AliasesScreen';
 import { NewAliasScreen } from '../../modules/aliases/screens/NewAliasScreen';
 import { StatementScreen } from '../../modules/history/screens/StatementScreen';
 import { TransactionScreen } from '../../modules/history/screens/TransactionScreen';
+import { AccountDetailsScreen } from '../../modules/home/screens/AccountDetailsScreen';
 import { NewsToasts } from '../../modules/notifications/components/NewsToasts';
 import { NotificationsScreen } from '../../modules/notifications/screens/NotificationsScreen';
 import { MyQrScreen } from '../../modules/qr/screens/MyQrScreen';
@@ -63,6 +64,7 @@ export const MainNavigator = memo(function MainNavigator({ onActivity }: { onAct
         <Stack.Screen name="Result" component={ResultScreen} layout={capturable} />
         <Stack.Screen name="Scheduled" component={ScheduledScreen} />
         <Stack.Screen name="Transaction" component={TransactionScreen} layout={capturable} />
+        <Stack.Screen name="AccountDetails" component={AccountDetailsScreen} />
         <Stack.Screen name="Statement" component={StatementScreen} />
         <Stack.Screen name="MyQr" component={MyQrScreen} layout={capturable} />
         <Stack.Screen name="NewRequest" component={NewRequestScreen} />

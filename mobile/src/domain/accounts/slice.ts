@@ -1,11 +1,15 @@
-import type { Account, Bank, Beneficiary, Limits, Overview, TransferState, User } from '@kinkeli/core/api';
+import type { Account, Alias, Bank, Beneficiary, Limits, Overview, TransferState, User } from '@kinkeli/core/api';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { reads } from '../store/reads';
 
 interface Accounts {
   user: User | null;
   bank: Bank | null;
   limits: Limits | null;
   items: Account[];
+  aliases: Alias[];
+  aliasOffer: Overview['aliasOffer'];
+  aliasOfferAnswered: boolean;
   beneficiaries: Beneficiary[];
   openRequests: number;
   /** Unknown until an overview has been read. */
@@ -30,6 +34,9 @@ const initialState: Accounts = {
   bank: null,
   limits: null,
   items: [],
+  aliases: [],
+  aliasOffer: null,
+  aliasOfferAnswered: false,
   beneficiaries: [],
   openRequests: 0,
   unread: 0,
@@ -51,10 +58,10 @@ export const accountsSlice = createSlice({
   initialState,
   reducers: {
     overviewRead(state, { payload }: PayloadAction<Overview & { receivedAt: number }>) {
-      const { user, bank, beneficiaries, openRequests, unread, accounts, serverTime } = payload;
+      const { user, bank, aliases, aliasOffer, beneficiaries, openRequests, unread, accounts, serverTime } = payload;
       if (!accounts.some((account) => newerThan(state, account))) state.limits = payload.limits;
       takeAccounts(state, accounts);
-      Object.assign(state, { user, bank, beneficiaries, openRequests, unread });
+      Object.assign(state, { user, bank, aliases, aliasOffer, beneficiaries, openRequests, unread });
       state.pausedSchedules = payload.pausedSchedules;
       state.checkedAt = serverTime;
       state.clockOffset = Date.parse(serverTime) - payload.receivedAt;
@@ -83,7 +90,14 @@ export const accountsSlice = createSlice({
     balancesToggled(state) {
       state.balancesHidden = !state.balancesHidden;
     },
+    aliasOfferAnswered(state) {
+      state.aliasOfferAnswered = true;
+    },
   },
+  extraReducers: (builder) =>
+    builder.addMatcher(reads.endpoints.aliases.matchFulfilled, (state, { payload }) => {
+      state.aliases = payload.items;
+    }),
 });
 
 export const {
@@ -96,4 +110,5 @@ export const {
   smsAlertsSet,
   accountSelected,
   balancesToggled,
+  aliasOfferAnswered,
 } = accountsSlice.actions;

@@ -7,6 +7,7 @@ import { selectAccount, selectCountry, selectLimits } from './selectors';
 import { accountSelected } from './slice';
 
 export const useUser = () => useAppSelector((state) => state.accounts.user);
+export const useSavedAliases = () => useAppSelector((state) => state.accounts.aliases);
 export const useCountry = () => useAppSelector(selectCountry);
 export const useLimits = () => useAppSelector(selectLimits);
 

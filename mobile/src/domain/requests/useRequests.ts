@@ -1,7 +1,7 @@
 import type { DeclineReason } from '@kinkeli/core';
 import type { Account, PaymentRequest } from '@kinkeli/core/api';
 import { useEffect, useState } from 'react';
-import { Share } from 'react-native';
+import { shareText } from '../../services/shareText';
 import { hasCode } from '../../shared/problem';
 import { catchUpOnRequests } from '../accounts/refresh';
 import { serverNow } from '../accounts/selectors';
@@ -103,9 +103,7 @@ export function useRequestAnswer(listed: PaymentRequest, onQuoted: (quoted: Quot
       }),
     identifyPayment: (transferId: string, paid: boolean) =>
       change(paid ? 'yes' : 'no', () => api.requests.identifyPayment(id, { transferId, paid })),
-    /** Where there is no share sheet, the message is copied. */
-    share: (message: string, onCopied: () => void) =>
-      run(() => Share.share({ message }).catch(() => device.copyText(message).then(onCopied))),
+    share: (message: string, onCopied: () => void) => run(() => shareText(device, message, onCopied)),
   };
 }
 

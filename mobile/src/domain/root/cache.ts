@@ -19,6 +19,9 @@ function fromVersion1({ accounts: old, savedLists }: Cache): Cache {
   return {
     accounts: {
       ...accounts,
+      aliases: [],
+      aliasOffer: null,
+      aliasOfferAnswered: false,
       user: user && { ...user, recordIncomplete: false, smsAlerts: true },
       items: items.map((account) => ({ ...account, addressRefused: false, status: 'open' })),
     },

@@ -1,9 +1,9 @@
 import { formatPhone, parseCustomAlias, parseEmail, parsePhone, type Country } from '@kinkeli/core';
-import type { Alias, Output } from '@kinkeli/core/api';
+import type { Alias, Challenge, Output } from '@kinkeli/core/api';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { problemIn, valueOf } from '../../shared/problem';
-import { useAccounts, useCountry } from '../accounts/useAccounts';
+import { useAccounts, useCountry, useSavedAliases } from '../accounts/useAccounts';
 import { useAuthoriser } from '../session/useAuthoriser';
 import { useAppDispatch, useServices } from '../store/hooks';
 import { listingOf } from '../store/listing';
@@ -11,15 +11,36 @@ import { readAgain, reads } from '../store/reads';
 import { useClearOnEdit } from '../store/useClearOnEdit';
 import { useRemoval } from './useRemoval';
 
-export function useAliases() {
+/** Someone else has claimed this number from the user. */
+export const isClaimed = (alias: Alias): alias is Alias & { claim: { stage: 'received' | 'suspended' } } =>
+  alias.claim?.stage === 'received' || alias.claim?.stage === 'suspended';
+
+function useMove({ authorise }: Pick<ReturnType<typeof useAuthoriser>, 'authorise'>) {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
   const { api } = useServices();
-  const removal = useRemoval('aliases');
+  const { labelOf } = useAccounts();
+  return ({ id, value }: Alias, accountId: string, onMoved?: () => void) =>
+    authorise(
+      { text: t('aliases.moveNamed', { alias: formatPhone(value), account: labelOf(accountId) }) },
+      (signer) => api.aliases.move(id, accountId, signer).finally(() => dispatch(readAgain('aliases'))),
+      onMoved,
+    );
+}
 
-  const remove = ({ id, value }: Alias) =>
-    removal.remove(t('aliases.removeNamed', { alias: formatPhone(value) }), (signer) => api.aliases.remove(id, signer));
-
-  return { ...removal, listing: listingOf<Alias>(reads.useAliasesQuery()), remove };
+export function useAliases() {
+  const dispatch = useAppDispatch();
+  const { api } = useServices();
+  const { remove, ...authoriser } = useRemoval('aliases');
+  const saved = useSavedAliases();
+  return {
+    ...authoriser,
+    listing: listingOf<Alias>(reads.useAliasesQuery(), saved.length > 0 ? saved : undefined),
+    move: useMove(authoriser),
+    remove: ({ id }: Alias, purpose: string) => remove(purpose, (signer) => api.aliases.remove(id, signer)),
+    askForCode: ({ id }: Alias, onSent: (challenge: Challenge) => void) =>
+      authoriser.run(() => api.aliases.resendCode(id).finally(() => dispatch(readAgain('aliases'))), onSent),
+  };
 }
 
 type NewAlias = Pick<Alias, 'type' | 'value' | 'accountId'>;
@@ -37,7 +58,7 @@ export function useAddAlias(onAdded: (added: Output<'addAlias'>) => void) {
       onAdded,
     );
 
-  return { add, busy, problem, prompt, clear };
+  return { add, authorise, busy, problem, prompt, clear };
 }
 
 const READERS = { phone: parsePhone, email: parseEmail, custom: parseCustomAlias };
@@ -46,8 +67,10 @@ interface AliasForm extends NewAlias {
   country: Country;
 }
 
-export function useAliasForm(onAdded: (added: Output<'addAlias'>) => void) {
-  const { add, busy, problem, prompt, clear } = useAddAlias(onAdded);
+export function useAliasForm(onAdded: (added: Output<'addAlias'>) => void, onMoved: () => void) {
+  const { add, authorise, busy, problem, prompt, clear } = useAddAlias(onAdded);
+  const move = useMove({ authorise });
+  const aliases = useSavedAliases();
 
   const form = useForm<AliasForm>({
     defaultValues: { type: 'phone', value: '', country: useCountry(), accountId: useAccounts().receiving[0]?.id ?? '' },
@@ -55,6 +78,13 @@ export function useAliasForm(onAdded: (added: Output<'addAlias'>) => void) {
   const [type, country] = useWatch({ control: form.control, name: ['type', 'country'] });
   useClearOnEdit(form, clear);
   const read = (text: string) => READERS[type](text, country);
+
+  function addOrMove(typed: AliasForm) {
+    const value = valueOf(read(typed.value));
+    const own = aliases.find((alias) => alias.value === value && alias.status === 'active' && !alias.claim);
+    if (own) move(own, typed.accountId, onMoved);
+    else add({ ...typed, value });
+  }
 
   return {
     form,
@@ -64,6 +94,6 @@ export function useAliasForm(onAdded: (added: Output<'addAlias'>) => void) {
     busy,
     problem,
     prompt,
-    submit: () => void form.handleSubmit((typed) => add({ ...typed, value: valueOf(read(typed.value)) }))(),
+    submit: () => void form.handleSubmit(addOrMove)(),
   };
 }

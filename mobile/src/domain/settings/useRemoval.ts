@@ -7,10 +7,10 @@ import { readAgain } from '../store/reads';
 /** Removes an item, with a proof. One that is already gone, as after a lost reply, counts as removed. */
 export function useRemoval(list: 'aliases' | 'devices') {
   const dispatch = useAppDispatch();
-  const { authorise, busy, problem, prompt } = useAuthoriser();
+  const authoriser = useAuthoriser();
 
   const remove = (text: string, call: (signer: Signer) => Promise<unknown>) =>
-    authorise({ text }, (signer) =>
+    authoriser.authorise({ text }, (signer) =>
       call(signer)
         .catch((error: unknown) => {
           if (!hasCode(error, 'NOT_FOUND')) throw error;
@@ -18,5 +18,5 @@ export function useRemoval(list: 'aliases' | 'devices') {
         .finally(() => dispatch(readAgain(list))),
     );
 
-  return { busy, problem, prompt, remove };
+  return { ...authoriser, remove };
 }

@@ -3,7 +3,7 @@ import { useServices } from '../../domain/store/hooks';
 import type { Fact } from '../../shared/components/Summary';
 import { showToast } from '../../shared/components/Toasts';
 
-/** Makes a fact of a `Summary` with a button that copies it. */
+/** Makes a fact of a `Summary` with a button that copies it, or `plain` where the value is spaced for reading. */
 export function useCopyable() {
   const { t } = useTranslation();
   const { device } = useServices();
@@ -13,9 +13,9 @@ export function useCopyable() {
       () => showToast({ title: t('errors.DEVICE_ERROR'), icon: 'alert', tone: 'error' }),
     );
 
-  return (label: string, value: string | undefined): Fact => [
+  return (label: string, value: string | undefined, plain = value): Fact => [
     label,
     value,
-    { icon: 'copy-outline', label: t('common.copy', { label }), onPress: () => void copy(value ?? '') },
+    { icon: 'copy-outline', label: t('common.copy', { label }), onPress: () => void copy(plain ?? '') },
   ];
 }

@@ -11,15 +11,22 @@ export type Fact = [
   action?: ComponentProps<typeof IconButton>,
 ];
 
+interface Props {
+  facts: Fact[];
+  /** Each value stands under its label, however short it is. */
+  stacked?: boolean;
+  children?: ReactNode;
+}
+
 /** Facts with no value are left out. Its children are rows that go above them. */
-export function Summary({ facts, children }: { facts: Fact[]; children?: ReactNode }) {
+export function Summary({ facts, stacked, children }: Props) {
   return (
     <Group>
       {children}
-      {facts.map(([label, value, action]) =>
+      {facts.map(([label, value, action], index) =>
         value ? (
-          <View key={label} style={styles.line}>
-            <View accessible style={styles.fact}>
+          <View key={index} style={styles.line}>
+            <View accessible style={[styles.fact, stacked && styles.stacked]}>
               <Text tone="muted">{label}</Text>
               <Text selectable variant="strong" style={styles.value}>
                 {value}
@@ -58,6 +65,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: 11,
   },
+  stacked: { flexDirection: 'column', flexWrap: 'nowrap', alignItems: 'flex-start' },
   value: { flexShrink: 1, maxWidth: '100%' },
   box: {
     gap: 2,

@@ -3,37 +3,32 @@ import type { Alias } from '@kinkeli/core/api';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccounts } from '../../../domain/accounts/useAccounts';
-import { useOffline } from '../../../domain/connection/useOffline';
-import { useAliases } from '../../../domain/settings/useAliases';
-import { Badge } from '../../../shared/components/Badge';
-import { Button, IconButton } from '../../../shared/components/Button';
-import { Group } from '../../../shared/components/Card';
+import { isClaimed, useAliases } from '../../../domain/settings/useAliases';
 import { Hero } from '../../../shared/components/Hero';
-import { Row } from '../../../shared/components/Row';
-import { Question } from '../../../shared/components/Sheet';
+import { ChoiceSheet, Question } from '../../../shared/components/Sheet';
+import { useAccountChoices } from '../../common/components/AccountPickers';
 import { DayList } from '../../common/components/DayList';
 import { SubmitButton } from '../../common/components/Offline';
 import { PinPrompt } from '../../common/components/PinPrompt';
 import { Screen } from '../../common/components/Screen';
 import type { ScreenProps } from '../../routes';
+import { AliasCard } from '../components/AliasCard';
 
-const ICONS = { phone: 'call-outline', email: 'mail-outline', custom: 'at' } as const;
-
-function stateOf({ status, registering }: Alias) {
-  if (status === 'active') return 'active';
-  if (status !== 'pending') return 'unknown';
-  return registering ? 'registering' : 'unverified';
+function removalWords(alias: Alias) {
+  if (isClaimed(alias))
+    return { title: 'aliases.giveUpNamed', text: 'aliases.giveUpText', confirm: 'aliases.giveUp' } as const;
+  const text = alias.claim ? 'aliases.withdrawText' : 'aliases.removeText';
+  return { title: 'aliases.removeNamed', text, confirm: 'common.remove' } as const;
 }
 
 export function AliasesScreen({ navigation }: ScreenProps<'Aliases'>) {
   const { t } = useTranslation();
-  const offline = useOffline();
-  const nameOfState = (state: ReturnType<typeof stateOf>) =>
-    t(state === 'unknown' ? 'common.unknown' : `aliases.states.${state}`);
-  const { labelOf, receiving } = useAccounts();
-  const { listing, busy, problem, prompt, remove } = useAliases();
-  const [asked, setAsked] = useState<Alias | null>(null);
-  const removal = ({ value }: Alias) => t('aliases.removeNamed', { alias: formatPhone(value) });
+  const { receiving } = useAccounts();
+  const choices = useAccountChoices(false).filter(({ value }) => receiving.some(({ id }) => id === value));
+  const { listing, busy, problem, prompt, remove, move, askForCode } = useAliases();
+  const [removing, setRemoving] = useState<Alias | null>(null);
+  const [moving, setMoving] = useState<Alias | null>(null);
+  const removal = (alias: Alias) => t(removalWords(alias).title, { alias: formatPhone(alias.value) });
 
   return (
     <Screen
@@ -43,6 +38,7 @@ export function AliasesScreen({ navigation }: ScreenProps<'Aliases'>) {
       footer={
         <SubmitButton
           icon="add"
+          kind={listing.items?.some(isClaimed) ? 'secondary' : 'primary'}
           label={t('aliases.add')}
           problem={problem}
           disabled={receiving.length === 0}
@@ -53,43 +49,33 @@ export function AliasesScreen({ navigation }: ScreenProps<'Aliases'>) {
       <DayList
         listing={listing}
         renderItem={(alias) => (
-          <Group>
-            <Row
-              icon={ICONS[alias.type]}
-              title={formatPhone(alias.value)}
-              subtitle={`${labelOf(alias.accountId)}\n${t(alias.type === 'phone' ? 'aliases.everywhere' : 'aliases.inBank')}`}
-              trailing={
-                <IconButton
-                  icon="trash-outline"
-                  tone="error"
-                  label={removal(alias)}
-                  disabled={offline || busy}
-                  onPress={() => setAsked(alias)}
-                />
-              }
-            >
-              <Badge label={nameOfState(stateOf(alias))} tone={alias.status === 'active' ? 'success' : 'warning'} />
-            </Row>
-            {stateOf(alias) === 'unverified' && (
-              <Button
-                kind="link"
-                label={t('aliases.verify')}
-                disabled={offline}
-                onPress={() => navigation.navigate('AliasCode', { alias })}
-              />
-            )}
-          </Group>
+          <AliasCard
+            {...{ alias, busy }}
+            onVerify={() => navigation.navigate('AliasCode', { alias })}
+            onKeep={() => askForCode(alias, (challenge) => navigation.navigate('AliasCode', { alias, challenge }))}
+            onMove={() => setMoving(alias)}
+            onRemove={() => setRemoving(alias)}
+          />
         )}
         empty={<Hero alone icon="at" title={t('aliases.empty.title')} text={t('aliases.empty.text')} />}
       />
-      {asked && (
+      {removing && (
         <Question
           danger
-          title={removal(asked)}
-          text={t('aliases.removeText')}
-          confirm={t('common.remove')}
-          onConfirm={() => remove(asked)}
-          onClose={() => setAsked(null)}
+          title={removal(removing)}
+          text={t(removalWords(removing).text)}
+          confirm={t(removalWords(removing).confirm)}
+          onConfirm={() => remove(removing, removal(removing))}
+          onClose={() => setRemoving(null)}
+        />
+      )}
+      {moving && (
+        <ChoiceSheet
+          title={t('aliases.moveTitle', { alias: formatPhone(moving.value) })}
+          choices={choices}
+          value={moving.accountId}
+          onChoose={(accountId) => accountId !== moving.accountId && move(moving, accountId)}
+          onClose={() => setMoving(null)}
         />
       )}
     </Screen>

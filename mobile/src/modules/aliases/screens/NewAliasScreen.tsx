@@ -15,8 +15,9 @@ const TYPES = ['phone', 'email', 'custom'] as const;
 
 export function NewAliasScreen({ navigation }: ScreenProps<'NewAlias'>) {
   const { t } = useTranslation();
-  const { form, type, edited, checkValue, busy, problem, prompt, submit } = useAliasForm((added) =>
-    navigation.replace('AliasCode', added),
+  const { form, type, edited, checkValue, busy, problem, prompt, submit } = useAliasForm(
+    (added) => navigation.replace('AliasCode', added),
+    () => navigation.popTo('Aliases'),
   );
   const field = {
     control: form.control,

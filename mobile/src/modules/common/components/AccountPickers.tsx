@@ -14,7 +14,7 @@ const ACCOUNT_ICONS = { current: 'card-outline', savings: 'leaf-outline', wallet
 
 export const iconOf = ({ type }: Account) => ACCOUNT_ICONS[type] ?? ACCOUNT_ICONS.current;
 
-function useAccountChoices(withBalance: boolean): Choice<string>[] {
+export function useAccountChoices(withBalance: boolean): Choice<string>[] {
   const { accounts, nameOf, statusOf } = useAccounts();
   const balances = useBalances();
   return accounts.map((account) => ({

@@ -1,4 +1,4 @@
-import { CODE_LENGTH, formatPhone } from '@kinkeli/core';
+import { CODE_LENGTH } from '@kinkeli/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,6 +9,7 @@ import { Hero } from '../../../shared/components/Hero';
 import { Notice } from '../../../shared/components/Notice';
 import { Spinner } from '../../../shared/components/Spinner';
 import { Text } from '../../../shared/components/Text';
+import { unbrokenPhone } from '../../../shared/names';
 import type { Problem } from '../../../shared/problem';
 import { TOUCH } from '../../../shared/theme';
 import { CodeProblem, useContactBank } from './CodeProblem';
@@ -28,7 +29,7 @@ export function CodeStep({ purpose, sentTo, busy, problem, secondsToResend, veri
   // A whole code stays in view only while it is being checked.
   const code = whole && !busy ? '' : typed;
   const unchecked = whole && problem && NO_VERDICT.includes(problem.errorCode);
-  const contact = formatPhone(sentTo).replaceAll(' ', '\u00a0');
+  const contact = unbrokenPhone(sentTo);
 
   function onChange(digits: string) {
     if (busy) return;

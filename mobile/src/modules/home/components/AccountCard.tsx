@@ -5,9 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { useAccounts } from '../../../domain/accounts/useAccounts';
 import { useDates } from '../../../domain/accounts/useDates';
 import { IconButton } from '../../../shared/components/Button';
-import { IconCircle } from '../../../shared/components/Icon';
+import { Icon, IconCircle } from '../../../shared/components/Icon';
 import { Leaf } from '../../../shared/components/Leaf';
 import { Text } from '../../../shared/components/Text';
+import { Touchable } from '../../../shared/components/Touchable';
 import { VEIL } from '../../../shared/components/useBalances';
 import { balanceDigits } from '../../../shared/money';
 import { brand, GUTTER, radius, shadow, TOUCH, useCramped } from '../../../shared/theme';
@@ -17,11 +18,12 @@ interface Props {
   account: Account;
   checkedAt: string | null;
   hidden: boolean;
-  /** Left out on a card that only peeks. */
+  /** Both are left out on a card that only peeks. */
   onToggle?: () => void;
+  onDetails?: () => void;
 }
 
-export function AccountCard({ account, checkedAt, hidden, onToggle }: Props) {
+export function AccountCard({ account, checkedAt, hidden, onToggle, onDetails }: Props) {
   const { t } = useTranslation();
   const { nameOf, statusOf } = useAccounts();
   const dates = useDates();
@@ -76,9 +78,19 @@ export function AccountCard({ account, checkedAt, hidden, onToggle }: Props) {
             </Text>
           )}
         </View>
-        <Text variant="caption" tone="mutedOnFill">
-          {t('home.updated', { when: dates.when(checkedAt && checkedAt > updatedAt ? checkedAt : updatedAt) })}
-        </Text>
+        <View style={styles.foot}>
+          <Text variant="caption" tone="mutedOnFill" style={styles.names}>
+            {t('home.updated', { when: dates.when(checkedAt && checkedAt > updatedAt ? checkedAt : updatedAt) })}
+          </Text>
+          {onDetails && (
+            <Touchable aria-label={t('details.title')} onPress={onDetails} style={styles.details}>
+              <Text variant="strong" tone="onFill">
+                {t('details.short')}
+              </Text>
+              <Icon name="chevron-forward" tone="onFill" size={16} />
+            </Touchable>
+          )}
+        </View>
       </View>
     </View>
   );
@@ -98,5 +110,7 @@ const styles = StyleSheet.create({
   watermark: { position: 'absolute', right: -44, bottom: -56, opacity: 0.06 },
   top: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   names: { flex: 1 },
+  foot: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  details: { minHeight: TOUCH, flexDirection: 'row', alignItems: 'center', gap: 2, marginVertical: -10 },
   eye: { width: TOUCH, height: TOUCH, marginRight: -8 },
 });

@@ -16,6 +16,7 @@ import { PausedSchedulesNotice } from '../../common/components/PausedSchedulesNo
 import { TabScreen } from '../../common/components/Screen';
 import { useAppNavigation } from '../../routes';
 import { AccountCard } from '../components/AccountCard';
+import { AliasOffer, ClaimNotices } from '../components/AliasNotices';
 import { Carousel } from '../components/Carousel';
 import { PaymentNotices } from '../components/PaymentNotices';
 import { QuickActions } from '../components/QuickActions';
@@ -65,6 +66,8 @@ export function HomeScreen() {
       {!offline && <ProblemNotice problem={problem} />}
       <PaymentNotices onOpen={(paymentKey) => navigation.navigate('Result', { paymentKey })} />
       <PausedSchedulesNotice />
+      <ClaimNotices />
+      <AliasOffer />
       <Carousel
         index={accounts.indexOf(selected)}
         onIndex={(index) => select((accounts[index] ?? selected).id)}
@@ -75,6 +78,7 @@ export function HomeScreen() {
             checkedAt={home.checkedAt}
             hidden={home.balancesHidden}
             onToggle={account === selected ? home.toggleBalances : undefined}
+            onDetails={account === selected ? () => navigation.navigate('AccountDetails') : undefined}
           />
         ))}
       />

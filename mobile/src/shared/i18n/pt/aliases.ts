@@ -1,6 +1,16 @@
 import type fr from '../fr/aliases';
 
 export default {
+  details: {
+    title: 'Dados da conta',
+    short: 'Dados',
+    holder: 'Titular',
+    instant: 'Para transferências imediatas',
+    phone: 'Número de telemóvel',
+    email: 'E-mail (só neste banco)',
+    custom: 'Alias (só neste banco)',
+    line: '{{label}}: {{value}}',
+  },
   aliases: {
     title: 'Os meus aliases',
     add: 'Adicionar um alias',
@@ -18,6 +28,10 @@ export default {
       active: 'Ativo',
       unverified: 'Por verificar',
       registering: 'A registar',
+      requested: 'Pedido em espera',
+      made: 'Pedido em curso',
+      received: 'Reivindicado por outrem',
+      suspended: 'Já não recebe',
     },
     everywhere: 'Em toda a UEMOA',
     inBank: 'Só neste banco',
@@ -26,6 +40,35 @@ export default {
       phone: 'Funciona a partir de qualquer banco ou carteira da UEMOA. Será enviado um código para este número.',
       email: 'Só funciona entre clientes deste banco. Será enviado um código para este endereço.',
       custom: 'Só funciona entre clientes deste banco. Será enviado um código para o seu contacto registado.',
+    },
+    move: 'Mudar para outra conta',
+    moveTitle: 'Conta para {{alias}}',
+    moveNamed: 'Mudar {{alias}} para {{account}}',
+    keep: 'Manter o meu número',
+    giveUp: 'Ceder',
+    giveUpNamed: 'Ceder o {{alias}}',
+    giveUpText: 'Os pagamentos para este número irão para a pessoa que o reivindicou.',
+    withdrawText: 'Desiste da sua reivindicação, e o número não passará para si.',
+    claim: {
+      requested:
+        'Este número está em uso noutra instituição, e a rede de pagamentos ainda não aceitou a sua reivindicação. Continuamos a pedir, pela última vez {{ends}}.',
+      made: 'Este número ainda está ligado a outra pessoa, que foi avisada. Passa para si {{ends}}, a menos que ela prove que ainda o tem.',
+      overdue: 'Os 14 dias terminaram. O número passa para si assim que a outra instituição o libertar.',
+      received:
+        'Alguém diz que este número agora lhe pertence. Se ainda é seu, confirme-o com um código. Caso contrário, deixa de receber {{stops}} e passa para essa pessoa {{ends}}.',
+      suspended:
+        'Alguém diz que este número agora lhe pertence. Passa para essa pessoa {{ends}}, a menos que o confirme com um código.',
+    },
+    onHome: {
+      received: 'Alguém reivindicou o {{number}}. Deixa de receber {{when}}, a menos que o mantenha.',
+      suspended: 'O {{number}} já não recebe. Passa para quem o reivindicou {{when}}, a menos que o mantenha.',
+      answer: 'Responder',
+    },
+    offer: {
+      title: 'Receba no {{number}}',
+      text: 'Quem o introduzir verá o seu nome e poderá pagar para {{account}}.',
+      accept: 'Ativar',
+      decline: 'Dispensar',
     },
     lapsed: {
       title: 'Esta verificação expirou',
