@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { DAY, MINUTE } from '@kinkeli/core';
 import { PAYEES } from '../../dev/network/directory';
 import { CUSTOMERS } from '../../dev/server/customers';
@@ -87,7 +88,10 @@ test('check 11: with contacts denied, a typed alias still makes a request, once 
   await awa.sees(/^Cancelled$/);
 });
 
-test('a payer whom the network cannot reach gets a link to a page', async ({ newPhone }) => {
+test('a payer whom the network cannot reach gets a link to a page, and the requester says who paid it', async ({
+  newPhone,
+  world,
+}) => {
   const phone = await newPhone({ customer: 'awa', permissions: ['clipboard-read', 'clipboard-write'] });
   const reason = '<b>50% & "more"</b>';
   await phone.page.evaluate(() => delete Navigator.prototype.share);
@@ -97,9 +101,32 @@ test('a payer whom the network cannot reach gets a link to a page', async ({ new
   await expect(phone.toast()).toContainText('Link copied');
 
   const [url] = /http\S+/.exec(await phone.page.evaluate(() => navigator.clipboard.readText()));
-  await phone.page.goto(url);
-  await phone.sees('8 000 XOF');
-  await phone.sees(reason);
+  const page = await phone.page.context().newPage();
+  await page.goto(url);
+  await expect(page.getByRole('main')).toContainText(`8 000 XOF ${reason}`);
+  await page.getByRole('button', { name: 'Copy the address' }).click();
+  await expect(page.getByRole('button')).toHaveText('Address copied');
+  const address = await page.evaluate(() => navigator.clipboard.readText());
+  expect(address).toMatch(/^[\da-f-]{36}$/);
+  const [saved] = await Promise.all([
+    page.waitForEvent('download'),
+    page.getByRole('link', { name: 'Save the code' }).click(),
+  ]);
+
+  const payer = await newPhone({ customer: 'senami' });
+  await payer.tap(payer.t('scan.title'));
+  await payer.scanPicture(readFileSync(await saved.path()));
+  await payer.sees('Awa Diop');
+  await expect(payer.field('Amount')).toHaveValue(/^8\s000$/);
+
+  for (const answer of ['No', 'Yes']) {
+    await expect(phone.button('Share link')).toBeVisible();
+    await world.moneyIn({ to: 'awa', amount: 8000, method: 'qr' });
+    await phone.sees(/Cheikh Fall sent you 8\s000\sXOF .* Was that the payment of this request/);
+    await phone.tap(answer);
+  }
+  await phone.open('Accepted');
+  await expect(phone.fact('Reason')).toHaveText(reason);
 });
 
 test('requests from the network are declined, or paid from the account that the user picks', async ({ awa, world }) => {
@@ -124,4 +151,22 @@ test('requests from the network are declined, or paid from the account that the 
   await awa.sees('Money sent');
   await awa.tap('Back to Home');
   await expect(awa.page.getByRole('tab', { name: 'Requests', exact: true })).toBeVisible();
+});
+
+test('a requester is blocked from their request, and unblocked in Settings', async ({ awa, world }) => {
+  await awa.tab('Requests');
+  await world.requestIn({ to: 'awa', amount: 700 });
+  await awa.tap('Block');
+  await awa.tap('Block their requests');
+  await awa.sees(/^Declined$/);
+  await world.requestIn({ to: 'awa', amount: 800 });
+
+  await awa.tab('Settings');
+  await awa.open('Blocked requesters');
+  await awa.tap('Unblock');
+  await awa.sees('Nobody is blocked');
+  await world.requestIn({ to: 'awa', amount: 900 });
+  await awa.back();
+  await awa.tab('Requests: 1 to answer');
+  await awa.sees('You will pay 900 XOF');
 });

@@ -39,6 +39,11 @@ test("check 9: a monthly payment for the 31st runs on the month's last day, fail
   await awa.sees(new RegExp(`The payment of 30(th)? April ${year} failed. This account's balance does not cover`));
   await expect.poll(() => world.pushes().filter(({ type }) => type === 'scheduled_run')).toHaveLength(2);
 
+  await awa.field('Amount').fill('15000');
+  await awa.tap('Save');
+  await awa.sees('It will not go out until you resume it.');
+  await awa.confirm('common.confirm');
+  await awa.open(/15\s000.*Failed/);
   await awa.tap('Resume from 31 May');
   await awa.enterPin();
   await expect(awa.row('Monthly')).toContainText(/31 May.*Active/);
@@ -60,12 +65,18 @@ test('a schedule whose reply is lost leads to the list, where it is edited, paus
   await awa.field('Amount').fill('8000');
   await awa.pickDate('Payment date', addDays(today, 1));
   await awa.tap('Save');
+  await awa.sees('It will go out on');
+  await awa.choose('This time only');
   await awa.confirm('common.confirm');
   await expect(awa.row('Moussa Ndiaye')).toContainText(/8\s000\sXOF.*Tomorrow · Weekly/);
+  expect(awa.callsTo('editSchedule')[0].postDataJSON()).toMatchObject({ thisTimeOnly: true, seenWillRun: true });
 
   await awa.open('Moussa Ndiaye');
+  await awa.field('Amount').fill('2000');
   await awa.tap('Pause');
-  await expect(awa.row('Moussa Ndiaye')).toContainText('Paused');
+  await awa.sees('It will not go out until you resume it.');
+  await awa.confirm('common.confirm');
+  await expect(awa.row('Moussa Ndiaye')).toContainText(/2\s000\sXOF.*Paused/);
 
   await awa.open('Moussa Ndiaye');
   await awa.tap('Delete');
@@ -75,4 +86,23 @@ test('a schedule whose reply is lost leads to the list, where it is edited, paus
   await awa.tap('Schedule a payment');
   await awa.open('Cheikh Fall');
   await expect(awa.page.getByRole('switch', { name: 'Schedule' })).toBeChecked();
+});
+
+test('a change of PIN shows at once the schedule that it paused, until that is dealt with', async ({ newPhone }) => {
+  const phone = await newPhone({ customer: 'moussa' });
+  await phone.tab('Settings');
+  await phone.open('Change PIN');
+  await phone.enterPin();
+  await phone.sees('Choose a PIN');
+  await phone.enterPin('902741');
+  await phone.enterPin('902741');
+  await phone.sees('1 scheduled payment was paused for your safety');
+  await phone.tap('See scheduled payments');
+  await phone.open('Paused for your safety');
+  await phone.tap(/^Resume from/);
+  await phone.enterPin('902741');
+  await expect(phone.row('Cheikh Fall')).toContainText('Active');
+  await phone.back();
+  await phone.sees('Blocked requesters');
+  await phone.seesNo('paused for your safety');
 });
