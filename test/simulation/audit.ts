@@ -204,6 +204,11 @@ function againstClients(bank: Bank, { witness, overruled }: Stage) {
     'an accepted request was paid in full': bank.requests
       .filter((it) => it.status === 'accepted' && settledAmounts.get(it.credit_id ?? it.debit_id) !== Number(it.amount))
       .map(({ id }) => id),
+    'a credit closes one request at most': above(
+      1,
+      bank.requests.filter((it) => it.credit_id),
+      (it) => it.credit_id,
+    ),
     "nobody sends more than the limit in a day of their country's": above(
       DAILY_LIMIT,
       outgoing.filter((it) => it.status === 'settled' && !overruled.has(it.end_to_end_id)),
@@ -215,7 +220,7 @@ function againstClients(bank: Bank, { witness, overruled }: Stage) {
       .map(({ id }) => id),
     'a schedule runs once a date': above(
       1,
-      outgoing.filter(({ method }) => method === 'scheduled'),
+      outgoing.filter(({ method, superseded }) => method === 'scheduled' && !superseded),
       (it) => `${it.reason} on ${dayOf(it)}`,
     ),
     'the server has no internal error': witness.internalErrors,

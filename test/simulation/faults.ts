@@ -30,6 +30,8 @@ const MISHAPS = {
 export class Faults {
   readonly tally = new Tally();
   active = false;
+  /** No message of this type reaches the network. */
+  cut?: string;
   private readonly stragglers = new Set<Promise<unknown>>();
   private readonly transfersOnTheWire = new Set<Promise<unknown>>();
   private readonly dice: Record<'wire' | 'mishaps' | 'callbacks' | 'commits', Dice>;
@@ -81,6 +83,7 @@ export class Faults {
     return {
       read,
       send: async (message, timeout) => {
+        if (message.type === this.cut && this.tally.count('network cut at 08:00')) return 'unreachable';
         const fault = this.draw(this.dice.wire, {
           'network unreachable': 0.01,
           'message lost': 0.01,

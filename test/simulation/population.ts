@@ -19,6 +19,8 @@ export const SETTINGS: Settings = {
   ...devSettings('https://bank.example'),
   // The first accounts of the first three customers.
   availabilityAccounts: Object.keys(PHONE_PREFIXES).map((country, index) => ibanOf(country, index + 1, 0)),
+  // The model reads them all at the end, which in a long run is years later.
+  notificationDays: 36_500,
   quotas: Object.fromEntries(Object.keys(DEFAULT_QUOTAS).map((name) => [name, NO_QUOTA])),
 };
 

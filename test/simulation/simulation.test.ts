@@ -7,7 +7,13 @@ test('a short run of every operation, under faults, ends with no violation', { t
   expect(findings.filter(({ violations }) => violations > 0)).toEqual([]);
   expect([...operations].filter(([, count]) => count === 0)).toEqual([]);
   expect([...faults.keys()]).toEqual(
-    expect.arrayContaining(['reply lost', 'callback repeated', 'clock jump', 'message refused']),
+    expect.arrayContaining([
+      'reply lost',
+      'callback repeated',
+      'clock jump',
+      'message refused',
+      'network cut at 08:00',
+    ]),
   );
   expect(transfers.get('out alias settled')).toBeGreaterThan(20);
   expect([...transfers.keys()]).toEqual(

@@ -1,12 +1,16 @@
+import { NEW_BANK } from '@kinkeli/dev/network/directory';
 import { DAY, dayAt, eightOClock, numberOf } from '../model/calendar';
 import type { Model } from '../model/model';
 import { expectPayment, readOrders } from '../model/orders';
-import { predictRuns } from '../model/schedule';
+import { LONGEST_WAIT, predictRuns } from '../model/schedule';
 import type { Stage } from '../stage';
 import { anAlias, anAmount, quoteFor, SPARE_ALIASES, untilAnswered, type Turn } from '../turn';
+import type { Span } from '../witness';
 import type { Area } from './area';
 
 const LAST_MORNINGS = 16;
+/** What fails to get out at the start of each of them, in turn. */
+const CUTS = ['findAlias', 'transfer', undefined];
 
 /** Soon, so that it runs among the faults, or one of the month's last days, which the next month may lack. */
 function aDate({ dice, clock, customer }: Turn) {
@@ -33,7 +37,8 @@ async function changeSchedule(turn: Turn) {
   if (dice.chance(0.5)) {
     const amount = anAmount(turn);
     const date = dice.chance(0.3) ? (schedule.resumesOn ?? schedule.nextRunAt) : aDate(turn);
-    const edit = { amount, date, ...(await call('getScheduleFee', { id, input: { amount } })) };
+    const { fee } = await call('getScheduleFee', { id, input: { amount } });
+    const edit = { amount, fee, date, thisTimeOnly: dice.pick([true, true, false, undefined]) };
     const authorisation = customer.authorise({ type: 'editSchedule', id, ...edit });
     return call('editSchedule', { id, input: { ...edit, authorisation } });
   }
@@ -42,7 +47,11 @@ async function changeSchedule(turn: Turn) {
 }
 
 /** A short simulation meets few mornings by chance, so it ends by going from each to the next on which something is due. */
-async function windDown({ store, clock, faults, runDue, idle }: Stage) {
+async function windDown({ store, clock, faults, network, witness, runDue, idle }: Stage, troubles: Span[]) {
+  network.setMember({ code: NEW_BANK.code, status: 'ENBL' });
+  await network.announceMembers();
+  troubles.push({ from: 0, to: clock.now().getTime() });
+  const work = () => runDue().then(idle);
   for (let morning = 0; morning < LAST_MORNINGS; morning++) {
     const { rows } = await store.pool.query(
       `select next_run_on::text as day, country from schedules where status = 'active'`,
@@ -50,12 +59,17 @@ async function windDown({ store, clock, faults, runDue, idle }: Stage) {
     if (rows.length === 0) return;
     const next = Math.min(...rows.map(({ day, country }) => eightOClock(day, country)));
     await faults.jump(Math.max(0, next - clock.now().getTime()));
-    await runDue();
-    await idle();
+    faults.cut = CUTS[morning % CUTS.length];
+    if (faults.cut) {
+      await witness.time(troubles, work);
+      delete faults.cut;
+      await faults.jump(LONGEST_WAIT);
+    }
+    await work();
   }
 }
 
-function predict(model: Model) {
+function predict(model: Model, troubles: Span[]) {
   const { witness, rule } = model;
   const impossible = rule(
     'a schedule runs at 08:00 on each of its days and at no other time, or fails for a true cause',
@@ -70,20 +84,20 @@ function predict(model: Model) {
     const { reason } = quote;
     if (!ids.has(reason) || !payee) continue;
     const aliasMayMove = SPARE_ALIASES.includes(given);
-    const series = { id: ids.get(reason), accountId, payer, payee, aliasMayMove, repeat: schedule.repeat, reason };
-    const { runs, fault } = predictRuns(
-      series,
-      { amount, day: schedule.date, creation: witness.outcomeOf(key) },
-      model,
-    );
+    const terms = { accountId, payer, payee, aliasMayMove, repeat: schedule.repeat, reason };
+    const series = { ...terms, id: ids.get(reason), creation: witness.outcomeOf(key) };
+    const { runs, fault } = predictRuns(series, { amount, day: schedule.date, troubles }, model);
     if (fault) impossible(`${reason} (${schedule.repeat}, ${payer.country}) was ${fault}`);
 
     for (const { row, ...run } of runs) expectPayment(model, { ...run, payer, payee, reference: row.reference });
   }
 }
 
-export const schedules = (): Area => ({
-  operations: { 'schedule a payment': [6, schedulePayment], 'change a schedule': [4, changeSchedule] },
-  windDown,
-  predict,
-});
+export function schedules(): Area {
+  const troubles: Span[] = [];
+  return {
+    operations: { 'schedule a payment': [6, schedulePayment], 'change a schedule': [4, changeSchedule] },
+    windDown: (stage) => windDown(stage, troubles),
+    predict: (model) => predict(model, troubles),
+  };
+}

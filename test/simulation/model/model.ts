@@ -22,7 +22,7 @@ export interface Movement {
 
 export async function createModel(stage: Stage) {
   const { customers, witness, network } = stage;
-  const views = await Promise.all(customers.map(readShown));
+  const views = await Promise.all(customers.map((customer) => readShown(customer, stage)));
   const movements: Movement[] = [];
   const offenders: Record<string, string[]> = {};
 

@@ -17,12 +17,15 @@ export interface Series {
   aliasMayMove: boolean;
   repeat: string;
   reason: string;
+  creation: Span;
 }
 
 interface State {
   status: 'active' | 'paused' | 'completed' | 'failed' | 'deleted';
   /** Of the next run. */
   day: string;
+  /** If the next run was moved for one time: the first of the series' own days that it has not replaced. */
+  usual?: string;
   /** The day of the month first chosen. */
   chosen: number;
   amount: number;
@@ -37,6 +40,8 @@ type Source = (series: Series, model: Model) => Step<State>[];
 const CHANGES = ['editSchedule', 'pauseSchedule', 'resumeSchedule', 'deleteSchedule'];
 /** Longer than a dead server's claim on a schedule lasts. */
 const RECOVERY_TIME = 2 * MINUTE;
+/** Between two tries of a delayed run. */
+export const LONGEST_WAIT = 5 * MINUTE;
 
 const at = (instant: string): Span => ({ from: Date.parse(instant), to: Date.parse(instant) });
 
@@ -45,14 +50,28 @@ const isShownAs = ({ status, day, amount }: State, shown) =>
     ? !shown?.id
     : shown?.status === status && shown.amount === amount && (shown.nextRunAt === day || status === 'failed');
 
+/** The day is undefined once a one-off has had its run. */
+function skipRun({ repeat }: Series, state: State): State {
+  let day = state.usual ?? dayAfter(state.day, repeat, state.chosen);
+  while (day <= state.day) day = dayAfter(day, repeat, state.chosen);
+  return { ...state, day, usual: undefined };
+}
+
 /** A stopped series goes on from its first run that is still ahead. The clock may jump within the span. */
-function resumeDays({ payer, repeat }: Series, state: State, { from, to }: Span): (string | undefined)[] {
-  const days = [];
-  for (let day = state.day; ; day = dayAfter(day, repeat, state.chosen)) {
-    const due = day ? eightOClock(day, payer.country) : Infinity;
-    if (due > from) days.push(day);
-    if (due > to) return days;
+function caughtUp(series: Series, stopped: State, { from, to }: Span): State[] {
+  const states = [];
+  for (let state = stopped; ; state = skipRun(series, state)) {
+    const due = state.day ? eightOClock(state.day, series.payer.country) : Infinity;
+    if (due > from) states.push(state);
+    if (due > to) return states;
   }
+}
+
+function edit(series: Series, state: State, { amount, date: day, thisTimeOnly }): State {
+  if (day === state.day) return { ...state, amount };
+  const moved: State = { ...state, amount, day, status: state.status === 'paused' && state.day ? 'paused' : 'active' };
+  if (!thisTimeOnly || series.repeat === 'none') return { ...moved, usual: undefined, chosen: numberOf(day) };
+  return { ...moved, usual: state.usual ?? (state.status === 'failed' ? state : skipRun(series, state)).day };
 }
 
 function change(series: Series, state: State, call: Exchange): State[] {
@@ -62,18 +81,9 @@ function change(series: Series, state: State, call: Exchange): State[] {
   if (status === 'completed') return [];
   if (call.name === 'pauseSchedule') return status === 'failed' ? [] : [{ ...state, status: 'paused' }];
 
-  const nextDays = status === 'active' ? [state.day] : resumeDays(series, state, call);
-  if (call.name === 'resumeSchedule')
-    return nextDays.filter(Boolean).map((day) => ({ ...state, status: 'active', day }));
-  const { amount, date: day } = call.input;
-  const choices = new Set(nextDays.map((next) => (next === day ? state.chosen : numberOf(day))));
-  return [...choices].map((chosen) => ({
-    ...state,
-    status: status === 'paused' ? status : 'active',
-    amount,
-    day,
-    chosen,
-  }));
+  const current = status === 'active' ? [state] : caughtUp(series, state, call);
+  if (call.name === 'editSchedule') return current.map((one) => edit(series, one, call.input));
+  return current.filter(({ day }) => day).map((one) => ({ ...one, status: 'active' }));
 }
 
 const changesOf = ({ id }: Series, { witness }: Model) => witness.calls(...CHANGES).filter((call) => call.id === id);
@@ -92,30 +102,55 @@ const changesAsked: Source = (series, model) =>
       },
     }));
 
+const resetsSince = ({ payer, creation }: Series, model: Model) =>
+  resetsOf(model, payer.userId).filter(({ to }) => to >= creation.from);
+
+const pinResets: Source = (series, model) =>
+  resetsSince(series, model).map(({ from, to, answer }) => ({
+    ...{ from, to, description: 'a PIN reset' },
+    apply: (state) =>
+      state.status === 'active' ? [{ ...state, status: 'paused' }, ...(answer ? [] : [state])] : [state],
+  }));
+
 const isDue = ({ payer }: Series, { status, day }: State, time: number) =>
   status === 'active' && time >= eightOClock(day, payer.country);
 
-const runsMade: Source = (series, { shown }) => {
-  const { payer, payee, accountId, repeat, reason } = series;
-  const rows = shown
+const rowsOf = ({ payer, reason }: Series, { shown }: Model) =>
+  shown
     .get(payer.userId)
-    .history.filter((it) => it.method === 'scheduled' && it.kind === 'payment' && it.direction === 'out');
-  return rows
-    .filter((row) => row.reason === reason)
+    .history.filter((it) => it.method === 'scheduled' && it.kind === 'payment' && it.direction === 'out')
+    .filter((row) => row.reason === reason);
+
+const runsMade: Source = (series, model) => {
+  const { payer, payee, accountId } = series;
+  return rowsOf(series, model).map((row) => ({
+    ...at(row.createdAt),
+    description: 'a run',
+    apply(state) {
+      const time = Date.parse(row.createdAt);
+      if (!isDue(series, state, time) || dayAt(time, payer.country) !== state.day || row.fromAccountId !== accountId)
+        return [];
+      const next = skipRun(series, state);
+      const runs = [...state.runs, { amount: state.amount, fee: feeOf(payer, payee, state.amount), row }];
+      const failing = row.status === 'settled' || row.givenUpAt ? state.failing : [...state.failing, row];
+      return [{ ...(next.day ? next : { ...state, status: 'completed' }), runs, failing }];
+    },
+  }));
+};
+
+/** A run whose transfer never left is due again, unless its schedule was stopped meanwhile. */
+const triesGivenUp: Source = (series, model) =>
+  rowsOf(series, model)
+    .filter(({ givenUpAt }) => givenUpAt)
     .map((row) => ({
-      ...at(row.createdAt),
-      description: 'a run',
+      ...at(row.givenUpAt),
+      description: 'a try that never left',
       apply(state) {
-        const time = Date.parse(row.createdAt);
-        if (!isDue(series, state, time) || dayAt(time, payer.country) !== state.day || row.fromAccountId !== accountId)
-          return [];
-        const day = dayAfter(state.day, repeat, state.chosen);
-        const runs = [...state.runs, { amount: state.amount, fee: feeOf(payer, payee, state.amount), row }];
-        const failing = row.status === 'settled' ? state.failing : [...state.failing, row];
-        return [{ ...state, runs, failing, ...(day ? { day } : { status: 'completed' }) }];
+        if (state.runs.at(-1)?.row !== row || !['active', 'completed'].includes(state.status)) return [];
+        const day = dayAt(Date.parse(row.createdAt), series.payer.country);
+        return [{ ...state, status: 'active', day, usual: state.status === 'active' ? state.day : undefined }];
       },
     }));
-};
 
 /** Whether a due run could rightly fail at this time, for this cause. */
 function mayFail(series: Series, model: Model, { day, amount }: State, cause: string, time: number): boolean {
@@ -132,9 +167,6 @@ function mayFail(series: Series, model: Model, { day, amount }: State, cause: st
       return model.witness.mayBeFrozen(accountId, { from: time, to: time });
     case 'RECOVERY_LIMIT_EXCEEDED':
       return mayBeRestricted(resetsOf(model, payer.userId), { from: time, to: time });
-    case 'NETWORK_UNAVAILABLE':
-    case 'INSTITUTION_UNAVAILABLE':
-      return aliasMayMove || !payee.iban;
     default:
       return aliasMayMove && ['ALIAS_NOT_FOUND', 'HOLDER_CHANGED'].includes(cause);
   }
@@ -182,7 +214,7 @@ const lastListing: Source = ({ id, payer }, { shown }) => {
 };
 
 /** Each kind of thing that happens to a schedule. */
-const SOURCES: Source[] = [changesAsked, runsMade, failuresNotified, lastListing];
+const SOURCES: Source[] = [changesAsked, pinResets, runsMade, triesGivenUp, failuresNotified, lastListing];
 
 /** The end of the workers' first round after `due` that nothing kept from the schedule. */
 function deadline(due: number, rounds: Span[], hindrances: Span[]): number {
@@ -194,11 +226,17 @@ function deadline(due: number, rounds: Span[], hindrances: Span[]): number {
   return hindered ? deadline(end + RECOVERY_TIME, rounds, hindrances) : end;
 }
 
-/** Plays a schedule's life from its creation. Gives its runs, and what could not have happened, if anything. */
-export function predictRuns(series: Series, { amount, day, creation }, model: Model) {
+/**
+ * Plays a schedule's life from its creation. Gives its runs, and what could not have happened, if anything.
+ * `troubles` are the times in which a message to the network may have failed.
+ */
+export function predictRuns(series: Series, { amount, day, troubles }, model: Model) {
   const { rounds, outages } = model.witness;
+  const needsNetwork = series.aliasMayMove || !series.payee.iban;
+  const delays = needsNetwork ? troubles.map(({ from, to }) => ({ from, to: to + LONGEST_WAIT })) : [];
   // A worker skips a schedule that a call has locked.
-  const hindrances = [...outages, creation, ...changesOf(series, model)];
+  const calls = [series.creation, ...changesOf(series, model), ...resetsSince(series, model)];
+  const hindrances = [...outages, ...delays, ...calls];
   const isOverdue = (state: State, time: number) =>
     state.status === 'active' && time > deadline(eightOClock(state.day, series.payer.country), rounds, hindrances);
 

@@ -1,18 +1,20 @@
 import type { Account, Notification, ScheduledPayment, Transfer } from '@kinkeli/core/api';
 import type { Customer } from '../population';
+import type { Stage } from '../stage';
 
 /** All that the API shows one customer once the simulation is over. */
 export interface Shown {
   accounts: Account[];
-  history: Transfer[];
+  /** With the scheduled tries that never left, which History leaves out, and when each was given up. */
+  history: (Transfer & { givenUpAt?: string })[];
   schedules: ScheduledPayment[];
   /** Oldest first. */
   notifications: Notification[];
 }
 
-export async function readShown({ call }: Customer): Promise<Shown> {
+export async function readShown({ call, userId }: Customer, { store: { pool } }: Stage): Promise<Shown> {
   const { items: accounts } = await call('listAccounts', {});
-  const history: Transfer[] = [];
+  const history: Shown['history'] = [];
   for (const { id } of accounts) {
     for (let input = {}; input;) {
       const { items, nextCursor } = await call('listTransfers', { id, input });
@@ -20,6 +22,11 @@ export async function readShown({ call }: Customer): Promise<Shown> {
       input = nextCursor && { cursor: nextCursor };
     }
   }
+  const unlisted = await pool.query('select id, released_at from transfers where superseded and user_id = $1', [
+    userId,
+  ]);
+  for (const { id, released_at } of unlisted.rows)
+    history.push({ ...(await call('getTransfer', { id, input: {} })).transfer, givenUpAt: released_at.toISOString() });
   const notifications: Notification[] = [];
   for (let input = {}; input;) {
     const { items, more } = await call('listNotifications', { input });
