@@ -83,7 +83,7 @@ export function bank(): Area {
     const wrongDebit = rule('only a forced posting overdraws an account, or debits a frozen one');
 
     for (const { id, iban, accountId, userId, amount, force, answers, misuse, ...span } of postings) {
-      const distinct = new Set(answers.map((answer) => JSON.stringify(answer)));
+      const distinct = new Set(answers.map((answer) => JSON.stringify(answer, Object.keys(answer).sort())));
       if (distinct.size > 1 || (misuse && misuse.errorCode !== 'KEY_REUSED')) wrongAnswer(`${id}: ${[...distinct]}`);
       const [{ errorCode, bookedAt }] = answers;
       const { mayExplain, mostAt } = funds.get(userId);
