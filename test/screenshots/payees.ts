@@ -8,8 +8,8 @@ async function byNumber({ phone, stop, reason }: Tour) {
   await phone.field(t('fields.alias')).fill(PAYEES.cheikh.iban);
   await stop('recipient-iban-as-alias', 'errors.ALIAS_IS_IBAN');
   await phone.tab(t('recipient.tabs.iban'));
-  await stop('recipient-no-iban', 'byNumber.how');
-  await phone.open(t('byNumber.how'));
+  await stop('recipient-no-iban', 'byNumber.noIban');
+  await phone.open(t('byNumber.noIban'));
   await stop('institutions', 'countries.BJ');
   await phone.field(t('byNumber.search')).fill('zzz');
   await stop('institutions-none', 'byNumber.none.title');

@@ -1,14 +1,14 @@
 import { phone, setConnected } from '../../test/phone';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { enterPin, openConfirm, openHome, press, type, wait } from '../../test/app';
 import { bank, refusal } from '../../test/bank';
-import { NOW, overview, payee, quote, transfer, transferState } from '../../test/samples';
+import { account, NOW, overview, payee, quote, transfer, transferState } from '../../test/samples';
 import { draftFrom } from '../domain/payments/payAgain';
 
 const lookup = (name = payee.name) => ({ id: name, payee: { ...payee, name }, lockedAmount: null });
 
-async function openAmount() {
-  bank.answers.lookUp = lookup();
+async function openAmount(found = lookup()) {
+  bank.answers.lookUp = found;
   await press('Send');
   await type('Number or alias', '775550201');
   await press('Continue');
@@ -44,6 +44,26 @@ test('during a slow lookup or quote, the last choice wins', async () => {
   answerQuote(quote);
   await wait();
   expect(screen.queryByText('Confirm and pay')).toBeNull();
+});
+
+test("a regrouped amount puts the phone's caret back, and then lets go of it", async () => {
+  await openHome();
+  await openAmount();
+  await type('Amount', '12500');
+  const field = screen.getByLabelText('Amount');
+  fireEvent(field, 'change', { nativeEvent: { selection: { start: 3, end: 3 } } });
+  fireEvent.changeText(field, '12\u00a000');
+  expect(field.props).toMatchObject({ value: '1\u00a0200', selection: { start: 3, end: 3 } });
+  await wait(1);
+  expect(field.props.selection).toBeUndefined();
+});
+
+test("one's own account is paid from another, also when its address names it", async () => {
+  const savings = account({ id: 'savings', type: 'savings', iban: 'SN00', paymentAddress: null });
+  bank.answers.getOverview = overview({ accounts: [account(), savings] });
+  await openHome();
+  await openAmount({ ...lookup(), payee: { ...payee, aliasOrIban: account().paymentAddress } });
+  expect(screen.getByRole('radio', { checked: true })).toHaveTextContent(/Savings/);
 });
 
 test('a foreign or overlong IBAN shows its error while it is typed', async () => {
@@ -88,7 +108,7 @@ test('a refused payment shows no hidden balance on the way, and a new one keeps 
   await press('Continue');
   expect(screen.getByText(/does not cover.* Fee: 400\sXOF/)).toBeOnTheScreen();
   expectNoBalance();
-  await press('Send the maximum');
+  await press('Use the maximum');
   expect(screen.getByLabelText('Amount')).toHaveDisplayValue('73\u00a0135');
 
   bank.answers.createQuote = { ...quote, reason: 'Rent', balanceAfter: 68_500 };

@@ -1,5 +1,6 @@
 import { MINUTE, runInstant } from '@kinkeli/core';
 import type { ScheduledPayment } from '@kinkeli/core/api';
+import { presentPayee } from '../recipients/recipient';
 import type { ScheduleRow } from '../store/tables/schedules';
 import type { UnitOfWork } from '../store/unit-of-work';
 import { sha256 } from '../support/crypto';
@@ -48,7 +49,7 @@ export const presentSchedule = (row: ScheduleRow, now: Date): ScheduledPayment =
   id: row.id,
   fromAccountId: row.accountId,
   beneficiaryId: row.beneficiaryId,
-  payee: row.known.payee,
+  payee: presentPayee(row.known),
   amount: row.amount,
   amountLocked: row.terms.lockedAmount !== undefined,
   fee: row.fee,

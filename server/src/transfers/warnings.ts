@@ -15,7 +15,7 @@ const PAYMENTS_COMPARED = 20;
 /** A little under ten, so that one zero too many is caught on an amount that is itself a little below the usual. */
 const UNUSUAL_FACTOR = 8;
 
-/** The latest payments to an account and, in the same read, all that is awaited there: due runs, and pending transfers of any age. */
+/** The latest payments to an account and, in the same read, all that it still awaits: due runs and pending transfers. */
 const latestPayments = prepared((db) =>
   unionAll(
     db
@@ -84,6 +84,7 @@ export async function warningsForSchedule(
   date: string,
   now: Date,
 ): Promise<Quote['warnings']> {
+  if (isOwnAccount(order.recipient.known, order.userId)) return [];
   const alike = await db
     .select({ known: schedules.known })
     .from(schedules)

@@ -1,9 +1,8 @@
 import { ibanTakenFrom, isStartOfIban, latinDigits, parseIban } from '@kinkeli/core';
 import { useTranslation } from 'react-i18next';
 import type { RecipientForms } from '../../../domain/recipients/useRecipientForms';
-import { Card } from '../../../shared/components/Card';
+import { Button } from '../../../shared/components/Button';
 import { FormField, required } from '../../../shared/components/FormField';
-import { Row } from '../../../shared/components/Row';
 import { problemIn, type Problem } from '../../../shared/problem';
 
 interface Props {
@@ -33,6 +32,7 @@ export function IbanTab({ forms: { ibanForm, submit }, problem, onNoIban }: Prop
         hint={t('recipient.ibanHint')}
         onSubmitEditing={() => ibanForm.setFocus('name')}
       />
+      <Button kind="link" icon="wallet-outline" label={t('byNumber.noIban')} onPress={onNoIban} />
       <FormField
         control={ibanForm.control}
         name="name"
@@ -43,9 +43,6 @@ export function IbanTab({ forms: { ibanForm, submit }, problem, onNoIban }: Prop
         hint={t('recipient.nameHint')}
         onSubmitEditing={submit}
       />
-      <Card>
-        <Row icon="wallet-outline" title={t('byNumber.noIban')} subtitle={t('byNumber.how')} onPress={onNoIban} />
-      </Card>
     </>
   );
 }

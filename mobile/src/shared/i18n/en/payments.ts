@@ -4,8 +4,8 @@ export default {
   amount: {
     locked: 'The QR code sets this amount.',
     leftToday: "Left of today's limit: {{amount}}.",
-    useMost: 'Send the maximum: {{amount}}',
-    useMostHidden: 'Send the maximum',
+    useMost: 'Use the maximum: {{amount}}',
+    useMostHidden: 'Use the maximum',
     schedule: 'Schedule',
     scheduleHint: 'Pay later or regularly',
   },

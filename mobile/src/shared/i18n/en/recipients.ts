@@ -36,7 +36,6 @@ export default {
   },
   byNumber: {
     noIban: 'No IBAN?',
-    how: 'Pay by institution and number',
     institution: 'Choose the institution',
     search: 'Name or country',
     none: {

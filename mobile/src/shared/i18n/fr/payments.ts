@@ -2,8 +2,8 @@ export default {
   amount: {
     locked: 'Montant fixé par le code QR.',
     leftToday: 'Plafond restant aujourd’hui\u00a0: {{amount}}.',
-    useMost: 'Envoyer le maximum\u00a0: {{amount}}',
-    useMostHidden: 'Envoyer le maximum',
+    useMost: 'Utiliser le maximum\u00a0: {{amount}}',
+    useMostHidden: 'Utiliser le maximum',
     schedule: 'Programmer',
     scheduleHint: 'Payer plus tard ou régulièrement',
   },

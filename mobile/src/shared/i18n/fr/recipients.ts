@@ -34,7 +34,6 @@ export default {
   },
   byNumber: {
     noIban: 'Pas d’IBAN\u00a0?',
-    how: 'Payer par établissement et numéro',
     institution: 'Choisir l’établissement',
     search: 'Nom ou pays',
     none: {

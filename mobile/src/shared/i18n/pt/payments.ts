@@ -4,8 +4,8 @@ export default {
   amount: {
     locked: 'Montante fixado pelo código QR.',
     leftToday: 'Limite disponível hoje: {{amount}}.',
-    useMost: 'Enviar o máximo: {{amount}}',
-    useMostHidden: 'Enviar o máximo',
+    useMost: 'Usar o máximo: {{amount}}',
+    useMostHidden: 'Usar o máximo',
     schedule: 'Agendar',
     scheduleHint: 'Pagar mais tarde ou regularmente',
   },

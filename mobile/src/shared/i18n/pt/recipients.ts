@@ -36,7 +36,6 @@ export default {
   },
   byNumber: {
     noIban: 'Sem IBAN?',
-    how: 'Pagar por instituição e número',
     institution: 'Escolher a instituição',
     search: 'Nome ou país',
     none: {
