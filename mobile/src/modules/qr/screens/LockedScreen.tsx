@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useLockedCode } from '../../../domain/qr/usePersonalCode';
 import { useScreenGuard } from '../../../domain/session/useScreenGuard';
 import { Button } from '../../../shared/components/Button';
-import { Notice } from '../../../shared/components/Notice';
+import { Text } from '../../../shared/components/Text';
 import { useBackButton } from '../../../shared/components/useBackButton';
 import { Header } from '../../common/components/Header';
 import { Page } from '../../common/components/Screen';
@@ -23,7 +23,9 @@ function LockedCode({ code, onUnlock }: { code: QrPayload; onUnlock: () => void 
       footer={<Button icon="lock-closed-outline" label={t('myQr.unlock')} onPress={onUnlock} />}
     >
       <QrCard code={code} />
-      <Notice text={t('myQr.locked')} />
+      <Text variant="caption" tone="muted" centered>
+        {t('myQr.locked')}
+      </Text>
     </Page>
   );
 }
