@@ -18,7 +18,7 @@ const STYLE = `
   main { box-sizing: border-box; width: min(400px, 100% - 32px); margin: 20px auto; padding: 12px 24px; overflow-wrap: anywhere;
     background: #fff; border: 1px solid #e0e0e0; border-radius: 20px }
   h1 { margin: 12px 0; font-size: 17px; font-weight: 400 }
-  strong { display: block; color: #1e5fa8; font-size: 30px }
+  strong { display: block; color: #1e5fa8; font-size: min(30px, 8vw) }
   svg { display: block; width: 100%; max-width: 280px; margin: auto }
   small { color: #5b6678; font-size: 14px }
   code { display: block; margin: 8px 0 12px; padding: 8px; background: #f8f9fa; border-radius: 12px; font-size: 14px;

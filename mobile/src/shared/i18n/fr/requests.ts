@@ -62,7 +62,7 @@ export default {
     block: {
       action: 'Bloquer',
       title: 'Bloquer {{name}}\u00a0?',
-      text: 'Ses demandes en attente seront refusées, et les prochaines ne vous parviendront pas. Vous pourrez revenir dessus dans les réglages.',
+      text: 'Ses demandes en attente seront refusées, et les prochaines ne vous parviendront pas. Vous pourrez revenir dessus dans les Paramètres.',
       confirm: 'Bloquer ses demandes',
       done: 'Demandes bloquées',
     },

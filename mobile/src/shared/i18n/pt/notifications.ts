@@ -88,7 +88,7 @@ export default {
         text: 'Diga se os {{amount}} de {{name}} eram para esse pedido.',
       },
       run_delayed: {
-        title: 'Pagamento agendado em atraso',
+        title: 'Pagamento agendado atrasado',
         text: 'Os {{amount}} para {{name}} ainda não saíram. O banco continua a tentar hoje.',
       },
       schedule_created: {

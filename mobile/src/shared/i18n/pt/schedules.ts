@@ -15,7 +15,7 @@ export default {
     },
     status: {
       active: 'Ativo',
-      delayed: 'Em atraso',
+      delayed: 'Atrasado',
       paused: 'Suspenso',
       completed: 'Terminado',
       failed: 'Falhou',
