@@ -14,6 +14,9 @@ export const REQUEST_CHANNELS = ['401', '500', '520', '521', '631'] as const;
 /** What the network does with a return once the bank has accepted it. A silent one never gets a final status. */
 export const RETURN_FATES = ['settled', 'rejected', 'silent'] as const;
 
+/** Wrong payee, wrong amount, paid twice, not delivered, and fraud. */
+export const RECALL_CODES = ['AC03', 'AM09', 'DUPL', 'SVNR', 'FRAD'] as const;
+
 /** Joining, enabled, disabled and deleted. */
 export const MEMBER_STATUSES = ['JOIN', 'ENBL', 'DSBL', 'DLTD'] as const;
 
@@ -58,8 +61,10 @@ export interface BookedReturn {
   msgId: string;
   /** That of the transfer which goes back. */
   endToEndId: string;
+  direction: Entry['direction'];
   amount: number;
-  fate: (typeof RETURN_FATES)[number];
+  /** One that the bank sends has none: it ends by the mode, like a transfer. */
+  fate?: (typeof RETURN_FATES)[number];
   status: BookedTransfer['status'];
   at: number;
 }
@@ -78,6 +83,13 @@ export interface BookedClaim {
   toldBy: 'answer' | 'notice';
   at: number;
   endedAt?: number;
+}
+
+export interface BookedRecall extends Pick<Entry, 'endToEndId' | 'direction' | 'at'> {
+  msgId: string;
+  reasonCode: (typeof RECALL_CODES)[number];
+  status: 'pending' | 'refused' | 'returned';
+  refusalCode?: string;
 }
 
 /** A member code's clearing period, by the clock. It ends before `to`. */
@@ -125,6 +137,7 @@ export const openBooks = (store: Store) => ({
   references: store.table<string>('references'),
   /** By msgId. */
   returns: store.table<BookedReturn>('returns'),
+  recalls: store.table<BookedRecall>('recalls'),
   /** Those that no transfer or request has used yet. */
   lookups: store.table<AnsweredLookup>('answeredLookups'),
   /** The aliases that the bank has registered. */

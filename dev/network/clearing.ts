@@ -42,10 +42,14 @@ export function createClearing({ books, clock, post }: Platform, delay: number) 
     waiters.delete(transfer);
   }
 
+  /** Whether something that the bank sent at this time is now to end. */
+  const isDue = (at: number): boolean =>
+    mode() !== 'silent' && clock.now().getTime() - at >= (mode() === 'slow' ? SLOW_DELAY : delay);
+
   async function endIfDue(transfer: BookedTransfer) {
     const age = clock.now().getTime() - transfer.at;
     if (transfer.direction === 'in') return age >= ACCEPTANCE_LIMIT ? end(transfer, 'AB03') : undefined;
-    if (mode() === 'silent' || age < (mode() === 'slow' ? SLOW_DELAY : delay)) return;
+    if (!isDue(transfer.at)) return;
 
     const payee = transfer.outsider && payeeOf(transfer.outsider);
     if (payee && !isEnabled(books, payee.institution.code)) return end(transfer, 'AG11');
@@ -59,6 +63,7 @@ export function createClearing({ books, clock, post }: Platform, delay: number) 
 
   return {
     mode,
+    isDue,
     report,
     end,
     endIfDue,

@@ -15,6 +15,7 @@ import { createMembers } from './members';
 import type { Handler } from './messages';
 import { createNotices } from './notices';
 import { outgoingHandlers } from './outgoing';
+import { createRecalls } from './recalls';
 import { createReports } from './reports';
 import { createRequests } from './requests';
 import { createReturns } from './returns';
@@ -45,7 +46,8 @@ export async function startNetwork(options: NetworkOptions = {}) {
   const clearing = createClearing(platform, delay);
   const failures = createFailures(platform);
   const members = createMembers(platform);
-  const returns = createReturns(platform);
+  const returns = createReturns(platform, clearing);
+  const recalls = createRecalls(platform, returns);
   const availability = createAvailability(platform);
   const incoming = createIncoming(platform, clearing, [returns.takeAnswer, availability.takeAnswer]);
   const requests = createRequests(platform, incoming);
@@ -59,6 +61,8 @@ export async function startNetwork(options: NetworkOptions = {}) {
       ...members.handlers,
       ...incoming.handlers,
       ...requests.handlers,
+      ...returns.handlers,
+      ...recalls.handlers,
       ...claims.handlers,
       ...reports.handlers,
     }),
@@ -100,6 +104,8 @@ export async function startNetwork(options: NetworkOptions = {}) {
     moneyIn: incoming.moneyIn,
     returnMoney: returns.returnMoney,
     returnable: returns.returnable,
+    recallIn: recalls.recallIn,
+    answerRecall: recalls.answerRecall,
     requestIn: requests.requestIn,
     answerRequest: requests.answerRequest,
     claimIn: claims.claimIn,

@@ -22,8 +22,9 @@ function linesOf(books: Books, { code, from, to }: ReportPeriod) {
     });
   const returns = [...books.returns.values()]
     .filter(({ status }) => status === 'settled')
-    .map(({ endToEndId, at, amount }) => {
-      return { endToEndId, at, amount, holder: books.transfers.get(endToEndId)?.iban ?? '', gain: amount };
+    .map(({ endToEndId, at, amount, direction }) => {
+      const holder = books.transfers.get(endToEndId)?.iban ?? '';
+      return { endToEndId, at, amount, holder, gain: direction === 'out' ? -amount : amount };
     });
   return [...transfers, ...returns, ...books.otherLines.values()].filter(
     ({ holder, at, amount }) => amount > 0 && holder.slice(0, 2) === code.slice(0, 2) && from <= at && at < to,

@@ -1,6 +1,6 @@
 // The fields that the network takes in each of the bank's messages. It refuses any other.
 import { z } from 'zod';
-import { REQUEST_CHANNELS } from './books';
+import { RECALL_CODES, REQUEST_CHANNELS } from './books';
 import type { Side } from './holders';
 
 const ZONE = '(BJ|BF|CI|GW|ML|NE|SN|TG)';
@@ -112,6 +112,27 @@ export const requestRefusal = z.strictObject({
   referenceBulk: optional,
   statut: z.literal('RJCT'),
   codeRaison: z.enum(['BE05', 'AM09', 'APAR', 'FR01', 'AM02', 'AC04', 'AC06']),
+});
+
+export const returnOfFunds = z.strictObject({
+  msgId,
+  endToEndId,
+  montantRetourne: francs,
+  raisonRetour: z.enum(['AC06', 'AC07', 'FR01', 'MD06', 'BE01', 'RR04', 'CUST']),
+});
+
+export const recall = z.strictObject({
+  msgId,
+  endToEndId,
+  codeMembreParticipantPaye: member,
+  raison: z.enum(RECALL_CODES),
+});
+
+export const recallRefusal = z.strictObject({
+  ...reply,
+  codeMembreParticipantPayeur: member,
+  statut: z.literal('RJCR'),
+  raison: z.enum(['CUST', 'AC04', 'ARDT']),
 });
 
 export const search = z.strictObject({ endToEndId, alias: text });

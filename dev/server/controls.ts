@@ -7,7 +7,7 @@ import { putPosting } from '@kinkeli/server/bank/postings';
 import { devices, users } from '@kinkeli/server/store/tables/identity';
 import { and, eq, isNull } from 'drizzle-orm';
 import { z } from 'zod';
-import { MEMBER_STATUSES, MODES, REQUEST_CHANNELS, RETURN_FATES } from '../network/books';
+import { MEMBER_STATUSES, MODES, RECALL_CODES, REQUEST_CHANNELS, RETURN_FATES } from '../network/books';
 import { PAYEES } from '../network/directory';
 import { NOTICES } from '../network/notices';
 import { DIFFERENCES } from '../network/reports';
@@ -114,6 +114,17 @@ export const createControls = (stack: () => Promise<Stack>) => ({
   returnMoney: control(
     z.object({ endToEndId: z.string(), amount: z.int().positive().optional(), fate: z.enum(RETURN_FATES).optional() }),
     async ({ endToEndId, ...terms }) => (await stack()).network.returnMoney(endToEndId, terms),
+  ),
+
+  /** The outside payer of a transfer asks for it back. */
+  recallIn: control(
+    z.object({ endToEndId: z.string(), reasonCode: z.enum(RECALL_CODES).optional() }),
+    async ({ endToEndId, reasonCode }) => (await stack()).network.recallIn(endToEndId, reasonCode),
+  ),
+
+  answerRecall: control(
+    z.object({ endToEndId: z.string(), answer: z.enum(['return', 'refuse']) }),
+    async ({ endToEndId, answer }) => (await stack()).network.answerRecall(endToEndId, answer),
   ),
 
   /** Adds an institution or changes its status. Unless it is announced, the bank learns of it when it next asks. */

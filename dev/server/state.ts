@@ -16,6 +16,7 @@ export const stateOf = ({ clock, network }: Stack, inbox: Inbox) => ({
   requests: latest(network.books.requests),
   returns: latest(network.books.returns),
   claims: latest(network.books.claims),
+  recalls: latest(network.books.recalls),
   refusals: latest(network.books.refusals),
   members: network.members(),
   availability: network.availability(),

@@ -26,6 +26,7 @@ export async function unfinished(stage: Stage): Promise<string[]> {
     `select 'transfer ' || end_to_end_id as work from transfers where status in ('initiated', 'pending')
      union all select 'incoming transfer ' || id from incoming_transfers where status = 'pending'
      union all select 'return ' || id from returns where status = 'pending'
+     union all select 'recall ' || id from recalls where (exchange -> 'unsent')::boolean or due_at < $1
      union all select 'request ' || id from requests
        where being_paid or refusal_due_at is not null or (status = 'pending' and expires_at < $1)
      union all select 'schedule ' || id from schedules where due_at < $1
@@ -65,7 +66,7 @@ function differences(sides: Record<string, string[]>): string[] {
   );
 }
 
-function againstNetwork(bank: Bank, { network, customers, contradicted, relisted, overruled }: Stage) {
+function againstNetwork(bank: Bank, { network, customers, contradicted, relisted, overruled, lostReturns }: Stage) {
   const returnOf = (row) => bank.returns.find((it) => it.transfer_id === row.id)?.id;
   // Where the operator has overruled the network, only the model knows what the books should hold.
   const rows = bank.transfers.filter(
@@ -92,7 +93,16 @@ function againstNetwork(bank: Bank, { network, customers, contradicted, relisted
   const isExcused = (fault, endToEndId) =>
     fault === NO_FAULT || (fault.endsWith('the directory') && mayHaveCrossed.has(endToEndId));
   const ownerOf = (iban) => customers.find(({ accounts }) => accounts.some((account) => account.iban === iban)).name;
-  const bookingOf = (transfer) => network.books.transfers.get(transfer.end_to_end_id);
+  const bookingOf = (row) =>
+    row.kind === 'return' ? network.books.returns.get(returnOf(row)) : network.books.transfers.get(row.end_to_end_id);
+  const wasTurnedAway = (row) =>
+    row.kind === 'return'
+      ? lostReturns.has(returnOf(row)) ||
+        refusals.some((it) => it.path === '/retour-fonds' && it.endToEndId === row.end_to_end_id)
+      : turnedAway.has(row.end_to_end_id);
+  // A rejection that names no message may be taken for that of a return.
+  const hasReturn = new Set([...network.books.returns.values()].map(({ endToEndId }) => endToEndId));
+  const isCompared = (id) => !overruled.has(id) && !(hasReturn.has(id) && contradicted.includes(id));
 
   return {
     'bank and network settled the same transfers': differences({
@@ -103,7 +113,7 @@ function againstNetwork(bank: Bank, { network, customers, contradicted, relisted
         (it) => `${it.endToEndId} ${it.direction} ${it.amount} ${it.iban} ${PAYEES[it.outsider].name}`,
       ),
     }),
-    'returned money is credited': differences({
+    'bank and network settled the same returns': differences({
       'the bank': settledAtBank
         .filter(({ kind }) => kind === 'return')
         .map((it) => `${returnOf(it)} ${it.end_to_end_id} ${it.amount} ${it.iban}`),
@@ -113,12 +123,10 @@ function againstNetwork(bank: Bank, { network, customers, contradicted, relisted
     }),
     "the settlement book equals the network's position": position === owed ? [] : [`${position} against ${owed}`],
     'the network refused each rejected transfer': rows
-      .filter(
-        (it) => it.status === 'rejected' && bookingOf(it)?.status !== 'rejected' && !turnedAway.has(it.end_to_end_id),
-      )
+      .filter((it) => it.status === 'rejected' && bookingOf(it)?.status !== 'rejected' && !wasTurnedAway(it))
       .map((it) => it.end_to_end_id),
     'no failed transfer reached the network': bank.transfers
-      .filter((it) => it.status === 'failed' && bookingOf(it)?.arrivals)
+      .filter((it) => it.status === 'failed' && (it.kind === 'return' ? bookingOf(it) : bookingOf(it)?.arrivals))
       .map((it) => it.end_to_end_id),
     'nothing is sent twice': booked.filter(({ arrivals }) => arrivals > 1).map((it) => it.endToEndId),
     'no status question overtakes its transfer': booked
@@ -157,8 +165,8 @@ function againstNetwork(bank: Bank, { network, customers, contradicted, relisted
       })
       .map(({ alias, city, idNumber }) => `${alias} has ${city} and ${idNumber}`),
     'each contradiction is recorded, and nothing else as one': differences({
-      'the bank': bank.contradictions.map((it) => it.end_to_end_id).filter((id) => !overruled.has(id)),
-      'the network': contradicted.filter((id) => !overruled.has(id)),
+      'the bank': bank.contradictions.map((it) => it.end_to_end_id).filter(isCompared),
+      'the network': contradicted.filter(isCompared),
     }),
     'the bank acknowledges every callback': network.unreadable.map(({ path }) => path),
     'the bank reads and applies every callback': bank.unread.map(({ path, summary }) => `${path}: ${summary}`),
@@ -192,6 +200,7 @@ function againstClients(bank: Bank, { witness, overruled }: Stage) {
     'the transfers made are those that clients confirmed and were told of': differences({
       'the bank': outgoing
         .filter(({ method }) => method !== 'scheduled')
+        .concat(bank.transfers.filter(({ direction, kind }) => direction === 'out' && kind === 'return'))
         .map((it) => `${it.id} ${it.amount}+${it.fee} from ${it.account_id} to ${it.counterparty_name}`),
       'a client': [...witness.payments].flatMap(([key, { amount, fee, fromAccountId, payee }]) =>
         [...(witness.keys.get(key) ?? [])]

@@ -92,7 +92,7 @@ export class Faults {
         if (fault === 'network unreachable') return 'unreachable';
         if (fault === 'message lost') return 'unknown';
         const sending = send(message, timeout);
-        if (message.type === 'transfer') this.transfersOnTheWire.add(sending);
+        if (message.type === 'transfer' || message.type === 'returnMoney') this.transfersOnTheWire.add(sending);
         const delivery = await sending;
         this.transfersOnTheWire.delete(sending);
         return fault ? 'unknown' : delivery;

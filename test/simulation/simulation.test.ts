@@ -21,6 +21,7 @@ test('a short run of every operation, under faults, ends with no violation', { t
       'in posting settled',
       'out posting settled',
       'out scheduled settled',
+      'out return settled',
       'in correction settled',
       'out correction settled',
     ]),

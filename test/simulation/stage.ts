@@ -85,6 +85,8 @@ export async function buildStage(seed: number, onMessage?: (message: LoggedMessa
     contradicted: [] as string[],
     /** The transfers and returns for which the operator has entered what the network did not say. */
     overruled: new Set<string>(),
+    /** The customers' returns that the operator rejected, since the network had never heard of them. */
+    lostReturns: new Set<string>(),
     /** The ids of the customers whose identity or address in the directory has been changed. */
     relisted: new Set<string>(),
     /** What the servers' workers do each second. */

@@ -1,13 +1,16 @@
 import { formatXof } from '@kinkeli/core';
 import { useState } from 'react';
-import type { BookedRequest, BookedReturn, BookedTransfer } from '../../network/books';
+import type { BookedRecall, BookedRequest, BookedReturn, BookedTransfer } from '../../network/books';
 import { PAYEES } from '../../network/directory';
 import { CUSTOMERS } from '../../server/customers';
 import type { WorldState } from '../../server/state';
 import { Badge, formatInstant, Notice, Select } from './parts';
+import { RECALL_REASONS, Recalls } from './Recalls';
 import { useControl } from './server';
 
-const FATES: Record<BookedReturn['fate'], { name: string }> = {
+type Fate = NonNullable<BookedReturn['fate']>;
+
+const FATES: Record<Fate, { name: string }> = {
   settled: { name: 'Settles' },
   rejected: { name: 'Is rejected' },
   silent: { name: 'Gets no final status' },
@@ -35,10 +38,11 @@ function Entry({ entry: { direction, iban, outsider, amount, reason, channel, at
   );
 }
 
-export function NetworkBooks({ transfers, requests, returns }: WorldState) {
+export function NetworkBooks({ transfers, requests, returns, recalls }: WorldState) {
   const { run, busy, failure } = useControl();
-  const [fate, setFate] = useState<BookedReturn['fate']>('settled');
+  const [fate, setFate] = useState<Fate>('settled');
   const [part, setPart] = useState<keyof typeof PARTS>('all');
+  const [reasonCode, setReasonCode] = useState<BookedRecall['reasonCode']>('AC03');
   const sendBack = ({ endToEndId, amount }: BookedTransfer) =>
     run('returnMoney', { endToEndId, fate, amount: part === 'half' ? Math.floor(amount / 2) : undefined });
   const awaited = requests.filter(({ direction, status }) => direction === 'out' && status === 'pending');
@@ -61,12 +65,15 @@ export function NetworkBooks({ transfers, requests, returns }: WorldState) {
           </Entry>
         ))}
       </ul>
+      <Recalls recalls={recalls} />
       {returns.length > 0 && <h2>Latest returns</h2>}
       <ul className="list">
-        {returns.map(({ msgId, amount, status }) => (
+        {returns.map(({ msgId, direction, amount, status }) => (
           <li key={msgId}>
             <div className="row">
-              <h3 className="grow">{formatXof(amount)}</h3>
+              <h3 className="grow">
+                {formatXof(amount)} {direction === 'out' ? 'from' : 'to'} the bank
+              </h3>
               <Badge status={status} />
             </div>
             <p className="muted">{msgId}</p>
@@ -77,6 +84,7 @@ export function NetworkBooks({ transfers, requests, returns }: WorldState) {
       <div className="fields">
         <Select label="A return sends back" from={PARTS} value={part} onPick={setPart} />
         <Select label="And then" from={FATES} value={fate} onPick={setFate} />
+        <Select label="A recall gives as its reason" from={RECALL_REASONS} value={reasonCode} onPick={setReasonCode} />
       </div>
       <ul className="list">
         {transfers.map((transfer) => (
@@ -84,6 +92,11 @@ export function NetworkBooks({ transfers, requests, returns }: WorldState) {
             {transfer.direction === 'out' && transfer.status === 'settled' && !transfer.returned && (
               <button disabled={busy} onClick={() => sendBack(transfer)}>
                 Return
+              </button>
+            )}
+            {transfer.direction === 'in' && transfer.status === 'settled' && (
+              <button disabled={busy} onClick={() => run('recallIn', { endToEndId: transfer.endToEndId, reasonCode })}>
+                Recall
               </button>
             )}
             <Badge status={transfer.returned ? 'returned' : transfer.status} />

@@ -106,7 +106,8 @@ export function bank(): Area {
     const wrongPayment = rule('a frozen account pays nothing');
     for (const { history } of shown.values()) {
       for (const { id, kind, direction, fromAccountId, createdAt } of history)
-        if (kind === 'payment' && direction === 'out' && wasFrozen(fromAccountId, createdAt)) wrongPayment(id);
+        if (['payment', 'return'].includes(kind) && direction === 'out' && wasFrozen(fromAccountId, createdAt))
+          wrongPayment(id);
     }
     const wrongRefusal = rule('only a frozen account is called frozen');
     for (const call of witness.calls().filter(({ errorCode }) => errorCode === 'ACCOUNT_FROZEN')) {

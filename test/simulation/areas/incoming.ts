@@ -31,9 +31,15 @@ function predict({ books, expect }: Model) {
   for (const { direction, iban, amount, status, endToEndId: reference } of books.transfers.values()) {
     if (direction === 'in') expect({ iban, kind: 'payment', amount, reference, settled: status === 'settled' });
   }
-  for (const { endToEndId, amount, status, msgId: reference } of books.returns.values()) {
+  for (const { endToEndId, direction, amount, status, msgId: reference } of books.returns.values()) {
     const { iban } = books.transfers.get(endToEndId);
-    expect({ iban, kind: 'return', amount, reference, settled: status === 'settled' });
+    expect({
+      iban,
+      kind: 'return',
+      amount: direction === 'out' ? -amount : amount,
+      reference,
+      settled: status === 'settled',
+    });
   }
 }
 

@@ -49,7 +49,7 @@ function overspend(turn: Turn) {
   return atOnce(3, async () => submit(turn, await quoteFor(turn, payee, { amount })));
 }
 
-/** Covers every submitted quote, a request's too. */
+/** Covers every submitted quote but a return's. */
 function predict(model: Model) {
   const { witness, funds, rule } = model;
   const wrongQuote = rule("each quote has the payee and the amount asked for, and the tariff's fee");
@@ -73,7 +73,8 @@ function predict(model: Model) {
   }
 
   const made = [];
-  for (const [key, { id }] of witness.payments) {
+  for (const [key, { id, returnOf }] of witness.payments) {
+    if (returnOf) continue;
     const order = orders.get(id);
     const { answer, errorCode, ...span } = witness.outcomeOf(key);
     if (answer?.transfer)

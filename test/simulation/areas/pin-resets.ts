@@ -65,7 +65,7 @@ function predictFor(model: Model, { userId, customerNo }: Customer) {
     // An overturned payment gives its allowance back.
     const counted = funds
       .get(userId)
-      .paymentsLiveIn(span)
+      .paymentsLiveIn(span, ['payment', 'return'])
       .filter((it) => it.at > span.from && it.at < span.to && it.status === 'settled' && !corrected.has(it.id));
     const sent = sum(counted.map(({ amount }) => amount));
     if (sent > ALLOWANCE) overspent(`${customerNo} sent ${sent}`);

@@ -53,7 +53,10 @@ export function resolutions(): Area {
       transfers.filter(({ status }) => status !== 'settled').map((it) => [it.endToEndId, 'settled']),
       transfers.filter((it) => it.status !== 'rejected' && hadFee(it)).map((it) => [it.endToEndId, 'rejected']),
       transfers.filter(({ direction }) => direction === 'in').map((it) => [it.endToEndId, 'rejected']),
-      returns.filter((it) => it.status === 'settled' && isPlain(it)).map((it) => [it.msgId, 'rejected']),
+      // To overturn a customer's return would let them make it again, which the network refuses.
+      returns
+        .filter((it) => it.direction === 'in' && it.status === 'settled' && isPlain(it))
+        .map((it) => [it.msgId, 'rejected']),
     ];
     // Each kind in turn, so that a short simulation has them all.
     const [reference, outcome] = dice.pick(kinds[mistakes++ % kinds.length]) ?? [];

@@ -28,8 +28,8 @@ export function fundsOf({ record, country }: Customer, { accounts, history, noti
     return record.accounts.find((account) => account.iban === iban).openingBalance + sum(moved);
   }
 
-  const paymentsLiveIn = ({ from, to }: Span) =>
-    rows.filter((row) => row.direction === 'out' && row.kind === 'payment' && row.at <= to && row.until >= from);
+  const paymentsLiveIn = ({ from, to }: Span, kinds = ['payment']) =>
+    rows.filter((row) => row.direction === 'out' && kinds.includes(row.kind) && row.at <= to && row.until >= from);
 
   return {
     paymentsLiveIn,
