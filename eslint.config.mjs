@@ -12,8 +12,8 @@ const ORDERS = {
   'server/src': `main.ts app admin production bank sign-in schedules requests recalls transfers aliases recipients membership
     statements accounts alerts notifications identity messaging notices ledger store http context.ts outside.ts gateways
     database support settings.ts`,
-  'mobile/src/modules': `home send history qr requests schedules notifications aliases settings signIn unlock common routes.ts`,
-  'mobile/src/domain': `root sync home settings identity schedules requests qr recipients history notifications payments
+  'mobile/src/modules': `home send history returns qr requests schedules notifications aliases settings signIn unlock common routes.ts`,
+  'mobile/src/domain': `root sync home settings identity schedules requests returns qr recipients history notifications payments
     session accounts connection store`,
 };
 

@@ -12,6 +12,7 @@ import { visitCounter } from './counter';
 import { visitStatements } from './statements';
 import { visitLateOutcomes } from './outcomes';
 import { visitSchedulesAndRequests } from './schedules-and-requests';
+import { visitMoneyBack } from './returns';
 import { visitEmptyStates, visitTroubles } from './states';
 
 const FOLDER = join(import.meta.dirname, '../../screenshots');
@@ -115,6 +116,9 @@ for (const [profile, { cast, options }] of Object.entries(PROFILES)) {
 
   test(`${profile}: late outcomes and corrections`, async ({ newPhone }) =>
     visitLateOutcomes(tourOf(await newPhone({ ...screen, customer, clock: true }))));
+
+  test(`${profile}: recalls and returns`, async ({ newPhone }) =>
+    visitMoneyBack(tourOf(await newPhone({ ...screen, customer, clock: true }))));
 
   test(`${profile}: errors and offline`, async ({ newPhone }) =>
     visitTroubles(tourOf(await newPhone({ ...screen, customer, clock: true }))));

@@ -31,6 +31,8 @@ export type Routes = {
   Result: { paymentKey: string };
   Scheduled: { schedule: ScheduledPayment };
   Transaction: { id: string };
+  Recall: { id: string };
+  Return: { id: string };
   AccountDetails: undefined;
   Statement: undefined;
   MyQr: undefined;

@@ -15,6 +15,8 @@ import { ScanScreen } from '../../modules/qr/screens/ScanScreen';
 import { BlockedRequestersScreen } from '../../modules/requests/screens/BlockedRequestersScreen';
 import { NewRequestScreen } from '../../modules/requests/screens/NewRequestScreen';
 import { RequestScreen } from '../../modules/requests/screens/RequestScreen';
+import { RecallScreen } from '../../modules/returns/screens/RecallScreen';
+import { ReturnScreen } from '../../modules/returns/screens/ReturnScreen';
 import type { Routes } from '../../modules/routes';
 import { ScheduledScreen } from '../../modules/schedules/screens/ScheduledScreen';
 import { ScheduleScreen } from '../../modules/schedules/screens/ScheduleScreen';
@@ -65,6 +67,8 @@ export const MainNavigator = memo(function MainNavigator({ onActivity }: { onAct
         <Stack.Screen name="Scheduled" component={ScheduledScreen} />
         <Stack.Screen name="Transaction" component={TransactionScreen} layout={capturable} />
         <Stack.Screen name="AccountDetails" component={AccountDetailsScreen} />
+        <Stack.Screen name="Recall" component={RecallScreen} />
+        <Stack.Screen name="Return" component={ReturnScreen} getId={({ params }) => params.id} />
         <Stack.Screen name="Statement" component={StatementScreen} />
         <Stack.Screen name="MyQr" component={MyQrScreen} layout={capturable} />
         <Stack.Screen name="NewRequest" component={NewRequestScreen} />

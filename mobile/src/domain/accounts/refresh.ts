@@ -7,13 +7,19 @@ import type { Thunk } from '../store/state';
 import { overviewRead, transferRead } from './slice';
 import { gapsBefore } from './transfers';
 
+export const readTransfer =
+  (id: string, signal?: AbortSignal): Thunk =>
+  async (dispatch, _, { api }) => {
+    dispatch(transferRead(await api.transfers.read(id, 0, signal)));
+  };
+
 /** Reads each transfer that is held as pending, but for those `justRead`. */
 export const readPending =
   (signal?: AbortSignal, justRead: Transfer[] = []): Thunk =>
-  async (dispatch, getState, { api }) => {
+  async (dispatch, getState) => {
     for (const held of Object.values(getState().transfers.entities)) {
       if (isFinal(held) || justRead.some(({ id }) => id === held.id)) continue;
-      dispatch(transferRead(await api.transfers.read(held.id, 0, signal)));
+      await dispatch(readTransfer(held.id, signal));
     }
   };
 

@@ -1,4 +1,4 @@
-import { hasSettled, isFinal } from '@kinkeli/core';
+import { amountReturned, hasSettled, isFinal } from '@kinkeli/core';
 import type { Transfer } from '@kinkeli/core/api';
 
 export const RECENT_COUNT = 10;
@@ -21,6 +21,13 @@ export function shownStatus(transfer: Transfer): ShownStatus {
 }
 
 export const isPaid = (transfer: Transfer) => hasOutcome(transfer) && hasSettled(transfer);
+
+/** How much of a payment has gone back, if any has. Its words are under `returns`. */
+export function returnedShare(transfer: Transfer): 'returned' | 'partly' | undefined {
+  const returned = amountReturned(transfer);
+  if (returned === 0) return undefined;
+  return returned < transfer.amount ? 'partly' : 'returned';
+}
 
 /** The server's order. */
 export function newestFirst(one: Transfer, other: Transfer): number {

@@ -9,6 +9,8 @@ import { gapsBefore, hasOutcome, newestFirst, transfersWith, trimTransfers } fro
 export interface Transfers extends EntityState<Transfer, string> {
   /** Newest first: each account's latest transfers with none missing between them, and all that are pending. */
   timeline: string[];
+  /** The payments whose recall awaited an answer at the latest overview. */
+  recalledIds?: string[];
 }
 
 declare module '../store/state' {
@@ -57,8 +59,9 @@ export const transfersSlice = createSlice({
   },
   extraReducers: (builder) =>
     builder
-      .addCase(overviewRead, (state, { payload: { transfers } }) => {
-        take(state, transfers);
+      .addCase(overviewRead, (state, { payload: { transfers, recalled = [] } }) => {
+        take(state, [...transfers, ...recalled]);
+        if (!shallowEqual(idsOf(recalled), state.recalledIds ?? [])) state.recalledIds = idsOf(recalled);
         extendTimeline(state, idsOf(transfers), gapsBefore(transfers, state.timeline));
       })
       .addCase(transferRead, (state, { payload: { transfer } }) => {

@@ -3,6 +3,7 @@ import type { Account, Bank, Transfer, User } from '@kinkeli/core/api';
 import { formatFee } from '../../shared/money';
 import { shortIdentifier } from '../../shared/names';
 import { palettes } from '../../shared/theme';
+import { returnedShare } from '../accounts/transfers';
 import { pageHtml, tag, type Wording } from './page';
 
 interface Facts {
@@ -12,11 +13,12 @@ interface Facts {
   account: Account;
 }
 
-const { muted, border, success } = palettes.light;
+const { muted, border, success, warning } = palettes.light;
 const STYLE = `
   body { max-width: 560px; margin: 48px auto; padding: 0 24px }
   h1 { font-size: 17px; color: ${success}; margin: 28px 0 0 }
   h2 { font-size: 38px; margin: 0 0 20px }
+  h3 { display: inline-block; font-size: 20px; color: ${warning}; border: 2px solid; border-radius: 8px; padding: 4px 14px; margin: 0 0 20px }
   th, td { padding: 10px 0; border-top: 1px solid ${border}; vertical-align: top }
   th { text-align: left; font-weight: 400; color: ${muted}; padding-right: 24px; white-space: nowrap }
   td { text-align: right; font-weight: 600; overflow-wrap: anywhere; white-space: pre-line }`;
@@ -28,6 +30,11 @@ export function receiptHtml({ transfer, user, bank, account }: Facts, wording: W
   const counterparty = [transfer.counterpartyName, transfer.institution, shortIdentifier(transfer.counterpartyId)];
   const [payer, payee] = transfer.direction === 'out' ? [customer, counterparty] : [counterparty, customer];
 
+  const share = returnedShare(transfer);
+  const returns = (transfer.returns ?? []).flatMap(({ amount, settledAt }) =>
+    settledAt ? `${formatXof(amount)}, ${dates.exact(settledAt)}` : [],
+  );
+
   const rows: [string, string | null][] = [
     [t('facts.operation'), t(`transfer.kinds.${transfer.kind}.name`)],
     [t('facts.date'), dates.exact(transfer.settledAt ?? transfer.createdAt)],
@@ -37,12 +44,14 @@ export function receiptHtml({ transfer, user, bank, account }: Facts, wording: W
     [t('facts.total'), transfer.fee > 0 ? formatXof(transfer.amount + transfer.fee) : null],
     [t('facts.reason'), transfer.reason],
     [t('facts.reference'), transfer.reference],
+    [t('returns.returned.status'), returns.join('\n')],
   ];
 
   const title = t('receipt.title');
   const body = [
     tag('h1', `✓ ${title}`),
     tag('h2', formatXof(transfer.amount)),
+    share ? tag('h3', t(`returns.${share}.status`)) : '',
     '<table>',
     ...rows.map(([label, value]) => (value ? `<tr>${tag('th', label)}${tag('td', value)}</tr>` : '')),
     '</table>',

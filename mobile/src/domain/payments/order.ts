@@ -14,7 +14,8 @@ export interface Recipient {
 type Order =
   | ({ recipient: Recipient } & Omit<Input<'createQuote'>, 'lookupId'>)
   /** `unlocated`: the user chose to pay it with no position. */
-  | { requestId: string; fromAccountId: string; unlocated?: boolean };
+  | { requestId: string; fromAccountId: string; unlocated?: boolean }
+  | { returnOf: string };
 
 export interface QuotedOrder {
   order: Order;
@@ -46,13 +47,19 @@ export const wantsPosition = (details: RequestDetails | undefined): boolean =>
 /** The server forgets quotes and lookups a day after they expire, and then does not find them. */
 export const hasLapsed = (error: unknown): boolean => hasCode(error, 'QUOTE_EXPIRED', 'LOOKUP_EXPIRED', 'NOT_FOUND');
 
+const PROMPTS = {
+  pay: 'confirm.payPrompt',
+  schedule: 'confirm.schedulePrompt',
+  return: 'returns.confirm.prompt',
+} as const;
+
 /** What the PIN pad and the biometric prompt say is being authorised. */
 export const purposeOf = (
   t: TFunction,
-  kind: 'pay' | 'schedule',
+  kind: keyof typeof PROMPTS,
   { amount, payee }: Pick<Quote, 'amount' | 'payee'>,
 ) => ({
-  text: t(`confirm.${kind}Prompt`, { amount: formatXof(amount), name: payee.name }),
+  text: t(PROMPTS[kind], { amount: formatXof(amount), name: payee.name }),
 });
 
 export const findRecipient = async (api: Api, query: Recipient['query']): Promise<Recipient> => ({
@@ -61,6 +68,7 @@ export const findRecipient = async (api: Api, query: Recipient['query']): Promis
 });
 
 export async function quoteOrder(api: Api, order: Order): Promise<QuotedOrder> {
+  if ('returnOf' in order) return { order, quote: await api.transfers.quoteReturn(order.returnOf) };
   if ('requestId' in order) return { order, quote: await api.requests.accept(order.requestId, order.fromAccountId) };
 
   const { recipient, ...terms } = order;

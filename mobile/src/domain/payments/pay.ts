@@ -1,7 +1,8 @@
+import { isFinal } from '@kinkeli/core';
 import type { Quote, TransferState } from '@kinkeli/core/api';
 import type { Signer } from '../../services/signer';
 import { asksForPin, ignore, isRefusal, ProblemError, problemOf } from '../../shared/problem';
-import { catchUpOnRequests } from '../accounts/refresh';
+import { catchUpOnRequests, readTransfer } from '../accounts/refresh';
 import { transferRead } from '../accounts/slice';
 import { backOff } from '../store/retry';
 import type { Thunk } from '../store/state';
@@ -15,7 +16,11 @@ const recordSent =
   (dispatch) => {
     dispatch(transferRead({ transfer, account, limits }));
     dispatch(recordChange(key, { state: 'sent', transferId: transfer.id }));
+    // A return changes its payment too: when it sets out, and when it ends.
+    const readOriginal = () => void (transfer.originalId && dispatch(readTransfer(transfer.originalId)).catch(ignore));
+    if (!isFinal(transfer)) readOriginal();
     void dispatch(followTransfer(key, transfer.id)).then(() => {
+      readOriginal();
       if (transfer.method === 'request') dispatch(catchUpOnRequests());
     });
   };
@@ -55,14 +60,14 @@ export const pay =
   (quote: Quote, signer: Signer, { draft, needsPosition }: Options = {}): Thunk<Promise<string>> =>
   async (dispatch, _, { api, device }) => {
     const key = device.crypto.uuid();
-    const { fromAccountId, payee, amount } = quote;
+    const { fromAccountId, payee, amount, returnOf } = quote;
     const withdraw = (error: unknown): never => {
       dispatch(paymentWithdrawn(key));
       dispatch(savePayments()).catch(ignore);
       throw error;
     };
 
-    dispatch(paymentAdded({ key, fromAccountId, payee, amount, draft, state: 'submitting' }));
+    dispatch(paymentAdded({ key, fromAccountId, payee, amount, draft, returnOf, state: 'submitting' }));
     const [position] = await Promise.all([device.location.coarsePosition(), dispatch(savePayments())]).catch(withdraw);
     if (needsPosition && !position) withdraw(new ProblemError({ errorCode: 'LOCATION_REQUIRED' }));
 

@@ -12,8 +12,8 @@ export const savePayments =
   (_, getState, { sealed }) => {
     const open = Object.values(getState().payments.byKey)
       .filter(({ seen, onBell }) => !seen || onBell)
-      .map(({ key, fromAccountId, payee, amount, draft, transferId, seen, onBell }): Saved => {
-        return { key, fromAccountId, payee, amount, draft, transferId, seen, onBell };
+      .map(({ key, fromAccountId, payee, amount, draft, returnOf, transferId, seen, onBell }): Saved => {
+        return { key, fromAccountId, payee, amount, draft, returnOf, transferId, seen, onBell };
       });
     return sealed.setItem(SEALED_ITEMS.payments, JSON.stringify(open));
   };

@@ -11,6 +11,8 @@ export interface Confirmed {
   payee: Payee;
   amount: number;
   draft?: Draft;
+  /** For a return, the payment that goes back. */
+  returnOf?: string;
 }
 
 export interface Payment extends Confirmed {

@@ -21,10 +21,11 @@ export function useConfirm(first: QuotedOrder, onConfirmed: (confirmation: Confi
   const [{ order, quote }, setQuoted] = useState(first);
   const [interruption, setInterruption] = useState<'renewed' | 'positionLost' | null>(null);
   const [offeringLocation, setOfferingLocation] = useState(false);
+  const kind = quote.schedule ? 'schedule' : quote.returnOf ? 'return' : 'pay';
   const unlocated = 'unlocated' in order && order.unlocated;
 
-  // A permission given for one time lapses. A request explains first why it asks, and a schedule takes no position.
-  const takesPosition = !quote.schedule && !('requestId' in order);
+  // A permission given for one time lapses. A request explains first why it asks, and a schedule or a return needs none.
+  const takesPosition = !quote.schedule && 'recipient' in order;
   useEffect(() => {
     if (takesPosition) void device.location.askPermission();
   }, [device, takesPosition]);
@@ -58,7 +59,7 @@ export function useConfirm(first: QuotedOrder, onConfirmed: (confirmation: Confi
   }
 
   function confirm() {
-    authorise(purposeOf(t, quote.schedule ? 'schedule' : 'pay', quote), submit, (confirmation) => {
+    authorise(purposeOf(t, kind, quote), submit, (confirmation) => {
       if (!confirmation) return;
       dispatch(accountSelected(quote.fromAccountId));
       onConfirmed(confirmation);

@@ -1,6 +1,6 @@
 import type { Notification } from '@kinkeli/core/api';
-import { refreshOverview } from '../accounts/refresh';
-import { transferRead, unreadCounted } from '../accounts/slice';
+import { readTransfer, refreshOverview } from '../accounts/refresh';
+import { unreadCounted } from '../accounts/slice';
 import { newsArrived } from '../notifications/slice';
 import { isInDoubt, type Payment } from '../payments/slice';
 import { readAgain, SMALL_READS } from '../store/reads';
@@ -17,6 +17,15 @@ function watchedPayment({ payments }: State, news: Notification): Payment | unde
       : transferId === news.payloadId;
     return same && !unattended;
   });
+}
+
+/** The earlier transfers that a notification says have changed: corrected, asked back or returned. */
+function changedBy({ transfers }: State, { type, event, payloadId }: Notification): string[] {
+  const originalId = transfers.entities[payloadId]?.originalId;
+  return [
+    ...(event === 'corrected' || type.startsWith('recall_') ? [payloadId] : []),
+    ...(originalId ? [originalId] : []),
+  ];
 }
 
 /** Reads the next notifications, waiting up to `wait` seconds for one, and then whatever they may have changed. */
@@ -39,8 +48,7 @@ export const pollNotifications =
     if (fresh.every((news) => isCovered(watchedPayment(state, news)))) return;
     dispatch(readAgain(...SMALL_READS));
     await dispatch(refreshOverview(signal));
-    // An overview brings only the latest transfers, and a corrected one may be older.
-    for (const { event, payloadId } of fresh) {
-      if (event === 'corrected') dispatch(transferRead(await api.transfers.read(payloadId, 0, signal)));
-    }
+    // An overview brings only the latest transfers, and these may be older.
+    for (const id of new Set(fresh.flatMap((news) => changedBy(getState(), news))))
+      await dispatch(readTransfer(id, signal));
   };

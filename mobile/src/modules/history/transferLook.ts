@@ -14,6 +14,8 @@ export const STATUS_LOOKS: Record<ShownStatus, Look> = {
   unknown: UNKNOWN_LOOK,
 };
 
+export const RETURNED_LOOK: Look = { icon: 'arrow-undo-outline', tone: 'primary' };
+
 const DIRECTION_LOOKS: Record<Transfer['direction'], Look> = {
   in: { icon: 'arrow-down', tone: 'success' },
   out: { icon: 'arrow-up', tone: 'primary' },

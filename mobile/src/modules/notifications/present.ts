@@ -22,7 +22,7 @@ const KINDS = {
   request_cancelled: { icon: 'ban-outline', tone: 'muted', subject: 'Request' },
   request_maybe_paid: { icon: 'help-outline', tone: 'warning', subject: 'Request' },
   recall_sent: { icon: 'arrow-undo-outline', tone: 'primary', subject: 'Transaction' },
-  recall_received: { icon: 'arrow-undo-outline', tone: 'warning', subject: 'Transaction' },
+  recall_received: { icon: 'arrow-undo-outline', tone: 'warning', subject: 'Return' },
   recall_refused: { icon: 'close', tone: 'error', subject: 'Transaction' },
   recall_unanswered: { icon: 'time-outline', tone: 'muted', subject: 'Transaction' },
   run: { icon: 'calendar-outline', tone: 'primary', subject: 'Schedule' },

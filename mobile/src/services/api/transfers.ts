@@ -13,6 +13,9 @@ export const transfersApi = (call: Call) => ({
       key,
       input: { quoteId: quote.id, proof: signer.prove({ type: 'pay', quote }, key), position },
     }),
+  quoteReturn: (id: string) => call('quoteReturn', { id }),
+  recall: (key: string, id: string, input: Input<'recallTransfer'>) => call('recallTransfer', { key, id, input }),
+  refuseRecall: (id: string) => call('refuseRecall', { id }),
   findOutcome: (key: string) => call('findOutcome', { key }),
   read: (id: string, wait = 0, signal?: AbortSignal) =>
     call('getTransfer', { id, input: { wait } }, { signal, timeout: wait * SECOND + REPLY_TIMEOUT }),

@@ -10,6 +10,7 @@ import payments from './en/payments';
 import qr from './en/qr';
 import recipients from './en/recipients';
 import requests from './en/requests';
+import returns from './en/returns';
 import schedules from './en/schedules';
 import settings from './en/settings';
 import statement from './en/statement';
@@ -25,6 +26,7 @@ export const en: typeof fr = {
   ...payments,
   ...qr,
   ...requests,
+  ...returns,
   ...schedules,
   ...notifications,
   ...settings,

@@ -10,6 +10,7 @@ import payments from './fr/payments';
 import qr from './fr/qr';
 import recipients from './fr/recipients';
 import requests from './fr/requests';
+import returns from './fr/returns';
 import schedules from './fr/schedules';
 import settings from './fr/settings';
 import statement from './fr/statement';
@@ -25,6 +26,7 @@ export const fr = {
   ...payments,
   ...qr,
   ...requests,
+  ...returns,
   ...schedules,
   ...notifications,
   ...settings,

@@ -10,6 +10,7 @@ import payments from './pt/payments';
 import qr from './pt/qr';
 import recipients from './pt/recipients';
 import requests from './pt/requests';
+import returns from './pt/returns';
 import schedules from './pt/schedules';
 import settings from './pt/settings';
 import statement from './pt/statement';
@@ -26,6 +27,7 @@ export const pt: typeof fr = {
   ...payments,
   ...qr,
   ...requests,
+  ...returns,
   ...schedules,
   ...notifications,
   ...settings,

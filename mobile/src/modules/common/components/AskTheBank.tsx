@@ -27,7 +27,7 @@ export function AskTheBank({ about }: { about: 'record' | 'address' | 'closed' }
   );
 }
 
-function SupportNotice({ text }: { text: string }) {
+export function SupportNotice({ text }: { text: string }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const action = { label: t('support.contact'), onPress: () => navigation.navigate('Support') };

@@ -1,7 +1,7 @@
 import { parseIban } from '@kinkeli/core';
 import type { Transfer } from '@kinkeli/core/api';
 import { useTranslation } from 'react-i18next';
-import { hasOutcome, isPaid, shownStatus } from '../../../domain/accounts/transfers';
+import { hasOutcome, isPaid, returnedShare, shownStatus } from '../../../domain/accounts/transfers';
 import { useAccounts } from '../../../domain/accounts/useAccounts';
 import { useDates } from '../../../domain/accounts/useDates';
 import { hasReceipt, kindOf, KINDS } from '../../../domain/history/kinds';
@@ -16,9 +16,11 @@ import { shortIdentifier } from '../../../shared/names';
 import { PayeeRow } from '../../common/components/PayeeRow';
 import { Screen } from '../../common/components/Screen';
 import { useCopyable } from '../../common/useCopyable';
+import { MoneyBackOffer } from '../../returns/components/MoneyBackOffer';
+import { Story } from '../../returns/components/Story';
 import { useAppNavigation, type ScreenProps } from '../../routes';
 import { PayAgainButton } from '../components/PayAgainButton';
-import { didNotMove, rowLook, signedAmount, STATUS_LOOKS } from '../transferLook';
+import { didNotMove, RETURNED_LOOK, rowLook, signedAmount, STATUS_LOOKS } from '../transferLook';
 
 function Outcome({ transfer }: { transfer: Transfer }) {
   const { t } = useTranslation();
@@ -26,7 +28,9 @@ function Outcome({ transfer }: { transfer: Transfer }) {
   const status = shownStatus(transfer);
   const kind = kindOf(transfer);
   const outgoing = direction === 'out';
+  const returned = returnedShare(transfer);
 
+  if (returned) return <Hero {...RETURNED_LOOK} title={t(`returns.${returned}.title`)} />;
   if (status === 'settled') {
     return (
       <Hero
@@ -60,8 +64,8 @@ function Details({ transfer }: { transfer: Transfer }) {
   const outgoing = transfer.direction === 'out';
   // A correction or a posting has no payer, payee or method of its own.
   const betweenHolders = KINDS[kindOf(transfer)].receipt;
-  const byNumber =
-    outgoing && transfer.method === 'iban' && !transfer.originalId && !parseIban(transfer.counterpartyId).ok;
+  const byNumber = outgoing && transfer.method === 'iban' && !parseIban(transfer.counterpartyId).ok;
+  const returned = returnedShare(transfer);
   const charged = outgoing && !didNotMove(transfer) && (betweenHolders || transfer.fee > 0);
 
   return (
@@ -72,19 +76,22 @@ function Details({ transfer }: { transfer: Transfer }) {
         amount={signedAmount(transfer)}
         tone={hasOutcome(transfer) && !isPaid(transfer) ? 'muted' : 'primary'}
       />
+      <Story payment={transfer} />
       <PayAgainButton transfer={transfer} />
+      <MoneyBackOffer small payment={transfer} />
       <LinkTo id={transfer.correctionId} label={t('transfer.seeCorrection')} />
       <LinkTo id={transfer.originalId} label={t('transfer.seeOriginal')} />
       <Summary
         facts={[
-          [t('facts.status'), t(`transfer.status.${shownStatus(transfer)}`)],
+          [t('facts.status'), t(returned ? `returns.${returned}.status` : `transfer.status.${shownStatus(transfer)}`)],
           [t(outgoing ? 'facts.payee' : 'facts.payer'), betweenHolders && shortIdentifier(transfer.counterpartyId)],
           [t('facts.yourAccount'), labelOf(transfer.fromAccountId)],
           [t('facts.fee'), charged && formatFee(t, transfer.fee)],
           [t('facts.reason'), transfer.reason],
           [
             t('facts.method'),
-            betweenHolders && t(byNumber ? 'byNumber.account.label' : `transfer.methods.${transfer.method}`),
+            transfer.kind === 'payment' &&
+              t(byNumber ? 'byNumber.account.label' : `transfer.methods.${transfer.method}`),
           ],
           [t('facts.createdAt'), ordered !== completed && ordered],
           [t('facts.settledAt'), completed],

@@ -14,6 +14,7 @@ import { AccountStatusNotice } from '../../common/components/AskTheBank';
 import { BrandHeader } from '../../common/components/Header';
 import { PausedSchedulesNotice } from '../../common/components/PausedSchedulesNotice';
 import { TabScreen } from '../../common/components/Screen';
+import { OpenRecalls } from '../../returns/components/RecallCard';
 import { useAppNavigation } from '../../routes';
 import { AccountCard } from '../components/AccountCard';
 import { AliasOffer, ClaimNotices } from '../components/AliasNotices';
@@ -68,6 +69,7 @@ export function HomeScreen() {
       <PausedSchedulesNotice />
       <ClaimNotices />
       <AliasOffer />
+      <OpenRecalls />
       <Carousel
         index={accounts.indexOf(selected)}
         onIndex={(index) => select((accounts[index] ?? selected).id)}

@@ -34,17 +34,18 @@ export function ConfirmScreen({ navigation, route }: ScreenProps<'Confirm'>) {
   const balances = useBalances();
   const { labelOf } = useAccounts();
 
-  // Only the tabs stay beneath the result, so that Back cannot reach this screen again.
-  function showResult(params: Confirmation) {
-    const result = { key: `${route.key}-result`, name: screenFor(params), params };
+  // Only the tabs stay beneath the next screen, so that Back cannot reach this one again.
+  function leaveFor(name: string, params: object) {
+    const next = { key: `${route.key}-result`, name, params };
     navigation.dispatch((state) =>
-      CommonActions.reset({ ...state, index: 1, routes: [...state.routes.slice(0, 1), result] }),
+      CommonActions.reset({ ...state, index: 1, routes: [...state.routes.slice(0, 1), next] }),
     );
   }
+  const showResult = (confirmation: Confirmation) => leaveFor(screenFor(confirmation), confirmation);
 
   const { quote, interruption, locationOffer, mayShowUnpaid, busy, problem, prompt, confirm, changeAccount } =
     useConfirm(route.params, showResult);
-  const { amount, fee, schedule } = quote;
+  const { amount, fee, schedule, returnOf, recalledTransferId } = quote;
   const balanceAfter = useBalanceAfter(quote, busy);
   const accountSheet = useAccountSheet(quote.fromAccountId, (id) => changeAccount?.(id), true);
   useScreenGuard('blockCapture');
@@ -54,7 +55,7 @@ export function ConfirmScreen({ navigation, route }: ScreenProps<'Confirm'>) {
     <>
       <SubmitButton
         icon="lock-closed-outline"
-        label={t(schedule ? 'confirm.schedule' : 'confirm.pay')}
+        label={t(schedule ? 'confirm.schedule' : returnOf ? 'returns.confirm.action' : 'confirm.pay')}
         {...{ busy, problem }}
         onPress={confirm}
       />
@@ -66,10 +67,21 @@ export function ConfirmScreen({ navigation, route }: ScreenProps<'Confirm'>) {
     <Screen title={t('confirm.title')} noBanner={busy} footer={footer} cover={prompt && <PinPrompt {...prompt} />}>
       {interruption && <Notice tone="warning" icon="refresh" text={t(`confirm.${interruption}`)} />}
       {mayShowUnpaid && <Notice tone="warning" text={t('requests.mayShowUnpaid', { name: quote.payee.name })} />}
+      {recalledTransferId && (
+        <Notice
+          tone="warning"
+          text={t('returns.confirm.instead', { name: quote.payee.name })}
+          action={
+            busy
+              ? undefined
+              : { label: t('returns.confirm.useReturn'), onPress: () => leaveFor('Return', { id: recalledTransferId }) }
+          }
+        />
+      )}
       {quote.warnings.map((warning) => (
         <Notice key={warning} tone="warning" text={t(`confirm.warnings.${warning}`)} />
       ))}
-      <AmountBox label={t('confirm.amount')} amount={formatXof(amount)} />
+      <AmountBox label={t(returnOf ? 'returns.confirm.amount' : 'confirm.amount')} amount={formatXof(amount)} />
       <Summary
         facts={[
           [t('schedule.date'), schedule && dates.long(schedule.date)],

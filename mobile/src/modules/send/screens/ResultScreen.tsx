@@ -1,6 +1,7 @@
 import { formatXof } from '@kinkeli/core';
 import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { returnedShare } from '../../../domain/accounts/transfers';
 import { useAccounts } from '../../../domain/accounts/useAccounts';
 import { useDates } from '../../../domain/accounts/useDates';
 import { useReceipt } from '../../../domain/history/useTransaction';
@@ -14,7 +15,8 @@ import { formatFee } from '../../../shared/money';
 import { PayeeRow } from '../../common/components/PayeeRow';
 import { Screen } from '../../common/components/Screen';
 import { useCopyable } from '../../common/useCopyable';
-import { STATUS_LOOKS } from '../../history/transferLook';
+import { RETURNED_LOOK, STATUS_LOOKS } from '../../history/transferLook';
+import { MoneyBackOffer } from '../../returns/components/MoneyBackOffer';
 import type { ScreenProps } from '../../routes';
 
 const LOOKS = {
@@ -36,6 +38,14 @@ export function ResultScreen({ navigation, route }: ScreenProps<'Result'>) {
   if (!payment) return null;
 
   const earlierId = cause?.transferId;
+  const { returnOf, draft } = payment;
+
+  function headline() {
+    const returned = transfer && returnedShare(transfer);
+    if (returned) return { ...RETURNED_LOOK, title: t(`returns.${returned}.title`) };
+    if (returnOf && outcome === 'settled') return { title: t('transfer.kinds.return.out'), text: t('returns.done') };
+    return { title: t(`result.${outcome}.title`), text: cause ? describe(cause) : t(`result.${outcome}.text`) };
+  }
 
   const footer = (
     <>
@@ -50,11 +60,7 @@ export function ResultScreen({ navigation, route }: ScreenProps<'Result'>) {
 
   return (
     <Screen noBanner title={t('result.header')} footer={footer}>
-      <Hero
-        {...LOOKS[outcome]}
-        title={t(`result.${outcome}.title`)}
-        text={cause ? describe(cause) : t(`result.${outcome}.text`)}
-      />
+      <Hero {...LOOKS[outcome]} {...headline()} />
       {unpaid && outcome !== 'corrected_unpaid' && (
         <Notice
           icon="shield-checkmark-outline"
@@ -86,12 +92,15 @@ export function ResultScreen({ navigation, route }: ScreenProps<'Result'>) {
           onPress={receipt.share}
         />
       )}
+      {transfer && <MoneyBackOffer payment={transfer} />}
       {unpaid && !earlierId && (
         <Button
           kind="secondary"
           icon="paper-plane-outline"
-          label={t('result.newPayment')}
-          onPress={() => navigation.replace('Recipient', { draft: payment.draft })}
+          label={t(returnOf ? 'returns.retry' : 'result.newPayment')}
+          onPress={() =>
+            returnOf ? navigation.replace('Return', { id: returnOf }) : navigation.replace('Recipient', { draft })
+          }
         />
       )}
       {unpaid && <Button kind="link" label={t('support.contact')} onPress={() => navigation.navigate('Support')} />}

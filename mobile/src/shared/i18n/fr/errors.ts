@@ -108,7 +108,7 @@ export default {
     PAYMENT_TOO_OLD: 'Ce paiement date de plus de 90 jours. La banque peut vous conseiller.',
     ALREADY_RETURNED: 'Ce paiement a déjà été restitué.',
     RETURN_PENDING: 'Une restitution de ce paiement est en cours. Ne le renvoyez pas.',
-    RECALL_OPEN: "Vous avez déjà réclamé ce paiement, et le destinataire n'a pas encore répondu.",
+    RECALL_OPEN: 'Vous avez déjà réclamé ce paiement, et le destinataire n’a pas encore répondu.',
     RECALL_LIMIT: 'Vous avez réclamé ce paiement trois fois, ce qui est le maximum.',
     NOT_RECALLED: 'Personne ne réclame ce paiement.',
     REQUEST_TO_SELF: 'Vous ne pouvez pas vous adresser une demande.',

@@ -63,7 +63,7 @@ export default {
       },
       recall_received: {
         title: 'Un payeur réclame son argent',
-        text: "{{name}} vous demande de restituer {{amount}}. C'est vous qui décidez.",
+        text: '{{name}} vous demande de restituer {{amount}}. C’est vous qui décidez.',
       },
       recall_refused: {
         title: 'Restitution refusée',
@@ -71,7 +71,7 @@ export default {
       },
       recall_unanswered: {
         title: 'Sans réponse',
-        text: "{{name}} n'a pas répondu à votre demande de restituer {{amount}}.",
+        text: '{{name}} n’a pas répondu à votre demande de restituer {{amount}}.',
       },
       run: {
         title: 'Paiement programmé effectué',
