@@ -1,10 +1,11 @@
 import { DAY, HOUR, MINUTE, SECOND } from '@kinkeli/core';
 import { totalJournal } from '@kinkeli/server/ledger/totals';
-import { foreignEndToEndId, networkId, setUpBankOnWire } from '@kinkeli/server/test/callbacks';
+import { foreignEndToEndId, networkId } from '@kinkeli/server/test/callbacks';
+import { setUpBankWithPayments } from '@kinkeli/server/test/returns';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { followClockOf, operatorOf } from './operator';
 
-const bank = setUpBankOnWire();
+const bank = setUpBankWithPayments();
 const admin = operatorOf(bank, { MEMBER_CODES: 'SNB700,BJB700' });
 const iso = (time) => new Date(time).toISOString();
 const dayOf = (time) => iso(time).slice(0, 10);
@@ -159,6 +160,20 @@ describe('reconcile', () => {
     await sendBalance(-300);
     for (const which of [[], ['today'], [id.toLowerCase()]]) expect(await differences(...which)).toEqual([]);
     expect(await admin('reconcile')).toMatch(/Balance .* -300 XOF +-300 XOF\nThe books and the network agree/);
+  });
+
+  test("lists a customer's return that the report has and the books hold as pending, until it is resolved", async () => {
+    const payee = await bank.paidIn(900);
+    await payee.sendBack();
+    const [{ messageId }] = payee.sent('returnMoney');
+    await sendReport(Array(2).fill([payee.endToEndId, 900]), 0);
+    expect(await differences('today')).toContainEqual(
+      expect.stringMatching(`^${messageId},Outgoing return .* pending`),
+    );
+
+    await admin('resolve', messageId, 'settled', '--reason', 'Daily report');
+    expect(await differences('today')).toEqual([]);
+    expect(await admin('report', 'today', '--csv')).toContain('settlement,return,1,0,900,900');
   });
 
   test('lists each kind of difference', async () => {

@@ -81,12 +81,12 @@ test('a cursor beyond the last notification takes none', async () => {
 test('an app has not taken what its version cannot read', async () => {
   const [old, current] = await customers({}, {});
   for (const phone of [old, current]) {
-    await notify(phone, { type: 'transfer_in', event: 'posted', amount: 250_000 });
+    await notify(phone, { type: 'recall_received', amount: 250_000 });
     await notify(phone, { type: 'transfer_in', event: 'settled', amount: 100 });
   }
   await poll(old, 2, { [VERSION_HEADER]: '1.0.0' });
   await poll(current, 2);
-  expect(await smsAfter(GRACE, old)).toEqual([expect.stringContaining('credited with 250 000 XOF')]);
+  expect(await smsAfter(GRACE, old)).toEqual([expect.stringContaining('asks for 250 000 XOF back')]);
   expect(await smsAfter(0, current)).toEqual([]);
 });
 

@@ -47,8 +47,10 @@ async function advance(context: Context, claimed: RecallRow): Promise<void> {
   if (!message || (await context.network.send(message, SEND_TIMEOUT)) !== 'taken') return;
 
   await change((work, recall) => {
-    // The report of its failure can overtake the acknowledgement.
-    if (!recall.exchange?.failedIds.includes(message.messageId)) markSent(work, recall);
+    // The report of its failure can overtake the acknowledgement, and so can another recall that wants the same answer.
+    const failed = recall.exchange?.failedIds.includes(message.messageId);
+    const outdated = message.type === 'refuseRecall' && message.inReplyTo !== recall.exchange?.inReplyTo;
+    if (!failed && !outdated) markSent(work, recall);
   });
 }
 

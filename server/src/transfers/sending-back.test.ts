@@ -7,6 +7,7 @@ import { setUpBankWithPayments } from '../../test/returns';
 import { describePayment } from '../admin/show/payment';
 import { readRecords } from '../admin/show/records';
 import { putAccountStatus } from '../bank/account-status';
+import { listMovements } from '../bank/movements';
 import { messageIdAbout } from '../gateways/pi-spi/identifiers';
 
 const bank = setUpBankWithPayments();
@@ -107,6 +108,18 @@ test.each(['inside the bank', 'over the network'])('of racing quotes %s, one ret
   const answers = await Promise.all([...quotes, ...quotes].map((quote) => payee.phone.confirm(quote)));
   expect(answers.filter(({ transfer }) => transfer)).toHaveLength(1);
   expect((await payee.balances())[1]).toBe(50_000);
+});
+
+test("the bank's movements have each return, against the right book", async () => {
+  const [{ payee }, received] = [await bank.paidInBank(), await bank.paidIn()];
+  await Promise.all([payee.sendBack(), received.sendBack()]);
+  await received.status('ACSC', received.sent('returnMoney')[0].messageId);
+  const { items } = await listMovements(bank.context, {});
+  const linesOf = ({ endToEndId }) =>
+    items
+      .filter(({ kind, reference }) => kind === 'return' && reference === endToEndId)
+      .map(({ amount, against }) => `${amount} ${against}`);
+  expect([linesOf(payee), linesOf(received)]).toEqual([['-5000 customer', '5000 customer'], ['-5000 settlement']]);
 });
 
 test('no limit applies but the allowance after a PIN reset, which a rejection gives back', async () => {
