@@ -11,12 +11,27 @@ const REASONS = ['wrong_payee', 'wrong_amount', 'duplicate', 'not_delivered', 'f
 /** Few enough that operations meet on one payment. */
 const LATEST = 4;
 
-/** Mostly a payment, and now and then a row that cannot go back. */
-async function aRow(turn: Turn, direction: Transfer['direction']): Promise<Transfer | undefined> {
-  const { items } = await turn.call('listTransfers', { id: anAccount(turn).id, input: { direction } });
-  const anyKind = turn.dice.chance(0.1);
-  return turn.dice.pick(items.filter(({ kind }) => anyKind || kind === 'payment').slice(0, LATEST));
+/** The turn of the holder of one of the accounts that a query gives, as if a notification had brought them to the app. */
+async function turnOf(turn: Turn, accountIds: string) {
+  const { customers, dice, faults, link, store } = turn;
+  const accountId = dice.pick((await store.pool.query(accountIds)).rows)?.id ?? anAccount(turn).id;
+  const customer = customers.find(({ accounts }) => accounts.some(({ id }) => id === accountId));
+  return { ...turn, customer, accountId, call: customer.over(faults.onLink(link, dice)) };
 }
+
+/** An operation on a recent row of History: mostly a payment, and now and then one that cannot go back. */
+const onRecent =
+  (direction: Transfer['direction'], act: (turn: Turn, row: Transfer) => Promise<unknown>) => async (given: Turn) => {
+    const turn = await turnOf(
+      given,
+      `select account_id as id from transfers where kind = 'payment' and direction = '${direction}' order by created_at desc limit 12`,
+    );
+    const { items } = await turn.call('listTransfers', { id: turn.accountId, input: { direction } });
+    const anyKind = turn.dice.chance(0.1);
+    const row = turn.dice.pick(items.filter(({ kind }) => anyKind || kind === 'payment').slice(0, LATEST));
+    // The network knows nothing of a payment that only the operator has settled.
+    if (row && !turn.overruled.has(row.reference)) await act(turn, row);
+  };
 
 async function together(...attempts: Promise<unknown>[]) {
   await Promise.allSettled(attempts);
@@ -27,8 +42,7 @@ const quoteReturn = ({ call }: Turn, { id }: Transfer) => untilAnswered(() => ca
 const keep = ({ call }: Turn, { id }: Transfer) => untilAnswered(() => call('refuseRecall', { id }));
 
 /** Alone, or at the same moment as a second return, as Keep, or as a payment of all that the account holds. */
-async function giveBack(turn: Turn, payment: Transfer | undefined) {
-  if (!payment) return;
+async function giveBack(turn: Turn, payment: Transfer) {
   const quote = await quoteReturn(turn, payment);
   const { fromAccountId, balanceAfter, amount } = quote;
   const rival = turn.dice.pick(['none', 'none', 'return', 'keep', 'spend']);
@@ -42,25 +56,19 @@ async function giveBack(turn: Turn, payment: Transfer | undefined) {
   await together(submit(turn, quote), other.status === 'fulfilled' ? submit(turn, other.value) : quoting);
 }
 
-async function recall(turn: Turn) {
-  const { call, dice } = turn;
-  const payment = await aRow(turn, 'out');
+async function recall({ call, dice }: Turn, payment: Transfer) {
   const ask = (args = { id: payment.id, key: crypto.randomUUID(), input: { reason: dice.pick(REASONS) } }) =>
     untilAnswered(() => call('recallTransfer', args));
-  if (payment) await together(ask(), ...(dice.chance(0.3) ? [ask()] : []));
+  await together(ask(), ...(dice.chance(0.3) ? [ask()] : []));
 }
 
-/** The turn passes to someone who has been notified of a recall. */
-async function answer(turn: Turn) {
-  const { customers, dice, faults, link, store } = turn;
-  const { rows } = await store.pool.query(
-    `select payee_user_id as id from recalls where status in ('open', 'unanswered')`,
+async function answer(given: Turn) {
+  const turn = await turnOf(
+    given,
+    `select payee_account_id as id from recalls where status in ('open', 'unanswered') and payee_user_id is not null`,
   );
-  const customer = dice.pick(customers.filter(({ userId }) => rows.some(({ id }) => id === userId)));
-  if (!customer) return;
-  const theirs = { ...turn, customer, call: customer.over(faults.onLink(link, dice)) };
-  const payment = dice.pick((await theirs.call('getOverview', {})).recalled);
-  if (payment) await (dice.chance(0.5) ? giveBack(theirs, payment) : keep(theirs, payment));
+  const payment = turn.dice.pick((await turn.call('getOverview', {})).recalled);
+  if (payment) await (turn.dice.chance(0.5) ? giveBack(turn, payment) : keep(turn, payment));
 }
 
 async function recallFromOutside({ dice, network }: Turn) {
@@ -181,16 +189,9 @@ function checkRecalls({ witness, shown, books, rule }: Model) {
 
 export const returns = (): Area => ({
   operations: {
-    'ask for a payment back': [6, recall],
+    'ask for a payment back': [6, onRecent('out', recall)],
     'answer a recall': [4, answer],
-    'return a payment unasked': [
-      6,
-      async (turn) => {
-        const payment = await aRow(turn, 'in');
-        // The network knows nothing of a credit that only the operator has made.
-        if (!turn.overruled.has(payment?.reference)) await giveBack(turn, payment);
-      },
-    ],
+    'return a payment unasked': [6, onRecent('in', giveBack)],
     'network: recall': [3, recallFromOutside],
     'network: answer a recall': [2, answerFromOutside],
     'operator: reject a lost return': [1, rejectLostReturns],
