@@ -20,6 +20,8 @@
  * - A ping needs no answer beyond its acknowledgement.
  * - A person may have an address for each account, and phone aliases beside them.
  * - The address that the network makes along with a phone alias is modified and removed with it.
+ * - An accepted claim leaves its number in nobody's name, for the claimant's institution to register.
+ * - The refusal of a claim names its number, and that of any other message about a claim names its id.
  * - A request may be paid from any of the customer's accounts, and not only the one that it names.
  * - A request's amount is all that moves: its fee for cash back, its discount and a deferred debit are not applied.
  * - A plain order may carry a request's id and document, and the request may then be refused with APAR.
