@@ -39,6 +39,9 @@ export function useAccounts() {
       status === 'frozen' || status === 'closed' ? t(`account.${status}.name`) : null,
     select: (id: string) => void dispatch(accountSelected(id)),
     find,
+    /** The account that a payee's IBAN or payment address names, if it is the customer's own. */
+    namedBy: (aliasOrIban: string | undefined) =>
+      accounts.find(({ iban, paymentAddress }) => aliasOrIban === iban || aliasOrIban === paymentAddress),
     nameOf,
     /** Its name and last digits, since two accounts may have one name. */
     labelOf(id: string | undefined) {

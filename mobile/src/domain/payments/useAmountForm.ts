@@ -23,14 +23,12 @@ export function useAmountForm(
   onQuoted: (quoted: QuotedOrder) => void,
 ) {
   const { api } = useServices();
-  const { accounts, selected, paying, find } = useAccounts();
+  const { selected, paying, find, namedBy } = useAccounts();
   const limits = useLimits();
   const { run, busy, problem, abandon } = useTask();
   const { payee, lockedAmount, schedulable } = recipient.lookup;
   const firstAmount = lockedAmount ?? draft?.amount;
-  const destination = accounts.find(
-    ({ iban, paymentAddress }) => payee.aliasOrIban === iban || payee.aliasOrIban === paymentAddress,
-  );
+  const destination = namedBy(payee.aliasOrIban);
   const sources = paying.filter((account) => account !== destination);
   const source = sources.find(({ id }) => id === draft?.fromAccountId) ?? sources[0] ?? selected;
 

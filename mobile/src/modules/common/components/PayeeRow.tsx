@@ -19,8 +19,8 @@ interface Props {
 
 export function PayeeRow({ name, institution, country, aliasOrIban, busy, onPress }: Props) {
   const { t } = useTranslation();
-  const { accounts, labelOf } = useAccounts();
-  const own = accounts.find(({ iban }) => iban === aliasOrIban);
+  const { namedBy, labelOf } = useAccounts();
+  const own = namedBy(aliasOrIban);
   return (
     <Row leading={<Avatar name={name} busy={busy} />} title={name} onPress={onPress}>
       {!!aliasOrIban && <Text variant="caption">{own ? labelOf(own.id) : shortIdentifier(aliasOrIban)}</Text>}
