@@ -22,7 +22,7 @@ interface Use {
 }
 
 /** Counts a use in one statement with the others that are waiting, since each payment makes two. */
-const useCounter = prepared((db) => {
+const counterOf = prepared((db) => {
   const addUses = db
     .insert(quotaUse)
     // Rows are locked in one order, so that two batches do not deadlock.
@@ -64,7 +64,7 @@ export async function countUse({ db, clock, settings }: Context, name: QuotaName
   const { count, seconds } = settings.quotas[name];
   const now = clock.now();
   const use = { key: quotaKey(settings, name, subject), now, expiresAt: after(now, seconds * SECOND) };
-  const { used, expiresAt } = await useCounter(db)(use);
+  const { used, expiresAt } = await counterOf(db)(use);
   const refusal = used > count ? refuseUntil('RATE_LIMITED', expiresAt, now) : null;
   return { left: count - used, renewsAt: expiresAt, refusal };
 }
