@@ -1,3 +1,4 @@
+import { MINUTE } from '@kinkeli/core';
 import { NEW_BANK } from '@kinkeli/dev/network/directory';
 import { renewEntries } from '@kinkeli/server/accounts/directory-entries';
 import { registerCustomers } from '@kinkeli/server/accounts/register';
@@ -6,20 +7,36 @@ import { transact } from '@kinkeli/server/store/transact';
 import { SPARE_ALIASES, type Turn } from '../turn';
 import type { Area } from './area';
 
-async function addOrRemoveAlias({ call, customer, dice, inbox }: Turn) {
+export const removeAlias = ({ call, customer }: Turn, id: string) =>
+  call('removeAlias', { id, input: { authorisation: customer.authorise({ type: 'removeAlias', id }) } });
+
+/** When two customers want one number at once, one of them reads the other's code and is refused. */
+export function verifyAlias({ call, customer, inbox }: Turn, { id, type, value }) {
+  const sms = inbox.messages().find(({ code, to }) => code && to === (type === 'phone' ? value : customer.phone));
+  return call('verifyAlias', { id, input: { code: sms?.code ?? '000000' } });
+}
+
+export async function addAlias(turn: Turn, value: string, accountId: string) {
+  const type = value.startsWith('+') ? 'phone' : 'custom';
+  const authorisation = turn.customer.authorise({ type: 'addAlias', accountId, value });
+  const { alias } = await turn.call('addAlias', { input: { accountId, type, value, authorisation } });
+  // A jump of the clock may outlast the code, and the app then offers to add the alias again.
+  return verifyAlias(turn, alias).catch((error) => {
+    const lapsed = turn.clock.now().getTime() - Date.parse(alias.createdAt) > 5 * MINUTE;
+    if (!lapsed || !['NOT_FOUND', 'CODE_EXPIRED'].includes(error.refusal?.errorCode)) throw error;
+    return addAlias(turn, value, accountId);
+  });
+}
+
+async function addOrRemoveAlias(turn: Turn) {
+  const { call, customer, dice } = turn;
   const { items } = await call('listAliases', {});
   const id = items.find((alias) => SPARE_ALIASES.includes(alias.value))?.id;
-  if (id) return call('removeAlias', { id, input: { authorisation: customer.authorise({ type: 'removeAlias', id }) } });
+  if (id) return removeAlias(turn, id);
 
   const value = dice.pick(SPARE_ALIASES);
   // A payer sees only a name, so each customer keeps to one account for each alias, and the model knows which.
-  const wanted = { accountId: customer.accounts[SPARE_ALIASES.indexOf(value) % customer.accounts.length].id, value };
-  const type = value.startsWith('+') ? 'phone' : 'custom';
-  const authorisation = customer.authorise({ type: 'addAlias', ...wanted });
-  const { alias } = await call('addAlias', { input: { ...wanted, type, authorisation } });
-  // When two customers want one number at once, one of them reads the other's code and is refused.
-  const { code } = inbox.messages().find((sms) => sms.code && sms.to === (type === 'phone' ? value : customer.phone));
-  return call('verifyAlias', { id: alias.id, input: { code } });
+  return addAlias(turn, value, customer.accounts[SPARE_ALIASES.indexOf(value) % customer.accounts.length].id);
 }
 
 /** As an import does. The directory can be told of a new city or passport, but not of a new name. */

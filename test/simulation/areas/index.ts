@@ -1,5 +1,6 @@
 import type { Area } from './area';
 import { bank } from './bank';
+import { claims } from './claims';
 import { directory } from './directory';
 import { incoming } from './incoming';
 import { payments } from './payments';
@@ -20,4 +21,5 @@ export const AREAS: (() => Area)[] = [
   resolutions,
   pinResets,
   bank,
+  claims,
 ];

@@ -10,7 +10,7 @@ import type { Span } from '../witness';
 import type { Area } from './area';
 
 const ALLOWANCE = 100_000;
-const RESTRICTED = ['addAlias', 'createSchedule', 'editSchedule'];
+const RESTRICTED = ['addAlias', 'moveAlias', 'createSchedule', 'editSchedule'];
 const TRIES = 10;
 
 /** Any step may be lost, or meet an alias's code in the inbox. The customer then waits until a new code can be sent. */

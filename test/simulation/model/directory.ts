@@ -33,6 +33,8 @@ export function createDirectory({ customers, network, witness }: Stage) {
     }
   }
   for (const { input } of witness.calls('addAlias')) handles.push([input.value, accounts.get(input.accountId)]);
+  for (const { alias, outsider } of network.books.claims.values())
+    handles.push([alias, { holder: PAYEES[outsider].name, country: PAYEES[outsider].institution.country }]);
 
   return {
     accounts,
