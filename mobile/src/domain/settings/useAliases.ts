@@ -33,9 +33,11 @@ export function useAliases() {
   const { api } = useServices();
   const { remove, ...authoriser } = useRemoval('aliases');
   const saved = useSavedAliases();
+  const listing = listingOf<Alias>(reads.useAliasesQuery(), saved.length > 0 ? saved : undefined);
+  const claimedFirst = listing.items?.slice().sort((one, other) => Number(isClaimed(other)) - Number(isClaimed(one)));
   return {
     ...authoriser,
-    listing: listingOf<Alias>(reads.useAliasesQuery(), saved.length > 0 ? saved : undefined),
+    listing: { ...listing, items: claimedFirst },
     move: useMove(authoriser),
     remove: ({ id }: Alias, purpose: string) => remove(purpose, (signer) => api.aliases.remove(id, signer)),
     askForCode: ({ id }: Alias, onSent: (challenge: Challenge) => void) =>
