@@ -9,7 +9,9 @@ export function PayAgainButton({ transfer }: { transfer: Transfer }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const offline = useOffline();
-  const draft = draftFrom(transfer);
+  // The user has said that this is someone whom they should not have paid.
+  const regretted = transfer.recall?.reason === 'fraud' || transfer.recall?.reason === 'wrong_payee';
+  const draft = !regretted && draftFrom(transfer);
   return (
     draft && (
       <Button

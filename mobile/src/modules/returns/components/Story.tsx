@@ -8,6 +8,7 @@ import { Notice } from '../../../shared/components/Notice';
 import { Row } from '../../../shared/components/Row';
 import type { Look } from '../../common/looks';
 import { useAppNavigation } from '../../routes';
+import { FraudNotice } from './FraudNotice';
 
 const LOOKS: Record<Step['what'], Look> = {
   out: { icon: 'arrow-up', tone: 'primary' },
@@ -26,6 +27,7 @@ export function Story({ payment }: { payment: Transfer }) {
   const dates = useDates();
   const steps = storyOf(payment);
   const name = payment.counterpartyName;
+  const ownRecall = payment.direction === 'out' ? payment.recall : undefined;
   if (steps.length === 0) return null;
 
   return (
@@ -47,9 +49,8 @@ export function Story({ payment }: { payment: Transfer }) {
           />
         ))}
       </Group>
-      {payment.direction === 'out' && payment.recall?.status === 'open' && (
-        <Notice icon="hourglass-outline" text={t('returns.story.waiting', { name })} />
-      )}
+      {ownRecall?.status === 'open' && <Notice icon="hourglass-outline" text={t('returns.story.waiting', { name })} />}
+      {ownRecall?.reason === 'fraud' && ownRecall.status !== 'returned' && <FraudNotice />}
     </Section>
   );
 }

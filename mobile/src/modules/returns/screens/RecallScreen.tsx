@@ -1,26 +1,29 @@
-import { formatPhone, RECALL_REASONS } from '@kinkeli/core';
+import { RECALL_REASONS } from '@kinkeli/core';
 import type { Transfer } from '@kinkeli/core/api';
 import { useTranslation } from 'react-i18next';
 import { useTransaction } from '../../../domain/history/useTransaction';
 import { useRecall } from '../../../domain/returns/useReturns';
-import { useBank } from '../../../domain/settings/useSettings';
 import { Section } from '../../../shared/components/Card';
 import { Notice } from '../../../shared/components/Notice';
 import { Choices } from '../../../shared/components/Sheet';
-import { SupportNotice } from '../../common/components/AskTheBank';
 import { SubmitButton } from '../../common/components/Offline';
 import { Screen } from '../../common/components/Screen';
 import { useAppNavigation, type ScreenProps } from '../../routes';
+import { FraudNotice } from '../components/FraudNotice';
 import { PaymentCard } from '../components/PaymentCard';
 
 function RecallForm({ payment }: { payment: Transfer }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { bank } = useBank();
   const { id, counterpartyName: name, fee } = payment;
   const { reason, setReason, ask, busy, problem } = useRecall(payment, () => navigation.popTo('Transaction', { id }));
-  const phone = formatPhone(bank?.supportPhone ?? '').replaceAll(' ', '\u00a0');
-  const footer = <SubmitButton label={t('returns.ask.send')} disabled={!reason} {...{ busy, problem }} onPress={ask} />;
+
+  const footer = (
+    <>
+      {reason === 'fraud' && <FraudNotice />}
+      <SubmitButton label={t('returns.ask.send')} disabled={!reason} {...{ busy, problem }} onPress={ask} />
+    </>
+  );
 
   return (
     <Screen title={t('returns.ask.action')} footer={footer}>
@@ -34,7 +37,6 @@ function RecallForm({ payment }: { payment: Transfer }) {
           onChoose={setReason}
         />
       </Section>
-      {reason === 'fraud' && <SupportNotice text={t('returns.ask.fraud', { phone })} />}
     </Screen>
   );
 }
