@@ -168,7 +168,7 @@ describe('reconcile', () => {
     const [{ messageId }] = payee.sent('returnMoney');
     await sendReport(Array(2).fill([payee.endToEndId, 900]), 0);
     expect(await differences('today')).toContainEqual(
-      expect.stringMatching(`^${messageId},Outgoing return .* pending`),
+      expect.stringMatching(`^${messageId},,900,Outgoing return .* pending`),
     );
 
     await admin('resolve', messageId, 'settled', '--reason', 'Daily report');

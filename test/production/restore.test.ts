@@ -122,6 +122,24 @@ test('transfers that only the network knows are booked once, at its amounts, and
   expect(await customer.balances()).toEqual([[-3000, -3000]]);
 });
 
+test('a lost return is booked once, either way, and cannot then be made again', async () => {
+  const customer = await bank.customer();
+  const received = await bank.offer(customer, { endToEndId: foreignEndToEndId(), amount: 2000 });
+  await bank.hear({ type: 'transferEnded', endToEndId: received.endToEndId, errorCode: null });
+  const [{ id }] = (await customer.overview()).transfers;
+  const paid = await customer.send(bank.outsider(), 5000);
+  await bank.end(paid);
+  const sent = { endToEndId: paid.transfer.reference, amount: 5000 };
+  await lose(async () => customer.confirm(await customer.call('quoteReturn', { id })));
+
+  await report([received, received, sent, { ...sent, amount: 1500 }]);
+  expect([await recover(received, 'out', customer), await recover(sent, 'in', customer)]).toEqual([2000, 1500]);
+  await expect(recover(received, 'out', customer)).rejects.toThrow('already have');
+  await expect(recover(sent, 'in', customer)).rejects.toThrow('already have');
+  expect(await customer.balances()).toEqual([[46_500, 46_500]]);
+  expect(await customer.call('quoteReturn', { id })).toMatchObject({ errorCode: 'ALREADY_RETURNED' });
+});
+
 test('a phone that saw the lost minutes takes the restored balance, and hears the next notification', async () => {
   const [payer, payee] = [await bank.customer(), await bank.customer()];
   const seen = await lose(async () => {

@@ -17,6 +17,8 @@ import { transact } from '../../store/transact';
 import type { Author, UnitOfWork } from '../../store/unit-of-work';
 import { addHistoryRow, notifyOwner } from '../../transfers/history-rows';
 import { creditIncoming, rowsForIncoming } from '../../transfers/incoming';
+import { rowsForStory } from '../../transfers/story';
+import { bookLostReturn, surplusAmount } from './lost-returns';
 
 /** How long before a restore its lost transfers are looked for. */
 const LOOK_BACK = 3 * DAY;
@@ -89,24 +91,31 @@ export interface LostTransfer {
   name?: string;
 }
 
-/** Books a transfer that only the network knows of, and returns its amount. That comes from the network's report alone. */
+/**
+ * Books a transfer that only the network knows of, and returns its amount. That comes from the network's report alone.
+ * Where the account already has that payment the other way round, what was lost is its return.
+ */
 export async function recoverTransfer(store: Store, lost: LostTransfer, author: Author): Promise<number> {
   const { reference, direction, iban, name = reference } = lost;
   const heldAt = (await latestRestore(store)).heldAt.getTime();
   const holder = await findHolderOfIban(openDatabase(store.pool), iban);
   if (!holder) throw new OperatorError(`No account has the IBAN ${iban}.`);
   const memberCode = memberCodeOf(store.settings, holder);
-  const lines = await readLines(store, memberCode, { from: heldAt - LOOK_BACK, to: heldAt });
-  const line = lines.find(({ endToEndId }) => endToEndId === reference);
+  const reports = await findReports(openDatabase(store.pool), memberCode, { from: heldAt - LOOK_BACK, to: heldAt });
+  const line = reports.flatMap(({ lines }) => lines).find(({ endToEndId }) => endToEndId === reference);
   if (!line) throw new OperatorError(`No report of ${memberCode} from before the restore lists ${reference}.`);
 
   const { id: accountId, userId } = holder.account;
-  await transact(store, rowsForIncoming({ id: reference, userId, accountId, requestId: null }), (work) => {
+  const toLock = [rowsForIncoming({ id: reference, userId, accountId, requestId: null }), rowsForStory(reference)];
+  return transact(store, toLock, async (work, tx) => {
+    const payment = work.transfer(direction === 'in' ? 'out' : 'in', reference);
+    const returned = payment?.accountId === accountId && (await surplusAmount(tx, memberCode, reports, reference));
+    if (returned && bookLostReturn(work, payment, returned, author)) return returned;
     if (work.transfer('out', reference) ?? work.incomingTransfers.find(reference))
       throw new OperatorError(`The books already have ${reference}. If its status is wrong, use resolve.`);
     const account = work.accounts.get(accountId);
     if (direction === 'in') bookLostCredit(work, account, line, author, name);
     else bookLostDebit(work, account, line, author, { counterpartyName: name });
+    return line.amount;
   });
-  return line.amount;
 }

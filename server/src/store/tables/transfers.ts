@@ -189,7 +189,7 @@ export const returns = pgTable(
   {
     /** Its message's id. */
     id: identifier().primaryKey(),
-    /** False for a return from database format 1, which kept no message id, so that `id` is made up. */
+    /** False if `id` is made up: database format 1 kept no message id, and a restore may lose one. */
     idKnown: boolean().notNull(),
     direction: transferDirection().notNull(),
     endToEndId: identifier().notNull(),
