@@ -1,5 +1,4 @@
 import { DAY } from '@kinkeli/core';
-import { PAYEES } from '@kinkeli/dev/network/directory';
 import type { Model } from '../model/model';
 import type { Stage } from '../stage';
 import { anAccount, SPARE_ALIASES, type Turn } from '../turn';
