@@ -200,6 +200,7 @@ header img {
 }
 .choices {
   display: flex;
+  flex-wrap: wrap;
   gap: 2px;
   padding: 3px;
   border: 1px solid var(--border);
