@@ -20,6 +20,9 @@ export class Tally extends Map<string, number> {
 /** The bank can ask for these again, or do without. The network repeats any other until it is acknowledged. */
 const LOSABLE = /^\/(transferts|alias\/\w+|verifications-identites)(\/reponses|\/echecs|\/rejets)?$/;
 
+/** Returns and recalls are few, so they meet faults this much more often, and a short run has some. */
+const MONEY_BACK_ODDS = 5;
+
 const MISHAPS = {
   'message refused': 'refused',
   'failure reported, message dropped': 'dropped',
@@ -84,10 +87,11 @@ export class Faults {
       read,
       send: async (message, timeout) => {
         if (message.type === this.cut && this.tally.count('network cut at 08:00')) return 'unreachable';
+        const odds = 0.01 * (['returnMoney', 'recall', 'refuseRecall'].includes(message.type) ? MONEY_BACK_ODDS : 1);
         const fault = this.draw(this.dice.wire, {
-          'network unreachable': 0.01,
-          'message lost': 0.01,
-          'acknowledgement lost': 0.02,
+          'network unreachable': odds,
+          'message lost': odds,
+          'acknowledgement lost': 2 * odds,
         });
         if (fault === 'network unreachable') return 'unreachable';
         if (fault === 'message lost') return 'unknown';
