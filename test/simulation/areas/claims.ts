@@ -71,6 +71,22 @@ async function claimOrAnswerOutside(turn: Turn, number = turn.dice.pick(SPARE_NU
   await lookUp(turn, number);
 }
 
+/** So that even a short run leaves a claim unanswered in each direction. */
+async function claimEachWay(stage: Stage) {
+  const { customers, network } = stage;
+  const [inside, inward, outward] = [1, 2, 3].map((serial) => `${UNPAID}00000${serial}`);
+  const add = (customer, number: string) =>
+    addAlias({ ...stage, customer, call: customer.call }, number, customer.accounts[0].id).catch((error) => {
+      if (!['ALIAS_LIMIT', 'CLAIM_LIMIT', 'RECOVERY_RESTRICTED'].includes(error.refusal?.errorCode)) throw error;
+    });
+  const [holder, claimant] = customers.slice(-2);
+  network.books.newHolders.set(outward, 'oumou');
+  for (const number of [inside, inward]) await add(holder, number);
+  for (const number of [inside, outward]) await add(claimant, number);
+  await stage.idle();
+  if (network.books.aliases.has(inward)) await network.claimIn(inward, 'oumou');
+}
+
 function checkLookups({ witness, directory, books, rule }: Model, unanswered: Sighting[]) {
   const stale = rule('no lookup made after a number has changed hands gives its former owner');
   const receiving = rule('a number whose claim is unanswered stops receiving on day 7');
@@ -129,6 +145,7 @@ export function claims(): Area {
 
     /** Nobody answers any more. The third week is for a claim that the network took only in the first. */
     async windDown(stage) {
+      await claimEachWay(stage);
       const contested = await underClaim(stage);
       for (let week = 1; week <= 3; week++) {
         const now = stage.clock.now().getTime();
