@@ -15,6 +15,7 @@ import { applyEarlyRecalls } from '../recalls/from-network';
 import { expireRequests } from '../requests/expiry';
 import { sendRefusals } from '../requests/refusals';
 import { runSchedules } from '../schedules/runs';
+import { awaitAll } from '../support/await-all';
 import { applyEarlyCallbacks } from '../transfers/final-status';
 import { askAboutIncoming, askAboutTransfers, sendUnclaimed } from '../transfers/sending';
 import { warnOfContradictions, warnOfOverdue } from '../transfers/watch';
@@ -47,10 +48,7 @@ const JOBS: Record<string, (context: Context) => Promise<void>> = {
 };
 
 /** Does all the background work that is due by the clock. */
-export async function runDue(context: Context): Promise<void> {
-  const results = await Promise.allSettled(Object.values(JOBS).map((job) => job(context)));
-  for (const result of results) if (result.status === 'rejected') throw result.reason;
-}
+export const runDue = (context: Context): Promise<void> => awaitAll(Object.values(JOBS).map((job) => job(context)));
 
 /** Starts each job every second, unless it is still running. A slow job holds up no other. */
 export function startWorker(context: Context): void {

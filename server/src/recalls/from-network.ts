@@ -2,6 +2,7 @@ import { amountReturned, awaitsAnswer, hasSettled, RECALLS_PER_PAYMENT } from '@
 import { and, eq } from 'drizzle-orm';
 import { memberCodeOf } from '../accounts/holders';
 import type { Context } from '../context';
+import { originOf } from '../gateways/messages/membership';
 import type { RecallRefusal } from '../gateways/messages/recalls';
 import type { Payer } from '../gateways/messages/settlement';
 import type { Inbound } from '../gateways/network';
@@ -11,6 +12,8 @@ import { recalls, type RecallRow } from '../store/tables/recalls';
 import { incomingTransfers, type TransferRow } from '../store/tables/transfers';
 import { transactBatched } from '../store/transact';
 import type { UnitOfWork } from '../store/unit-of-work';
+import { awaitAll } from '../support/await-all';
+import { groupBy } from '../support/group-by';
 import { after } from '../support/time';
 import { findIncoming } from '../transfers/incoming';
 import { recallsOf } from '../transfers/story';
@@ -61,7 +64,7 @@ function receive(work: UnitOfWork, payment: TransferRow, parties: Parties, payer
 
   const exchange = {
     memberCode: memberCodeOf(work.settings, { account: work.accounts.get(payment.accountId) }),
-    participant: message.participant ?? (payer.participant || endToEndId.slice(1, 7)),
+    participant: message.participant ?? (payer.participant || originOf(endToEndId)),
     messageIds: [messageId],
     failedIds: [],
     inReplyTo: messageId,
@@ -99,16 +102,20 @@ export async function recallReceived(context: Context, message: Received): Promi
 export async function applyEarlyRecalls(context: Context): Promise<void> {
   const { db, network } = context;
   const kept = await db
-    .select({ id: notices.id, path: notices.path, body: notices.body })
+    .select({ id: notices.id, reference: notices.reference, path: notices.path, body: notices.body })
     .from(notices)
     .innerJoin(incomingTransfers, eq(incomingTransfers.id, notices.reference))
     .where(and(eq(notices.kind, 'recall'), eq(incomingTransfers.status, 'settled')))
     .orderBy(notices.receivedAt);
-  for (const { id, path, body } of kept) {
-    const message = body && network.read(path, JSON.parse(body));
-    if (message && message.type === 'recallReceived' && (await recallReceived(context, message)))
-      await db.delete(notices).where(eq(notices.id, id));
+
+  async function applyInOrder(ofOnePayment: typeof kept): Promise<void> {
+    for (const { id, path, body } of ofOnePayment) {
+      const message = body && network.read(path, JSON.parse(body));
+      if (message && message.type === 'recallReceived' && (await recallReceived(context, message)))
+        await db.delete(notices).where(eq(notices.id, id));
+    }
   }
+  await awaitAll(Array.from(groupBy(kept, ({ reference }) => reference).values(), applyInOrder));
 }
 
 /** Decides under the locks of a payment's recalls. Undefined if it has none. */

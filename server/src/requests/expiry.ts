@@ -2,6 +2,7 @@ import { and, eq, lte } from 'drizzle-orm';
 import type { Context } from '../context';
 import { requests, type RequestRow } from '../store/tables/requests';
 import { transactBatched } from '../store/transact';
+import { awaitAll } from '../support/await-all';
 import { hasLapsed } from '../transfers/linked-requests';
 import { rowsForRequest } from './rules';
 
@@ -24,5 +25,5 @@ export async function expireRequests(context: Context): Promise<void> {
       and(eq(requests.status, 'pending'), eq(requests.beingPaid, false), lte(requests.expiresAt, context.clock.now())),
     )
     .limit(EXPIRED_PER_ROUND);
-  await Promise.all(lapsed.map((request) => expireIfLapsed(context, request)));
+  await awaitAll(lapsed.map((request) => expireIfLapsed(context, request)));
 }

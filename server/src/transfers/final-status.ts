@@ -19,6 +19,8 @@ import {
 import type { RowsToLock } from '../store/tracked-tables';
 import { transactBatched } from '../store/transact';
 import type { UnitOfWork } from '../store/unit-of-work';
+import { awaitAll } from '../support/await-all';
+import { groupBy } from '../support/group-by';
 import { release, rowsForTransfer, settle } from './conclude';
 import { creditIncoming, findIncoming, rejectIncoming, rowsForIncoming } from './incoming';
 import { endReturn, rowsForReturn } from './returns';
@@ -62,26 +64,41 @@ function endIncoming(work: UnitOfWork, incoming: IncomingTransferRow, status: Fi
     work.contradict(incoming.id, incoming.status, reportedOutcome(status));
 }
 
-const isVagueRejection = ({ errorCode, names }: FinalStatus): boolean =>
-  errorCode !== null && (names === 'nothing' || names === 'answer');
+/** The bank answers only what it receives, so for a transfer that it received, its answer stands for that transfer. */
+function isVague(work: UnitOfWork, { endToEndId, about, names }: FinalStatus): boolean {
+  const incoming = work.incomingTransfers.find(endToEndId);
+  if (!incoming) return names === 'nothing' || names === 'answer';
+  return about ? about !== incoming.message.messageId && !incoming.refusedIds?.includes(about) : names === 'nothing';
+}
 
-/**
- * The returns that a rejection may be about when it does not say. The bank answers only what it receives, so for a
- * transfer that it received, its answer stands for that transfer.
- */
+/** The returns that a rejection may be about when it does not say. */
 function returnsPerhapsRejected(work: UnitOfWork, status: FinalStatus, sent: TransferRow | undefined): ReturnRow[] {
-  if (!isVagueRejection(status) || (status.names === 'answer' && !sent)) return [];
+  if (!status.errorCode || !isVague(work, status)) return [];
   return work.returns
     .all()
     .filter((one) => one.endToEndId === status.endToEndId && one.direction === (sent ? 'in' : 'out'))
     .filter((one) => one.status !== 'settled' && work.transfers.find(one.transferId)?.status !== 'failed');
 }
 
+/** `ended_transfer`: it has settled its transfer, and may also be the status of a return that has yet to arrive. */
+type Application = 'applied' | 'ended_transfer' | 'too_early';
+
+/**
+ * For a status that names an unknown message of a transfer that the bank sent, which may be a return. Only a settled
+ * transfer can be returned, so "settled" is true of the transfer either way. A rejection may not be.
+ */
+function applyAheadOfReturn(work: UnitOfWork, sent: TransferRow, status: FinalStatus): Application {
+  if (status.errorCode) return 'too_early';
+  const wasPending = sent.status === 'pending';
+  endTransfer(work, sent, status);
+  return wasPending ? 'ended_transfer' : 'too_early';
+}
+
 /**
  * The first final status moves the money. The same one again does nothing, and another is recorded as a contradiction.
  * A return shares its transfer's end-to-end id, and is ended only by a status that names its own message.
  */
-export function applyFinalStatus(work: UnitOfWork, status: FinalStatus): 'applied' | 'too_early' {
+export function applyFinalStatus(work: UnitOfWork, status: FinalStatus): Application {
   const { endToEndId, about } = status;
   const sent = work.transfer('out', endToEndId);
   const returned = work.returns.find(about);
@@ -90,8 +107,8 @@ export function applyFinalStatus(work: UnitOfWork, status: FinalStatus): 'applie
     endSentReturn(work, returned, status);
     return 'applied';
   }
-  // Of a transfer that the bank sent, the only message that it can have received is a return.
-  if (about && (sent || status.names === 'return')) return 'too_early';
+  if (status.names === 'return') return 'too_early';
+  if (about && sent) return applyAheadOfReturn(work, sent, status);
 
   const candidates = returnsPerhapsRejected(work, status, sent);
   if (candidates.length > 0) return candidates.some((one) => one.status === 'pending') ? 'too_early' : 'applied';
@@ -101,21 +118,28 @@ export function applyFinalStatus(work: UnitOfWork, status: FinalStatus): 'applie
   return 'applied';
 }
 
-async function tryFinalStatus(context: Context, status: FinalStatus): Promise<boolean> {
+async function tryFinalStatus(context: Context, status: FinalStatus): Promise<Application> {
   const toLock = await rowsForReference(context.db, status.endToEndId, status.about);
-  if (!toLock) return endAvailabilityTest(context, status);
-  if (isVagueRejection(status)) toLock.returnsOf = [status.endToEndId];
-  return (await transactBatched(context, toLock, (work) => applyFinalStatus(work, status))) === 'applied';
+  if (!toLock) return (await endAvailabilityTest(context, status)) ? 'applied' : 'too_early';
+  if (status.errorCode) toLock.returnsOf = [status.endToEndId];
+  return transactBatched(context, toLock, (work) => applyFinalStatus(work, status));
 }
 
 /** False if it cannot be applied yet, and is stored. */
 export async function finalStatusReceived(context: Context, message: FinalStatus): Promise<boolean> {
-  if (await tryFinalStatus(context, message)) return true;
-  await context.db
+  const application = await tryFinalStatus(context, message);
+  if (application === 'applied') return true;
+  const endedTransfer = application === 'ended_transfer';
+  const { endToEndId } = message;
+  const [stored] = await context.db
     .insert(earlyCallbacks)
-    .values({ id: timeOrderedId(), endToEndId: message.endToEndId, message, createdAt: context.clock.now() })
-    .onConflictDoNothing();
-  return false;
+    .values({ id: timeOrderedId(), endToEndId, message, endedTransfer, createdAt: context.clock.now() })
+    .onConflictDoUpdate({
+      target: [earlyCallbacks.endToEndId, earlyCallbacks.message],
+      set: { endedTransfer: sql`${earlyCallbacks.endedTransfer} or ${endedTransfer}` },
+    })
+    .returning();
+  return Boolean(stored?.endedTransfer);
 }
 
 export async function applyEarlyCallbacks(context: Context): Promise<void> {
@@ -133,7 +157,12 @@ export async function applyEarlyCallbacks(context: Context): Promise<void> {
     .from(earlyCallbacks)
     .where(or(exists(received), exists(tested), and(exists(settled), or(isNull(about), exists(returned)))))
     .orderBy(earlyCallbacks.createdAt, earlyCallbacks.id);
-  for (const { id, message } of ready) {
-    if (await tryFinalStatus(context, message)) await db.delete(earlyCallbacks).where(eq(earlyCallbacks.id, id));
+
+  async function applyInOrder(callbacks: typeof ready): Promise<void> {
+    for (const { id, message } of callbacks) {
+      if ((await tryFinalStatus(context, message)) === 'applied')
+        await db.delete(earlyCallbacks).where(eq(earlyCallbacks.id, id));
+    }
   }
+  await awaitAll(Array.from(groupBy(ready, ({ endToEndId }) => endToEndId).values(), applyInOrder));
 }

@@ -1,6 +1,7 @@
 import { and, eq, or } from 'drizzle-orm';
 import { isOwnCode } from '../accounts/member-codes';
 import type { Context } from '../context';
+import { originOf } from '../gateways/messages/membership';
 import { requests, type RequestRow } from '../store/tables/requests';
 import type { TransferRow } from '../store/tables/transfers';
 import type { UnitOfWork } from '../store/unit-of-work';
@@ -138,7 +139,7 @@ export async function findNamedRequest(
   { endToEndId, reference }: { endToEndId: string; reference: string | null },
 ): Promise<string | null> {
   // A request's end-to-end id holds this bank's member code, which spares most other transfers this read.
-  if (!accountId || !(reference || isOwnCode(settings, endToEndId.slice(1, 7)))) return null;
+  if (!accountId || !(reference || isOwnCode(settings, originOf(endToEndId)))) return null;
   const named = or(eq(requests.endToEndId, endToEndId), reference ? eq(requests.reference, reference) : undefined);
   const [request] = await db
     .select({ id: requests.id })

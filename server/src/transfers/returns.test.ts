@@ -1,7 +1,10 @@
 import { DAY } from '@kinkeli/core';
 import fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { foreignEndToEndId, networkId, setUpBankOnWire } from '../../test/callbacks';
+import { resolve as resolveCommand } from '../admin/resolve';
+import { applyEarlyRecalls } from '../recalls/from-network';
+import { applyEarlyCallbacks } from './final-status';
 import { resolveTransfer } from './resolve';
 
 const bank = setUpBankOnWire();
@@ -151,4 +154,57 @@ test('a return that may repeat one whose id was not kept is left to the operator
   expect(await balanceOf(transfer)).toBe(47_500);
   expect(await contradictionsOf(returned.msgId)).toHaveLength(1);
   expect(await resolve(returned.msgId, 'settled')).toBe('entered');
+});
+
+test('"settled" ends a transfer whatever message it names, and leaves nothing for the operator', async () => {
+  const transfer = await bank.sendOut(5000);
+  const unknown = { ...transfer, msgId: networkId() };
+  await Promise.all([status(unknown, 'ACSC'), status(unknown, 'ACSC')]);
+  await status(unknown, 'ACSC');
+  expect([(await transfer.read()).status, await balanceOf(transfer)]).toEqual(['settled', 45_000]);
+  expect(await bank.review()).not.toContain(transfer.endToEndId);
+});
+
+test('a rejection that names an unknown message ends the transfer, unless that may be a return', async () => {
+  const transfer = await bank.sendOut(5000);
+  await status({ ...transfer, msgId: networkId() }, 'RJCT');
+  expect((await transfer.read()).status).toBe('pending');
+  await status({ ...transfer, msgId: 'NOTPROVIDED' }, 'RJCT');
+  expect((await transfer.read()).status).toBe('rejected');
+});
+
+test('an early status or recall that cannot be applied holds up no other', async () => {
+  const payees = [await bank.customer(), await bank.customer()];
+  const ids = [foreignEndToEndId(), foreignEndToEndId()];
+  const forbid = (table) =>
+    bank.query(`alter table ${table} add constraint broken check (end_to_end_id <> '${ids[0]}')`);
+  const allow = (table) => bank.query(`alter table ${table} drop constraint if exists broken`);
+  onTestFinished(() => Promise.all(['transfers', 'recalls'].map(allow)));
+  for (const [index, endToEndId] of ids.entries()) {
+    bank.advance(1);
+    await status({ endToEndId }, 'ACCC');
+    await bank.post('/retour-fonds/demande', { msgId: networkId(), endToEndId, raison: 'DUPL' });
+    await bank.offer(payees[index], { endToEndId, amount: 300 });
+  }
+
+  for (const table of ['transfers', 'recalls']) await forbid(table);
+  await expect(applyEarlyCallbacks(bank.context)).rejects.toThrow();
+  expect(await payees[1].balances()).toEqual([[50_300, 50_300]]);
+  await allow('transfers');
+  await applyEarlyCallbacks(bank.context);
+  await expect(applyEarlyRecalls(bank.context)).rejects.toThrow();
+  expect((await payees[1].overview()).recalled).toHaveLength(1);
+});
+
+test('resolve names the pending return of the transfer that it is given, and says truly who was told', async () => {
+  const printed = vi.spyOn(console, 'log').mockImplementation(() => {});
+  onTestFinished(() => printed.mockRestore());
+  const transfer = await paid();
+  const { msgId } = await giveBack(transfer, 2000);
+  await resolveCommand(bank.context, { reference: transfer.endToEndId, outcome: 'settled' });
+  expect(printed.mock.calls.join()).toContain(msgId);
+
+  const { endToEndId } = await bank.offer(await bank.customer(), { amount: 300 });
+  await resolveCommand(bank.context, { reference: endToEndId, outcome: 'rejected' });
+  expect(printed).toHaveBeenLastCalledWith(`${endToEndId} is now rejected. No money moved.`);
 });

@@ -197,6 +197,14 @@ describe('over the network', () => {
     expect(await bank.contradictionsOf(payer.endToEndId, payee.endToEndId, msgId)).toEqual([]);
   });
 
+  test("a rejection that names an unknown message is not taken for the payment's while its return is open", async () => {
+    const { payee, returnId } = await underWay();
+    await payee.status('RJCT', networkId());
+    await bank.resolve(returnId, 'rejected');
+    await bank.runDue();
+    expect(await bank.contradictionsOf(payee.endToEndId)).toEqual([]);
+  });
+
   test('a rejection that names nothing contradicts the payment once the return has settled', async () => {
     const { payee, returnId } = await underWay();
     await payee.status('RJCT');

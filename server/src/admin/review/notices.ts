@@ -11,7 +11,9 @@ async function unmatchedCallbacks(db: Database, { from, until }: Window): Promis
   const rows = await db
     .select()
     .from(earlyCallbacks)
-    .where(and(gte(earlyCallbacks.createdAt, from), lte(earlyCallbacks.createdAt, until)))
+    .where(
+      and(gte(earlyCallbacks.createdAt, from), lte(earlyCallbacks.createdAt, until), not(earlyCallbacks.endedTransfer)),
+    )
     .orderBy(earlyCallbacks.createdAt);
   return rows.map(({ createdAt, endToEndId, message }) => ({
     'Received (UTC)': createdAt,
@@ -34,7 +36,7 @@ function kept(db: Database, { from }: Window, which: SQL | undefined): Promise<L
 
 /** A message about a transfer failed, and that transfer has ended all the same. */
 const overtaken = sql`(${eq(notices.kind, 'failure')} and coalesce(
-  (select bool_and(due_at is null) from transfers where end_to_end_id = ${notices.reference}),
+  (select bool_and(due_at is null) from transfers where end_to_end_id = ${notices.reference} and over_network),
   (select due_at is null from incoming_transfers where id = ${notices.reference}), false))`;
 
 const needsNobody = sql`(${notices.routine} or ${overtaken})`;

@@ -15,6 +15,9 @@ export const bankCodeOf = (memberCode: string): string => memberCode.slice(0, 2)
 
 export const bankCodeOfIban = (iban: string): string => iban.slice(4, 9);
 
+/** The member code of the institution that made an end-to-end id. */
+export const originOf = (endToEndId: string): string => endToEndId.slice(1, 7);
+
 export type MembershipOut =
   | { type: 'testAvailability'; endToEndId: string; holder: OwnParty; sentAt: Date }
   | { type: 'listParticipants'; from: string };

@@ -30,7 +30,7 @@
  */
 
 import type { Inbound } from '../network';
-import { isOwnMessageAbout, subjectOf } from './identifiers';
+import { isOwnMessageAbout, MESSAGE_ID, subjectOf } from './identifiers';
 
 /** A search that finds nothing has a `statut` other than SUCCES. One that finds someone may have none. */
 export const searchFoundNothing = (status: string | undefined): boolean => status !== undefined && status !== 'SUCCES';
@@ -43,7 +43,7 @@ export function messageNamed(
   id: string | undefined,
   endToEndId: string,
 ): Pick<Inbound<'transferEnded'>, 'about' | 'names'> {
-  if (!id) return { names: 'nothing' };
+  if (!id || !MESSAGE_ID.test(id)) return { names: 'nothing' };
   if (!isOwnMessageAbout(id, endToEndId)) return { about: id };
   const kind = subjectOf(id)?.kind;
   if (kind === 'return') return { about: id, names: 'return' };

@@ -1,6 +1,6 @@
 import { tidy } from '@kinkeli/core';
 import { z } from 'zod';
-import { END_TO_END_ID, MEMBER_CODE, NETWORK_MESSAGE_ID } from './identifiers';
+import { END_TO_END_ID, MEMBER_CODE, MESSAGE_ID } from './identifiers';
 
 /** ISO 20022's longest name, address line or reason. */
 const MAX_TEXT_LENGTH = 140;
@@ -29,7 +29,7 @@ export const verbatim = z
 export const optional = <Schema extends z.ZodType>(schema: Schema) => schema.optional().catch(undefined);
 
 export const endToEndId = z.string().regex(END_TO_END_ID);
-export const messageId = z.string().regex(NETWORK_MESSAGE_ID);
+export const messageId = z.string().regex(MESSAGE_ID);
 export const memberCode = z.string().regex(MEMBER_CODE);
 
 export const francs = z

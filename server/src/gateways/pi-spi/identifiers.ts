@@ -1,5 +1,6 @@
 import { randomBytes, randomInt } from 'node:crypto';
 import { COUNTRIES } from '@kinkeli/core';
+import { originOf } from '../messages/membership';
 
 const COUNTRY = `(?:${COUNTRIES.join('|')})`;
 const MEMBER = `${COUNTRY}[B-F]\\d{3}`;
@@ -7,6 +8,8 @@ const MEMBER = `${COUNTRY}[B-F]\\d{3}`;
 export const MEMBER_CODE = new RegExp(`^${MEMBER}$`);
 export const END_TO_END_ID = new RegExp(`^E${MEMBER}\\d{14}[a-zA-Z\\d]{14}$`);
 export const NETWORK_MESSAGE_ID = /^MPIUMOA[a-zA-Z\d]{28}$/;
+/** The network's own or, if it passes a message on as it came, a member's. */
+export const MESSAGE_ID = new RegExp(`^M(?:PIUMOA|${MEMBER})[a-zA-Z\\d]{28}$`);
 /** Stricter than an IBAN of the zone, whose account number may hold letters. */
 export const NETWORK_IBAN = new RegExp(`^${COUNTRY}\\d{2}${COUNTRY}\\d{22}$`);
 
@@ -36,7 +39,7 @@ export interface Subject {
 }
 
 /** Under the sender's own endToEndId, it is that id with M for E. One that pays a request has the requester's. */
-export const transferMessageId = (endToEndId: string, from = endToEndId.slice(1, 7)): string =>
+export const transferMessageId = (endToEndId: string, from = originOf(endToEndId)): string =>
   endToEndId.startsWith(`E${from}`) ? `M${endToEndId.slice(1)}` : messageIdAbout('transfer', from, endToEndId);
 
 /** For a message that is about no endToEndId. Its letter is that of no kind. */

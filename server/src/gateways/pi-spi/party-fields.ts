@@ -4,9 +4,9 @@ import type { Side } from './parties';
 import { cutToFit, shortName } from '../short-names';
 
 export const ACCOUNT_TYPES = { current: 'CACC', savings: 'SVGS', wallet: 'TRAN' };
-export const ID_KINDS: Partial<Record<OwnParty['idKind'], string>> = { national_id: 'NIDN', passport: 'CCPT' };
+const ID_KINDS: Partial<Record<OwnParty['idKind'], string>> = { national_id: 'NIDN', passport: 'CCPT' };
 export const PERSON = 'P';
-export const CURRENCY = 'XOF';
+const CURRENCY = 'XOF';
 
 export const ownFields = (party: OwnParty): Fields => ({
   nomClient: shortName(party.name),

@@ -1,5 +1,6 @@
 import { DECLINE_REASONS } from '@kinkeli/core';
 import { z } from 'zod';
+import { originOf } from '../messages/membership';
 import type { RefusalReason } from '../messages/requests';
 import { REQUEST_CHANNELS, type Outbound } from '../network';
 import { requestRefusalCause } from './assumptions';
@@ -82,7 +83,7 @@ const incomingRequest = reader(
   },
   (body) => {
     // The requester's institution made the end-to-end id, which begins with its code.
-    const codeMembreParticipantPaye = body.codeMembreParticipantPaye ?? body.endToEndId.slice(1, 7);
+    const codeMembreParticipantPaye = body.codeMembreParticipantPaye ?? originOf(body.endToEndId);
     const requester = partyOnSide({ ...body, codeMembreParticipantPaye }, 'Paye');
     if (!requester) return null;
     return {

@@ -49,6 +49,11 @@ test.each([
   expect(readCallback('/transferts', { ...offer, ...changes })).toMatchObject({ amount: 2500, method });
 });
 
+test("an incoming transfer may keep its sender's message id", () => {
+  const sendersId = `MCIB002${'a'.repeat(28)}`;
+  expect(readCallback('/transferts', { ...offer, msgId: sendersId })).toMatchObject({ messageId: sendersId });
+});
+
 test.each(['0', '-5', '12.5', '1e3', '', '99999999999999999999', null])('the amount %o is refused', (montant) => {
   expect(readCallback('/transferts', { ...offer, montant })).toBeNull();
 });

@@ -222,6 +222,8 @@ export const earlyCallbacks = pgTable(
     id: uuid().primaryKey(),
     endToEndId: identifier().notNull(),
     message: jsonb().$type<FinalStatus>().notNull(),
+    /** It needs nobody, and is kept only in case the message that it names turns out to be a return. */
+    endedTransfer: boolean().notNull().default(false),
     createdAt: instant().notNull(),
   },
   (table) => [unique('early_callbacks_once').on(table.endToEndId, table.message)],
