@@ -1,16 +1,29 @@
 import { formatXof, tidyIdentifier } from '@kinkeli/core';
+import { and, eq } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Store } from '../context';
+import { openDatabase } from '../database/connect';
 import { OperatorError } from '../production/operator-error';
 import { text } from '../production/values';
+import { returns } from '../store/tables/transfers';
 import { resolveTransfer, type ManualStatus } from '../transfers/resolve';
 import { as, REASON_OPTION, type DeclareCommand } from './command';
 import { say } from './terminal';
+
+/** A return shows its transfer's reference, so that is what a customer quotes about it. */
+async function namePendingReturns({ pool }: Store, reference: string): Promise<void> {
+  const pending = await openDatabase(pool)
+    .select({ id: returns.id })
+    .from(returns)
+    .where(and(eq(returns.endToEndId, reference), eq(returns.status, 'pending')));
+  for (const { id } of pending) say(`A return of ${reference} is pending. To end that, give its own id: ${id}`);
+}
 
 export async function resolve(store: Store, manualStatus: ManualStatus): Promise<void> {
   const { reference, outcome } = manualStatus;
   const unchanged = (why: string) => new OperatorError(`Nothing was changed: ${reference} ${why}.`);
   const resolution = await resolveTransfer(store, manualStatus);
+  await namePendingReturns(store, reference);
   if (typeof resolution === 'object') {
     const { name, iban, amount, balanceAfter } = resolution;
     const move = amount > 0 ? `credit ${formatXof(amount)} to` : `debit ${formatXof(-amount)} from`;
@@ -29,7 +42,9 @@ export async function resolve(store: Store, manualStatus: ManualStatus): Promise
     case 'dropped':
       return say(`${reference} is now rejected. No money moved.`);
     case 'not_found':
-      throw unchanged('is not the reference of a transfer over the network, or of a return');
+      throw unchanged(
+        'is not the reference of a transfer over the network, or of a return. Only another posting undoes a posting',
+      );
     case 'not_settled':
       throw unchanged('returns a transfer that the books do not hold as settled');
     case 'too_much':

@@ -28,7 +28,7 @@ export interface ManualStatus extends Author {
 
 /**
  * - `entered`: it was pending. `corrected`: the books said otherwise. `confirmed`: they said so already.
- *   `dropped`: a pending return is rejected, of which the customer never knew.
+ *   `dropped`: money that was on its way in is rejected, and the customer never knew of it.
  * - The others change nothing: no such network transfer, the worker has yet to send it,
  *   its money has gone back or is on its way, or it is for an account that the bank does not have. For a return: its transfer
  *   has not settled, or has too little left to return.
@@ -74,7 +74,7 @@ async function enterStatus(
   if (subject.status === 'initiated') return 'not_sent_yet';
   if (subject.status === 'pending') {
     applyFinalStatus(work, asFinalStatus(endToEndId, outcome));
-    return 'entered';
+    return 'message' in subject && outcome === 'rejected' ? 'dropped' : 'entered';
   }
   const settled = 'message' in subject ? subject.status === 'settled' : hasSettled(subject);
   if (settled === (outcome === 'settled')) return 'confirmed';
