@@ -1,6 +1,7 @@
 import { DAY, SECOND } from '@kinkeli/core';
 import { describe, expect, test, vi } from 'vitest';
 import { foreignEndToEndId, networkId, setUpBankOnWire } from '../../test/callbacks';
+import { putPosting } from '../bank/postings';
 import { writeMessage } from '../gateways/pi-spi/write';
 
 const bank = setUpBankOnWire();
@@ -212,4 +213,20 @@ describe('a notice', () => {
   ])('that is a ping on %s needs nobody', async (path, body) => {
     expect(await traces(path, body)).toEqual({ kept: [], warned: [] });
   });
+});
+
+test('the refusal of a request that the bank never made is kept', async () => {
+  const [path, endToEndId] = ['/demandes-paiements/reponses', foreignEndToEndId()];
+  expect(await traces(path, { endToEndId, statut: 'RJCT' })).toMatchObject({
+    kept: [{ reference: endToEndId }],
+    warned: [path],
+  });
+});
+
+test("a posting under a pending transfer's reference does not hide a failure about that transfer", async () => {
+  const payee = await bank.customer();
+  const { endToEndId } = await bank.offer(payee, { endToEndId: foreignEndToEndId(), amount: 300 });
+  await putPosting(bank.context, { id: endToEndId, iban: payee.accounts[0].iban, amount: 1, label: 'Geste' }, 'Core');
+  await traces('/transferts/echecs', { reference: lastIdOf('answerTransfer'), detailEchec: 'Signature expirée' });
+  expect((await bank.review()).split('Recalls and claims')[0]).toContain('Signature expirée');
 });

@@ -55,7 +55,11 @@ const HANDLERS: CallbackHandlers = {
     const summary = `A request has the deadline ${message.expiresAt?.slice(0, 10)}`;
     await keepNotice(context, callback, { kind: 'warning', reference: message.endToEndId, summary });
   },
-  requestRefused,
+  async requestRefused(context, message, callback) {
+    if (await requestRefused(context, message)) return;
+    const summary = 'Refusal of a request that the bank has not made';
+    await keepNotice(context, callback, { kind: 'unapplied', reference: message.endToEndId, summary });
+  },
   availabilityTested,
   participantsListed,
   reportReady,

@@ -133,18 +133,18 @@ export async function paymentRequested(context: Context, message: Requested): Pr
   tasks.run('sendRefusals', sendRefusals(context));
 }
 
-/** The payer declined a customer's request, or their institution cannot take it to them. */
+/** The payer declined a customer's request, or their institution cannot take it to them. False if it is unknown. */
 export async function requestRefused(
   context: Context,
   { endToEndId, cause, reason }: Inbound<'requestRefused'>,
-): Promise<void> {
+): Promise<boolean> {
   const sentOut = and(
     eq(requests.endToEndId, endToEndId),
     isNotNull(requests.requesterId),
     isNull(requests.payerUserId),
   );
   const [found] = await context.db.select().from(requests).where(sentOut);
-  if (!found) return;
+  if (!found) return (await context.db.$count(requests, eq(requests.endToEndId, endToEndId))) > 0;
 
   await transact(context, rowsForRequest(found), async (work, tx) => {
     const request = work.requests.get(found.id);
@@ -156,4 +156,5 @@ export async function requestRefused(
       .where(and(sentOut, sql`${requests.delivered} is not false`));
     if (rowCount) tellRequester(work, request, 'request_declined', 'failed');
   });
+  return true;
 }
