@@ -3,6 +3,7 @@ import type { Context } from '../context';
 import { PLAIN_ORDER } from '../gateways/network';
 import { readParticipants } from '../membership/participants';
 import { foreignRecipient } from '../recipients/directory';
+import { refuseWhileHeld } from '../store/restores';
 import type { Terms } from '../store/tables/recipients';
 import type { RequestRow } from '../store/tables/requests';
 import type { Order } from '../store/tables/transfers';
@@ -16,7 +17,9 @@ type Payment = Pick<Order, 'recipient' | 'terms'>;
 
 export async function findPayable(context: Context, userId: string, id: string): Promise<Outcome<RequestRow>> {
   const request = await findRequest(context, userId, id, 'received');
-  return request ? (whyNotPayable(request, context.clock.now()) ?? request) : refuse('NOT_FOUND');
+  if (!request) return refuse('NOT_FOUND');
+  const held = request.messageId ? await refuseWhileHeld(context.db) : null;
+  return whyNotPayable(request, context.clock.now()) ?? held ?? request;
 }
 
 /** A request from the network is paid under its own id and channel while it can be, and then as a plain order. */

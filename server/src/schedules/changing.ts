@@ -1,9 +1,12 @@
-import { checkBounds, checkRunDate, localDay } from '@kinkeli/core';
+import { checkBounds, checkDebitable, checkRunDate, localDay, runInstant } from '@kinkeli/core';
 import { eq } from 'drizzle-orm';
+import { holderOf } from '../accounts/holders';
+import type { Database } from '../database/connect';
 import type { Call, Handlers } from '../http/handlers';
 import { limitsFor } from '../identity/limits';
 import { authorised } from '../identity/proofs';
 import { recoveryRestriction } from '../identity/recovery';
+import { refuseWhileHeld } from '../store/restores';
 import { schedules, type ScheduleRow } from '../store/tables/schedules';
 import { transact } from '../store/transact';
 import type { UnitOfWork } from '../store/unit-of-work';
@@ -22,12 +25,23 @@ function ownSchedule(work: UnitOfWork, { caller, id }: ScheduleCall): Outcome<Sc
 const presentChanged = (work: UnitOfWork, { caller }: ScheduleCall, schedule: ScheduleRow) =>
   presentSchedule(recordAuthorisation(work, schedule, caller.deviceId, 'schedule_changed'), work.now);
 
+/** An account's status changes under its customer's lock, so that is the only lock needed. */
+async function whyNotRestarted(tx: Database, { accountId }: ScheduleRow): Promise<Refused | null> {
+  const refusal = checkDebitable((await holderOf(tx, accountId)).account);
+  return refusal && new Refused(refusal);
+}
+
+async function whyNotRescheduled(tx: Database, schedule: ScheduleRow, now: Date): Promise<Refused | null> {
+  if (schedule.status !== 'active') return whyNotRestarted(tx, schedule);
+  return runInstant(schedule.nextRunOn, schedule.country) <= now ? refuseWhileHeld(tx) : null;
+}
+
 export const editSchedule: Handlers['editSchedule'] = (context, call) => {
   const {
     id,
     input: { amount, fee, date, thisTimeOnly, seenNextRunAt, seenWillRun },
   } = call;
-  function edit(work: UnitOfWork) {
+  async function edit(work: UnitOfWork, tx: Database) {
     const schedule = ownSchedule(work, call);
     if (isRefused(schedule)) return schedule;
     if (schedule.status === 'completed') return refuse('SCHEDULE_ENDED');
@@ -46,6 +60,8 @@ export const editSchedule: Handlers['editSchedule'] = (context, call) => {
     const fault = moved && checkRunDate(date, localDay(work.now, schedule.country));
     if (fault) return refuse(fault);
     if (willRun !== (seenWillRun ?? willRun)) return refuse('SCHEDULE_CHANGED');
+    const refused = moved && willRun && (await whyNotRescheduled(tx, schedule, work.now));
+    if (refused) return refused;
 
     work.schedules.change(schedule, { amount, fee, ...run });
     if (moved && willRun) activate(work, schedule, run);
@@ -57,12 +73,13 @@ export const editSchedule: Handlers['editSchedule'] = (context, call) => {
 
 /** Unlike an edit, it is allowed just after a PIN reset, which has paused every schedule. */
 export const resumeSchedule: Handlers['resumeSchedule'] = (context, call) => {
-  function resume(work: UnitOfWork) {
+  async function resume(work: UnitOfWork, tx: Database) {
     const schedule = ownSchedule(work, call);
     if (isRefused(schedule)) return schedule;
     if (schedule.status === 'active') return presentSchedule(schedule, work.now);
     const run = comingRun(schedule, work.now);
-    return run ? presentChanged(work, call, activate(work, schedule, run)) : refuse('SCHEDULE_ENDED');
+    if (!run) return refuse('SCHEDULE_ENDED');
+    return (await whyNotRestarted(tx, schedule)) ?? presentChanged(work, call, activate(work, schedule, run));
   }
   return authorised(context, call, { type: 'resumeSchedule', id: call.id }, resume, { schedules: [call.id] });
 };

@@ -1,5 +1,6 @@
 import { isNull, sql } from 'drizzle-orm';
 import type { Database } from '../database/connect';
+import { refuse, type Refused } from '../support/refusal';
 import { restores } from './tables/operations';
 
 // A restored database has forgotten its last minutes. Until the operator has made up for them, nothing leaves the bank,
@@ -7,6 +8,10 @@ import { restores } from './tables/operations';
 
 export const isHeldAfterRestore = async (db: Database): Promise<boolean> =>
   (await db.$count(restores, isNull(restores.liftedAt))) > 0;
+
+/** For ordering a payment that is made only once, and that may have left in the lost minutes. */
+export const refuseWhileHeld = async (db: Database): Promise<Refused | null> =>
+  (await isHeldAfterRestore(db)) ? refuse('NETWORK_UNAVAILABLE') : null;
 
 /** A condition for the statements that claim work, so that a hold costs them no round trip. */
 export const notHeldAfterRestore = sql`not exists (select from ${restores} where ${isNull(restores.liftedAt)})`;

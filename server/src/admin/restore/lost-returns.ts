@@ -50,7 +50,7 @@ export function bookLostReturn(work: UnitOfWork, payment: TransferRow, amount: n
     status: 'settled',
   });
   updateStory(work, endToEndId);
-  notifyOwner(work, row, direction === 'out' ? 'settled' : 'returned');
+  notifyOwner(work, row, direction === 'out' ? 'corrected' : 'returned');
   work.audit({
     userId,
     action: 'recover',

@@ -17,6 +17,7 @@ import { transact } from '../../store/transact';
 import type { Author, UnitOfWork } from '../../store/unit-of-work';
 import { addHistoryRow, notifyOwner } from '../../transfers/history-rows';
 import { creditIncoming, rowsForIncoming } from '../../transfers/incoming';
+import { markAccepted } from '../../transfers/linked-requests';
 import { rowsForStory } from '../../transfers/story';
 import { bookLostReturn, surplusAmount } from './lost-returns';
 
@@ -47,12 +48,24 @@ export function bookLostDebit(
   // The money has gone whether or not it is still there, and only a correction may overdraw.
   post(work, available(account) < amount ? { ...transfer, kind: 'correction' } : transfer, 'settlement');
   if (!transfer.scheduleId) spendKey(work, { userId, key: randomUUID(), content: 'recovered' }, transfer);
-  notifyOwner(work, transfer, 'settled');
+  // The app may have said that it was not sent, and a payer's `settled` notification is silent.
+  notifyOwner(work, transfer, transfer.scheduleId ? 'settled' : 'corrected');
+  if (transfer.requestId) markAccepted(work, work.requests.get(transfer.requestId), { debit: transfer });
   work.audit({ userId, action: 'recover', subjectId: transfer.id, note: `${endToEndId} out ${amount}`, ...author });
   return transfer;
 }
 
-function bookLostCredit(work: UnitOfWork, account: AccountRow, line: ReportLine, author: Author, name: string): void {
+function bookLostCredit(
+  work: UnitOfWork,
+  account: AccountRow,
+  line: ReportLine,
+  author: Author,
+  {
+    counterpartyName: name,
+    method,
+    requestId,
+  }: Pick<TransferRow, 'counterpartyName' | 'requestId'> & { method: 'iban' | 'request' },
+): void {
   const { userId, id: accountId, iban } = account;
   const incoming = work.incomingTransfers.add({
     id: line.endToEndId,
@@ -64,12 +77,12 @@ function bookLostCredit(work: UnitOfWork, account: AccountRow, line: ReportLine,
       messageId: '',
       payer: { name, participant: '', account: '' },
       payeeIban: iban,
-      method: 'iban',
+      method,
       reference: null,
       reason: null,
     },
     institution: '',
-    requestId: null,
+    requestId,
     refusal: null,
     refusedIds: null,
     status: 'pending',
@@ -81,6 +94,19 @@ function bookLostCredit(work: UnitOfWork, account: AccountRow, line: ReportLine,
   creditIncoming(work, incoming, accountId);
   const subjectId = work.transfer('in', line.endToEndId)?.id;
   work.audit({ userId, action: 'recover', subjectId, note: `${line.endToEndId} in ${line.amount}`, ...author });
+}
+
+/** A request is paid under its own end-to-end id. Left open, it could be paid again. */
+function requestPaidBy(
+  work: UnitOfWork,
+  { endToEndId, amount }: ReportLine,
+  account: AccountRow,
+  direction: 'in' | 'out',
+) {
+  const request = work.requests.all().find((one) => one.endToEndId === endToEndId && one.amount === amount);
+  if (!request || request.status === 'accepted' || request.beingPaid) return undefined;
+  const isTheirs = direction === 'in' ? request.toAccountId === account.id : request.payerUserId === account.userId;
+  return isTheirs ? request : undefined;
 }
 
 export interface LostTransfer {
@@ -96,7 +122,7 @@ export interface LostTransfer {
  * Where the account already has that payment the other way round, what was lost is its return.
  */
 export async function recoverTransfer(store: Store, lost: LostTransfer, author: Author): Promise<number> {
-  const { reference, direction, iban, name = reference } = lost;
+  const { reference, direction, iban, name } = lost;
   const heldAt = (await latestRestore(store)).heldAt.getTime();
   const holder = await findHolderOfIban(openDatabase(store.pool), iban);
   if (!holder) throw new OperatorError(`No account has the IBAN ${iban}.`);
@@ -106,7 +132,11 @@ export async function recoverTransfer(store: Store, lost: LostTransfer, author: 
   if (!line) throw new OperatorError(`No report of ${memberCode} from before the restore lists ${reference}.`);
 
   const { id: accountId, userId } = holder.account;
-  const toLock = [rowsForIncoming({ id: reference, userId, accountId, requestId: null }), rowsForStory(reference)];
+  const toLock = [
+    rowsForIncoming({ id: reference, userId, accountId, requestId: null }),
+    rowsForStory(reference),
+    { requestsByEndToEndId: [reference] },
+  ];
   return transact(store, toLock, async (work, tx) => {
     const payment = work.transfer(direction === 'in' ? 'out' : 'in', reference);
     const returned = payment?.accountId === accountId && (await surplusAmount(tx, memberCode, reports, reference));
@@ -114,8 +144,12 @@ export async function recoverTransfer(store: Store, lost: LostTransfer, author: 
     if (work.transfer('out', reference) ?? work.incomingTransfers.find(reference))
       throw new OperatorError(`The books already have ${reference}. If its status is wrong, use resolve.`);
     const account = work.accounts.get(accountId);
-    if (direction === 'in') bookLostCredit(work, account, line, author, name);
-    else bookLostDebit(work, account, line, author, { counterpartyName: name });
+    const request = requestPaidBy(work, line, account, direction);
+    (direction === 'in' ? bookLostCredit : bookLostDebit)(work, account, line, author, {
+      counterpartyName: name ?? (direction === 'in' ? request?.payerName : request?.requesterName) ?? reference,
+      method: request ? 'request' : 'iban',
+      requestId: request?.id ?? null,
+    });
     return line.amount;
   });
 }
