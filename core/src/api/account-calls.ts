@@ -37,8 +37,21 @@ export const accountCalls = {
   },
   awaitNotifications: {
     summary: 'Up to 30 notifications after a sequence number, oldest first. Waits while there is none.',
-    input: z.object({ after: sequenceInQuery, wait: wait.optional() }),
-    output: listOf(notification).extend({ unread: z.int() }),
+    input: z.object({
+      after: sequenceInQuery,
+      wait: wait.optional(),
+      watchAccounts: z
+        .stringbool()
+        .optional()
+        .describe('Also answer when an account changes with no notification, as for a withdrawal.'),
+    }),
+    output: listOf(notification).extend({
+      unread: z.int(),
+      accountsVersion: z
+        .int()
+        .optional()
+        .describe("With `watchAccounts` and no item, the sum of the accounts' `version`."),
+    }),
   },
   markNotificationsRead: {
     summary: 'Mark a range of sequence numbers as read, both ends included.',

@@ -83,6 +83,20 @@ test("the operator's correction reaches a transfer that the overview no longer l
   expect(screen.getByText('Corrected')).toBeOnTheScreen();
 });
 
+test('a withdrawal at the counter shows on an open Home, and an unchanged balance is not read again', async () => {
+  let tell = bank.hold('awaitNotifications');
+  await openHome();
+  const accounts = [account({ version: 9, balance: 3500, availableBalance: 3500 })];
+  bank.answers.getOverview = overview({ accounts });
+  for (const accountsVersion of [1, 9]) {
+    expect(screen.queryByText(/^3.500/)).toBeNull();
+    tell({ items: [], unread: 0, accountsVersion });
+    tell = bank.hold('awaitNotifications');
+    await wait();
+  }
+  expect(screen.getByText(/^3.500/)).toBeOnTheScreen();
+});
+
 test('History is read again after a failure or a flood of news, and not at each return to the app', async () => {
   bank.answers.listTransfers = { items: [], nextCursor: null };
   bank.hold('listTransfers')(refusal(503, 'SERVICE_UNAVAILABLE'));

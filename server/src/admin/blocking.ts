@@ -3,7 +3,7 @@ import type { Store } from '../context';
 import { revokeDevices } from '../identity/devices';
 import { pauseSuspectSchedules } from '../identity/suspect-schedules';
 import { OperatorError } from '../production/operator-error';
-import { cancelOpenRequests, rowsForCancelling } from '../requests/rules';
+import { cancelOpenRequests, declineOpenRequests, rowsForCancelling, rowsForDeclining } from '../requests/rules';
 import { signIns } from '../store/tables/identity';
 import { requests } from '../store/tables/requests';
 import { transact } from '../store/transact';
@@ -20,16 +20,18 @@ export async function block(store: Store, customer: string, author: Author, askF
     if (!(await confirm('Block this customer?'))) throw new OperatorError('Nothing was changed.');
   }
   const sentRequests = eq(requests.requesterId, user.id);
-  await transact(store, [{ users: [user.id] }, await rowsForCancelling(store, sentRequests)], async (work, tx) => {
+  const [payers, received] = [await rowsForCancelling(store, sentRequests), await rowsForDeclining(store, user.id)];
+  await transact(store, [{ users: [user.id] }, payers, ...received], async (work, tx) => {
     const lockedUser = work.users.get(user.id);
     work.users.change(lockedUser, { blockedAt: lockedUser.blockedAt ?? work.now });
     work.audit({ userId: user.id, action: 'block', ...author });
     await revokeDevices(work, tx, user.id, 'CUSTOMER_BLOCKED');
     await cancelOpenRequests(work, tx, sentRequests);
+    declineOpenRequests(work, user.id, 'account_blocked');
     await pauseSuspectSchedules(work, tx, user.id);
   });
   say(
-    `${nameOf(user)} is blocked and signed out of every device. No payment can leave, their schedules are paused, and their open requests are cancelled.`,
+    `${nameOf(user)} is blocked and signed out of every device. No payment can leave, their schedules are paused, and their open requests are closed.`,
   );
 }
 

@@ -1,6 +1,6 @@
-import { MINUTE } from '@kinkeli/core';
+import { DAY, MINUTE } from '@kinkeli/core';
 import { randomUUID } from 'node:crypto';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { setUpBank } from '../../test/bank';
 import { setUpCoreSystem } from '../../test/core-system';
 import { registerCustomers } from '../accounts/register';
@@ -48,7 +48,43 @@ async function giveBack({ transfer: { reference: endToEndId, amount } }) {
   return returned;
 }
 
+test.each([
+  ['a debit posting', (phone) => core.post(phone.accounts[0].iban, -100)],
+  ['a new status', (phone) => set(phone, 'frozen')],
+])('%s wakes an app that watches its accounts', async (_name, change) => {
+  const phone = await bank.customer();
+  const watch = vi.spyOn(bank.context.signals, 'watch');
+  const hasRead = new Promise((resolve) =>
+    watch.mockImplementationOnce(({ read, ...rest }) => watch({ ...rest, read: () => read().finally(resolve) })),
+  );
+  const waiting = phone.call('awaitNotifications', { input: { after: 0, wait: 30, watchAccounts: true } });
+  await hasRead;
+  await change(phone);
+  expect(await waiting).toEqual({ items: [], unread: 0, accountsVersion: phone.accounts[0].version + 1 });
+});
+
+test("a posting whose id is a transfer's reference does not wait for that transfer's return", async () => {
+  const [payer, other] = await Promise.all([bank.customer(), bank.customer()]);
+  const sent = await payer.send(bank.outsider(), 500);
+  await bank.end(sent);
+  await giveBack(sent);
+  await core.post(other.accounts[0].iban, -50_000, { id: sent.transfer.reference });
+  expect(await set(other, 'closed')).toMatchObject({ status: 'closed' });
+});
+
 describe('a frozen account', () => {
+  test('restarts no schedule, and lets a running one be postponed', async () => {
+    const phone = await bank.customer();
+    const { id } = await phone.send(await bank.register(), 100, TOMORROW);
+    const moveTo = (date) => phone.authorised('editSchedule', { id, input: { amount: 100, fee: 0, date } });
+    await set(phone, 'frozen');
+    expect(await moveTo('2027-01-14')).toMatchObject({ status: 'active', nextRunAt: '2027-01-14' });
+    bank.advance(2 * DAY);
+    await bank.runDue();
+    await phone.unlock();
+    expect([await phone.authorised('resumeSchedule', { id }), await moveTo('2027-01-20')]).toEqual([FROZEN, FROZEN]);
+  });
+
   test('pays nothing, even on an earlier quote, until it is reopened', async () => {
     const [phone, payee] = await Promise.all([bank.customer(), bank.register()]);
     const [{ iban, version }] = phone.accounts;
@@ -66,7 +102,10 @@ describe('a frozen account', () => {
     await set(phone, 'open');
     expect((await phone.send(payee, 900)).account).toMatchObject({ status: 'open', balance: 49_000 });
     expect(
-      await bank.query(`select actor, note from audit_events where action = 'accountStatus' order by created_at`),
+      await bank.query(
+        `select actor, note from audit_events where action = 'accountStatus' and user_id = $1 order by created_at`,
+        [phone.userId],
+      ),
     ).toEqual([
       { actor: 'Core', note: `${iban} frozen: Court order` },
       { actor: 'Core', note: `${iban} open` },

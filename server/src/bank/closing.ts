@@ -2,7 +2,7 @@ import { and, eq, isNotNull, isNull, ne, sql } from 'drizzle-orm';
 import { notifyAliasOwner, removeAliases } from '../accounts/alias-removal';
 import { withdrawAccount } from '../accounts/directory-entries';
 import type { Database } from '../database/connect';
-import { cancelOpenRequests, markDeclined } from '../requests/rules';
+import { cancelOpenRequests, declineOpenRequests } from '../requests/rules';
 import { accounts, type AccountRow } from '../store/tables/accounts';
 import { aliases } from '../store/tables/aliases';
 import { recallAwaitsAnswer, recalls } from '../store/tables/recalls';
@@ -10,7 +10,7 @@ import { requests } from '../store/tables/requests';
 import { schedules } from '../store/tables/schedules';
 import { incomingTransfers, returns, transfers } from '../store/tables/transfers';
 import type { UnitOfWork } from '../store/unit-of-work';
-import { whyNotOpen } from '../transfers/linked-requests';
+import { sentOverNetwork } from '../transfers/sent';
 import type { BankRefusal } from './refusals';
 
 /** A transfer or a return that the bank has accepted, and that the network may yet settle. */
@@ -20,7 +20,7 @@ async function awaitsMoney(tx: Database, { id }: AccountRow): Promise<boolean> {
     tx
       .select({ id: returns.id })
       .from(returns)
-      .innerJoin(transfers, eq(transfers.endToEndId, returns.endToEndId))
+      .innerJoin(transfers, and(eq(transfers.endToEndId, returns.endToEndId), sentOverNetwork))
       .where(and(eq(transfers.accountId, id), eq(returns.status, 'pending'), isNull(returns.refusal))),
   ]);
   return incoming + returned.length > 0;
@@ -50,6 +50,5 @@ export async function windDown(work: UnitOfWork, tx: Database, { id, userId }: A
 
   // A request that the customer has received can be paid from any account, so it ends only with their last.
   if (await tx.$count(accounts, and(eq(accounts.userId, userId), ne(accounts.status, 'closed')))) return;
-  for (const request of work.requests.all())
-    if (!whyNotOpen(request, work.now)) markDeclined(work, request, 'account_closed');
+  declineOpenRequests(work, userId, 'account_closed');
 }

@@ -47,6 +47,7 @@ function book(work: UnitOfWork, account: AccountRow, order: Order, actor: string
   post(work, row, 'postings');
   // Not `settled`, which My QR would announce as a buyer's payment.
   if (amount > 0) notifyOwner(work, row, 'posted');
+  else work.woken.add(account.userId);
   const note = `${id} ${account.iban} ${amount}${force ? ' forced' : ''}`;
   work.audit({ userId: account.userId, action: 'post', subjectId: row.id, note, actor, reason });
   return { sequence: account.lastSequence, balanceAfter: account.balance };

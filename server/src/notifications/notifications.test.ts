@@ -13,8 +13,10 @@ test('a waiting read returns with the next notification, also if the database co
   const [payer, payee] = await Promise.all([bank.customer(), bank.customer()]);
   const waiting = next(payee, 0);
   const quote = await payer.quote(payee, 500);
+  // That connection's last statement is its LISTEN until its first heartbeat.
   const cut = await bank.query(
-    "select pg_terminate_backend(pid) from pg_stat_activity where datname = current_database() and query like 'listen%'",
+    `select pg_terminate_backend(pid) from pg_stat_activity
+      where datname = current_database() and query in ('listen kinkeli', 'show transaction_read_only')`,
   );
   expect(cut).toHaveLength(1);
   await payer.confirm(quote);

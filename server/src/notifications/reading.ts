@@ -1,11 +1,13 @@
 import { PAGE_SIZE, unknownTo } from '@kinkeli/core';
 import type { Notification } from '@kinkeli/core/api';
-import { and, asc, between, count, desc, eq, not, sql } from 'drizzle-orm';
+import { and, asc, between, count, desc, eq, not, sql, sum } from 'drizzle-orm';
 import { columnsOf } from '../database/columns';
 import type { Database } from '../database/connect';
+import { keyedReader } from '../database/loaders';
 import { ROWS_PER_READ } from '../database/pages';
-import { prepared } from '../database/statements';
+import { isAnyOf, prepared } from '../database/statements';
 import type { Caller } from '../http/handlers';
+import { accounts } from '../store/tables/accounts';
 import { mayNotCount, notifications } from '../store/tables/notifications';
 
 /** The device that asks, as the values of this file's placeholders. */
@@ -82,3 +84,14 @@ export async function unreadFor(
   const [left] = await uncounted(db).execute({ ...reader, from: 1, to: sequence });
   return unread - (left?.total ?? 0);
 }
+
+/** The sum of a customer's accounts' versions, which grows with each change to any of them. */
+export const readAccountsVersion = keyedReader(
+  (db) =>
+    db
+      .select({ userId: accounts.userId, version: sum(accounts.version).mapWith(Number) })
+      .from(accounts)
+      .where(isAnyOf(accounts.userId, 'keys'))
+      .groupBy(accounts.userId),
+  ({ userId }) => userId,
+);

@@ -5,7 +5,7 @@ import { customerOf } from '../identity/customers';
 import { awaitChange } from '../identity/sessions';
 import { notifications } from '../store/tables/notifications';
 import { transact } from '../store/transact';
-import { inRange, isUnknown, readerOf, readNewest, readOldest, unreadFor } from './reading';
+import { inRange, isUnknown, readAccountsVersion, readerOf, readNewest, readOldest, unreadFor } from './reading';
 import { noteReceipt } from './receipts';
 
 const isOutcomeOf = (transferId: string) =>
@@ -26,10 +26,11 @@ export const notificationRoutes = {
     return { items: rows.slice(0, PAGE_SIZE), unread, more: rows.length > PAGE_SIZE };
   },
 
-  awaitNotifications(context, { caller, input: { after, wait } }, { events, version }) {
+  awaitNotifications(context, { caller, input: { after, wait, watchAccounts } }, { events, version }) {
     const { db } = context;
     const reader = readerOf(caller, version);
     noteReceipt(context, { userId: caller.userId, appVersion: version, sequence: after });
+    let firstVersion: number | undefined;
     return awaitChange(context, caller, {
       seconds: wait,
       events,
@@ -39,9 +40,11 @@ export const notificationRoutes = {
           readOldest(db, reader, after + 1, user.sequence),
           unreadFor(db, reader, user),
         ]);
-        return { items, unread };
+        const watched = watchAccounts && items.length === 0 ? await readAccountsVersion(db, user.id) : undefined;
+        firstVersion ??= watched?.version;
+        return { items, unread, accountsVersion: watched?.version };
       },
-      until: ({ items }) => items.length > 0,
+      until: ({ items, accountsVersion }) => items.length > 0 || accountsVersion !== firstVersion,
     });
   },
 

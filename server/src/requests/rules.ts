@@ -1,4 +1,4 @@
-import { and, not, sql, type SQL } from 'drizzle-orm';
+import { and, eq, not, sql, type SQL } from 'drizzle-orm';
 import type { Store } from '../context';
 import { openDatabase, type Database } from '../database/connect';
 import type { RefusalReason } from '../gateways/messages/requests';
@@ -6,7 +6,7 @@ import type { PaidRequest } from '../gateways/network';
 import { requests, type RequestRow } from '../store/tables/requests';
 import type { RowsToLock } from '../store/tracked-tables';
 import type { UnitOfWork } from '../store/unit-of-work';
-import { tellRequester } from '../transfers/linked-requests';
+import { tellRequester, whyNotOpen } from '../transfers/linked-requests';
 
 const isOpen = and(sql`${requests.status} = 'pending'`, not(requests.beingPaid));
 
@@ -47,6 +47,21 @@ export function markDeclined(work: UnitOfWork, request: RequestRow, refusalReaso
   const refusalDueAt = request.messageId ? work.now : null;
   work.requests.change(request, { status: 'declined', requester: null, refusalReason, refusalDueAt });
   tellRequester(work, request, 'request_declined');
+}
+
+/** The open requests that a customer has received, and their requesters. */
+export async function rowsForDeclining({ pool }: Store, payerUserId: string): Promise<RowsToLock[]> {
+  const open = await openDatabase(pool)
+    .select()
+    .from(requests)
+    .where(and(eq(requests.payerUserId, payerUserId), isOpen));
+  return open.map(rowsForRequest);
+}
+
+/** For a customer who can no longer pay. It needs `rowsForDeclining`. */
+export function declineOpenRequests(work: UnitOfWork, payerUserId: string, reason: RefusalReason): void {
+  for (const request of work.requests.all())
+    if (request.payerUserId === payerUserId && !whyNotOpen(request, work.now)) markDeclined(work, request, reason);
 }
 
 /** Spares those that are being paid. It needs the lock of their requester, which every payment of them takes too. */

@@ -28,14 +28,18 @@ function changedBy({ transfers }: State, { type, event, payloadId }: Notificatio
   ];
 }
 
+const versionHeld = ({ accounts }: State): number => accounts.items.reduce((sum, { version }) => sum + version, 0);
+
 /** Reads the next notifications, waiting up to `wait` seconds for one, and then whatever they may have changed. */
 export const pollNotifications =
   (wait: number, signal?: AbortSignal): Thunk =>
   async (dispatch, getState, { api }) => {
     const after = getState().news.cursor;
     if (after === null) return;
-    const { items, unread } = await api.notifications.after(after, wait, signal);
+    const { items, unread, accountsVersion = 0 } = await api.notifications.after(after, wait, signal);
     dispatch(unreadCounted(unread));
+    // A withdrawal, or the freezing of an account, comes with no notification.
+    if (accountsVersion > versionHeld(getState())) await dispatch(refreshOverview(signal));
 
     // A push and the waiting read may both bring the same ones.
     const state = getState();

@@ -6,7 +6,11 @@ const LAST_SEQUENCE = 2 ** 31 - 1;
 export const notificationsApi = (call: Call) => ({
   list: (before?: number) => call('listNotifications', { input: { before } }),
   after: (after: number, wait: number, signal?: AbortSignal) =>
-    call('awaitNotifications', { input: { after, wait } }, { signal, timeout: wait * SECOND + REPLY_TIMEOUT }),
+    call(
+      'awaitNotifications',
+      { input: { after, wait, watchAccounts: true } },
+      { signal, timeout: wait * SECOND + REPLY_TIMEOUT },
+    ),
   markReadUpTo: (to: number) => call('markNotificationsRead', { input: { from: 1, to } }),
   markOutcomeRead: (transferId: string) =>
     call('markNotificationsRead', { input: { from: 1, to: LAST_SEQUENCE, transferId } }),
