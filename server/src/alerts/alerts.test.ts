@@ -147,11 +147,13 @@ test('a first sign-in and a PIN reset each make one SMS', async () => {
   expect(await smsAfter(GRACE, phone)).toEqual([expect.stringContaining('PIN was reset')]);
 });
 
-test('a flood of one kind of security notice is cut short, and hides no other kind', async () => {
+test('a flood of one kind of security notice is cut short for the hour, and hides no other kind', async () => {
   const [phone] = await customers({});
-  await notify(phone, { type: 'security', event: 'pin_changed' }, 40);
-  expect(await smsAfter(0, phone)).toHaveLength(30);
+  await notify(phone, { type: 'security', event: 'pin_changed' }, 70);
+  expect(await smsAfter(0, phone)).toHaveLength(60);
   await notify(phone, { type: 'security', event: 'new_device' });
+  expect(await smsAfter(HOUR, phone)).toHaveLength(1);
+  await notify(phone, { type: 'security', event: 'pin_changed' });
   expect(await smsAfter(0, phone)).toHaveLength(1);
 });
 

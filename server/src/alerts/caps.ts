@@ -7,7 +7,7 @@ import { topicOf, type News } from './wording';
 
 const ALERTS_A_DAY = 10;
 /** Of one kind. It is far above real use, and keeps one customer from using up the SMS that others need for codes. */
-const SECURITY_NOTICES_A_DAY = 30;
+const SECURITY_NOTICES_AN_HOUR = 60;
 
 interface Alert {
   user: { id: string; country: Country };
@@ -17,19 +17,21 @@ interface Alert {
 /** `summarise`: in place of this one, say that there is more news in the app. */
 type Verdict = 'send' | 'summarise' | 'drop';
 
-const capOf = (news: News): string => (news.type === 'security' ? topicOf(news) : 'alerts');
+/** Each hour of the day has its own cap on security notices, so that a flood cannot silence the rest of the day. */
+const capOf = (news: News, now: Date): string =>
+  news.type === 'security' ? `${topicOf(news)} ${now.getUTCHours()}` : 'alerts';
 
 function verdictOn({ type }: News, place: number): Verdict {
-  if (type === 'security') return place <= SECURITY_NOTICES_A_DAY ? 'send' : 'drop';
+  if (type === 'security') return place <= SECURITY_NOTICES_AN_HOUR ? 'send' : 'drop';
   if (place <= ALERTS_A_DAY) return 'send';
   return place === ALERTS_A_DAY + 1 ? 'summarise' : 'drop';
 }
 
-/** Counts alerts against their customers' daily caps, and gives a verdict on each, in order. */
+/** Counts alerts against their customers' caps, and gives a verdict on each, in order. */
 export async function applyCaps(tx: Database, alerts: Alert[], now: Date): Promise<Verdict[]> {
   const additions = new Map<string, typeof alertCounts.$inferSelect>();
   const numbered = alerts.map(({ user, news }) => {
-    const cap = capOf(news);
+    const cap = capOf(news, now);
     const addition = additions.get(user.id + cap) ?? {
       userId: user.id,
       cap,
