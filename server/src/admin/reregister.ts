@@ -42,7 +42,7 @@ export async function reregister(store: Store, customer: string, author: Author)
   if (done.newCode) say('Their old QR code stops working, and they are told that it is new.');
 }
 
-export async function reregisterAll(store: Store, author: Author): Promise<void> {
+async function reregisterAll(store: Store, author: Author): Promise<void> {
   const outdated = (await inSnapshot(store.pool, findOutdated, WHOLE_TABLE_PLANS)).map(({ user }) => user);
   const ready = outdated.filter(isComplete);
   for (const user of ready) await renew(store, user, author);

@@ -4,7 +4,7 @@ import { OperatorError } from './operator-error';
 
 export type Environment = Record<string, string | undefined>;
 
-/** Throws a `Complaint` that names each variable at fault. It never quotes a value, which may be a secret. */
+/** Throws an `OperatorError` that names each variable at fault. It never quotes a value, which may be a secret. */
 export type Reader<T> = (environment: Environment) => T;
 export type Readers<T> = { [Key in keyof T]: Reader<T[Key]> };
 

@@ -1,6 +1,7 @@
 import { MINUTE } from '@kinkeli/core';
 import type { ReportLine } from '../../gateways/messages/reports';
 import { overlap, type Report } from '../../notices/reports';
+import { groupBy } from '../../support/group-by';
 import { isBookedIn, type Item } from './items';
 
 /** How far the network's clock may be from the bank's. */
@@ -17,9 +18,8 @@ export const windowOf = ({ startedAt, bookedAt }: Item) => ({
  * end-to-end id, so the likeliest pairs are made first. A pair may still differ in amount or status.
  */
 export function matchLines({ period, lines }: Pick<Report, 'period' | 'lines'>, items: Item[]) {
-  const candidates = new Map<string, Item[]>();
-  for (const item of items.filter((one) => overlap(windowOf(one), period)))
-    candidates.set(item.endToEndId, [...(candidates.get(item.endToEndId) ?? []), item]);
+  const inPeriod = items.filter((item) => overlap(windowOf(item), period));
+  const candidates = groupBy(inPeriod, ({ endToEndId }) => endToEndId);
 
   const rules: ((item: Item, line: ReportLine) => boolean)[] = [
     (item, { amount }) => item.amount === amount && isBookedIn(period, item) && item.startedAt >= period.from,

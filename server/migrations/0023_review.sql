@@ -1,0 +1,1 @@
+ALTER TABLE "early_callbacks" ADD COLUMN "ended_transfer" boolean DEFAULT false NOT NULL;
