@@ -137,7 +137,7 @@ test('connections that fall silent in the middle of payments hold up no other, a
   const before = await aissatou.balances();
   const lost = [];
   for (const phone of [aissatou, ousmane]) {
-    const silenced = relay.silenceAfter('insert_transfers');
+    const silenced = relay.silenceAfter('"status":"initiated"');
     lost.push(phone.send(OUTSIDER, 700));
     await silenced;
   }

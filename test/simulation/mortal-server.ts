@@ -14,7 +14,7 @@ export interface Hooks {
   onDeath(): void;
 }
 
-const WRITE = /^\s*(insert|update|delete)\b/i;
+const WRITE = /^\s*((insert|update|delete)\b|with "insert_)/i;
 
 /** The real server, in this process. Once killed it reaches neither database nor network, and answers nobody. */
 export async function startMortalServer(outside: Omit<Outside, 'pool' | 'log'>, databaseUrl: string, hooks: Hooks) {

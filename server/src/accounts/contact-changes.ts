@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { Database } from '../database/connect';
 import { queueMessages } from '../messaging/outbox';
 import { aliases } from '../store/tables/aliases';
-import { lockAndLoad } from '../store/tracked-tables';
+import { lockAndLoad } from '../store/load-and-save';
 import type { Author, UnitOfWork } from '../store/unit-of-work';
 import { notifyAliasOwner, removeAliases } from './alias-removal';
 import { aliasRemovedText, contactChangedMessage } from './contact-alert';

@@ -16,14 +16,11 @@ export interface Holder {
   user: UserRow;
 }
 
+const isHolder = eq(users.id, accounts.userId);
+
 const holderReader = (condition: SQL, keyOf: (holder: Holder) => string) =>
   keyedReader(
-    (db) =>
-      db
-        .select({ account: accounts, user: users })
-        .from(accounts)
-        .innerJoin(users, eq(users.id, accounts.userId))
-        .where(condition),
+    (db) => db.select({ account: accounts, user: users }).from(accounts).innerJoin(users, isHolder).where(condition),
     keyOf,
   );
 
@@ -45,6 +42,26 @@ export async function findOwnAccount(db: Database, userId: string, accountId: st
   const holder = await byAccountId(db, accountId);
   return holder?.user.id === userId ? holder : undefined;
 }
+
+const summaryColumns = {
+  account: columnsOf(accounts, ['id', 'iban', 'status']),
+  user: columnsOf(users, ['id', 'name']),
+};
+
+/** What a lookup needs of its payee. It is too frequent to read the whole record. */
+export interface HolderSummary {
+  account: Pick<AccountRow, keyof typeof summaryColumns.account>;
+  user: Pick<UserRow, keyof typeof summaryColumns.user>;
+}
+
+const summaryReader = (key: 'id' | 'iban') =>
+  keyedReader(
+    (db) => db.select(summaryColumns).from(accounts).innerJoin(users, isHolder).where(isAnyOf(accounts[key], 'keys')),
+    ({ account }: HolderSummary) => account[key],
+  );
+
+export const summaryOfAccount = summaryReader('id');
+export const summaryOfIban = summaryReader('iban');
 
 export const memberCodeOf = (settings: Settings, { account }: { account: Pick<AccountRow, 'iban'> }): string =>
   memberCode(settings, countryOf(account.iban));

@@ -5,7 +5,7 @@ import type { Database } from '../database/connect';
 import { bulkInsert, bulkUpdate, isAnyOf } from '../database/statements';
 import { postOpeningBalance } from '../ledger/post';
 import { users } from '../store/tables/identity';
-import { save } from '../store/tracked-tables';
+import { save } from '../store/load-and-save';
 import { transact } from '../store/transact';
 import type { Author, UnitOfWork } from '../store/unit-of-work';
 import { contactsChanged, isPlaceholder, replacedContacts } from './contact-changes';

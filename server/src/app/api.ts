@@ -19,17 +19,13 @@ import { signInRoutes } from '../sign-in/routes';
 import { statementRoutes } from '../statements/routes';
 import { isRefused, refuse } from '../support/refusal';
 import { transferRoutes } from '../transfers/routes';
+import { createAdmission, type Admit } from './admission';
 import { readCall, type AnyCall } from './calls';
 import { getOverview } from './overview';
 import { fitTo, statedVersion } from './versions';
 import { serveReadiness } from './readiness';
 
 const BODY_LIMIT = '16kb';
-/** A call that waits costs a socket and little else. */
-const WAITS_PER_CALL = 20;
-/** These are the last to be refused: they still get in when other calls have used up the room. */
-const CONFIRMED_PAYMENT: EndpointName[] = ['submitTransfer', 'findOutcome'];
-const PAYMENTS_PER_CALL = 2;
 
 const handlers: Handlers = {
   getOverview,
@@ -47,13 +43,13 @@ const handlers: Handlers = {
   ...alertRoutes,
 };
 
-function serve(context: Context, name: EndpointName, inFlight: { calls: number }, limit: number): RequestHandler {
+function serve(context: Context, name: EndpointName, admit: Admit): RequestHandler {
   // `readCall` has checked the call against this endpoint's schemas.
   const handle = handlers[name] as (context: Context, call: AnyCall, connection: Connection) => Promise<unknown>;
 
   async function answer(request: Request, response: Response, version: string): Promise<unknown> {
-    if (inFlight.calls >= limit) return UNAVAILABLE;
-    inFlight.calls += 1;
+    const leave = admit(name);
+    if (!leave) return UNAVAILABLE;
     try {
       const call = await readCall(context, name, request);
       const connection = { version, address: () => request.ip ?? '', events: response };
@@ -61,7 +57,7 @@ function serve(context: Context, name: EndpointName, inFlight: { calls: number }
     } catch (error) {
       return refusalFor(error, context.log, response);
     } finally {
-      inFlight.calls -= 1;
+      leave();
     }
   }
 
@@ -86,11 +82,10 @@ export function createApi(context: Context): Express {
   });
 
   const readJson = express.json({ limit: BODY_LIMIT });
-  const [working, waiting] = [{ calls: 0 }, { calls: 0 }];
+  const admit = createAdmission(context);
   for (const name of Object.keys(endpoints) as EndpointName[]) {
-    const { method, path, waits }: Endpoint = endpoints[name];
-    const room = waits ? WAITS_PER_CALL : CONFIRMED_PAYMENT.includes(name) ? PAYMENTS_PER_CALL : 1;
-    app[method](path, readJson, serve(context, name, waits ? waiting : working, room * settings.maxCallsInFlight));
+    const { method, path }: Endpoint = endpoints[name];
+    app[method](path, readJson, serve(context, name, admit));
   }
 
   app.get(`${SHARE_PATH}:token`, serveSharePage(context));

@@ -9,7 +9,7 @@ import { setUpCoreSystem } from '../../test/core-system';
 import { temporaryDatabase } from '../../test/database';
 import { openPool } from '../database/connect';
 import { postOpeningBalance } from '../ledger/post';
-import { save } from '../store/tracked-tables';
+import { save } from '../store/load-and-save';
 import { transact } from '../store/transact';
 import { findAccount } from './accounts';
 import { listMovements } from './movements';

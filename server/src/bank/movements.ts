@@ -1,6 +1,5 @@
 import { localDay } from '@kinkeli/core';
-import { and, eq, gt, gte, isNotNull, sql } from 'drizzle-orm';
-import { alias } from 'drizzle-orm/pg-core';
+import { and, eq, getTableColumns, gt, gte, isNotNull, sql } from 'drizzle-orm';
 import { memberCode } from '../accounts/member-codes';
 import type { Store } from '../context';
 import { columnsOf } from '../database/columns';
@@ -9,7 +8,7 @@ import { numberBatches } from '../ledger/batches';
 import type { Settings } from '../settings';
 import { accounts } from '../store/tables/accounts';
 import { feedBatches } from '../store/tables/bank';
-import { entries } from '../store/tables/ledger';
+import { entries, type EntryRow } from '../store/tables/ledger';
 import { transfers } from '../store/tables/transfers';
 import { LARGEST_PAGE, type BankInput, type BankOutput, type Movement } from './contract';
 import type { BankRefusal } from './refusals';
@@ -38,21 +37,27 @@ async function placeOf(tx: Database, cursor: string): Promise<Place | undefined>
 }
 
 function linesAfter(tx: Database, { position, line }: Place, limit: number) {
+  const batch = tx
+    .select({
+      ...getTableColumns(entries),
+      nextBook: sql<EntryRow['book'] | null>`lead(${entries.book}) over (order by ${entries.line})`.as('next_book'),
+    })
+    .from(entries)
+    .where(eq(entries.batch, feedBatches.batch))
+    .as('whole_batch');
   const lines = tx
     .select()
-    .from(entries)
+    .from(batch)
     .where(
       and(
-        eq(entries.batch, feedBatches.batch),
-        gt(entries.line, sql`case ${feedBatches.position} when ${position} then ${line} else 0 end`),
-        isNotNull(entries.balanceAfter),
+        gt(batch.line, sql`case ${feedBatches.position} when ${position} then ${line} else 0 end`),
+        isNotNull(batch.balanceAfter),
       ),
     )
-    .orderBy(entries.line)
+    .orderBy(batch.line)
     .limit(limit)
     .as('lines');
   const entry = columnsOf(lines, ['line', 'kind', 'reference', 'movementId', 'country', 'amount', 'createdAt']);
-  const next = alias(entries, 'next');
   return tx
     .select({
       position: sql`${feedBatches.position}`.mapWith(Number),
@@ -61,14 +66,13 @@ function linesAfter(tx: Database, { position, line }: Place, limit: number) {
       sequence: sql`${lines.sequence}`.mapWith(Number),
       balanceAfter: sql`${lines.balanceAfter}`.mapWith(Number),
       iban: accounts.iban,
-      nextBook: next.book,
+      nextBook: lines.nextBook,
       row: columnsOf(transfers, ['counterpartyName', 'institution', 'overNetwork', 'reason']),
     })
     .from(feedBatches)
     .crossJoinLateral(lines)
     .innerJoin(accounts, eq(accounts.id, lines.accountId))
     .leftJoin(transfers, eq(transfers.id, lines.transferId))
-    .leftJoin(next, and(eq(next.batch, lines.batch), eq(next.line, sql`${lines.line} + 1`)))
     .where(gte(feedBatches.position, position))
     .orderBy(feedBatches.position, lines.line)
     .limit(limit);

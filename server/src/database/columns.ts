@@ -15,5 +15,7 @@ export const valuesOf = <Value extends string>(schema: { options: Value[] }) => 
 export const identifier = customType<{ data: string }>({ dataType: () => 'text collate "C"' });
 
 /** Some of a table's columns, for a read that is too frequent to carry them all. */
-export const columnsOf = <Table, Key extends keyof Table>(table: Table, keys: readonly Key[]) =>
-  Object.fromEntries(keys.map((key) => [key, table[key]])) as Pick<Table, Key>;
+export const columnsOf = <Table, Key extends keyof Table>(
+  table: Table,
+  keys: readonly Key[],
+): Pick<Table, NoInfer<Key>> => Object.fromEntries(keys.map((key) => [key, table[key]])) as Pick<Table, Key>;

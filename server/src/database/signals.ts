@@ -2,8 +2,7 @@ import { sql } from 'drizzle-orm';
 import { EventEmitter, once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Pool } from 'pg';
-import { demandWritable, ping, type Database } from './connect';
-import { preparedCall } from './statements';
+import { demandWritable, ping } from './connect';
 
 const CHANNEL = 'kinkeli';
 /** A NOTIFY payload holds 8,000 bytes, and a topic is a UUID or an end-to-end id. */
@@ -11,16 +10,13 @@ const TOPICS_PER_NOTIFY = 200;
 const HEARTBEAT = 500;
 const RECONNECT_DELAY = 250;
 
-const notify = preparedCall('notify', sql`pg_notify(${CHANNEL}, ${sql.placeholder('payload')})`);
+/** Selecting from this wakes whoever waits on the topics in `payloads`, in any process, once the transaction commits. */
+export const SIGNALS = sql`unnest(${sql.placeholder('payloads')}::text[]) payload, pg_notify(${CHANNEL}, payload)`;
 
-/** Wakes whoever waits on these topics, in any process, once the transaction commits. */
-export function signal(db: Database, topics: string[]): Promise<unknown> {
-  const sent = [];
-  for (let start = 0; start < topics.length; start += TOPICS_PER_NOTIFY) {
-    sent.push(notify(db).execute({ payload: topics.slice(start, start + TOPICS_PER_NOTIFY).join() }));
-  }
-  return Promise.all(sent);
-}
+export const payloadsOf = (topics: string[]): string[] =>
+  Array.from({ length: Math.ceil(topics.length / TOPICS_PER_NOTIFY) }, (_, index) =>
+    topics.slice(index * TOPICS_PER_NOTIFY, (index + 1) * TOPICS_PER_NOTIFY).join(),
+  );
 
 interface Watch<T> {
   topic: string;

@@ -1,4 +1,4 @@
-import type { EndpointName, endpoints } from '@kinkeli/core';
+import type { Country, EndpointName, endpoints } from '@kinkeli/core';
 import type { CallArguments, Output } from '@kinkeli/core/api';
 import type { EventEmitter } from 'node:events';
 import type { Context } from '../context';
@@ -7,6 +7,7 @@ import type { Outcome } from '../support/refusal';
 /** The signed-in device that makes a call. Its two keys are encrypted. */
 export interface Caller {
   userId: string;
+  country: Country;
   deviceId: string;
   pinKey: string;
   biometricKey: string | null;

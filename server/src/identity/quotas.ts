@@ -2,7 +2,7 @@ import { SECOND } from '@kinkeli/core';
 import { and, eq, gt, lte, sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { Database } from '../database/connect';
-import { prepared, selectGiven } from '../database/statements';
+import { prepared, selectGiven, withoutAwaitingDisk } from '../database/statements';
 import type { Settings } from '../settings';
 import { quotaUse } from '../store/tables/identity';
 import { batched } from '../support/batched';
@@ -26,7 +26,7 @@ const counterOf = prepared((db) => {
   const addUses = db
     .insert(quotaUse)
     // Rows are locked in one order, so that two batches do not deadlock.
-    .select(sql`${selectGiven(quotaUse)} order by 1`)
+    .select(sql`${selectGiven(quotaUse)} where ${withoutAwaitingDisk} order by 1`)
     .onConflictDoUpdate({
       target: quotaUse.key,
       set: {

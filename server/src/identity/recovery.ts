@@ -12,7 +12,7 @@ export function restrictAfterRecovery(work: UnitOfWork, user: LockedUser): void 
 }
 
 /** Schedules and aliases cannot be added or edited in the 24 hours after a PIN reset. */
-export function recoveryRestriction(user: LockedUser, now: Date): Refused | null {
+export function recoveryRestriction(user: Pick<LockedUser, 'recovery'>, now: Date): Refused | null {
   const recovery = runningRecovery(user, now);
   return recovery && refuseUntil('RECOVERY_RESTRICTED', new Date(recovery.until), now);
 }

@@ -1,12 +1,12 @@
 import { IDLE_LIMIT, SECOND } from '@kinkeli/core';
-import { sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { EventEmitter } from 'node:events';
 import type { Context } from '../context';
 import { columnsOf } from '../database/columns';
 import { keyedReader } from '../database/loaders';
-import { isAnyOf, UNNAMED } from '../database/statements';
+import { isAnyOf, withoutAwaitingDisk } from '../database/statements';
 import type { Caller } from '../http/handlers';
-import { devices } from '../store/tables/identity';
+import { devices, users } from '../store/tables/identity';
 import { batched } from '../support/batched';
 import { randomToken, sha256 } from '../support/crypto';
 import { oncePer } from '../support/once-per';
@@ -28,7 +28,12 @@ const sessionColumns = columnsOf(devices, [
 ]);
 
 const deviceReader = keyedReader(
-  (db) => db.select(sessionColumns).from(devices).where(isAnyOf(devices.tokenHash, 'keys')),
+  (db) =>
+    db
+      .select({ ...sessionColumns, country: users.country })
+      .from(devices)
+      .innerJoin(users, eq(users.id, devices.userId))
+      .where(isAnyOf(devices.tokenHash, 'keys')),
   (device) => device.tokenHash,
 );
 
@@ -37,9 +42,10 @@ const activityWriter = oncePer(({ db, clock }: Context) => {
     .update(devices)
     .set({ lastSeenAt: sql`${sql.placeholder('now')}` })
     .where(
-      sql`${devices.id} = any(array(select id from ${devices} where ${isAnyOf(devices.id, 'ids')} for no key update skip locked))`,
+      sql`${devices.id} = any(array(select id from ${devices} where ${isAnyOf(devices.id, 'ids')} for no key update skip locked))
+        and ${withoutAwaitingDisk}`,
     )
-    .prepare(UNNAMED);
+    .prepare('note_activity');
   return batched((ids: string[]) => statement.execute({ ids, now: clock.now() }).then(() => ids), { inFlight: 1 });
 });
 
@@ -70,8 +76,8 @@ export async function authenticate(
     if (use === 'activity' && idle >= ACTIVITY_STEP)
       context.tasks.run('noteActivity', activityWriter(context)(device.id));
   }
-  const { id: deviceId, userId, pinKey, biometricKey, createdAt: registeredAt } = device;
-  return { userId, deviceId, pinKey, biometricKey, registeredAt, bearer };
+  const { id: deviceId, userId, country, pinKey, biometricKey, createdAt: registeredAt } = device;
+  return { userId, country, deviceId, pinKey, biometricKey, registeredAt, bearer };
 }
 
 interface Awaited<T> {

@@ -16,7 +16,7 @@ export class ClosedAccountError extends Error {}
 
 function postToAccount(
   work: UnitOfWork,
-  movement: Movement,
+  { movementId, reference, kind }: Movement,
   account: AccountRow,
   amount: number,
   transferId: string | null,
@@ -29,7 +29,9 @@ function postToAccount(
     updatedAt: work.now,
   });
   work.entries.add({
-    ...movement,
+    movementId,
+    reference,
+    kind,
     book: 'customer',
     country: countryOf(account.iban),
     amount,
@@ -42,9 +44,17 @@ function postToAccount(
 }
 
 /** The book is that of the member code under which `account` is held. */
-function postToBook(work: UnitOfWork, movement: Movement, book: OwnBook, account: AccountRow, amount: number): void {
+function postToBook(
+  work: UnitOfWork,
+  { movementId, reference, kind }: Movement,
+  book: OwnBook,
+  account: AccountRow,
+  amount: number,
+): void {
   work.entries.add({
-    ...movement,
+    movementId,
+    reference: book === 'intercompany' ? '' : reference,
+    kind,
     book,
     country: countryOf(account.iban),
     amount,

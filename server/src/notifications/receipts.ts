@@ -1,6 +1,6 @@
 import { getTableColumns, sql } from 'drizzle-orm';
 import type { Context } from '../context';
-import { bulkWrite, givenRows, UNNAMED } from '../database/statements';
+import { bulkWrite } from '../database/statements';
 import { notificationReceipts } from '../store/tables/alerts';
 import { users } from '../store/tables/identity';
 import { oncePer } from '../support/once-per';
@@ -19,22 +19,24 @@ export function noteReceipt(context: Context, receipt: Receipt): void {
 
 // A number that is known already writes nothing, nor does one that has not been given out, as after a restore.
 // Rows are locked in one order, so that two processes do not deadlock.
-const upsert = bulkWrite<Receipt>((db) =>
-  db
-    .insert(notificationReceipts)
-    .select(
-      sql`select * from ${givenRows(getTableColumns(notificationReceipts))}
+const upsert = bulkWrite<Receipt>({
+  name: 'upsert_receipts',
+  columns: getTableColumns(notificationReceipts),
+  query: (db, given) =>
+    db
+      .insert(notificationReceipts)
+      .select(
+        sql`select * from ${given}
         where sequence > coalesce((select sequence from ${notificationReceipts}
             where user_id = given."userId" and app_version = given."appVersion"), 0)
           and sequence <= (select sequence from ${users} where id = given."userId")
         order by 1, 2`,
-    )
-    .onConflictDoUpdate({
-      target: [notificationReceipts.userId, notificationReceipts.appVersion],
-      set: { sequence: sql`greatest(${notificationReceipts.sequence}, excluded.sequence)` },
-    })
-    .prepare(UNNAMED),
-);
+      )
+      .onConflictDoUpdate({
+        target: [notificationReceipts.userId, notificationReceipts.appVersion],
+        set: { sequence: sql`greatest(${notificationReceipts.sequence}, excluded.sequence)` },
+      }),
+});
 
 export async function saveReceipts(context: Context): Promise<void> {
   const receipts = [...unsaved(context).values()];

@@ -1,12 +1,12 @@
 import { countryOf, MINUTE, nameKey, type Country } from '@kinkeli/core';
 import { and, eq, sql } from 'drizzle-orm';
-import { findHolderOfIban, holderOf, memberCodeOf, type Holder } from '../accounts/holders';
+import { memberCodeOf, summaryOfAccount, summaryOfIban, type HolderSummary } from '../accounts/holders';
 import { isOwnCode, memberCode, newEndToEndId, ownCodeOfIban } from '../accounts/member-codes';
 import type { Context } from '../context';
-import { inTransaction, type Database } from '../database/connect';
+import type { Database } from '../database/connect';
 import { keyedReader } from '../database/loaders';
-import { signal } from '../database/signals';
-import { isAnyOf } from '../database/statements';
+import { insertInto, isAnyOf, withoutAwaitingDisk } from '../database/statements';
+import { writeTogether } from '../database/together';
 import type { ForeignParty, Inbound, Outbound } from '../gateways/network';
 import {
   institutionName,
@@ -59,11 +59,11 @@ const readAnswer = keyedReader(
   ({ endToEndId }) => endToEndId,
 );
 
-export async function findInBank(db: Database, { type, value }: Handle): Promise<Holder | undefined> {
+export async function findInBank(db: Database, { type, value }: Handle): Promise<HolderSummary | undefined> {
   if (type === 'account') return undefined;
-  if (type === 'iban') return findHolderOfIban(db, value);
+  if (type === 'iban') return summaryOfIban(db, value);
   const found = await (type === 'address' ? readAddress : readAlias)(db, value);
-  return found && holderOf(db, found.accountId);
+  return found && summaryOfAccount(db, found.accountId);
 }
 
 type Question = Outbound<'findAlias' | 'checkIban' | 'checkAccountNumber'>;
@@ -168,19 +168,16 @@ export async function findRecipient(
   return { endToEndId, known, route: { via: 'bank', userId: user.id, accountId: account.id } };
 }
 
-const answerWriter = oncePer(({ pool, clock }: Context) =>
-  batched((messages: Inbound<'lookupAnswered'>[]) =>
-    inTransaction(pool, async (tx) => {
-      const expiresAt = after(clock.now(), MINUTE);
-      const ids = messages.map(({ endToEndId }) => endToEndId);
-      await tx
-        .insert(lookupAnswers)
-        .values(messages.map((message) => ({ endToEndId: message.endToEndId, message, expiresAt })))
-        .onConflictDoNothing();
-      await signal(tx, ids);
-      return ids;
-    }),
-  ),
+const insertAnswers = insertInto(lookupAnswers, (insert) => insert.onConflictDoNothing(), withoutAwaitingDisk);
+
+const answerWriter = oncePer(({ db, clock }: Context) =>
+  batched(async (messages: Inbound<'lookupAnswered'>[]) => {
+    const expiresAt = after(clock.now(), MINUTE);
+    const ids = messages.map(({ endToEndId }) => endToEndId);
+    const rows = messages.map((message) => ({ endToEndId: message.endToEndId, message, expiresAt }));
+    await writeTogether(db, new Map([[insertAnswers, rows]]), ids);
+    return ids;
+  }),
 );
 
 export const lookupAnswered = (context: Context, message: Inbound<'lookupAnswered'>) => answerWriter(context)(message);

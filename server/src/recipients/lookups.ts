@@ -3,9 +3,8 @@ import { v7 as timeOrderedId } from 'uuid';
 import type { Context } from '../context';
 import type { Database } from '../database/connect';
 import { batchedReadById } from '../database/loaders';
-import { batchedInsert } from '../database/statements';
+import { transientInsert } from '../database/statements';
 import type { Handlers } from '../http/handlers';
-import { customerOf } from '../identity/customers';
 import { spendQuota } from '../identity/quotas';
 import { lookups, type LookupRow, type Recipient, type Terms } from '../store/tables/recipients';
 import { isRefused } from '../support/refusal';
@@ -16,19 +15,19 @@ import { readTarget } from './targets';
 
 const LOOKUP_LIFETIME = 15 * MINUTE;
 
-const insertLookup = batchedInsert(lookups);
+const insertLookup = transientInsert(lookups);
 const readLookup = batchedReadById(lookups);
 
 export const isSchedulable = ({ channel, requestId }: Terms): boolean => !isSingleUse(channel) && !requestId;
 
 export async function storeLookup(
-  { db, clock }: Context,
+  { pool, clock }: Context,
   userId: string,
   recipient: Recipient,
   terms: Terms,
 ): Promise<LookupRow> {
   const lookup = { id: timeOrderedId(), userId, recipient, terms, expiresAt: after(clock.now(), LOOKUP_LIFETIME) };
-  await insertLookup(db, lookup);
+  await insertLookup(pool, lookup);
   return lookup;
 }
 
@@ -37,20 +36,16 @@ export async function findLookup(db: Database, userId: string, id: string): Prom
   return lookup?.userId === userId ? lookup : undefined;
 }
 
-export const lookUp: Handlers['lookUp'] = async (context, { caller: { userId }, input }) => {
-  const [spent, user] = await Promise.all([
-    spendQuota(context, 'lookupsPerUser', userId),
-    customerOf(context.db, userId),
-  ]);
-  if (spent) return spent;
-  const target = await readTarget(context, user, input);
+export const lookUp: Handlers['lookUp'] = async (context, { caller: { userId, country }, input }) => {
+  const spent = await spendQuota(context, 'lookupsPerUser', userId);
+  const target = spent ?? (await readTarget(context, { id: userId, country }, input));
   if (isRefused(target)) return target;
 
   const { handle, otherSpellings = [], terms, saved, shownAs = saved?.shownAs } = target;
-  let recipient = await findRecipient(context, user.country, handle, shownAs);
+  let recipient = await findRecipient(context, country, handle, shownAs);
   for (const spelling of otherSpellings) {
     if (!isRefused(recipient) || recipient.body.errorCode !== 'PAYEE_NOT_FOUND') break;
-    recipient = await findRecipient(context, user.country, spelling, shownAs);
+    recipient = await findRecipient(context, country, spelling, shownAs);
   }
   if (isRefused(recipient)) return recipient;
 

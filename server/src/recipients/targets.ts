@@ -2,6 +2,7 @@ import { checkBounds, decodeQr, isSingleUse, parseAlias, parseIban } from '@kink
 import type { Input } from '@kinkeli/core/api';
 import { and, eq } from 'drizzle-orm';
 import type { Context } from '../context';
+import { customerOf } from '../identity/customers';
 import { limitsFor } from '../identity/limits';
 import { aliases } from '../store/tables/aliases';
 import type { UserRow } from '../store/tables/identity';
@@ -25,6 +26,8 @@ interface Target {
   saved?: FormerPayee;
 }
 
+type Asker = Pick<UserRow, 'id' | 'country'>;
+
 const plain = (handle: Handle): Target => ({
   handle,
   terms: { method: isAlias(handle) ? 'alias' : 'iban', channel: '633' },
@@ -33,13 +36,13 @@ const plain = (handle: Handle): Target => ({
 export const saleAlreadyPaid = ({ id, status }: Pick<TransferRow, 'id' | 'status'>): Refused =>
   refuse('QR_ALREADY_PAID', { transferId: id, pending: status !== 'settled' });
 
-async function scanned({ db, settings }: Context, user: UserRow, raw: string): Promise<Outcome<Target>> {
+async function scanned({ db, settings }: Context, user: Asker, raw: string): Promise<Outcome<Target>> {
   const code = decodeQr(raw);
   const address = parseAlias(code.ok ? code.value.address : '');
   if (!code.ok || !address.ok) return refuse('QR_UNSUPPORTED');
 
   const { channel, amount, reference } = code.value;
-  const outOfBounds = amount !== undefined && checkBounds(amount, limitsFor(settings, user));
+  const outOfBounds = amount !== undefined && checkBounds(amount, limitsFor(settings, await customerOf(db, user.id)));
   if (outOfBounds) return new Refused(outOfBounds);
 
   const terms: Terms = { method: 'qr', channel, lockedAmount: amount, reference };
@@ -55,7 +58,7 @@ async function scanned({ db, settings }: Context, user: UserRow, raw: string): P
   return { handle: address.value, terms };
 }
 
-export async function readTarget(context: Context, user: UserRow, input: Input<'lookUp'>): Promise<Outcome<Target>> {
+export async function readTarget(context: Context, user: Asker, input: Input<'lookUp'>): Promise<Outcome<Target>> {
   switch (input.by) {
     case 'alias': {
       const alias = parseAlias(input.alias, input.country ?? user.country);

@@ -26,6 +26,8 @@ export const LOCKED = Symbol('locked');
 
 const stateOf = oncePer((_store: Store) => ({ skipUntil: 0, waiting: new Set<AbortController>() }));
 
+export const waitingForLocks = (store: Store): number => stateOf(store).waiting.size;
+
 export function startSkipping(store: Store): typeof LOCKED {
   stateOf(store).skipUntil = performance.now() + SKIP_FOR;
   return LOCKED;

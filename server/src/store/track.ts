@@ -1,8 +1,7 @@
-import { and, getTableColumns, type SQL } from 'drizzle-orm';
+import { and, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import { columnsOf } from '../database/columns';
-import type { Database } from '../database/connect';
-import { bulkInsert, bulkUpdate, isAnyOf, prepared, type BulkWrite } from '../database/statements';
+import { insertInto, isAnyOf, updateOf, type RowsWrite } from '../database/statements';
 import { TrackedRows } from './tracked-rows';
 
 interface Load {
@@ -21,10 +20,10 @@ interface Tracking<Row, Selected, Changeable, LoadName extends string> {
   /** The ways of loading rows. Each name is a key of `RowsToLock`. */
   loads?: Record<LoadName, Load>;
   /** How new rows are saved, where a plain insert will not do. */
-  saveAdded?: BulkWrite<Row>;
+  saveAdded?: RowsWrite;
 }
 
-/** Builds the statements that load one table's rows into a unit of work, and save them. */
+/** Builds the reads that load one table's rows into a unit of work, and the writes that save them. */
 export function track<
   Table extends PgTable,
   Selected extends keyof Table['$inferSelect'] & string = keyof Table['$inferSelect'] & string,
@@ -35,37 +34,21 @@ export function track<
   tracking: Tracking<Pick<Table['$inferSelect'], NoInfer<Selected>>, Selected, Changeable, LoadName> = {},
 ) {
   type Row = Pick<Table['$inferSelect'], Selected>;
-  const { columns, changeable, keyOf, loads = {}, saveAdded = bulkInsert<PgTable>(table) } = tracking;
+  const { columns, changeable, keyOf, loads = {}, saveAdded = insertInto(table) } = tracking;
   const allColumns = getTableColumns<PgTable>(table);
-  const saveChanged = changeable && bulkUpdate(table as PgTable as PgTable & { id: PgColumn }, changeable);
-  const statements = Object.entries<Load>(loads).map(([name, { by, where, lock }]) => ({
-    name: name as LoadName,
-    on: prepared((db) => {
-      const query = db
-        .select(columns ? columnsOf<typeof allColumns, string>(allColumns, columns) : allColumns)
-        .from<PgTable>(table)
-        .where(and(isAnyOf(by, 'ids'), where));
-      // FOR UPDATE would deadlock with the foreign keys that point at these rows.
-      return (lock ? query.orderBy(by).for('no key update') : query).prepare(`load_${name}`);
-    }),
-  }));
-
   return {
-    async load(tx: Database, idsFor: (name: LoadName) => string[]) {
-      const found = await Promise.all(
-        statements.map(({ name, on }) => {
-          const ids = idsFor(name);
-          return ids.length > 0 ? on(tx).execute({ ids }) : [];
-        }),
-      );
-      return new TrackedRows<Row, Changeable>(found.flat() as Row[], keyOf);
-    },
-
-    /** Changes go first, since one may free a unique value that a new row takes. */
-    async save(tx: Database, { changed, added }: Pick<TrackedRows<object>, 'changed' | 'added'>): Promise<void> {
-      await Promise.all([saveChanged?.(tx, changed as Set<never>), saveAdded(tx, [...added] as Row[])]);
-      changed.clear();
-      added.clear();
-    },
+    reads: Object.entries<Load>(loads).map(([name, { by, where, lock }]) => {
+      const source = sql`${table} where ${and(isAnyOf(by, name), where)}`;
+      return {
+        name: name as LoadName,
+        columns: columns ? columnsOf<typeof allColumns, string>(allColumns, columns) : allColumns,
+        // FOR UPDATE would deadlock with the foreign keys that point at these rows.
+        source: lock ? sql`${source} order by ${by} for no key update` : source,
+        lock,
+      };
+    }),
+    hold: (loaded: object[]) => new TrackedRows<Row, Changeable>(loaded as Row[], keyOf),
+    saveChanged: changeable && updateOf(table as PgTable as PgTable & { id: PgColumn }, changeable),
+    saveAdded,
   };
 }

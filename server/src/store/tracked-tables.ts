@@ -1,7 +1,6 @@
 import { isNotNull, sql } from 'drizzle-orm';
 import { columnsOf } from '../database/columns';
-import type { Database } from '../database/connect';
-import { bulkUpdate, bulkWrite, givenRows, selectGiven } from '../database/statements';
+import { insertInto, updateOf } from '../database/statements';
 import { saveNotifications } from './save-notifications';
 import { accounts } from './tables/accounts';
 import { feedBatches, postings } from './tables/bank';
@@ -51,7 +50,7 @@ const ENTRY_FIELDS = [
  * that no two transactions deadlock, and the later reads see all that the locks' last holders committed.
  * A table must come after those that its foreign keys point at.
  */
-const TRACKED = {
+export const TRACKED = {
   users: track(users, {
     columns: ['id', 'name', 'country', 'ownLimits', ...DEMANDED_FACTS, ...USER_STATE],
     changeable: USER_STATE,
@@ -67,7 +66,7 @@ const TRACKED = {
     columns: ['id', 'revoked'],
     keyOf: byId,
     loads: { devices: { by: devices.id, where: isNotNull(devices.revoked) } },
-    saveAdded: bulkUpdate(devices, ['revoked']),
+    saveAdded: updateOf(devices, ['revoked']),
   }),
   keys: track(usedKeys, { keyOf: ({ userId, key }) => userId + key, loads: { keys: { by: usedKeys.key } } }),
   transfers: track(transfers, {
@@ -150,73 +149,39 @@ const TRACKED = {
   }),
   entries: track(entries, {
     columns: ENTRY_FIELDS,
-    saveAdded: bulkWrite((db) => {
-      const batch = db.$with('batch').as(
+    saveAdded: {
+      name: 'insert_entries',
+      columns: columnsOf(entries, ENTRY_FIELDS),
+      query: (db, given) =>
         db
-          .insert(feedBatches)
-          .values({ batch: sql`nextval(${entryBatches.seqName})` })
-          .returning({ batch: feedBatches.batch }),
-      );
-      return db
-        .with(batch)
-        .insert(entries)
-        .select(
-          sql`select (select batch from batch), row_number() over (), * from ${givenRows(columnsOf(entries, ENTRY_FIELDS))}`,
-        )
-        .prepare('insert_entries');
-    }),
+          .insert(entries)
+          .select(sql`select (select nextval(${entryBatches.seqName})), row_number() over (), * from ${given}`)
+          .returning({ batch: entries.batch }),
+      followUp: (db, written) => db.insert(feedBatches).values({ batch: sql`(select batch from ${written} limit 1)` }),
+    },
   }),
   postings: track(postings, { keyOf: byId, loads: { postings: { by: postings.id } } }),
   notifications: track(notifications, { saveAdded: saveNotifications }),
   auditEvents: track(auditEvents),
   contradictions: track(contradictions, {
-    saveAdded: bulkWrite((db) =>
-      db
-        .insert(contradictions)
-        .select(selectGiven(contradictions))
-        .onConflictDoNothing()
-        .prepare('insert_contradictions'),
-    ),
+    saveAdded: insertInto(contradictions, (insert) => insert.onConflictDoNothing()),
   }),
   beneficiaries: track(beneficiaries, {
     changeable: ['known'],
     keyOf: ({ userId, aliasOrIban }) => userId + aliasOrIban,
-    saveAdded: bulkWrite((db) =>
-      db
-        .insert(beneficiaries)
-        .select(selectGiven(beneficiaries))
-        .onConflictDoUpdate({
-          target: [beneficiaries.userId, beneficiaries.aliasOrIban],
-          set: { known: sql`excluded.known`, lastUsedAt: sql`excluded.last_used_at` },
-        })
-        .prepare('upsert_beneficiaries'),
+    saveAdded: insertInto(beneficiaries, (insert) =>
+      insert.onConflictDoUpdate({
+        target: [beneficiaries.userId, beneficiaries.aliasOrIban],
+        set: { known: sql`excluded.known`, lastUsedAt: sql`excluded.last_used_at` },
+      }),
     ),
   }),
 };
 
 type Tracked = typeof TRACKED;
-type LoadName<Table = Tracked[keyof Tracked]> = Table extends Tracked[keyof Tracked]
-  ? Parameters<Parameters<Table['load']>[1]>[0]
-  : never;
+type LoadName = Tracked[keyof Tracked]['reads'][number]['name'];
 
 /** The rows that a unit of work reads or changes. A customer's lock covers their rows, so each owner must be listed. */
 export type RowsToLock = Partial<Record<LoadName, (string | null | undefined)[]>>;
 
-export type LoadedTables = { [Name in keyof Tracked]: Awaited<ReturnType<Tracked[Name]['load']>> };
-
-const NAMES = Object.keys(TRACKED) as (keyof Tracked)[];
-
-/** The statements of both functions are sent in one round trip, and run in order. */
-export async function lockAndLoad(tx: Database, toLock: RowsToLock[]): Promise<LoadedTables> {
-  function idsFor(name: LoadName): string[] {
-    const ids = new Set<string>();
-    for (const rows of toLock) rows[name]?.forEach((id) => id && ids.add(id));
-    return [...ids];
-  }
-  const tables = await Promise.all(NAMES.map(async (name) => [name, await TRACKED[name].load(tx, idsFor)]));
-  return Object.fromEntries(tables) as LoadedTables;
-}
-
-/** Saves what was added or changed since the last save. */
-export const save = (tx: Database, tables: LoadedTables): Promise<unknown> =>
-  Promise.all(NAMES.map((name) => TRACKED[name].save(tx, tables[name])));
+export type LoadedTables = { [Name in keyof Tracked]: ReturnType<Tracked[Name]['hold']> };

@@ -3,11 +3,11 @@ import { sql } from 'drizzle-orm';
 import type { Context, Store } from '../context';
 import { INDEX_PLANS_ONLY, inTransaction, type Database, type TransactionSettings } from '../database/connect';
 import { isLockTimeout, isOutage } from '../database/failures';
-import { signal } from '../database/signals';
 import { batched } from '../support/batched';
 import { oncePer } from '../support/once-per';
+import { lockAndLoad, save } from './load-and-save';
 import { LOCK_TIMEOUT, LOCKED, QUEUE_FOR_LOCK, startSkipping, whenUnlocked, withoutLocked } from './locks';
-import { lockAndLoad, save, type LoadedTables, type RowsToLock } from './tracked-tables';
+import type { LoadedTables, RowsToLock } from './tracked-tables';
 import { createUnitOfWork, type UnitOfWork } from './unit-of-work';
 
 /** A batch never pauses between statements, so this long a pause is a silent connection, whose locks must be freed. */
@@ -27,9 +27,7 @@ async function commitWork<Result>(
       const result = await decide(work, tx);
       const notifications = [...work.notifications.added];
       const ended = [...open, ...work.transfers.added].filter(isFinal);
-      const sent = await Promise.allSettled([save(tx, work), signal(tx, [...work.woken])]);
-      // Only the first failure has the cause. The statements after it say that the transaction is aborted.
-      for (const statement of sent) if (statement.status === 'rejected') throw statement.reason;
+      await save(tx, work, [...work.woken]);
       return { result, notifications, ended };
     },
     { settings: { ...INDEX_PLANS_ONLY, lock_timeout: QUEUE_FOR_LOCK, ...settings } },

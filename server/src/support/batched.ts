@@ -14,6 +14,8 @@ interface Options {
 }
 
 const MAX_BATCH = 500;
+/** Fewer items than this wait for the running batch to end, since much of a small batch's cost is fixed. */
+const WORTH_OVERLAPPING = 16;
 /** A batch that takes this long, as on a silent connection, no longer keeps the next one waiting. */
 const STALLED_AFTER = SECOND;
 
@@ -41,7 +43,7 @@ export function batched<Item, Result>(
   }
 
   function startNext(): void {
-    if (starting || running === inFlight || queue.length === 0) return;
+    if (starting || running === inFlight || queue.length < (running > 0 ? WORTH_OVERLAPPING : 1)) return;
     starting = true;
     // Calls that arrived in the same turn of the event loop share the batch.
     setImmediate(async () => {

@@ -11,6 +11,9 @@ const waitingFor = oncePer((_server: object) => ({ network: 0, sms: 0, mail: 0, 
 
 type Service = keyof ReturnType<typeof waitingFor>;
 
+export const waitingInShares = (server: object): number =>
+  Object.values(waitingFor(server)).reduce((total, calls) => total + calls);
+
 export const isShareFull = (server: { settings: Settings }, service: Service): boolean =>
   waitingFor(server)[service] >= shareOf(server.settings);
 

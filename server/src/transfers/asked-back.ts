@@ -2,8 +2,7 @@ import { isAskedBack, sameName } from '@kinkeli/core';
 import type { Transfer } from '@kinkeli/core/api';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Database } from '../database/connect';
-import { keyedReader } from '../database/loaders';
-import { isAnyOf, prepared } from '../database/statements';
+import { prepared } from '../database/statements';
 import { recallAwaitsAnswer, recalls } from '../store/tables/recalls';
 import { transfers, type Order } from '../store/tables/transfers';
 import { presentTransfer, shownColumns } from './present';
@@ -35,23 +34,12 @@ async function readAskedBack(db: Database, userId: string, now: Date) {
 export const askedBack = async (db: Database, userId: string, now: Date): Promise<Transfer[]> =>
   (await readAskedBack(db, userId, now)).map(({ payment }) => payment);
 
-/** Few customers have one, so all the quotes of a moment share this read. */
-const anyAwaited = keyedReader(
-  (db) =>
-    db
-      .select({ userId: sql<string>`${recalls.payeeUserId}` })
-      .from(recalls)
-      .where(and(isAnyOf(recalls.payeeUserId, 'keys'), recallAwaitsAnswer)),
-  ({ userId }) => userId,
-);
-
 /** The recalled payment that an order seems meant to give back: the same amount, to its payer's account or name. */
 export async function findRecalledLike(
   db: Database,
   { userId, amount, recipient: { known } }: Order,
   now: Date,
 ): Promise<string | undefined> {
-  if (!(await anyAwaited(db, userId))) return undefined;
   return (await readAskedBack(db, userId, now)).find(
     ({ payment, payerKey }) =>
       payment.amount === amount &&

@@ -3,7 +3,7 @@ import type { Corridor, Settings } from '../settings';
 import type { AccountRow } from '../store/tables/accounts';
 import type { Recipient } from '../store/tables/recipients';
 
-export function corridorOf(from: AccountRow, { route, known }: Recipient): Corridor {
+export function corridorOf(from: Pick<AccountRow, 'iban'>, { route, known }: Recipient): Corridor {
   if (route.via === 'bank') return 'inBank';
   return known.payee.country === countryOf(from.iban) ? 'domestic' : 'crossBorder';
 }

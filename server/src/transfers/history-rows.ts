@@ -5,6 +5,9 @@ import type { NotificationRow } from '../store/tables/notifications';
 import type { TransferRow } from '../store/tables/transfers';
 import type { UnitOfWork } from '../store/unit-of-work';
 
+/** Each row moves its account's version on, so no account has more rows than this outside the search index. */
+const ROWS_NOT_INDEXED = 500;
+
 type Particulars = Pick<
   TransferRow,
   | 'direction'
@@ -34,6 +37,7 @@ export const addHistoryRow = (
     errorCode: null,
     fee: 0,
     searchName: searchText(particulars),
+    searchIndexed: account.version >= ROWS_NOT_INDEXED,
     createdAt: work.now,
     settledAt: work.now,
     originalId: null,

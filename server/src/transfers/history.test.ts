@@ -1,3 +1,4 @@
+import { assert, asyncProperty, constantFrom, string } from 'fast-check';
 import { expect, test } from 'vitest';
 import { setUpBank } from '../../test/bank';
 
@@ -52,4 +53,23 @@ test('search finds a name with or without its punctuation, and a payee by their 
   await payer.send(bank.outsider(), 200);
   for (const search of ['nguessan', 'marie-claire', aya.alias.slice(4).replace(/../g, '$& ')])
     expect(await amounts(payer, { search })).toEqual([100]);
+});
+
+test("a search of any length finds the same in an account's first rows as in its later ones, which are indexed", async () => {
+  const names = ['aya ba', 'baba yao', 'kɔfi b&o', 'o'];
+  const [payer, payees] = [await bank.customer(), await Promise.all(names.map((name) => bank.register({ name })))];
+  for (const payee of payees) await payer.send(payee, 100);
+  await bank.query('update accounts set version = 500 where user_id = $1', [payer.userId]);
+  for (const payee of payees) await payer.send(payee, 200);
+  expect(await bank.query('select from transfers where user_id = $1 and search_indexed', [payer.userId])).toHaveLength(
+    4,
+  );
+
+  await assert(
+    asyncProperty(string({ unit: constantFrom(...'aaabbyoɔf&'), minLength: 1, maxLength: 3 }), async (search) => {
+      const found = (await list(payer, { search })).items.map(({ counterpartyName }) => counterpartyName);
+      expect(found).toEqual([...names, ...names].filter((name) => name.includes(search)).reverse());
+    }),
+    { numRuns: 60 },
+  );
 });

@@ -32,7 +32,11 @@ export const isToSameAccount = ({ accountId, recipient: { route } }: Order): boo
   route.via === 'bank' && route.accountId === accountId;
 
 /** The account's status is checked first, then the limits, then the funds. */
-export function checkAffordable({ amount, fee }: Order, limits: Limits, account: AccountRow): Refusal | null {
+export function checkAffordable(
+  { amount, fee }: Order,
+  limits: Limits,
+  account: Pick<AccountRow, 'status' | 'balance' | 'held'>,
+): Refusal | null {
   return checkDebitable(account) ?? checkLimits(amount, limits) ?? checkFunds(amount + fee, available(account));
 }
 

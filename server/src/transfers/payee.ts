@@ -1,5 +1,5 @@
 import { parseAlias } from '@kinkeli/core';
-import type { Holder } from '../accounts/holders';
+import { holderOf, type Holder } from '../accounts/holders';
 import { findByNumber } from '../accounts/numbers';
 import { formerOwners } from '../aliases/reading';
 import type { Database } from '../database/connect';
@@ -9,7 +9,9 @@ import { findInBank } from '../recipients/directory';
 /** E-mail and custom aliases work only inside the bank. */
 async function findByAlias(db: Database, written = ''): Promise<Holder | undefined> {
   const alias = parseAlias(written);
-  return alias.ok && ['phone', 'address'].includes(alias.value.type) ? findInBank(db, alias.value) : undefined;
+  if (!alias.ok || !['phone', 'address'].includes(alias.value.type)) return undefined;
+  const found = await findInBank(db, alias.value);
+  return found && holderOf(db, found.account.id);
 }
 
 type Naming = Pick<Inbound<'transferReceived'>, 'payeeIban' | 'payeeNumber' | 'payeeAlias'>;

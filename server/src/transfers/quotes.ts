@@ -1,12 +1,12 @@
 import { checkBounds, checkDebitable, checkFunds, checkRunDate, localDay, MINUTE, parseReason } from '@kinkeli/core';
 import type { Input, Quote, Timing } from '@kinkeli/core/api';
+import type { Pool } from 'pg';
 import { v7 as timeOrderedId } from 'uuid';
-import { findOwnAccount, type Holder } from '../accounts/holders';
 import { available } from '../accounts/present';
 import type { Context } from '../context';
 import type { Database } from '../database/connect';
 import { batchedReadById } from '../database/loaders';
-import { batchedInsert } from '../database/statements';
+import { transientInsert } from '../database/statements';
 import type { Handlers } from '../http/handlers';
 import { limitsFor } from '../identity/limits';
 import { spendQuota } from '../identity/quotas';
@@ -14,7 +14,6 @@ import { recoveryRestriction } from '../identity/recovery';
 import { findLookup, isSchedulable } from '../recipients/lookups';
 import { presentPayee } from '../recipients/recipient';
 import type { Settings } from '../settings';
-import type { AccountRow } from '../store/tables/accounts';
 import type { LookupRow } from '../store/tables/recipients';
 import { quotes, type Order, type QuoteRow } from '../store/tables/transfers';
 import { refuse, Refused, type Outcome } from '../support/refusal';
@@ -23,11 +22,12 @@ import { limitsOf } from './allowance';
 import { findRecalledLike } from './asked-back';
 import { corridorOf, feeFor, mostSendable } from './fees';
 import { checkAffordable, isToSameAccount } from './pay';
+import { readPayer, type Payer } from './payer';
 import { warningsFor, warningsForSchedule } from './warnings';
 
 const QUOTE_LIFETIME = 5 * MINUTE;
 
-const insertQuote = batchedInsert(quotes);
+const insertQuote = transientInsert(quotes);
 const readQuote = batchedReadById(quotes);
 
 export async function findQuote(db: Database, userId: string, id: string): Promise<QuoteRow | undefined> {
@@ -36,7 +36,11 @@ export async function findQuote(db: Database, userId: string, id: string): Promi
 }
 
 /** The app does not know the tariff, so it is told the fee and what can be sent instead. */
-function shortfallOf(settings: Settings, { recipient, terms, fee }: Order, { user, account }: Holder) {
+function shortfallOf(
+  settings: Settings,
+  { recipient, terms, fee }: Order,
+  { user, account }: Pick<Payer, 'user' | 'account'>,
+) {
   const sendable = mostSendable(settings.tariff, corridorOf(account, recipient), available(account));
   const offered = terms.lockedAmount === undefined && sendable >= limitsFor(settings, user).minimum;
   return { ...(fee > 0 && { fee }), ...(offered && { sendable }) };
@@ -47,7 +51,7 @@ function checkOrder(
   { settings }: Context,
   order: Order,
   schedule: Timing | null,
-  { user, account }: Holder,
+  { user, account }: Payer,
   now: Date,
 ): Refused | null {
   const { terms, amount } = order;
@@ -66,14 +70,14 @@ function checkOrder(
 }
 
 export async function issueQuote(
-  db: Database,
+  pool: Pool,
   terms: Omit<QuoteRow, 'id' | 'expiresAt'>,
-  account: AccountRow,
+  account: Payer['account'],
   now: Date,
 ): Promise<Quote> {
   const { lookupId, order, schedule, warnings } = terms;
   const { amount, fee, reason } = order;
-  const { id, expiresAt } = await insertQuote(db, {
+  const { id, expiresAt } = await insertQuote(pool, {
     ...terms,
     id: timeOrderedId(),
     expiresAt: after(now, QUOTE_LIFETIME),
@@ -99,27 +103,27 @@ export async function quote(
   lookup: LookupRow,
   input: Omit<Input<'createQuote'>, 'lookupId'>,
 ): Promise<Outcome<Quote>> {
-  const { db, clock, settings } = context;
+  const { db, pool, clock, settings } = context;
   const { userId, recipient, terms } = lookup;
   const { fromAccountId, amount, schedule = null } = input;
-  const holder = await findOwnAccount(db, userId, fromAccountId);
-  if (!holder) return refuse('NOT_FOUND');
+  const now = clock.now();
+  const payer = await readPayer(db, { userId, accountId: fromAccountId, payeeKey: recipient.known.accountKey }, now);
+  if (!payer) return refuse('NOT_FOUND');
   const reason = parseReason(input.reason ?? '');
   if (!reason.ok) return refuse(reason.error);
 
-  const now = clock.now();
-  const fee = feeFor(settings.tariff, corridorOf(holder.account, recipient), amount);
+  const fee = feeFor(settings.tariff, corridorOf(payer.account, recipient), amount);
   const order: Order = { userId, accountId: fromAccountId, recipient, terms, amount, fee, reason: reason.value };
-  const refused = checkOrder(context, order, schedule, holder, now);
+  const refused = checkOrder(context, order, schedule, payer, now);
   if (refused) return refused;
 
-  const [warnings, recalledTransferId] = await Promise.all([
-    schedule ? warningsForSchedule(db, order, schedule.date, now) : warningsFor(db, order, now),
-    findRecalledLike(db, order, now),
-  ]);
-  if (checkFunds(amount + fee, available(holder.account))) warnings.push('insufficient_funds');
+  const warnings = schedule
+    ? await warningsForSchedule(db, payer, order, schedule.date, now)
+    : warningsFor(payer, order, now);
+  const recalledTransferId = payer.isAskedBack ? await findRecalledLike(db, order, now) : undefined;
+  if (checkFunds(amount + fee, available(payer.account))) warnings.push('insufficient_funds');
 
-  const quoted = await issueQuote(db, { lookupId: lookup.id, order, schedule, warnings }, holder.account, now);
+  const quoted = await issueQuote(pool, { lookupId: lookup.id, order, schedule, warnings }, payer.account, now);
   return { ...quoted, recalledTransferId };
 }
 

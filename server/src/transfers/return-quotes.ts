@@ -43,7 +43,7 @@ async function payerOf(db: Database, payment: TransferRow, payer: Holder | undef
 }
 
 export const quoteReturn: Handlers['quoteReturn'] = async (context, { caller: { userId }, id }) => {
-  const { db, clock, settings } = context;
+  const { db, pool, clock, settings } = context;
   const [spent, sides] = await Promise.all([spendQuota(context, 'quotesPerUser', userId), findSides(db, userId, id)]);
   if (spent) return spent;
   if (!sides) return refuse('NOT_FOUND');
@@ -65,5 +65,5 @@ export const quoteReturn: Handlers['quoteReturn'] = async (context, { caller: { 
     recipient: await payerOf(db, payment, payer),
     terms: { method: payment.method, channel: PLAIN_ORDER, returnOf: id, earlierAttempts: attempts.length },
   };
-  return issueQuote(db, { lookupId: id, order, schedule: null, warnings: [] }, account, now);
+  return issueQuote(pool, { lookupId: id, order, schedule: null, warnings: [] }, account, now);
 };

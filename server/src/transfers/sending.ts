@@ -8,7 +8,7 @@ import { someDue, workThrough } from '../database/claims';
 import { columnsOf } from '../database/columns';
 import type { Database } from '../database/connect';
 import { batchedRead } from '../database/loaders';
-import { isAnyOf, UNNAMED } from '../database/statements';
+import { isAnyOf } from '../database/statements';
 import { SEND_TIMEOUT, type Outbound } from '../gateways/network';
 import { notHeldAfterRestore } from '../store/restores';
 import { accounts } from '../store/tables/accounts';
@@ -83,7 +83,7 @@ async function sendClaimed(context: Context, claimed: Claimed): Promise<void> {
 
 const claimer = oncePer(({ db, clock }: Context) => {
   const named = sql`select id from ${transfers} where ${and(isAnyOf(transfers.id, 'ids'), unclaimed)} for no key update skip locked`;
-  const statement = claim(db, sql`${transfers.id} = any(array(${named}))`).prepare(UNNAMED);
+  const statement = claim(db, sql`${transfers.id} = any(array(${named}))`).prepare('claim_transfers');
   return batchedRead(
     (ids) => statement.execute({ ids, ...claimTimes(clock.now()) }),
     ({ transfer }) => transfer.id,

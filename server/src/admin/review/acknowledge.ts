@@ -1,6 +1,6 @@
 import { groupDigits, tidyIdentifier } from '@kinkeli/core';
 import type { Store } from '../../context';
-import { bulkWrite, selectGiven } from '../../database/statements';
+import { bulkWrite, insertInto } from '../../database/statements';
 import { OperatorError, quoted } from '../../production/operator-error';
 import { acknowledgements } from '../../store/tables/review';
 import { transact } from '../../store/transact';
@@ -10,13 +10,7 @@ import { asText, say, type Line } from '../terminal';
 import { withWindow } from './command';
 import { readLists, type ReviewOptions } from './read';
 
-const insertAcknowledgements = bulkWrite((db) =>
-  db
-    .insert(acknowledgements)
-    .select(selectGiven(acknowledgements))
-    .onConflictDoNothing()
-    .prepare('insert_acknowledgements'),
-);
+const insertAcknowledgements = bulkWrite(insertInto(acknowledgements, (insert) => insert.onConflictDoNothing()));
 
 const namesOf = (line: Line): string[] =>
   [line.Id, line.Reference].filter(Boolean).map((cell) => asText(cell).toLowerCase());

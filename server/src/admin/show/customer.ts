@@ -1,13 +1,14 @@
 import { leftToday } from '@kinkeli/core';
-import { and, desc, eq, isNotNull } from 'drizzle-orm';
+import { desc, eq, isNotNull, sql } from 'drizzle-orm';
 import { available } from '../../accounts/present';
 import type { Store } from '../../context';
 import type { Database } from '../../database/connect';
 import { lastCodeDeliveries } from '../../identity/code-deliveries';
 import { accounts, type AccountRow } from '../../store/tables/accounts';
 import { devices, type CodeDeliveryRow, type Revocation, type UserRow } from '../../store/tables/identity';
-import { transferDirection, transfers } from '../../store/tables/transfers';
+import { transfers } from '../../store/tables/transfers';
 import { limitsOf, type Spending } from '../../transfers/allowance';
+import { newestIds } from '../../transfers/history';
 import { describeCustomer } from '../customers';
 import { describeMissing } from '../directory-review';
 import { asText, xof, type Line, type Section } from '../terminal';
@@ -50,17 +51,12 @@ async function devicesOf(db: Database, { id }: UserRow): Promise<Line[]> {
     }));
 }
 
-/** The index is in order within one account and direction, so each of those is read apart. */
 async function recentPayments(db: Database, theirAccounts: AccountRow[]): Promise<Line[]> {
-  const reads = theirAccounts.flatMap(({ id }) =>
-    transferDirection.enumValues.map((direction) =>
-      db
-        .select()
-        .from(transfers)
-        .where(and(eq(transfers.accountId, id), eq(transfers.direction, direction)))
-        .orderBy(desc(transfers.createdAt), desc(transfers.id))
-        .limit(RECENT),
-    ),
+  const reads = theirAccounts.map(({ id }) =>
+    db
+      .select()
+      .from(transfers)
+      .where(sql`${transfers.id} = any(array(${newestIds(id, RECENT)}))`),
   );
   return (await Promise.all(reads))
     .flat()

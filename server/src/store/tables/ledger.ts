@@ -51,6 +51,7 @@ export const entries = pgTable(
     /** The history row, the payer's one inside the bank, or the account for its opening balance. */
     movementId: uuid().notNull(),
     kind: journalKind().notNull(),
+    /** Empty in the `intercompany` book, whose lines stand beside the customers' lines of their movement. */
     reference: text().notNull(),
     /** Whose books it is in: the bank has one member code in each of its countries. */
     country: country().notNull(),
@@ -66,7 +67,8 @@ export const entries = pgTable(
     transferId: uuid(),
   },
   (table) => [
-    primaryKey({ name: 'entries_id', columns: [table.batch, table.line] }),
+    // It holds a batch's number once for all its lines. The key of `feed_batches` keeps that number unique.
+    index('entries_batch').on(table.batch),
     uniqueIndex('entries_of_account')
       .on(table.accountId, table.sequence)
       .where(sql`${table.accountId} is not null`),

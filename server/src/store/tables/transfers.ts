@@ -1,6 +1,6 @@
 import { TRANSFER_ERRORS } from '@kinkeli/core';
 import { entities, type Quote, type Timing, type Transfer } from '@kinkeli/core/api';
-import { sql } from 'drizzle-orm';
+import { sql, type SQLWrapper } from 'drizzle-orm';
 import {
   boolean,
   check,
@@ -53,6 +53,14 @@ export const quotes = pgTable(
   (table) => [index('quotes_expiry').on(table.expiresAt)],
 );
 
+/** Stands for a payer and a payee in an index, at a fifth of their size. Pairs may share one, so compare them too. */
+export const pairHash = (userId: SQLWrapper, payeeKey: SQLWrapper) =>
+  sql`left(md5(${userId}::text || (${payeeKey} collate "C")), 7)`;
+
+/** Each character of a text and each two in a row, which trigrams cannot find: "ab" is split from "a a ab b b". */
+export const shortWordsOf = (text: SQLWrapper) =>
+  sql`string_to_array(regexp_replace(${text}, '.', '\\& \\& \\&', 'g'), ' ')`;
+
 /** A row of an account's history. A transfer inside the bank makes two, with one end-to-end id. */
 export const transfers = pgTable(
   'transfers',
@@ -76,6 +84,8 @@ export const transfers = pgTable(
     counterpartyId: text().notNull(),
     institution: text().notNull(),
     searchName: text().notNull(),
+    /** False for an account's first rows, which are few enough to search without an index. */
+    searchIndexed: boolean().notNull().default(true),
     createdAt: instant().notNull(),
     settledAt: instant(),
     /** For a return or a correction, the row that it is about. */
@@ -123,8 +133,7 @@ export const transfers = pgTable(
     // Nulls never collide, so each return and correction of a transfer can have a row, and this index still finds them all.
     uniqueIndex('transfers_one_payment').on(
       table.endToEndId,
-      table.direction,
-      sql`(case when ${table.kind} = 'payment' then true end)`,
+      sql`(case when ${table.kind} = 'payment' then ${table.direction} end)`,
     ),
     uniqueIndex('transfers_one_per_sale')
       .on(table.saleKey)
@@ -132,16 +141,17 @@ export const transfers = pgTable(
     uniqueIndex('transfers_one_per_run')
       .on(table.scheduleId, table.limitDay)
       .where(sql`${table.scheduleId} is not null`),
-    index('transfers_history').on(table.accountId, table.direction, table.createdAt, table.id),
+    index('transfers_history').on(table.accountId, table.direction, table.searchIndexed, table.createdAt),
     index('transfers_unsettled')
       .on(table.accountId, table.status, table.createdAt, table.id)
       .where(sql`${table.status} <> 'settled'`),
     index('transfers_to_payee')
-      .on(table.userId, table.payeeKey, table.createdAt)
+      .on(pairHash(table.userId, table.payeeKey), table.createdAt)
       .where(sql`${table.payeeKey} is not null`),
     index('transfers_search')
-      .using('gin', table.accountId, table.searchName.op('gin_trgm_ops'))
-      .with({ gin_pending_list_limit: 1024 }),
+      .using('gin', table.accountId, table.searchName.op('gin_trgm_ops'), shortWordsOf(table.searchName))
+      .with({ gin_pending_list_limit: 1024 })
+      .where(sql`${table.searchIndexed}`),
     index('transfers_due')
       .on(table.dueAt)
       .where(sql`${table.dueAt} is not null`),
