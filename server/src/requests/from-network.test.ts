@@ -2,6 +2,7 @@ import { DAY, MINUTE } from '@kinkeli/core';
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { setUpBank } from '../../test/bank';
+import { block } from '../admin/blocking';
 import { resolveTransfer } from '../transfers/resolve';
 
 const bank = setUpBank();
@@ -97,6 +98,12 @@ describe('a refusal', () => {
     expect(await refusalsOf(message)).toEqual([reason]);
   });
 
+  test('blocking a customer refuses the requests that await them', async () => {
+    const { payer, message } = await billed();
+    await block(bank.context, payer.record.customerNo, { actor: 'khady' });
+    expect(await refusalsOf(message)).toEqual(['account_blocked']);
+  });
+
   test("the customer's and the bank's own are sent until the network has taken them", async () => {
     bank.network.delivery.refuseRequest = 'unreachable';
     const { payer, message, request } = await billed();
@@ -131,6 +138,19 @@ describe('with a position', () => {
       ]);
     },
   );
+
+  test("it is not paid under an id that is another transfer's", async () => {
+    const other = await bank.customer();
+    const sent = await other.send(bank.outsider(), 500);
+    await bank.end(sent);
+    bank.network.delivery.transfer = 'unreachable';
+    const failed = await other.send(bank.outsider(), 500);
+    const { endToEndId: incoming } = await bank.offer(other, { amount: 500 });
+    for (const endToEndId of [incoming, failed.transfer.reference, sent.transfer.reference]) {
+      const { payer, request } = await billed({ endToEndId });
+      expect(await pay(payer, request, { position })).toEqual({ errorCode: 'REQUEST_NOT_PAYABLE' });
+    }
+  });
 
   test('it is locked while it is being paid, even past its expiry', async () => {
     const { payer, request } = await billed({ expiresAt: '2027-01-13T10:00:00Z' });

@@ -13,6 +13,7 @@ import { countAgainstLimits, limitsOf } from './allowance';
 import { chooseChannel } from './channel';
 import { addHistoryRow, notifyOwner } from './history-rows';
 import { announceCredit, markBeingPaid, whyNotPayable } from './linked-requests';
+import { recordedStatus } from './sent';
 import { rowsForStory } from './story';
 
 export function rowsForOrder({ userId, accountId, recipient: { route, endToEndId }, terms }: Order): RowsToLock {
@@ -24,6 +25,7 @@ export function rowsForOrder({ userId, accountId, recipient: { route, endToEndId
     sales: [terms.saleKey],
     requests: [terms.requestId],
     openRequestsTo: [payee?.accountId],
+    ...(terms.request && { incomingTransfers: [endToEndId] }),
     ...(terms.returnOf && rowsForStory(endToEndId)),
   };
 }
@@ -40,6 +42,13 @@ export function checkAffordable(
   return checkDebitable(account) ?? checkLimits(amount, limits) ?? checkFunds(amount + fee, available(account));
 }
 
+/** Another institution chose a request's end-to-end id. Two payments under one would get each other's status or return. */
+function isIdTaken(work: UnitOfWork, endToEndId: string, requestId: string): boolean {
+  const earlier = work.transfer('out', endToEndId);
+  if (!earlier) return work.incomingTransfers.find(endToEndId) !== undefined;
+  return earlier.requestId !== requestId || recordedStatus(earlier) !== 'failed';
+}
+
 /** A lookup, a single-use code and a request are each paid once. */
 function checkUnpaid(
   work: UnitOfWork,
@@ -48,7 +57,10 @@ function checkUnpaid(
   // A network request's quotes have no end-to-end id of their own, so the count of attempts shows if one was used.
   if (requestId && earlierAttempts !== undefined) {
     const request = work.requests.get(requestId);
-    return whyNotPayable(request, work.now) ?? (request.attempts > earlierAttempts ? refuse('QUOTE_USED') : null);
+    const closed = whyNotPayable(request, work.now);
+    if (closed) return closed;
+    if (request.attempts > earlierAttempts) return refuse('QUOTE_USED');
+    return isIdTaken(work, recipient.endToEndId, requestId) ? refuse('REQUEST_NOT_PAYABLE') : null;
   }
   const earlier = work.transfer('out', recipient.endToEndId);
   if (earlier) return refuse('QUOTE_USED', { transferId: earlier.id });
