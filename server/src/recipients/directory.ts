@@ -106,7 +106,9 @@ export async function askNetwork(context: Context, handle: Handle, question: Que
   const answer = answered?.message.answer ?? 'unavailable';
   if (answer === 'unavailable') return refuse('INSTITUTION_UNAVAILABLE');
   if (answer === 'not_found') return notFound(handle);
-  return isAlias(handle) ? { alias: handle.value, ...answer } : answer;
+  if (question.type === 'findAlias') return { alias: handle.value, ...answer };
+  // An answer that is passed on as its sender wrote it names the asker's institution.
+  return { ...answer, participant: question.participant };
 }
 
 const askWithinShare: typeof askNetwork = (context, handle, question) =>

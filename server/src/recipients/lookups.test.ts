@@ -144,3 +144,10 @@ describe('a scanned code', () => {
     expect((await payer.confirm(again)).account.availableBalance).toBe(48_200);
   });
 });
+
+test("an account is at the institution that was asked, even if the answer carries the asker's code", async () => {
+  const { party } = bank.outsider();
+  bank.network.directory.set(party.account, { ...party, participant: 'SNB700' });
+  const { payee } = await lookUp(await bank.customer(), { by: 'iban', iban: party.account });
+  expect(payee).toMatchObject({ name: 'Koffi Yao', institution: 'Banque de la Côte' });
+});
