@@ -72,6 +72,18 @@ test('a transfer that was unsent at the backup is asked about, and a new one wai
   expect(await sentAmounts()).toEqual([700]);
 });
 
+test('a waiting transfer does not leave once its customer is blocked or its account frozen', async () => {
+  const [blocked, frozen] = [await bank.customer(), await bank.customer({ birthplace: null })];
+  await lose(() => {});
+  for (const payer of [blocked, frozen]) await payer.send(bank.outsider(), 700);
+  await admin('block', blocked.record.customerNo);
+  await admin('account', frozen.accounts[0].iban, 'freeze');
+
+  expect((await lift(true)).transfersFailed).toBe(2);
+  expect(await sentAmounts()).toEqual([]);
+  expect((await frozen.overview()).transfers).toMatchObject([{ status: 'failed', errorCode: 'TRANSFER_DECLINED' }]);
+});
+
 /** Three weekly schedules run in the lost minutes. Returns their payer, and the transfers that reached the network. */
 async function loseRuns() {
   const payer = await bank.customer();
@@ -138,6 +150,51 @@ test('a lost return is booked once, either way, and cannot then be made again', 
   await expect(recover(sent, 'in', customer)).rejects.toThrow('already have');
   expect(await customer.balances()).toEqual([[46_500, 46_500]]);
   expect(await customer.call('quoteReturn', { id })).toMatchObject({ errorCode: 'ALREADY_RETURNED' });
+});
+
+async function billed() {
+  const [payer, endToEndId] = [await bank.customer(), foreignEndToEndId()];
+  await bank.hear({
+    ...{ type: 'paymentRequested', messageId: 'M', endToEndId, channel: '401', request: { id: 'F-1' }, amount: 3000 },
+    ...{ reason: null, expiresAt: null, requester: bank.outsider().party, payer: { iban: payer.accounts[0].iban } },
+  });
+  const [{ id }] = (await payer.call('listRequests', { input: { direction: 'received' } })).items;
+  const accept = () => payer.call('acceptRequest', { id, input: { fromAccountId: payer.accounts[0].id } });
+  return { payer, id, accept, line: { endToEndId, amount: 3000 } };
+}
+
+test('a bill, a return or a run that may have been paid cannot be ordered again until the lift', async () => {
+  const { payer, accept } = await billed();
+  const { endToEndId } = await bank.offer(payer, { endToEndId: foreignEndToEndId(), amount: 2000 });
+  await bank.hear({ type: 'transferEnded', endToEndId, errorCode: null });
+  const [received] = (await payer.overview()).transfers;
+  const { id } = await payer.send(bank.outsider(), 1000, { schedule: { date: '2027-01-13', repeat: 'none' } });
+  bank.advance(DAY);
+  await payer.unlock();
+  const postpone = () => payer.authorised('editSchedule', { id, input: { amount: 1000, fee: 0, date: '2027-01-14' } });
+  const refusals = async () =>
+    [await accept(), await payer.call('quoteReturn', received), await postpone()].map(({ errorCode }) => errorCode);
+
+  await lose(() => {});
+  expect(await refusals()).toEqual(Array(3).fill('NETWORK_UNAVAILABLE'));
+  await report([]);
+  await lift();
+  expect((await refusals()).filter(Boolean)).toEqual([]);
+});
+
+test('a recovered payment closes its request, either way, and its payer is alerted', async () => {
+  const { payer: customer, id, accept, line } = await billed();
+  const asked = await bank.requestFrom(customer, 700);
+  const paidIn = bank.network.sentOf('requestPayment').at(-1);
+  await lose(() => {});
+  await report([line, paidIn]);
+  await recover(line, 'out', customer);
+  expect((await customer.notifications())[0]).toMatchObject({ event: 'corrected', name: 'Koffi Yao', read: false });
+  await recover(paidIn, 'in', customer);
+  await lift();
+
+  for (const request of [{ id }, asked]) expect((await customer.call('getRequest', request)).status).toBe('accepted');
+  expect(await accept()).toMatchObject({ errorCode: 'REQUEST_CLOSED' });
 });
 
 test('a phone that saw the lost minutes takes the restored balance, and hears the next notification', async () => {

@@ -62,7 +62,8 @@ export function release(
 ): void {
   // The network has no reason code for a missing fact, so a refusal that names no other cause is put down to it.
   // A return carries no such facts.
-  const lacksFacts = transfer.kind === 'payment' && !isComplete(work.users.get(transfer.userId));
+  const lacksFacts =
+    status === 'rejected' && transfer.kind === 'payment' && !isComplete(work.users.get(transfer.userId));
   const errorCode = cause === 'TRANSFER_DECLINED' && lacksFacts ? 'RECORD_INCOMPLETE' : cause;
   const { id, requestId, scheduleId } = transfer;
   giveBack(work, transfer, { status, errorCode, reasonCode });

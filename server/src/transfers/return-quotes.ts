@@ -1,9 +1,11 @@
 import { countryOf } from '@kinkeli/core';
 import { holderOf, type Holder } from '../accounts/holders';
 import type { Database } from '../database/connect';
+import { originOf } from '../gateways/messages/membership';
 import { PLAIN_ORDER } from '../gateways/network';
 import type { Handlers } from '../http/handlers';
 import { spendQuota } from '../identity/quotas';
+import { refuseWhileHeld } from '../store/restores';
 import type { Recipient } from '../store/tables/recipients';
 import type { Order, TransferRow } from '../store/tables/transfers';
 import { refuse, Refused } from '../support/refusal';
@@ -22,7 +24,7 @@ async function routeTo(
   const incoming = await findIncoming(db, endToEndId);
   if (!incoming) throw new Error('A payment from another institution has no message');
   // Where the message named no institution, the one that made the end-to-end id is taken for it.
-  const participant = incoming.message.payer.participant || endToEndId.slice(1, 7);
+  const participant = incoming.message.payer.participant || originOf(endToEndId);
   return {
     via: 'network',
     party: { ...incoming.message.payer, participant, country: countryOf(participant), details: {} },
@@ -50,15 +52,17 @@ export const quoteReturn: Handlers['quoteReturn'] = async (context, { caller: { 
 
   const { own: payment, other } = sides;
   const { accountId, amount, reason } = payment;
-  const [{ user, account }, payer, attempts] = await Promise.all([
+  const [{ user, account }, payer, attempts, held] = await Promise.all([
     holderOf(db, accountId),
     other ? holderOf(db, other.accountId) : undefined,
     payment.overNetwork ? findAttempts(db, payment.endToEndId) : [],
+    payment.overNetwork ? refuseWhileHeld(db) : null,
   ]);
   const now = clock.now();
   const limits = limitsOf(settings, user, now);
   const refusal = checkReturn({ payment, attempts, account, limits, payerAccount: payer?.account }, now);
   if (refusal) return new Refused(refusal);
+  if (held) return held;
 
   const order: Order = {
     ...{ userId, accountId, amount, fee: 0, reason },

@@ -27,7 +27,7 @@ export const afterRestoreCommand: DeclareCommand = (program, { withStore, author
         printTable([
           ['Scheduled runs booked from the reports', lifted.runsBooked],
           ['Schedules paused for lack of a report', lifted.schedulesPaused],
-          ['Waiting transfers failed for lack of funds', lifted.transfersFailed],
+          ['Waiting transfers failed: no funds, frozen or blocked', lifted.transfersFailed],
         ]);
       }),
     );

@@ -1,5 +1,5 @@
 import { countryOf, localDay } from '@kinkeli/core';
-import { and, eq, isNull, lt, sql } from 'drizzle-orm';
+import { eq, isNull, sql } from 'drizzle-orm';
 import { available } from '../../accounts/present';
 import type { Store } from '../../context';
 import { openDatabase } from '../../database/connect';
@@ -10,9 +10,9 @@ import { accounts } from '../../store/tables/accounts';
 import { codes, signIns, users } from '../../store/tables/identity';
 import { restores } from '../../store/tables/operations';
 import { lookups } from '../../store/tables/recipients';
-import { quotes, transfers } from '../../store/tables/transfers';
+import { quotes, transfers, type TransferRow } from '../../store/tables/transfers';
 import { transact } from '../../store/transact';
-import type { Author } from '../../store/unit-of-work';
+import type { Author, UnitOfWork } from '../../store/unit-of-work';
 import { release, rowsForTransfer } from '../../transfers/conclude';
 import { findRunsInDoubt, recoverRuns, type RunInDoubt } from './lost-runs';
 
@@ -44,6 +44,12 @@ async function missingReports({ pool, settings }: Store, heldAt: Date, runs: Run
   return missing;
 }
 
+/** It was accepted on a balance that lacked the lost debits, and perhaps before a lost block or freeze was repeated. */
+function mayStillLeave(work: UnitOfWork, { userId, accountId }: TransferRow): boolean {
+  const account = work.accounts.get(accountId);
+  return available(account) >= 0 && account.status === 'open' && !work.users.get(userId).blockedAt;
+}
+
 export interface Lifted {
   runsBooked: number;
   schedulesPaused: number;
@@ -61,16 +67,11 @@ export async function liftHold(store: Store, author: Author, withoutReports: boo
     throw new OperatorError('These reports have not come since the restore. Run: reconcile DAY --ask', missing);
   const runsBooked = await recoverRuns(store, hold.heldAt, author);
   const toPause = missing.length > 0 ? await findRunsInDoubt(store, hold.heldAt) : [];
-  // They were accepted on a balance that lacked the lost debits.
-  const uncovered = await db
-    .select({ transfer: transfers })
-    .from(transfers)
-    .innerJoin(accounts, eq(accounts.id, transfers.accountId))
-    .where(and(eq(transfers.status, 'initiated'), lt(accounts.balance, accounts.held)));
+  const waiting = await db.select().from(transfers).where(eq(transfers.status, 'initiated'));
 
   const toLock = [
     ...toPause.map(({ schedule: { id, userId } }) => ({ users: [userId], schedules: [id] })),
-    ...uncovered.map(({ transfer }) => rowsForTransfer(transfer)),
+    ...waiting.map(rowsForTransfer),
   ];
   return transact(store, toLock, async (work, tx) => {
     for (const { schedule } of toPause) {
@@ -79,7 +80,7 @@ export async function liftHold(store: Store, author: Author, withoutReports: boo
     }
     let transfersFailed = 0;
     for (const transfer of work.transfers.all()) {
-      if (transfer.status !== 'initiated' || available(work.accounts.get(transfer.accountId)) >= 0) continue;
+      if (transfer.status !== 'initiated' || mayStillLeave(work, transfer)) continue;
       release(work, transfer, 'failed', 'TRANSFER_DECLINED');
       transfersFailed += 1;
     }
