@@ -48,7 +48,9 @@ const JOBS: Record<string, (context: Context) => Promise<void>> = {
 };
 
 /** Does all the background work that is due by the clock. */
-export const runDue = (context: Context): Promise<void> => awaitAll(Object.values(JOBS).map((job) => job(context)));
+export async function runDue(context: Context): Promise<void> {
+  await awaitAll(Object.values(JOBS).map((job) => job(context)));
+}
 
 /** Starts each job every second, unless it is still running. A slow job holds up no other. */
 export function startWorker(context: Context): void {

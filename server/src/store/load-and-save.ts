@@ -1,20 +1,14 @@
 import type { Database } from '../database/connect';
 import type { RowsWrite } from '../database/statements';
 import { readTogether, writeTogether, type RowsRead } from '../database/together';
+import { awaitAll } from '../support/await-all';
 import { TRACKED, type LoadedTables, type RowsToLock } from './tracked-tables';
 
-// Each function sends all its statements in one round trip, and they run in order.
+// Each function sends all its statements in one round trip, and they run in order. Only the first failure has the
+// cause: the statements after it say that the transaction is aborted.
 
 const NAMES = Object.keys(TRACKED) as (keyof LoadedTables)[];
 const READS = NAMES.flatMap((name): (RowsRead & { lock?: true })[] => TRACKED[name].reads);
-
-/** Only the first failure has the cause. The statements after it say that the transaction is aborted. */
-async function inOrder<Result>(statements: Promise<Result>[]): Promise<Result[]> {
-  return (await Promise.allSettled(statements)).map((statement) => {
-    if (statement.status === 'rejected') throw statement.reason;
-    return statement.value;
-  });
-}
 
 function idsByRead(toLock: RowsToLock[]): Record<string, string[]> {
   const ids: Record<string, string[]> = {};
@@ -33,7 +27,7 @@ export async function lockAndLoad(tx: Database, toLock: RowsToLock[]): Promise<L
     ...wanted.filter(({ lock }) => lock).map((read) => [read]),
     wanted.filter(({ lock }) => !lock),
   ].filter((reads) => reads.length > 0);
-  const found = (await inOrder(statements.map((reads) => readTogether(tx, reads, ids)))).flat();
+  const found = (await awaitAll(statements.map((reads) => readTogether(tx, reads, ids)))).flat();
   const rowsOf = new Map(statements.flat().map(({ name }, index) => [name, found[index]]));
 
   const tables = NAMES.map((name) => {
@@ -60,5 +54,5 @@ export async function save(tx: Database, tables: LoadedTables, topics?: string[]
     changed.clear();
     added.clear();
   }
-  await inOrder([...statements, writeTogether(tx, writes, topics)]);
+  await awaitAll([...statements, writeTogether(tx, writes, topics)]);
 }

@@ -1,4 +1,7 @@
-/** Like `Promise.all`, but it waits for all the work to end before it throws the first failure in the list. */
-export async function awaitAll(work: Promise<unknown>[]): Promise<void> {
-  for (const result of await Promise.allSettled(work)) if (result.status === 'rejected') throw result.reason;
+/** Like `Promise.all`, but it waits for all the work to end, and then throws the first failure in the list. */
+export async function awaitAll<Result>(work: Promise<Result>[]): Promise<Result[]> {
+  return (await Promise.allSettled(work)).map((outcome) => {
+    if (outcome.status === 'rejected') throw outcome.reason;
+    return outcome.value;
+  });
 }
