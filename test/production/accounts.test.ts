@@ -55,7 +55,7 @@ test('account freezes, closes and reopens, and no correction reaches a closed ac
   expect(await phone.balances()).toEqual([[5000, 5000]]);
 });
 
-test("block cancels the customer's own requests, and one that is being paid if that payment fails", async () => {
+test("block closes the customer's requests both ways, and one that is being paid if that payment fails", async () => {
   const [phone, friend] = await Promise.all([bank.customer(), bank.customer()]);
   const ask = (from, alias, amount) =>
     from.call('createRequest', {
@@ -71,7 +71,7 @@ test("block cancels the customer's own requests, and one that is being paid if t
     (await bank.query('select status from requests order by amount')).map(({ status }) => status);
 
   await admin('block', phone.record.customerNo);
-  expect(await statuses()).toEqual(['cancelled', 'pending', 'pending']);
+  expect(await statuses()).toEqual(['cancelled', 'pending', 'declined']);
   await bank.hear({ type: 'transferEnded', endToEndId, errorCode: 'TRANSFER_DECLINED' });
-  expect(await statuses()).toEqual(['cancelled', 'cancelled', 'pending']);
+  expect(await statuses()).toEqual(['cancelled', 'cancelled', 'declined']);
 });

@@ -8,7 +8,7 @@ export const notificationsApi = (call: Call) => ({
   after: (after: number, wait: number, signal?: AbortSignal) =>
     call(
       'awaitNotifications',
-      { input: { after, wait, watchAccounts: true } },
+      { input: { after, watchAccounts: true, wait } },
       { signal, timeout: wait * SECOND + REPLY_TIMEOUT },
     ),
   markReadUpTo: (to: number) => call('markNotificationsRead', { input: { from: 1, to } }),
