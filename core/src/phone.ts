@@ -1,6 +1,5 @@
-import { isValidPhoneNumber } from 'libphonenumber-js/core';
 import { CALLING_CODES, COUNTRIES, type Country } from './countries';
-import { NUMBERING_PLANS } from './numbering-plans';
+import { MOBILE_NUMBERS } from './numbering-plans';
 import { invalid, valid, type Parsed } from './result';
 import { compact } from './text';
 
@@ -10,13 +9,10 @@ const LONGEST_NATIONAL_NUMBER = 10;
 export const looksLikePhone = (text: string): boolean => /^(\+.*|\d+)$/.test(compact(text));
 
 function nationalNumber(country: Country, digits: string): Parsed<string> {
-  const number = `+${CALLING_CODES[country]}${digits}`;
   if (digits.length === 8 && country === 'CI') return invalid('PHONE_OLD_IVORIAN');
-  if (digits.length === 8 && country === 'BJ') {
-    const suggestion = `+22901${digits}`;
-    if (isValidPhoneNumber(suggestion, NUMBERING_PLANS)) return { ok: false, error: 'PHONE_OLD_BENIN', suggestion };
-  }
-  return isValidPhoneNumber(number, NUMBERING_PLANS) ? valid(number) : invalid('PHONE_INVALID');
+  if (digits.length === 8 && country === 'BJ' && MOBILE_NUMBERS.BJ.test(`01${digits}`))
+    return { ok: false, error: 'PHONE_OLD_BENIN', suggestion: `+22901${digits}` };
+  return MOBILE_NUMBERS[country].test(digits) ? valid(`+${CALLING_CODES[country]}${digits}`) : invalid('PHONE_INVALID');
 }
 
 /** For a number that starts with its calling code. */
