@@ -19,7 +19,9 @@ const dropped = () => new ProblemError({ errorCode: 'DROPPED' });
 
 /** Calls the API within a session: a call made while the app is locked waits for the next one. */
 export function createClient(apiUrl: string, vault: Vault, presence: Presence, events: ClientEvents) {
-  const http = createHttp(apiUrl);
+  let transport: Call<SendOptions> | undefined;
+  /** Made at first use, which keeps axios out of the launch. */
+  const http = () => (transport ??= createHttp(apiUrl));
   /** Grows at each sign-out, so that an answer to the last customer never reaches the next. */
   let customer = 0;
   let sessionToken: string | null = null;
@@ -33,7 +35,7 @@ export function createClient(apiUrl: string, vault: Vault, presence: Presence, e
   const send: Call<SendOptions> = async (name, parts, options) => {
     const askedFor = customer;
     try {
-      const output = await http(name, parts, options);
+      const output = await http()(name, parts, options);
       if (askedFor === customer) {
         events.reachable(true);
         return output;
@@ -110,9 +112,12 @@ export function createClient(apiUrl: string, vault: Vault, presence: Presence, e
 
   return {
     call,
+    prepare: () => void http(),
     startSession: (token: string) => setSession(token),
     /** The next call gets a session with this signer. */
     unlockWith: (signer: Signer) => setSession(null, signer),
+    /** Asks for that session before any call needs it. The calls report a failure. */
+    openAhead: () => void session().catch(ignore),
     /** Asks the server at once. The session that it gives ends the one before, which is no reason to lock. */
     renew: (signer: Signer) => (renewal = requestSession(signer).then((token) => setSession(token))),
     lock: () => setSession(null),

@@ -33,7 +33,8 @@ export type Call<Options = CallOptions> = <Name extends EndpointName>(
 
 /** Sends each call once, and rejects only with a `ProblemError`. */
 export function createHttp(baseURL: string): Call<SendOptions> {
-  const http = axios.create({ baseURL, validateStatus: null });
+  // The API uses no cookies, and in a browser each request would wait while axios looked for one.
+  const http = axios.create({ baseURL, validateStatus: null, withXSRFToken: false });
 
   return async (name, { id = '', key, input }, { token, background, signal, timeout = REPLY_TIMEOUT } = {}) => {
     const { method, path }: Endpoint = endpoints[name];

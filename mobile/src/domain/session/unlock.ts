@@ -1,17 +1,33 @@
 import { PIN_TRIES } from '@kinkeli/core';
-import { createSigner, type Signer } from '../../services/signer';
+import { createSigner, randomKey, type Signer } from '../../services/signer';
 import { asksForPin, ignore, problemOf, type Problem } from '../../shared/problem';
 import type { Thunk } from '../store/state';
 import { askBiometrics, setBiometrics } from './biometrics';
 import { enter, lock, signOut } from './lifecycle';
 import { locked } from './slice';
 
+/** Loads the code that an unlock runs, so that the last digit does not wait for it. */
+export const prepareUnlock =
+  (): Thunk<void> =>
+  (_, __, { session, device }) => {
+    session.prepare();
+    createSigner(device.crypto, 'pin', randomKey(device.crypto)).authorise({ type: 'unlock' });
+  };
+
+/** The request leaves first, so that it travels while Home is drawn. */
+const openSession =
+  (signer: Signer): Thunk<void> =>
+  (_, getState, { session }) => {
+    session.unlockWith(signer);
+    if (getState().connection.connected) session.openAhead();
+  };
+
 export const unlockWithBiometrics =
   (): Thunk =>
-  async (dispatch, getState, { session, vault, i18n }) => {
+  async (dispatch, getState, { vault, i18n }) => {
     const signer = await dispatch(askBiometrics(i18n.t('unlock.prompt')));
     if (!signer || getState().session.status !== 'locked') return;
-    session.unlockWith(signer);
+    dispatch(openSession(signer));
     dispatch(enter(null));
     await vault.clearWrongPins();
   };
@@ -24,7 +40,7 @@ export const unlockWithPin =
     const letIn = () => dispatch(enter(getState().session.biometrics === 'suspended' ? signer : null));
 
     if (vault.recognises(pinKey)) {
-      session.unlockWith(signer);
+      dispatch(openSession(signer));
       letIn();
       return vault.clearWrongPins();
     }

@@ -3,7 +3,10 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 import { useAppDispatch, useAppSelector, useServices } from '../store/hooks';
 import { useTask } from '../store/useTask';
 import { recoveryStarted, selectActiveSensor } from './slice';
-import { unlockWithBiometrics, unlockWithPin } from './unlock';
+import { prepareUnlock, unlockWithBiometrics, unlockWithPin } from './unlock';
+
+/** After the keys are drawn, and before anyone has typed six of them. */
+const PREPARE_AFTER = 200;
 
 export function useUnlock() {
   const dispatch = useAppDispatch();
@@ -14,6 +17,11 @@ export function useUnlock() {
   const [wrongPins] = useState(vault.wrongPins);
   const { run, busy, problem: failure } = useTask();
   const tryBiometrics = useCallback(() => run(() => dispatch(unlockWithBiometrics())), [dispatch, run]);
+
+  useEffect(() => {
+    const timer = setTimeout(() => dispatch(prepareUnlock()), PREPARE_AFTER);
+    return () => clearTimeout(timer);
+  }, [dispatch]);
 
   // Once only, as the prompt itself takes the app out of the foreground and back, and never over a refusal.
   const prompted = useRef(problem?.errorCode === 'PIN_DELAYED');
