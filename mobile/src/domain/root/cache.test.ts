@@ -3,8 +3,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { bank } from '../../../test/bank';
 import released from '../../../test/phone-1.0.0.json';
 import { overview, PIN, transfer, transferState } from '../../../test/samples';
-import { launchStore, pass } from '../../../test/store';
+import { launchStore, pass, signedInStore } from '../../../test/store';
 import { refreshOverview } from '../accounts/refresh';
+import { balancesToggled } from '../accounts/slice';
 import { pageRead } from '../accounts/transfersSlice';
 import { unlockWithPin } from '../session/unlock';
 
@@ -49,4 +50,20 @@ test('what version 1.0.0 stored opens whole, again once it is rewritten, and its
     transfer: { status: 'settled' },
     'was in doubt': { status: 'settled' },
   });
+});
+
+test('a launch does not rewrite the cache, and every change does, even one back to what was read', async () => {
+  await (await signedInStore()).dispatch(refreshOverview());
+  await pass(50);
+  const sealed = await AsyncStorage.getItem('kinkeli.cache');
+  const app = await launchStore();
+  await pass(50);
+  expect(await AsyncStorage.getItem('kinkeli.cache')).toBe(sealed);
+
+  for (const hidden of [true, false]) {
+    app.dispatch(balancesToggled());
+    await pass(50);
+    expect((await launchStore()).getState().accounts.balancesHidden).toBe(hidden);
+    await pass(50);
+  }
 });

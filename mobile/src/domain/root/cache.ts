@@ -46,10 +46,24 @@ const timelineOnly = createTransform<Transfers, Transfers>(
   { whitelist: ['transfers'] },
 );
 
+/** redux-persist writes back what it has just read, which would encrypt the whole cache again during the launch. */
+function withoutEcho(storage: KeyValueStore): KeyValueStore {
+  let justRead: string | null = null;
+  return {
+    ...storage,
+    getItem: async (name) => (justRead = await storage.getItem(name)),
+    async setItem(name, text) {
+      const isEcho = text === justRead;
+      justRead = null;
+      if (!isEcho) await storage.setItem(name, text);
+    },
+  };
+}
+
 export const cacheIn = (storage: KeyValueStore): PersistConfig<State> => ({
   key: SEALED_ITEMS.cache,
   keyPrefix: '',
-  storage,
+  storage: withoutEcho(storage),
   whitelist: [...CACHED],
   transforms: [timelineOnly],
   version: CACHE_VERSION,
