@@ -1,7 +1,6 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useAccounts } from '../../../domain/accounts/useAccounts';
-import { useOffline } from '../../../domain/connection/useOffline';
 import { Card } from '../../../shared/components/Card';
 import { IconCircle } from '../../../shared/components/Icon';
 import { Text } from '../../../shared/components/Text';
@@ -10,17 +9,15 @@ import { useCramped } from '../../../shared/theme';
 import { useAppNavigation } from '../../routes';
 
 const ACTIONS = [
-  { name: 'send', icon: 'paper-plane-outline', route: 'Recipient', needs: 'paying' },
-  { name: 'request', icon: 'download-outline', route: 'NewRequest', needs: 'receiving' },
+  { name: 'send', icon: 'paper-plane-outline', route: 'Recipient', needs: 'canPay' },
+  { name: 'request', icon: 'download-outline', route: 'NewRequest', needs: 'canRequest' },
   { name: 'myQr', icon: 'qr-code-outline', route: 'MyQr', needs: null },
   { name: 'scheduled', icon: 'calendar-outline', route: 'Schedules', needs: null },
 ] as const;
 
-export function QuickActions() {
+export const QuickActions = memo(function QuickActions(able: { canPay: boolean; canRequest: boolean }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const offline = useOffline();
-  const accounts = useAccounts();
   const { short, veryNarrow } = useCramped();
 
   return (
@@ -28,7 +25,7 @@ export function QuickActions() {
       {ACTIONS.map(({ name, icon, route, needs }) => (
         <Touchable
           key={name}
-          disabled={needs !== null && (offline || accounts[needs].length === 0)}
+          disabled={needs !== null && !able[needs]}
           onPress={() => navigation.navigate(route)}
           style={[styles.action, short && styles.tight, veryNarrow && styles.half]}
         >
@@ -40,7 +37,7 @@ export function QuickActions() {
       ))}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: 4 },

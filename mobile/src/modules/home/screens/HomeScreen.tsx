@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAccounts } from '../../../domain/accounts/useAccounts';
@@ -23,22 +24,23 @@ import { PaymentNotices } from '../components/PaymentNotices';
 import { QuickActions } from '../components/QuickActions';
 import { RecentTransfers } from '../components/RecentTransfers';
 
-export function HomeScreen() {
+interface HeaderProps extends Pick<ReturnType<typeof useHome>, 'timeOfDay' | 'unread'> {
+  name: string | undefined;
+  canPay: boolean;
+}
+
+// The parts around the cards are memoised, so that a new balance is drawn without them.
+const HomeHeader = memo(function HomeHeader({ name, timeOfDay, unread, canPay }: HeaderProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const offline = useOffline();
-  const { accounts, paying, selected, select } = useAccounts();
-  const { user, unread, transfers, problem, refresh, ...home } = useHome();
-  const refreshControl = usePullToRefresh(refresh);
-
-  const header = (
-    <BrandHeader above={t(`home.greeting.${home.timeOfDay}`)} title={user ? firstName(user.name) : 'Kinkeli'}>
+  return (
+    <BrandHeader above={t(`home.greeting.${timeOfDay}`)} title={name ? firstName(name) : 'Kinkeli'}>
       <IconButton
         tinted
         icon="scan-outline"
         tone="onFill"
         label={t('scan.title')}
-        disabled={offline || paying.length === 0}
+        disabled={!canPay}
         onPress={() => navigation.navigate('Scan')}
       />
       <IconButton
@@ -52,6 +54,29 @@ export function HomeScreen() {
       </IconButton>
     </BrandHeader>
   );
+});
+
+const Notices = memo(function Notices() {
+  const navigation = useAppNavigation();
+  return (
+    <>
+      <PaymentNotices onOpen={(paymentKey) => navigation.navigate('Result', { paymentKey })} />
+      <PausedSchedulesNotice />
+      <ClaimNotices />
+      <AliasOffer />
+      <OpenRecalls />
+    </>
+  );
+});
+
+export function HomeScreen() {
+  const navigation = useAppNavigation();
+  const offline = useOffline();
+  const { accounts, paying, receiving, selected, select } = useAccounts();
+  const { user, timeOfDay, unread, transfers, problem, refresh, ...home } = useHome();
+  const refreshControl = usePullToRefresh(refresh);
+  const canPay = !offline && paying.length > 0;
+  const header = <HomeHeader name={user?.name} {...{ timeOfDay, unread, canPay }} />;
 
   if (!selected) {
     return (
@@ -65,11 +90,7 @@ export function HomeScreen() {
   return (
     <TabScreen {...{ header, refreshControl }}>
       {!offline && <ProblemNotice problem={problem} />}
-      <PaymentNotices onOpen={(paymentKey) => navigation.navigate('Result', { paymentKey })} />
-      <PausedSchedulesNotice />
-      <ClaimNotices />
-      <AliasOffer />
-      <OpenRecalls />
+      <Notices />
       <Carousel
         index={accounts.indexOf(selected)}
         onIndex={(index) => select((accounts[index] ?? selected).id)}
@@ -85,7 +106,7 @@ export function HomeScreen() {
         ))}
       />
       <AccountStatusNotice status={selected.status} />
-      <QuickActions />
+      <QuickActions canPay={canPay} canRequest={!offline && receiving.length > 0} />
       <RecentTransfers transfers={transfers} />
     </TabScreen>
   );
