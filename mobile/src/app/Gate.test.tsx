@@ -16,7 +16,7 @@ import {
   wait,
 } from '../../test/app';
 import { bank, noReply } from '../../test/bank';
-import { account, notification, overview } from '../../test/samples';
+import { account, notification, overview, PIN } from '../../test/samples';
 import { device } from '../device';
 
 const balance = () => screen.queryByText('73 500 XOF');
@@ -36,6 +36,44 @@ test('a cold start asks for the PIN, then shows the cached balance without waiti
   await enterPin();
   expect(balance()).toBeOnTheScreen();
   expect(bank.calls.map(({ name }) => name)).toEqual(['unlock']);
+});
+
+test('while the PIN is typed, Home is rendered once and never mounted', async () => {
+  await openHome();
+  await wait(10);
+  const card = jest.spyOn(jest.requireActual('../modules/home/components/AccountCard'), 'AccountCard');
+  await relaunch();
+  for (let frame = 0; frame < 5; frame++) await wait(50);
+  const renders = card.mock.calls.length;
+  expect(renders).toBeGreaterThan(0);
+  expect(screen.queryAllByText(/73|Awa|History|Available/, { includeHiddenElements: true })).toEqual([]);
+
+  await enterPin(PIN.slice(0, -1));
+  await wait(MINUTE);
+  expect(card).toHaveBeenCalledTimes(renders);
+  card.mockRestore();
+});
+
+test('the unlock request leaves before Home is rendered', async () => {
+  await openHome();
+  await relaunch();
+  const card = jest.spyOn(jest.requireActual('../modules/home/components/AccountCard'), 'AccountCard');
+  bank.answers.unlock = jest.fn(() => ({ sessionToken: 'next-session' }));
+  await enterPin();
+  expect(bank.answers.unlock.mock.invocationCallOrder[0]).toBeLessThan(card.mock.invocationCallOrder[0]);
+  card.mockRestore();
+});
+
+test('a payment in doubt is not mounted before the PIN either, and then comes first', async () => {
+  await openHome();
+  await openConfirm();
+  await press('Confirm and pay');
+  await enterPin();
+  await relaunch();
+  for (let frame = 0; frame < 5; frame++) await wait(50);
+  expect(screen.queryByText('Your payment', { includeHiddenElements: true })).toBeNull();
+  await enterPin();
+  expect(screen.getByText('Your payment')).toBeOnTheScreen();
 });
 
 test('the idle lock still works after a tap, and again after an unlock', async () => {

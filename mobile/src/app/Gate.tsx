@@ -12,6 +12,7 @@ import { themed } from '../shared/theme';
 import { CrashBoundary } from './CrashBoundary';
 import { MainNavigator } from './navigation/MainNavigator';
 import { SignInNavigator } from './navigation/SignInNavigator';
+import { useAfterFirstFrame } from './useAfterFirstFrame';
 
 /** Decides what the session allows on screen. Unlock covers the app and is no route, so no navigation can pass it. */
 export function Gate() {
@@ -25,6 +26,8 @@ export function Gate() {
   const lock = status === 'recovering' ? <SignInNavigator recovering /> : <LockedScreen />;
   const outdated = useAppSelector((state) => state.connection.outdated);
   const interlude = outdated ? <UpdateScreen /> : offeringBiometrics && <BiometricsOfferScreen />;
+  // While the first PIN is typed, the navigators are mounted with nothing in them.
+  const preparing = useAfterFirstFrame() && status === 'locked';
 
   function onTouch() {
     noteActivity();
@@ -46,7 +49,7 @@ export function Gate() {
           <Layers cover={status === 'unlocked' ? interlude : lock}>
             <CrashBoundary>
               {/* These screens' sheets stay under the lock, and inside the boundary. */}
-              <Overlays>{opened && <MainNavigator onActivity={noteActivity} />}</Overlays>
+              <Overlays>{(opened || preparing) && <MainNavigator onActivity={noteActivity} />}</Overlays>
             </CrashBoundary>
           </Layers>
         )}

@@ -1,16 +1,18 @@
 import type { ComponentType } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { createStore } from '../domain/root/createStore';
 import { ServicesContext } from '../domain/store/hooks';
 import type { Outside } from '../services/outside';
 import { BalancePrivacy } from './BalancePrivacy';
+import { Display } from './Display';
 import { Gate } from './Gate';
-import { Ready } from './Ready';
+import { loadFonts, Ready } from './Ready';
 
 export function createApp(outside: Outside): ComponentType {
+  // First, so that the system reads them while the store is built.
+  const fontsRead = loadFonts();
   const { store, services } = createStore(outside);
 
   return function App() {
@@ -18,14 +20,14 @@ export function createApp(outside: Outside): ComponentType {
       <Provider store={store}>
         <ServicesContext value={services}>
           <I18nextProvider i18n={services.i18n}>
-            <Ready>
-              <GestureHandlerRootView>
-                <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-                  <BalancePrivacy>
+            <Ready fontsRead={fontsRead}>
+              <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+                <BalancePrivacy>
+                  <Display>
                     <Gate />
-                  </BalancePrivacy>
-                </SafeAreaProvider>
-              </GestureHandlerRootView>
+                  </Display>
+                </BalancePrivacy>
+              </SafeAreaProvider>
             </Ready>
           </I18nextProvider>
         </ServicesContext>

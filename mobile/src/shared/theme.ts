@@ -1,4 +1,5 @@
-import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
+import { createContext, use } from 'react';
+import { Dimensions, StyleSheet } from 'react-native';
 
 /** The same in both themes. */
 export const brand = {
@@ -59,7 +60,8 @@ export const tint = (tone: Tone) => (tone === 'onFill' ? brand.tintOnFill : `${d
 /** The ground under text of that colour: 6%, the most that leaves every tone a contrast of 4.5. */
 export const wash = (color: string) => `${color}0F`;
 
-export const usePalette = (): Palette => (useColorScheme() === 'dark' ? dark : light);
+export const CurrentPalette = createContext(light);
+export const usePalette = (): Palette => use(CurrentPalette);
 
 /** Makes the hook that gives a style sheet in the current theme. */
 export function themed<Styles extends StyleSheet.NamedStyles<Styles>>(define: (colors: Palette) => Styles) {
@@ -74,8 +76,10 @@ export function themed<Styles extends StyleSheet.NamedStyles<Styles>>(define: (c
   };
 }
 
+export const WindowSize = createContext(Dimensions.get('window'));
+
 /** Whether the phone, at its text size, is too short or too narrow for the roomy layouts. */
 export function useCramped() {
-  const { width, height, fontScale } = useWindowDimensions();
+  const { width, height, fontScale } = use(WindowSize);
   return { short: height / fontScale < 700, narrow: width / fontScale < 350, veryNarrow: width / fontScale < 310 };
 }

@@ -1,5 +1,6 @@
 import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { memo } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { selectUnreported } from '../../domain/payments/slice';
 import { useAppSelector } from '../../domain/store/hooks';
 import { AliasCodeScreen } from '../../modules/aliases/screens/AliasCodeScreen';
@@ -40,54 +41,64 @@ import { Tabs } from './Tabs';
 /** A screen reader sends no touches, so moving between screens counts as activity too. */
 export const MainNavigator = memo(function MainNavigator({ onActivity }: { onActivity: () => void }) {
   const navigation = useNavigationContainerRef<Routes>();
+  const theme = useNavigationTheme();
   // A payment that was in doubt when the app was killed comes first, before the user can think of making it again.
   const paymentKey = useAppSelector((state) => selectUnreported(state)[0]?.key);
   const initialState = paymentKey
     ? { routes: [{ name: 'Tabs' }, { name: 'Result', params: { paymentKey } }] }
     : undefined;
+  const awaitsPin = useAppSelector(({ session }) => paymentKey !== undefined && !session.opened);
+  if (awaitsPin) return null;
 
+  // With `getComponent`, a screen's modules run when it is first opened.
   return (
-    <NavigationContainer
-      ref={navigation}
-      theme={useNavigationTheme()}
-      documentTitle={{ enabled: false }}
-      initialState={initialState}
-      onStateChange={onActivity}
-    >
-      <Stack.Navigator screenOptions={NO_HEADER}>
-        <Stack.Screen name="Tabs" component={Tabs} />
-        <Stack.Screen name="Recipient" component={RecipientScreen} />
-        <Stack.Screen name="Institutions" component={InstitutionsScreen} />
-        <Stack.Screen name="AccountNumber" component={AccountNumberScreen} />
-        <Stack.Screen name="Beneficiaries" component={BeneficiariesScreen} />
-        <Stack.Screen name="Scan" component={ScanScreen} />
-        <Stack.Screen name="Amount" component={AmountScreen} getId={({ params }) => params.recipient.lookup.id} />
-        <Stack.Screen name="Confirm" component={ConfirmScreen} getId={({ params }) => params.quote.id} />
-        <Stack.Screen name="Result" component={ResultScreen} layout={capturable} />
-        <Stack.Screen name="Scheduled" component={ScheduledScreen} />
-        <Stack.Screen name="Transaction" component={TransactionScreen} layout={capturable} />
-        <Stack.Screen name="AccountDetails" component={AccountDetailsScreen} />
-        <Stack.Screen name="Recall" component={RecallScreen} />
-        <Stack.Screen name="Return" component={ReturnScreen} getId={({ params }) => params.id} />
-        <Stack.Screen name="Statement" component={StatementScreen} />
-        <Stack.Screen name="MyQr" component={MyQrScreen} layout={capturable} />
-        <Stack.Screen name="NewRequest" component={NewRequestScreen} />
-        <Stack.Screen name="Request" component={RequestScreen} />
-        <Stack.Screen name="BlockedRequesters" component={BlockedRequestersScreen} />
-        <Stack.Screen name="Schedules" component={SchedulesScreen} />
-        <Stack.Screen name="Schedule" component={ScheduleScreen} />
-        <Stack.Screen name="Notifications" component={NotificationsScreen} />
-        <Stack.Screen name="Aliases" component={AliasesScreen} />
-        <Stack.Screen name="NewAlias" component={NewAliasScreen} />
-        <Stack.Screen name="AliasCode" component={AliasCodeScreen} />
-        <Stack.Screen name="Biometrics" component={BiometricsScreen} />
-        <Stack.Screen name="ChangePin" component={ChangePinScreen} />
-        <Stack.Screen name="Devices" component={DevicesScreen} />
-        <Stack.Screen name="Limits" component={LimitsScreen} />
-        <Stack.Screen name="Support" component={SupportScreen} />
-        <Stack.Screen name="Privacy" component={PrivacyScreen} />
-      </Stack.Navigator>
-      <NewsToasts navigation={navigation} />
-    </NavigationContainer>
+    <GestureHandlerRootView>
+      <NavigationContainer
+        ref={navigation}
+        theme={theme}
+        documentTitle={{ enabled: false }}
+        initialState={initialState}
+        onStateChange={onActivity}
+      >
+        <Stack.Navigator screenOptions={NO_HEADER}>
+          <Stack.Screen name="Tabs" component={Tabs} />
+          <Stack.Screen name="Recipient" getComponent={() => RecipientScreen} />
+          <Stack.Screen name="Institutions" getComponent={() => InstitutionsScreen} />
+          <Stack.Screen name="AccountNumber" getComponent={() => AccountNumberScreen} />
+          <Stack.Screen name="Beneficiaries" getComponent={() => BeneficiariesScreen} />
+          <Stack.Screen name="Scan" getComponent={() => ScanScreen} />
+          <Stack.Screen
+            name="Amount"
+            getComponent={() => AmountScreen}
+            getId={({ params }) => params.recipient.lookup.id}
+          />
+          <Stack.Screen name="Confirm" getComponent={() => ConfirmScreen} getId={({ params }) => params.quote.id} />
+          <Stack.Screen name="Result" getComponent={() => ResultScreen} layout={capturable} />
+          <Stack.Screen name="Scheduled" getComponent={() => ScheduledScreen} />
+          <Stack.Screen name="Transaction" getComponent={() => TransactionScreen} layout={capturable} />
+          <Stack.Screen name="AccountDetails" getComponent={() => AccountDetailsScreen} />
+          <Stack.Screen name="Recall" getComponent={() => RecallScreen} />
+          <Stack.Screen name="Return" getComponent={() => ReturnScreen} getId={({ params }) => params.id} />
+          <Stack.Screen name="Statement" getComponent={() => StatementScreen} />
+          <Stack.Screen name="MyQr" getComponent={() => MyQrScreen} layout={capturable} />
+          <Stack.Screen name="NewRequest" getComponent={() => NewRequestScreen} />
+          <Stack.Screen name="Request" getComponent={() => RequestScreen} />
+          <Stack.Screen name="BlockedRequesters" getComponent={() => BlockedRequestersScreen} />
+          <Stack.Screen name="Schedules" getComponent={() => SchedulesScreen} />
+          <Stack.Screen name="Schedule" getComponent={() => ScheduleScreen} />
+          <Stack.Screen name="Notifications" getComponent={() => NotificationsScreen} />
+          <Stack.Screen name="Aliases" getComponent={() => AliasesScreen} />
+          <Stack.Screen name="NewAlias" getComponent={() => NewAliasScreen} />
+          <Stack.Screen name="AliasCode" getComponent={() => AliasCodeScreen} />
+          <Stack.Screen name="Biometrics" getComponent={() => BiometricsScreen} />
+          <Stack.Screen name="ChangePin" getComponent={() => ChangePinScreen} />
+          <Stack.Screen name="Devices" getComponent={() => DevicesScreen} />
+          <Stack.Screen name="Limits" getComponent={() => LimitsScreen} />
+          <Stack.Screen name="Support" getComponent={() => SupportScreen} />
+          <Stack.Screen name="Privacy" getComponent={() => PrivacyScreen} />
+        </Stack.Navigator>
+        <NewsToasts navigation={navigation} />
+      </NavigationContainer>
+    </GestureHandlerRootView>
   );
 });

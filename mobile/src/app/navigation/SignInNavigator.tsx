@@ -16,12 +16,12 @@ export function SignInNavigator({ recovering }: { recovering: boolean }) {
         ) : (
           <Stack.Screen name="Welcome" component={WelcomeScreen} />
         )}
-        <Stack.Screen name="SignInCode" component={SignInCodeScreen} />
-        <Stack.Screen name="SignInPin" component={SignInPinScreen} />
-        <Stack.Screen name="Identity" component={IdentityScreen} />
-        <Stack.Screen name="RecoveryCode" component={RecoveryCodeScreen} />
-        <Stack.Screen name="NewPin" component={NewPinScreen} />
-        <Stack.Screen name="Support" component={SupportScreen} />
+        <Stack.Screen name="SignInCode" getComponent={() => SignInCodeScreen} />
+        <Stack.Screen name="SignInPin" getComponent={() => SignInPinScreen} />
+        <Stack.Screen name="Identity" getComponent={() => IdentityScreen} />
+        <Stack.Screen name="RecoveryCode" getComponent={() => RecoveryCodeScreen} />
+        <Stack.Screen name="NewPin" getComponent={() => NewPinScreen} />
+        <Stack.Screen name="Support" getComponent={() => SupportScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -12,6 +12,7 @@ import { Icon } from '../../shared/components/Icon';
 import { Text } from '../../shared/components/Text';
 import { Touchable } from '../../shared/components/Touchable';
 import { radius, themed, tint } from '../../shared/theme';
+import { OnceOpened } from './OnceOpened';
 import { NO_HEADER } from './stack';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -60,11 +61,19 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 
 export function Tabs() {
   return (
-    <Tab.Navigator screenOptions={NO_HEADER} tabBar={(props) => <TabBar {...props} />}>
+    <Tab.Navigator
+      screenOptions={NO_HEADER}
+      screenLayout={({ children }) => <OnceOpened>{children}</OnceOpened>}
+      tabBar={(props) => (
+        <OnceOpened>
+          <TabBar {...props} />
+        </OnceOpened>
+      )}
+    >
       <Tab.Screen name="Home" component={HomeScreen} />
-      <Tab.Screen name="History" component={HistoryScreen} />
-      <Tab.Screen name="Requests" component={RequestsScreen} />
-      <Tab.Screen name="Settings" component={SettingsScreen} />
+      <Tab.Screen name="History" getComponent={() => HistoryScreen} />
+      <Tab.Screen name="Requests" getComponent={() => RequestsScreen} />
+      <Tab.Screen name="Settings" getComponent={() => SettingsScreen} />
     </Tab.Navigator>
   );
 }

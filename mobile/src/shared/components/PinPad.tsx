@@ -1,39 +1,32 @@
 import { PIN_LENGTH } from '@kinkeli/core';
-import { useEffect, type ReactNode } from 'react';
+import { memo, useCallback, useLayoutEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withSequence, withTiming } from 'react-native-reanimated';
 import type { Problem } from '../problem';
 import { fonts, radius, themed, tint, useCramped } from '../theme';
 import { Icon, type IconName } from './Icon';
+import { Shake } from './Shake';
 import { Text } from './Text';
 
-/** Shakes at each new problem. */
+/** Shakes at each new problem. Until then it does without Reanimated, which is slow to load. */
 export function PinDots({ filled, problem }: { filled: number; problem: Problem | null }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const shift = useSharedValue(0);
-  const shaking = useAnimatedStyle(() => ({ transform: [{ translateX: shift.get() }] }));
-
-  useEffect(() => {
-    if (problem) shift.set(withSequence(...[-10, 10, -7, 7, 0].map((to) => withTiming(to, { duration: 55 }))));
-  }, [problem, shift]);
-
-  return (
-    <Animated.View
-      accessible
-      role="img"
-      aria-label={t('pin.progress', { filled, total: PIN_LENGTH })}
-      aria-live="polite"
-      style={[styles.dots, shaking]}
-    >
+  const dots = (
+    <View style={styles.dots}>
       {Array.from({ length: PIN_LENGTH }, (_, index) => (
         <View
           key={index}
           style={[styles.dot, problem && filled === 0 && styles.wrong, index < filled && styles.filled]}
         />
       ))}
-    </Animated.View>
+    </View>
+  );
+
+  return (
+    <View accessible role="img" aria-label={t('pin.progress', { filled, total: PIN_LENGTH })} aria-live="polite">
+      {problem ? <Shake cause={problem}>{dots}</Shake> : dots}
+    </View>
   );
 }
 
@@ -70,6 +63,10 @@ function Key({ label, size, disabled, onPress, children }: KeyProps) {
   );
 }
 
+const DigitKey = memo(function DigitKey({ onKey, ...key }: Omit<KeyProps, 'onPress'> & Pick<KeypadProps, 'onKey'>) {
+  return <Key {...key} onPress={() => onKey(key.label)} />;
+});
+
 interface KeypadProps {
   /** A digit, or null to erase one. */
   onKey: (digit: string | null) => void;
@@ -82,9 +79,14 @@ export function Keypad({ onKey, disabled, corner }: KeypadProps) {
   const styles = useStyles();
   const { short } = useCramped();
   const size = short ? 56 : 76;
-  const digitKey = (digit: string) => (
-    <Key key={digit} label={digit} {...{ size, disabled }} onPress={() => onKey(digit)} />
-  );
+
+  // With a handler that never changes, a digit does not draw the ten keys again.
+  const latestOnKey = useRef(onKey);
+  useLayoutEffect(() => {
+    latestOnKey.current = onKey;
+  });
+  const onDigit = useCallback<typeof onKey>((digit) => latestOnKey.current(digit), []);
+  const digitKey = (digit: string) => <DigitKey key={digit} label={digit} {...{ size, disabled }} onKey={onDigit} />;
 
   return (
     <View style={{ gap: short ? 6 : 12 }}>

@@ -25,7 +25,18 @@ export function createI18n(deviceLanguages: string[]): i18n {
   const instance: i18n = createInstance({
     lng: deviceLanguages.find(isLanguage) ?? FALLBACK,
     fallbackLng: FALLBACK,
-    resources: { fr: { translation: fr }, en: { translation: en }, pt: { translation: pt } },
+    // Behind a getter, a language is loaded only when it is read.
+    resources: {
+      get fr() {
+        return { translation: fr };
+      },
+      get en() {
+        return { translation: en };
+      },
+      get pt() {
+        return { translation: pt };
+      },
+    },
     // React draws strings as text, and the receipt escapes its own, so a value needs only its direction contained.
     interpolation: { escape: isolated },
     initAsync: false,
