@@ -91,7 +91,10 @@ function againstNetwork(bank: Bank, { network, customers, contradicted, relisted
       .map((it) => it.end_to_end_id),
   );
   const isExcused = (fault, endToEndId) =>
-    fault === NO_FAULT || (fault.endsWith('the directory') && mayHaveCrossed.has(endToEndId));
+    fault === NO_FAULT ||
+    (fault.endsWith('the directory') && mayHaveCrossed.has(endToEndId)) ||
+    // The network cannot take the recall of a payment that only the operator has settled.
+    (fault.endsWith('no such transfer') && overruled.has(endToEndId));
   const ownerOf = (iban) => customers.find(({ accounts }) => accounts.some((account) => account.iban === iban)).name;
   const bookingOf = (row) =>
     row.kind === 'return' ? network.books.returns.get(returnOf(row)) : network.books.transfers.get(row.end_to_end_id);

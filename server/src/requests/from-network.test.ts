@@ -1,9 +1,10 @@
 import { DAY, MINUTE } from '@kinkeli/core';
 import { randomUUID } from 'node:crypto';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { setUpBank } from '../../test/bank';
 import { block } from '../admin/blocking';
 import { resolveTransfer } from '../transfers/resolve';
+import { askAboutTransfers } from '../transfers/sending';
 
 const bank = setUpBank();
 const position = { latitude: 14.79, longitude: -16.93 };
@@ -183,6 +184,19 @@ describe('with a position', () => {
     const { items } = await payer.call('listTransfers', { id: payer.accounts[0].id });
     expect(items.map(({ status }) => status)).toEqual(['settled', 'failed', 'failed']);
     expect(await payer.balances()).toEqual([[47_000, 47_000]]);
+  });
+
+  test('a transfer that never left spends its id if its status was asked for meanwhile', async () => {
+    const { payer, message, request } = await billed();
+    vi.spyOn(bank.network, 'send').mockImplementationOnce(async () => {
+      bank.advance(61_000);
+      await askAboutTransfers(bank.context);
+      return 'unreachable';
+    });
+    await pay(payer, request, { position });
+    await bank.idle();
+    expect(bank.network.sentOf('askStatus', message.endToEndId)).toHaveLength(1);
+    expect((await pay(payer, request, { position })).transfer.reference).not.toBe(message.endToEndId);
   });
 
   test('after a rejection it is paid only as a plain order', async () => {

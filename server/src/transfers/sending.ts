@@ -76,6 +76,10 @@ async function sendClaimed(context: Context, claimed: Claimed): Promise<void> {
   await transactBatched(context, rowsForTransfer(transfer), (work) => {
     const unsent = kind === 'return' ? work.transfers.find(id) : work.transfer('out', endToEndId);
     if (unsent?.status !== 'pending') return;
+    // A status question moves the due time. The network refuses an id that it was asked about before it arrived.
+    const request = work.requests.find(unsent.requestId);
+    if (request?.endToEndId === endToEndId && unsent.dueAt?.getTime() !== dueAt.getTime())
+      work.requests.change(request, { requester: null });
     if (delivery === 'unsendable') release(work, unsent, 'failed', 'PAYEE_NOT_FOUND');
     else failUnsent(work, unsent);
   });
