@@ -59,6 +59,8 @@ const TOGOLESE = 'TG53TG0090604310346500400070';
 test.each([
   'TG009 06043 103465004000 70',
   'rib : tg009-06043-103465004000-70',
+  'TG009 06043 103465004000/70',
+  'Mon RIB est TG009 / 06043 / 103465004000 / 70, merci',
   'Voici mon RIB TG009 06043 103465004000 70 pour le loyer',
   `Bonjour,\nmon IBAN : ${formatIban(TOGOLESE)} 5000 F merci`,
   `« ${TOGOLESE} »`,
@@ -68,6 +70,7 @@ test.each([
 
 test.each([
   ['TG009 06043 103465004000 71', 'RIB_KEY'],
+  ['TG009 06043 103465004000/71', 'RIB_KEY'],
   ['TG54 TG00 9060 4310 3465 0040 0070', 'IBAN_CHECK_DIGITS'],
   ['Mon IBAN TG54 TG00 9060 4310 3465 0040 0070', 'IBAN_CHECK_DIGITS'],
   ['TG5 TG00 9060 4310 3465 0040 0070', 'IBAN_LENGTH'],
@@ -90,7 +93,7 @@ test("a RIB's key makes the whole a multiple of 97, and no other key passes", ()
 });
 
 test('an IBAN or a RIB is unfinished at each key, and a foreign or overlong one is not', () => {
-  for (const text of [`IBAN: ${formatIban(TOGOLESE)}`, 'rib TG009 06043 103465004000 70'])
+  for (const text of [`IBAN: ${formatIban(TOGOLESE)}`, 'rib TG009 06043 103465004000/70'])
     for (let typed = 0; typed < text.length; typed++) expect(isStartOfIban(text.slice(0, typed))).toBe(true);
   expect(['FR', 'TG5é', `${TOGOLESE}1`, 'TG009 06043 103465004000 71'].filter(isStartOfIban)).toEqual([]);
 });

@@ -27,8 +27,10 @@ const RIB_LETTERS = '12345678912345678923456789';
 const ribKeyHolds = (rib: string): boolean =>
   mod97(rib.replace(/[A-Z]/g, (letter) => RIB_LETTERS.charAt(parseInt(letter, 36) - 10))) === 0;
 
+const numberIn = (text: string): string => compact(text).replace(LABEL, '').replaceAll('/', '');
+
 function readWhole(text: string): Parsed<string> {
-  const number = compact(text).replace(LABEL, '');
+  const number = numberIn(text);
   const country = number.slice(0, 2);
   if (number === '') return invalid('IBAN_REQUIRED');
   if (!/^[A-Z0-9]+$/.test(number)) return invalid('IBAN_CHARACTERS');
@@ -52,7 +54,7 @@ export const holdsIban = (text: string): boolean => readWhole(text).ok || ibansI
 
 /** Whether more typing could still make an IBAN or a RIB of it. */
 export function isStartOfIban(text: string): boolean {
-  const number = compact(text).replace(LABEL, '');
+  const number = numberIn(text);
   if (['IBAN', 'RIB', ...COUNTRIES].some((start) => start.startsWith(number))) return true;
   const read = readWhole(number);
   return !read.ok && read.error === 'IBAN_LENGTH' && number.length < IBAN_LENGTH;

@@ -17,7 +17,8 @@ const IBAN =
   spaced('0-9', 8) +
   spaced('A-Z0-9', 12) +
   spaced('0-9', 2);
-const RIB = ZONE + spaced('0-9', 22);
+/** Banks print a slash before the key, or between all four parts. */
+const RIB = `${ZONE}(?:(?: ?[./\\u2010-\\u2015-] ?| )?\\d){22}`;
 const FOREIGN_OR_MISTYPED = `[A-Z]{2}\\d\\d${spaced('A-Z', '0,4')}${spaced('0-9', '16,')}`;
 const ACCOUNTS = anyOf(`${IBAN}\\b`, `${RIB}\\b`, FOREIGN_OR_MISTYPED);
 
@@ -55,12 +56,22 @@ const digitRunsIn = (line: string): string[] =>
     .replace(/\d+([.-]\d+)+/g, (digits) => (isDate(digits) ? ';' : digits))
     .match(DIGIT_RUNS) ?? [];
 
+const ROUND_FIGURE = '[1-9](?:\\d{0,4}|\\d{0,2}(?:[ .]\\d{3})?[ .]\\d)00';
+const FIGURES_BESIDE = [new RegExp(`^${ROUND_FIGURE} `), new RegExp(` ${ROUND_FIGURE}$`), / [1-9]\d{0,4}00$/];
+
+/** An amount with no currency runs into the number beside it. Only a round one is told from a mistyped group. */
+function withoutAmount(run: string): string[] {
+  const numbers = FIGURES_BESIDE.map((figure) => run.replace(figure, '')).filter(isMobileSomewhere);
+  return isMobileSomewhere(run) || numbers.length === 0 ? [run] : numbers;
+}
+
 /** Each phone number once. One with a calling code counts even if it is foreign or cut short. */
 export function phonesIn(text: string): string[] {
   const numbers = text
     .split('\n')
     .flatMap(digitRunsIn)
     .flatMap((run) => (isMobileSomewhere(run) ? run : run.split(/\. | - | \(/)))
+    .flatMap(withoutAmount)
     .map((run) => (run.includes(')') ? run : run.replace('(', '')))
     .filter((run) => /^\(?(\+|002)/.test(run) || isMobileSomewhere(run))
     .filter((run) => !isDate(run) && !GROUPED_IN_THOUSANDS.test(run));
