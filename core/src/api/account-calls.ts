@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { done, listOf, type Calls } from './call';
-import { account, alias, bank, beneficiary, limits, notification, transfer, user } from './entities';
+import { account, alias, bank, beneficiary, limits, notification, scheduledPayment, transfer, user } from './entities';
 import { id, instant, sequence, wait } from './values';
 
 const overview = z.object({
@@ -18,6 +18,7 @@ const overview = z.object({
   beneficiaries: z.array(beneficiary),
   openRequests: z.int().describe('Received requests that await an answer.'),
   pausedSchedules: z.int().describe('Schedules that are `pausedForSafety`.'),
+  failedSchedules: z.array(scheduledPayment).describe('Schedules that a failed run has stopped.'),
   unread: z.int(),
   sequence: sequence.describe('The latest notification that this overview reflects.'),
   serverTime: instant,

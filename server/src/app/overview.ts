@@ -8,6 +8,7 @@ import { prepared } from '../database/statements';
 import type { Handlers } from '../http/handlers';
 import { readerOf, unreadFor } from '../notifications/reading';
 import { listBeneficiaries } from '../recipients/beneficiaries';
+import { presentSchedule } from '../schedules/rules';
 import { alertOptOuts } from '../store/tables/alerts';
 import { users } from '../store/tables/identity';
 import { requests } from '../store/tables/requests';
@@ -18,6 +19,12 @@ import { recentTransfers } from '../transfers/history';
 
 const userId = sql.placeholder('userId');
 
+const hasFailed = and(eq(schedules.userId, userId), eq(schedules.status, 'failed'));
+
+const readFailedSchedules = prepared((db) =>
+  db.select().from(schedules).where(hasFailed).prepare('overview_failed_schedules'),
+);
+
 const readCustomer = prepared((db) =>
   db
     .select({
@@ -27,6 +34,7 @@ const readCustomer = prepared((db) =>
         schedules,
         and(eq(schedules.userId, userId), eq(schedules.status, 'paused'), eq(schedules.suspect, true)),
       ),
+      failures: db.$count(schedules, hasFailed),
       openRequests: db.$count(
         requests,
         and(
@@ -61,7 +69,8 @@ export const getOverview: Handlers['getOverview'] = ({ pool, clock, settings }, 
         listBeneficiaries(tx, userId),
       ]);
       if (!found) throw new Error("A device's customer is missing");
-      const { user, optOuts, openRequests, pausedSchedules } = found;
+      const { user, optOuts, openRequests, pausedSchedules, failures } = found;
+      const failed = failures > 0 ? await readFailedSchedules(tx).execute({ userId }) : [];
       return {
         user: {
           id: user.id,
@@ -86,6 +95,7 @@ export const getOverview: Handlers['getOverview'] = ({ pool, clock, settings }, 
         beneficiaries,
         openRequests,
         pausedSchedules,
+        failedSchedules: failed.map((row) => presentSchedule(row, now)),
         unread: await unreadFor(tx, readerOf(caller, version), user),
         sequence: user.sequence,
         serverTime: now.toISOString(),

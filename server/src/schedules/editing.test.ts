@@ -32,6 +32,14 @@ async function failedOnThe31st() {
   return schedule;
 }
 
+test('the overview lists a failed schedule until it is restarted', async () => {
+  const schedule = await failedOnThe31st();
+  const failed = async () => (await schedule.payer.overview()).failedSchedules;
+  expect(await failed()).toMatchObject([{ id: schedule.id, nextRunAt: '2027-01-31', errorCode: 'INSUFFICIENT_FUNDS' }]);
+  await edit(schedule, { date: '2027-02-01' });
+  expect(await failed()).toEqual([]);
+});
+
 test('a new amount leaves a failed series stopped', async () => {
   const schedule = await failedOnThe31st();
   expect(await outlook(schedule, '2027-02-28')).toMatchObject({ willRun: false });
