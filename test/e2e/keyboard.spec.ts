@@ -17,6 +17,11 @@ test('a field that starts focused, on a page or in a sheet, stays in view when t
   await phone.tap('My QR');
   await phone.open('Fixed amount');
   await raiseKeyboard();
+  await phone.page.setViewportSize({ ...SMALL, height: 190 });
+  await phone.field('Amount').fill('2000001');
+  await expect(phone.text('above the limit per transfer')).toBeInViewport({ ratio: 1 });
+  await expect(phone.field('Amount')).toBeInViewport({ ratio: 1 });
+  await phone.page.setViewportSize(SMALL);
   await phone.tap('Close');
   await phone.back();
   await phone.lookUp(PAYEES.cheikh.phone);

@@ -81,3 +81,16 @@ test('a change of PIN holds, even when its reply is lost', async ({ awa }) => {
   await awa.sees('12 000 XOF sent of 5 000 000 XOF');
   await expect(awa.fact('Per transfer')).toHaveText('2 000 000 XOF');
 });
+
+test('the second tap of a double tap on Sign out does not answer its question', async ({ newPhone }) => {
+  const phone = await newPhone({ customer: 'awa', clock: true });
+  const yes = phone.page.getByRole('dialog').getByRole('button', { name: 'Sign out' });
+  await phone.tab('Settings');
+  await phone.button('Sign out').scrollIntoViewIfNeeded();
+  await phone.page.clock.pauseAt(Date.now() + 10_000);
+  await phone.tap('Sign out');
+  await yes.click({ force: true });
+  await phone.page.clock.resume();
+  await yes.click();
+  await phone.sees('Send me a code');
+});

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 const DOUBLE_TAP_TIME = 500;
 
-/** Covers the siblings before it as a screen opens, so that a second tap meant for the last screen misses them. */
+/** Covers the siblings before it as a screen or a sheet opens, so that a second tap on what opened it misses them. */
 export function DoubleTapGuard() {
   const [covering, setCovering] = useState(true);
   useEffect(() => {

@@ -84,4 +84,4 @@ export function FormScroll({
   );
 }
 
-const styles = StyleSheet.create({ frame: { flex: 1 }, tall: { flexGrow: 1 } });
+const styles = StyleSheet.create({ frame: { flexGrow: 1, flexShrink: 1 }, tall: { flexGrow: 1 } });

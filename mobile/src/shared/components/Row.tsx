@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, Switch, View } from 'react-native';
-import { brand, usePalette, type Tone } from '../theme';
+import { brand, palettes, usePalette, type Tone } from '../theme';
+import { useKeptInView } from './FormScroll';
 import { Icon, IconCircle, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -51,11 +52,19 @@ export function Row({ onPress, disabled, ...content }: Content & { onPress?: () 
 }
 
 export function RadioRow({ checked, onPress, ...content }: Content & { checked: boolean; onPress: () => void }) {
+  const [touched, setTouched] = useState(false);
+  const whole = useKeptInView(checked && touched ? 'visited' : null);
+  function choose() {
+    setTouched(true);
+    onPress();
+  }
   return (
-    <Touchable role="radio" aria-checked={checked} onPress={onPress} style={styles.row}>
-      <RowContent {...content} />
-      <Icon name={checked ? 'checkmark-circle' : 'ellipse-outline'} tone={checked ? 'primary' : 'muted'} size={24} />
-    </Touchable>
+    <View ref={whole} collapsable={false}>
+      <Touchable role="radio" aria-checked={checked} onPress={choose} style={styles.row}>
+        <RowContent {...content} />
+        <Icon name={checked ? 'checkmark-circle' : 'ellipse-outline'} tone={checked ? 'primary' : 'muted'} size={24} />
+      </Touchable>
+    </View>
   );
 }
 
@@ -79,7 +88,7 @@ export function SwitchRow({ value, onChange, disabled, ...content }: SwitchProps
         onValueChange={onChange}
         disabled={disabled}
         hitSlop={12}
-        trackColor={{ false: colors.muted, true: colors.primary }}
+        trackColor={{ false: palettes.light.muted, true: colors.primary }}
       />
     </View>
   );

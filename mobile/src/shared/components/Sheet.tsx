@@ -1,11 +1,13 @@
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { brand, GUTTER, radius, themed } from '../theme';
 import { Button, IconButton } from './Button';
 import { Group } from './Card';
+import { DoubleTapGuard } from './DoubleTapGuard';
+import { FormScroll } from './FormScroll';
 import { Overlay } from './Overlays';
 import { RadioRow } from './Row';
 import { Text } from './Text';
@@ -45,12 +47,7 @@ function Panel({ title, onClose, children }: Props) {
           </Text>
           <IconButton icon="close" tone="muted" label={t('common.close')} onPress={onClose} />
         </View>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.content, { paddingBottom: bottom + GUTTER }]}
-        >
-          {children}
-        </ScrollView>
+        <FormScroll style={[styles.content, { paddingBottom: bottom + GUTTER }]}>{children}</FormScroll>
       </Animated.View>
     </View>
   );
@@ -83,7 +80,10 @@ export function Question({ text, confirm, cancel, danger, onConfirm, children, .
     <Sheet {...sheet}>
       {!!text && <Text tone="muted">{text}</Text>}
       {children}
-      <Button kind={danger ? 'danger' : 'primary'} label={confirm} onPress={answerYes} />
+      <View>
+        <Button kind={danger ? 'danger' : 'primary'} label={confirm} onPress={answerYes} />
+        <DoubleTapGuard />
+      </View>
       <Button kind="link" label={cancel ?? t('common.cancel')} onPress={sheet.onClose} />
     </Sheet>
   );
