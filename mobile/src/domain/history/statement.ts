@@ -34,15 +34,16 @@ const STYLE = `
 export function statementTotals(
   { openingBalance, lines, closingBalance }: Statement,
   t: TFunction,
+  writeBalance = formatBalance,
 ): [string, string][] {
   const sum = (part: (line: StatementLine) => number) =>
     formatBalance(lines.reduce((all, line) => all + part(line), 0));
   return [
-    [t('statement.opening'), formatBalance(openingBalance)],
+    [t('statement.opening'), writeBalance(openingBalance)],
     [t('history.directions.in'), sum(({ amount }) => Math.max(amount, 0))],
     [t('history.directions.out'), sum(({ amount }) => Math.max(-amount, 0))],
     [t('statement.fees'), sum(({ fee }) => fee)],
-    [t('statement.closing'), formatBalance(closingBalance)],
+    [t('statement.closing'), writeBalance(closingBalance)],
   ];
 }
 

@@ -9,6 +9,7 @@ import { PickerField } from '../../../shared/components/Field';
 import { Notice, ProblemNotice } from '../../../shared/components/Notice';
 import { Placeholder } from '../../../shared/components/Placeholder';
 import { Summary } from '../../../shared/components/Summary';
+import { useBalances } from '../../../shared/components/useBalances';
 import { ignore } from '../../../shared/problem';
 import { useAccountSheet } from '../../common/components/AccountPickers';
 import { SubmitButton } from '../../common/components/Offline';
@@ -17,10 +18,13 @@ import { PeriodFields } from '../components/PeriodFields';
 
 function Totals({ statement }: { statement: Statement }) {
   const { t } = useTranslation();
+  const balances = useBalances();
   const count = statement.lines.length;
   return (
     <>
-      <Summary facts={[...statementTotals(statement, t), [t('statement.count'), groupDigits(count)]]} />
+      <Summary
+        facts={[...statementTotals(statement, t, balances.format), [t('statement.count'), groupDigits(count)]]}
+      />
       <Notice text={t(count === 0 ? 'statement.empty' : 'statement.settledOnly')} />
     </>
   );
