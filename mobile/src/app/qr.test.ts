@@ -114,6 +114,8 @@ describe('My QR', () => {
     expect(phone).toMatchObject({ keptAwake: true, captureBlocked: false });
 
     await press('Unlock');
+    await press('Forgot your PIN?');
+    await press('Back');
     expect(phone).toMatchObject({ keptAwake: false, captureBlocked: true });
     bank.hold('awaitNotifications')({ items: [paid(2)], unread: 2 });
     await enterPin();

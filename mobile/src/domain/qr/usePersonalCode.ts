@@ -13,9 +13,12 @@ export function usePersonalCode(account: Account | undefined, amount: number | u
 
 /** The code that a locked app can show: the one that was on My QR, or else the selected account's. */
 export function useLockedCode() {
-  const displayed = useAppSelector((state) => state.myQr.displayed);
+  const { displayed, putAway } = useAppSelector((state) => state.myQr);
   const unlockRefused = useAppSelector((state) => state.session.problem !== null);
   const { find, receiving } = useAccounts();
   const account = displayed ? find(displayed.accountId) : receiving.find(({ paymentAddress }) => paymentAddress);
-  return { code: usePersonalCode(account, displayed?.amount), staysOnScreen: displayed !== null && !unlockRefused };
+  return {
+    code: usePersonalCode(account, displayed?.amount),
+    staysOnScreen: displayed !== null && !putAway && !unlockRefused,
+  };
 }
