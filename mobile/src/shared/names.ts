@@ -11,8 +11,8 @@ export const initials = (name: string): string =>
     .join('')
     .toUpperCase();
 
-/** For a sentence, where a line must not end inside the number. */
-export const unbrokenPhone = (value: string): string => formatPhone(value).replaceAll(' ', '\u00a0');
+/** For a sentence, where a line must not end inside the number. A name is left as it is. */
+export const unbrokenPhone = (value: string): string => formatPhone(value).replace(/(\d) (?=\d)/g, '$1\u00a0');
 
 /** An alias as people write it, or an IBAN or a payment address with its middle hidden. */
 export const shortIdentifier = (value: string): string =>

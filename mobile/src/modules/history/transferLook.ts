@@ -1,6 +1,7 @@
 import { formatXof } from '@kinkeli/core';
 import type { Transfer } from '@kinkeli/core/api';
-import { shownStatus, type ShownStatus } from '../../domain/accounts/transfers';
+import type { TFunction } from 'i18next';
+import { returnedShare, shownStatus, type ShownStatus } from '../../domain/accounts/transfers';
 import { kindOf, KINDS } from '../../domain/history/kinds';
 import { UNKNOWN_LOOK, type Look } from '../common/looks';
 
@@ -34,4 +35,12 @@ export const didNotMove = ({ status }: Transfer) => status === 'rejected' || sta
 export function signedAmount(transfer: Transfer): string {
   const sign = transfer.direction === 'in' ? '+' : '−';
   return (didNotMove(transfer) ? '' : sign) + formatXof(transfer.amount);
+}
+
+/** The status as a row's badge and the detail state it. A return outweighs the payment's own. */
+export function statusBadge(t: TFunction, transfer: Transfer) {
+  const returned = returnedShare(transfer);
+  if (returned) return { label: t(`returns.${returned}.status`), tone: RETURNED_LOOK.tone };
+  const status = shownStatus(transfer);
+  return { label: t(`transfer.status.${status}`), tone: STATUS_LOOKS[status].tone };
 }

@@ -1,7 +1,8 @@
-import { formatPhone, formatXof } from '@kinkeli/core';
+import { formatXof } from '@kinkeli/core';
 import type { Notification } from '@kinkeli/core/api';
 import type { TFunction } from 'i18next';
 import type { IconName } from '../../shared/components/Icon';
+import { unbrokenPhone } from '../../shared/names';
 import type { Tone } from '../../shared/theme';
 import type { Navigation } from '../routes';
 
@@ -101,7 +102,7 @@ const kindOf = ({ type, event }: Notification): Kind => KIND_OF[type]?.[event ??
 export function present(notification: Notification, t: TFunction, navigation: Pick<Navigation, 'navigate'>) {
   const kind = kindOf(notification);
   const { icon, tone, subject } = KINDS[kind];
-  const facts = { name: formatPhone(notification.name ?? ''), amount: formatXof(notification.amount ?? 0) };
+  const facts = { name: unbrokenPhone(notification.name ?? ''), amount: formatXof(notification.amount ?? 0) };
   return {
     icon,
     tone,

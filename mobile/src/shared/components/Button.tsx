@@ -32,7 +32,12 @@ export function Button({ label, onPress, kind = 'primary', icon, small, grow, bu
       style={[styles.button, styles[kind], small && styles.small, grow && styles.grow]}
     >
       {busy ? <Spinner tone={tone} /> : icon && <Icon name={icon} tone={tone} />}
-      <Text variant="strong" tone={tone} centered style={[styles.label, kind === 'primary' && !small && styles.large]}>
+      <Text
+        variant="strong"
+        tone={tone}
+        centered
+        style={[styles.label, kind === 'primary' && !small && !grow && styles.large]}
+      >
         {label}
       </Text>
     </Touchable>

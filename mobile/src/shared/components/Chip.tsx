@@ -1,4 +1,4 @@
-import { brand, radius, themed, TOUCH } from '../theme';
+import { brand, radius, themed, TOUCH, useCramped } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -13,9 +13,10 @@ interface Props {
 /** A filter: it shows its present value, and opens the sheet that changes it. */
 export function Chip({ label, active, icon, onPress }: Props) {
   const styles = useStyles();
+  const { narrow } = useCramped();
   return (
     <Touchable onPress={onPress} style={[styles.chip, active && styles.active]}>
-      <Icon name={icon} tone={active ? 'onFill' : 'primary'} size={16} />
+      {!narrow && <Icon name={icon} tone={active ? 'onFill' : 'primary'} size={16} />}
       <Text variant="strong" tone={active ? 'onFill' : 'text'}>
         {label}
       </Text>

@@ -1,6 +1,6 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { radius, tint, useCramped, type Tone } from '../theme';
+import { radius, tint, TOUCH, useCramped, type Tone } from '../theme';
 import { IconButton } from './Button';
 import { Group } from './Card';
 import { Text } from './Text';
@@ -13,26 +13,30 @@ export type Fact = [
 
 interface Props {
   facts: Fact[];
-  /** Each value stands under its label, however short it is. */
-  stacked?: boolean;
   children?: ReactNode;
 }
 
 /** Facts with no value are left out. Its children are rows that go above them. */
-export function Summary({ facts, stacked, children }: Props) {
+export function Summary({ facts, children }: Props) {
   return (
     <Group>
       {children}
       {facts.map(([label, value, action], index) =>
         value ? (
-          <View key={index} style={styles.line}>
-            <View accessible style={[styles.fact, stacked && styles.stacked]}>
-              <Text tone="muted">{label}</Text>
-              <Text selectable variant="strong" style={styles.value}>
+          <View key={index}>
+            <View accessible style={[styles.fact, action && styles.stacked]}>
+              <Text tone="muted" style={action && styles.besideAction}>
+                {label}
+              </Text>
+              <Text selectable variant="strong" style={[styles.value, action && styles.long]}>
                 {value}
               </Text>
             </View>
-            {action && <IconButton {...action} />}
+            {action && (
+              <View style={styles.action}>
+                <IconButton {...action} />
+              </View>
+            )}
           </View>
         ) : null,
       )}
@@ -54,9 +58,7 @@ export function AmountBox({ label, amount, tone = 'primary' }: { label: string; 
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center' },
   fact: {
-    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
@@ -67,6 +69,10 @@ const styles = StyleSheet.create({
   },
   stacked: { flexDirection: 'column', flexWrap: 'nowrap', alignItems: 'flex-start' },
   value: { flexShrink: 1, maxWidth: '100%' },
+  // An action stands beside its label, which leaves a whole line for a reference's 35 characters.
+  action: { position: 'absolute', top: -1, right: 2 },
+  besideAction: { marginRight: TOUCH, marginBottom: 2 },
+  long: { fontSize: 14 },
   box: {
     gap: 2,
     padding: 14,

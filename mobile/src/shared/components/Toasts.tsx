@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
-import { GUTTER, shadow, type Tone } from '../theme';
+import { GUTTER, shadow, themed, type Tone } from '../theme';
 import { IconButton } from './Button';
 import { Card } from './Card';
 import type { IconName } from './Icon';
@@ -23,6 +23,7 @@ export function showToast(message: Message) {
 
 function MessageToast({ onPress, ...message }: Message) {
   const { t } = useTranslation();
+  const styles = useStyles();
   function open() {
     Toast.hide();
     onPress?.();
@@ -51,7 +52,8 @@ export function Toasts() {
   return <Toast type="message" config={config} topOffset={useSafeAreaInsets().top + 8} />;
 }
 
-const styles = StyleSheet.create({
+const useStyles = themed((colors) => ({
   frame: { alignSelf: 'stretch', paddingHorizontal: GUTTER },
-  card: { boxShadow: shadow.raised },
-});
+  // In the dark theme the shadow alone does not set it off.
+  card: { borderColor: `${colors.muted}80`, boxShadow: shadow.raised },
+}));

@@ -1,4 +1,3 @@
-import { formatPhone } from '@kinkeli/core';
 import type { Account } from '@kinkeli/core/api';
 import { useTranslation } from 'react-i18next';
 import { useUser } from '../../../domain/accounts/useAccounts';
@@ -6,14 +5,15 @@ import { useBank } from '../../../domain/settings/useSettings';
 import { Button } from '../../../shared/components/Button';
 import { Hero } from '../../../shared/components/Hero';
 import { Notice } from '../../../shared/components/Notice';
-import { useAppNavigation } from '../../routes';
+import { unbrokenPhone } from '../../../shared/names';
+import { useContactBank } from '../useContactBank';
 
 /** Stands in for something that only the bank can make possible, and says how to reach the bank. */
 export function AskTheBank({ about }: { about: 'record' | 'address' | 'closed' }) {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
+  const contactBank = useContactBank();
   const { bank } = useBank();
-  const call = bank && t('askTheBank.call', { phone: formatPhone(bank.supportPhone).replaceAll(' ', '\u00a0') });
+  const call = bank && t('askTheBank.call', { phone: unbrokenPhone(bank.supportPhone) });
   return (
     <Hero
       alone
@@ -22,16 +22,13 @@ export function AskTheBank({ about }: { about: 'record' | 'address' | 'closed' }
       title={t(`askTheBank.${about}.title`)}
       text={[t(`askTheBank.${about}.text`), call].join(' ').trim()}
     >
-      <Button small label={t('support.contact')} onPress={() => navigation.navigate('Support')} />
+      <Button small {...contactBank} />
     </Hero>
   );
 }
 
 export function SupportNotice({ text }: { text: string }) {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const action = { label: t('support.contact'), onPress: () => navigation.navigate('Support') };
-  return <Notice tone="warning" text={text} action={action} />;
+  return <Notice tone="warning" text={text} action={useContactBank()} />;
 }
 
 /** Shows nothing to a customer whose record is complete. */

@@ -2,16 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { Notice, type Action } from '../../../shared/components/Notice';
 import { describeProblem } from '../../../shared/i18n/describe';
 import type { Problem } from '../../../shared/problem';
-import { useAppNavigation } from '../../routes';
+import { useContactBank } from '../useContactBank';
 
 /** The bank can end a wait, and correct a record or a contact. */
 const BANK_CAN_HELP: Problem['errorCode'][] = ['RATE_LIMITED', 'MATCH_FAILED', 'CODE_NOT_SENT'];
-
-export function useContactBank(): Action {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  return { label: t('support.contact'), onPress: () => navigation.navigate('Support') };
-}
 
 interface Props {
   problem: Problem | null;

@@ -12,7 +12,8 @@ import { Text } from '../../../shared/components/Text';
 import { unbrokenPhone } from '../../../shared/names';
 import type { Problem } from '../../../shared/problem';
 import { TOUCH } from '../../../shared/theme';
-import { CodeProblem, useContactBank } from './CodeProblem';
+import { useContactBank } from '../useContactBank';
+import { CodeProblem } from './CodeProblem';
 import { Screen } from './Screen';
 
 const NO_VERDICT: Problem['errorCode'][] = ['UNREACHABLE', 'SERVICE_UNAVAILABLE', 'INTERNAL_ERROR'];

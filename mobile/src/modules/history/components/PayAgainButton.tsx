@@ -20,7 +20,7 @@ export function PayAgainButton({ transfer }: { transfer: Transfer }) {
         icon="repeat"
         label={t('recipient.payAgain')}
         disabled={offline}
-        onPress={() => navigation.push('Recipient', { draft })}
+        onPress={() => navigation.navigate('Recipient', { draft })}
       />
     )
   );

@@ -2,12 +2,12 @@ import { formatXof } from '@kinkeli/core';
 import type { Transfer } from '@kinkeli/core/api';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { returnedShare, shownStatus } from '../../../domain/accounts/transfers';
+import { shownStatus } from '../../../domain/accounts/transfers';
 import { useDates } from '../../../domain/accounts/useDates';
 import { kindOf } from '../../../domain/history/kinds';
 import { MoneyRow } from '../../common/components/MoneyRow';
 import { useAppNavigation } from '../../routes';
-import { didNotMove, RETURNED_LOOK, rowLook, signedAmount, STATUS_LOOKS } from '../transferLook';
+import { didNotMove, rowLook, signedAmount, statusBadge } from '../transferLook';
 
 export const TransferRow = memo(function TransferRow({ transfer, withDay }: { transfer: Transfer; withDay?: boolean }) {
   const { t } = useTranslation();
@@ -15,7 +15,6 @@ export const TransferRow = memo(function TransferRow({ transfer, withDay }: { tr
   const dates = useDates();
   const { id, direction, createdAt, reason, amount, fee } = transfer;
   const status = shownStatus(transfer);
-  const returned = returnedShare(transfer);
   const kind = kindOf(transfer);
   const kindName = kind !== 'payment' && t(`transfer.kinds.${kind}.name`);
   // A posting's label says what it is, and the name of its kind would crowd the day out.
@@ -33,11 +32,7 @@ export const TransferRow = memo(function TransferRow({ transfer, withDay }: { tr
       note={charged ? t('transfer.withFee', { fee: formatXof(fee), total: formatXof(amount + fee) }) : undefined}
       amount={signedAmount(transfer)}
       struck={didNotMove(transfer)}
-      badge={
-        returned
-          ? { label: t(`returns.${returned}.status`), tone: RETURNED_LOOK.tone }
-          : { label: t(`transfer.status.${status}`), tone: STATUS_LOOKS[status].tone }
-      }
+      badge={statusBadge(t, transfer)}
       onPress={() => navigation.navigate('Transaction', { id })}
     />
   );

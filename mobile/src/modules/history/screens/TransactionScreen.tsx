@@ -7,9 +7,11 @@ import { useDates } from '../../../domain/accounts/useDates';
 import { hasReceipt, kindOf, KINDS } from '../../../domain/history/kinds';
 import { useReceipt, useTransaction } from '../../../domain/history/useTransaction';
 import { Button } from '../../../shared/components/Button';
+import { Card } from '../../../shared/components/Card';
 import { Hero } from '../../../shared/components/Hero';
 import { ProblemNotice } from '../../../shared/components/Notice';
 import { Placeholder } from '../../../shared/components/Placeholder';
+import { Row } from '../../../shared/components/Row';
 import { AmountBox, Summary } from '../../../shared/components/Summary';
 import { formatFee } from '../../../shared/money';
 import { shortIdentifier } from '../../../shared/names';
@@ -20,7 +22,7 @@ import { MoneyBackOffer } from '../../returns/components/MoneyBackOffer';
 import { Story } from '../../returns/components/Story';
 import { useAppNavigation, type ScreenProps } from '../../routes';
 import { PayAgainButton } from '../components/PayAgainButton';
-import { didNotMove, RETURNED_LOOK, rowLook, signedAmount, STATUS_LOOKS } from '../transferLook';
+import { didNotMove, RETURNED_LOOK, rowLook, signedAmount, STATUS_LOOKS, statusBadge } from '../transferLook';
 
 function Outcome({ transfer }: { transfer: Transfer }) {
   const { t } = useTranslation();
@@ -59,13 +61,13 @@ function Details({ transfer }: { transfer: Transfer }) {
   const dates = useDates();
   const copyable = useCopyable();
   const { labelOf } = useAccounts();
+  const { counterpartyName: name, institution } = transfer;
   const ordered = dates.moment(transfer.createdAt);
   const completed = transfer.settledAt && isPaid(transfer) && dates.moment(transfer.settledAt);
   const outgoing = transfer.direction === 'out';
   // A correction or a posting has no payer, payee or method of its own.
   const betweenHolders = KINDS[kindOf(transfer)].receipt;
   const byNumber = outgoing && transfer.method === 'iban' && !parseIban(transfer.counterpartyId).ok;
-  const returned = returnedShare(transfer);
   const charged = outgoing && !didNotMove(transfer) && (betweenHolders || transfer.fee > 0);
 
   return (
@@ -76,14 +78,21 @@ function Details({ transfer }: { transfer: Transfer }) {
         amount={signedAmount(transfer)}
         tone={hasOutcome(transfer) && !isPaid(transfer) ? 'muted' : 'primary'}
       />
+      <Card>
+        {transfer.kind === 'posting' ? (
+          <Row icon={KINDS.posting.icon} title={name} subtitle={institution} />
+        ) : (
+          <PayeeRow {...{ name, institution }} />
+        )}
+      </Card>
       <Story payment={transfer} />
       <PayAgainButton transfer={transfer} />
-      <MoneyBackOffer small payment={transfer} />
+      <MoneyBackOffer payment={transfer} />
       <LinkTo id={transfer.correctionId} label={t('transfer.seeCorrection')} />
       <LinkTo id={transfer.originalId} label={t('transfer.seeOriginal')} />
       <Summary
         facts={[
-          [t('facts.status'), t(returned ? `returns.${returned}.status` : `transfer.status.${shownStatus(transfer)}`)],
+          [t('facts.status'), statusBadge(t, transfer).label],
           [t(outgoing ? 'facts.payee' : 'facts.payer'), betweenHolders && shortIdentifier(transfer.counterpartyId)],
           [t('facts.yourAccount'), labelOf(transfer.fromAccountId)],
           [t('facts.fee'), charged && formatFee(t, transfer.fee)],
@@ -97,9 +106,7 @@ function Details({ transfer }: { transfer: Transfer }) {
           [t('facts.settledAt'), completed],
           copyable(t('facts.reference'), transfer.reference),
         ]}
-      >
-        <PayeeRow name={transfer.counterpartyName} institution={transfer.institution} />
-      </Summary>
+      />
     </>
   );
 }

@@ -76,7 +76,7 @@ export function Carousel({ cards, index, onIndex }: Props) {
 }
 
 const useStyles = themed((colors) => ({
-  window: { overflow: 'hidden', marginHorizontal: -GUTTER, marginBottom: -12 },
+  window: { overflow: 'hidden', marginHorizontal: -GUTTER, marginBottom: -18 },
   track: { flexDirection: 'row', gap: GAP, paddingHorizontal: GUTTER, paddingBottom: 20 },
   dots: {
     minWidth: 2 * TOUCH,
@@ -87,7 +87,6 @@ const useStyles = themed((colors) => ({
     justifyContent: 'center',
     gap: 6,
     marginTop: -26,
-    marginBottom: -6,
   },
   dot: { width: 6, height: 6, borderRadius: radius.round, backgroundColor: colors.muted },
   current: { width: 20, backgroundColor: colors.primary },

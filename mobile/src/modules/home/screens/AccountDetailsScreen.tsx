@@ -55,12 +55,12 @@ export function AccountDetailsScreen({ navigation }: ScreenProps<'AccountDetails
       }
     >
       <AccountStatusNotice status={account.status} />
-      <Summary stacked facts={particulars}>
+      <Summary facts={particulars}>
         <Row icon={iconOf(account)} title={nameOf(account)} subtitle={bank} />
       </Summary>
       {shortcuts.length > 0 && (
         <Section title={t('details.instant')}>
-          <Summary stacked facts={shortcuts} />
+          <Summary facts={shortcuts} />
         </Section>
       )}
       <Group>

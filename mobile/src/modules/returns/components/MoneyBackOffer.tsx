@@ -6,7 +6,7 @@ import { useAppNavigation } from '../../routes';
 import { RecallCard } from './RecallCard';
 
 /** Whichever way of getting or giving a payment back is open to the user, if any. */
-export function MoneyBackOffer({ payment, small }: { payment: Transfer; small?: boolean }) {
+export function MoneyBackOffer({ payment }: { payment: Transfer }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const offer = useOffer(payment);
@@ -14,7 +14,7 @@ export function MoneyBackOffer({ payment, small }: { payment: Transfer; small?: 
   return (
     offer && (
       <Button
-        small={small}
+        small
         kind="secondary"
         icon="arrow-undo-outline"
         label={t(offer === 'recall' ? 'returns.ask.action' : 'returns.give.action')}

@@ -109,8 +109,8 @@ const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'center', marginVertical: -12, marginLeft: 4 },
   title: { flex: 1 },
   strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -GUTTER, marginBottom: 4 },
-  tiles: { paddingHorizontal: 8 },
+  tiles: { paddingHorizontal: 4 },
   own: { flexDirection: 'row' },
-  tile: { minWidth: 68, maxWidth: 120, marginHorizontal: 6 },
+  tile: { minWidth: 68, maxWidth: 120, marginHorizontal: 8 },
   mark: { height: MARK_SIZE, alignItems: 'center', justifyContent: 'center', marginBottom: 6 },
 });

@@ -14,6 +14,7 @@ import { useBalances } from '../../../shared/components/useBalances';
 import { formatFee } from '../../../shared/money';
 import { PayeeRow } from '../../common/components/PayeeRow';
 import { Screen } from '../../common/components/Screen';
+import { useContactBank } from '../../common/useContactBank';
 import { useCopyable } from '../../common/useCopyable';
 import { RETURNED_LOOK, STATUS_LOOKS } from '../../history/transferLook';
 import { MoneyBackOffer } from '../../returns/components/MoneyBackOffer';
@@ -34,6 +35,7 @@ export function ResultScreen({ navigation, route }: ScreenProps<'Result'>) {
   const { labelOf } = useAccounts();
   const { payment, transfer, outcome, known, unpaid, cause } = useResult(route.params.paymentKey, useIsFocused());
   const copyable = useCopyable();
+  const contactBank = useContactBank();
   const receipt = useReceipt(transfer);
   if (!payment) return null;
 
@@ -85,6 +87,7 @@ export function ResultScreen({ navigation, route }: ScreenProps<'Result'>) {
       </Summary>
       {receipt.share && (
         <Button
+          small
           kind="secondary"
           icon="share-outline"
           label={t('receipt.share')}
@@ -95,6 +98,7 @@ export function ResultScreen({ navigation, route }: ScreenProps<'Result'>) {
       {transfer && <MoneyBackOffer payment={transfer} />}
       {unpaid && !earlierId && (
         <Button
+          small
           kind="secondary"
           icon="paper-plane-outline"
           label={t(returnOf ? 'returns.retry' : 'result.newPayment')}
@@ -103,7 +107,7 @@ export function ResultScreen({ navigation, route }: ScreenProps<'Result'>) {
           }
         />
       )}
-      {unpaid && <Button kind="link" label={t('support.contact')} onPress={() => navigation.navigate('Support')} />}
+      {unpaid && <Button kind="link" {...contactBank} />}
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { formatPhone, parseContact, type Country } from '@kinkeli/core';
+import { parseContact, type Country } from '@kinkeli/core';
 import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
@@ -11,6 +11,7 @@ import { useLanguage } from '../../../domain/settings/useSettings';
 import { useClearOnEdit } from '../../../domain/store/useClearOnEdit';
 import { Button } from '../../../shared/components/Button';
 import { Notice } from '../../../shared/components/Notice';
+import { unbrokenPhone } from '../../../shared/names';
 import { problemIn } from '../../../shared/problem';
 import { AliasField } from '../../common/components/AliasField';
 import { CodeProblem } from '../../common/components/CodeProblem';
@@ -39,7 +40,7 @@ function AwaitedCodeNotice({ recovery, asking }: { recovery: boolean; asking: bo
     identity
       ? navigation.navigate('RecoveryCode', { identity, challenge })
       : navigation.navigate('SignInCode', { contact: sentTo, challenge, recovery });
-  const text = t('code.awaited', { contact: formatPhone(sentTo).replaceAll(' ', '\u00a0') });
+  const text = t('code.awaited', { contact: unbrokenPhone(sentTo) });
   return <Notice icon="chatbubble-ellipses-outline" text={text} action={{ label: t('code.enterIt'), onPress }} />;
 }
 

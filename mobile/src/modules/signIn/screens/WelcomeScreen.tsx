@@ -1,4 +1,4 @@
-import { formatPhone, LANGUAGES } from '@kinkeli/core';
+import { LANGUAGES } from '@kinkeli/core';
 import { StatusBar } from 'expo-status-bar';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -12,6 +12,7 @@ import { Segmented } from '../../../shared/components/Segmented';
 import { Text } from '../../../shared/components/Text';
 import { LANGUAGE_NAMES } from '../../../shared/i18n/createI18n';
 import { describeProblem } from '../../../shared/i18n/describe';
+import { unbrokenPhone } from '../../../shared/names';
 import type { Problem } from '../../../shared/problem';
 import { brand, GUTTER, radius, useCramped } from '../../../shared/theme';
 import type { ScreenProps } from '../../routes';
@@ -20,7 +21,8 @@ import { ContactStep } from '../components/ContactStep';
 function SignedOutNotice({ problem }: { problem: Problem }) {
   const { t } = useTranslation();
   const { bank } = useBank();
-  const contact = bank && t('welcome.contactBank', { phone: formatPhone(bank.supportPhone), email: bank.supportEmail });
+  const contact =
+    bank && t('welcome.contactBank', { phone: unbrokenPhone(bank.supportPhone), email: bank.supportEmail });
   return <Notice tone="warning" text={[describeProblem(t, problem), contact].join(' ').trim()} />;
 }
 
