@@ -3,6 +3,7 @@ import { serverNow } from '../accounts/selectors';
 import { aliasOfferAnswered } from '../accounts/slice';
 import { useAccounts } from '../accounts/useAccounts';
 import { useAppDispatch, useAppSelector, useServices } from '../store/hooks';
+import { untilAnswered } from '../store/retry';
 import type { State } from '../store/state';
 import { useTask } from '../store/useTask';
 
@@ -23,7 +24,7 @@ export function useAliasOffer(onAccepted: (alias: Alias) => void) {
   const close = () => void dispatch(aliasOfferAnswered());
   const accept = () =>
     run(
-      () => api.aliases.acceptOffer(account.id),
+      () => untilAnswered(() => api.aliases.acceptOffer(account.id)),
       (alias) => {
         close();
         onAccepted(alias);

@@ -3,6 +3,7 @@ import { ignore } from '../../shared/problem';
 import { refreshOverview } from '../accounts/refresh';
 import { beneficiaryRemoved } from '../accounts/slice';
 import { useAppDispatch, useAppSelector, useServices } from '../store/hooks';
+import { unlessGone, untilAnswered } from '../store/retry';
 import type { Thunk } from '../store/state';
 import { useTask } from '../store/useTask';
 
@@ -21,6 +22,10 @@ export function useBeneficiaries() {
     beneficiaries: useAppSelector((state) => state.accounts.beneficiaries),
     busy,
     problem,
-    remove: (id: string) => run(() => api.transfers.removeBeneficiary(id).then(() => dispatch(beneficiaryRemoved(id)))),
+    remove: (id: string) =>
+      run(async () => {
+        await untilAnswered(() => api.transfers.removeBeneficiary(id)).catch(unlessGone);
+        dispatch(beneficiaryRemoved(id));
+      }),
   };
 }

@@ -1,8 +1,8 @@
 import type { BlockedRequester } from '@kinkeli/core/api';
-import { hasCode } from '../../shared/problem';
 import { useServices } from '../store/hooks';
 import { listingOf } from '../store/listing';
 import { reads } from '../store/reads';
+import { unlessGone, untilAnswered } from '../store/retry';
 import { useTask } from '../store/useTask';
 
 export function useBlockedRequesters() {
@@ -10,11 +10,8 @@ export function useBlockedRequesters() {
   const { run, busy, problem } = useTask();
   const listing = listingOf<BlockedRequester>(reads.useBlockedRequestersQuery());
 
-  /** One that is already gone, as after a lost reply, counts as unblocked. */
   async function unblock(id: string) {
-    await api.requests.unblock(id).catch((error: unknown) => {
-      if (!hasCode(error, 'NOT_FOUND')) throw error;
-    });
+    await untilAnswered(() => api.requests.unblock(id)).catch(unlessGone);
     await listing.refresh();
   }
 

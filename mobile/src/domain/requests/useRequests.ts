@@ -10,6 +10,7 @@ import { quoteOrder, wantsPosition, type QuotedOrder } from '../payments/order';
 import { useAppDispatch, useAppSelector, useServices } from '../store/hooks';
 import { pagedListingOf, statusOf } from '../store/listing';
 import { reads } from '../store/reads';
+import { untilAnswered } from '../store/retry';
 import { useTask } from '../store/useTask';
 
 export const useOpenRequestCount = () => useAppSelector((state) => state.accounts.openRequests);
@@ -73,7 +74,7 @@ export function useRequestAnswer(listed: PaymentRequest, onQuoted: (quoted: Quot
   const change = (how: Answer, call: () => Promise<PaymentRequest>) =>
     give(
       how,
-      () => call().finally(() => dispatch(catchUpOnRequests())),
+      () => untilAnswered(call).finally(() => dispatch(catchUpOnRequests())),
       (reply) => setAnswered({ to: listed, reply }),
     );
 

@@ -1,10 +1,10 @@
 import type { Signer } from '../../services/signer';
-import { hasCode } from '../../shared/problem';
 import { useAuthoriser } from '../session/useAuthoriser';
 import { useAppDispatch } from '../store/hooks';
 import { readAgain } from '../store/reads';
+import { unlessGone } from '../store/retry';
 
-/** Removes an item, with a proof. One that is already gone, as after a lost reply, counts as removed. */
+/** Removes an item, with a proof. */
 export function useRemoval(list: 'aliases' | 'devices') {
   const dispatch = useAppDispatch();
   const authoriser = useAuthoriser();
@@ -12,9 +12,7 @@ export function useRemoval(list: 'aliases' | 'devices') {
   const remove = (text: string, call: (signer: Signer) => Promise<unknown>) =>
     authoriser.authorise({ text }, (signer) =>
       call(signer)
-        .catch((error: unknown) => {
-          if (!hasCode(error, 'NOT_FOUND')) throw error;
-        })
+        .catch(unlessGone)
         .finally(() => dispatch(readAgain(list))),
     );
 

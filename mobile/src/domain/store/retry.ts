@@ -28,3 +28,8 @@ export async function untilAnswered<Result>(call: () => Promise<Result>): Promis
     }
   }
 }
+
+/** Catches a removal's failure. What is already gone, as after a lost reply, counts as removed. */
+export function unlessGone(error: unknown): void {
+  if (!hasCode(error, 'NOT_FOUND')) throw error;
+}
