@@ -1,11 +1,11 @@
 import type { ExpoConfig } from 'expo/config';
 import { AndroidConfig, withAndroidManifest, type ConfigPlugin } from 'expo/config-plugins';
+import { identifier } from './listing.json';
 import en from './locales/en.json';
 import fr from './locales/fr.json';
 import pt from './locales/pt.json';
 import { version } from './package.json';
 
-const IDENTIFIER = 'com.kinkeli.app';
 const BLUE = '#1E5FA8';
 const locales = { fr, en, pt };
 
@@ -38,7 +38,7 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   locales,
   ios: {
-    bundleIdentifier: IDENTIFIER,
+    bundleIdentifier: identifier,
     infoPlist: {
       ...fr.ios,
       CFBundleDevelopmentRegion: 'fr',
@@ -47,7 +47,7 @@ const config: ExpoConfig = {
     },
   },
   android: {
-    package: IDENTIFIER,
+    package: identifier,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BLUE },
     allowBackup: false,
     blockedPermissions: UNUSED_PERMISSIONS.map((name) => `android.permission.${name}`),

@@ -11,6 +11,8 @@ export async function visitCounter({ phone, stop, customer: to, payee, amount }:
   await phone.tap(t('home.actions.myQr'));
   const ownCode = await phone.fileFrom(() => phone.tap(t('common.share')));
   await phone.open(t('myQr.fixedAmount'));
+  await phone.field(t('facts.amount')).fill('2000001');
+  await stop('my-qr-amount-error', 'errors.AMOUNT_ABOVE_LIMIT');
   await phone.field(t('facts.amount')).fill('1500');
   await phone.tap(t('myQr.setAmount'));
   for (const from of ['cheikh', 'mariama']) await world.moneyIn({ to, from, amount: 1500, method: 'qr' });

@@ -15,7 +15,8 @@ async function endUnwatched({ phone, stop, payee, amount }: Tour) {
     await goHome(phone);
   }
   answer();
-  await phone.button(phone.t('common.dismiss')).nth(1).waitFor();
+  await phone.sees(phone.t('home.rejected').split('. ').at(-1));
+  await phone.seesNo(phone.t('transfer.status.pending'));
   await phone.page.clock.fastForward(10 * SECOND);
   await stop('home-outcomes', 'common.details');
 }

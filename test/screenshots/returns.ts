@@ -23,6 +23,7 @@ async function askForItBack(tour: Tour) {
   await stop('recall', 'returns.ask.why');
   await phone.choose(t('returns.reasons.fraud'));
   await stop('recall-fraud', 'support.contact');
+  await expect(phone.page.getByRole('radio', { checked: true })).toBeInViewport();
   await sendAndAnswer('refuse');
   await phone.tap(t('returns.ask.action'));
   await phone.choose(t('returns.reasons.not_delivered'));
@@ -34,6 +35,12 @@ async function beAsked(tour: Tour) {
   const { phone, stop, customer, payee, amount, reason } = tour;
   const { t, world } = phone;
   const { endToEndId } = await world.moneyIn({ to: customer, from: payee, amount, reason });
+  await afterToast(tour, 'received');
+  await phone.open(PAYEES[payee].name);
+  await stop('transaction-received', 'returns.give.action');
+  await phone.tap(t('returns.give.action'));
+  await stop('return-unasked', 'returns.give.safety');
+  await goHome(phone);
   await world.recallIn({ endToEndId });
   await afterToast(tour, 'recall_received');
   await stop('home-recall', 'returns.reasons.wrong_payee');

@@ -142,7 +142,7 @@ async function badOutcomes({ phone, stop, payee, amount }: Tour) {
   await phone.page.clock.fastForward(10 * SECOND);
 }
 
-async function failedSchedule({ phone, stop, amount }: Tour) {
+async function failedSchedule({ phone, stop, customer, payee, amount }: Tour) {
   await phone.lookUp(PAYEES.boubacar.phone);
   await phone.page.getByRole('switch').click();
   await phone.choose(phone.t('schedule.repeats.weekly'));
@@ -153,6 +153,16 @@ async function failedSchedule({ phone, stop, amount }: Tour) {
   await phone.world.advanceClock({ to: new Date(tomorrowAtNine) });
   await phone.relaunch();
   await phone.enterPin();
+  await phone.sees(phone.t('home.runFailed').split('  ')[0]);
+  await phone.world.claimIn({ to: customer });
+  const { endToEndId } = await phone.world.moneyIn({ to: customer, from: payee, amount });
+  await phone.world.recallIn({ endToEndId });
+  await phone.sees(phone.t('notifications.kinds.recall_received.title'));
+  await phone.page.clock.fastForward(10 * SECOND);
+  await stop('home-notices-folded', 'common.details');
+  await phone.tap(new RegExp(phone.t('home.moreNotices_other', { count: '\\d' })));
+  await stop('home-notices-open', 'home.fewerNotices');
+  await phone.tap(phone.t('home.fewerNotices'));
   await phone.tap(phone.t('home.actions.scheduled'));
   await phone.open(new RegExp(`XOF.*${phone.t('schedule.status.failed')}`));
   await phone.page.clock.fastForward(10 * SECOND);

@@ -39,6 +39,8 @@ export const outside: Outside = {
 
     platform: 'android',
     model: 'Browser',
+    // A browser gets the newest app by loading the page again.
+    storeUrl: window.location.href,
     secrets,
     biometrics,
     screen,

@@ -1,9 +1,12 @@
 import { enrolAnotherFinger, phone } from '../../test/phone';
 import { MINUTE } from '@kinkeli/core';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { beAway, enterPin, launch, openConfirm, openHome, press, relaunch, type, wait } from '../../test/app';
+import { Linking, Platform } from 'react-native';
+import { beAway, enterPin, launch, openConfirm, openHome, press, relaunch, signIn, type, wait } from '../../test/app';
 import { bank, noReply, refusal } from '../../test/bank';
 import { NOW, overview } from '../../test/samples';
+
+jest.mock('../../listing.json', () => ({ identifier: 'example.bank.app', appleId: '1234567890' }));
 
 const sees = (text) => expect(screen.getByText(text)).toBeOnTheScreen();
 const inputsOf = (name) => bank.callsTo(name).map(({ input }) => input);
@@ -177,4 +180,16 @@ describe('Settings', () => {
     for (const text of ['Left to send until then', '70 000 XOF', 'Your limits after that']) sees(text);
     expect(screen.queryByText(/sent of/)).toBeNull();
   });
+});
+
+test("an app that is too old leads to its page in the phone's store", async () => {
+  bank.answers.getOverview = refusal(403, 'UPDATE_REQUIRED');
+  await launch();
+  await signIn('Update now');
+  expect(Linking.openURL).toHaveBeenLastCalledWith(
+    Platform.select({
+      ios: 'https://apps.apple.com/app/id1234567890',
+      android: 'https://play.google.com/store/apps/details?id=example.bank.app',
+    }),
+  );
 });

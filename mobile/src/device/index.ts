@@ -1,5 +1,6 @@
 import { modelName } from 'expo-device';
 import { Linking, Platform } from 'react-native';
+import listing from '../../listing.json';
 import type { Device } from '../services/device';
 import { biometrics } from './biometrics';
 import { camera } from './camera';
@@ -16,11 +17,15 @@ import { system } from './system';
 
 const isIos = Platform.OS === 'ios';
 
+const APP_STORE_URL = listing.appleId ? `https://apps.apple.com/app/id${listing.appleId}` : null;
+const PLAY_STORE_URL = `https://play.google.com/store/apps/details?id=${listing.identifier}`;
+
 /** The phone itself. Several of these modules throw when a browser loads them. */
 export const device: Device = {
   ...system,
   platform: isIos ? 'ios' : 'android',
   model: modelName || (isIos ? 'iPhone' : 'Android'),
+  storeUrl: isIos ? APP_STORE_URL : PLAY_STORE_URL,
   secrets,
   storage,
   crypto,

@@ -107,6 +107,8 @@ export interface Locator {
 export interface Device {
   platform: 'ios' | 'android';
   model: string;
+  /** The app's page in the phone's store, if the build knows it. */
+  storeUrl: string | null;
   /** The user's language codes, such as `pt`, the preferred one first. */
   languages(): string[];
   /** The keychain or keystore. It may outlive a reinstall. Names are letters, digits, dots and dashes. */

@@ -1,4 +1,14 @@
-import type { Account, Alias, Bank, Beneficiary, Limits, Overview, TransferState, User } from '@kinkeli/core/api';
+import type {
+  Account,
+  Alias,
+  Bank,
+  Beneficiary,
+  Limits,
+  Overview,
+  ScheduledPayment,
+  TransferState,
+  User,
+} from '@kinkeli/core/api';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { reads } from '../store/reads';
 
@@ -14,6 +24,9 @@ interface Accounts {
   openRequests: number;
   /** Unknown until an overview has been read. */
   pausedSchedules?: number;
+  failedSchedules?: ScheduledPayment[];
+  /** By schedule, the date of the last failed run that the user has seen. */
+  failuresSeen?: Record<string, string>;
   unread: number;
   /** When the server last vouched for the balances, by its clock. */
   checkedAt: string | null;
@@ -63,6 +76,7 @@ export const accountsSlice = createSlice({
       takeAccounts(state, accounts);
       Object.assign(state, { user, bank, aliases, aliasOffer, beneficiaries, openRequests, unread });
       state.pausedSchedules = payload.pausedSchedules;
+      state.failedSchedules = payload.failedSchedules;
       state.checkedAt = serverTime;
       state.clockOffset = Date.parse(serverTime) - payload.receivedAt;
     },
@@ -90,6 +104,9 @@ export const accountsSlice = createSlice({
     balancesToggled(state) {
       state.balancesHidden = !state.balancesHidden;
     },
+    failureSeen(state, { payload: { id, nextRunAt } }: PayloadAction<ScheduledPayment>) {
+      (state.failuresSeen ??= {})[id] = nextRunAt;
+    },
     aliasOfferAnswered(state) {
       state.aliasOfferAnswered = true;
     },
@@ -110,5 +127,6 @@ export const {
   smsAlertsSet,
   accountSelected,
   balancesToggled,
+  failureSeen,
   aliasOfferAnswered,
 } = accountsSlice.actions;

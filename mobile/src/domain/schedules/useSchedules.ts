@@ -1,10 +1,12 @@
 import { groupDigits, parseAmount } from '@kinkeli/core';
 import type { Output, ScheduledPayment } from '@kinkeli/core/api';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { shallowEqual } from 'react-redux';
 import { ignore, valueOf } from '../../shared/problem';
 import { refreshOverview } from '../accounts/refresh';
+import { failureSeen } from '../accounts/slice';
 import { useLimits } from '../accounts/useAccounts';
 import { withinBounds } from '../payments/amountRules';
 import { purposeOf } from '../payments/order';
@@ -12,6 +14,7 @@ import { useAuthoriser } from '../session/useAuthoriser';
 import { useAppDispatch, useAppSelector, useServices } from '../store/hooks';
 import { listingOf } from '../store/listing';
 import { readAgain, reads } from '../store/reads';
+import { unlessGone, untilAnswered } from '../store/retry';
 import type { Thunk } from '../store/state';
 import { useClearOnEdit } from '../store/useClearOnEdit';
 
@@ -22,6 +25,17 @@ export function useSchedules() {
 }
 
 export const usePausedForSafety = () => useAppSelector((state) => state.accounts.pausedSchedules ?? 0);
+
+/** The schedules that a failed run has stopped, until the user opens or dismisses each. */
+export function useUnseenFailures() {
+  const dispatch = useAppDispatch();
+  const failed = useAppSelector(
+    ({ accounts: { failedSchedules = [], failuresSeen } }) =>
+      failedSchedules.filter(({ id, nextRunAt }) => failuresSeen?.[id] !== nextRunAt),
+    shallowEqual,
+  );
+  return { failed, dismiss: (schedule: ScheduledPayment) => dispatch(failureSeen(schedule)) };
+}
 
 const catchUp = (): Thunk<void> => (dispatch, getState) => {
   dispatch(readAgain('schedules'));
@@ -59,6 +73,10 @@ export function useScheduleForm(schedule: ScheduledPayment, onDone: (event: Sche
   // That refusal is followed by the schedule's new date, which is no edit of the user's.
   useClearOnEdit(form, problem?.errorCode === 'SCHEDULE_CHANGED' ? ignore : clear);
 
+  useEffect(() => {
+    if (schedule.status === 'failed') dispatch(failureSeen(schedule));
+  }, [dispatch, schedule]);
+
   const purpose = (amount: number) => purposeOf(t, 'schedule', { amount, payee });
   const thenRead = <Result>(call: Promise<Result>) => call.finally(() => dispatch(catchUp()));
   const finish = (event: ScheduleEvent) => () => onDone(event, true);
@@ -80,7 +98,7 @@ export function useScheduleForm(schedule: ScheduledPayment, onDone: (event: Sche
 
   /** Stopping the money waits for no PIN. An edit is then offered for saving, and stays in the form. */
   async function pause() {
-    const paused = await thenRead(api.schedules.pause(id));
+    const paused = await thenRead(untilAnswered(() => api.schedules.pause(id)));
     if (!edited) return;
     onDone('paused', false);
     await review(paused);
@@ -104,6 +122,7 @@ export function useScheduleForm(schedule: ScheduledPayment, onDone: (event: Sche
     resume: () =>
       authorise(purpose(schedule.amount), (signer) => thenRead(api.schedules.resume(id, signer)), finish('resumed')),
     pause: () => run(pause, edited ? undefined : finish('paused')),
-    remove: () => run(() => thenRead(api.schedules.remove(id)), finish('deleted')),
+    remove: () =>
+      run(() => thenRead(untilAnswered(() => api.schedules.remove(id)).catch(unlessGone)), finish('deleted')),
   };
 }

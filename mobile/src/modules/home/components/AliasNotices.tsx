@@ -1,9 +1,9 @@
+import type { Alias } from '@kinkeli/core/api';
 import { useTranslation } from 'react-i18next';
-import { useAccounts, useSavedAliases } from '../../../domain/accounts/useAccounts';
+import { useAccounts } from '../../../domain/accounts/useAccounts';
 import { useDates } from '../../../domain/accounts/useDates';
 import { useOffline } from '../../../domain/connection/useOffline';
-import { useAliasOffer } from '../../../domain/home/useAliasOffer';
-import { isClaimed } from '../../../domain/settings/useAliases';
+import type { useAliasOffer } from '../../../domain/home/useAliasOffer';
 import { Button, ButtonRow } from '../../../shared/components/Button';
 import { Card } from '../../../shared/components/Card';
 import { Notice, ProblemNotice } from '../../../shared/components/Notice';
@@ -11,14 +11,10 @@ import { Text } from '../../../shared/components/Text';
 import { unbrokenPhone } from '../../../shared/names';
 import { useAppNavigation } from '../../routes';
 
-export function AliasOffer() {
+export function AliasOffer({ offer }: { offer: NonNullable<ReturnType<typeof useAliasOffer>> }) {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const offline = useOffline();
   const { labelOf } = useAccounts();
-  // An active alias is announced by its notification. Any other needs explaining.
-  const offer = useAliasOffer(({ status }) => status !== 'active' && navigation.navigate('Aliases'));
-  if (!offer) return null;
 
   return (
     <Card padded>
@@ -45,22 +41,16 @@ export function AliasOffer() {
 }
 
 /** Stays for as long as the claim is unanswered, since the number is at stake. */
-export function ClaimNotices() {
+export function ClaimNotice({ number, claim }: { number: string; claim: NonNullable<Alias['claim']> }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const dates = useDates();
-  return useSavedAliases()
-    .filter(isClaimed)
-    .map(({ id, value, claim }) => {
-      const suspended = claim.stage === 'suspended';
-      const facts = { number: unbrokenPhone(value), when: dates.when(suspended ? claim.endsAt : claim.stopsAt) };
-      return (
-        <Notice
-          key={id}
-          tone={suspended ? 'error' : 'warning'}
-          text={t(suspended ? 'aliases.onHome.suspended' : 'aliases.onHome.received', facts)}
-          action={{ label: t('aliases.onHome.answer'), onPress: () => navigation.navigate('Aliases') }}
-        />
-      );
-    });
+  const suspended = claim.stage === 'suspended';
+  const facts = { number: unbrokenPhone(number), when: useDates().when(suspended ? claim.endsAt : claim.stopsAt) };
+  return (
+    <Notice
+      tone={suspended ? 'error' : 'warning'}
+      text={t(suspended ? 'aliases.onHome.suspended' : 'aliases.onHome.received', facts)}
+      action={{ label: t('aliases.onHome.answer'), onPress: () => navigation.navigate('Aliases') }}
+    />
+  );
 }

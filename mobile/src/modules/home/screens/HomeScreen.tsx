@@ -13,14 +13,11 @@ import { firstName } from '../../../shared/names';
 import { radius, tint } from '../../../shared/theme';
 import { AccountStatusNotice } from '../../common/components/AskTheBank';
 import { BrandHeader } from '../../common/components/Header';
-import { PausedSchedulesNotice } from '../../common/components/PausedSchedulesNotice';
 import { TabScreen } from '../../common/components/Screen';
-import { OpenRecalls } from '../../returns/components/RecallCard';
 import { useAppNavigation } from '../../routes';
 import { AccountCard } from '../components/AccountCard';
-import { AliasOffer, ClaimNotices } from '../components/AliasNotices';
 import { Carousel } from '../components/Carousel';
-import { PaymentNotices } from '../components/PaymentNotices';
+import { Notices } from '../components/Notices';
 import { QuickActions } from '../components/QuickActions';
 import { RecentTransfers } from '../components/RecentTransfers';
 
@@ -53,19 +50,6 @@ const HomeHeader = memo(function HomeHeader({ name, timeOfDay, unread, canPay }:
         <CountBadge count={unread} />
       </IconButton>
     </BrandHeader>
-  );
-});
-
-const Notices = memo(function Notices() {
-  const navigation = useAppNavigation();
-  return (
-    <>
-      <PaymentNotices onOpen={(paymentKey) => navigation.navigate('Result', { paymentKey })} />
-      <PausedSchedulesNotice />
-      <ClaimNotices />
-      <AliasOffer />
-      <OpenRecalls />
-    </>
   );
 });
 

@@ -2,7 +2,6 @@ import { formatXof } from '@kinkeli/core';
 import type { Transfer } from '@kinkeli/core/api';
 import { useTranslation } from 'react-i18next';
 import { useDates } from '../../../domain/accounts/useDates';
-import { useAskedBack } from '../../../domain/returns/useReturns';
 import { Card } from '../../../shared/components/Card';
 import { Row } from '../../../shared/components/Row';
 import { Text } from '../../../shared/components/Text';
@@ -31,8 +30,4 @@ export function RecallCard({ payment, toAnswer }: { payment: Transfer; toAnswer?
       </Row>
     </Card>
   );
-}
-
-export function OpenRecalls() {
-  return useAskedBack().map((payment) => <RecallCard key={payment.id} toAnswer payment={payment} />);
 }

@@ -23,6 +23,7 @@ export default {
     title: 'Update Kinkeli',
     android: 'This version is too old. Install the new one from Google Play. Your data and your PIN stay as they are.',
     ios: 'This version is too old. Install the new one from the App Store. Your data and your PIN stay as they are.',
+    action: 'Update now',
     help: 'Need help? Call {{phone}}.',
   },
   home: {
@@ -45,6 +46,10 @@ export default {
       scheduled: 'Scheduled',
     },
     recent: 'Recent transactions',
+    moreNotices_one: 'See {{count}} more notice',
+    moreNotices_other: 'See {{count}} more notices',
+    fewerNotices: 'See fewer',
+    runFailed: 'Your scheduled payment of {{amount}} to {{name}} failed, and has stopped.',
     checking: 'We are checking your payment of {{amount}} to {{name}}. Do not send it again.',
     pending: 'Your payment of {{amount}} to {{name}} is pending. Do not send it again.',
     unknown:

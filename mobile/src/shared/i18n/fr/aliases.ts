@@ -5,8 +5,8 @@ export default {
     holder: 'Titulaire',
     instant: 'Pour les virements instantanés',
     phone: 'Numéro de mobile',
-    email: 'E-mail (dans cette banque seulement)',
-    custom: 'Pseudo (dans cette banque seulement)',
+    email: 'E-mail (dans notre banque seulement)',
+    custom: 'Pseudo (dans notre banque seulement)',
     line: '{{label}} : {{value}}',
   },
   aliases: {
@@ -35,7 +35,7 @@ export default {
     inBank: 'Dans notre banque seulement',
     customHint: '3 à 30 lettres, chiffres, points, tirets ou tirets bas.',
     reach: {
-      phone: 'Fonctionne depuis toute banque ou tout porte-monnaie de l’UEMOA. Un code sera envoyé à ce numéro.',
+      phone: 'Fonctionne depuis toute banque ou tout portefeuille de l’UEMOA. Un code sera envoyé à ce numéro.',
       email: 'Fonctionne seulement entre clients de notre banque. Un code sera envoyé à cette adresse.',
       custom: 'Fonctionne seulement entre clients de notre banque. Un code sera envoyé à votre contact habituel.',
     },

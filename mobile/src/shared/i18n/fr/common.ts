@@ -73,7 +73,7 @@ export default {
     anyDate: 'Toutes les dates',
     country: 'Pays du numéro',
     countryNamed: 'Pays du numéro\u00a0: {{country}}, +{{code}}',
-    custom: 'Pseudonyme',
+    custom: 'Pseudo',
     email: 'Adresse e-mail',
     optional: 'Facultatif',
     phone: 'Numéro de mobile',

@@ -54,7 +54,7 @@ export default {
     REQUIRED: 'Ce champ est obligatoire.',
     PAYEE_NOT_FOUND: 'Ce compte est introuvable ou ne correspond pas. Vérifiez les coordonnées avec le bénéficiaire.',
     PAYEE_BLOCKED:
-      'Ce compte est clos, bloqué ou ne peut pas recevoir ce paiement. Demandez-en un autre au bénéficiaire.',
+      'Ce compte est clôturé, bloqué ou ne peut pas recevoir ce paiement. Demandez-en un autre au bénéficiaire.',
     PAYEE_LIMIT: 'Ce montant dépasse un plafond du côté du bénéficiaire. Essayez un montant plus faible.',
     INSTITUTION_UNAVAILABLE: 'L’autre établissement ne répond pas. Réessayez plus tard.',
     NETWORK_UNAVAILABLE: 'Le service de paiement instantané est indisponible. Réessayez plus tard.',
@@ -108,7 +108,7 @@ export default {
     PAYMENT_TOO_OLD: 'Ce paiement date de plus de 90 jours. La banque peut vous conseiller.',
     ALREADY_RETURNED: 'Ce paiement a déjà été restitué.',
     RETURN_PENDING: 'Une restitution de ce paiement est en cours. Ne le renvoyez pas.',
-    RECALL_OPEN: 'Vous avez déjà réclamé ce paiement, et le destinataire n’a pas encore répondu.',
+    RECALL_OPEN: 'Vous avez déjà réclamé ce paiement, et le bénéficiaire n’a pas encore répondu.',
     RECALL_LIMIT: 'Vous avez réclamé ce paiement trois fois, ce qui est le maximum.',
     NOT_RECALLED: 'Personne ne réclame ce paiement.',
     REQUEST_TO_SELF: 'Vous ne pouvez pas vous adresser une demande.',

@@ -38,7 +38,7 @@ export default {
     kinds: {
       posting: { name: 'Opération de la banque', in: 'Compte crédité', out: 'Compte débité' },
       payment: { name: 'Virement instantané', in: 'Argent reçu', out: 'Argent envoyé' },
-      return: { name: 'Retour de fonds', in: 'Argent restitué', out: 'Argent renvoyé' },
+      return: { name: 'Restitution', in: 'Argent restitué', out: 'Argent renvoyé' },
       correction: { name: 'Correction', in: 'Compte crédité', out: 'Compte débité' },
       unknown: { name: 'Opération', in: 'Compte crédité', out: 'Compte débité' },
     },

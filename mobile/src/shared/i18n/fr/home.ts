@@ -4,7 +4,7 @@ export default {
       unknown: 'Compte',
       current: 'Compte courant',
       savings: 'Compte épargne',
-      wallet: 'Porte-monnaie',
+      wallet: 'Portefeuille',
     },
     frozen: {
       name: 'Compte gelé',
@@ -22,6 +22,7 @@ export default {
     android:
       'Cette version est trop ancienne. Installez la nouvelle depuis Google Play. Vos données et votre code PIN sont conservés.',
     ios: 'Cette version est trop ancienne. Installez la nouvelle depuis l’App Store. Vos données et votre code PIN sont conservés.',
+    action: 'Mettre à jour',
     help: 'Besoin d’aide\u00a0? Appelez le {{phone}}.',
   },
   home: {
@@ -44,6 +45,10 @@ export default {
       scheduled: 'Programmés',
     },
     recent: 'Dernières opérations',
+    moreNotices_one: 'Voir {{count}} autre avis',
+    moreNotices_other: 'Voir {{count}} autres avis',
+    fewerNotices: 'Voir moins',
+    runFailed: 'Votre paiement programmé de {{amount}} à {{name}} a échoué. Il est à l’arrêt.',
     checking: 'Nous vérifions votre paiement de {{amount}} à {{name}}. Ne le refaites pas.',
     pending: 'Votre paiement de {{amount}} à {{name}} est en attente. Ne le refaites pas.',
     unknown:

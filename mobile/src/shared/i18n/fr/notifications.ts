@@ -38,8 +38,8 @@ export default {
         text: 'Les {{amount}} destinés à {{name}} restent sur votre compte.',
       },
       corrected: {
-        title: 'Virement rectifié',
-        text: 'La banque a rectifié l’issue d’un virement de {{amount}} ({{name}}).',
+        title: 'Virement corrigé',
+        text: 'La banque a corrigé le résultat d’un virement de {{amount}} ({{name}}).',
       },
       request_received: {
         title: 'Demande reçue',

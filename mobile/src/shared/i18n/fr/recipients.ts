@@ -7,7 +7,7 @@ export default {
       scan: 'Scanner',
     },
     aliasReach:
-      'Un numéro de mobile ou une adresse de paiement fonctionne dans toute l’UEMOA. Un e-mail ou un pseudonyme, seulement dans notre banque.',
+      'Un numéro de mobile ou une adresse de paiement fonctionne dans toute l’UEMOA. Un e-mail ou un pseudo, seulement dans notre banque.',
     ibanHint: '28 caractères, en commençant par le code du pays. Un RIB convient aussi.',
     name: 'Nom du bénéficiaire',
     nameHint: 'Nous le comparons à celui du titulaire du compte.',

@@ -12,7 +12,7 @@ export default {
     title: 'Demandeurs bloqués',
     since: 'Bloqué {{when}}',
     unblock: 'Débloquer',
-    unblocked: 'Demandes à nouveau acceptées',
+    unblocked: 'Demandes débloquées',
     empty: 'Personne n’est bloqué',
     emptyText: 'Pour ne plus recevoir les demandes de quelqu’un, touchez Bloquer sur l’une d’elles.',
   },

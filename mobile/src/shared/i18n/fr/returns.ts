@@ -10,7 +10,7 @@ export default {
       send: 'Envoyer la demande',
     },
     reasons: {
-      wrong_payee: 'Erreur de destinataire',
+      wrong_payee: 'Erreur de bénéficiaire',
       wrong_amount: 'Erreur de montant',
       duplicate: 'Payé deux fois',
       not_delivered: 'Bien ou service non reçu',

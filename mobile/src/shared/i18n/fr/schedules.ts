@@ -28,7 +28,7 @@ export default {
       text: 'Rien n’est débité avant la date du paiement.',
     },
     failed: 'Le paiement du {{date}} a échoué.',
-    stopped: 'Il ne sera pas retenté, et aucun autre ne partira sans votre accord.',
+    stopped: 'Ce paiement ne sera pas retenté, et aucun autre ne partira sans votre accord.',
     mayExist: 'Votre paiement a peut-être déjà été programmé. Ne recommencez que s’il ne figure pas dans cette liste.',
     delayed:
       'Le paiement du jour n’est pas encore parti. La banque réessaie jusqu’à minuit\u00a0: ne l’envoyez pas vous-même.',
@@ -45,12 +45,12 @@ export default {
       count_other:
         '{{count}} paiements programmés ont été suspendus par sécurité. Réactivez ceux qui sont bien les vôtres.',
       note: 'Suspendu par sécurité',
-      text: 'La banque a suspendu ce paiement, au cas où quelqu’un d’autre l’aurait programmé. Vérifiez le destinataire et le montant, et ne le réactivez que s’il est bien le vôtre.',
+      text: 'La banque a suspendu ce paiement, au cas où quelqu’un d’autre l’aurait programmé. Vérifiez le bénéficiaire et le montant, et ne le réactivez que s’il est bien le vôtre.',
       keep: 'Laisser suspendu',
     },
     needsDate: 'Choisissez une nouvelle date pour le relancer.',
     pause: 'Suspendre',
-    resumeOn: 'Reprendre le {{date}}',
+    resumeOn: 'Réactiver pour le {{date}}',
     review: 'Confirmer la modification',
     lastTransfer: 'Voir le dernier virement',
     deleteTitle: 'Supprimer ce paiement\u00a0?',

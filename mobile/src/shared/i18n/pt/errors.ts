@@ -104,7 +104,7 @@ export default {
     PAYMENT_TOO_OLD: 'Este pagamento tem mais de 90 dias. O banco pode ajudar.',
     ALREADY_RETURNED: 'Este pagamento já foi devolvido.',
     RETURN_PENDING: 'Está em curso uma devolução deste pagamento. Não o envie de novo.',
-    RECALL_OPEN: 'Já pediu este pagamento de volta, e o destinatário ainda não respondeu.',
+    RECALL_OPEN: 'Já pediu este pagamento de volta, e o beneficiário ainda não respondeu.',
     RECALL_LIMIT: 'Já pediu este pagamento de volta três vezes, que é o máximo.',
     NOT_RECALLED: 'Ninguém está a pedir este pagamento de volta.',
     REQUEST_TO_SELF: 'Não pode enviar um pedido a si próprio.',

@@ -39,7 +39,7 @@ export default {
     kinds: {
       posting: { name: 'Operação do banco', in: 'Conta creditada', out: 'Conta debitada' },
       payment: { name: 'Transferência imediata', in: 'Dinheiro recebido', out: 'Dinheiro enviado' },
-      return: { name: 'Devolução de fundos', in: 'Dinheiro devolvido', out: 'Devolução enviada' },
+      return: { name: 'Devolução', in: 'Dinheiro devolvido', out: 'Devolução enviada' },
       correction: { name: 'Correção', in: 'Conta creditada', out: 'Conta debitada' },
       unknown: { name: 'Movimento', in: 'Conta creditada', out: 'Conta debitada' },
     },

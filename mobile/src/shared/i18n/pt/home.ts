@@ -24,7 +24,8 @@ export default {
     android:
       'Esta versão é demasiado antiga. Instale a nova a partir do Google Play. Os seus dados e o seu PIN mantêm-se.',
     ios: 'Esta versão é demasiado antiga. Instale a nova a partir da App Store. Os seus dados e o seu PIN mantêm-se.',
-    help: 'Precisa de ajuda? Ligue para {{phone}}.',
+    action: 'Atualizar',
+    help: 'Precisa de ajuda? Ligue para o {{phone}}.',
   },
   home: {
     overdrawn: 'A descoberto: reforce esta conta para poder pagar.',
@@ -46,6 +47,10 @@ export default {
       scheduled: 'Agendados',
     },
     recent: 'Últimos movimentos',
+    moreNotices_one: 'Ver mais {{count}} aviso',
+    moreNotices_other: 'Ver mais {{count}} avisos',
+    fewerNotices: 'Ver menos',
+    runFailed: 'O seu pagamento agendado de {{amount}} a {{name}} falhou e ficou parado.',
     checking: 'Estamos a verificar o seu pagamento de {{amount}} a {{name}}. Não o repita.',
     pending: 'O seu pagamento de {{amount}} a {{name}} está pendente. Não o repita.',
     unknown:

@@ -78,7 +78,7 @@ export default {
       documentNumber: 'N.º do documento',
       purchase: 'Compra',
       cashBack: 'Levantamento',
-      cashBackFee: 'Taxa do comerciante',
+      cashBackFee: 'Comissão da loja',
     },
     location: {
       title: 'Permitir a localização?',

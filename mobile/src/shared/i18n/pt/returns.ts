@@ -9,10 +9,10 @@ export default {
       fee: 'A comissão não é devolvida.',
       why: 'O que aconteceu?',
       fraud: 'Ligue também já ao banco: {{phone}}. Não envie mais nada a esta pessoa.',
-      send: 'Enviar o pedido',
+      send: 'Enviar pedido',
     },
     reasons: {
-      wrong_payee: 'Destinatário errado',
+      wrong_payee: 'Beneficiário errado',
       wrong_amount: 'Montante errado',
       duplicate: 'Pago duas vezes',
       not_delivered: 'Bem ou serviço não recebido',

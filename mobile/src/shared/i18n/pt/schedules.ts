@@ -46,7 +46,7 @@ export default {
       count_one: '{{count}} pagamento agendado foi suspenso por segurança. Retome-o se for seu.',
       count_other: '{{count}} pagamentos agendados foram suspensos por segurança. Retome os que são seus.',
       note: 'Suspenso por segurança',
-      text: 'O banco suspendeu este pagamento, para o caso de ter sido agendado por outra pessoa. Verifique o destinatário e o montante, e retome-o só se for seu.',
+      text: 'O banco suspendeu este pagamento, para o caso de ter sido agendado por outra pessoa. Verifique o beneficiário e o montante, e retome-o só se for seu.',
       keep: 'Manter suspenso',
     },
     needsDate: 'Escolha uma nova data para o retomar.',

@@ -18,28 +18,24 @@ const NOTICES = {
   corrected_unpaid: { words: 'failed', tone: 'error' },
 } as const satisfies Record<Outcome, object>;
 
+export const wordsFor = (outcome: Outcome) => NOTICES[outcome].words;
+
 interface Props {
-  /** For a screen with no list of transactions, where a pending one would show. */
-  withPending?: boolean;
-  onOpen?: (paymentKey: string) => void;
+  payment: ReturnType<typeof useUnseenPayments>['payments'][number];
+  onOpen?: () => void;
 }
 
-/** Each payment that the user left before its end, until they open or dismiss its outcome. */
-export function PaymentNotices({ withPending, onOpen }: Props) {
+/** A payment that the user left before its end, until they open or dismiss its outcome. */
+export function PaymentNotice({ payment: { key, outcome, amount, payee }, onOpen }: Props) {
   const { t } = useTranslation();
-  const { payments, dismiss } = useUnseenPayments();
-
-  return payments.map(({ key, outcome, amount, payee }) => {
-    const { words, tone } = NOTICES[outcome];
-    if (words === 'pending' && !withPending) return null;
-    return (
-      <Notice
-        key={key}
-        tone={tone}
-        text={t(`home.${words}`, { amount: formatXof(amount), name: payee.name })}
-        action={onOpen && { label: t('common.details'), onPress: () => onOpen(key) }}
-        onDismiss={isKnown(outcome) || outcome === 'unknown' ? () => dismiss(key) : undefined}
-      />
-    );
-  });
+  const { dismiss } = useUnseenPayments();
+  const { words, tone } = NOTICES[outcome];
+  return (
+    <Notice
+      tone={tone}
+      text={t(`home.${words}`, { amount: formatXof(amount), name: payee.name })}
+      action={onOpen && { label: t('common.details'), onPress: onOpen }}
+      onDismiss={isKnown(outcome) || outcome === 'unknown' ? () => dismiss(key) : undefined}
+    />
+  );
 }
