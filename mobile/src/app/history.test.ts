@@ -2,11 +2,11 @@ import { setConnected } from '../../test/phone';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { beAway, enterPin, openConfirm, openHome, press, type, wait } from '../../test/app';
 import { bank } from '../../test/bank';
-import { account, overview, transfer, transferState } from '../../test/samples';
+import { account, NOW, overview, transfer, transferState } from '../../test/samples';
 import { device } from '../device';
 
 const sees = (text) => expect(screen.getByText(text)).toBeOnTheScreen();
-const seesNo = (text) => expect(screen.queryByText(text)).toBeNull();
+const seesNo = (text) => expect(screen.queryAllByText(text).map(({ props }) => props.children)).toEqual([]);
 
 async function openHomeWith(changes) {
   bank.answers.getOverview = overview(changes);
@@ -123,4 +123,25 @@ test('a searched or filtered History follows what happens, and can be searched o
   seesNo('Cheikh Fall');
   act(() => setConnected(true));
   await wait();
+});
+
+test("hidden balances stay hidden in a statement's totals", async () => {
+  bank.answers.getStatement = { openingBalance: 70_000, lines: [{ amount: 3500, fee: 0 }], closingBalance: 73_500 };
+  await openHomeWith({ user: { ...overview().user, createdAt: NOW } });
+  await press('Hide balances');
+  await press('History');
+  await press('Account statement');
+  await wait(100);
+  sees('3 500 XOF');
+  seesNo(/70\s000|73\s500/);
+});
+
+test.each([
+  [2000, 'Partly returned'],
+  [5000, 'Returned'],
+])('a payment of which %i came back reads "%s", and never as settled', async (amount, status) => {
+  await openHomeWith({ transfers: [transfer({ returns: [{ id: 'back', amount, settledAt: NOW }] })] });
+  await press(status);
+  sees(`Payment ${status.toLowerCase()}`);
+  seesNo(/Settled|Money sent/);
 });

@@ -1,10 +1,10 @@
 import { phone } from '../../test/phone';
 import { MINUTE } from '@kinkeli/core';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { beAway, enterPin, openConfirm, openHome, press, relaunch, setAppState, wait } from '../../test/app';
 import { bank, noReply, refusal } from '../../test/bank';
-import { account, notification, overview, transfer, transferState } from '../../test/samples';
+import { account, notification, overview, payee, transfer, transferState } from '../../test/samples';
 import { outside } from '../../test/store';
 import { device } from '../device';
 
@@ -228,4 +228,37 @@ test('45 pushes at once make two reads', async () => {
   for (let count = 0; count < 45; count++) onPush();
   await wait();
   expect(bank.callsTo('awaitNotifications').filter(({ input }) => input.wait === 0)).toHaveLength(2);
+});
+
+test('runs that failed while the app was closed stay on Home, folded, until each is opened or dismissed', async () => {
+  const failed = (id, nextRunAt = '2027-03-10') => ({
+    id,
+    payee,
+    amount: 6000,
+    fee: 0,
+    repeat: 'weekly',
+    status: 'failed',
+    nextRunAt,
+    resumesOn: null,
+  });
+  const notices = () => screen.queryAllByText(/scheduled payment of 6\s000\sXOF to Cheikh Fall failed/);
+  const items = ['rent', 'school', 'savings'].map((id) => failed(id));
+  bank.answers.getOverview = overview({ failedSchedules: items });
+  bank.answers.listSchedules = { items };
+  await openHome();
+  expect(notices().length).toBeLessThan(3);
+  await press(/more notice/);
+  expect(notices()).toHaveLength(3);
+
+  fireEvent.press(screen.getAllByLabelText('Dismiss')[0]);
+  fireEvent.press(screen.getAllByText('See details')[0]);
+  await wait(100);
+  await relaunch();
+  await enterPin();
+  await press('Dismiss');
+  expect(notices()).toHaveLength(0);
+
+  bank.answers.getOverview = overview({ failedSchedules: [failed('rent', '2027-03-17')] });
+  await beAway(1);
+  expect(notices()).toHaveLength(1);
 });

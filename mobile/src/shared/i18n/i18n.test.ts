@@ -50,3 +50,10 @@ test('a name in a right-to-left script is isolated in its sentence, and any othe
   expect(sentence('N’Dao & <Fils> $&')).toBe('Pay 500 to N’Dao & <Fils> $&');
   expect(['09:30 · إيجار', 'إيجار!'].map(anchored)).toEqual(['\u200e09:30 · إيجار', 'إيجار!']);
 });
+
+test.each([
+  ['French', fr, / [:?!;»]|« |'|destinataire|porte-monnaie|rectifi/i],
+  ['Portuguese', pt, /destinatário|celular|aplicativo|\bcontato|compartilh|registr[oa]|\btela\b|você/i],
+])('%s keeps to its punctuation, and to one word for each thing', (_, words, unwanted) =>
+  expect(JSON.stringify(words).match(unwanted)?.[0]).toBeUndefined(),
+);
