@@ -216,7 +216,7 @@ describe('behind a proxy, with little room and a database that fails', () => {
   });
 
   test('answers 503 at once when it is full, and serves again when there is room', async () => {
-    const lock = await holdAuditTrail();
+    const lock = await hold('select from devices for update');
     const stuck = phone.call('disableBiometrics');
     await lock.awaited();
     const refused = await fetch(`${strained.url}/v1/bank`);

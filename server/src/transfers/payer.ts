@@ -1,4 +1,4 @@
-import { and, desc, eq, exists, lte, sql } from 'drizzle-orm';
+import { and, desc, eq, exists, isNotNull, lte, sql, type SQLWrapper } from 'drizzle-orm';
 import { alias, unionAll } from 'drizzle-orm/pg-core';
 import { columnsOf } from '../database/columns';
 import type { Database } from '../database/connect';
@@ -12,6 +12,7 @@ import { pairHash, transfers } from '../store/tables/transfers';
 import { SPENDING, type Spending } from './allowance';
 
 const PAYMENTS_COMPARED = 20;
+const ATTEMPTS_SEARCHED = 1000;
 const FUNDS = ['id', 'iban', 'status', 'balance', 'held'] as const;
 
 /** All that a quote needs to know of its payer. */
@@ -30,7 +31,7 @@ const FIELDS = Object.keys(ASKED) as (keyof Question)[];
 
 const asked = (field: keyof Question) => sql`asked.${sql.identifier(field)}`;
 
-const paymentFrom = ({ amount, createdAt }: typeof transfers | typeof schedules, awaited: 'true' | 'false') => ({
+const paymentFrom = ({ amount, createdAt }: Record<'amount' | 'createdAt', SQLWrapper>, awaited: 'true' | 'false') => ({
   amount: sql`${amount}`.as('amount'),
   at: sql`${createdAt}`.as('at'),
   awaited: sql.raw(awaited).as('awaited'),
@@ -38,19 +39,31 @@ const paymentFrom = ({ amount, createdAt }: typeof transfers | typeof schedules,
 
 function paymentsToPayee(db: Database) {
   const own = alias(accounts, 'own');
+  // With any further condition here, the planner would expect one row, and read them all to sort them.
+  const attempts = db
+    .select()
+    .from(transfers)
+    .where(
+      and(
+        isNotNull(transfers.payeeKey),
+        eq(pairHash(transfers.userId, transfers.payeeKey), pairHash(asked('userId'), asked('payeeKey'))),
+      ),
+    )
+    .orderBy(desc(transfers.createdAt))
+    .limit(ATTEMPTS_SEARCHED)
+    .as('attempts');
   return unionAll(
     db
-      .select(paymentFrom(transfers, 'false'))
-      .from(transfers)
+      .select(paymentFrom(attempts, 'false'))
+      .from(attempts)
       .where(
         and(
-          eq(pairHash(transfers.userId, transfers.payeeKey), pairHash(asked('userId'), asked('payeeKey'))),
-          eq(transfers.userId, asked('userId')),
-          eq(transfers.payeeKey, asked('payeeKey')),
-          sql`(${transfers.errorCode} is null) = (${transfers.correctionId} is null)`,
+          eq(attempts.userId, asked('userId')),
+          eq(attempts.payeeKey, asked('payeeKey')),
+          sql`(${attempts.errorCode} is null) = (${attempts.correctionId} is null)`,
         ),
       )
-      .orderBy(desc(transfers.createdAt))
+      .orderBy(desc(attempts.createdAt))
       .limit(PAYMENTS_COMPARED),
     db
       .select(paymentFrom(schedules, 'true'))
