@@ -2,8 +2,8 @@ import { setConnected } from '../../test/phone';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { enterPin, openConfirm, openHome, press, type, wait } from '../../test/app';
-import { bank, refusal } from '../../test/bank';
-import { account, NOW, overview, payee, quote } from '../../test/samples';
+import { bank, noReply, refusal } from '../../test/bank';
+import { account, notification, NOW, overview, payee, quote } from '../../test/samples';
 import { en } from '../shared/i18n/en';
 
 afterEach(() => act(() => setConnected(true)));
@@ -43,6 +43,46 @@ test('a request is quoted on the first account that covers its fee too', async (
   expect(screen.getByText(/^Savings account/)).toBeOnTheScreen();
 });
 
+describe('a request', () => {
+  const request = (changes = {}) => ({
+    id: 'request',
+    direction: 'received',
+    counterpartyName: payee.name,
+    amount: 700,
+    status: 'pending',
+    createdAt: NOW,
+    expiresAt: '2027-03-12T09:00:00.000Z',
+    ...changes,
+  });
+
+  function bankHas(changes, openRequests = 0) {
+    bank.answers.getOverview = overview({ openRequests });
+    bank.answers.listRequests = { items: [request(changes)], nextCursor: null };
+  }
+
+  test('that is cancelled loses Accept and its badge in the open app', async () => {
+    const tell = bank.hold('awaitNotifications');
+    bankHas({}, 1);
+    await openHome();
+    await press('Requests: 1 to answer');
+    await wait(100);
+    expect(screen.getByText('Accept')).toBeOnTheScreen();
+
+    bankHas({ status: 'cancelled' });
+    tell({ items: [notification({ type: 'request_cancelled', event: null })], unread: 1 });
+    await wait(100);
+    expect(screen.queryAllByLabelText(/Accept|to answer/).length).toBe(0);
+  });
+
+  test('with a link says on Cancel that a saved code can still be paid', async () => {
+    bankHas({ direction: 'sent', shareUrl: 'https://pay.bank.example/r/1' });
+    await openHome();
+    await press('Requests');
+    await press('Cancel');
+    expect(screen.getByText(/they can still send you/)).toBeOnTheScreen();
+  });
+});
+
 describe('a schedule', () => {
   const TODAY = NOW.slice(0, 10);
 
@@ -69,6 +109,15 @@ describe('a schedule', () => {
     await openHome();
     await openConfirm({ schedule: { date: '2027-03-11', repeat: 'none' }, warnings: ['duplicate_schedule'] });
     expect(screen.getByText('This same payment is already scheduled for that date.')).toBeOnTheScreen();
+  });
+
+  test('is deleted although the reply is lost', async () => {
+    bank.answers.deleteSchedule = jest.fn(() => refusal(404, 'NOT_FOUND')).mockImplementationOnce(noReply);
+    await openEditor();
+    await press('Delete');
+    await press('Delete');
+    await wait(1100);
+    expect(screen.getByText(en.schedule.done.deleted)).toBeOnTheScreen();
   });
 
   test("keeps a code's amount locked", async () => {
