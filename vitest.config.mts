@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
@@ -5,7 +6,7 @@ export default defineConfig({
     include: ['{core,server,dev,test}/**/*.test.ts'],
     setupFiles: ['test/seed-properties.ts'],
     // Each worker opens connection pools of its own, and PostgreSQL allows 100 connections by default.
-    maxWorkers: 2,
+    maxWorkers: availableParallelism() >= 4 ? 3 : 2,
     testTimeout: 60_000,
     hookTimeout: 120_000,
   },

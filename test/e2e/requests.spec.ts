@@ -170,3 +170,19 @@ test('a requester is blocked from their request, and unblocked in Settings', asy
   await awa.tab('Requests: 1 to answer');
   await awa.sees('You will pay 900 XOF');
 });
+
+test('a request is declined although the reply is lost, and can then be opened to read why', async ({ awa, world }) => {
+  await awa.tab('Requests');
+  await world.requestIn({ to: 'awa', from: 'cheikh', amount: 700 });
+  const mend = await awa.intercept('declineRequest', async (route) => {
+    mend();
+    await route.fetch();
+    await route.abort();
+  });
+  await awa.tap('Decline');
+  await awa.choose('I have already paid');
+  await awa.tap('Decline request');
+  await expect.poll(() => awa.callsTo('declineRequest').length).toBe(2);
+  await awa.open('Declined');
+  await expect(awa.fact('Declined because')).toHaveText('“I have already paid”');
+});
