@@ -70,6 +70,6 @@ test("a search of any length finds the same in an account's first rows as in its
       const found = (await list(payer, { search })).items.map(({ counterpartyName }) => counterpartyName);
       expect(found).toEqual([...names, ...names].filter((name) => name.includes(search)).reverse());
     }),
-    { numRuns: 60 },
+    { numRuns: 60, examples: [['yao'], ['b&o'], ['kɔ'], ['fi']] },
   );
 });
