@@ -1,1 +1,0 @@
-CREATE INDEX "notifications_uncounted" ON "notifications" USING btree ("user_id","sequence") WHERE not read and not (type in ('transfer_in', 'transfer_out') and event = 'settled');

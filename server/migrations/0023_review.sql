@@ -1,1 +1,0 @@
-ALTER TABLE "early_callbacks" ADD COLUMN "ended_transfer" boolean DEFAULT false NOT NULL;
