@@ -21,13 +21,13 @@ export interface Movement {
 }
 
 export async function createModel(stage: Stage) {
-  const { customers, witness, network } = stage;
+  const { customers, witness, network, overruled } = stage;
   const views = await Promise.all(customers.map((customer) => readShown(customer, stage)));
   const movements: Movement[] = [];
   const offenders: Record<string, string[]> = {};
 
   return {
-    ...{ customers, witness, books: network.books, directory: createDirectory(stage) },
+    ...{ customers, witness, overruled, books: network.books, directory: createDirectory(stage) },
     /** These two are by user id. */
     shown: new Map(customers.map(({ userId }, index) => [userId, views[index]])),
     funds: new Map(customers.map((customer, index) => [customer.userId, fundsOf(customer, views[index])])),
