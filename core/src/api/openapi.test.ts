@@ -32,6 +32,7 @@ test('a call has its token, key, query and body', () => {
   expect(paths['/v1/notifications/next'].get.parameters).toMatchObject([
     { name: 'after', in: 'query', required: true, schema: { type: 'integer', minimum: 0 } },
     { name: 'wait', in: 'query', required: false, schema: { maximum: 30 } },
+    { name: 'watchAccounts', in: 'query', required: false, schema: { type: 'boolean' } },
     { $ref: '#/components/parameters/Version' },
   ]);
 });

@@ -1,4 +1,4 @@
-import { countryOf, issuesWallets, parseAccountNumber, parsePhone, tidyIdentifier } from '@kinkeli/core';
+import { countryOf, isCountry, issuesWallets, parseAccountNumber, parsePhone, tidyIdentifier } from '@kinkeli/core';
 import { isOwnCode } from '../accounts/member-codes';
 import type { Handlers } from '../http/handlers';
 import { readParticipants } from '../membership/participants';
@@ -22,7 +22,9 @@ export function spellingsOf(
 ): Outcome<{ handle: Handle; otherSpellings: Handle[]; shownAs: string }> {
   const read = parseAccountNumber(typed);
   if (!read.ok) return refuse(read.error);
-  const asPhone = parsePhone(typed, countryOf(participant));
+  const country = participant.slice(0, 2);
+  if (!isCountry(country)) return refuse('PAYEE_NOT_FOUND');
+  const asPhone = parsePhone(typed, country);
   const phone = issuesWallets(participant) && asPhone.ok ? asPhone.value : null;
 
   const spellings = phone ? [phone, phone.slice(1), phone.slice(4)] : [tidyIdentifier(typed).replaceAll(' ', '')];

@@ -186,16 +186,19 @@ describe('with a position', () => {
     expect(await payer.balances()).toEqual([[47_000, 47_000]]);
   });
 
-  test('a transfer that never left spends its id if its status was asked for meanwhile', async () => {
+  test.each([
+    ['was asked for meanwhile', 61_000, 1],
+    ['is about to be asked for', 59_000, 0],
+  ])('a transfer that never left spends its id if its status %s', async (_, stalledFor, questions) => {
     const { payer, message, request } = await billed();
     vi.spyOn(bank.network, 'send').mockImplementationOnce(async () => {
-      bank.advance(61_000);
+      bank.advance(stalledFor);
       await askAboutTransfers(bank.context);
       return 'unreachable';
     });
     await pay(payer, request, { position });
     await bank.idle();
-    expect(bank.network.sentOf('askStatus', message.endToEndId)).toHaveLength(1);
+    expect(bank.network.sentOf('askStatus', message.endToEndId)).toHaveLength(questions);
     expect((await pay(payer, request, { position })).transfer.reference).not.toBe(message.endToEndId);
   });
 

@@ -76,9 +76,10 @@ async function sendClaimed(context: Context, claimed: Claimed): Promise<void> {
   await transactBatched(context, rowsForTransfer(transfer), (work) => {
     const unsent = kind === 'return' ? work.transfers.find(id) : work.transfer('out', endToEndId);
     if (unsent?.status !== 'pending') return;
-    // A status question moves the due time. The network refuses an id that it was asked about before it arrived.
+    // The network refuses an id that it was asked about before it arrived. A question takes no customer's lock, so
+    // one that is nearly due may yet leave before this commits.
     const request = work.requests.find(unsent.requestId);
-    if (request?.endToEndId === endToEndId && unsent.dueAt?.getTime() !== dueAt.getTime())
+    if (request?.endToEndId === endToEndId && after(work.now, FIRST_QUESTION_AFTER / 2) > dueAt)
       work.requests.change(request, { requester: null });
     if (delivery === 'unsendable') release(work, unsent, 'failed', 'PAYEE_NOT_FOUND');
     else failUnsent(work, unsent);
