@@ -170,6 +170,22 @@ describe("a customer's recall over the network", () => {
     expect(await payer.read()).toMatchObject({ recall: { status: 'open' }, returns: [{ amount: 2000 }] });
   });
 
+  test('that a return answered before it could leave is sent once a correction undoes that return', async () => {
+    const payer = await bank.paidOut();
+    bank.network.delivery.recall = 'unreachable';
+    await payer.recall();
+    const msgId = networkId();
+    await bank.post('/retour-fonds', { msgId, endToEndId: payer.endToEndId, montantRetourne: '2000' });
+    await payer.status('ACCC', msgId);
+    bank.network.delivery = {};
+    await bank.pass(MINUTE);
+    expect(payer.sent('recall')).toHaveLength(1);
+
+    await bank.resolve(msgId, 'rejected');
+    for (let round = 0; round < 2; round++) await bank.pass(MINUTE);
+    expect(payer.sent('recall')).toHaveLength(2);
+  });
+
   test("finds the institution of a payment that kept only its name, by the payee's country, and never guesses", async () => {
     const [payer, other] = [await bank.paidOut(), await bank.paidOut()];
     bank.settings.participants.set('MLB810', 'Banque de la Côte');
