@@ -26,7 +26,7 @@ export async function unfinished(stage: Stage): Promise<string[]> {
     `select 'transfer ' || end_to_end_id as work from transfers where status in ('initiated', 'pending')
      union all select 'incoming transfer ' || id from incoming_transfers where status = 'pending'
      union all select 'return ' || id from returns where status = 'pending'
-     union all select 'recall ' || id from recalls where (exchange -> 'unsent')::boolean or due_at < $1
+     union all select 'recall ' || id from recalls where status <> 'returned' and (exchange -> 'unsent')::boolean or due_at < $1
      union all select 'request ' || id from requests
        where being_paid or refusal_due_at is not null or (status = 'pending' and expires_at < $1)
      union all select 'schedule ' || id from schedules where due_at < $1

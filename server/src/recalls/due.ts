@@ -25,7 +25,8 @@ function messageFor(recall: RecallRow): Outbound<'recall' | 'refuseRecall'> | un
   return reason && awaitsAnswer(recall) ? { type: 'recall', ...ids, reason } : undefined;
 }
 
-function awaitLapse(work: UnitOfWork, recall: RecallRow): void {
+function markSent(work: UnitOfWork, recall: RecallRow): void {
+  changeExchange(work, recall, { unsent: false });
   work.recalls.change(recall, { dueAt: recall.status === 'open' ? lapseTime(recall) : null });
 }
 
@@ -37,9 +38,10 @@ async function advance(context: Context, claimed: RecallRow): Promise<void> {
     if (awaitsAnswer(recall) && isPayeeClosed(work, recall) && recall === recallsOf(work, recall.endToEndId).at(-1))
       markRefused(work, recall, 'account_closed');
     lapseIfDue(work, recall);
-    const message = messageFor(recall);
     // What a return has made needless stays unsent, since a correction may take that return away.
-    if (!message) return void awaitLapse(work, recall);
+    if (recall.status === 'returned') return void work.recalls.change(recall, { dueAt: null });
+    const message = messageFor(recall);
+    if (!message) return void markSent(work, recall);
     noteMessage(work, recall, message.messageId);
     work.recalls.change(recall, { dueAt: after(work.now, SEND_AGAIN_AFTER) });
     return message;
@@ -50,9 +52,7 @@ async function advance(context: Context, claimed: RecallRow): Promise<void> {
     // The report of its failure can overtake the acknowledgement, and so can another recall that wants the same answer.
     const failed = recall.exchange?.failedIds.includes(message.messageId);
     const outdated = message.type === 'refuseRecall' && message.inReplyTo !== recall.exchange?.inReplyTo;
-    if (failed || outdated) return;
-    changeExchange(work, recall, { unsent: false });
-    awaitLapse(work, recall);
+    if (!failed && !outdated) markSent(work, recall);
   });
 }
 
