@@ -67,7 +67,8 @@ function stepsOfRecall({
   ];
   if (lapsedAt) steps.push([lapsedAt, `${name} had no answer in 10 days`]);
   if (refusal) steps.push([refusedAt, `${name} refused: ${REFUSALS[refusal]}`]);
-  if (exchange?.unsent && status !== 'returned') steps.push([null, `The network has yet to take the bank's message about recall ${number}`]);
+  if (exchange?.unsent && status !== 'returned')
+    steps.push([null, `The network has yet to take the bank's message about recall ${number}`]);
   return steps;
 }
 
