@@ -1,5 +1,6 @@
 import { mkdirSync, readFileSync } from 'node:fs';
 import { join, relative } from 'node:path';
+import { SHARE_PATH } from '@kinkeli/server/requests/present';
 import { call, createPhone } from '@kinkeli/server/test/phone';
 import { temporaryDatabase } from '@kinkeli/server/test/database';
 import { Agent, request } from 'undici';
@@ -112,6 +113,13 @@ describe('the built server', () => {
       'cache-control': 'no-store',
     });
     expect(headers).not.toHaveProperty('x-powered-by');
+    expect(Object.entries(headers).flat().join('').length).toBeLessThan(450);
+    expect(Object.fromEntries((await fetch(`${server.url}${SHARE_PATH}ended`)).headers)).toMatchObject({
+      'content-security-policy': expect.stringContaining("script-src 'sha256-"),
+      'referrer-policy': 'no-referrer',
+      'x-frame-options': 'SAMEORIGIN',
+      'cache-control': 'no-store',
+    });
     const line = { level: 'info', requestId: headers['request-id'], route: '/v1/bank', status: 200 };
     await eventually(() => expect(server.logs()).toContainEqual(expect.objectContaining(line)));
   });

@@ -1,11 +1,11 @@
-import { endpoints, FIRST_VERSION, VERSION, VERSION_HEADER, type Endpoint, type EndpointName } from '@kinkeli/core';
+import { endpoints, FIRST_VERSION, type Endpoint, type EndpointName } from '@kinkeli/core';
 import express, { type Express, type Request, type RequestHandler, type Response } from 'express';
-import helmet from 'helmet';
 import { accountRoutes } from '../accounts/routes';
 import { alertRoutes } from '../alerts/routes';
 import { aliasRoutes } from '../aliases/routes';
 import type { Context } from '../context';
 import type { Connection, Handlers } from '../http/handlers';
+import { callHeaders, pageHeaders } from '../http/headers';
 import { answerErrors, logRequests, refusalFor, sendRefusal, UNAVAILABLE } from '../http/replies';
 import { identityRoutes } from '../identity/routes';
 import { notificationRoutes } from '../notifications/routes';
@@ -27,19 +27,20 @@ import { serveReadiness } from './readiness';
 
 const BODY_LIMIT = '16kb';
 
+/** Express tries the routes in this order, so the most frequent come first. */
 const handlers: Handlers = {
+  ...recipientRoutes,
+  ...transferRoutes,
+  ...notificationRoutes,
   getOverview,
   ...signInRoutes,
   ...identityRoutes,
   ...accountRoutes,
   ...statementRoutes,
-  ...recipientRoutes,
-  ...transferRoutes,
   ...recallRoutes,
   ...requestRoutes,
   ...scheduleRoutes,
   ...aliasRoutes,
-  ...notificationRoutes,
   ...alertRoutes,
 };
 
@@ -75,20 +76,16 @@ function serve(context: Context, name: EndpointName, admit: Admit): RequestHandl
 export function createApi(context: Context): Express {
   const { settings, log } = context;
   const app = express().set('etag', false).set('x-powered-by', false).set('trust proxy', settings.trustedProxies);
-  app.use(logRequests(log), helmet(), (_request, response, next) => {
-    response.setHeader('Cache-Control', 'no-store');
-    response.setHeader(VERSION_HEADER, VERSION);
-    next();
-  });
+  app.use(logRequests(log), callHeaders);
 
   const readJson = express.json({ limit: BODY_LIMIT });
   const admit = createAdmission(context);
-  for (const name of Object.keys(endpoints) as EndpointName[]) {
+  for (const name of Object.keys(handlers) as EndpointName[]) {
     const { method, path }: Endpoint = endpoints[name];
     app[method](path, readJson, serve(context, name, admit));
   }
 
-  app.get(`${SHARE_PATH}:token`, serveSharePage(context));
+  app.get(`${SHARE_PATH}:token`, pageHeaders, serveSharePage(context));
   app.get('/health', (_request, response) => response.json({ status: 'ok' }));
   app.get('/ready', serveReadiness(context));
   app.use((_request, response) => sendRefusal(response, refuse('NOT_FOUND')));
