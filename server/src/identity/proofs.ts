@@ -4,6 +4,7 @@ import { createHmac } from 'node:crypto';
 import type { Context } from '../context';
 import type { Database } from '../database/connect';
 import type { Caller, Handlers } from '../http/handlers';
+import type { Settings } from '../settings';
 import type { RowsToLock } from '../store/tracked-tables';
 import { transact } from '../store/transact';
 import type { UnitOfWork } from '../store/unit-of-work';
@@ -13,37 +14,44 @@ import { clearWrongPins, countWrongPin, pinDelay } from './pins';
 import { countRecord, UNCOUNTED, withinRecordQuota } from './record-quota';
 
 /** Checks a proof and counts a wrong PIN, in one step under the customer's lock. The device must be loaded. */
-export function checkProof(
-  work: UnitOfWork,
+type ProofCheck = (work: UnitOfWork) => Refused | null;
+
+/** Works out the MAC that the proof should have before any lock is taken, so that no other payment waits for that. */
+export function prepareProofCheck(
+  { secrets }: Settings,
   caller: Caller,
   action: Action,
   once: string,
-  proof: Proof,
-): Refused | null {
-  const revoked = work.revokedDevices.find(caller.deviceId)?.revoked;
-  if (revoked) return refuse(revoked);
+  { method, mac }: Proof,
+): ProofCheck {
+  const { userId, deviceId } = caller;
+  const sealedKey = method === 'biometric' ? caller.biometricKey : caller.pinKey;
+  const key = sealedKey && openKey(secrets, deviceId, sealedKey);
+  const expected = key && createHmac('sha256', key).update(proofMessage(action, once)).digest('hex');
 
-  const isMadeWith = (sealedKey: string) => {
-    const key = openKey(work.settings.secrets, caller.deviceId, sealedKey);
-    return equalDigests(createHmac('sha256', key).update(proofMessage(action, once)).digest('hex'), proof.mac);
-  };
-  const user = work.users.get(caller.userId);
-  if (proof.method === 'biometric') {
-    // A biometric key cannot be guessed, so a wrong one is a stale one and costs no try.
-    if (!caller.biometricKey || !isMadeWith(caller.biometricKey)) return refuse('PIN_REQUIRED');
-    // Otherwise the typos of someone who seldom types the PIN would add up over months.
-    if (action.type === 'unlock') clearWrongPins(work, user);
+  return (work) => {
+    const revoked = work.revokedDevices.find(deviceId)?.revoked;
+    if (revoked) return refuse(revoked);
+
+    const matches = expected && equalDigests(expected, mac);
+    const user = work.users.get(userId);
+    if (method === 'biometric') {
+      // A biometric key cannot be guessed, so a wrong one is a stale one and costs no try.
+      if (!matches) return refuse('PIN_REQUIRED');
+      // Otherwise the typos of someone who seldom types the PIN would add up over months.
+      if (action.type === 'unlock') clearWrongPins(work, user);
+      return null;
+    }
+
+    const delayed = pinDelay(user, work.now);
+    if (delayed) return delayed;
+    if (!matches) return countWrongPin(work, user, deviceId);
+    clearWrongPins(work, user);
     return null;
-  }
-
-  const delayed = pinDelay(user, work.now);
-  if (delayed) return delayed;
-  if (!isMadeWith(caller.pinKey)) return countWrongPin(work, user, caller.deviceId);
-  clearWrongPins(work, user);
-  return null;
+  };
 }
 
-/** Does `work` under the customer's lock, if the call carries a proof of this action that has not been used. */
+/** Does `act` under the customer's lock, if the call carries a proof of this action that has not been used. */
 export async function authorised<Result>(
   context: Context,
   { caller, input: { authorisation } }: { caller: Caller; input: { authorisation: Authorisation } },
@@ -55,9 +63,10 @@ export async function authorised<Result>(
   const { nonce, method } = authorisation;
   const spent = await countRecord(context, caller, action.type);
   if (spent) return spent;
+  const checkProof = prepareProofCheck(context.settings, caller, action, nonce, authorisation);
   return transact(context, { ...toLock, users: [userId], devices: [deviceId], keys: [nonce] }, async (work, tx) => {
     if (work.usedKey(userId, nonce)) return refuse('PROOF_USED');
-    const denied = checkProof(work, caller, action, nonce, authorisation);
+    const denied = checkProof(work);
     if (denied) return denied;
 
     const outcome = await act(work, tx);

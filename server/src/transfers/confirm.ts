@@ -3,7 +3,7 @@ import type { Position, Proof } from '@kinkeli/core/api';
 import type { Context } from '../context';
 import type { Caller } from '../http/handlers';
 import { UNAVAILABLE } from '../http/replies';
-import { checkProof } from '../identity/proofs';
+import { prepareProofCheck } from '../identity/proofs';
 import { UNCOUNTED, withinRecordQuota } from '../identity/record-quota';
 import { Replay, replay, spendKey } from '../store/idempotency';
 import { isHeldAfterRestore } from '../store/restores';
@@ -54,6 +54,7 @@ export async function readConfirmation(
   // It may repeat a submit that a restore has lost, with its quote, so it must not be told that nothing was paid.
   const mayBeLost = !quote && (await isHeldAfterRestore(context.db));
   const content = `${purpose} ${quoteId}`;
+  const checkProof = quote && prepareProofCheck(context.settings, caller, paymentOf(quote), key, proof);
   let mayYetPass = false;
 
   const decider =
@@ -62,7 +63,7 @@ export async function readConfirmation(
       const earlier = work.usedKey(userId, key);
       if (earlier) return replay(earlier, content);
       if (mayBeLost) return UNAVAILABLE;
-      const denied = quote && checkProof(work, caller, paymentOf(quote), key, proof);
+      const denied = checkProof?.(work);
       if (denied) return denied;
 
       const live = quote && quote.expiresAt > work.now;

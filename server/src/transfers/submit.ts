@@ -50,17 +50,14 @@ export const submitTransfer: Handlers['submitTransfer'] = async (context, call) 
         return paid;
       });
       if (isRefused(transfer) || transfer instanceof Replay) return transfer;
-      return presentState(work.settings, work.now, {
-        transfer,
-        account: work.accounts.get(transfer.accountId),
-        user: work.users.get(userId),
-      });
+      return { transfer, account: work.accounts.get(transfer.accountId), user: work.users.get(userId) };
     }),
   );
 
   if (outcome instanceof Replay) return readState(context, userId, outcome.resultId);
-  if (!isRefused(outcome)) sendSoon(context, outcome.transfer);
-  return outcome;
+  if (isRefused(outcome)) return outcome;
+  sendSoon(context, outcome.transfer);
+  return presentState(context.settings, outcome.transfer.createdAt, outcome);
 };
 
 export const findOutcome: Handlers['findOutcome'] = async (context, { caller, key }) => {
