@@ -58,7 +58,7 @@ export async function demandWritable(client: pg.ClientBase): Promise<void> {
   if (rows[0]?.transaction_read_only === 'on') throw new DatabaseUnavailable('it is read-only');
 }
 
-export type TransactionSettings = Record<string, number | 'off'>;
+export type TransactionSettings = Record<string, number | 'off' | 'force_generic_plan'>;
 
 /**
  * For a transaction of prepared statements that find every row by an index. Such a statement keeps the plan that it

@@ -45,8 +45,9 @@ export async function save(tx: Database, tables: LoadedTables, topics?: string[]
     const { saveChanged, saveAdded } = TRACKED[name];
     const { changed, added } = tables[name];
     if (saveChanged && changed.size > 0) writes.set(saveChanged, [...changed]);
-    // A change may free a unique value that a new row takes, so the new row waits for the next statement.
-    if (changed.size > 0 && added.size > 0) {
+    // A change may free a unique value that a new row takes, so the new row waits for the next statement. So does the
+    // bulk of a payment's rows, which is then serialised while PostgreSQL is already writing the first ones.
+    if (added.size > 0 && (changed.size > 0 || name === 'transfers')) {
       statements.push(writeTogether(tx, writes));
       writes = new Map();
     }

@@ -28,6 +28,8 @@ const stateOf = oncePer((_store: Store) => ({ skipUntil: 0, waiting: new Set<Abo
 
 export const waitingForLocks = (store: Store): number => stateOf(store).waiting.size;
 
+export const isSkipping = (store: Store): boolean => performance.now() < stateOf(store).skipUntil;
+
 export function startSkipping(store: Store): typeof LOCKED {
   stateOf(store).skipUntil = performance.now() + SKIP_FOR;
   return LOCKED;
@@ -58,8 +60,7 @@ export const withoutLocked = async <Item extends { toLock: RowsToLock }>(
   store: Store,
   tx: Database,
   items: Item[],
-): Promise<Item[]> =>
-  performance.now() < stateOf(store).skipUntil ? tryAccounts(tx, await tryUsers(tx, items)) : items;
+): Promise<Item[]> => (isSkipping(store) ? tryAccounts(tx, await tryUsers(tx, items)) : items);
 
 /**
  * Tries again until the rows are free. After a few quick tries it takes a place in the share for locked customers.

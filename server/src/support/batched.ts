@@ -23,17 +23,34 @@ const STALLED_AFTER = SECOND;
  * Turns a function over many items, which returns a result for each in order, into a function over one.
  * A batch is whatever is waiting when there is room for it. No timer holds an item back.
  */
-export function batched<Item, Result>(
-  run: (items: Item[]) => Promise<Result[]>,
+export const batched = <Item, Result>(run: (items: Item[]) => Promise<Result[]>, options?: Options) =>
+  batchedWhenReady<Item, Result>((takeItems) => run(takeItems()), options);
+
+/** Like `batched`, for a `run` that has to wait before it can begin. Items join its batch until it takes them. */
+export function batchedWhenReady<Item, Result>(
+  run: (takeItems: () => Item[]) => Promise<Result[]>,
   { inFlight = 2, isItemFault }: Options = {},
 ): (item: Item) => Promise<Result> {
-  const queue: Waiting<Item, Result>[] = [];
+  type Batch = Waiting<Item, Result>[];
+  const queue: Batch = [];
   let running = 0;
-  let starting = false;
+  /** The batch that has not taken its items yet. No other starts meanwhile. */
+  let open: Batch | undefined;
 
-  async function settle(batch: Waiting<Item, Result>[]): Promise<void> {
+  const fill = (batch: Batch) => batch.push(...queue.splice(0, MAX_BATCH - batch.length));
+
+  function takeItems(batch: Batch): Item[] {
+    if (batch === open) {
+      fill(batch);
+      open = undefined;
+      startNext();
+    }
+    return batch.map(({ item }) => item);
+  }
+
+  async function settle(batch: Batch): Promise<void> {
     try {
-      const results = await run(batch.map(({ item }) => item));
+      const results = await run(() => takeItems(batch));
       batch.forEach(({ resolve }, index) => resolve(results[index] as Result));
     } catch (error) {
       if (batch.length === 1 || !isItemFault?.(error)) return batch.forEach(({ reject }) => reject(error));
@@ -43,15 +60,16 @@ export function batched<Item, Result>(
   }
 
   function startNext(): void {
-    if (starting || running === inFlight || queue.length < (running > 0 ? WORTH_OVERLAPPING : 1)) return;
-    starting = true;
+    if (open || running === inFlight || queue.length < (running > 0 ? WORTH_OVERLAPPING : 1)) return;
+    const batch: Batch = [];
+    open = batch;
+    running += 1;
     // Calls that arrived in the same turn of the event loop share the batch.
     setImmediate(async () => {
-      const batch = queue.splice(0, MAX_BATCH);
-      starting = false;
-      running += 1;
-      startNext();
+      // These are the items that fail with it if it cannot begin.
+      fill(batch);
       await within(STALLED_AFTER, settle(batch)).catch(() => {});
+      if (batch === open) open = undefined;
       running -= 1;
       startNext();
     });
