@@ -3,7 +3,7 @@ import { done, listOf, type Calls } from './call';
 import { account, alias, bank, beneficiary, limits, notification, scheduledPayment, transfer, user } from './entities';
 import { id, instant, sequence, wait } from './values';
 
-const overview = z.object({
+export const overview = z.object({
   user,
   bank,
   accounts: z.array(account),

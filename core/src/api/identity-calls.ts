@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { overview } from './account-calls';
 import { done, listOf, type Calls } from './call';
 import { alias, bank, challenge, device } from './entities';
 import { authorisation, bytes32, day, id, language, position, sixDigits, text, token } from './values';
@@ -67,7 +68,16 @@ export const identityCalls = {
   },
   getBank: { summary: "The bank's name and support contact.", output: bank },
 
-  unlock: { summary: 'Start a new session.', input: authorised, output: z.object({ sessionToken: token }) },
+  unlock: {
+    summary: 'Start a new session.',
+    input: authorised.extend({ withOverview: z.boolean().optional() }),
+    output: z.object({
+      sessionToken: token,
+      overview: overview
+        .optional()
+        .describe('If it was asked for, which saves a round trip, and the app need not update.'),
+    }),
+  },
   signOut: { summary: 'Revoke this device.', output: done },
   reportSignOut: {
     summary: 'Revoke a device that has wiped its token. The answer is the same whether or not it was signed in.',

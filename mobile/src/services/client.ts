@@ -1,4 +1,5 @@
 import { endpoints, SECOND, type Endpoint } from '@kinkeli/core';
+import type { Overview } from '@kinkeli/core/api';
 import { asksForPin, hasCode, ignore, ProblemError, problemOf, type Problem } from '../shared/problem';
 import { createHttp, type Call, type SendOptions } from './http';
 import type { Presence } from './presence';
@@ -27,7 +28,7 @@ export function createClient(apiUrl: string, vault: Vault, presence: Presence, e
   let sessionToken: string | null = null;
   /** Kept from Unlock until the server gives a session, which offline may be much later. */
   let unlocker: Signer | null = null;
-  let opening: Promise<void> | null = null;
+  let opening: Promise<Overview | undefined> | null = null;
   let renewal: Promise<unknown> = Promise.resolve();
   let lastActiveCall = 0;
   const waiting: (() => void)[] = [];
@@ -61,15 +62,17 @@ export function createClient(apiUrl: string, vault: Vault, presence: Presence, e
     for (const wake of waiting.splice(0)) wake();
   }
 
-  async function requestSession(signer: Signer): Promise<string> {
-    const input = { authorisation: signer.authorise({ type: 'unlock' }) };
-    return (await call('unlock', { input }, { timeout: UNLOCK_TIMEOUT })).sessionToken;
+  function requestSession(signer: Signer, withOverview?: true) {
+    const input = { authorisation: signer.authorise({ type: 'unlock' }), withOverview };
+    return call('unlock', { input }, { timeout: UNLOCK_TIMEOUT });
   }
 
-  async function open(signer: Signer) {
+  async function open(signer: Signer, withOverview?: true): Promise<Overview | undefined> {
     try {
-      const token = await requestSession(signer);
-      if (unlocker === signer) setSession(token);
+      const reply = await requestSession(signer, withOverview);
+      if (unlocker !== signer) return;
+      setSession(reply.sessionToken);
+      return reply.overview;
     } catch (error) {
       if (unlocker !== signer) return;
       if (!asksForPin(error)) throw error;
@@ -116,10 +119,17 @@ export function createClient(apiUrl: string, vault: Vault, presence: Presence, e
     startSession: (token: string) => setSession(token),
     /** The next call gets a session with this signer. */
     unlockWith: (signer: Signer) => setSession(null, signer),
-    /** Asks for that session before any call needs it. The calls report a failure. */
-    openAhead: () => void session().catch(ignore),
+    /**
+     * Asks for that session before any call needs it, and for the overview in the same reply. The calls report a
+     * failure, and then try for the session alone, in case the link is too slow for both.
+     */
+    openAhead() {
+      if (unlocker) (opening ??= open(unlocker, true)).catch(ignore);
+    },
+    /** Only while that reply is awaited, so that an overview is never used late. */
+    overviewOnItsWay: () => opening,
     /** Asks the server at once. The session that it gives ends the one before, which is no reason to lock. */
-    renew: (signer: Signer) => (renewal = requestSession(signer).then((token) => setSession(token))),
+    renew: (signer: Signer) => (renewal = requestSession(signer).then((reply) => setSession(reply.sessionToken))),
     lock: () => setSession(null),
     /** How long the server has seen no activity, in milliseconds. */
     quietFor: () => Date.now() - lastActiveCall,

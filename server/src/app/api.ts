@@ -22,8 +22,9 @@ import { transferRoutes } from '../transfers/routes';
 import { createAdmission, type Admit } from './admission';
 import { readCall, type AnyCall } from './calls';
 import { getOverview } from './overview';
-import { fitTo, statedVersion } from './versions';
 import { serveReadiness } from './readiness';
+import { unlock } from './unlock';
+import { fitTo, statedVersion } from './versions';
 
 const BODY_LIMIT = '16kb';
 
@@ -32,6 +33,7 @@ const handlers: Handlers = {
   ...recipientRoutes,
   ...transferRoutes,
   ...notificationRoutes,
+  unlock,
   getOverview,
   ...signInRoutes,
   ...identityRoutes,

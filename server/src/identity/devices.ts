@@ -60,7 +60,7 @@ export async function eraseRevokedKeys(db: Database): Promise<void> {
     .where(sql`${usedKeys.deviceId} = any(array(select id from ${erased}))`);
 }
 
-export const unlock: Handlers['unlock'] = (context, call) =>
+export const startSession: Handlers['unlock'] = (context, call) =>
   authorised(context, call, { type: 'unlock' }, async (work, tx) => {
     const { sessionToken, sessionHash } = newSession(call.caller.bearer);
     await changeDevice(tx, call.caller, { sessionHash, lastSeenAt: work.now });

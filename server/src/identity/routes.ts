@@ -3,11 +3,10 @@ import type { Routes } from '../http/handlers';
 import { users } from '../store/tables/identity';
 import { transact } from '../store/transact';
 import { changePin, disableBiometrics, enableBiometrics } from './credentials';
-import { changeDevice, listDevices, reportSignOut, revokeDevice, signOut, unlock } from './devices';
+import { changeDevice, listDevices, reportSignOut, revokeDevice, signOut } from './devices';
 import { findProofOutcome } from './proofs';
 
 export const identityRoutes = {
-  unlock,
   signOut,
   reportSignOut,
   findProofOutcome,

@@ -105,9 +105,12 @@ export class Phone {
   /** Handles one endpoint's calls on their way to the server, until the returned function is called. */
   async intercept(name: EndpointName, handle: (route: Route) => unknown) {
     let active = true;
-    await this.page.route('**/v1/**', (route) =>
-      active && isCallTo(name, route.request()) ? handle(route) : route.fallback(),
-    );
+    await this.page.route('**/v1/**', (route, request) => {
+      if (active && isCallTo(name, request)) return handle(route);
+      // An unlock would otherwise bring the overview past the handler.
+      const brings = active && name === 'getOverview' && isCallTo('unlock', request);
+      return route.fallback(brings ? { postData: { ...request.postDataJSON(), withOverview: false } } : {});
+    });
     return () => void (active = false);
   }
 

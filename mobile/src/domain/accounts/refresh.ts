@@ -25,9 +25,9 @@ export const readPending =
 
 export const refreshOverview =
   (signal?: AbortSignal): Thunk =>
-  async (dispatch, getState, { api }) => {
+  async (dispatch, getState, { api, session }) => {
     try {
-      const overview = await api.accounts.overview(signal);
+      const overview = (await session.overviewOnItsWay()) ?? (await api.accounts.overview(signal));
       const { accounts, transfers } = getState();
       const missedSome = accounts.checkedAt && gapsBefore(overview.transfers, transfers.timeline).length > 0;
       dispatch(overviewRead({ ...overview, receivedAt: Date.now() }));

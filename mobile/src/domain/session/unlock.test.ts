@@ -5,6 +5,7 @@ import { bank, noReply, refusal } from '../../../test/bank';
 import { PIN } from '../../../test/samples';
 import { launchStore, pass, signedInStore } from '../../../test/store';
 import { refreshOverview } from '../accounts/refresh';
+import { signOut } from './lifecycle';
 import { pinSigner, unlockWithPin } from './unlock';
 
 const session = (app) => app.getState().session;
@@ -40,7 +41,39 @@ test('after an offline unlock the session is asked for again, with a new nonce e
   await Promise.all([app.dispatch(refreshOverview()), app.dispatch(refreshOverview())]);
   const nonces = bank.callsTo('unlock').map(({ input }) => input.authorisation.nonce);
   expect([nonces.length, new Set(nonces).size]).toEqual([2, 2]);
+  expect(bank.callsTo('unlock').map(({ input }) => input.withOverview)).toEqual([true, undefined]);
   expect(app.getState().connection.reachable).toBe(true);
+});
+
+describe('the overview that comes with an unlock', () => {
+  const withUnread = (unread) => ({
+    sessionToken: 'next-session',
+    overview: { ...bank.answers.getOverview(), unread },
+  });
+
+  test('serves the refresh that awaits it, and no later one', async () => {
+    const app = await lockedStore();
+    const answer = bank.hold('unlock');
+    await app.dispatch(unlockWithPin(PIN));
+    const reading = app.dispatch(refreshOverview());
+    answer(withUnread(7));
+    await reading;
+    expect([app.getState().accounts.unread, bearers('getOverview')]).toEqual([7, []]);
+
+    await app.dispatch(refreshOverview());
+    expect([app.getState().accounts.unread, bearers('getOverview')]).toEqual([0, ['Bearer next-session']]);
+  });
+
+  test('is dropped after a sign-out', async () => {
+    const app = await lockedStore();
+    const answer = bank.hold('unlock');
+    await app.dispatch(unlockWithPin(PIN));
+    void app.dispatch(refreshOverview());
+    await app.dispatch(signOut());
+    answer(withUnread(7));
+    await pass(10);
+    expect(app.getState().accounts).toMatchObject({ user: null, items: [] });
+  });
 });
 
 test('a PIN that the server refuses no longer opens the cache', async () => {
