@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -26,6 +26,8 @@ export function Carousel({ cards, index, onIndex }: Props) {
   const count = cards.length;
   const width = useWindowDimensions().width - 2 * GUTTER - (count > 1 ? PEEK : 0);
   const step = width + GAP;
+  // The card in view is drawn first, since the others show an edge at most.
+  const drawsAll = useDeferredValue(true, false);
 
   const position = useSharedValue(index);
   useEffect(() => position.set(withTiming(index)), [position, index]);
@@ -54,7 +56,7 @@ export function Carousel({ cards, index, onIndex }: Props) {
           <Animated.View style={[styles.track, { width: count * step + 2 * GUTTER }, sliding]}>
             {cards.map((card, at) => (
               <View key={at} aria-hidden={at !== index} style={{ width }}>
-                {card}
+                {(drawsAll || at === index) && card}
               </View>
             ))}
           </Animated.View>
