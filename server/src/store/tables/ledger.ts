@@ -14,6 +14,7 @@ import {
   text,
   uniqueIndex,
   uuid,
+  type ExtraConfigColumn,
 } from 'drizzle-orm/pg-core';
 import { country, francs, instant } from '../../database/columns';
 import { accounts } from './accounts';
@@ -39,6 +40,10 @@ export const book = pgEnum('book', [
 export const journalKind = pgEnum('entry_kind', ['opening', 'fee', 'debt', ...transferKind.enumValues]);
 
 export const entryBatches = pgSequence('entry_batches');
+
+/** For a table that grows in order of time. Without `autosummarize`, a search reads all rows added since the last vacuum. */
+const timeIndex = (name: string, time: ExtraConfigColumn) =>
+  index(name).using('brin', time).with({ autosummarize: 'on' });
 
 /** The journal, append only. A credit is positive, and the entries of one movement sum to zero in each country. */
 export const entries = pgTable(
@@ -72,7 +77,7 @@ export const entries = pgTable(
     uniqueIndex('entries_of_account')
       .on(table.accountId, table.sequence)
       .where(sql`${table.accountId} is not null`),
-    index('entries_time').using('brin', table.createdAt),
+    timeIndex('entries_time', table.createdAt),
     index('entries_receivable')
       .on(table.movementId)
       .where(sql`${table.book} = 'receivable'`),
@@ -120,7 +125,7 @@ export const auditEvents = pgTable(
     /** The operator, or the bank's system, that acted. Null for the customer and for the server itself. */
     actor: text(),
   },
-  (table) => [index('audit_events_time').using('brin', table.createdAt)],
+  (table) => [timeIndex('audit_events_time', table.createdAt)],
 );
 
 export type EntryRow = typeof entries.$inferSelect;
