@@ -3,7 +3,7 @@ import { hasStrayDigits, ibansIn } from './pasted';
 import { invalid, valid, type Parsed } from './result';
 import { compact, tidyIdentifier } from './text';
 
-export const IBAN_LENGTH = 28;
+const IBAN_LENGTH = 28;
 
 function mod97(characters: string): number {
   let rest = 0;

@@ -7,7 +7,7 @@ import { hasSettled } from './status';
 export const RECALL_REASONS = ['wrong_payee', 'wrong_amount', 'duplicate', 'not_delivered', 'fraud'] as const;
 export type RecallReason = (typeof RECALL_REASONS)[number];
 
-export const RETURN_WINDOW = 90 * DAY;
+const RETURN_WINDOW = 90 * DAY;
 export const RECALL_LAPSES_AFTER = 10 * DAY;
 export const RECALLS_PER_PAYMENT = 3;
 

@@ -4,7 +4,7 @@ import { OperatorError } from '../production/operator-error';
 import type { DeclareCommand } from './command';
 import { printTable, say } from './terminal';
 
-export async function audit({ pool }: Store): Promise<void> {
+async function audit({ pool }: Store): Promise<void> {
   const findings = await auditLedger(pool);
   printTable(findings.map(({ rule, violations }) => [violations > 0 ? 'BROKEN' : 'ok', rule]));
   const broken = findings

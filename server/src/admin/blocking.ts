@@ -35,7 +35,7 @@ export async function block(store: Store, customer: string, author: Author, askF
   );
 }
 
-export async function unblock(store: Store, customer: string, author: Author): Promise<void> {
+async function unblock(store: Store, customer: string, author: Author): Promise<void> {
   const user = await findCustomer(store, customer);
   await transact(store, { users: [user.id] }, async (work, tx) => {
     const lockedUser = work.users.get(user.id);

@@ -7,7 +7,7 @@ import { decideOldDebt, type DebtDecision } from '../transfers/old-debts';
 import { as, REASON_OPTION, type DeclareCommand } from './command';
 import { say } from './terminal';
 
-export async function debt(store: Store, decision: DebtDecision): Promise<void> {
+async function debt(store: Store, decision: DebtDecision): Promise<void> {
   const amount = await decideOldDebt(store, decision);
   if (amount === 0) throw new OperatorError(`Nothing was changed: ${decision.reference} has no old debt.`);
   say(

@@ -34,7 +34,7 @@ const setLimits = (store: Store, { id }: UserRow, { reset, ...given }: Change, a
     return { ...work.users.get(id), ownLimits };
   });
 
-export async function limit(store: Store, customer: string, change: Change, author: Author): Promise<void> {
+async function limit(store: Store, customer: string, change: Change, author: Author): Promise<void> {
   const user = await findCustomer(store, customer);
   const changed = Object.keys(change).length > 0 && (await setLimits(store, user, change, author));
   printSections([{ title: `Limits of ${nameOf(user)}`, facts: describeLimits(store, changed || user) }]);

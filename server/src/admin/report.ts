@@ -41,7 +41,7 @@ function rowsOf(totals: DayTotal[]): Cell[][] {
   ];
 }
 
-export async function report({ pool, clock, settings }: Store, day: string, { csv }: { csv?: boolean }): Promise<void> {
+async function report({ pool, clock, settings }: Store, day: string, { csv }: { csv?: boolean }): Promise<void> {
   const now = clock.now();
   if (COUNTRIES.every((country) => localDay(now, country) < day)) throw new OperatorError(`${day} has not begun.`);
   const all = await readDayTotals(pool, day);

@@ -15,7 +15,7 @@ interface Options {
   csv?: boolean;
 }
 
-export async function statement({ pool, clock }: Store, typed: string, options: Options): Promise<void> {
+async function statement({ pool, clock }: Store, typed: string, options: Options): Promise<void> {
   const db = openDatabase(pool);
   const iban = parseIban(typed);
   if (!iban.ok) throw new OperatorError(`${quoted(typed)} is not an IBAN. Check each character.`);

@@ -10,7 +10,7 @@ import type { RequestIn, RequestOut } from './messages/requests';
 import type { SettlementIn, SettlementOut } from './messages/settlement';
 
 export { PLAIN_ORDER, REQUEST_CHANNELS } from './messages/orders';
-export type { Channel, ChannelDetails, PaidRequest, RequestChannel } from './messages/orders';
+export type { Channel, ChannelDetails, PaidRequest } from './messages/orders';
 export type { ForeignParty, OwnParty } from './messages/parties';
 
 /** `from` is this bank's member code, and `inReplyTo` the `messageId` of the network's message. */

@@ -123,7 +123,7 @@ interface Options {
   csv?: boolean;
 }
 
-export async function reconcile(store: Store, which: string | undefined, { ask, wait, csv }: Options): Promise<void> {
+async function reconcile(store: Store, which: string | undefined, { ask, wait, csv }: Options): Promise<void> {
   const day = which ? readDay(which) : ask ? today() : undefined;
   if (ask) {
     if (!day) throw new OperatorError(`--ask takes a day: ${DAY_HELP}.`);

@@ -16,7 +16,7 @@ const namesOf = (line: Line): string[] =>
   [line.Id, line.Reference].filter(Boolean).map((cell) => asText(cell).toLowerCase());
 
 /** With no names, it takes every line that can be acknowledged. */
-export async function acknowledge(store: Store, typed: string[], window: ReviewOptions, author: Author): Promise<void> {
+async function acknowledge(store: Store, typed: string[], window: ReviewOptions, author: Author): Promise<void> {
   const open = (await readLists(store, window))
     .filter(({ needs }) => needs === 'acknowledgement')
     .flatMap(({ title, lines }) => lines.map((line) => ({ title, line, id: asText(line.Id), names: namesOf(line) })));

@@ -31,7 +31,7 @@ async function asCustomer(store: Store, text: string): Promise<Section[]> {
 }
 
 /** A posting's id may also be a customer's number, and then both are shown. */
-export async function show(store: Store, text: string, options: { csv?: boolean }): Promise<void> {
+async function show(store: Store, text: string, options: { csv?: boolean }): Promise<void> {
   const sections = [...(await asReference(store, text)), ...(await asCustomer(store, text))];
   if (sections.length > 0) return printSections(sections, options);
   const iban = parseIban(text);
