@@ -189,6 +189,22 @@ test('a run that the operator finds settled no longer shows as failed', async ()
   expect(await listed(payer)).toMatchObject([{ status: 'completed', errorCode: null }]);
 });
 
+test("the late outcome of one run's transfer leaves a later run's failure as it is", async () => {
+  const { payer, at } = await scheduled('2027-01-13', 'weekly', { payee: bank.outsider(), amount: 30_000 });
+  const state = await payer.call('getTransfer', { id: (await at('2027-01-13T08:00:00Z')).lastTransferId });
+  const failure = { status: 'failed', errorCode: 'INSUFFICIENT_FUNDS', nextRunAt: '2027-01-20' };
+  expect(await at('2027-01-20T08:00:00Z')).toMatchObject(failure);
+
+  await bank.end(state, 'PAYEE_BLOCKED');
+  expect(await listed(payer)).toMatchObject([failure]);
+  for (const outcome of ['settled', 'rejected']) {
+    const { reference } = state.transfer;
+    await resolveTransfer(bank.context, { overturn: true, reference, outcome, reason: 'Daily report' });
+    expect(await listed(payer)).toMatchObject([failure]);
+  }
+  expect(await payer.notifications()).toContainEqual(expect.objectContaining({ event: 'rejected' }));
+});
+
 test("blocking a customer pauses their schedules, which may be a thief's", async () => {
   const { payer, id } = await scheduled('2027-01-13', 'none');
   await block(bank.context, payer.record.phone, { actor: 'khady', reason: 'Stolen phone' });

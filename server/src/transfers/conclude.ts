@@ -8,7 +8,7 @@ import type { UnitOfWork } from '../store/unit-of-work';
 import { countAgainstLimits } from './allowance';
 import { notifyOwner } from './history-rows';
 import { markAccepted, markUnpaid } from './linked-requests';
-import { markFailed, reopenRun } from './linked-schedules';
+import { markFailed, reopenRun, scheduleDecidedBy } from './linked-schedules';
 import { concludeReturn, rowsForStory } from './story';
 
 export const LINKS = ['kind', 'userId', 'accountId', 'endToEndId', 'requestId', 'scheduleId'] as const;
@@ -65,13 +65,13 @@ export function release(
   const lacksFacts =
     status === 'rejected' && transfer.kind === 'payment' && !isComplete(work.users.get(transfer.userId));
   const errorCode = cause === 'TRANSFER_DECLINED' && lacksFacts ? 'RECORD_INCOMPLETE' : cause;
-  const { id, requestId, scheduleId } = transfer;
+  const { requestId } = transfer;
   giveBack(work, transfer, { status, errorCode, reasonCode });
   notifyOwner(work, transfer, status);
   if (transfer.kind === 'return') concludeReturn(work, transfer);
   if (requestId) markUnpaid(work, work.requests.get(requestId), transfer);
-  const schedule = work.schedules.find(scheduleId);
-  if (schedule?.lastTransferId === id) markFailed(work, schedule, errorCode);
+  const schedule = scheduleDecidedBy(work, transfer);
+  if (schedule) markFailed(work, schedule, errorCode);
 }
 
 /** Fails a transfer that certainly never left. If its scheduled run can wait for another try, the customer is not told. */

@@ -8,7 +8,7 @@ import type { UnitOfWork } from '../store/unit-of-work';
 import { countAgainstLimits } from './allowance';
 import { addRowAbout, notifyOwner } from './history-rows';
 import { dropPossiblePayment, markAccepted, whyNotOpen } from './linked-requests';
-import { markFailed } from './linked-schedules';
+import { markFailed, scheduleDecidedBy } from './linked-schedules';
 import { applyOldDebt } from './old-debts';
 import { updateStory } from './story';
 
@@ -35,8 +35,8 @@ const reopenRequestPaidBy = (tx: Database, { id }: TransferRow) =>
     .where(and(eq(requests.status, 'accepted'), or(eq(requests.creditId, id), eq(requests.debitId, id))));
 
 function correctSchedule(work: UnitOfWork, original: TransferRow, settles: boolean): void {
-  const schedule = work.schedules.find(original.scheduleId);
-  if (schedule?.lastTransferId !== original.id) return;
+  const schedule = scheduleDecidedBy(work, original);
+  if (!schedule) return;
   if (!settles) markFailed(work, schedule, 'TRANSFER_DECLINED');
   else if (schedule.status === 'failed')
     work.schedules.change(schedule, { status: schedule.repeat === 'none' ? 'completed' : 'paused', errorCode: null });

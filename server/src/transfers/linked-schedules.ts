@@ -1,4 +1,4 @@
-import { MINUTE, SECOND, type ErrorCode } from '@kinkeli/core';
+import { localDay, MINUTE, SECOND, type ErrorCode } from '@kinkeli/core';
 import type { ScheduleRow } from '../store/tables/schedules';
 import type { TransferRow } from '../store/tables/transfers';
 import type { UnitOfWork } from '../store/unit-of-work';
@@ -8,6 +8,13 @@ const FIRST_WAIT = 5 * SECOND;
 const LONGEST_WAIT = 5 * MINUTE;
 /** About ten minutes. A shorter outage is not worth a notification. */
 const TRIES_BEFORE_NOTICE = 8;
+
+/** The schedule whose latest run made this transfer. Once a later run has been made or has failed, that one decides. */
+export function scheduleDecidedBy(work: UnitOfWork, { id, scheduleId, createdAt }: TransferRow): ScheduleRow | null {
+  const schedule = work.schedules.find(scheduleId);
+  if (schedule?.lastTransferId !== id) return null;
+  return schedule.lastRunOn && schedule.lastRunOn > localDay(createdAt, schedule.country) ? null : schedule;
+}
 
 export const markFailed = (work: UnitOfWork, schedule: ScheduleRow, errorCode: ErrorCode): ScheduleRow =>
   work.schedules.change(schedule, { status: 'failed', errorCode, dueAt: null });
@@ -32,8 +39,8 @@ export function delayRun(work: UnitOfWork, schedule: ScheduleRow): void {
  * since been stopped, or edited so that another try would not be the payment that was authorised for that day.
  */
 export function reopenRun(work: UnitOfWork, transfer: TransferRow): boolean {
-  const schedule = work.schedules.find(transfer.scheduleId);
-  if (schedule?.lastTransferId !== transfer.id) return false;
+  const schedule = scheduleDecidedBy(work, transfer);
+  if (!schedule) return false;
   const { status, suspect, amount, nextRunOn, returnsOn, lastRunOn } = schedule;
   const stopped = suspect || status === 'paused' || status === 'failed';
   if (stopped || amount !== transfer.amount || returnsOn || !lastRunOn) return false;

@@ -33,6 +33,8 @@ interface State {
   runs: { amount: number; fee: number; row: Transfer }[];
   /** The runs whose failure has yet to be notified. */
   failing: Transfer[];
+  /** The latest run's row, unless that run failed with none. */
+  latest?: Transfer;
 }
 
 type Source = (series: Series, model: Model) => Step<State>[];
@@ -133,7 +135,7 @@ const runsMade: Source = (series, model) => {
       const next = skipRun(series, state);
       const runs = [...state.runs, { amount: state.amount, fee: feeOf(payer, payee, state.amount), row }];
       const failing = row.status === 'settled' || row.givenUpAt ? state.failing : [...state.failing, row];
-      return [{ ...(next.day ? next : { ...state, status: 'completed' }), runs, failing }];
+      return [{ ...(next.day ? next : { ...state, status: 'completed' }), runs, failing, latest: row }];
     },
   }));
 };
@@ -146,7 +148,7 @@ const triesGivenUp: Source = (series, model) =>
       ...at(row.givenUpAt),
       description: 'a try that never left',
       apply(state) {
-        if (state.runs.at(-1)?.row !== row || !['active', 'completed'].includes(state.status)) return [];
+        if (state.latest !== row || !['active', 'completed'].includes(state.status)) return [];
         const day = dayAt(Date.parse(row.createdAt), series.payer.country);
         return [{ ...state, status: 'active', day, usual: state.status === 'active' ? state.day : undefined }];
       },
@@ -180,7 +182,7 @@ const failuresNotified: Source = (series, model) => {
 
   function apply({ event, createdAt }: Notification, state: State): State[] {
     const time = Date.parse(createdAt);
-    const stops = (row: Transfer) => state.status !== 'deleted' && row === state.runs.at(-1).row;
+    const stops = (row: Transfer) => state.status !== 'deleted' && row === state.latest;
     const ended = state.failing
       .filter(({ status }) => status === event)
       .map((row) => ({
@@ -192,7 +194,7 @@ const failuresNotified: Source = (series, model) => {
     const cause = failures.find(({ nextRunAt }) => nextRunAt === state.day)?.errorCode;
     const refused =
       event === 'failed' && isDue(series, state, time) && (!cause || mayFail(series, model, state, cause, time));
-    return refused ? [...ended, { ...state, status: 'failed' }] : ended;
+    return refused ? [...ended, { ...state, status: 'failed', latest: undefined }] : ended;
   }
 
   return notifications
