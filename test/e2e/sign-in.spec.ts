@@ -105,6 +105,20 @@ test('wrong PINs are counted across Confirm, Unlock and a relaunch, and the fift
   await expect(awa.field('Mobile number')).toBeInViewport({ ratio: 1 });
 });
 
+test('an unlock shows the money that came while the app was closed, with no further call', async ({
+  world,
+  newPhone,
+}) => {
+  const phone = await newPhone({ customer: 'awa' });
+  await phone.sees(/^50\s000/);
+  await phone.relaunch();
+  await world.moneyIn({ to: 'awa', amount: 1500 });
+  const earlier = phone.callsTo('getOverview').length;
+  await phone.enterPin();
+  await expect(phone.balance()).toHaveText(/^51\s500/);
+  expect(phone.callsTo('getOverview')).toHaveLength(earlier);
+});
+
 test('the app locks after 5 minutes away and after 15 idle, and returns to where the user was', async ({
   newPhone,
   world,
@@ -129,7 +143,7 @@ test('the app locks after 5 minutes away and after 15 idle, and returns to where
 
   await phone.page.clock.fastForward(15 * MINUTE);
   await phone.sees('Welcome back');
-  await Promise.all([phone.page.waitForResponse('**/v1/overview'), phone.enterPin()]);
+  await Promise.all([phone.page.waitForResponse('**/v1/session'), phone.enterPin()]);
 
   // The server's own expiry locks the app too, and by then the payee has to be looked up again.
   await world.advanceClock({ by: 16 * MINUTE });
