@@ -1,4 +1,5 @@
 import { NEW_BANK } from '@kinkeli/dev/network/directory';
+import { createDice } from '../dice';
 import { DAY, dayAt, eightOClock, numberOf } from '../model/calendar';
 import type { Model } from '../model/model';
 import { expectPayment, readOrders } from '../model/orders';
@@ -69,6 +70,23 @@ async function windDown({ store, clock, faults, network, witness, runDue, idle }
   }
 }
 
+/** Few monthly series of a month's last days outlive the faults until they run, so one more is made that does. */
+async function runOnThe31st(stage: Stage) {
+  const { clock, faults, customers, runDue, idle } = stage;
+  const [payee, customer] = customers.slice(-2);
+  // No PIN reset restricts anyone after this.
+  await faults.jump(DAY);
+  let time = clock.now().getTime() + 2 * DAY;
+  while (numberOf(dayAt(time, customer.country)) !== 31) time += DAY;
+  const schedule = { date: dayAt(time, customer.country), repeat: 'monthly' };
+
+  const turn = { ...stage, dice: createDice(0, 'the 31st'), customer, call: customer.call, reason: 'The 31st' };
+  const quote = await quoteFor(turn, { by: 'iban', iban: payee.accounts[0].iban }, { amount: 500, schedule });
+  await customer.call('createSchedule', customer.confirm(quote));
+  await faults.jump(eightOClock(schedule.date, customer.country) - clock.now().getTime());
+  await runDue().then(idle);
+}
+
 function predict(model: Model, troubles: Span[]) {
   const { witness, rule } = model;
   const impossible = rule(
@@ -97,7 +115,7 @@ export function schedules(): Area {
   const troubles: Span[] = [];
   return {
     operations: { 'schedule a payment': [6, schedulePayment], 'change a schedule': [4, changeSchedule] },
-    windDown: (stage) => windDown(stage, troubles),
+    windDown: (stage) => windDown(stage, troubles).then(() => runOnThe31st(stage)),
     predict: (model) => predict(model, troubles),
   };
 }
